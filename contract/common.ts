@@ -1,0 +1,21 @@
+import * as z from "zod";
+
+export const idSchema = z.guid("Must be a UUID");
+export const instantSchema = z.iso.datetime({
+  offset: true,
+  error: "Must be an ISO 8601 instant, like 2027-03-15T13:00:00Z",
+});
+
+/** On every answer: the server's clock in epoch milliseconds, for stamping ticks. */
+export const SERVER_TIME_HEADER = "x-server-time";
+
+export const DISCLAIMER =
+  "Bid Checker helps you check a bid and is not legal advice. You decide what to submit.";
+
+export const serviceSchema = z.object({
+  version: z.string(),
+  /** ISO 3166 code of the country that holds the documents, where the operator states one. */
+  storageCountry: z.string().nullable(),
+  push: z.enum(["local", "apns"]),
+});
+export type Service = z.infer<typeof serviceSchema>;

@@ -1,0 +1,59 @@
+import * as z from "zod";
+
+/** Every error the server gives, with its HTTP status. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  code_incorrect: 400,
+  code_expired: 400,
+  too_many_failures: 400,
+  empty_file: 400,
+  unauthorized: 401,
+  session_expired: 401,
+  account_deleted: 401,
+  not_found: 404,
+  invalid_transition: 409,
+  order_exists: 409,
+  not_waiting: 409,
+  too_many_files: 409,
+  no_files: 409,
+  refunded: 410,
+  removed: 410,
+  file_too_large: 413,
+  body_too_large: 413,
+  unsupported_type: 415,
+  quote_mismatch: 422,
+  rate_limited: 429,
+  internal: 500,
+  mail_unavailable: 503,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const removalReasonSchema = z.enum(["retention", "request"]);
+export type RemovalReason = z.infer<typeof removalReasonSchema>;
+
+export const quoteProblemSchema = z.object({
+  index: z.int(),
+  reason: z.enum([
+    "unknown_document",
+    "ambiguous_document",
+    "page_missing",
+    "page_out_of_range",
+    "wrong_page",
+    "not_found",
+  ]),
+  foundOnPages: z.array(z.int()),
+});
+export type QuoteProblem = z.infer<typeof quoteProblemSchema>;
+
+export const errorBodySchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  message: z.string(),
+  field: z.string().optional(),
+  triesLeft: z.int().optional(),
+  retryAfterSeconds: z.int().optional(),
+  reason: removalReasonSchema.optional(),
+  problems: z.array(quoteProblemSchema).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -1,0 +1,38 @@
+import * as z from "zod";
+import { idSchema } from "./common";
+
+export const notificationTypeSchema = z.enum([
+  "report_ready",
+  "documents_needed",
+  "refunded",
+]);
+export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+/** Fixed, because a lock screen is no place for anything from the tender. */
+export const NOTIFICATION_SENTENCES: Record<NotificationType, string> = {
+  report_ready: "Your report is ready.",
+  documents_needed: "Your check needs documents.",
+  refunded: "Your order was refunded.",
+};
+
+export const pushPayloadSchema = z.object({
+  checkId: idSchema,
+  type: notificationTypeSchema,
+});
+export type PushPayload = z.infer<typeof pushPayloadSchema>;
+
+export const notificationEventSchema = pushPayloadSchema.extend({
+  id: idSchema,
+});
+export type NotificationEvent = z.infer<typeof notificationEventSchema>;
+
+export const notificationListSchema = z.object({
+  events: z.array(notificationEventSchema),
+});
+
+export const deviceRequestSchema = z.object({
+  pushToken: z
+    .string()
+    .regex(/^[\w:.-]{1,400}$/, "Must be the token that the device was given"),
+  platform: z.literal("ios"),
+});

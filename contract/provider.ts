@@ -1,0 +1,105 @@
+import * as z from "zod";
+import { checkDetailSchema, checkSchema, countrySchema } from "./checks";
+import { idSchema, instantSchema } from "./common";
+import { emailSchema } from "./email";
+import { MAX_FINDINGS, MAX_PASSAGE_LENGTH, MAX_TITLE_LENGTH } from "./limits";
+import { categorySchema } from "./reports";
+
+const MAX_REFERENCE_LENGTH = 200;
+
+/** Kept as written. Only what no database or screen can hold is refused. */
+function text(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength, `Must be at most ${maxLength} characters`)
+    .refine((value) => !value.includes("\0"), "Must not hold a NUL character");
+}
+
+function filledText(maxLength: number): z.ZodString {
+  return text(maxLength).regex(/\S/, "Must not be empty");
+}
+
+/** Read in the tender country's zone by the server, which knows the country. */
+const wallTimeSchema = filledText(64).describe(
+  "ISO 8601 with an offset, or wall time in the tender country: 2027-03-15 15:00, 15.03.2027. 15:00",
+);
+
+const tenderFields = {
+  email: emailSchema,
+  country: z.string().trim().toUpperCase().pipe(countrySchema),
+  tenderTitle: filledText(MAX_TITLE_LENGTH),
+  authority: filledText(MAX_TITLE_LENGTH),
+  tenderRef: filledText(MAX_REFERENCE_LENGTH),
+  submissionDeadline: wallTimeSchema,
+  estimatedReadyAt: wallTimeSchema.nullish(),
+  retainUntil: wallTimeSchema.nullish(),
+};
+
+// Strict, so that a misspelt `retainUntil` or `unverified` is an error instead of a silent loss.
+export const newCheckSchema = z.strictObject({
+  orderRef: filledText(MAX_REFERENCE_LENGTH).trim().normalize(),
+  ...tenderFields,
+});
+export type NewCheck = z.infer<typeof newCheckSchema>;
+
+export const checkCorrectionSchema = z.strictObject(tenderFields).partial();
+export type CheckCorrection = z.infer<typeof checkCorrectionSchema>;
+
+export const newRequestSchema = z.strictObject({
+  label: filledText(MAX_TITLE_LENGTH),
+  note: text(MAX_PASSAGE_LENGTH).default(""),
+});
+export type NewRequest = z.infer<typeof newRequestSchema>;
+
+export const newFindingSchema = z.strictObject({
+  category: z.string().trim().toLowerCase().pipe(categorySchema),
+  title: filledText(MAX_TITLE_LENGTH),
+  documentName: filledText(MAX_TITLE_LENGTH),
+  page: z.int32().min(1, "Pages count from 1").nullable(),
+  quote: filledText(MAX_PASSAGE_LENGTH).nullable(),
+  recommendation: filledText(MAX_PASSAGE_LENGTH),
+  documentId: idSchema.toLowerCase().nullish(),
+  unverified: z.boolean().optional(),
+});
+export type NewFinding = z.infer<typeof newFindingSchema>;
+
+export const newReportSchema = z.strictObject({
+  findings: z
+    .array(newFindingSchema)
+    .max(MAX_FINDINGS, `A report holds at most ${MAX_FINDINGS} findings`),
+});
+
+export const dryRunAnswerSchema = z.object({
+  findings: z.int(),
+  verified: z.int(),
+});
+
+const providerFields = {
+  /** Null once its owner has deleted their data and only the legal record remains. */
+  email: z.string().nullable(),
+  retainUntil: instantSchema.nullable(),
+};
+
+export const providerCheckSchema = checkSchema.extend(providerFields);
+export type ProviderCheck = z.infer<typeof providerCheckSchema>;
+
+export const providerCheckDetailSchema =
+  checkDetailSchema.extend(providerFields);
+
+export const providerCheckListSchema = z.object({
+  checks: z.array(providerCheckSchema),
+  next: idSchema.nullable(),
+});
+
+export const deletionListSchema = z.object({
+  deletions: z.array(
+    z.object({
+      id: idSchema,
+      kind: z.enum(["check", "document"]),
+      checkId: idSchema,
+      deletedAt: instantSchema,
+    }),
+  ),
+  next: idSchema.nullable(),
+});
+export type DeletionList = z.infer<typeof deletionListSchema>;

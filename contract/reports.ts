@@ -1,0 +1,72 @@
+import * as z from "zod";
+import { idSchema, instantSchema } from "./common";
+
+export const categorySchema = z.enum([
+  "rejection_risk",
+  "to_check",
+  "in_order",
+]);
+export type Category = z.infer<typeof categorySchema>;
+
+export const tickSourceSchema = z.enum(["app", "web"]);
+export type TickSource = z.infer<typeof tickSourceSchema>;
+
+export const tickSchema = z.object({
+  fixed: z.boolean(),
+  updatedAt: instantSchema,
+  source: tickSourceSchema,
+});
+export type Tick = z.infer<typeof tickSchema>;
+
+export const tickRequestSchema = tickSchema.extend({
+  source: tickSourceSchema.default("app"),
+});
+
+export const tickAnswerSchema = tickSchema.extend({ findingId: idSchema });
+export type TickAnswer = z.infer<typeof tickAnswerSchema>;
+
+/** In fractions of the displayed page, from its top left. */
+export const boxSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+export type Box = z.infer<typeof boxSchema>;
+
+export const evidenceSchema = z.object({
+  documentId: idSchema,
+  verified: z.boolean(),
+  boxes: z.array(boxSchema),
+  /** The rest of a quote that runs on past the cited page. */
+  nextPageBoxes: z.array(boxSchema),
+  /** 0 where no page can be drawn: DOCX, XLSX, a locked or damaged PDF. */
+  pageCount: z.int(),
+});
+export type Evidence = z.infer<typeof evidenceSchema>;
+
+export const findingSchema = z.object({
+  id: idSchema,
+  category: categorySchema,
+  title: z.string(),
+  documentName: z.string(),
+  page: z.int().nullable(),
+  quote: z.string().nullable(),
+  recommendation: z.string(),
+  order: z.int(),
+  tick: tickSchema.nullable(),
+  evidence: evidenceSchema.nullable(),
+});
+export type Finding = z.infer<typeof findingSchema>;
+
+export const reportSchema = z.object({
+  id: idSchema,
+  checkId: idSchema,
+  publishedAt: instantSchema,
+  countRejection: z.int(),
+  countToCheck: z.int(),
+  countInOrder: z.int(),
+  tickVersion: z.int(),
+  findings: z.array(findingSchema),
+});
+export type Report = z.infer<typeof reportSchema>;
