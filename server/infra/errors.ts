@@ -1,0 +1,39 @@
+import type { ErrorBody, ErrorCode } from "@bidcheck/contract";
+
+type ErrorDetails = Omit<ErrorBody, "code" | "message">;
+
+/** A refusal that the caller is meant to read. Its message holds no text from a document. */
+export class ApiError extends Error {
+  readonly body: ErrorBody;
+
+  constructor(
+    code: ErrorCode,
+    message: string,
+    details: ErrorDetails = {},
+    cause?: unknown,
+  ) {
+    super(message, { cause });
+    this.body = { code, message, ...details };
+  }
+}
+
+/** Someone else's record answers exactly like an unknown one. */
+export function notFound(): ApiError {
+  return new ApiError("not_found", "There is no such record.");
+}
+
+export function invalidField(field: string, problem: string): ApiError {
+  return new ApiError("invalid_request", `${field}: ${problem}`, { field });
+}
+
+export function unavailable(cause: unknown): ApiError {
+  return new ApiError(
+    "unavailable",
+    "The service is briefly unavailable. Try again shortly.",
+    {},
+    cause,
+  );
+}
+
+/** A fault in settings or files that the operator can mend. It is printed without a stack. */
+export class OperatorError extends Error {}
