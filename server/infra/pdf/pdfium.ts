@@ -1,0 +1,113 @@
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { createContext, Script } from "node:vm";
+import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
+
+export type Pdfium = WrappedPdfiumModule & {
+  pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array; HEAPF64: Float64Array };
+};
+
+interface OpenDocument {
+  lib: Pdfium;
+  document: number;
+  /** A few bytes of PDFium's memory, for the results that it returns through pointers. */
+  scratch: number;
+}
+
+export interface OpenPage extends OpenDocument {
+  index: number;
+  page: number;
+}
+
+export interface Pdf {
+  /** 0 for a locked or damaged file. */
+  pageCount: number;
+  /** Null where the page does not exist, is damaged or passes a limit. */
+  withPage<T>(page: number, use: (page: OpenPage) => T): Promise<T | null>;
+}
+
+const SCRATCH_BYTES = 64;
+/** After this many pages have broken PDFium or passed a limit, the rest is not tried. */
+const MAX_FAULTS = 3;
+/** A step that had less of a processor than this was starved, not slow. */
+const FAIR_PROCESSOR_SHARE = 0.5;
+
+const stepContext = createContext({ step: undefined });
+const callStep = new Script("step()");
+let wasmBinary: Promise<ArrayBuffer> | undefined;
+
+/** Null when the file made the step crash, run out of memory or run out of time. */
+function runStep<T>(step: () => T, timeout: number): T | null {
+  const before = process.cpuUsage();
+  try {
+    // Only a script's timeout can interrupt a synchronous call into WebAssembly.
+    stepContext.step = step;
+    return callStep.runInContext(stepContext, { timeout });
+  } catch (error) {
+    const { code, name } = error as NodeJS.ErrnoException;
+    if (code === "ERR_SCRIPT_EXECUTION_TIMEOUT") {
+      const { user, system } = process.cpuUsage(before);
+      if ((user + system) / 1000 >= timeout * FAIR_PROCESSOR_SHARE) return null;
+    }
+    // A trap or abort in WebAssembly, or its stack overflowing.
+    if (name === "RuntimeError" || name === "RangeError") return null;
+    throw error;
+  } finally {
+    stepContext.step = undefined;
+  }
+}
+
+// Each document gets an instance of its own, so that nothing of one file can reach another.
+async function load(
+  bytes: Uint8Array,
+  stepMs: number,
+): Promise<(OpenDocument & { pageCount: number }) | null> {
+  wasmBinary ??= readFile(
+    createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"),
+  ).then((file) => new Uint8Array(file).buffer);
+  const lib = (await init({ wasmBinary: await wasmBinary })) as Pdfium;
+  lib.PDFiumExt_Init();
+  const scratch = lib.pdfium.wasmExports.malloc(SCRATCH_BYTES);
+  const start = lib.pdfium.wasmExports.malloc(bytes.length);
+  if (!start) throw new Error("PDFium has no memory for the file");
+  lib.pdfium.HEAPU8.set(bytes, start);
+
+  return runStep(() => {
+    const document = lib.FPDF_LoadMemDocument(start, bytes.length, "");
+    if (!document) return null;
+    const pageCount = lib.FPDF_GetPageCount(document);
+    return { lib, document, scratch, pageCount };
+  }, stepMs);
+}
+
+export async function openPdf(bytes: Uint8Array, stepMs: number): Promise<Pdf> {
+  let open = await load(bytes, stepMs);
+  const pageCount = open?.pageCount ?? 0;
+  let faults = 0;
+
+  return {
+    pageCount,
+    async withPage(number, use) {
+      const exists =
+        Number.isInteger(number) && number >= 1 && number <= pageCount;
+      if (!exists || faults >= MAX_FAULTS) return null;
+      open ??= await load(bytes, stepMs);
+      const loaded = open;
+      const done =
+        loaded &&
+        runStep(() => {
+          const index = number - 1;
+          const page = loaded.lib.FPDF_LoadPage(loaded.document, index);
+          if (!page) return { value: null };
+          const value = use({ ...loaded, index, page });
+          loaded.lib.FPDF_ClosePage(page);
+          return { value };
+        }, stepMs);
+      if (done) return done.value;
+      // An interrupted instance cannot be trusted again.
+      open = null;
+      faults += 1;
+      return null;
+    },
+  };
+}

@@ -1,0 +1,116 @@
+import { createRequire } from "node:module";
+import { availableParallelism, tmpdir } from "node:os";
+import { fileURLToPath, pathToFileURL } from "node:url";
+import workerpool, { type Pool } from "workerpool";
+import { ApiError } from "../errors";
+import type { Jobs } from "./worker";
+
+export interface PoolLimits {
+  workers: number;
+  waitingJobs: number;
+  /** For a whole job, its wait in the queue included. */
+  jobMs: number;
+  /** For opening a PDF, or reading or drawing one page. */
+  stepMs: number;
+  idleMs: number;
+  /** For PDFium, and as much again for JavaScript. */
+  memoryMegabytes: number;
+}
+
+export const DEFAULT_LIMITS: PoolLimits = {
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
+  waitingJobs: 64,
+  jobMs: 120_000,
+  stepMs: 10_000,
+  idleMs: 30_000,
+  memoryMegabytes: 768,
+};
+
+const WASM_PAGES_PER_MEGABYTE = 16;
+/** Steady traffic never leaves the pool idle, so older workers end at its next pause. */
+const WORKER_LIFETIME_MS = 5 * 60_000;
+
+export interface WorkerPool {
+  run<Name extends keyof Jobs>(
+    name: Name,
+    ...args: Parameters<Jobs[Name]>
+  ): Promise<Awaited<ReturnType<Jobs[Name]>>>;
+  close(): Promise<void>;
+}
+
+// Processes, not threads: only they can cap WebAssembly memory and contain a native crash.
+function startPool(limits: PoolLimits): Pool {
+  const tsx = pathToFileURL(createRequire(import.meta.url).resolve("tsx"));
+  return workerpool.pool(fileURLToPath(new URL("worker.ts", import.meta.url)), {
+    workerType: "process",
+    maxWorkers: limits.workers,
+    maxQueueSize: limits.waitingJobs,
+    // Piped and dropped, since a library's warning could quote a document.
+    emitStdStreams: true,
+    forkArgs: [String(limits.stepMs)],
+    forkOpts: {
+      serialization: "advanced",
+      // What parses strangers' files gets none of the server's keys.
+      env: { TMPDIR: tmpdir() },
+      execArgv: [
+        `--import=${tsx}`,
+        `--max-old-space-size=${limits.memoryMegabytes}`,
+        `--wasm-max-mem-pages=${limits.memoryMegabytes * WASM_PAGES_PER_MEGABYTE}`,
+      ],
+    },
+  });
+}
+
+export function createWorkerPool(limits: PoolLimits): WorkerPool {
+  let current: { pool: Pool; startedAt: number } | undefined;
+  let unfinished = 0;
+  let closed = false;
+  let idleTimer: NodeJS.Timeout | undefined;
+  let ending: Promise<unknown> = Promise.resolve();
+
+  function endWorkers(): void {
+    clearTimeout(idleTimer);
+    ending = Promise.allSettled([ending, current?.pool.terminate(true)]).then(
+      () => undefined,
+    );
+    current = undefined;
+  }
+
+  function rest(): void {
+    if (!current) return;
+    if (Date.now() - current.startedAt > WORKER_LIFETIME_MS) endWorkers();
+    else idleTimer = setTimeout(endWorkers, limits.idleMs);
+  }
+
+  return {
+    async run(name, ...args) {
+      let deadline: NodeJS.Timeout | undefined;
+      clearTimeout(idleTimer);
+      unfinished += 1;
+      try {
+        if (closed) throw new Error("The PDF workers are closed");
+        current ??= { pool: startPool(limits), startedAt: Date.now() };
+        const job = current.pool.exec(name, args);
+        deadline = setTimeout(() => job.cancel(), limits.jobMs);
+        return await job;
+      } catch (cause) {
+        // A job answers for a bad file itself, so whatever is thrown is our own trouble.
+        throw new ApiError(
+          "unavailable",
+          "Documents cannot be processed right now. Try again shortly.",
+          {},
+          cause,
+        );
+      } finally {
+        clearTimeout(deadline);
+        unfinished -= 1;
+        if (unfinished === 0) rest();
+      }
+    },
+    async close() {
+      closed = true;
+      endWorkers();
+      await ending;
+    },
+  };
+}

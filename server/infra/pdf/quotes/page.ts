@@ -1,0 +1,85 @@
+import type { Box } from "@bidcheck/contract";
+
+/** In points from the top left of the page, turned so that its text is upright. */
+export interface Rect {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export interface Word extends Rect {
+  text: string;
+}
+
+export interface PageText {
+  /** In the order in which the file draws them. */
+  words: Word[];
+  width: number;
+  height: number;
+  /** Quarter turns clockwise from upright text to the page as it is shown. */
+  turns: number;
+  /** The page shows writing that `words` lacks, so a quote that is missing may still be right. */
+  hidesText: boolean;
+}
+
+export function heightOf(rect: Rect): number {
+  return rect.bottom - rect.top;
+}
+
+export function onOneLine(a: Rect, b: Rect): boolean {
+  const shared = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+  return shared > Math.min(heightOf(a), heightOf(b)) / 2;
+}
+
+/** Whether `next` follows on the same line, no further off than `lineHeights`. */
+export function follows(rect: Rect, next: Rect, lineHeights: number): boolean {
+  return (
+    onOneLine(rect, next) &&
+    next.right > rect.left &&
+    next.left - rect.right < heightOf(next) * lineHeights
+  );
+}
+
+export function enclose(a: Rect, b: Rect): Rect {
+  return {
+    left: Math.min(a.left, b.left),
+    top: Math.min(a.top, b.top),
+    right: Math.max(a.right, b.right),
+    bottom: Math.max(a.bottom, b.bottom),
+  };
+}
+
+function shownBox(rect: Rect, page: PageText): Box {
+  const margins = [
+    rect.left / page.width,
+    rect.top / page.height,
+    1 - rect.right / page.width,
+    1 - rect.bottom / page.height,
+  ];
+  const margin = (side: number): number =>
+    Math.max(0, margins[(side - page.turns + 4) % 4] ?? 0);
+  const round = (value: number): number => Math.floor(value * 1e4) / 1e4;
+  return {
+    x: round(margin(0)),
+    y: round(margin(1)),
+    width: round(1 - margin(0) - margin(2)),
+    height: round(1 - margin(1) - margin(3)),
+  };
+}
+
+/** One box for each unbroken stretch of a line. */
+export function highlight(passages: Word[][], page: PageText): Box[] {
+  return passages.flatMap((words) => {
+    const stretches: Rect[] = [];
+    for (const word of words) {
+      const last = stretches.at(-1);
+      if (last && follows(last, word, 2)) {
+        stretches[stretches.length - 1] = enclose(last, word);
+      } else {
+        stretches.push(word);
+      }
+    }
+    return stretches.map((rect) => shownBox(rect, page));
+  });
+}

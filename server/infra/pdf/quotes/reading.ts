@@ -1,0 +1,96 @@
+import { type Comparable, toComparable } from "./comparable";
+import { follows, onOneLine, type Word } from "./page";
+
+/** Words, already folded, in one of the orders in which somebody might read them. */
+export interface Reading extends Comparable {
+  words: Word[];
+  /** Where each word starts in the text that `starts` and `ends` refer to. */
+  offsets: number[];
+  /** How many of the words are on the first page. */
+  firstPageWords: number;
+}
+
+/** The words of each part of a quote, on the page where it starts and on the next. */
+export interface Match {
+  onPage: Word[][];
+  onNextPage: Word[][];
+}
+
+function gapBetween(word: Word, next: Word | undefined): string {
+  if (!next || !onOneLine(word, next)) return "\n";
+  return follows(word, next, 0.6) ? " " : "\t";
+}
+
+export function createReading(page: Word[], nextPage: Word[] = []): Reading {
+  const offsets: number[] = [];
+  let text = "";
+  for (const words of [page, nextPage]) {
+    words.forEach((word, index) => {
+      offsets.push(text.length);
+      text += word.text + gapBetween(word, words[index + 1]);
+    });
+  }
+  return {
+    ...toComparable(text),
+    words: page.concat(nextPage),
+    offsets,
+    firstPageWords: page.length,
+  };
+}
+
+/** The first place from `from` on, or the last one up to it, where a part stands as whole words. */
+function findPart(
+  { key, starts, ends }: Comparable,
+  part: string,
+  from: number,
+  direction: 1 | -1,
+): number {
+  const search = (at: number): number => {
+    if (direction === 1) return key.indexOf(part, at);
+    return at < 0 ? -1 : key.lastIndexOf(part, at);
+  };
+  let at = search(from);
+  while (at >= 0 && !(starts.has(at) && ends.has(at + part.length))) {
+    at = search(at + direction);
+  }
+  return at;
+}
+
+/** The range of words of each part, or null. */
+function findParts(
+  reading: Reading,
+  parts: string[],
+): [number, number][] | null {
+  let end = 0;
+  for (const part of parts) {
+    const at = findPart(reading, part, end, 1);
+    if (at < 0) return null;
+    end = at + part.length;
+  }
+  const wordAt = (offset = 0): number =>
+    reading.offsets.findLastIndex((start) => start <= offset);
+  // Going back from the last part gives the tightest passage, not a first word's earliest use.
+  return parts
+    .toReversed()
+    .map((part): [number, number] => {
+      end = findPart(reading, part, end - part.length, -1);
+      const lastOffset = (reading.ends.get(end + part.length) ?? 1) - 1;
+      return [wordAt(reading.starts.get(end)), wordAt(lastOffset) + 1];
+    })
+    .reverse();
+}
+
+/** The quote's first occurrence that starts on the reading's first page. */
+export function findQuote(reading: Reading, parts: string[]): Match | null {
+  const { words, firstPageWords } = reading;
+  const ranges = findParts(reading, parts);
+  if (!ranges?.[0] || ranges[0][0] >= firstPageWords) return null;
+  return {
+    onPage: ranges.map(([from, to]) =>
+      words.slice(from, Math.min(to, firstPageWords)),
+    ),
+    onNextPage: ranges.map(([from, to]) =>
+      words.slice(Math.max(from, firstPageWords), to),
+    ),
+  };
+}
