@@ -1,4 +1,19 @@
-import { onOneLine, type Word } from "./page";
+import {
+  type Block,
+  enclose,
+  heightOf,
+  onOneLine,
+  type Rect,
+  stretchesOf,
+  type Word,
+} from "./page";
+
+// In line heights.
+const MAX_WORD_GAP = 0.7;
+const MAX_LINE_PITCH = 1.4;
+const MAX_SIZE_DIFFERENCE = 0.1;
+/** Ordering blocks takes quadratic time, and a page with more is a drawing rather than a table. */
+const MAX_PHRASES = 1000;
 
 /** The page's lines from top to bottom, each from left to right. */
 export function linesOf(words: Word[]): Word[][] {
@@ -14,7 +29,85 @@ export function linesOf(words: Word[]): Word[][] {
   return lines.map((line) => line.sort((a, b) => a.left - b.left));
 }
 
-/** The orders in which viewers copy a page, and people read it. The same kinds for every page. */
+function overlapAcross(a: Rect, b: Rect): boolean {
+  return a.left < b.right && b.left < a.right;
+}
+
+function continuesBelow(above: Rect, below: Rect): boolean {
+  const height = heightOf(below);
+  return (
+    overlapAcross(above, below) &&
+    below.bottom - above.bottom < height * MAX_LINE_PITCH &&
+    Math.abs(heightOf(above) - height) < height * MAX_SIZE_DIFFERENCE
+  );
+}
+
+/** Stacks the phrases that are set as the lines of one text. */
+function blocksOf(phrases: Block[]): Block[] {
+  const groups = phrases.map((_, index) => index);
+  const groupOf = (index: number): number => {
+    let root = index;
+    while (groups[root] !== root) root = groups[root] ?? root;
+    groups[index] = root;
+    return root;
+  };
+  phrases.forEach((phrase, index) => {
+    for (const [aboveIndex, above] of phrases.slice(0, index).entries()) {
+      if (continuesBelow(above, phrase))
+        groups[groupOf(index)] = groupOf(aboveIndex);
+    }
+  });
+
+  const blocks = new Map<number, Block>();
+  phrases.forEach((phrase, index) => {
+    const block = blocks.get(groupOf(index));
+    blocks.set(
+      groupOf(index),
+      block
+        ? { ...enclose(block, phrase), words: block.words.concat(phrase.words) }
+        : phrase,
+    );
+  });
+  return [...blocks.values()];
+}
+
+/** Each block after those that `precede` it. Where blocks precede each other, the higher wins. */
+function inOrder(
+  blocks: Block[],
+  precedes: (a: Block, b: Block) => boolean,
+): Word[] {
+  const waiting = new Set(blocks);
+  const ordered: Block[] = [];
+  const visit = (block: Block): void => {
+    waiting.delete(block);
+    for (const other of waiting) if (precedes(other, block)) visit(other);
+    ordered.push(block);
+  };
+  for (const block of waiting) visit(block);
+  return ordered.flatMap((block) => block.words);
+}
+
+function earlierInRows(a: Rect, b: Rect): boolean {
+  return a.bottom <= b.top || (a.right <= b.left && a.top < b.bottom);
+}
+
+function earlierInColumns(a: Rect, b: Rect): boolean {
+  return overlapAcross(a, b) ? a.top < b.top : a.right <= b.left;
+}
+
+/**
+ * The orders in which viewers copy a page and people read it: as drawn, line by line, cell by
+ * cell along the rows, and column by column.
+ */
 export function readingOrders(words: Word[]): Word[][] {
-  return [words, linesOf(words).flat()];
+  const byLines = linesOf(words).flat();
+  const phrases = stretchesOf(byLines, MAX_WORD_GAP);
+  if (phrases.length > MAX_PHRASES) return [words, byLines];
+  const blocks = blocksOf(phrases);
+  return [
+    words,
+    byLines,
+    inOrder(blocks, earlierInRows),
+    inOrder(blocks, earlierInColumns),
+  ];
 }

@@ -12,6 +12,11 @@ export interface Word extends Rect {
   text: string;
 }
 
+/** Words that belong together: part of a line, a table cell or a paragraph. */
+export interface Block extends Rect {
+  words: Word[];
+}
+
 export interface PageText {
   /** In the order in which the file draws them. */
   words: Word[];
@@ -22,6 +27,9 @@ export interface PageText {
   /** The page shows writing that `words` lacks, so a quote that is missing may still be right. */
   hidesText: boolean;
 }
+
+/** In line heights. Justified text stays one box, and distant cells do not. */
+const MAX_HIGHLIGHTED_GAP = 2;
 
 export function heightOf(rect: Rect): number {
   return rect.bottom - rect.top;
@@ -68,18 +76,23 @@ function shownBox(rect: Rect, page: PageText): Box {
   };
 }
 
+/** Joins the words that follow each other on a line, no further apart than `lineHeights`. */
+export function stretchesOf(words: Word[], lineHeights: number): Block[] {
+  const stretches: Block[] = [];
+  for (const word of words) {
+    const last = stretches.at(-1);
+    if (last && follows(last, word, lineHeights)) {
+      Object.assign(last, enclose(last, word)).words.push(word);
+    } else {
+      stretches.push({ ...enclose(word, word), words: [word] });
+    }
+  }
+  return stretches;
+}
+
 /** One box for each unbroken stretch of a line. */
 export function highlight(passages: Word[][], page: PageText): Box[] {
-  return passages.flatMap((words) => {
-    const stretches: Rect[] = [];
-    for (const word of words) {
-      const last = stretches.at(-1);
-      if (last && follows(last, word, 2)) {
-        stretches[stretches.length - 1] = enclose(last, word);
-      } else {
-        stretches.push(word);
-      }
-    }
-    return stretches.map((rect) => shownBox(rect, page));
-  });
+  return passages
+    .flatMap((words) => stretchesOf(words, MAX_HIGHLIGHTED_GAP))
+    .map((stretch) => shownBox(stretch, page));
 }
