@@ -1,0 +1,65 @@
+import { type Check, type Country, TENDER_ZONES } from "@bidcheck/contract";
+import { TZDate } from "@date-fns/tz";
+import { addDays, addHours, set } from "date-fns";
+import type { ProviderClient } from "../infra/providerClient";
+import { writeBidPdf } from "./bidPdf";
+import type { SampleOrder } from "./order";
+import { kindergartenFood } from "./orders/kindergartenFood";
+import { schoolRenovation } from "./orders/schoolRenovation";
+import { streetLighting } from "./orders/streetLighting";
+import { ordersWithoutReport } from "./orders/withoutReport";
+
+export const SAMPLE_EMAIL = "bidder@example.com";
+
+const ORDERS = [
+  schoolRenovation,
+  kindergartenFood,
+  streetLighting,
+  ...ordersWithoutReport,
+];
+const CLOSING_HOURS = [15, 12, 10];
+
+/** The last usual closing hour within so many days, so that the app shows exactly that many. */
+function closingTime(days: number, country: Country): string {
+  const limit = addHours(TZDate.tz(TENDER_ZONES[country].zone), days * 24);
+  const at = (day: Date, hours: number): Date =>
+    set(day, { hours, minutes: 0, seconds: 0, milliseconds: 0 });
+  const sameDay = CLOSING_HOURS.map((hours) => at(limit, hours)).find(
+    (time) => time <= limit,
+  );
+  return (
+    sameDay ?? at(addDays(limit, -1), Math.max(...CLOSING_HOURS))
+  ).toISOString();
+}
+
+async function loadOrder(
+  provider: ProviderClient,
+  order: SampleOrder,
+): Promise<void> {
+  const { tender, status } = order;
+  const { id } = await provider.json<Check>("POST", "/checks", {
+    ...tender,
+    email: SAMPLE_EMAIL,
+    submissionDeadline: closingTime(order.daysLeft, tender.country),
+    estimatedReadyAt:
+      status === "being_checked" ? closingTime(2, tender.country) : null,
+  });
+  const post = (path: string, body?: unknown): Promise<unknown> =>
+    provider.json("POST", `/checks/${id}/${path}`, body);
+
+  for (const [fileName, pages] of Object.entries(order.documents ?? {})) {
+    const pdf = new Blob([await writeBidPdf(pages, order.letterhead)]);
+    await provider.upload("POST", `/checks/${id}/documents`, pdf, fileName);
+  }
+  for (const request of order.requests ?? []) await post("requests", request);
+  if (status === "being_checked" || status === "report_ready")
+    await post("start");
+  if (status === "report_ready")
+    await post("report", { findings: order.findings });
+  if (status === "refunded") await post("refund");
+}
+
+/** Places the sample orders as a provider would, for `SAMPLE_EMAIL`, on a server without them. */
+export async function loadSamples(provider: ProviderClient): Promise<void> {
+  for (const order of ORDERS) await loadOrder(provider, order);
+}

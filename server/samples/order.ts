@@ -1,0 +1,23 @@
+import type { CheckStatus } from "@bidcheck/contract";
+import type {
+  NewCheck,
+  NewFinding,
+  NewRequest,
+} from "@bidcheck/contract/provider";
+import type { Letterhead } from "./bidPdf";
+
+/** Every company, authority, place and number in the samples is invented. */
+export interface SampleOrder {
+  tender: Pick<
+    NewCheck,
+    "orderRef" | "country" | "tenderTitle" | "authority" | "tenderRef"
+  >;
+  /** What the app shows when the samples are loaded. Negative for a deadline that has passed. */
+  daysLeft: number;
+  status: CheckStatus;
+  letterhead?: Letterhead;
+  /** The pages of each PDF, by file name. */
+  documents?: Record<string, string[]>;
+  requests?: NewRequest[];
+  findings?: NewFinding[];
+}
