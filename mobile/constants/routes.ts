@@ -1,0 +1,30 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type LegalTopic = "terms" | "privacy" | "disclaimer";
+
+/** On the web every parameter shows in the address bar, so they hold ids and nothing private. */
+export type Routes = {
+  SignIn: undefined;
+  CodeEntry: undefined;
+  Checks: undefined;
+  CheckDetail: { checkId: string };
+  Upload: { checkId: string; requestId: string };
+  Report: { checkId: string };
+  Finding: { checkId: string; findingId: string };
+  DocumentPage: { checkId: string; findingId: string };
+  ReportPdf: { checkId: string };
+  Settings: undefined;
+  DeleteData: undefined;
+  Legal: { topic: LegalTopic };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,23 @@
+import { DISCLAIMER } from "@bidcheck/contract";
+import { counted } from "@/utils/counted";
+
+export const common = {
+  appName: "Bid Checker",
+  disclaimer: DISCLAIMER,
+  back: "Back",
+  close: "Close",
+  cancel: "Cancel",
+  retry: "Try again",
+  loading: "Loading",
+  noConnection: "No connection",
+  loadFailed: "Couldn't load, try again",
+  loadFailedHint: "The fault is on our side. Nothing of yours is lost.",
+  offlineHint: "This will load as soon as you are back online.",
+  lastUpdated: (when: string): string => `Last updated ${when}`,
+  deadlinePassed: "Deadline passed",
+  dueToday: "Due today",
+  daysLeft: (days: number): string => `${counted(days, "day")} left`,
+  deadlineAt: (when: string, city: string): string => `${when} ${city} time`,
+  crashed: "Something went wrong",
+  crashedHint: "Your ticks are safe. No details were sent anywhere.",
+};

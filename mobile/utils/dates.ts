@@ -1,0 +1,34 @@
+// By path: the index of date-fns would bring all of it into the bundle.
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
+
+type Instant = string | number;
+
+/** "7 Jan 2027", in the phone's zone. */
+export function formatDate(at: Instant): string {
+  return format(new Date(at), "d MMM yyyy");
+}
+
+/** "7 Jan, 15:00" in the phone's zone, with the year when it is not the current one. */
+export function formatDateTime(at: Instant, now = Date.now()): string {
+  const date = new Date(at);
+  const thisYear = date.getFullYear() === new Date(now).getFullYear();
+  return format(date, thisYear ? "d MMM, HH:mm" : "d MMM yyyy, HH:mm");
+}
+
+/** "15:00" for today, otherwise with the date. */
+export function formatMoment(at: Instant, now = Date.now()): string {
+  const date = new Date(at);
+  return isSameDay(date, now) ? format(date, "HH:mm") : formatDateTime(at, now);
+}
+
+/**
+ * "Thu 7 Jan, 15:00" as the string spells it. The time never passes through the phone's zone,
+ * where it might not exist on the night that clocks change.
+ */
+export function formatWallTime(iso: string, now = Date.now()): string {
+  const [year = 0, month = 1, day] = iso.slice(0, 10).split("-").map(Number);
+  const noon = new Date(year, month - 1, day, 12);
+  const thisYear = year === new Date(now).getFullYear();
+  return `${format(noon, thisYear ? "EEE d MMM" : "EEE d MMM yyyy")}, ${iso.slice(11, 16)}`;
+}
