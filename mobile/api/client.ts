@@ -1,0 +1,83 @@
+import { SERVER_TIME_HEADER } from "@bidcheck/contract";
+import ky, { type Options } from "ky";
+import * as z from "zod";
+import { SERVER_URL } from "@/constants/server";
+import { noteServerTime } from "@/lib/serverClock";
+import { authorized } from "./authorized";
+import { ApiError, errorFromAnswer } from "./errors";
+
+// The web version's content security policy forbids eval, and Hermes gains nothing from it.
+z.config({ jitless: true });
+
+const FIRST_BYTE_MS = 20_000;
+const WHOLE_ANSWER_MS = 120_000;
+
+export type CallOptions = Pick<
+  Options,
+  "method" | "json" | "searchParams" | "timeout"
+> & { headers?: Record<string, string> };
+
+/** Turns a 2xx or 304 answer into a value. Whatever it throws counts as `unreachable`. */
+export type Reader<T> = (response: Response) => Promise<T>;
+
+export const json =
+  <T>(schema: z.ZodType<T>): Reader<T> =>
+  async (response) =>
+    schema.parse(await response.json());
+
+/** For answers without a body. A Wi-Fi login page also says 200, but not with our header. */
+export const nothing: Reader<void> = async (response) => {
+  if (!response.headers.has(SERVER_TIME_HEADER)) {
+    throw new ApiError("unreachable");
+  }
+};
+
+/** The full address of a path such as `checks/1`. */
+export function serverUrl(path: string): string {
+  return `${SERVER_URL}/${path}`;
+}
+
+/** A call that needs no sign-in. It rejects with an ApiError and nothing else. */
+export async function callPublic<T>(
+  path: string,
+  read: Reader<T>,
+  options: CallOptions = {},
+): Promise<T> {
+  // ky's own timeout ends with the headers; a body can stall too.
+  const stall = new AbortController();
+  const timer = setTimeout(() => stall.abort(), WHOLE_ANSWER_MS);
+  const sentAt = Date.now();
+  try {
+    const response = await ky(serverUrl(path), {
+      timeout: FIRST_BYTE_MS,
+      retry: 0,
+      throwHttpErrors: false,
+      signal: stall.signal,
+      ...options,
+    });
+    const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
+    if (serverTime) noteServerTime(serverTime, sentAt, Date.now());
+    if (response.status >= 400) {
+      throw errorFromAnswer(response.status, await response.text());
+    }
+    return await read(response);
+  } catch (error) {
+    throw error instanceof ApiError ? error : new ApiError("unreachable");
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** A call as the signed-in user, refreshing the session when needed. */
+export function call<T>(
+  path: string,
+  read: Reader<T>,
+  options: CallOptions = {},
+): Promise<T> {
+  return authorized((bearer) =>
+    callPublic(path, read, {
+      ...options,
+      headers: { ...options.headers, ...bearer },
+    }),
+  );
+}

@@ -1,0 +1,15 @@
+import {
+  type Check,
+  type CheckDetail,
+  checkDetailSchema,
+  checkListSchema,
+} from "@bidcheck/contract";
+import { call, json } from "@/api/client";
+
+export const checksApi = {
+  list: async (): Promise<Check[]> =>
+    (await call("checks", json(checkListSchema))).checks,
+
+  detail: (checkId: string): Promise<CheckDetail> =>
+    call(`checks/${encodeURIComponent(checkId)}`, json(checkDetailSchema)),
+};

@@ -1,0 +1,115 @@
+import { CODE_LENGTH } from "@bidcheck/contract";
+import { useMutation } from "@tanstack/react-query";
+import { getStringAsync } from "expo-clipboard";
+import { useEffect, useRef, useState } from "react";
+import { describeError, hasCode, isTransient } from "@/api/errors";
+import { strings } from "@/constants/strings";
+import { sendCode, verifyCode } from "@/services/session";
+import { hasLapsed, resendWaitSeconds } from "@/services/session/codeTiming";
+import type { PendingCode } from "@/services/session/state";
+import { onReconnect } from "@/services/signals";
+import { findCode, nextEntry } from "@/utils/codeText";
+import { haptics } from "@/utils/haptics";
+import { useNow } from "./useNow";
+
+export interface CodeEntry {
+  entry: string;
+  verifying: boolean;
+  resending: boolean;
+  /** A new code has just been sent. */
+  resent: boolean;
+  /** This code cannot work any more, whatever is typed. */
+  spent: boolean;
+  wrong: boolean;
+  problem?: { title: string; hint?: string; retry?: () => void };
+  resendWait: number;
+  change(text: string): void;
+  paste(): void;
+  resend(): void;
+}
+
+export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
+  const now = useNow(250, Date.now);
+  const [entry, setEntry] = useState("");
+  const [pasteFailed, setPasteFailed] = useState(false);
+  // Autofill can send every change before one render, so handlers read these and not the state.
+  const latest = useRef("");
+  const inFlight = useRef(false);
+
+  const put = (digits: string): void => {
+    latest.current = digits;
+    setEntry(digits);
+  };
+
+  const verifying = useMutation({
+    mutationFn: (digits: string) => verifyCode(email, digits),
+    onSuccess: haptics.success,
+    onError(error) {
+      inFlight.current = false;
+      haptics.failure();
+      // A code that was never judged stays, to be sent again.
+      if (!isTransient(error)) put("");
+    },
+  });
+  const resending = useMutation({
+    mutationFn: () => sendCode(email),
+    onMutate: () => setPasteFailed(false),
+    onSuccess() {
+      put("");
+      verifying.reset();
+    },
+    onError: haptics.failure,
+  });
+
+  const submit = (): void => {
+    if (inFlight.current || latest.current.length < CODE_LENGTH) return;
+    inFlight.current = true;
+    verifying.mutate(latest.current);
+  };
+  useEffect(() => onReconnect(submit));
+
+  const spent = hasCode(verifying.error, "too_many_failures", "code_expired");
+  const enter = (digits: string): void => {
+    if (inFlight.current || digits === latest.current) return;
+    haptics.press();
+    put(digits);
+    setPasteFailed(false);
+    if (!resending.isPending) resending.reset();
+    submit();
+  };
+
+  const lapsed = hasLapsed(code, now);
+  const wrong = hasCode(verifying.error, "code_incorrect");
+  const problem = (): CodeEntry["problem"] => {
+    if (pasteFailed) return { title: strings.signIn.nothingToPaste };
+    if (resending.error) return { title: describeError(resending.error) };
+    if (lapsed && !verifying.isPending && !spent) {
+      return { title: strings.errors.codes.code_expired };
+    }
+    if (!verifying.error) return undefined;
+    const unjudged = entry.length === CODE_LENGTH;
+    return {
+      title: describeError(verifying.error),
+      hint: wrong && code.resent ? strings.signIn.useNewest : undefined,
+      retry: unjudged ? submit : undefined,
+    };
+  };
+
+  return {
+    entry,
+    verifying: verifying.isPending || verifying.isSuccess,
+    resending: resending.isPending,
+    resent: resending.isSuccess,
+    spent: spent || lapsed,
+    wrong: wrong && entry === "",
+    problem: problem(),
+    resendWait: resendWaitSeconds(code, now),
+    change: (text) => enter(nextEntry(latest.current, text)),
+    async paste() {
+      const found = findCode(await getStringAsync().catch(() => ""));
+      if (found) enter(found);
+      else setPasteFailed(true);
+    },
+    resend: () => resending.mutate(),
+  };
+}

@@ -1,0 +1,10 @@
+import { watchDevice } from "./deviceSignals";
+import { followChecks } from "./localData";
+import { restoreSession } from "./session/lifecycle";
+
+/** Starts what runs for as long as the app does. It needs no network. */
+export function launch(): void {
+  watchDevice();
+  followChecks();
+  void restoreSession();
+}

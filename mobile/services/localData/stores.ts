@@ -1,0 +1,8 @@
+import { cachedQueries } from "./cachedQueries";
+import type { LocalData } from "./types";
+
+/** Every holder of the user's data on the device. Sign-out, expiry and deletion wipe this list. */
+export const LOCAL_STORES: readonly LocalData[] = [
+  // The cache comes first: the others may read it as they load.
+  cachedQueries,
+];

@@ -1,0 +1,168 @@
+import type { Tokens } from "@bidcheck/contract";
+import { type Credentials, setCredentials } from "@/api/authorized";
+import { authApi } from "@/api/endpoints/auth";
+import { hasCode } from "@/api/errors";
+import { vault } from "@/lib/storage/vault";
+import { loadLocalData, wipeLocalData } from "@/services/localData";
+import type { WipeReason } from "@/services/localData/types";
+import { onForeground } from "@/services/signals";
+import { type Farewell, sessionStore } from "./state";
+import {
+  NO_SESSION,
+  readSession,
+  type StoredSession,
+  writeSession,
+} from "./stored";
+
+let session = NO_SESSION;
+let credentials: Credentials | undefined;
+/** The vault refused the last write, so memory is ahead of it. */
+let unsaved = false;
+let lastChange: Promise<unknown> = Promise.resolve();
+
+export function currentSession(): StoredSession {
+  return session;
+}
+
+/** Changes run one after another, so that a sign-in never overlaps the wipe before it. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const done = lastChange.then(change);
+  lastChange = done.catch(() => {});
+  return done;
+}
+
+async function save(next: StoredSession): Promise<void> {
+  session = next;
+  unsaved = await writeSession(next).then(
+    () => false,
+    () => true,
+  );
+}
+
+function show(farewell?: Farewell): void {
+  const { email, code, tokens } = session;
+  const phase = tokens ? "signedIn" : "signedOut";
+  sessionStore.setState({ phase, email, code, farewell }, true);
+}
+
+function disconnect(): void {
+  credentials = undefined;
+  setCredentials(undefined);
+}
+
+async function open(email: string, first: Tokens): Promise<void> {
+  let renewal: Promise<void> | undefined;
+  const tokens = (): Tokens => (credentials === own && session.tokens) || first;
+
+  const renew = async (refused: string): Promise<void> => {
+    await catchUp();
+    if (credentials !== own || tokens().accessToken !== refused) return;
+    try {
+      const renewed = await authApi.refresh(tokens().refreshToken);
+      await inTurn(async () => {
+        if (credentials === own) await save({ email, tokens: renewed });
+      });
+    } catch (error) {
+      // Only our server's own refusal ends a session, never a failure to reach it.
+      if (credentials === own && hasCode(error, "session_expired")) {
+        void endSession("expiry", { reason: "expiry" });
+      }
+      throw error;
+    }
+  };
+
+  const own: Credentials = {
+    accessToken: () => tokens().accessToken,
+    renew(refused) {
+      renewal ??= vault
+        .exclusively(() => renew(refused))
+        .finally(() => {
+          renewal = undefined;
+        });
+      return renewal;
+    },
+    accountDeleted() {
+      if (credentials !== own) return;
+      void endSession("deletion", { reason: "deletion" });
+    },
+  };
+  credentials = own;
+  setCredentials(own);
+  await loadLocalData();
+  show();
+}
+
+/** Follows what the vault holds: at launch, once it is unlocked, and after another tab changed it. */
+export function catchUp(): Promise<void> {
+  return inTurn(async () => {
+    if (unsaved) return save(session);
+    const { phase, farewell } = sessionStore.getState();
+    const launching = phase === "starting" || phase === "locked";
+    const stored = await readSession().catch(() => undefined);
+    if (!stored) {
+      if (launching) sessionStore.setState({ phase: "locked" });
+      return;
+    }
+
+    const before = session;
+    session = stored;
+    if (before.tokens && stored.tokens && before.email === stored.email) return;
+    if (before.tokens) disconnect();
+    if (stored.tokens) {
+      if (before.tokens) {
+        sessionStore.setState({ phase: "starting" });
+        await wipeLocalData("sign-out");
+      }
+      return open(stored.email, stored.tokens);
+    }
+    // A tab that is already at Sign-in keeps the address that it is working on.
+    if (!launching && !before.tokens) {
+      session = { ...before, awaited: stored.awaited };
+      return;
+    }
+    show(stored.awaited ? { reason: "expiry" } : farewell);
+    await wipeLocalData(stored.awaited ? "expiry" : "sign-out");
+  });
+}
+
+export function restoreSession(): Promise<void> {
+  vault.watch(catchUp);
+  onForeground(catchUp);
+  return catchUp();
+}
+
+/** Remembers the address and its code, so that Code entry survives a restart. */
+export function awaitCode(
+  email: string,
+  code: StoredSession["code"],
+): Promise<void> {
+  return inTurn(async () => {
+    if (session.tokens) return;
+    await save({ email, code, awaited: session.awaited });
+    show();
+  });
+}
+
+export function beginSession(email: string, tokens: Tokens): Promise<void> {
+  return inTurn(async () => {
+    if (session.tokens) return;
+    if (session.awaited !== email) await wipeLocalData("sign-out");
+    await save({ email, tokens });
+    await open(email, tokens);
+  });
+}
+
+/** Ends the session on this device. The vault goes first: a launch that finds it empty wipes again. */
+export function endSession(
+  reason: WipeReason,
+  farewell?: Farewell,
+): Promise<void> {
+  disconnect();
+  return inTurn(async () => {
+    disconnect();
+    const { email } = session;
+    await save(reason === "expiry" ? { email, awaited: email } : NO_SESSION);
+    show(farewell);
+    await wipeLocalData(reason);
+  });
+}
