@@ -1,0 +1,20 @@
+import type { CheckStatus } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { Chip } from "@/components/common/Chip";
+import type { IconName } from "@/components/common/Icon";
+import { strings } from "@/constants/strings";
+import type { Tone } from "@/constants/theme";
+
+export const STATUS_LOOKS: Record<CheckStatus, { tone: Tone; icon: IconName }> =
+  {
+    waiting_for_documents: { tone: "waiting", icon: "upload" },
+    being_checked: { tone: "progress", icon: "search" },
+    report_ready: { tone: "done", icon: "check" },
+    refunded: { tone: "neutral", icon: "rotate-ccw" },
+  };
+
+export function StatusChip({ status }: { status: CheckStatus }): ReactElement {
+  return (
+    <Chip label={strings.checks.status[status]} {...STATUS_LOOKS[status]} />
+  );
+}

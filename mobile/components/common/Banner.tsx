@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { TONES, type Tone } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface Props {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  /** For news, such as a failure: screen readers speak it as it appears. */
+  announce?: boolean;
+}
+
+export function Banner({
+  title,
+  message,
+  icon = "info",
+  tone = "neutral",
+  action,
+  announce = false,
+}: Props): ReactElement {
+  useAnnouncement(announce ? `${title} ${message ?? ""}`.trim() : undefined);
+  const { tint, color } = TONES[tone];
+  return (
+    <View
+      role={announce ? "alert" : undefined}
+      className={`flex-row gap-3 rounded-2xl px-4 py-3 ${tint}`}
+    >
+      <View className="pt-0.5">
+        <Icon name={icon} size={16} color={color} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="smallStrong" tone={tone === "neutral" ? "ink" : tone}>
+          {title}
+        </Text>
+        {message ? <Text variant="small">{message}</Text> : null}
+        {action && (
+          <Pressable
+            role="button"
+            onPress={action.onPress}
+            className="-mb-3 -mt-1 min-h-11 max-w-full justify-center self-start pr-4 active:opacity-60"
+          >
+            <Text variant="smallStrong" className="underline">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}

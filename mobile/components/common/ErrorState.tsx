@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { describeError, hasCode } from "@/api/errors";
+import { strings } from "@/constants/strings";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+interface Props {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** A load that failed with nothing cached to show instead. */
+export function ErrorState({ error, onRetry }: Props): ReactElement {
+  const { common } = strings;
+  const offline = hasCode(error, "unreachable");
+  if (hasCode(error, "not_found", "refunded", "removed")) {
+    return (
+      <EmptyState icon="slash" tone="neutral" title={describeError(error)} />
+    );
+  }
+  return (
+    <EmptyState
+      icon={offline ? "wifi-off" : "alert-triangle"}
+      tone="neutral"
+      title={offline ? common.noConnection : common.loadFailed}
+      message={offline ? common.offlineHint : common.loadFailedHint}
+    >
+      <Button
+        variant="secondary"
+        icon="refresh-cw"
+        label={common.retry}
+        onPress={onRetry}
+      />
+    </EmptyState>
+  );
+}

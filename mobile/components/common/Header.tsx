@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { strings } from "@/constants/strings";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export interface HeaderProps {
+  title: string;
+  /** One line; what does not fit is cut. */
+  subtitle?: string;
+  /** False on the first screen of a stack. */
+  back?: boolean;
+  /** Icon buttons at the right. */
+  action?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  back = true,
+  action,
+}: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      {back && (
+        <IconButton
+          icon="arrow-left"
+          label={strings.common.back}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      {/* It never scrolls away, so its text grows less than the content's. */}
+      <View className="flex-1">
+        <Text
+          variant="title"
+          level={1}
+          maxFontSizeMultiplier={1.25}
+          className="web:text-[min(1.5rem,30px)] web:leading-[1.3]"
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={2}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { Children, Fragment, type ReactElement, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { colors, type Tone } from "@/constants/theme";
+import { Card, Divider } from "./Card";
+import { Icon, type IconName, IconTile } from "./Icon";
+import { Text } from "./Text";
+
+interface RowProps {
+  label: string;
+  hint?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Makes the whole row a button, with a chevron unless `trailing` is given. */
+  onPress?: () => void;
+  trailing?: ReactNode;
+}
+
+export function Row({
+  label,
+  hint,
+  icon,
+  tone,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" color={colors.outline} />,
+}: RowProps): ReactElement {
+  const layout = "min-h-14 flex-row items-center gap-3 px-4 py-3";
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={tone} />}
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{label}</Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`${layout} active:opacity-60`}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View className={layout}>{content}</View>
+  );
+}
+
+interface GroupProps {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+/** Rows in one card, with hairlines between them, under a small uppercase label. */
+export function Group({ title, footnote, children }: GroupProps): ReactElement {
+  return (
+    <View className="gap-2">
+      {title && (
+        <Text variant="overline" tone="muted" level={2} className="px-1 pt-1">
+          {title}
+        </Text>
+      )}
+      <Card flush>
+        {(Children.toArray(children) as ReactElement[]).map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+      {footnote && (
+        <Text variant="small" tone="muted" className="px-1">
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { CODE_LENGTH } from "@bidcheck/contract";
+import { type ReactElement, useState } from "react";
+import { TextInput, View } from "react-native";
+import { Pulse } from "@/components/common/Pulse";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+
+const PLACES = [...Array(CODE_LENGTH).keys()];
+
+interface Props {
+  entry: string;
+  onChangeText: (text: string) => void;
+  invalid: boolean;
+}
+
+/** One real input, unseen, over six drawn boxes: autofill, paste and VoiceOver see a plain field. */
+export function CodeBoxes({
+  entry,
+  onChangeText,
+  invalid,
+}: Props): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const resting = invalid ? "border-accent" : "border-outline";
+  return (
+    <View>
+      <View aria-hidden className="flex-row gap-2">
+        {PLACES.map((place) => {
+          const active = focused && place === entry.length;
+          return (
+            <View
+              key={place}
+              className={`min-h-14 flex-1 items-center justify-center rounded-xl ${active ? "border-2 border-ink" : `border ${resting}`} ${invalid ? "bg-accent/5" : "bg-paper"}`}
+            >
+              {active ? (
+                <Pulse to={0.1} durationMs={550}>
+                  <View className="h-6 w-0.5 rounded-full bg-accent" />
+                </Pulse>
+              ) : (
+                <Text variant="title" maxFontSizeMultiplier={1.8}>
+                  {entry[place]}
+                </Text>
+              )}
+            </View>
+          );
+        })}
+      </View>
+      {/* No maxLength: it would cut a pasted "012 345" before it is cleaned. */}
+      <TextInput
+        autoFocus
+        caretHidden
+        aria-label={strings.signIn.codeLabel}
+        aria-invalid={invalid}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        textContentType="oneTimeCode"
+        autoCorrect={false}
+        selectionColor="transparent"
+        value={entry}
+        onChangeText={onChangeText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        // Tiny text keeps every tap to its right, so the caret is always after the last digit.
+        className="absolute inset-0 text-[1px] text-transparent web:text-[16px] web:opacity-0 web:[text-indent:-200px]"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { Banner } from "@/components/common/Banner";
+import { Button } from "@/components/common/Button";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { useCodeEntry } from "@/hooks/useCodeEntry";
+import { useOnline } from "@/hooks/useOnline";
+import type { PendingCode } from "@/services/session/state";
+import { FormCard } from "./Backdrop";
+import { CodeBoxes } from "./CodeBoxes";
+import { OfflineBanner } from "./OfflineBanner";
+
+interface Props {
+  email: string;
+  code: PendingCode;
+}
+
+export function CodeForm({ email, code }: Props): ReactElement {
+  const text = strings.signIn;
+  const online = useOnline();
+  const form = useCodeEntry(email, code);
+  const { problem, spent, resendWait } = form;
+  const resendLabel = spent ? text.sendNew : text.resend;
+
+  return (
+    <>
+      <FormCard>
+        <CodeBoxes
+          entry={form.entry}
+          onChangeText={form.change}
+          invalid={form.wrong}
+        />
+        {!online && <OfflineBanner />}
+        {online && problem && (
+          <Banner
+            announce
+            icon="alert-circle"
+            tone="accent"
+            title={problem.title}
+            message={problem.hint}
+            action={
+              problem.retry && {
+                label: strings.common.retry,
+                onPress: problem.retry,
+              }
+            }
+          />
+        )}
+        {online && !problem && form.resent && (
+          <Banner announce icon="send" tone="done" title={text.resent} />
+        )}
+        {!spent && (
+          <Button
+            variant="quiet"
+            icon="clipboard"
+            label={form.verifying ? text.verifying : text.paste}
+            busy={form.verifying}
+            onPress={form.paste}
+          />
+        )}
+        <Button
+          variant={spent ? "primary" : "secondary"}
+          label={resendWait > 0 ? text.resendIn(resendWait) : resendLabel}
+          disabled={resendWait > 0 || !online || form.verifying}
+          busy={form.resending}
+          onPress={form.resend}
+        />
+      </FormCard>
+      <Text variant="small" tone="muted" className="px-4 text-center">
+        {text.codeHint}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { codeRequestSchema } from "@bidcheck/contract";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { describeError, hasCode } from "@/api/errors";
+import { Banner } from "@/components/common/Banner";
+import { Button } from "@/components/common/Button";
+import { TextField } from "@/components/common/TextField";
+import { strings } from "@/constants/strings";
+import { useOnline } from "@/hooks/useOnline";
+import { bringOwnCode, sendCode } from "@/services/session";
+import { haptics } from "@/utils/haptics";
+import { suggestEmail } from "@/utils/suggestEmail";
+import { FormCard } from "./Backdrop";
+import { OfflineBanner } from "./OfflineBanner";
+
+interface Props {
+  initialEmail: string;
+  onCodeAwaited: () => void;
+}
+
+export function EmailForm({
+  initialEmail,
+  onCodeAwaited,
+}: Props): ReactElement {
+  const text = strings.signIn;
+  const online = useOnline();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const { field, fieldState } = useController({ control, name: "email" });
+  const sending = useMutation({
+    mutationFn: sendCode,
+    onSuccess: onCodeAwaited,
+    onError: haptics.failure,
+  });
+
+  const submit = handleSubmit(({ email }) => {
+    if (online && !sending.isPending) sending.mutate(email);
+  }, haptics.failure);
+  const change = (email: string): void => {
+    if (sending.isError) sending.reset();
+    field.onChange(email);
+  };
+  const suggestion = suggestEmail(field.value);
+
+  return (
+    <FormCard>
+      <TextField
+        ref={field.ref}
+        label={text.emailLabel}
+        icon="mail"
+        hint={text.emailHint}
+        error={fieldState.error?.message}
+        placeholder={text.emailPlaceholder}
+        value={field.value}
+        onChangeText={change}
+        onBlur={field.onBlur}
+        onSubmitEditing={() => submit()}
+        inputMode="email"
+        autoComplete="email"
+        textContentType="emailAddress"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      {online && sending.isError && (
+        <Banner
+          announce
+          icon="alert-circle"
+          tone="accent"
+          title={describeError(sending.error)}
+          action={
+            hasCode(sending.error, "rate_limited")
+              ? {
+                  label: text.haveCode,
+                  onPress: () =>
+                    bringOwnCode(sending.variables).then(onCodeAwaited),
+                }
+              : undefined
+          }
+        />
+      )}
+      {suggestion && (
+        <Button
+          variant="quiet"
+          icon="edit-3"
+          label={text.suggestion(suggestion)}
+          onPress={() => change(suggestion)}
+        />
+      )}
+      {!online && <OfflineBanner />}
+      <Button
+        label={text.sendCode}
+        disabled={!online}
+        busy={sending.isPending}
+        onPress={() => submit()}
+      />
+    </FormCard>
+  );
+}
