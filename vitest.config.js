@@ -2,6 +2,11 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    projects: ["contract", "server/vitest.config.js"],
+    projects: [
+      "contract",
+      "server/vitest.config.js",
+      "mobile/vitest.config.js",
+      "e2e/vitest.config.js",
+    ],
   },
 });

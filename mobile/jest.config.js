@@ -1,0 +1,18 @@
+const preset = require("jest-expo/ios/jest-preset");
+
+const { watchPlugins: _, ...ios } = preset;
+const [untransformed, ...alsoIgnored] = preset.transformIgnorePatterns;
+
+module.exports = {
+  ...ios,
+  testMatch: ["**/*.ios.test.{js,ts,tsx}"],
+  moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/ios/"],
+  transformIgnorePatterns: [
+    untransformed.replace("(?!(", "(?!(ky|nativewind|@shopify/flash-list|"),
+    ...alsoIgnored,
+  ],
+  setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,65 @@
+/**
+ * The phone that the fakes of the native modules act on. It lives on the global object because it
+ * outlasts the app: `startApp` loads every module anew, as a launch does.
+ */
+function newPhone() {
+  return {
+    storage: new Map(),
+    /** In characters. */
+    storageLimit: Number.POSITIVE_INFINITY,
+    keychain: new Map(),
+    keychainLocked: false,
+    online: true,
+    clipboard: "",
+    haptics: [],
+    announcements: [],
+    splashHidden: false,
+    /** Every request that left the phone, as "POST /auth/refresh". */
+    requests: [],
+    /** Set to `(request, forward) => Response` to stand between the app and the server. */
+    intercept: undefined,
+    /** The running app. A killed one is never answered again. */
+    process: { alive: true, onNetwork: new Set(), onAppState: new Set() },
+  };
+}
+
+globalThis.phone ??= newPhone();
+const { phone } = globalThis;
+
+function resetPhone() {
+  Object.assign(phone, newPhone());
+}
+
+/** Wraps a native module's async functions so that they hang once the app that loaded them is killed. */
+function whileAlive(functions) {
+  const { process } = phone;
+  const never = new Promise(() => {});
+  const guard =
+    (call) =>
+    async (...args) => {
+      if (!process.alive) return never;
+      const [outcome] = await Promise.allSettled([
+        (async () => call(...args))(),
+      ]);
+      if (!process.alive) return never;
+      if (outcome.status === "rejected") throw outcome.reason;
+      return outcome.value;
+    };
+  return Object.fromEntries(
+    Object.entries(functions).map(([name, call]) => [name, guard(call)]),
+  );
+}
+
+function setOnline(online) {
+  phone.online = online;
+  for (const listener of phone.process.onNetwork) {
+    listener({ isConnected: online });
+  }
+}
+
+/** "active" or "background". */
+function setAppState(state) {
+  for (const listener of phone.process.onAppState) listener(state);
+}
+
+module.exports = { phone, resetPhone, setAppState, setOnline, whileAlive };

@@ -1,0 +1,40 @@
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("./fakes").asyncStorage(),
+);
+jest.mock("expo-secure-store", () => require("./fakes").secureStore());
+jest.mock("expo-network", () => require("./fakes").network());
+jest.mock("expo-haptics", () => require("./fakes").haptics());
+jest.mock("expo-clipboard", () => require("./fakes").clipboard());
+jest.mock("expo-splash-screen", () => require("./fakes").splashScreen());
+jest.mock("react-native/Libraries/AppState/AppState", () =>
+  require("./fakes").appState(),
+);
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/lib/module/mock"),
+);
+jest.mock("react-native-reanimated", () =>
+  require("react-native-reanimated/mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@shopify/flash-list", () => ({
+  // FlashList draws nothing until the native side has measured it.
+  FlashList: require("react-native").FlatList,
+}));
+
+Object.defineProperty(globalThis, "fetch", {
+  value: require("./fakes").fetch,
+  configurable: true,
+  writable: true,
+});
+
+const { killApp } = require("./app");
+const { resetPhone } = require("./phone");
+
+beforeEach(resetPhone);
+afterEach(killApp);
