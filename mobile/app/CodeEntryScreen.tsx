@@ -1,0 +1,52 @@
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { IconButton } from "@/components/common/IconButton";
+import { Text } from "@/components/common/Text";
+import { Backdrop } from "@/components/sign-in/Backdrop";
+import { CodeForm } from "@/components/sign-in/CodeForm";
+import type { ScreenProps } from "@/constants/routes";
+import { strings } from "@/constants/strings";
+import { useSession } from "@/hooks/useSession";
+
+export function CodeEntryScreen({
+  navigation,
+}: ScreenProps<"CodeEntry">): ReactElement | null {
+  const text = strings.signIn;
+  const { phase, email, code } = useSession();
+  const back = (): void => navigation.popTo("SignIn");
+
+  // The browser's Forward can lead here when no code was asked for.
+  useEffect(() => {
+    if (phase === "signedOut" && !code) navigation.popTo("SignIn");
+  }, [phase, code, navigation]);
+
+  if (!code) return null;
+  return (
+    <Backdrop keyboardGap={160}>
+      <IconButton
+        icon="arrow-left"
+        label={strings.common.back}
+        onPress={back}
+      />
+      <View className="items-center gap-1 pt-2">
+        <Text
+          variant="display"
+          level={1}
+          maxFontSizeMultiplier={2}
+          className="mb-1 max-w-full text-center"
+        >
+          {text.codeTitle}
+        </Text>
+        <Text tone="muted" className="text-center">
+          {text.codeSentTo}
+        </Text>
+        <Text variant="label" className="max-w-full text-center">
+          {email}
+        </Text>
+        <Button variant="quiet" label={text.changeEmail} onPress={back} />
+      </View>
+      <CodeForm email={email} code={code} />
+    </Backdrop>
+  );
+}

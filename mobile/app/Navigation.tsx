@@ -1,0 +1,75 @@
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import type { Routes } from "@/constants/routes";
+import { strings } from "@/constants/strings";
+import { colors } from "@/constants/theme";
+import { useSession } from "@/hooks/useSession";
+import { navigationRef } from "@/lib/navigation";
+import { CheckDetailScreen } from "./CheckDetailScreen";
+import { ChecksScreen } from "./ChecksScreen";
+import { CodeEntryScreen } from "./CodeEntryScreen";
+import { linking, openedPath, stackAt } from "./linking";
+import { SignInScreen } from "./SignInScreen";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accent,
+    background: colors.canvas,
+    text: colors.ink,
+    border: colors.hairline,
+  },
+};
+
+export function Navigation(): ReactElement {
+  const { phase, code } = useSession();
+  const signedIn = phase === "signedIn";
+
+  const [initialState] = useState((): InitialState | undefined => {
+    if (signedIn) return undefined;
+    const names = code ? ["SignIn", "CodeEntry"] : ["SignIn"];
+    return { routes: names.map((name) => ({ name })) };
+  });
+
+  // A link opened while signed out is followed after sign-in, once.
+  const postponed = useRef(signedIn ? undefined : stackAt(openedPath));
+  useEffect(() => {
+    const stack = postponed.current;
+    if (!signedIn || !stack) return;
+    postponed.current = undefined;
+    if (stack.routes.length > 1) navigationRef.resetRoot(stack);
+  }, [signedIn]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      // Titles end up in the browser's history, so they say nothing of the tender.
+      documentTitle={{ formatter: () => strings.common.appName }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {signedIn ? (
+          <>
+            <Stack.Screen name="Checks" component={ChecksScreen} />
+            <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

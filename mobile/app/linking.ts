@@ -1,0 +1,70 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from "@react-navigation/native";
+import { Platform } from "react-native";
+import type { Routes } from "@/constants/routes";
+
+type RouteName = keyof Routes;
+
+const config: LinkingOptions<Routes>["config"] = {
+  path: "app",
+  screens: {
+    SignIn: "sign-in",
+    CodeEntry: "sign-in/code",
+    Checks: "checks",
+    CheckDetail: "checks/:checkId",
+    Upload: "checks/:checkId/requests/:requestId",
+    Report: "checks/:checkId/report",
+    Finding: "checks/:checkId/findings/:findingId",
+    DocumentPage: "checks/:checkId/findings/:findingId/page",
+    ReportPdf: "checks/:checkId/pdf",
+    Settings: "settings",
+    DeleteData: "settings/delete",
+    Legal: "legal/:topic",
+  },
+};
+
+/** Where Back leads after a reload or a link, and the parameters that screen takes. */
+const PARENTS: Partial<Record<RouteName, [RouteName, ...string[]]>> = {
+  CheckDetail: ["Checks"],
+  Upload: ["CheckDetail", "checkId"],
+  Report: ["CheckDetail", "checkId"],
+  Finding: ["Report", "checkId"],
+  DocumentPage: ["Finding", "checkId", "findingId"],
+  ReportPdf: ["CheckDetail", "checkId"],
+  Settings: ["Checks"],
+  DeleteData: ["Settings"],
+  Legal: ["Settings"],
+};
+
+type Stop = { name: string; params?: object };
+
+function withParents(route: Stop): Stop[] {
+  const [name, ...keys] = PARENTS[route.name as RouteName] ?? [];
+  if (!name) return [route];
+  const shared = Object.entries(route.params ?? {}).filter(([key]) =>
+    keys.includes(key),
+  );
+  const params = shared.length > 0 ? Object.fromEntries(shared) : undefined;
+  return [...withParents({ name, params }), route];
+}
+
+/** The screen that an address names, on top of the screens that lead to it. */
+export function stackAt(path: string): { routes: Stop[] } | undefined {
+  const route = getStateFromPath(path, config)?.routes.at(-1);
+  return route && { routes: withParents(route) };
+}
+
+export const linking: LinkingOptions<Routes> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  config,
+  getStateFromPath: stackAt,
+  // No action: the browser's Back and Forward then restore the whole stack for the address.
+  getActionFromState: () => undefined,
+};
+
+/** The address that the browser was opened at. */
+export const openedPath: string =
+  Platform.OS === "web" ? window.location.pathname : "";
