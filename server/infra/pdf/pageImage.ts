@@ -1,5 +1,5 @@
 import sharp, { type Sharp } from "sharp";
-import type { OpenPage, Pdf } from "./pdfium";
+import { type OpenPage, type Pdf, WITH_ANNOTATIONS } from "./pdfium";
 import type { DocumentFile } from "./types";
 
 /** A4 at about 190 dpi: small print stays legible at four times a phone's width. */
@@ -7,7 +7,6 @@ const LONG_SIDE_PIXELS = 2200;
 const MAX_PICTURE_PIXELS = 120_000_000;
 const CHANNELS = 4;
 const WHITE = 0xffffffff;
-const WITH_ANNOTATIONS = 0x01;
 const RED_FIRST = 0x10;
 
 // The cache would keep decoded pictures after their job.

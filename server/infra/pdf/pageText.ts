@@ -1,12 +1,13 @@
-import type { OpenPage } from "./pdfium";
-import type { PageText, Rect, Word } from "./quotes/page";
+import { readWords, rectAt } from "./pageWords";
+import { type OpenPage, WITH_ANNOTATIONS } from "./pdfium";
+import type { PageText, Word } from "./quotes/page";
 
 const MAX_CHARACTERS = 200_000;
-/** What PDFium reports for a hyphen at the end of a line. */
-const LINE_END_HYPHEN = 0x02;
 const DIRECTION_SAMPLES = 25;
 const IMAGE_OBJECT = 3;
 const FORM_OBJECT = 5;
+/** Typed-in text boxes and form fields. */
+const TEXT_ANNOTATIONS = [3, 20];
 /** A scan may carry a little real text: a page number, a signature's stamp. */
 const MAX_WORDS_ON_A_SCAN = 60;
 const MIN_SCAN_COVERAGE = 0.4;
@@ -27,82 +28,6 @@ function uprightRotation({ lib, scratch }: OpenPage, text: number): number {
   return votes.indexOf(Math.max(...votes));
 }
 
-/** Reads PDFium's rectangle from `scratch`, as points from the top left of the turned page. */
-function rectReader(
-  { lib, page, scratch }: OpenPage,
-  turns: number,
-): () => Rect {
-  const read = (offset: number): number =>
-    lib.pdfium.HEAPF32[scratch / 4 + offset] ?? 0;
-  lib.FPDF_GetPageBoundingBox(page, scratch);
-  const [left, top, right, bottom] = [read(0), read(1), read(2), read(3)];
-  return () => {
-    // The distances from each edge, clockwise from the left one, move round with the page.
-    const gaps = [
-      read(0) - left,
-      top - read(1),
-      right - read(2),
-      read(3) - bottom,
-    ];
-    const gap = (side: number): number => gaps[(side - turns + 4) % 4] ?? 0;
-    const sideways = turns % 2 === 1;
-    return {
-      left: gap(0),
-      top: gap(1),
-      right: (sideways ? top - bottom : right - left) - gap(2),
-      bottom: (sideways ? right - left : top - bottom) - gap(3),
-    };
-  };
-}
-
-/** A raised footnote mark or a neighbouring cell is not the number's next digit. */
-function standsApart(word: Word, character: string, rect: Rect): boolean {
-  const height = word.bottom - word.top;
-  if (rect.top >= word.bottom || rect.bottom <= word.top) {
-    return (
-      rect.left >= word.right ||
-      rect.right <= word.left ||
-      word.text.endsWith("-")
-    );
-  }
-  if (rect.left - word.right > height / 2) return true;
-  return (
-    rect.bottom < word.bottom - height / 4 &&
-    /\d\d$/.test(word.text + character)
-  );
-}
-
-function readWords(open: OpenPage, text: number, turns: number): Word[] {
-  const { lib, scratch } = open;
-  const readRect = rectReader(open, turns);
-  const count = lib.FPDFText_CountChars(text);
-  const words: Word[] = [];
-  let word: Word | undefined;
-  for (let index = 0; index < count; index++) {
-    const code = lib.FPDFText_GetUnicode(text, index);
-    const character =
-      code === LINE_END_HYPHEN ? "-" : String.fromCodePoint(code);
-    if (character.trim() === "") {
-      word = undefined;
-      continue;
-    }
-    lib.FPDFText_GetLooseCharBox(text, index, scratch);
-    const rect = readRect();
-    if (!word || standsApart(word, character, rect)) {
-      word = { text: character, ...rect };
-      words.push(word);
-    } else {
-      word.text += character;
-      word.left = Math.min(word.left, rect.left);
-      word.top = Math.min(word.top, rect.top);
-      word.right = Math.max(word.right, rect.right);
-      word.bottom = Math.max(word.bottom, rect.bottom);
-    }
-    if (code === LINE_END_HYPHEN) word = undefined;
-  }
-  return words;
-}
-
 function holdsPicture(open: OpenPage, object: number): boolean {
   const { lib } = open;
   const type = lib.FPDFPageObj_GetType(object);
@@ -121,12 +46,11 @@ function pictureArea(open: OpenPage): number {
     lib.FPDFPageObj_GetBounds(
       object,
       scratch,
-      scratch + 4,
-      scratch + 8,
       scratch + 12,
+      scratch + 8,
+      scratch + 4,
     );
-    const [left = 0, bottom = 0, right = 0, top = 0] =
-      lib.pdfium.HEAPF32.subarray(scratch / 4);
+    const { left, top, right, bottom } = rectAt(open);
     area += (right - left) * (top - bottom);
   }
   return area;
@@ -145,7 +69,7 @@ function hidesText(open: OpenPage, words: Word[], pageArea: number): boolean {
   );
 }
 
-export function readPageText(open: OpenPage): PageText | null {
+function readContent(open: OpenPage): PageText | null {
   const { lib, page } = open;
   const shownRotation = lib.FPDFPage_GetRotation(page);
   let text = lib.FPDFText_LoadPage(page);
@@ -176,4 +100,40 @@ export function readPageText(open: OpenPage): PageText | null {
       hidesText: hidesText(open, words, width * height),
     }
   );
+}
+
+function isFilledIn({ lib, page }: OpenPage): boolean {
+  return Array.from({ length: lib.FPDFPage_GetAnnotCount(page) }).some(
+    (_, index) => {
+      const annotation = lib.FPDFPage_GetAnnot(page, index);
+      const subtype = lib.FPDFAnnot_GetSubtype(annotation);
+      lib.FPDFPage_CloseAnnot(annotation);
+      return TEXT_ANNOTATIONS.includes(subtype);
+    },
+  );
+}
+
+/** Merges what was typed into a form with the page's own content, in memory only. */
+function flatten(open: OpenPage): void {
+  const { lib, page, scratch } = open;
+  // Drawing gives an appearance to the fields that lack one.
+  const bitmap = lib.FPDFBitmap_Create(1, 1, 0);
+  lib.FPDF_RenderPageBitmap(bitmap, page, 0, 0, 1, 1, 0, WITH_ANNOTATIONS);
+  lib.FPDFBitmap_Destroy(bitmap);
+  // Flattening overlooks a page size that is inherited.
+  lib.FPDF_GetPageBoundingBox(page, scratch);
+  const { left, top, right, bottom } = rectAt(open);
+  lib.FPDFPage_SetMediaBox(page, left, bottom, right, top);
+  lib.FPDFPage_SetCropBox(page, left, bottom, right, top);
+  lib.FPDFPage_Flatten(page, 0);
+}
+
+/** Null for a page with more text than any real one. */
+export function readPageText(open: OpenPage): PageText | null {
+  if (!isFilledIn(open)) return readContent(open);
+  flatten(open);
+  const page = open.lib.FPDF_LoadPage(open.document, open.index);
+  const text = readContent({ ...open, page });
+  open.lib.FPDF_ClosePage(page);
+  return text;
 }

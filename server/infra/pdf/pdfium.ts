@@ -4,7 +4,7 @@ import { createContext, Script } from "node:vm";
 import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
 
 export type Pdfium = WrappedPdfiumModule & {
-  pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array; HEAPF64: Float64Array };
+  pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array };
 };
 
 interface OpenDocument {
@@ -25,6 +25,9 @@ export interface Pdf {
   /** Null where the page does not exist, is damaged or passes a limit. */
   withPage<T>(page: number, use: (page: OpenPage) => T): Promise<T | null>;
 }
+
+/** A flag for drawing a page with its stamps, signatures and form fields. */
+export const WITH_ANNOTATIONS = 0x01;
 
 const SCRATCH_BYTES = 64;
 /** After this many pages have broken PDFium or passed a limit, the rest is not tried. */

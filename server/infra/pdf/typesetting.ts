@@ -11,25 +11,32 @@ export interface TextStyle {
   colour: string;
 }
 
+interface Font {
+  path: string;
+  /** Of each character met so far, at size 1. */
+  widths: Map<string, number>;
+}
+
 export const A4 = { width: 595.28, height: 841.89 };
 
 const require = createRequire(import.meta.url);
-const fontPaths = new Map<string, string>();
+const fonts = new Map<string, Font>();
 
-function fontPath(font: string): string {
-  const path =
-    fontPaths.get(font) ?? require.resolve(`dejavu-fonts-ttf/ttf/${font}.ttf`);
-  fontPaths.set(font, path);
-  return path;
+function fontOf({ font }: TextStyle): Font {
+  const known = fonts.get(font) ?? {
+    path: require.resolve(`dejavu-fonts-ttf/ttf/${font}.ttf`),
+    widths: new Map(),
+  };
+  fonts.set(font, known);
+  return known;
 }
 
-/** A document with no page yet. Its pages stay open until `finish`, for "page 1 of 9". */
+/** A document with no page yet. */
 export function createDocument(title: string): Document {
   return new PDFDocument({
     size: [A4.width, A4.height],
     margin: 0,
     autoFirstPage: false,
-    bufferPages: true,
     displayTitle: true,
     info: { Title: title, Creator: "Bid Checker" },
   });
@@ -40,12 +47,30 @@ export function finish(document: Document): Promise<Uint8Array> {
   return buffer(document);
 }
 
+/** pdfkit keeps every word that it has shaped, and has no call to let them go. */
+export function forgetShapedWords(document: Document): void {
+  const { _fontFamilies } = document as unknown as {
+    _fontFamilies: Record<string, { layoutCache?: object }>;
+  };
+  for (const font of Object.values(_fontFamilies))
+    font.layoutCache = Object.create(null);
+}
+
+/** Without kerning, which moves a line's end by less than the margins allow. */
 export function widthOf(
   document: Document,
   text: string,
   style: TextStyle,
 ): number {
-  return document.font(fontPath(style.font), style.size).widthOfString(text);
+  const { path, widths } = fontOf(style);
+  let sum = 0;
+  for (const character of text) {
+    if (!widths.has(character)) {
+      widths.set(character, document.font(path, 1).widthOfString(character));
+    }
+    sum += widths.get(character) ?? 0;
+  }
+  return sum * style.size;
 }
 
 export function drawLine(
@@ -56,7 +81,7 @@ export function drawLine(
   y: number,
 ): void {
   document
-    .font(fontPath(style.font), style.size)
+    .font(fontOf(style).path, style.size)
     .fillColor(style.colour)
     .text(text, x, y, { lineBreak: false });
 }
@@ -84,13 +109,11 @@ export function wrap(
     used += pieceWidth;
   }
 
-  // Measured with its space, as pdfkit lays it out, so that each word is shaped once.
   for (const paragraph of text
     .normalize()
     .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)) {
     for (const word of paragraph.replace(/\p{Cc}/gu, " ").split(/(?<= )/)) {
-      const wordWidth =
-        word.length > width ? Infinity : widthOf(document, word, style);
+      const wordWidth = widthOf(document, word, style);
       if (wordWidth <= width) add(word, wordWidth);
       else
         for (const letter of word)

@@ -11,15 +11,18 @@ export interface Comparable {
 }
 
 // Letters that stand for an apostrophe are left out, like the apostrophe itself.
-const TOKEN = /(?:[^\P{L}\u02b0-\u02ff]|\p{N})+|[%‰§<>=+±≤≥÷\p{Sc}]/gu;
+const TOKEN = /(?:[^\P{L}\u02b0-\u02ff]|\p{N})+|[%‰§<>=+±≤≥÷☐☑☒\p{Sc}]/gu;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2064\ufeff]/g;
 const DASH = /[\p{Pd}\u2212\u2043]/gu;
 const APOSTROPHE = /[‘’‚‛`´ʼ′]/g;
 const RAISED_AFTER_DIGIT = /(?<=\d)(?=\p{No})/gu;
-const SPACED_DATE = /^\d\d?\. ?\d\d?\. ?\d{4}(?!\d)/;
+const SPACED_DATE = /\d\d?\.[ \n]?\d\d?\.[ \n]?\d{4}(?!\d)/y;
+const TIGHT_SEPARATOR = /^(?:[.,:/'·-]|[/-]\n)$/;
+const ROMAN_NUMERAL = /^[ivx]+$/;
 
-/** Evens out the spellings of one character. A tab stands for the gap between table cells. */
+/** Evens out the spellings of one character. */
 export function foldCharacters(text: string): string {
+  if (/^[!-_a-~]*$/.test(text)) return text.toLowerCase();
   // Folding alone would make 10² into 102 and ≠ into =.
   const guarded = text
     .replace(INVISIBLE, "")
@@ -38,27 +41,47 @@ function isDigit(character: string | undefined): boolean {
   return character !== undefined && character >= "0" && character <= "9";
 }
 
-/** The minus sign or leading decimal point that ends a gap before a digit. */
-function signIn(gap: string, isFirst: boolean): string {
-  const spaced = isFirst ? ` ${gap}` : gap;
-  return /(?:(?<=[\s(:[])-|(?<=\s)-?\.)$/.exec(spaced.slice(-3))?.[0] ?? "";
+/** The minus sign or leading decimal point that ends the gap before a digit. */
+function signIn(gap: string, previous: string): string {
+  // A dash that touches a word is a hyphen, as in T-400.
+  const before = /^[<>=≤≥]?$/.test(previous) ? " " : "x";
+  return (
+    /(?<=[\s(:["„“«])-$|(?<=\s)-?\.$/.exec((before + gap).slice(-3))?.[0] ?? ""
+  );
 }
 
 /** What stays of the gap between two digits. A space tells 1, 5 from 1,5 and 1 000 from 1000. */
 function separatorIn(gap: string): string {
-  if (/^[.,:/'·-]$/.test(gap)) return gap;
+  if (TIGHT_SEPARATOR.test(gap)) return gap.trim();
   const marks = gap.replace(/\.{2,}|-{2,}|[^.,:/-]/g, "");
   return marks === "-" || marks === "/" ? marks : `${marks} `;
 }
 
 /** Whether the digits on both sides of a gap are one number, as in 10.5, 2/2027 or 1 000. */
-function continuesNumber(before: string, gap: string, after: string): boolean {
-  if (/^(?:[.,:/'·-]|-\n)$/.test(gap)) return true;
-  if (!/^\d{1,3}$/.test(before) || !/^\d{3}(?!\d)/.test(after)) return false;
-  return gap === " " || (gap === "\n" && after.startsWith("0"));
+function continuesNumber(
+  text: string,
+  gapStart: number,
+  gapEnd: number,
+): boolean {
+  const gap = text.slice(gapStart, gapEnd);
+  if (TIGHT_SEPARATOR.test(gap)) return true;
+  const before = text.slice(Math.max(0, gapStart - 5), gapStart);
+  const after = text.slice(gapEnd, gapEnd + 7);
+  // 48,00 512 and 2 512.750 are two numbers each, and so are most that a line break parts.
+  return (
+    (gap === " " || (gap === "\n" && after.startsWith("0"))) &&
+    /(?<!\d[.,]?)\d{1,3}$/.test(before) &&
+    /^\d{3}(?!\d|[.,]\d{3})/.test(after)
+  );
 }
 
-/** Takes the output of `foldCharacters`. */
+/** 24. 02. 2027 is spelt 24.02.2027 too. Returns where the date at `index` ends, or 0. */
+function endOfDate(text: string, index: number): number {
+  SPACED_DATE.lastIndex = index;
+  return SPACED_DATE.test(text) ? SPACED_DATE.lastIndex : 0;
+}
+
+/** Takes the output of `foldCharacters`. A tab stands for the gap between table cells. */
 export function toComparable(text: string): Comparable {
   const starts = new Map<number, number>();
   const ends = new Map<number, number>();
@@ -68,23 +91,24 @@ export function toComparable(text: string): Comparable {
   let dateEnd = 0;
 
   for (const { 0: token, index } of text.matchAll(TOKEN)) {
-    let gap = text.slice(previousEnd, index);
+    const gap = text.slice(previousEnd, index);
     let sign = "";
     let separator = "";
     let joined = gap === "-\n" && previous !== "";
 
-    if (isDigit(token[0])) {
-      if (index < dateEnd) gap = ".";
-      else
-        dateEnd =
-          index +
-          (SPACED_DATE.exec(text.slice(index, index + 13))?.[0].length ?? 0);
-      // After a sign such as = or <, a dash is a minus even without a space.
-      sign = signIn(gap, /^[<>=≤≥]?$/.test(previous));
+    if (index < dateEnd) {
+      separator = ".";
+      joined = true;
+    } else if (isDigit(token[0])) {
+      dateEnd = endOfDate(text, index);
+      sign = signIn(gap, previous);
       if (isDigit(previous.at(-1))) {
         separator = separatorIn(gap.slice(0, gap.length - sign.length));
-        joined = continuesNumber(previous, gap, token);
+        joined = continuesNumber(text, previousEnd, index);
       }
+    } else if (ROMAN_NUMERAL.test(token) && ROMAN_NUMERAL.test(previous)) {
+      // Lots I, II are not lot III.
+      separator = gap.replace(/[^,/-]/g, "");
     }
 
     if (!joined) {

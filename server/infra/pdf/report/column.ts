@@ -10,7 +10,7 @@ export interface Row {
 const LINE_SPACING = 1.42;
 /** A block up to this height moves to the next page whole; a taller one starts where it is. */
 const KEPT_TOGETHER = 260;
-const MIN_START = 110;
+const MIN_START = 150;
 
 export function space(height: number): Row {
   return { height };
@@ -49,23 +49,35 @@ export function banded(
   }));
 }
 
-/** Returns a function that sets one block of rows under the last, adding pages as needed. */
-export function startColumn(document: Document): (block: Row[]) => void {
+/** Draws something more beside the first of the rows. */
+export function beside(rows: Row[], drawMore: (y: number) => void): Row[] {
+  const [first = space(0), ...rest] = rows;
+  const draw = (y: number): void => {
+    drawMore(y);
+    first.draw?.(y);
+  };
+  return [{ height: first.height, draw }, ...rest];
+}
+
+/** Sets blocks of rows under each other. Nothing is drawn yet, so the page count comes first. */
+export function paginate(blocks: Row[][]): { row: Row; y: number }[][] {
+  const pages: { row: Row; y: number }[][] = [];
   let y = Infinity;
 
   function makeRoom(height: number): void {
     if (y + height <= FRAME.bottom) return;
-    document.addPage();
+    pages.push([]);
     y = FRAME.top;
   }
 
-  return (block) => {
+  for (const block of blocks) {
     const height = block.reduce((sum, row) => sum + row.height, 0);
     makeRoom(height <= KEPT_TOGETHER ? height : MIN_START);
     for (const row of block) {
       if (row.draw) makeRoom(row.height);
-      row.draw?.(y);
+      pages.at(-1)?.push({ row, y });
       y += row.height;
     }
-  };
+  }
+  return pages;
 }

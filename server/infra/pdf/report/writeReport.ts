@@ -11,9 +11,10 @@ import {
   type Document,
   drawLine,
   finish,
+  forgetShapedWords,
   widthOf,
 } from "../typesetting";
-import { banded, type Row, space, startColumn, textRows } from "./column";
+import { banded, beside, paginate, type Row, space, textRows } from "./column";
 import { CATEGORIES, COLOURS, FRAME, STYLES } from "./look";
 
 interface Group {
@@ -22,6 +23,7 @@ interface Group {
 }
 
 const NUMBER_WIDTH = 32;
+const PAGES_BETWEEN_CLEANUPS = 100;
 const PADDING = 10;
 const FACT_LABEL_WIDTH = 120;
 
@@ -30,11 +32,6 @@ function wallTime(instant: string, check: Check): string {
   const format = (options: Intl.DateTimeFormatOptions): string =>
     new Date(instant).toLocaleString("en-GB", { ...options, timeZone: zone });
   return `${format({ weekday: "long" })} ${format({ dateStyle: "long" })}, ${format({ timeStyle: "short" })} ${city} time`;
-}
-
-/** Draws something more beside the first of the rows. */
-function beside(rows: Row[], draw: (y: number) => void): Row[] {
-  return [{ height: 0, draw }, ...rows];
 }
 
 function rule(document: Document, y: number): void {
@@ -156,18 +153,20 @@ function findingRows(
   ];
 }
 
-function drawFooters(document: Document): void {
-  const { count } = document.bufferedPageRange();
+function groupBlocks(document: Document, group: Group): Row[][] {
+  const [first = [], ...rest] = group.findings.map((finding, index) =>
+    findingRows(document, finding, index + 1),
+  );
+  // A heading goes with its first finding, so that it never ends a page.
+  return [[...headingRows(document, group), ...first], ...rest];
+}
+
+function drawFooter(document: Document, number: string): void {
   const y = FRAME.bottom + 30;
-  for (let index = 0; index < count; index++) {
-    const number = `Page ${index + 1} of ${count}`;
-    const x =
-      FRAME.left + FRAME.width - widthOf(document, number, STYLES.footer);
-    document.switchToPage(index);
-    rule(document, y - 8);
-    drawLine(document, DISCLAIMER, STYLES.footer, FRAME.left, y);
-    drawLine(document, number, STYLES.footer, x, y);
-  }
+  const x = FRAME.left + FRAME.width - widthOf(document, number, STYLES.footer);
+  rule(document, y - 8);
+  drawLine(document, DISCLAIMER, STYLES.footer, FRAME.left, y);
+  drawLine(document, number, STYLES.footer, x, y);
 }
 
 export function writeReport(
@@ -180,20 +179,16 @@ export function writeReport(
     findings: findings.filter((finding) => finding.category === category),
   }));
 
-  const place = startColumn(document);
-  place(tenderRows(document, check));
-  place([countsRow(document, groups)]);
-  for (const group of groups) {
-    // A heading goes with its first finding, so that it never ends a page.
-    const [first, ...rest] = group.findings;
-    place([
-      ...headingRows(document, group),
-      ...(first ? findingRows(document, first, 1) : []),
-    ]);
-    for (const [index, finding] of rest.entries()) {
-      place(findingRows(document, finding, index + 2));
-    }
+  const pages = paginate([
+    tenderRows(document, check),
+    [countsRow(document, groups)],
+    ...groups.flatMap((group) => groupBlocks(document, group)),
+  ]);
+  for (const [index, rows] of pages.entries()) {
+    document.addPage();
+    for (const { row, y } of rows) row.draw?.(y);
+    drawFooter(document, `Page ${index + 1} of ${pages.length}`);
+    if ((index + 1) % PAGES_BETWEEN_CLEANUPS === 0) forgetShapedWords(document);
   }
-  drawFooters(document);
   return finish(document);
 }
