@@ -13,7 +13,10 @@ import { navigationRef } from "@/lib/navigation";
 import { CheckDetailScreen } from "./CheckDetailScreen";
 import { ChecksScreen } from "./ChecksScreen";
 import { CodeEntryScreen } from "./CodeEntryScreen";
+import { DeleteDataScreen } from "./DeleteDataScreen";
+import { LegalScreen } from "./LegalScreen";
 import { linking, openedPath, stackAt } from "./linking";
+import { SettingsScreen } from "./SettingsScreen";
 import { SignInScreen } from "./SignInScreen";
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -62,6 +65,9 @@ export function Navigation(): ReactElement {
           <>
             <Stack.Screen name="Checks" component={ChecksScreen} />
             <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+            <Stack.Screen name="Legal" component={LegalScreen} />
           </>
         ) : (
           <>

@@ -7,6 +7,8 @@ import { Text } from "./Text";
 
 interface RowProps {
   label: string;
+  /** Cuts a label that can be very long, such as a tender's title. */
+  labelLines?: number;
   hint?: string;
   icon?: IconName;
   tone?: Tone;
@@ -17,6 +19,7 @@ interface RowProps {
 
 export function Row({
   label,
+  labelLines,
   hint,
   icon,
   tone,
@@ -28,7 +31,9 @@ export function Row({
     <>
       {icon && <IconTile name={icon} tone={tone} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{label}</Text>
+        <Text variant="label" numberOfLines={labelLines}>
+          {label}
+        </Text>
         {hint ? (
           <Text variant="small" tone="muted">
             {hint}

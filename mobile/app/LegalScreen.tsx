@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Screen } from "@/components/common/Screen";
+import { Text } from "@/components/common/Text";
+import type { ScreenProps } from "@/constants/routes";
+import { strings } from "@/constants/strings";
+
+export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
+  const { legal } = strings;
+  const { topic } = route.params;
+  // On the web the topic comes from the address bar, where anything can be typed.
+  const { title, sections } =
+    legal[Object.hasOwn(legal, topic) ? topic : "terms"];
+  return (
+    <Screen title={title}>
+      <Card flush className="gap-5 p-5">
+        {sections.map(([heading, body]) => (
+          <View key={heading} className="gap-1">
+            <Text variant="label" level={2}>
+              {heading}
+            </Text>
+            <Text tone="muted" selectable>
+              {body}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import Constants from "expo-constants";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import type { IconName } from "@/components/common/Icon";
+import { Group, Row } from "@/components/common/Row";
+import { Screen } from "@/components/common/Screen";
+import { Text } from "@/components/common/Text";
+import { SignOutSheet } from "@/components/settings/SignOutSheet";
+import type { LegalTopic, ScreenProps } from "@/constants/routes";
+import { strings } from "@/constants/strings";
+import { useService } from "@/hooks/queries/useAccount";
+import { useSession } from "@/hooks/useSession";
+
+const LEGAL_ROWS: [LegalTopic, IconName][] = [
+  ["terms", "file-text"],
+  ["privacy", "shield"],
+  ["disclaimer", "info"],
+];
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<"Settings">): ReactElement {
+  const text = strings.settings;
+  const { email } = useSession();
+  const service = useService();
+  const [signingOut, setSigningOut] = useState(false);
+
+  return (
+    <Screen title={text.title}>
+      <Group title={text.account}>
+        <Row icon="mail" label={text.signedInAs} hint={email} />
+        <Row
+          icon="log-out"
+          label={text.signOut}
+          onPress={() => setSigningOut(true)}
+        />
+      </Group>
+
+      <Group title={text.yourData}>
+        <Row
+          icon="lock"
+          label={text.retention}
+          hint={text.retentionHint(service.data?.storageCountry)}
+        />
+        <Row
+          icon="trash-2"
+          tone="accent"
+          label={text.deleteData}
+          hint={text.deleteDataHint}
+          onPress={() => navigation.navigate("DeleteData")}
+        />
+      </Group>
+
+      <Group title={text.about}>
+        {LEGAL_ROWS.map(([topic, icon]) => (
+          <Row
+            key={topic}
+            icon={icon}
+            label={strings.legal[topic].title}
+            onPress={() => navigation.navigate("Legal", { topic })}
+          />
+        ))}
+      </Group>
+
+      <View className="gap-1 px-4">
+        <Text variant="caption" tone="muted" className="text-center">
+          {strings.common.disclaimer}
+        </Text>
+        <Text variant="captionStrong" tone="muted" className="text-center">
+          {text.version(Constants.expoConfig?.version ?? "")}
+        </Text>
+      </View>
+      <SignOutSheet visible={signingOut} onClose={() => setSigningOut(false)} />
+    </Screen>
+  );
+}

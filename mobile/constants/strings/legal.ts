@@ -1,0 +1,89 @@
+import {
+  CODE_LIFETIME_MINUTES,
+  DISCLAIMER,
+  MAX_FILES_PER_REQUEST,
+  MAX_UPLOAD_BYTES,
+  RETENTION_DAYS,
+} from "@bidcheck/contract";
+import type { LegalTopic } from "@/constants/routes";
+
+interface LegalText {
+  title: string;
+  sections: [heading: string, body: string][];
+}
+
+/** These describe what the software does. Change them whenever that changes. */
+export const legal: Record<LegalTopic, LegalText> = {
+  terms: {
+    title: "Terms of use",
+    sections: [
+      [
+        "What the app is for",
+        "It follows bid checks that you ordered from the provider, for public tenders in Romania and Serbia. It takes no orders or payments, and it never submits a bid. The price, delivery and refund of a check are governed by the terms of your order.",
+      ],
+      [
+        "Who can sign in",
+        `Anyone who can read the mailbox on the order. There is no password: we send a code that works once, for ${CODE_LIFETIME_MINUTES} minutes. Keep that mailbox safe, and sign out on a shared device.`,
+      ],
+      [
+        "Your documents",
+        `Send only documents that you may share with the provider. While a check waits for documents, each request takes up to ${MAX_FILES_PER_REQUEST} files of at most ${MAX_UPLOAD_BYTES / 1024 / 1024} MB: PDF, DOCX, XLSX, JPG or PNG. Keep your own originals, since ours are deleted after ${RETENTION_DAYS} days.`,
+      ],
+      [
+        "Your report",
+        "You may download it and share it with your team. Ticks are shared by everyone signed in with the same e-mail, and the latest change wins. If an order is refunded, its report is withdrawn.",
+      ],
+      [
+        "Leaving",
+        "You can delete your data in Settings at any time. That also ends unfinished checks, and does not by itself refund them.",
+      ],
+    ],
+  },
+  privacy: {
+    title: "Privacy",
+    sections: [
+      [
+        "What is stored",
+        "Your e-mail address, each order's reference and tender, your documents, the reports with their quotes, your ticks, your sign-ins and, with notifications on, a token for this phone. To stop code guessing, attempts are counted by e-mail and network address, in a scrambled form, for at most a day.",
+      ],
+      [
+        "Who can see it",
+        "You, and the provider's staff who check your bid. Your address, documents, file names and findings are stored encrypted, and every check has its own key.",
+      ],
+      [
+        "No tracking",
+        "There are no ads, no analytics and no crash reports. The app talks only to the provider's server. A notification may pass through Apple, and holds only the check's id and the kind of news, never anything from your tender.",
+      ],
+      [
+        "On this device",
+        "Your sign-in, and copies of your checks, reports and the pages and PDFs that you opened, so that they work offline. Signing out removes them. A PDF that you shared or saved elsewhere stays where you put it.",
+      ],
+      [
+        "For how long",
+        `A file is deleted ${RETENTION_DAYS} days after upload, or earlier when you delete it from its check. Reports, with the passages they quote, stay until you delete your data.`,
+      ],
+      [
+        "When you delete your data",
+        "Access ends at once on every device, and the keys to your documents and findings are destroyed. Where the law requires it, an order's bare record stays until the date shown, with no link to your e-mail. A list of deleted ids, without your address, tells the provider to remove its own copies. The provider's backups can hold earlier data until they expire.",
+      ],
+    ],
+  },
+  disclaimer: {
+    title: "Disclaimer",
+    sections: [
+      ["Not legal advice", DISCLAIMER],
+      [
+        "A report has limits",
+        "It covers the documents as they were sent, and can miss things. Only the contracting authority decides whether a bid is accepted. A tick records that you consider a finding fixed; nobody checks the fix.",
+      ],
+      [
+        "Quotes",
+        "“Quote found on page” means that the words were matched in your file. It says nothing of whether the finding is right. Quotes from scans, photos, DOCX and XLSX files are not matched.",
+      ],
+      [
+        "Deadlines",
+        "The deadline comes from your order and is shown in the tender country's time. An authority can move it, so confirm it in the official notice. Notifications can be late or missing.",
+      ],
+    ],
+  },
+};

@@ -1,0 +1,63 @@
+import { RETENTION_DAYS } from "@bidcheck/contract";
+import { counted } from "@/utils/counted";
+
+// Hermes has no Intl.DisplayNames.
+const EU_COUNTRIES: Readonly<Record<string, string>> = {
+  AT: "Austria",
+  BE: "Belgium",
+  BG: "Bulgaria",
+  CY: "Cyprus",
+  CZ: "Czechia",
+  DE: "Germany",
+  DK: "Denmark",
+  EE: "Estonia",
+  ES: "Spain",
+  FI: "Finland",
+  FR: "France",
+  GR: "Greece",
+  HR: "Croatia",
+  HU: "Hungary",
+  IE: "Ireland",
+  IT: "Italy",
+  LT: "Lithuania",
+  LU: "Luxembourg",
+  LV: "Latvia",
+  MT: "Malta",
+  NL: "the Netherlands",
+  PL: "Poland",
+  PT: "Portugal",
+  RO: "Romania",
+  SE: "Sweden",
+  SI: "Slovenia",
+  SK: "Slovakia",
+};
+
+export const settings = {
+  title: "Settings",
+  account: "Account",
+  signedInAs: "Signed in as",
+  signOut: "Sign out",
+  signOutTitle: "Sign out?",
+  signOutHint:
+    "Reports and files saved on this device are removed. Your checks stay, and a new code signs you back in.",
+  unsentTicks: (count: number): string =>
+    `${counted(count, "tick has", "ticks have")} not been sent yet`,
+  unsentTicksHint:
+    "Unsent ticks are lost when you sign out. Go online first and they will be sent.",
+  signOutAnyway: "Sign out anyway",
+  staySignedIn: "Stay signed in",
+
+  yourData: "Your data",
+  retention: `Files are kept for ${RETENTION_DAYS} days`,
+  /** Names a place only when the server states one. */
+  retentionHint: (countryCode?: string | null): string => {
+    const country = EU_COUNTRIES[countryCode ?? ""];
+    const where = country ? ` in ${country} (EU)` : "";
+    return `Documents are stored encrypted${where} and deleted ${RETENTION_DAYS} days after upload, or earlier if you ask.`;
+  },
+  deleteData: "Delete my data",
+  deleteDataHint: "Checks, reports, files and ticks",
+
+  about: "About",
+  version: (version: string): string => `Bid Checker ${version}`,
+};
