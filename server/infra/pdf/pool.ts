@@ -30,6 +30,9 @@ const WASM_PAGES_PER_MEGABYTE = 16;
 /** Steady traffic never leaves the pool idle, so older workers end at its next pause. */
 const WORKER_LIFETIME_MS = 5 * 60_000;
 
+/** workerpool would wait for ever for a worker that something else has already ended. */
+const EXIT_WAIT_MS = 3_000;
+
 export interface WorkerPool {
   run<Name extends keyof Jobs>(
     name: Name,
@@ -50,6 +53,8 @@ function startPool(limits: PoolLimits): Pool {
     forkArgs: [String(limits.stepMs)],
     forkOpts: {
       serialization: "advanced",
+      // Ctrl-C must not end a job that shutdown waits for. A worker still ends with the server.
+      detached: true,
       // What parses strangers' files gets none of the server's keys.
       env: { TMPDIR: tmpdir() },
       execArgv: [
@@ -70,9 +75,8 @@ export function createWorkerPool(limits: PoolLimits): WorkerPool {
 
   function endWorkers(): void {
     clearTimeout(idleTimer);
-    ending = Promise.allSettled([ending, current?.pool.terminate(true)]).then(
-      () => undefined,
-    );
+    const ended = current?.pool.terminate(true, EXIT_WAIT_MS);
+    ending = Promise.allSettled([ending, ended]).then(() => undefined);
     current = undefined;
   }
 

@@ -58,6 +58,10 @@ export function enclose(a: Rect, b: Rect): Rect {
   };
 }
 
+function round(fraction: number): number {
+  return Math.round(fraction * 1e4) / 1e4;
+}
+
 function shownBox(rect: Rect, page: PageText): Box {
   const margins = [
     rect.left / page.width,
@@ -67,12 +71,12 @@ function shownBox(rect: Rect, page: PageText): Box {
   ];
   const margin = (side: number): number =>
     Math.max(0, margins[(side - page.turns + 4) % 4] ?? 0);
-  const round = (value: number): number => Math.floor(value * 1e4) / 1e4;
+  const [x, y] = [round(margin(0)), round(margin(1))];
   return {
-    x: round(margin(0)),
-    y: round(margin(1)),
-    width: round(1 - margin(0) - margin(2)),
-    height: round(1 - margin(1) - margin(3)),
+    x,
+    y,
+    width: round(1 - x - margin(2)),
+    height: round(1 - y - margin(3)),
   };
 }
 

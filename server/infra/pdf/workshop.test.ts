@@ -1,0 +1,192 @@
+import { ACCEPTED_TYPES } from "@bidcheck/contract";
+import fc from "fast-check";
+import sharp from "sharp";
+import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { addEndlessPage, asPdf, drawPdf, write } from "./testing/fixtures";
+import { createPdfWorkshop } from "./workshop";
+
+const UNREADABLE = { outcome: "unreadable" };
+const UNAVAILABLE = { body: { code: "unavailable" } };
+const wrongQuote = (page) => ({ page, quote: "prețul este altul" });
+const writeOffer = (document) => write(document, "prețul este ferm", 50, 50);
+const picture = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: "grey" } });
+const offer = await drawPdf(writeOffer);
+
+function workshopWith(limits) {
+  const workshop = createPdfWorkshop({ workers: 1, ...limits });
+  onTestFinished(() => workshop.close());
+  return workshop;
+}
+
+describe("files without text to check", () => {
+  const workshop = createPdfWorkshop({ workers: 1 });
+  afterAll(() => workshop.close());
+
+  test.each([
+    ["a locked PDF", () => drawPdf(writeOffer, { userPassword: "secret" })],
+    ["the start of a PDF", () => asPdf(offer.bytes.subarray(0, 200))],
+    ["no bytes", () => asPdf(new Uint8Array())],
+    ["a DOCX", () => ({ bytes: offer.bytes, mimeType: ACCEPTED_TYPES.docx })],
+  ])("%s has no page and no verified quote", async (_, make) => {
+    const file = await make();
+    expect(
+      await workshop.locateQuotes(file, [wrongQuote(1), wrongQuote(null)]),
+    ).toEqual({
+      pageCount: 0,
+      locations: [UNREADABLE, UNREADABLE],
+    });
+    expect(await workshop.renderPage(file, 1)).toBeNull();
+  });
+
+  test("a PDF that only restricts editing is read", async () => {
+    const file = await drawPdf(writeOffer, { ownerPassword: "secret" });
+    const { locations } = await workshop.locateQuotes(file, [wrongQuote(1)]);
+    expect(locations[0].reason).toBe("not_found");
+  });
+
+  test("a scan is unreadable even with a stamp, and a blank page or a logo is no scan", async () => {
+    const scan = await picture(60, 80).jpeg().toBuffer();
+    const file = await drawPdf((document) => {
+      document.image(scan, 0, 0, { width: 600 });
+      document.addPage().image(scan, 0, 0, { width: 600 });
+      write(document, "Semnat digital", 50, 700);
+      document.addPage();
+      writeOffer(document.addPage().image(scan, 500, 0, { width: 60 }));
+    });
+    const { locations } = await workshop.locateQuotes(
+      file,
+      [1, 2, 3, 4].map(wrongQuote),
+    );
+    expect(locations.map(({ outcome }) => outcome)).toEqual([
+      "unreadable",
+      "unreadable",
+      "problem",
+      "problem",
+    ]);
+  });
+
+  test("a wholly scanned PDF needs no page, but a page past its end is a problem", async () => {
+    const scan = await picture(60, 80).jpeg().toBuffer();
+    const file = await drawPdf((document) => document.image(scan, 0, 0));
+    const { locations } = await workshop.locateQuotes(
+      file,
+      [null, 2].map(wrongQuote),
+    );
+    expect(locations).toMatchObject([
+      UNREADABLE,
+      { reason: "page_out_of_range" },
+    ]);
+  });
+
+  test("a photo is one page, drawn upright, bounded and without its metadata", async () => {
+    const bytes = await picture(4400, 2200)
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
+    const file = { bytes, mimeType: "image/jpeg" };
+    const drawn = await sharp(
+      (await workshop.renderPage(file, 1)).bytes,
+    ).metadata();
+    expect([drawn.width, drawn.height, drawn.exif]).toEqual([
+      1100,
+      2200,
+      undefined,
+    ]);
+    expect(await workshop.countPages(file)).toBe(1);
+    expect(await workshop.renderPage(file, 2)).toBeNull();
+    expect(
+      await workshop.renderPage({ ...file, bytes: bytes.subarray(0, 99) }, 1),
+    ).toBeNull();
+  });
+
+  test.each([0, 2, 1.5, 2 ** 32 + 1])(
+    "page %d of one is not drawn",
+    async (page) => {
+      expect(await workshop.renderPage(offer, page)).toBeNull();
+    },
+  );
+
+  test("a PDF with random bytes overwritten never fails or verifies a wrong quote", async () => {
+    const { bytes } = await drawPdf(writeOffer, { compress: false });
+    const damage = fc.array(fc.tuple(fc.nat(bytes.length - 1), fc.nat(255)), {
+      minLength: 40,
+      maxLength: 80,
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.noBias(damage), async (changes) => {
+        const file = asPdf(Uint8Array.from(bytes));
+        for (const [at, value] of changes) file.bytes[at] = value;
+        const { locations } = await workshop.locateQuotes(file, [
+          wrongQuote(1),
+        ]);
+        expect(locations[0].outcome).not.toBe("found");
+        await workshop.renderPage(file, 1);
+      }),
+      { seed: 3, numRuns: 15 },
+    );
+  });
+});
+
+describe("limits", async () => {
+  const endless = await drawPdf((document) => {
+    writeOffer(document);
+    addEndlessPage(document);
+    writeOffer(document.addPage());
+  });
+
+  test("a page that passes the memory limit is unreadable, and the others are still checked", async () => {
+    const workshop = workshopWith({ memoryMegabytes: 128, stepMs: 60_000 });
+    const { locations } = await workshop.locateQuotes(
+      endless,
+      [1, 2, 3].map(wrongQuote),
+    );
+    expect(locations.map(({ outcome }) => outcome)).toEqual([
+      "problem",
+      "unreadable",
+      "problem",
+    ]);
+    expect(await workshop.renderPage(endless, 2)).toBeNull();
+  });
+
+  test("a job that passes its deadline is unavailable, and the next one is served", async () => {
+    const workshop = workshopWith({});
+    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+    const job = workshop.locateQuotes(endless, [wrongQuote(2)]);
+    vi.runOnlyPendingTimers();
+    vi.useRealTimers();
+    await expect(job).rejects.toMatchObject(UNAVAILABLE);
+    expect(await workshop.countPages(offer)).toBe(1);
+  });
+
+  test("a full queue refuses at once, and what it accepted is finished", async () => {
+    const workshop = workshopWith({ waitingJobs: 1 });
+    const [running, waiting, refused] = [1, 2, 3].map(() =>
+      workshop.countPages(offer),
+    );
+    await expect(refused).rejects.toMatchObject(UNAVAILABLE);
+    expect(await Promise.all([running, waiting])).toEqual([1, 1]);
+  });
+
+  test("idle workers end, and new ones start when needed", async () => {
+    const processes = () =>
+      process.getActiveResourcesInfo().filter((kind) => kind === "ProcessWrap")
+        .length;
+    await vi.waitFor(() => expect(processes()).toBe(0), 10_000);
+    const workshop = workshopWith({ idleMs: 50 });
+    await workshop.countPages(offer);
+    expect(processes()).toBe(1);
+    await vi.waitFor(() => expect(processes()).toBe(0), 10_000);
+    expect(await workshop.countPages(offer)).toBe(1);
+  });
+
+  test("closing refuses running and later jobs", async () => {
+    const workshop = workshopWith({});
+    const running = expect(workshop.countPages(offer)).rejects.toMatchObject(
+      UNAVAILABLE,
+    );
+    await workshop.close();
+    await running;
+    await expect(workshop.countPages(offer)).rejects.toMatchObject(UNAVAILABLE);
+  });
+});
