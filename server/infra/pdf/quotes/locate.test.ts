@@ -153,6 +153,12 @@ describe("a quote that runs on", () => {
     expect((await locate(pages, "plata se face", 2)).reason).toBe("not_found");
   });
 
+  test("does not start in a footer", async () => {
+    expect(
+      (await locate(pages, "din 3 Alfa SRL, oferta 41 se face", 2)).outcome,
+    ).toBe("problem");
+  });
+
   test("belongs to the page where it starts", async () => {
     expect((await locate(pages, "plata nu se face", 3)).foundOnPages).toEqual([
       2,

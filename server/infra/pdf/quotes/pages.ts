@@ -2,8 +2,8 @@ import { LRUCache } from "lru-cache";
 import { foldCharacters } from "./comparable";
 import { readingOrders } from "./layout";
 import type { PageText, Word } from "./page";
-import { createReading, type Reading } from "./reading";
-import { type Edge, runningWords } from "./runningLines";
+import { createReading, type Reading, type WordOrder } from "./reading";
+import { runningWords } from "./runningLines";
 
 export interface PageSource {
   pageCount: number;
@@ -48,43 +48,34 @@ export function createPages(source: PageSource): Pages {
     return text;
   }
 
-  async function withoutRunning(
-    page: number,
-    text: PageText,
-    edge: Edge,
-  ): Promise<(words: Word[]) => Word[]> {
+  async function runningOn(page: number, text: PageText): Promise<Word[]> {
     const neighbours = [];
     for (const pagesApart of NEIGHBOURS) {
       const other = await textOf(page + pagesApart);
       if (other) neighbours.push({ page: other, pagesApart });
     }
-    const running = runningWords(text, edge, neighbours);
-    return (words) => words.filter((word) => !running.has(word));
+    return runningWords(text, neighbours);
   }
 
   async function* wordOrders(
     page: number,
     text: PageText,
-  ): AsyncGenerator<[Word[], Word[]]> {
-    yield [text.words, []];
+  ): AsyncGenerator<WordOrder> {
+    yield { page: text.words };
     const orders = readingOrders(text.words);
-    for (const order of orders) yield [order, []];
+    for (const order of orders) yield { page: order };
 
     const next = await textOf(page + 1);
     if (!next) return;
-    const nextOrders = readingOrders(next.words);
-    const dropFooter = await withoutRunning(page, text, "bottom");
-    const dropHeader = await withoutRunning(page + 1, next, "top");
-    // Word draws a page's header and footer before its body, so both can be in the way.
-    const dropOwnHeader = await withoutRunning(page, text, "top");
-    const dropNextFooter = await withoutRunning(page + 1, next, "bottom");
-    for (const [kind, order] of orders.entries()) {
-      const nextOrder = nextOrders[kind] ?? [];
-      yield [
-        dropOwnHeader(dropFooter(order)),
-        dropNextFooter(dropHeader(nextOrder)),
-      ];
-      yield [order, nextOrder];
+    const running = new Set([
+      ...(await runningOn(page, text)),
+      ...(await runningOn(page + 1, next)),
+    ]);
+    const inBody = (word: Word): boolean => !running.has(word);
+    for (const [kind, nextPage] of readingOrders(next.words).entries()) {
+      const order = orders[kind] ?? [];
+      yield { page: order.filter(inBody), nextPage: nextPage.filter(inBody) };
+      yield { page: order, nextPage, running };
     }
   }
 
@@ -105,10 +96,10 @@ export function createPages(source: PageSource): Pages {
             !order.done;
             order = await orders.next()
           ) {
-            const words = order.value[0].concat(order.value[1]);
+            const words = order.value.page.concat(order.value.nextPage ?? []);
             if (made.some((reading) => sameWords(reading.words, words)))
               continue;
-            const reading = createReading(...order.value);
+            const reading = createReading(order.value);
             made.push(reading);
             yield reading;
           }

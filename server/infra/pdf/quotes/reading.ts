@@ -2,12 +2,20 @@ import { type Comparable, toComparable } from "./comparable";
 import { follows, onOneLine, type Word } from "./page";
 
 /** Words, already folded, in one of the orders in which somebody might read them. */
+export interface WordOrder {
+  page: Word[];
+  nextPage?: Word[];
+  /** Words of headers and footers. Every page has them, so they tie no quote to this one. */
+  running?: Set<Word>;
+}
+
 export interface Reading extends Comparable {
   words: Word[];
   /** Where each word starts in the text that `starts` and `ends` refer to. */
   offsets: number[];
   /** How many of the words are on the first page. */
   firstPageWords: number;
+  running?: Set<Word>;
 }
 
 /** The words of each part of a quote, on the page where it starts and on the next. */
@@ -21,7 +29,11 @@ function gapBetween(word: Word, next: Word | undefined): string {
   return follows(word, next, 0.6) ? " " : "\t";
 }
 
-export function createReading(page: Word[], nextPage: Word[] = []): Reading {
+export function createReading({
+  page,
+  nextPage = [],
+  running,
+}: WordOrder): Reading {
   const offsets: number[] = [];
   let text = "";
   for (const words of [page, nextPage]) {
@@ -35,6 +47,7 @@ export function createReading(page: Word[], nextPage: Word[] = []): Reading {
     words: page.concat(nextPage),
     offsets,
     firstPageWords: page.length,
+    running,
   };
 }
 
@@ -82,13 +95,14 @@ function findParts(
 
 /** The quote's first occurrence that starts on the reading's first page. */
 export function findQuote(reading: Reading, parts: string[]): Match | null {
-  const { words, firstPageWords } = reading;
-  const ranges = findParts(reading, parts);
-  if (!ranges?.[0] || ranges[0][0] >= firstPageWords) return null;
+  const { words, firstPageWords, running } = reading;
+  const ranges = findParts(reading, parts) ?? [];
+  const onPage = ranges.map(([from, to]) =>
+    words.slice(from, Math.min(to, firstPageWords)),
+  );
+  if (onPage.flat().every((word) => running?.has(word))) return null;
   return {
-    onPage: ranges.map(([from, to]) =>
-      words.slice(from, Math.min(to, firstPageWords)),
-    ),
+    onPage,
     onNextPage: ranges.map(([from, to]) =>
       words.slice(Math.max(from, firstPageWords), to),
     ),

@@ -7,7 +7,12 @@ const MARGIN = 0.15;
 const PAGE_NUMBER =
   /^\W*(?:pag\w*|page|str\w*)?\W*\d{1,4}(?:\W*(?:\/|din|od|of)\W*\d{1,4})?\W*$/;
 
-export type Edge = "top" | "bottom";
+interface Neighbour {
+  page: PageText;
+  pagesApart: number;
+}
+
+type Edge = "top" | "bottom";
 
 function marginLines(page: PageText, edge: Edge): Word[][] {
   const lines = linesOf(
@@ -39,22 +44,28 @@ function repeats(line: Word[], other: Word[], pagesApart: number): boolean {
   );
 }
 
-/** The words of a page's running header or footer, told by the pages around it. */
-export function runningWords(
-  page: PageText,
+function runningAt(
   edge: Edge,
-  neighbours: { page: PageText; pagesApart: number }[],
-): Set<Word> {
+  page: PageText,
+  neighbours: Neighbour[],
+): Word[] {
   const around = neighbours.flatMap(({ page: other, pagesApart }) =>
     marginLines(other, edge).map((line) => ({ line, pagesApart })),
   );
-  const running = new Set<Word>();
-  for (const [index, line] of marginLines(page, edge).entries()) {
+  const running: Word[][] = [];
+  for (const line of marginLines(page, edge)) {
     const isRunning =
-      (index === 0 && PAGE_NUMBER.test(textOf(line))) ||
+      (running.length === 0 && PAGE_NUMBER.test(textOf(line))) ||
       around.some((other) => repeats(line, other.line, other.pagesApart));
     if (!isRunning) break;
-    for (const word of line) running.add(word);
+    running.push(line);
   }
-  return running;
+  return running.flat();
+}
+
+/** The words of a page's running header and footer, told by the pages around it. */
+export function runningWords(page: PageText, neighbours: Neighbour[]): Word[] {
+  return runningAt("top", page, neighbours).concat(
+    runningAt("bottom", page, neighbours),
+  );
 }
