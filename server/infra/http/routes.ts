@@ -1,0 +1,55 @@
+import type { IncomingMessage, Server, ServerResponse } from "node:http";
+import { idSchema } from "@bidcheck/contract";
+import type { FastifyBaseLogger, FastifyInstance } from "fastify";
+import type { ZodTypeProvider } from "fastify-type-provider-zod";
+import * as z from "zod";
+import type { Context } from "../context";
+
+export type Router = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** A feature's calls, by the guard that stands before them. */
+export type Routes = Partial<
+  Record<
+    "open" | "bidder" | "provider",
+    (router: Router, context: Context) => void
+  >
+>;
+
+export interface Bidder {
+  userId: string;
+  sessionId: string;
+  emailHash: string;
+  sealedEmail: Uint8Array;
+  pushEnabled: boolean;
+}
+
+declare module "fastify" {
+  interface FastifyRequest {
+    /** Set on bidder routes only. */
+    bidder: Bidder;
+  }
+}
+
+// Lower case, as ids are also part of object names and of what is sealed.
+export const idParameter = idSchema.toLowerCase();
+export const idParams = z.object({ id: idParameter });
+export const afterQuery = z.object({ after: idParameter.optional() });
+
+export const noContent = z.undefined().describe("Done");
+
+/** Describes an answer that is sent as bytes, past the serializer. */
+export function fileAnswer(mediaType: string): {
+  description: string;
+  content: Record<string, { schema: z.ZodType }>;
+} {
+  return {
+    description: "The bytes",
+    content: { [mediaType]: { schema: z.unknown() } },
+  };
+}

@@ -1,0 +1,70 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import helmet from "@fastify/helmet";
+import staticFiles from "@fastify/static";
+import { ApiError, notFound } from "../errors";
+import type { Router } from "./routes";
+
+const WEB_BUILD = fileURLToPath(
+  new URL("../../../mobile/dist/web", import.meta.url),
+);
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+const CONTENT_POLICY = {
+  defaultSrc: ["'none'"],
+  scriptSrc: ["'self'"],
+  // react-native-web writes its styles into the page.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  fontSrc: ["'self'"],
+  imgSrc: ["'self'", "blob:", "data:"],
+  connectSrc: ["'self'", "blob:"],
+  frameSrc: ["blob:"],
+  baseUri: ["'none'"],
+  formAction: ["'none'"],
+  frameAncestors: ["'none'"],
+};
+
+export async function serveWebApp(router: Router): Promise<void> {
+  await router.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
+    // The proxy that ends TLS decides this, for the operator's whole domain.
+    strictTransportSecurity: false,
+  });
+  await router.register(staticFiles, {
+    root: WEB_BUILD,
+    serve: false,
+    cacheControl: false,
+  });
+
+  const unlisted = { schema: { hide: true } };
+  for (const entrance of ["/", "/app"]) {
+    router.get(entrance, unlisted, (_request, reply) =>
+      reply.redirect("/app/"),
+    );
+  }
+  router.get<{ Params: { "*": string } }>(
+    "/app/*",
+    unlisted,
+    (request, reply) => {
+      const path = request.params["*"];
+      if (!existsSync(join(WEB_BUILD, "index.html"))) {
+        throw new ApiError(
+          "not_found",
+          "The web app is not built. Run: npm run build",
+        );
+      }
+      if (path.includes("\0")) throw notFound();
+      // A screen's address has no file behind it, and must survive a reload.
+      const file = /\.\w+$/.test(path) ? path : "index.html";
+      return reply
+        .header(
+          "cache-control",
+          HASHED_NAME.test(file)
+            ? "public, max-age=31536000, immutable"
+            : "no-cache",
+        )
+        .sendFile(file);
+    },
+  );
+}

@@ -1,0 +1,123 @@
+import { sql } from "drizzle-orm";
+import { type DrizzleTransactionLike, fromDrizzle, PgBoss } from "pg-boss";
+import type { Database, Queries } from "./database/database";
+import { type Logger, logError } from "./log";
+import { MINUTE_MS } from "./time";
+
+/** Payloads hold ids only. */
+interface JobPayloads {
+  "remove-objects": Record<string, never>;
+  push: { eventId: string; deviceId: string };
+  sweep: Record<string, never>;
+  daily: Record<string, never>;
+}
+type JobName = keyof JobPayloads;
+
+export type JobHandlers = {
+  [Name in JobName]: (payload: JobPayloads[Name]) => Promise<void>;
+};
+
+export interface Jobs {
+  /** The job exists exactly if the transaction commits. */
+  enqueue<Name extends JobName>(
+    tx: Queries,
+    name: Name,
+    payload: JobPayloads[Name],
+  ): Promise<void>;
+  /** Spares a committed job the wait for the next poll. */
+  wake(name: JobName): void;
+  start(handlers: JobHandlers): Promise<void>;
+  stop(): Promise<void>;
+}
+
+// Every server offers these each minute and the queue takes one per period, also after downtime.
+const PERIOD_SECONDS = { sweep: 5 * 60, daily: 24 * 60 * 60 } as const;
+
+const QUEUE_RULES = {
+  retryLimit: 30,
+  retryDelay: 1,
+  retryBackoff: true,
+  retryDelayMax: 600,
+  // A killed server's job is handed on once its heartbeat stops.
+  heartbeatSeconds: 30,
+  // Longer than the daily period, whose finished job is what holds back a second one.
+  deleteAfterSeconds: 2 * PERIOD_SECONDS.daily,
+};
+
+export function createJobs(database: Database, log: Logger): Jobs {
+  const boss = new PgBoss({
+    ...database.jobConnection,
+    schedule: false,
+    superviseIntervalSeconds: 30,
+    monitorIntervalSeconds: 30,
+  });
+  boss.on("error", (error) => logError(log, "The job queue failed", error));
+  const workers = new Map<JobName, string>();
+  let timer: NodeJS.Timeout | undefined;
+
+  async function offerPeriodicJobs(): Promise<void> {
+    for (const [name, singletonSeconds] of Object.entries(PERIOD_SECONDS)) {
+      await boss
+        .send(name, {}, { singletonSeconds })
+        .catch((error: unknown) =>
+          logError(log, "A periodic job was not queued", error, { job: name }),
+        );
+    }
+  }
+
+  async function work<Name extends JobName>(
+    name: Name,
+    handler: JobHandlers[Name],
+  ): Promise<void> {
+    const options = {
+      batchSize: name === "push" ? 10 : 2,
+      burstWhenBatchFull: true,
+      perJobResults: true,
+    } as const;
+    const workerId = await boss.work(name, options, (jobs) =>
+      Promise.all(
+        jobs.map(async ({ id, data }) => {
+          try {
+            await handler(data as JobPayloads[Name]);
+            return { id, status: "completed" as const };
+          } catch (error) {
+            // Not thrown: the queue would store the message, which may quote private values.
+            logError(log, "A job failed and will be tried again", error, {
+              job: name,
+            });
+            return { id, status: "failed" as const };
+          }
+        }),
+      ),
+    );
+    workers.set(name, workerId);
+  }
+
+  return {
+    async enqueue(tx, name, payload) {
+      await boss.send(name, payload, {
+        db: fromDrizzle(tx as DrizzleTransactionLike, sql),
+      });
+    },
+    wake(name) {
+      const workerId = workers.get(name);
+      if (workerId) boss.notifyWorker(workerId);
+    },
+    async start(handlers) {
+      const names = Object.keys(handlers) as JobName[];
+      await database.exclusively(async () => {
+        await boss.start();
+        for (const name of names) await boss.createQueue(name, QUEUE_RULES);
+      });
+      await offerPeriodicJobs();
+      // A server killed during a clean-up resumes it now, not when the heartbeat is missed.
+      await boss.send("remove-objects", {});
+      for (const name of names) await work(name, handlers[name]);
+      timer = setInterval(offerPeriodicJobs, MINUTE_MS);
+    },
+    async stop() {
+      clearInterval(timer);
+      await boss.stop();
+    },
+  };
+}

@@ -1,0 +1,234 @@
+import { resolve } from "node:path";
+import ipaddr from "ipaddr.js";
+import * as z from "zod";
+import { OperatorError } from "./errors";
+import { isLoopback } from "./network";
+
+type Environment = Record<string, string | undefined>;
+
+const EU_COUNTRIES =
+  "AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK".split(
+    " ",
+  );
+
+const S3_NAMES = [
+  "S3_ENDPOINT",
+  "S3_REGION",
+  "S3_BUCKET",
+  "S3_ACCESS_KEY_ID",
+  "S3_SECRET_ACCESS_KEY",
+] as const;
+const APNS_NAMES = [
+  "APNS_KEY_FILE",
+  "APNS_KEY_ID",
+  "APNS_TEAM_ID",
+  "APNS_TOPIC",
+] as const;
+const PRODUCTION_NAMES = [
+  "DATABASE_URL",
+  "SMTP_URL",
+  "MAIL_FROM",
+  "MASTER_KEY",
+  "PROVIDER_TOKEN",
+  "TRUST_PROXY",
+  ...S3_NAMES,
+  "STORAGE_COUNTRY",
+];
+
+/** Off, the number of proxies in front, or their addresses. "true" is one: trusting all would let callers pick their address. */
+const trustProxySchema = z.union(
+  [
+    z.string().regex(/^\d$/).transform(Number),
+    z.stringbool().transform(Number),
+    z
+      .string()
+      .transform((list) => list.split(/\s*,\s*/))
+      .refine(
+        (list) =>
+          list.every(
+            (entry) => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry),
+          ),
+        { abort: true },
+      ),
+  ],
+  "must be off, the number of proxies, or their addresses",
+);
+
+const environmentSchema = z.object({
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce
+    .number("must be a port number")
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(8787),
+  DATA_DIR: z.string().default(".data"),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+    .optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: "must be an smtp:// or smtps:// address",
+    })
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .includes("@", "must hold an e-mail address")
+    .default("Bid Checker <no-reply@localhost>"),
+  MASTER_KEY: z
+    .string()
+    .regex(
+      /^[\w+/-]{43}=?$/,
+      "must be 32 bytes in base64, as from `openssl rand -base64 32`",
+    )
+    .optional(),
+  PROVIDER_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/, "must be ASCII without spaces")
+    .optional(),
+  CODES_PER_IP_PER_HOUR: z.coerce
+    .number("must be a number")
+    .int()
+    .min(1)
+    .default(60),
+  TRUST_PROXY: trustProxySchema.default(0),
+  STORAGE_COUNTRY: z
+    .string()
+    .toUpperCase()
+    .refine(
+      (code) => EU_COUNTRIES.includes(code),
+      "must be the two-letter code of an EU country",
+    )
+    .optional(),
+  S3_ENDPOINT: z
+    .url({
+      protocol: /^https?$/,
+      error: "must be an http:// or https:// address",
+    })
+    .optional(),
+  APNS_ENVIRONMENT: z.enum(["production", "development"]).default("production"),
+});
+
+const MIN_PRODUCTION_TOKEN_LENGTH = 24;
+
+export interface S3Settings {
+  endpoint: string;
+  region: string;
+  bucket: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export interface ApnsSettings {
+  /** The path of the .p8 file. */
+  key: string;
+  keyId: string;
+  teamId: string;
+  topic: string;
+  production: boolean;
+}
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  s3?: S3Settings;
+  smtpUrl?: string;
+  mailFrom: string;
+  masterKey?: string;
+  providerToken?: string;
+  codesPerIpPerHour: number;
+  trustProxy: number | string[];
+  storageCountry?: string;
+  apns?: ApnsSettings;
+}
+
+function withoutBlanks(environment: Environment): Environment {
+  return Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [
+      name,
+      value?.trim() || undefined,
+    ]),
+  );
+}
+
+/** Settings that make sense only together: all of them, or none. */
+function readGroup<Name extends string>(
+  given: Environment,
+  names: readonly Name[],
+): Record<Name, string> | undefined {
+  const missing = names.filter((name) => !given[name]);
+  if (missing.length === names.length) return undefined;
+  if (missing.length > 0) {
+    throw new OperatorError(
+      `Set ${missing.join(", ")} too, or none of ${names.join(", ")}.`,
+    );
+  }
+  return given as Record<Name, string>;
+}
+
+export function readSettings(environment: Environment): Settings {
+  const given = withoutBlanks(environment);
+  const { data, error } = environmentSchema.safeParse(given);
+  if (error) {
+    throw new OperatorError(
+      error.issues
+        .map(({ path, message }) => `${path.join(".")}: ${message}`)
+        .join("\n"),
+    );
+  }
+  const s3 = readGroup(given, S3_NAMES);
+  const apns = readGroup(given, APNS_NAMES);
+  return {
+    host: data.HOST,
+    port: data.PORT,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    s3: s3 && {
+      endpoint: s3.S3_ENDPOINT,
+      region: s3.S3_REGION,
+      bucket: s3.S3_BUCKET,
+      accessKeyId: s3.S3_ACCESS_KEY_ID,
+      secretAccessKey: s3.S3_SECRET_ACCESS_KEY,
+    },
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    masterKey: data.MASTER_KEY,
+    providerToken: data.PROVIDER_TOKEN,
+    codesPerIpPerHour: data.CODES_PER_IP_PER_HOUR,
+    trustProxy: data.TRUST_PROXY,
+    storageCountry: data.STORAGE_COUNTRY,
+    apns: apns && {
+      key: apns.APNS_KEY_FILE,
+      keyId: apns.APNS_KEY_ID,
+      teamId: apns.APNS_TEAM_ID,
+      topic: apns.APNS_TOPIC,
+      production: data.APNS_ENVIRONMENT === "production",
+    },
+  };
+}
+
+/** The embedded defaults are for trying the product on one's own machine, and nowhere else. */
+export function refuseUnsafeStart(environment: Environment): void {
+  const given = withoutBlanks(environment);
+  const exposed = given.HOST !== undefined && !isLoopback(given.HOST);
+  if (given.NODE_ENV !== "production" && !exposed) return;
+
+  const missing = PRODUCTION_NAMES.filter((name) => !given[name]);
+  if (missing.length > 0) {
+    const cause = exposed
+      ? "Listening beyond this machine"
+      : "NODE_ENV=production";
+    throw new OperatorError(
+      `${cause} needs these settings: ${missing.join(", ")}.\nTo try the samples from a phone, run: HOST=0.0.0.0 npm run stand-in`,
+    );
+  }
+  if ((given.PROVIDER_TOKEN?.length ?? 0) < MIN_PRODUCTION_TOKEN_LENGTH) {
+    throw new OperatorError(
+      `PROVIDER_TOKEN: must be at least ${MIN_PRODUCTION_TOKEN_LENGTH} characters, as from \`openssl rand -hex 32\``,
+    );
+  }
+}
