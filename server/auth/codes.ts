@@ -1,0 +1,79 @@
+import { randomInt } from "node:crypto";
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@bidcheck/contract";
+import type { Context } from "../infra/context";
+import type { Keyring } from "../infra/crypto/keyring";
+import type { Statement } from "../infra/database/database";
+import { ApiError } from "../infra/errors";
+import type { Mail } from "../infra/mail";
+import { networkOf } from "../infra/network";
+import { later, MINUTE_MS } from "../infra/time";
+import { type Caller, reserveCode } from "./allowance";
+
+export function randomCode(): string {
+  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+}
+
+export function identifyCaller(
+  keyring: Keyring,
+  email: string,
+  ip: string,
+): Caller {
+  return {
+    emailHash: keyring.hash("address", email),
+    networkHash: keyring.hash("network", networkOf(ip)),
+  };
+}
+
+export function hashCode(
+  keyring: Keyring,
+  email: string,
+  code: string,
+): string {
+  return keyring.hash("code", `${code}:${email}`);
+}
+
+function codeMail(to: string, code: string): Mail {
+  return {
+    to,
+    subject: `${code} is your Bid Checker sign-in code`,
+    lead: true,
+    paragraphs: [
+      code,
+      `Enter this code in Bid Checker within ${CODE_LIFETIME_MINUTES} minutes.`,
+      "Tell it to nobody. If you did not ask for it, ignore this mail.",
+    ],
+  };
+}
+
+const STORE_CODE: Statement = {
+  name: "store-code",
+  text: "update sign_in_states set code_hash = $2, code_expires_at = $3, tries = 0 where email_hash = $1",
+};
+
+export async function sendCode(
+  context: Context,
+  email: string,
+  ip: string,
+): Promise<void> {
+  const { database, keyring, mailer, now, generateCode } = context;
+  const caller = identifyCaller(keyring, email, ip);
+  const giveBack = await reserveCode(context, caller);
+  const code = generateCode();
+  try {
+    await mailer.send(codeMail(email, code));
+  } catch (error) {
+    await giveBack();
+    throw new ApiError(
+      "mail_unavailable",
+      "The mail could not be sent. Try again shortly.",
+      {},
+      error,
+    );
+  }
+  // Only now, so that a failed mail leaves the earlier code valid.
+  await database.run(STORE_CODE, [
+    caller.emailHash,
+    hashCode(keyring, email, code),
+    later(now(), CODE_LIFETIME_MINUTES * MINUTE_MS),
+  ]);
+}

@@ -1,0 +1,56 @@
+import type { FastifyRequest } from "fastify";
+import type { Context } from "../infra/context";
+import type { Statement } from "../infra/database/database";
+import { ApiError } from "../infra/errors";
+import type { Bidder } from "../infra/http/routes";
+import { accountDeleted } from "./sessions";
+
+type Guard = (request: FastifyRequest) => Promise<void>;
+
+export function unauthorized(): ApiError {
+  return new ApiError(
+    "unauthorized",
+    "The token is missing, wrong or no longer valid.",
+  );
+}
+
+function bearerToken(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(
+    request.headers.authorization ?? "",
+  )?.[1];
+  if (!token) throw unauthorized();
+  return token;
+}
+
+const FIND_BIDDER: Statement = {
+  name: "find-bidder",
+  text: `
+    select sessions.id as "sessionId", users.id as "userId", users.email_hash as "emailHash",
+      users.sealed_email as "sealedEmail", users.push_enabled as "pushEnabled"
+    from tokens
+    join sessions on sessions.id = tokens.session_id
+    left join users on users.id = sessions.user_id
+    where tokens.hash = $1 and tokens.expires_at > $2`,
+};
+
+/** Asks the database on every call, so that an ended session ends at once on every server. */
+export function bidderGuard({ database, keyring, now }: Context): Guard {
+  return async (request) => {
+    const [found] = await database.run<Bidder | { userId: null }>(FIND_BIDDER, [
+      keyring.hash("access", bearerToken(request)),
+      now(),
+    ]);
+    if (!found) throw unauthorized();
+    if (found.userId === null) throw accountDeleted();
+    request.bidder = found;
+  };
+}
+
+export function providerGuard({ keyring, providerToken }: Context): Guard {
+  // Comparing keyed hashes tells a caller nothing through its timing.
+  const expected = keyring.hash("provider", providerToken);
+  return async (request) => {
+    if (keyring.hash("provider", bearerToken(request)) !== expected)
+      throw unauthorized();
+  };
+}

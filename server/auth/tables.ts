@@ -1,0 +1,67 @@
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { bytes, instant } from "../infra/database/sql";
+
+export const users = pgTable("users", {
+  id: uuid().primaryKey().defaultRandom(),
+  emailHash: text().notNull().unique(),
+  sealedEmail: bytes().notNull(),
+  pushEnabled: boolean().notNull().default(true),
+  /** Events from while notifications were off are not shown later. */
+  pushResumedAt: instant(),
+  createdAt: instant().notNull(),
+});
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null once the account is deleted, which is what the session's tokens then answer. */
+    userId: uuid().references(() => users.id, { onDelete: "set null" }),
+    lastUsedRefreshHash: text(),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const tokens = pgTable(
+  "tokens",
+  {
+    hash: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
+    /** Refresh tokens: the one that was exchanged for this one. */
+    predecessorHash: text(),
+    /** Access tokens. A refresh token lasts as long as its session. */
+    expiresAt: instant(),
+  },
+  (table) => [index().on(table.sessionId)],
+);
+
+/** An address's current code and recent history, in one row so that one update judges a try. */
+export const signInStates = pgTable("sign_in_states", {
+  emailHash: text().primaryKey(),
+  codeHash: text(),
+  codeExpiresAt: instant(),
+  tries: integer().notNull().default(0),
+  sentAt: instant().array().notNull(),
+  wrongAt: instant().array().notNull().default(sql`'{}'`),
+  /** The network hash of each entry in `wrongAt`. */
+  wrongFrom: text().array().notNull().default(sql`'{}'`),
+  forgetAt: instant().notNull(),
+});
+
+export const networkAllowances = pgTable("network_allowances", {
+  networkHash: text().primaryKey(),
+  codesSent: integer().notNull(),
+  windowEndsAt: instant().notNull(),
+});

@@ -1,0 +1,55 @@
+import { and, eq, type SQL } from "drizzle-orm";
+import type { Queries } from "../infra/database/database";
+import { ApiError, notFound } from "../infra/errors";
+import type { Bidder } from "../infra/http/routes";
+import { type CheckRow, checks } from "./tables";
+
+/** The provider reaches every check, a bidder only those of their address. */
+export type Actor = Bidder | "provider";
+
+export function visibleTo(actor: Actor): SQL | undefined {
+  return actor === "provider"
+    ? undefined
+    : eq(checks.emailHash, actor.emailHash);
+}
+
+export function found<Row>([row]: Row[]): Row {
+  if (!row) throw notFound();
+  return row;
+}
+
+export async function findCheck(
+  db: Queries,
+  actor: Actor,
+  id: string,
+): Promise<CheckRow> {
+  return found(
+    await db
+      .select()
+      .from(checks)
+      .where(and(eq(checks.id, id), visibleTo(actor))),
+  );
+}
+
+/** Every write to a check starts here, and so does deletion: one of the two waits and sees the other's result. */
+export async function lockCheck(
+  tx: Queries,
+  actor: Actor,
+  id: string,
+): Promise<CheckRow> {
+  return found(
+    await tx
+      .select()
+      .from(checks)
+      .where(and(eq(checks.id, id), visibleTo(actor)))
+      .for("update"),
+  );
+}
+
+export function requireLinked(check: CheckRow): CheckRow {
+  if (check.emailHash) return check;
+  throw new ApiError(
+    "invalid_transition",
+    "Its owner deleted this check. The record kept by law takes only a refund.",
+  );
+}

@@ -1,0 +1,66 @@
+import type { CheckStatus, Country } from "@bidcheck/contract";
+import { sql } from "drizzle-orm";
+import {
+  bigserial,
+  boolean,
+  index,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { bytes, instant } from "../infra/database/sql";
+
+export const checks = pgTable(
+  "checks",
+  {
+    id: uuid().primaryKey(),
+    orderRef: text().notNull().unique(),
+    /** Both null on a record that is kept by law after its owner's deletion. */
+    emailHash: text(),
+    sealedEmail: bytes(),
+    country: text().$type<Country>().notNull(),
+    tenderTitle: text().notNull(),
+    authority: text().notNull(),
+    tenderRef: text().notNull(),
+    submissionDeadline: instant().notNull(),
+    status: text().$type<CheckStatus>().notNull(),
+    estimatedReadyAt: instant(),
+    retainUntil: instant(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.emailHash),
+    index().on(table.status, table.id),
+    index().on(table.retainUntil).where(sql`${table.emailHash} is null`),
+  ],
+);
+export type CheckRow = typeof checks.$inferSelect;
+
+export const statusChanges = pgTable(
+  "status_changes",
+  {
+    position: bigserial({ mode: "number" }).primaryKey(),
+    checkId: uuid()
+      .notNull()
+      .references(() => checks.id, { onDelete: "cascade" }),
+    status: text().$type<CheckStatus>().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.checkId)],
+);
+
+export const documentRequests = pgTable(
+  "document_requests",
+  {
+    id: uuid().primaryKey(),
+    checkId: uuid()
+      .notNull()
+      .references(() => checks.id, { onDelete: "cascade" }),
+    /** The label and the note, under the check's key. */
+    sealedText: bytes().notNull(),
+    fulfilled: boolean().notNull().default(false),
+    requestedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.checkId)],
+);
+export type RequestRow = typeof documentRequests.$inferSelect;

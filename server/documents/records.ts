@@ -1,0 +1,82 @@
+import {
+  RETENTION_DAYS,
+  type RemovalReason,
+  type UploadedDocument,
+} from "@bidcheck/contract";
+import { and, eq, gt, isNull } from "drizzle-orm";
+import { type Actor, found, visibleTo } from "../checks/access";
+import { checks } from "../checks/tables";
+import { unseal } from "../infra/crypto/cipher";
+import type { Queries } from "../infra/database/database";
+import { ApiError } from "../infra/errors";
+import { type DocumentRow, documents } from "./tables";
+
+/** A file past its date counts as removed before the daily job has reached it. */
+export function removalReasonOf(
+  row: DocumentRow,
+  now: Date,
+): RemovalReason | null {
+  return row.removalReason ?? (row.deleteAfter <= now ? "retention" : null);
+}
+
+export function nameOf(key: Uint8Array, row: DocumentRow): string {
+  return unseal(key, row.id, row.sealedName).toString();
+}
+
+export function presentDocument(
+  key: Uint8Array,
+  row: DocumentRow,
+  now: Date,
+): UploadedDocument {
+  const removalReason = removalReasonOf(row, now);
+  return {
+    id: row.id,
+    requestId: row.requestId,
+    fileName: nameOf(key, row),
+    mimeType: row.mimeType,
+    sizeBytes: row.sizeBytes,
+    uploadedAt: row.uploadedAt.toISOString(),
+    deleteAfter: row.deleteAfter.toISOString(),
+    deletedAt:
+      removalReason && (row.deletedAt ?? row.deleteAfter).toISOString(),
+    removalReason,
+  };
+}
+
+export async function findDocument(
+  db: Queries,
+  actor: Actor,
+  id: string,
+): Promise<DocumentRow> {
+  const rows = await db
+    .select({ document: documents })
+    .from(documents)
+    .innerJoin(checks, eq(checks.id, documents.checkId))
+    .where(and(eq(documents.id, id), visibleTo(actor)));
+  return found(rows).document;
+}
+
+export function requirePresent(row: DocumentRow, now: Date): DocumentRow {
+  const reason = removalReasonOf(row, now);
+  if (!reason) return row;
+  const message =
+    reason === "retention"
+      ? `Removed after ${RETENTION_DAYS} days.`
+      : "Removed at its owner's request.";
+  throw new ApiError("removed", message, { reason });
+}
+
+export async function countFilesOfRequest(
+  db: Queries,
+  requestId: string,
+  now: Date,
+): Promise<number> {
+  return await db.$count(
+    documents,
+    and(
+      eq(documents.requestId, requestId),
+      isNull(documents.deletedAt),
+      gt(documents.deleteAfter, now),
+    ),
+  );
+}

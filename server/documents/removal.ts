@@ -1,0 +1,76 @@
+import type { RemovalReason } from "@bidcheck/contract";
+import { and, eq, inArray, isNull, lte, type SQL } from "drizzle-orm";
+import { recordDeletions } from "../account/deletionRecord";
+import { lockCheck } from "../checks/access";
+import type { Context } from "../infra/context";
+import type { Queries } from "../infra/database/database";
+import type { Bidder } from "../infra/http/routes";
+import { queueRemoval } from "../infra/objects/removals";
+import { findDocument } from "./records";
+import { type DocumentRow, documents } from "./tables";
+
+const BATCH = 1_000;
+
+/** The rows stay, to tell the bidder what became of each file. */
+export async function removeDocuments(
+  context: Context,
+  tx: Queries,
+  which: SQL,
+  removalReason: RemovalReason,
+): Promise<DocumentRow[]> {
+  const removed = await tx
+    .update(documents)
+    .set({ deletedAt: context.now(), removalReason })
+    .where(and(which, isNull(documents.deletedAt)))
+    .returning();
+  await queueRemoval(
+    context,
+    tx,
+    removed.map(({ storageKey }) => storageKey),
+  );
+  return removed;
+}
+
+export async function deleteOwnDocument(
+  context: Context,
+  bidder: Bidder,
+  id: string,
+): Promise<void> {
+  const { checkId } = await findDocument(context.db, bidder, id);
+  await context.database.transaction(async (tx) => {
+    await lockCheck(tx, bidder, checkId);
+    const removed = await removeDocuments(
+      context,
+      tx,
+      eq(documents.id, id),
+      "request",
+    );
+    await recordDeletions(context, tx, { checks: [], documents: removed });
+  });
+  context.jobs.wake("remove-objects");
+}
+
+export async function removeExpiredDocuments(context: Context): Promise<void> {
+  for (let removed = BATCH; removed === BATCH; ) {
+    removed = await context.database.transaction(async (tx) => {
+      const expired = tx
+        .select({ id: documents.id })
+        .from(documents)
+        .where(
+          and(
+            lte(documents.deleteAfter, context.now()),
+            isNull(documents.deletedAt),
+          ),
+        )
+        .limit(BATCH);
+      return (
+        await removeDocuments(
+          context,
+          tx,
+          inArray(documents.id, expired),
+          "retention",
+        )
+      ).length;
+    });
+  }
+}

@@ -1,0 +1,172 @@
+import { documentRequestSchema, documentSchema } from "@bidcheck/contract";
+import type { FastifyReply } from "fastify";
+import * as z from "zod";
+import type { Actor } from "../checks/access";
+import type { Context } from "../infra/context";
+import { ApiError } from "../infra/errors";
+import {
+  fileAnswer,
+  idParameter,
+  idParams,
+  noContent,
+  type Routes,
+} from "../infra/http/routes";
+import { findDocument, nameOf, requirePresent } from "./records";
+import { deleteOwnDocument } from "./removal";
+import { openStoredFile, sendDownload, withWholeFile } from "./storedFile";
+import { UPLOAD_DESCRIPTION } from "./uploadForm";
+import { addDocument, completeRequest } from "./uploads";
+
+const requestParams = idParams.extend({ rid: idParameter });
+
+const uploadSchema = {
+  description: UPLOAD_DESCRIPTION,
+  headers: z.looseObject({ "idempotency-key": z.string().max(255).optional() }),
+  response: { 201: documentSchema },
+};
+
+const downloadSchema = {
+  summary: "A file's bytes",
+  params: idParams,
+  response: { 200: fileAnswer("*/*") },
+};
+
+async function download(
+  context: Context,
+  actor: Actor,
+  id: string,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const row = requirePresent(
+    await findDocument(context.db, actor, id),
+    context.now(),
+  );
+  const fileName = nameOf(await context.checkKeys.get(row.checkId), row);
+  return sendDownload(
+    reply,
+    await openStoredFile(context, row),
+    row.mimeType,
+    fileName,
+  );
+}
+
+export const documentRoutes: Routes = {
+  bidder(router, context) {
+    router.post(
+      "/checks/:id/requests/:rid/documents",
+      {
+        schema: {
+          ...uploadSchema,
+          summary: "Send a requested file",
+          params: requestParams,
+        },
+      },
+      async (request, reply) => {
+        const { bidder, params, headers } = request;
+        const destination = {
+          actor: bidder,
+          checkId: params.id,
+          requestId: params.rid,
+          idempotencyKey: headers["idempotency-key"],
+        };
+        return reply
+          .code(201)
+          .send(await addDocument(context, request, destination));
+      },
+    );
+
+    router.post(
+      "/checks/:id/requests/:rid/complete",
+      {
+        schema: {
+          summary: "Fulfil a request that holds a file",
+          params: requestParams,
+          response: { 200: documentRequestSchema },
+        },
+      },
+      ({ bidder, params }) =>
+        completeRequest(context, bidder, params.id, params.rid),
+    );
+
+    router.get(
+      "/documents/:id",
+      { schema: downloadSchema },
+      ({ bidder, params }, reply) =>
+        download(context, bidder, params.id, reply),
+    );
+
+    router.get(
+      "/documents/:id/pages/:n",
+      {
+        schema: {
+          summary: "A picture of one page",
+          params: idParams.extend({ n: z.coerce.number().int().min(1) }),
+          response: { 200: fileAnswer("image/*") },
+        },
+      },
+      async ({ bidder, params }, reply) => {
+        const row = requirePresent(
+          await findDocument(context.db, bidder, params.id),
+          context.now(),
+        );
+        const picture =
+          params.n <= row.pageCount &&
+          (await withWholeFile(context, row, (whole) =>
+            context.pdf.renderPage(whole, params.n),
+          ));
+        if (!picture)
+          throw new ApiError(
+            "not_found",
+            "This page does not exist or cannot be drawn.",
+          );
+        return reply.type(picture.mimeType).send(picture.bytes);
+      },
+    );
+
+    router.delete(
+      "/documents/:id",
+      {
+        schema: {
+          summary: "Delete one file",
+          params: idParams,
+          response: { 204: noContent },
+        },
+      },
+      async ({ bidder, params }, reply) => {
+        await deleteOwnDocument(context, bidder, params.id);
+        reply.code(204);
+      },
+    );
+  },
+
+  provider(router, context) {
+    router.post(
+      "/checks/:id/documents",
+      {
+        schema: {
+          ...uploadSchema,
+          summary: "Attach a file that came with the order",
+          params: idParams,
+        },
+      },
+      async (request, reply) => {
+        const { params, headers } = request;
+        const destination = {
+          actor: "provider" as const,
+          checkId: params.id,
+          requestId: null,
+          idempotencyKey: headers["idempotency-key"],
+        };
+        return reply
+          .code(201)
+          .send(await addDocument(context, request, destination));
+      },
+    );
+
+    router.get(
+      "/documents/:id",
+      { schema: downloadSchema },
+      ({ params }, reply) => download(context, "provider", params.id, reply),
+    );
+  },
+};

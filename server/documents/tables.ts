@@ -1,0 +1,37 @@
+import type { RemovalReason } from "@bidcheck/contract";
+import { sql } from "drizzle-orm";
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { checks, documentRequests } from "../checks/tables";
+import { bytes, instant } from "../infra/database/sql";
+
+export const documents = pgTable(
+  "documents",
+  {
+    id: uuid().primaryKey(),
+    checkId: uuid()
+      .notNull()
+      .references(() => checks.id, { onDelete: "cascade" }),
+    /** Null for a file that came with the order. */
+    requestId: uuid().references(() => documentRequests.id, {
+      onDelete: "cascade",
+    }),
+    sealedName: bytes().notNull(),
+    mimeType: text().notNull(),
+    sizeBytes: integer().notNull(),
+    pageCount: integer().notNull(),
+    storageKey: text().notNull(),
+    /** The nonce and tag of the stored object. */
+    cipherHeader: bytes().notNull(),
+    idempotencyHash: text().unique(),
+    uploadedAt: instant().notNull(),
+    deleteAfter: instant().notNull(),
+    deletedAt: instant(),
+    removalReason: text().$type<RemovalReason>(),
+  },
+  (table) => [
+    index().on(table.checkId),
+    index().on(table.requestId),
+    index().on(table.deleteAfter).where(sql`${table.deletedAt} is null`),
+  ],
+);
+export type DocumentRow = typeof documents.$inferSelect;

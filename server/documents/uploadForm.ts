@@ -1,0 +1,119 @@
+import type { Readable } from "node:stream";
+import type { MultipartFile } from "@fastify/multipart";
+import type { FastifyRequest } from "fastify";
+import * as z from "zod";
+import { ApiError, invalidField } from "../infra/errors";
+
+export interface UploadForm {
+  fileName: string;
+  /** More files follow for the same request. */
+  more: boolean;
+  sizeBytes: number;
+}
+
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+const MAX_NAME_LENGTH = 255;
+// Control characters, and the direction overrides that disguise an extension.
+const UNPRINTABLE = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
+
+/** For the OpenAPI document. The form itself is read as a stream. */
+export const UPLOAD_DESCRIPTION =
+  "multipart/form-data: optional `fileName` and `more`, then `file`.";
+
+function tooLarge(maxBytes: number): ApiError {
+  return new ApiError(
+    "file_too_large",
+    `The file is larger than ${maxBytes / 1024 / 1024} MB.`,
+  );
+}
+
+export function refuseDeclaredOversize(
+  request: FastifyRequest,
+  maxBytes: number,
+): void {
+  if (
+    Number(request.headers["content-length"]) >
+    maxBytes + FORM_OVERHEAD_BYTES
+  )
+    throw tooLarge(maxBytes);
+}
+
+function cleanName(given: string): string {
+  const name = given.replace(UNPRINTABLE, "").normalize().trim();
+  if (name.length > MAX_NAME_LENGTH)
+    throw invalidField(
+      "fileName",
+      `Must be at most ${MAX_NAME_LENGTH} characters`,
+    );
+  return name || "document";
+}
+
+async function storePart(
+  { file }: MultipartFile,
+  maxBytes: number,
+  store: (content: Readable) => Promise<void>,
+): Promise<number> {
+  // Left alone, the parser cuts an oversized file and reports success.
+  file.once("limit", () => file.destroy(tooLarge(maxBytes)));
+  try {
+    await store(file);
+  } catch (error) {
+    if (file.truncated) throw tooLarge(maxBytes);
+    // The sender's fault comes first: it is also what made the store fail.
+    throw (
+      file.errored ??
+      (error instanceof ApiError
+        ? error
+        : new ApiError(
+            "unavailable",
+            "The file could not be stored. Try again shortly.",
+            {},
+            error,
+          ))
+    );
+  }
+  if (file.truncated) throw tooLarge(maxBytes);
+  return file.bytesRead;
+}
+
+export async function readUploadForm(
+  request: FastifyRequest,
+  maxBytes: number,
+  store: (content: Readable) => Promise<void>,
+): Promise<UploadForm> {
+  const fields = new Map<string, string>();
+  let received: { partName: string; sizeBytes: number } | undefined;
+  try {
+    for await (const part of request.parts({
+      limits: { fileSize: maxBytes, fields: 10, fieldSize: 4096 },
+    })) {
+      if (part.type === "field") {
+        fields.set(part.fieldname, String(part.value));
+      } else if (received) {
+        throw invalidField("file", "Send one file a call");
+      } else {
+        received = {
+          partName: part.filename ?? "",
+          sizeBytes: await storePart(part, maxBytes, store),
+        };
+      }
+    }
+  } catch (error) {
+    // Browsers read no answer until they have sent everything.
+    request.raw.unpipe().resume();
+    throw error instanceof ApiError
+      ? error
+      : invalidField("file", "Send it whole, as multipart/form-data");
+  }
+
+  if (!received) throw invalidField("file", "Is missing");
+  if (received.sizeBytes === 0)
+    throw new ApiError("empty_file", "The file is empty.");
+  const more = z.stringbool().safeParse(fields.get("more")?.trim() || "false");
+  if (!more.success) throw invalidField("more", "Must be true or false");
+  return {
+    fileName: cleanName(fields.get("fileName") || received.partName),
+    more: more.data,
+    sizeBytes: received.sizeBytes,
+  };
+}

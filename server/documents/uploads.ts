@@ -1,0 +1,135 @@
+import {
+  type DocumentRequest,
+  MAX_ATTACHMENT_BYTES,
+  MAX_FILES_PER_REQUEST,
+  MAX_UPLOAD_BYTES,
+  RETENTION_DAYS,
+  type UploadedDocument,
+} from "@bidcheck/contract";
+import { eq } from "drizzle-orm";
+import type { FastifyRequest } from "fastify";
+import { v7 as timeOrderedId } from "uuid";
+import {
+  type Actor,
+  findCheck,
+  lockCheck,
+  requireLinked,
+} from "../checks/access";
+import {
+  findRequest,
+  fulfilRequest,
+  presentRequest,
+  requireWaiting,
+} from "../checks/requests";
+import type { CheckRow } from "../checks/tables";
+import type { Context } from "../infra/context";
+import { seal } from "../infra/crypto/cipher";
+import type { Queries } from "../infra/database/database";
+import { ApiError } from "../infra/errors";
+import type { Bidder } from "../infra/http/routes";
+import { DAY_MS, later } from "../infra/time";
+import { receiveFile } from "./intake";
+import { countFilesOfRequest, presentDocument } from "./records";
+import { type DocumentRow, documents } from "./tables";
+
+interface Destination {
+  actor: Actor;
+  checkId: string;
+  /** Null for a file that came with the order. */
+  requestId: string | null;
+  idempotencyKey?: string;
+}
+
+export async function addDocument(
+  context: Context,
+  request: FastifyRequest,
+  { actor, checkId, requestId, idempotencyKey }: Destination,
+): Promise<UploadedDocument> {
+  const { db, keyring, checkKeys, now } = context;
+  const idempotencyHash = idempotencyKey
+    ? keyring.hash("upload", `${requestId ?? checkId}:${idempotencyKey}`)
+    : null;
+
+  /** Asked before the file is read, to refuse quickly, and again under the lock. Returns an earlier copy of this upload. */
+  async function admit(
+    queries: Queries,
+    check: CheckRow,
+  ): Promise<DocumentRow | undefined> {
+    requireLinked(check);
+    if (requestId) await findRequest(queries, check, requestId);
+    const [earlier] = idempotencyHash
+      ? await queries
+          .select()
+          .from(documents)
+          .where(eq(documents.idempotencyHash, idempotencyHash))
+      : [];
+    if (earlier || !requestId) return earlier;
+    requireWaiting(check);
+    if (
+      (await countFilesOfRequest(queries, requestId, now())) >=
+      MAX_FILES_PER_REQUEST
+    ) {
+      throw new ApiError(
+        "too_many_files",
+        `A request holds at most ${MAX_FILES_PER_REQUEST} files.`,
+      );
+    }
+  }
+
+  const repeated = await admit(db, await findCheck(db, actor, checkId));
+  const key = await checkKeys.get(checkId);
+  if (repeated) return presentDocument(key, repeated, now());
+
+  const maxBytes = requestId ? MAX_UPLOAD_BYTES : MAX_ATTACHMENT_BYTES;
+  const stored = await receiveFile(
+    context,
+    request,
+    { checkId, maxBytes },
+    async (tx, { fileName, more, ...file }, keep) => {
+      const check = await lockCheck(tx, actor, checkId);
+      const earlier = await admit(tx, check);
+      if (earlier) return earlier;
+
+      const id = timeOrderedId();
+      const uploadedAt = now();
+      const row = {
+        ...file,
+        id,
+        requestId,
+        idempotencyHash,
+        sealedName: seal(key, id, fileName),
+        uploadedAt,
+        deleteAfter: later(uploadedAt, RETENTION_DAYS * DAY_MS),
+        deletedAt: null,
+        removalReason: null,
+      };
+      await tx.insert(documents).values(row);
+      await keep();
+      if (requestId && !more)
+        await fulfilRequest(context, tx, check, requestId);
+      return row;
+    },
+  );
+  return presentDocument(key, stored, now());
+}
+
+/** Safe to repeat, whatever the status is by then. */
+export async function completeRequest(
+  context: Context,
+  bidder: Bidder,
+  checkId: string,
+  requestId: string,
+): Promise<DocumentRequest> {
+  const row = await context.database.transaction(async (tx) => {
+    const check = await lockCheck(tx, bidder, checkId);
+    const request = await findRequest(tx, check, requestId);
+    if (request.fulfilled) return request;
+    requireWaiting(check);
+    if ((await countFilesOfRequest(tx, requestId, context.now())) === 0) {
+      throw new ApiError("no_files", "Send a file for this request first.");
+    }
+    await fulfilRequest(context, tx, check, requestId);
+    return { ...request, fulfilled: true };
+  });
+  return presentRequest(await context.checkKeys.get(checkId), row);
+}

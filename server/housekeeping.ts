@@ -1,0 +1,29 @@
+import { removeLapsedRecords } from "./account/erasure";
+import { forgetExpiredCodes, forgetExpiredSessions } from "./auth/expiry";
+import { removeExpiredDocuments } from "./documents/removal";
+import type { Context } from "./infra/context";
+import type { JobHandlers } from "./infra/jobs";
+import { removeDueObjects } from "./infra/objects/removals";
+import { deliverPush } from "./notifications/devices";
+import { forgetOldEvents } from "./notifications/events";
+
+/** Each job does whatever is due, so it is safe to repeat and catches up after downtime. */
+export function jobHandlers(context: Context): JobHandlers {
+  async function sweep(): Promise<void> {
+    await forgetExpiredCodes(context);
+    await removeDueObjects(context);
+  }
+
+  return {
+    "remove-objects": () => removeDueObjects(context),
+    push: ({ eventId, deviceId }) => deliverPush(context, eventId, deviceId),
+    sweep,
+    async daily() {
+      await removeExpiredDocuments(context);
+      await removeLapsedRecords(context);
+      await forgetExpiredSessions(context);
+      await forgetOldEvents(context);
+      await sweep();
+    },
+  };
+}

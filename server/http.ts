@@ -1,0 +1,168 @@
+import { constants as zlib } from "node:zlib";
+import {
+  errorBodySchema,
+  MAX_JSON_BYTES,
+  SERVER_TIME_HEADER,
+  serviceSchema,
+} from "@bidcheck/contract";
+import compress from "@fastify/compress";
+import multipart from "@fastify/multipart";
+import swagger from "@fastify/swagger";
+import { sql } from "drizzle-orm";
+import Fastify from "fastify";
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+import * as z from "zod";
+import { accountRoutes } from "./account/routes";
+import { bidderGuard, providerGuard } from "./auth/guards";
+import { authRoutes } from "./auth/routes";
+import { checkRoutes } from "./checks/routes";
+import { documentRoutes } from "./documents/routes";
+import type { Context } from "./infra/context";
+import { notFound } from "./infra/errors";
+import { createErrorHandler } from "./infra/http/errorHandler";
+import { acceptJsonBodies } from "./infra/http/jsonBody";
+import type { Router, Routes } from "./infra/http/routes";
+import { serveWebApp } from "./infra/http/webApp";
+import { MINUTE_MS } from "./infra/time";
+import { VERSION } from "./infra/version";
+import { notificationRoutes } from "./notifications/routes";
+import { reportRoutes } from "./reports/routes";
+
+const serviceRoutes: Routes = {
+  open(router, { db, settings, push }) {
+    router.get(
+      "/health",
+      {
+        schema: {
+          summary: "200 while the database answers",
+          response: { 200: z.object({ ready: z.boolean() }) },
+        },
+      },
+      async () => {
+        await db.execute(sql`select 1`);
+        return { ready: true };
+      },
+    );
+    router.get(
+      "/service",
+      {
+        schema: {
+          summary: "Facts about this installation",
+          response: { 200: serviceSchema },
+        },
+      },
+      () => ({
+        version: VERSION,
+        storageCountry: settings.storageCountry ?? null,
+        push: push ? ("apns" as const) : ("local" as const),
+      }),
+    );
+    router.get("/openapi.json", { schema: { hide: true } }, () =>
+      router.swagger(),
+    );
+  },
+};
+
+const FEATURES = [
+  serviceRoutes,
+  authRoutes,
+  accountRoutes,
+  checkRoutes,
+  documentRoutes,
+  reportRoutes,
+  notificationRoutes,
+];
+
+function mountFeatures(root: Router, context: Context): void {
+  const guards = {
+    open: null,
+    bidder: bidderGuard(context),
+    provider: providerGuard(context),
+  };
+  for (const audience of ["open", "bidder", "provider"] as const) {
+    const guard = guards[audience];
+    root.register(
+      async (router: Router) => {
+        // Before the body is read, so that a stranger's upload costs nothing.
+        if (guard) router.addHook("onRequest", guard);
+        router.addHook("onRoute", (route) => {
+          route.schema = {
+            ...route.schema,
+            tags: [audience],
+            security: guard ? [{ [audience]: [] }] : [],
+            response: {
+              ...(route.schema?.response as object),
+              "4xx": errorBodySchema,
+              "5xx": errorBodySchema,
+            },
+          };
+        });
+        for (const feature of FEATURES) feature[audience]?.(router, context);
+      },
+      { prefix: audience === "provider" ? "/provider" : "" },
+    );
+  }
+}
+
+export async function buildRouter(
+  context: Context,
+  extend?: (router: Router) => void,
+): Promise<Router> {
+  const { trustProxy } = context.settings;
+  const handleError = createErrorHandler(context.log);
+  const router = Fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    // Long enough for 25 MB on a poor signal.
+    requestTimeout: 30 * MINUTE_MS,
+    trustProxy:
+      typeof trustProxy === "number"
+        ? trustProxy > 0 && ((_address, hop) => hop < trustProxy)
+        : trustProxy,
+    // A call that arrives on an open connection during shutdown is still answered.
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  router.setValidatorCompiler(validatorCompiler);
+  router.setSerializerCompiler(serializerCompiler);
+  router.setErrorHandler(handleError);
+  router.setNotFoundHandler(() => {
+    throw notFound();
+  });
+  router.decorateRequest("bidder");
+  router.addHook("onRequest", (_request, reply, done) => {
+    reply.headers({
+      "cache-control": "no-store",
+      "x-content-type-options": "nosniff",
+      [SERVER_TIME_HEADER]: context.now().getTime(),
+    });
+    done();
+  });
+  acceptJsonBodies(router);
+
+  await router.register(multipart, { throwFileSizeLimit: false });
+  await router.register(compress, {
+    globalDecompression: false,
+    encodings: ["br", "gzip"],
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 2 } },
+    threshold: 4096,
+  });
+  const bearer = { type: "http", scheme: "bearer" } as const;
+  await router.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Bid Checker", version: VERSION },
+      components: { securitySchemes: { bidder: bearer, provider: bearer } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  extend?.(router);
+  mountFeatures(router, context);
+  router.register(serveWebApp);
+  return router;
+}

@@ -1,0 +1,41 @@
+import {
+  deviceRequestSchema,
+  notificationListSchema,
+} from "@bidcheck/contract";
+import * as z from "zod";
+import { afterQuery, type Routes } from "../infra/http/routes";
+import { registerDevice } from "./devices";
+import { listEvents } from "./events";
+
+export const notificationRoutes: Routes = {
+  bidder(router, context) {
+    router.post(
+      "/devices",
+      {
+        schema: {
+          summary: "Register this session's push token",
+          body: deviceRequestSchema,
+          response: { 201: z.object({}) },
+        },
+      },
+      async ({ bidder, body }, reply) => {
+        await registerDevice(context, bidder, body.pushToken);
+        return reply.code(201).send({});
+      },
+    );
+
+    router.get(
+      "/notifications",
+      {
+        schema: {
+          summary: "Events for the local push gateway, oldest first",
+          querystring: afterQuery,
+          response: { 200: notificationListSchema },
+        },
+      },
+      async ({ bidder, query }) => ({
+        events: await listEvents(context, bidder, query.after),
+      }),
+    );
+  },
+};

@@ -1,0 +1,80 @@
+import type { CheckStatus, Report, TickSource } from "@bidcheck/contract";
+import type { Context } from "../infra/context";
+import { unseal } from "../infra/crypto/cipher";
+import type { Statement } from "../infra/database/database";
+import { ApiError, notFound } from "../infra/errors";
+import { spliceTicks } from "./findingLines";
+
+export function refuseRefunded(status: CheckStatus): void {
+  if (status === "refunded")
+    throw new ApiError(
+      "refunded",
+      "The order was refunded and its report withdrawn.",
+    );
+}
+
+interface ReportRow extends Omit<Report, "findings" | "publishedAt"> {
+  publishedAt: Date;
+  status: CheckStatus;
+  /** Null when the caller already has this version. */
+  sealedFindings: Uint8Array | null;
+  ticks:
+    | [
+        position: number,
+        fixed: boolean,
+        updatedAtMs: number,
+        source: TickSource,
+      ][]
+    | null;
+}
+
+// One statement, so that the version and the ticks come from one snapshot.
+const READ_REPORT: Statement = {
+  name: "read-report",
+  text: `
+    select reports.id, check_id as "checkId", published_at as "publishedAt", count_rejection as "countRejection",
+      count_to_check as "countToCheck", count_in_order as "countInOrder", tick_version::float8 as "tickVersion", status,
+      case when tick_version <> $3 then sealed_findings end as "sealedFindings",
+      case when tick_version <> $3 then (
+        select json_agg(json_build_array(position, fixed, (extract(epoch from ticks.updated_at) * 1000)::bigint, source) order by position)
+        from ticks where report_id = reports.id
+      ) end as ticks
+    from reports join checks on checks.id = reports.check_id
+    where reports.id = $1 and checks.email_hash = $2`,
+};
+
+/** The report as JSON, or no body where `knownVersion` is still current. */
+export async function readReport(
+  { database, checkKeys }: Context,
+  emailHash: string,
+  id: string,
+  knownVersion = -1,
+): Promise<{ version: number; json: Buffer | null }> {
+  const [row] = await database.run<ReportRow>(READ_REPORT, [
+    id,
+    emailHash,
+    knownVersion,
+  ]);
+  if (!row) throw notFound();
+  const { status, sealedFindings, ticks, ...head } = row;
+  refuseRefunded(status);
+  if (!sealedFindings) return { version: head.tickVersion, json: null };
+
+  const lines = unseal(await checkKeys.get(head.checkId), id, sealedFindings);
+  const pieces = spliceTicks(
+    lines,
+    (ticks ?? []).map(([position, fixed, updatedAt, source]) => [
+      position,
+      JSON.stringify({
+        fixed,
+        updatedAt: new Date(updatedAt).toISOString(),
+        source,
+      }),
+    ]),
+  );
+  const opening = `${JSON.stringify(head).slice(0, -1)},"findings":[`;
+  return {
+    version: head.tickVersion,
+    json: Buffer.concat([Buffer.from(opening), ...pieces, Buffer.from("]}")]),
+  };
+}

@@ -1,0 +1,62 @@
+import type { Category, TickSource } from "@bidcheck/contract";
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { checks } from "../checks/tables";
+import { bytes, instant } from "../infra/database/sql";
+
+export const reports = pgTable("reports", {
+  id: uuid().primaryKey(),
+  checkId: uuid()
+    .notNull()
+    .unique()
+    .references(() => checks.id, { onDelete: "cascade" }),
+  publishedAt: instant().notNull(),
+  countRejection: integer().notNull(),
+  countToCheck: integer().notNull(),
+  countInOrder: integer().notNull(),
+  openRejection: integer().notNull(),
+  /** Follows the clock, so that it does not repeat after a restore from backup. */
+  tickVersion: bigint({ mode: "number" }).notNull(),
+  /** Every finding's text, under the check's key. Null on a record kept by law. */
+  sealedFindings: bytes(),
+  /** The provider's own PDF. Without one it is generated for each download. */
+  pdfStorageKey: text(),
+  pdfCipherHeader: bytes(),
+});
+
+/** What a tick needs to know of a finding. */
+export const findings = pgTable(
+  "findings",
+  {
+    id: uuid().primaryKey(),
+    reportId: uuid()
+      .notNull()
+      .references(() => reports.id, { onDelete: "cascade" }),
+    position: integer().notNull(),
+    category: text().$type<Category>().notNull(),
+  },
+  (table) => [index().on(table.reportId)],
+);
+
+export const ticks = pgTable(
+  "ticks",
+  {
+    findingId: uuid()
+      .primaryKey()
+      .references(() => findings.id, { onDelete: "cascade" }),
+    // Repeated from the finding, so that a report's ticks are one index scan.
+    reportId: uuid().notNull(),
+    position: integer().notNull(),
+    fixed: boolean().notNull(),
+    updatedAt: instant().notNull(),
+    source: text().$type<TickSource>().notNull(),
+  },
+  (table) => [index().on(table.reportId, table.position)],
+);

@@ -1,0 +1,74 @@
+import type { Tick, TickAnswer } from "@bidcheck/contract";
+import { min } from "date-fns/min";
+import { and, eq, sql } from "drizzle-orm";
+import { found, visibleTo } from "../checks/access";
+import { checks } from "../checks/tables";
+import type { Context } from "../infra/context";
+import { invalidField } from "../infra/errors";
+import type { Bidder } from "../infra/http/routes";
+import { refuseRefunded } from "./read";
+import { findings, reports, ticks } from "./tables";
+
+function answer({
+  findingId,
+  fixed,
+  updatedAt,
+  source,
+}: typeof ticks.$inferSelect): TickAnswer {
+  return { findingId, fixed, updatedAt: updatedAt.toISOString(), source };
+}
+
+/** The later stamp wins, and on a tie the stored value stays. */
+export async function putTick(
+  { database, now }: Context,
+  bidder: Bidder,
+  findingId: string,
+  sent: Tick,
+): Promise<TickAnswer> {
+  if (Date.parse(sent.updatedAt) < 0)
+    throw invalidField("updatedAt", "Must not lie before 1970");
+  // Capped, so that a clock set ahead cannot win every later change.
+  const updatedAt = min([sent.updatedAt, now()]);
+
+  return database.transaction(async (tx) => {
+    const { finding, status } = found(
+      await tx
+        .select({ finding: findings, status: checks.status })
+        .from(findings)
+        .innerJoin(reports, eq(reports.id, findings.reportId))
+        .innerJoin(checks, eq(checks.id, reports.checkId))
+        .where(and(eq(findings.id, findingId), visibleTo(bidder)))
+        .for("update", { of: checks }),
+    );
+    refuseRefunded(status);
+    const [stored] = await tx
+      .select()
+      .from(ticks)
+      .where(eq(ticks.findingId, findingId));
+    if (stored && stored.updatedAt >= updatedAt) return answer(stored);
+
+    const change = { fixed: sent.fixed, updatedAt, source: sent.source };
+    const winner = {
+      findingId,
+      reportId: finding.reportId,
+      position: finding.position,
+      ...change,
+    };
+    await tx
+      .insert(ticks)
+      .values(winner)
+      .onConflictDoUpdate({ target: ticks.findingId, set: change });
+    const newlyFixed =
+      finding.category === "rejection_risk"
+        ? Number(sent.fixed) - Number(stored?.fixed ?? false)
+        : 0;
+    await tx
+      .update(reports)
+      .set({
+        openRejection: sql`${reports.openRejection} - ${newlyFixed}`,
+        tickVersion: sql`greatest(${reports.tickVersion} + 1, ${now().getTime()})`,
+      })
+      .where(eq(reports.id, finding.reportId));
+    return answer(winner);
+  });
+}
