@@ -59,7 +59,6 @@ export const STYLES = {
   section: style(BOLD, 14),
   title: style(BOLD, 11),
   body: style(REGULAR, 10),
-  quote: style("DejaVuSerifCondensed", 10),
   hint: style(REGULAR, 9, COLOURS.muted),
   label: style(BOLD, 7.5, COLOURS.muted),
   footer: style(REGULAR, 7.5, COLOURS.muted),

@@ -56,7 +56,7 @@ test("findings are grouped by category, with their text left plain", async () =>
       page: null,
       quote: null,
     }),
-    finding({ title: "Al doilea", quote: "<b>=1+1</b>\r\n(a\\b)\tc" }),
+    finding({ title: "Al doilea", quote: "☒ <b>=1+1</b>\r\n(a\\b)\tc" }),
     finding({ category: "rejection_risk", title: "Primul" }),
   ]);
   const text = pages.map((page) => page.text).join(" ");
@@ -64,7 +64,7 @@ test("findings are grouped by category, with their text left plain", async () =>
     /risks \(1\).*Primul.*To check \(1\).*Al doilea.*In order \(1\).*Al treilea/,
   );
   expect(text).toContain(
-    "Ofertă.pdf · page 12 <b>=1+1</b> (a\\b) c RECOMMENDATION Corectați.",
+    "Ofertă.pdf · page 12 ☒ <b>=1+1</b> (a\\b) c RECOMMENDATION Corectați.",
   );
   expect(text).toContain("no page There is no passage to quote.");
 });

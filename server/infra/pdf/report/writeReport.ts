@@ -110,7 +110,7 @@ function findingRows(
   const quote =
     finding.quote === null
       ? textRows(document, "There is no passage to quote.", STYLES.hint, inset)
-      : textRows(document, finding.quote, STYLES.quote, inset);
+      : textRows(document, finding.quote, STYLES.body, inset);
   const recommendation = [
     space(7),
     ...textRows(document, "RECOMMENDATION", { ...STYLES.label, colour }, inset),
