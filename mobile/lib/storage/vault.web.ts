@@ -1,6 +1,8 @@
 import type { Vault } from "./vaultTypes";
 
 const KEY = "session";
+// A lock reaches the next tab sooner than a localStorage write does, so it is held a little longer.
+const HANDOVER_MS = 500;
 
 export const vault: Vault = {
   read: async () => localStorage.getItem(KEY),
@@ -11,7 +13,16 @@ export const vault: Vault = {
       if (key === KEY || key === null) listener();
     });
   },
-  // Browsers offer locks on HTTPS and loopback only, not to a trial over the local network.
-  exclusively: async (task) =>
-    navigator.locks ? await navigator.locks.request(KEY, task) : task(),
+  exclusively(task) {
+    // Browsers offer locks on HTTPS and loopback only, not to a trial over the local network.
+    if (!navigator.locks) return task();
+    return new Promise((resolve, reject) => {
+      navigator.locks
+        .request(KEY, async () => {
+          await task().then(resolve, reject);
+          await new Promise((release) => setTimeout(release, HANDOVER_MS));
+        })
+        .catch(reject);
+    });
+  },
 };

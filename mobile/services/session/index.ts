@@ -1,6 +1,7 @@
 import { accountApi } from "@/api/endpoints/account";
 import { authApi } from "@/api/endpoints/auth";
 import { hasCode, isTransient } from "@/api/errors";
+import { onReconnect } from "@/services/signals";
 import { resendWaitSeconds } from "./codeTiming";
 import {
   awaitCode,
@@ -32,9 +33,14 @@ export async function verifyCode(email: string, code: string): Promise<void> {
 /** Offline, the token waits in memory and nowhere else: nothing of the user may stay in storage. */
 function revoke(refreshToken: string): void {
   authApi.signOut(refreshToken).catch((error: unknown) => {
-    if (isTransient(error)) {
-      setTimeout(() => revoke(refreshToken), SIGN_OUT_RETRY_MS);
-    }
+    if (!isTransient(error)) return;
+    const retry = (): void => {
+      clearTimeout(timer);
+      stopListening();
+      revoke(refreshToken);
+    };
+    const timer = setTimeout(retry, SIGN_OUT_RETRY_MS);
+    const stopListening = onReconnect(retry);
   });
 }
 
