@@ -1,3 +1,14 @@
+const defaultTheme = require("tailwindcss/defaultTheme");
+
+// Only text is sized in rem: larger text should take the room, not wider margins.
+const inPixels = (scale) =>
+  Object.fromEntries(
+    Object.entries(scale).map(([step, size]) => [
+      step,
+      size.endsWith("rem") ? `${Number.parseFloat(size) * 16}px` : size,
+    ]),
+  );
+
 /** @type {import("tailwindcss").Config} */
 module.exports = {
   content: ["./app/**/*.tsx", "./components/**/*.tsx", "./constants/*.ts"],
@@ -5,17 +16,12 @@ module.exports = {
   // The app is light only. "class" keeps NativeWind from following the system.
   darkMode: "class",
   theme: {
-    // In pixels: larger text should take the room, not wider margins.
-    spacing: Object.fromEntries(
-      Object.entries(require("tailwindcss/defaultTheme").spacing).map(
-        ([step, size]) => [
-          step,
-          size.endsWith("rem") ? `${Number.parseFloat(size) * 16}px` : size,
-        ],
-      ),
-    ),
+    spacing: inPixels(defaultTheme.spacing),
+    borderRadius: inPixels(defaultTheme.borderRadius),
     extend: {
       colors: require("./constants/colors.json"),
+      // NativeWind has a width of this name, which would make our colour draw all four sides.
+      borderWidth: { hairline: null },
       maxWidth: { column: "680px", form: "440px" },
       fontFamily: {
         regular: ["Inter_400Regular"],

@@ -15,9 +15,14 @@ export function SignInScreen({
   const { email, farewell } = useSession();
   return (
     <Backdrop keyboardGap={220}>
-      <View className="grow justify-center gap-4 pb-8">
+      {/* Not centred: the field would move under the finger as messages come and go. */}
+      <View className="grow gap-4 pt-8 pb-4">
         <Welcome />
-        {farewell && <FarewellBanner farewell={farewell} />}
+        {farewell && (
+          <View className="rounded-2xl bg-paper">
+            <FarewellBanner farewell={farewell} />
+          </View>
+        )}
         <EmailForm
           initialEmail={email}
           onCodeAwaited={() => navigation.navigate("CodeEntry")}

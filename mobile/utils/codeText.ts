@@ -9,7 +9,8 @@ const SHAPES = [
   `\\d(?:${GAP}?\\d){${CODE_LENGTH - 1}}`,
 ].map((shape) => new RegExp(`(?:^|\\D)(${shape})(?!\\d)`));
 
-const digitsOf = (text: string): string => text.replace(/\D/g, "");
+const digitsOf = (text: string): string =>
+  text.normalize("NFKC").replace(/\D/g, "");
 
 /** The code in pasted text, which may be the mail's whole sentence with other numbers in it. */
 export function findCode(text: string): string | undefined {
@@ -18,12 +19,29 @@ export function findCode(text: string): string | undefined {
   return found && digitsOf(found);
 }
 
-/** The entry after the field's text changed. A pasted code replaces what was typed before it. */
+/** What was put into `entry` to make `text`, wherever the caret stood. */
+function insertion(entry: string, text: string): string | undefined {
+  for (let caret = entry.length; caret >= 0; caret--) {
+    const [before, after] = [entry.slice(0, caret), entry.slice(caret)];
+    if (text.startsWith(before) && text.endsWith(after)) {
+      return text.slice(caret, text.length - after.length);
+    }
+  }
+  return undefined;
+}
+
+/**
+ * The entry after the field's text changed. The real caret is unseen, so keys act on the last box
+ * wherever it stands. A pasted code replaces what was typed before it. Other long text changes
+ * nothing: six of its digits would be submitted, and cost a try.
+ */
 export function nextEntry(entry: string, text: string): string {
-  const added = text.startsWith(entry) ? text.slice(entry.length) : text;
+  if (text.length === entry.length - 1 && insertion(text, entry)) {
+    return entry.slice(0, -1);
+  }
+  const added = insertion(entry, text);
+  const typed = digitsOf(added === undefined ? text : entry + added);
   return (
-    findCode(added) ??
-    findCode(text) ??
-    digitsOf(text.normalize("NFKC")).slice(0, CODE_LENGTH)
+    findCode(added ?? text) ?? (typed.length <= CODE_LENGTH ? typed : entry)
   );
 }

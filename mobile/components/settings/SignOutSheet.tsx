@@ -17,7 +17,13 @@ export function SignOutSheet({ visible, onClose }: Props): ReactElement {
       <Text tone="muted" className="mb-1">
         {text.signOutHint}
       </Text>
-      <Button label={text.signOut} onPress={signOut} />
+      <Button
+        label={text.signOut}
+        onPress={() => {
+          onClose();
+          void signOut();
+        }}
+      />
       <Button variant="secondary" label={text.staySignedIn} onPress={onClose} />
     </Sheet>
   );

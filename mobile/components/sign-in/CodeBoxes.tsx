@@ -1,5 +1,5 @@
 import { CODE_LENGTH } from "@bidcheck/contract";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type Ref, useState } from "react";
 import { TextInput, View } from "react-native";
 import { Pulse } from "@/components/common/Pulse";
 import { Text } from "@/components/common/Text";
@@ -11,6 +11,7 @@ interface Props {
   entry: string;
   onChangeText: (text: string) => void;
   invalid: boolean;
+  ref: Ref<TextInput>;
 }
 
 /** One real input, unseen, over six drawn boxes: autofill, paste and VoiceOver see a plain field. */
@@ -18,6 +19,7 @@ export function CodeBoxes({
   entry,
   onChangeText,
   invalid,
+  ref,
 }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   const resting = invalid ? "border-accent" : "border-outline";
@@ -46,6 +48,7 @@ export function CodeBoxes({
       </View>
       {/* No maxLength: it would cut a pasted "012 345" before it is cleaned. */}
       <TextInput
+        ref={ref}
         autoFocus
         caretHidden
         aria-label={strings.signIn.codeLabel}
@@ -59,8 +62,8 @@ export function CodeBoxes({
         onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        // Tiny text keeps every tap to its right, so the caret is always after the last digit.
-        className="absolute inset-0 text-[1px] text-transparent web:text-[16px] web:opacity-0 web:[text-indent:-200px]"
+        // iOS ignores taps on a view without opacity, and Safari zooms in on text under 16 px.
+        className="absolute inset-0 text-[1px] text-transparent web:text-[16px] web:opacity-0"
       />
     </View>
   );

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
+import type { TextInput } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
@@ -19,6 +20,7 @@ export function CodeForm({ email, code }: Props): ReactElement {
   const text = strings.signIn;
   const online = useOnline();
   const form = useCodeEntry(email, code);
+  const field = useRef<TextInput>(null);
   const { problem, spent, resendWait } = form;
   const resendLabel = spent ? text.sendNew : text.resend;
 
@@ -26,6 +28,7 @@ export function CodeForm({ email, code }: Props): ReactElement {
     <>
       <FormCard>
         <CodeBoxes
+          ref={field}
           entry={form.entry}
           onChangeText={form.change}
           invalid={form.wrong}
@@ -40,7 +43,7 @@ export function CodeForm({ email, code }: Props): ReactElement {
             message={problem.hint}
             action={
               problem.retry && {
-                label: strings.common.retry,
+                label: text.verifyAgain,
                 onPress: problem.retry,
               }
             }
@@ -63,7 +66,10 @@ export function CodeForm({ email, code }: Props): ReactElement {
           label={resendWait > 0 ? text.resendIn(resendWait) : resendLabel}
           disabled={resendWait > 0 || !online || form.verifying}
           busy={form.resending}
-          onPress={form.resend}
+          onPress={() => {
+            form.resend();
+            field.current?.focus();
+          }}
         />
       </FormCard>
       <Text variant="small" tone="muted" className="px-4 text-center">

@@ -25,7 +25,7 @@ export const deletion = {
   keptOrder: (orderRef: string): string => `Order ${orderRef}`,
   keptUntil: (date: string): string => `Until ${date}`,
   keptHint:
-    "Only the order's record stays: reference, tender, dates, status and counts. It has no link to your e-mail, and its files and findings are deleted too.",
+    "Only the order's record stays: reference, tender, dates, status and counts. It has no link to your address, and its files and findings are deleted too.",
   nothingKept: "No order record has to be kept by law.",
 
   word: WORD,

@@ -6,6 +6,8 @@ import {
 import { counted } from "@/utils/counted";
 import { formatDate } from "@/utils/dates";
 
+const ORDERS_NAMED = 3;
+
 export const signIn = {
   title: "Sign in",
   tagline: "Follow your bid check and fix each finding before the deadline.",
@@ -17,7 +19,7 @@ export const signIn = {
   haveCode: "I already have a code",
   offlineHint: "You can sign in once you are back online.",
 
-  codeTitle: "Check your e-mail",
+  codeTitle: "Check your inbox",
   codeSentTo: `Enter the ${CODE_LENGTH}-digit code sent to`,
   codeLabel: `${CODE_LENGTH}-digit code`,
   changeEmail: "Change e-mail",
@@ -25,6 +27,7 @@ export const signIn = {
   nothingToPaste: `There is no ${CODE_LENGTH}-digit code to paste. Copy it from the e-mail first.`,
   verifying: "Checking the code…",
   codeHint: `A code works for ${CODE_LIFETIME_MINUTES} minutes. If it hasn't arrived, look in your spam folder.`,
+  verifyAgain: "Check the code again",
   useNewest: "Use the code in the newest e-mail.",
   resend: "Resend code",
   resendIn: (seconds: number): string => `Resend code in ${seconds} s`,
@@ -36,14 +39,15 @@ export const signIn = {
     "Sign in again with the same e-mail. Unsent ticks will be sent then.",
   deleted: "Your data was deleted",
   deletedUnseen: "It was removed from our server and from this device.",
-  deletedSummary: ({ deleted, retained }: DeletionReceipt): string =>
-    [
-      `${counted(deleted.checks, "check")}, ${counted(deleted.documents, "file")} and ${counted(deleted.ticks, "tick")} are gone from our server and this device.`,
-      ...retained.map(
-        ({ orderRef, until }) =>
-          `The record of order ${orderRef} is kept by law until ${formatDate(until)}, without your e-mail.`,
-      ),
-    ].join("\n"),
+  deletedSummary: ({ deleted, retained }: DeletionReceipt): string => {
+    const gone = `${counted(deleted.checks, "check")}, ${counted(deleted.documents, "file")} and ${counted(deleted.ticks, "tick")} are gone.`;
+    if (retained.length === 0) return gone;
+    const named = retained
+      .slice(0, ORDERS_NAMED)
+      .map(({ orderRef, until }) => `${orderRef} until ${formatDate(until)}`);
+    const rest = retained.length - named.length;
+    return `${gone} Of ${counted(retained.length, "other check")} only the order record remains, kept by law without your address: ${named.join(", ")}${rest > 0 ? ` and ${rest} more` : ""}.`;
+  },
 
   lockedTitle: "Unlock your phone to continue",
   lockedHint:
