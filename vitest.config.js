@@ -5,7 +5,7 @@ export default defineConfig({
     projects: [
       "contract",
       "server/vitest.config.js",
-      "mobile/vitest.config.js",
+      "mobile/vitest.config.mjs",
       "e2e/vitest.config.js",
     ],
   },

@@ -1,13 +1,12 @@
-import { randomUUID } from "node:crypto";
 import { fileURLToPath } from "node:url";
 import axe from "axe-core";
-import type { Page, Route } from "playwright-core";
+import type { Locator, Page, Route } from "playwright-core";
 import { expect } from "vitest";
 
 /** Code limits are per address, so each test takes one of its own. */
-export const newEmail = () => `bids-${randomUUID().slice(0, 8)}@example.com`;
+export { newEmail } from "../../server/testing/client";
 
-export const button = (page: Page, name: string | RegExp) =>
+export const button = (page: Page | Locator, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });
 
 export const heading = (page: Page, name: string | RegExp) =>
