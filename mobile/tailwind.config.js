@@ -20,8 +20,6 @@ module.exports = {
     borderRadius: inPixels(defaultTheme.borderRadius),
     extend: {
       colors: require("./constants/colors.json"),
-      // NativeWind has a width of this name, which would make our colour draw all four sides.
-      borderWidth: { hairline: null },
       maxWidth: { column: "680px", form: "440px" },
       fontFamily: {
         regular: ["Inter_400Regular"],
