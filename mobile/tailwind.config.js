@@ -1,4 +1,8 @@
+const nativewind = require("nativewind/preset");
 const defaultTheme = require("tailwindcss/defaultTheme");
+
+// On iOS the preset adds a width named like our colour, so `border-hairline` would draw all four sides.
+delete nativewind().theme?.extend?.borderWidth?.hairline;
 
 // Only text is sized in rem: larger text should take the room, not wider margins.
 const inPixels = (scale) =>
@@ -12,7 +16,7 @@ const inPixels = (scale) =>
 /** @type {import("tailwindcss").Config} */
 module.exports = {
   content: ["./app/**/*.tsx", "./components/**/*.tsx", "./constants/*.ts"],
-  presets: [require("nativewind/preset")],
+  presets: [nativewind],
   // The app is light only. "class" keeps NativeWind from following the system.
   darkMode: "class",
   theme: {
