@@ -1,0 +1,72 @@
+import { randomBytes } from "node:crypto";
+import { writeBidPdf } from "../samples/bidPdf";
+import { fileForm, newEmail, ok } from "./client";
+
+/** An account that holds every kind of data: one check kept by law, one finished, one waiting. */
+export async function fillAccount(server) {
+  const secret = (kind) => `${kind}${randomBytes(6).toString("hex")}`;
+  const secrets = {
+    email: newEmail(),
+    quote: secret("quote"),
+    fileName: secret("name"),
+    content: secret("content"),
+    note: secret("note"),
+    pushToken: secret("token"),
+  };
+  const bidder = await server.signIn(secrets.email);
+  await ok(
+    bidder.call("POST", "/devices", {
+      pushToken: secrets.pushToken,
+      platform: "ios",
+    }),
+  );
+  const bid = Buffer.concat([
+    await writeBidPdf([secrets.quote]),
+    Buffer.from(`%${secrets.content}\n`),
+  ]);
+
+  async function finishedCheck(fields) {
+    const check = await server.createCheck({ email: secrets.email, ...fields });
+    const request = await server.requestDocument(check.id, {
+      note: secrets.note,
+    });
+    const document = await ok(
+      bidder.call(
+        "POST",
+        `/checks/${check.id}/requests/${request.id}/documents`,
+        fileForm(bid, secrets.fileName, { more: true }),
+        { "idempotency-key": "first" },
+      ),
+    );
+    const report = await server.publish(check.id, [
+      { documentName: secrets.fileName, quote: secrets.quote },
+    ]);
+    await ok(
+      server.provider(
+        "PUT",
+        `/provider/reports/${report.id}/pdf`,
+        fileForm(bid, "report.pdf"),
+      ),
+    );
+    await ok(
+      bidder.call("PUT", `/findings/${report.findings[0].id}/tick`, {
+        fixed: true,
+        updatedAt: new Date().toISOString(),
+      }),
+    );
+    await ok(bidder.call("GET", `/documents/${document.id}/pages/1`));
+    return { check, request, document, report };
+  }
+
+  const retained = await finishedCheck({
+    retainUntil: new Date(Date.now() + 400 * 86_400_000).toISOString(),
+  });
+  const finished = await finishedCheck({ retainUntil: "2020-01-01" });
+  const check = await server.createCheck({ email: secrets.email });
+  const waiting = {
+    check,
+    request: await server.requestDocument(check.id),
+    document: await server.attach(check.id, bid, secrets.fileName),
+  };
+  return { bidder, secrets, bid, retained, finished, waiting };
+}
