@@ -14,5 +14,5 @@ run("npm", ["run", "lint"]);
 run("npm", ["run", "typecheck"]);
 run("npm", ["test", "--workspace=mobile"]);
 run("npm", ["run", "build"]);
-run("npx", ["vitest", "run", ...(browser ? [] : ["--project=!browser"])]);
+run("npx", ["vitest", "run", ...(browser ? [] : ["--project=!e2e"])]);
 if (!browser) console.log(NO_BROWSER);

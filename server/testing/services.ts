@@ -2,6 +2,24 @@ import { randomUUID } from "node:crypto";
 import { CreateBucketCommand, S3Client } from "@aws-sdk/client-s3";
 import pg from "pg";
 
+/** Set by `npm run test:services`. Tests that need PostgreSQL and S3 are skipped without it. */
+export const HAS_SERVICES = Boolean(
+  process.env.TEST_DATABASE_URL && process.env.TEST_S3_ENDPOINT,
+);
+
+export const S3_CREDENTIALS = {
+  accessKeyId: "test",
+  secretAccessKey: "test-secret",
+};
+
+export const s3Client = (endpoint) =>
+  new S3Client({
+    endpoint,
+    region: "eu-test",
+    credentials: S3_CREDENTIALS,
+    forcePathStyle: true,
+  });
+
 /** Settings for a new database on the PostgreSQL at TEST_DATABASE_URL. None without it. */
 export async function newDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
   if (!serverUrl) return {};
@@ -18,13 +36,7 @@ export async function newDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
 /** Settings for a new bucket in the store at TEST_S3_ENDPOINT. None without it. */
 export async function newBucket(endpoint = process.env.TEST_S3_ENDPOINT) {
   if (!endpoint) return {};
-  const credentials = { accessKeyId: "test", secretAccessKey: "test-secret" };
-  const client = new S3Client({
-    endpoint,
-    region: "eu-test",
-    credentials,
-    forcePathStyle: true,
-  });
+  const client = s3Client(endpoint);
   const Bucket = `test-${randomUUID()}`;
   await client.send(new CreateBucketCommand({ Bucket }));
   client.destroy();
@@ -32,7 +44,7 @@ export async function newBucket(endpoint = process.env.TEST_S3_ENDPOINT) {
     S3_ENDPOINT: endpoint,
     S3_REGION: "eu-test",
     S3_BUCKET: Bucket,
-    S3_ACCESS_KEY_ID: credentials.accessKeyId,
-    S3_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+    S3_ACCESS_KEY_ID: S3_CREDENTIALS.accessKeyId,
+    S3_SECRET_ACCESS_KEY: S3_CREDENTIALS.secretAccessKey,
   };
 }
