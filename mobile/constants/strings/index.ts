@@ -3,6 +3,7 @@ import { common } from "./common";
 import { deletion } from "./deletion";
 import { errors } from "./errors";
 import { legal } from "./legal";
+import { report } from "./report";
 import { settings } from "./settings";
 import { signIn } from "./signIn";
 
@@ -13,6 +14,7 @@ export const strings = {
   deletion,
   errors,
   legal,
+  report,
   settings,
   signIn,
 };

@@ -1,3 +1,5 @@
+import { reportUpkeep } from "@/services/reports/upkeep";
+import { queuedTicks } from "@/services/ticks";
 import { cachedQueries } from "./cachedQueries";
 import type { LocalData } from "./types";
 
@@ -5,4 +7,6 @@ import type { LocalData } from "./types";
 export const LOCAL_STORES: readonly LocalData[] = [
   // The cache comes first: the others may read it as they load.
   cachedQueries,
+  queuedTicks,
+  reportUpkeep,
 ];

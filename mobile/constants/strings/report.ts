@@ -1,0 +1,62 @@
+import type { Tick } from "@bidcheck/contract";
+import { counted } from "@/utils/counted";
+
+const PLACES = { app: "in the app", web: "on the web" };
+const TOAST_TITLE_LENGTH = 60;
+
+const shortened = (title: string): string =>
+  title.length > TOAST_TITLE_LENGTH
+    ? `${title.slice(0, TOAST_TITLE_LENGTH).trimEnd()}…`
+    : title;
+
+export const report = {
+  title: "Report",
+  categories: {
+    rejection_risk: {
+      tab: "Rejection risks",
+      one: "Rejection risk",
+      empty: "No rejection risks in this report",
+      emptyHint: "Go through “To check” before you submit.",
+    },
+    to_check: {
+      tab: "To check",
+      one: "To check",
+      empty: "Nothing to check",
+      emptyHint: "The reviewer left no open points for you to confirm.",
+    },
+    in_order: {
+      tab: "In order",
+      one: "In order",
+      empty: "Nothing listed as in order",
+      emptyHint: "This report holds only what needs your attention.",
+    },
+  },
+  notReady: "The report is not ready yet",
+  notReadyHint: "It will appear here as soon as the reviewer publishes it.",
+  progress: (fixed: number, total: number): string => `fixed ${fixed}/${total}`,
+  tabCount: (tab: string, count: number): string =>
+    `${tab}, ${counted(count, "finding")}`,
+  tabMatches: (tab: string, count: number): string =>
+    `${tab}, ${counted(count, "match", "matches")}`,
+  allRisksFixed: "Every rejection risk is marked fixed.",
+  search: "Search findings",
+  clearSearch: "Clear search",
+  hideFixed: "Hide fixed",
+  byDocument: "By document",
+  noMatches: "No matches on this tab",
+  noMatchesHint: "The other tabs show how many matches they have.",
+  allHidden: "Everything here is marked fixed",
+  showFixed: "Show fixed",
+  page: (page: number | null): string =>
+    page === null ? "No page" : `Page ${page}`,
+  tick: (title: string): string => `Fixed: ${title}`,
+  waiting: "Waiting to sync",
+  changed: ({ fixed, source }: Omit<Tick, "updatedAt">, when: string): string =>
+    `Marked ${fixed ? "fixed" : "not fixed"} ${PLACES[source]}, ${when}`,
+  notStored:
+    "This device is out of storage. Keep the app open until your tick has synced.",
+  overridden: (title: string, { fixed, source }: Tick): string =>
+    `A newer change ${PLACES[source]} marked “${shortened(title)}” ${fixed ? "fixed" : "not fixed"}.`,
+  overriddenMany: (count: number): string =>
+    `Newer changes made elsewhere replaced ${count} of your ticks.`,
+};

@@ -1,0 +1,28 @@
+import type { Category, Check, Finding } from "@bidcheck/contract";
+import { useQuery } from "@tanstack/react-query";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { reportQuery } from "@/services/reports/query";
+import { tickQueue } from "@/services/ticks";
+import { type Progress, progressOf } from "@/services/ticks/overlay";
+
+export function useProgress(
+  findings: readonly Finding[],
+  category: Category,
+): Progress {
+  return useStore(
+    tickQueue.changes,
+    useShallow((changes) => progressOf(findings, category, changes)),
+  );
+}
+
+/**
+ * Counted from the report wherever it is on the device, so the two cannot disagree. A summary that
+ * is newer than the report makes the report load again: see `services/reports/upkeep`.
+ */
+export function useOpenRejections(check: Check): number {
+  const { data } = useQuery({ ...reportQuery(check.id), enabled: false });
+  const { fixed, total } = useProgress(data?.findings ?? [], "rejection_risk");
+  if (!check.report) return 0;
+  return data ? total - fixed : check.report.openRejection;
+}

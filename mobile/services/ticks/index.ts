@@ -1,0 +1,76 @@
+import type { Finding, TickSource } from "@bidcheck/contract";
+import { Platform } from "react-native";
+import { reportsApi } from "@/api/endpoints/reports";
+import { hasCode } from "@/api/errors";
+import { reportKeys } from "@/constants/queryKeys/reportKeys";
+import { strings } from "@/constants/strings";
+import { serverNow, serverOffset } from "@/lib/serverClock";
+import { localStore } from "@/lib/storage/localStore";
+import type { LocalData } from "@/services/localData/types";
+import { queryClient } from "@/services/queryClient";
+import { onForeground, onReconnect } from "@/services/signals";
+import { showToast } from "@/services/toast";
+import { forgetOwnTicks, noteAnswer } from "./overrides";
+import { createTickQueue } from "./queue";
+
+export const TICK_SOURCE: TickSource = Platform.OS === "web" ? "web" : "app";
+
+export const tickQueue = createTickQueue({
+  storage: localStore,
+  transport: {
+    async serverTime() {
+      await reportsApi.ping();
+      return { now: serverNow(), offset: serverOffset() ?? 0 };
+    },
+    send: (findingId, tick) =>
+      reportsApi
+        .putTick(findingId, { ...tick, source: TICK_SOURCE })
+        .catch((error: unknown) => {
+          if (hasCode(error, "not_found", "refunded")) return "gone" as const;
+          throw error;
+        }),
+  },
+  clock: {
+    now: () => Date.now(),
+    later(run, ms) {
+      const timer = setTimeout(run, ms);
+      return () => clearTimeout(timer);
+    },
+  },
+  onAnswer: noteAnswer,
+  onOutdated: (checkId) =>
+    void queryClient.invalidateQueries({
+      queryKey: reportKeys.report(checkId),
+    }),
+});
+
+export function setFixed(
+  checkId: string,
+  finding: Finding,
+  fixed: boolean,
+): void {
+  void tickQueue.set(checkId, finding, fixed).then((stored) => {
+    if (!stored) showToast(strings.report.notStored);
+  });
+}
+
+let subscriptions: (() => void)[] = [];
+
+export const queuedTicks: LocalData = {
+  load() {
+    subscriptions = [
+      onReconnect(tickQueue.flush),
+      onForeground(tickQueue.flush),
+    ];
+    return tickQueue.open();
+  },
+
+  wipe(reason) {
+    for (const stop of subscriptions.splice(0)) stop();
+    forgetOwnTicks();
+    return tickQueue.close({ keepPending: reason === "expiry" });
+  },
+
+  dropChecks: (fateOf) =>
+    tickQueue.remove(({ checkId }) => fateOf(checkId) !== undefined),
+};

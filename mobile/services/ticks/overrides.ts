@@ -1,0 +1,62 @@
+import type { Finding, Report, Tick } from "@bidcheck/contract";
+import { reportKeys } from "@/constants/queryKeys/reportKeys";
+import { strings } from "@/constants/strings";
+import { queryClient } from "@/services/queryClient";
+import { showToast } from "@/services/toast";
+import type { Change, Changes } from "./change";
+
+// Overrides that come this close together are told as one.
+const GATHER_MS = 200;
+
+/** What this launch has changed and the server has accepted, by finding id. */
+const ownTicks = new Map<string, Tick>();
+let untold: { title?: string; winner: Tick }[] = [];
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function tell(finding: Finding | undefined, winner: Tick): void {
+  untold.push({ title: finding?.title, winner });
+  clearTimeout(timer);
+  timer = setTimeout(() => {
+    const { overridden, overriddenMany } = strings.report;
+    const [first, ...others] = untold.splice(0);
+    showToast(
+      first?.title && others.length === 0
+        ? overridden(first.title, first.winner)
+        : overriddenMany(others.length + 1),
+    );
+  }, GATHER_MS);
+}
+
+export function noteAnswer(change: Change, answer: Tick): void {
+  const { checkId, findingId } = change;
+  if (answer.fixed === change.fixed) {
+    ownTicks.set(findingId, answer);
+    return;
+  }
+  ownTicks.delete(findingId);
+  const report = queryClient.getQueryData<Report>(reportKeys.report(checkId));
+  tell(
+    report?.findings.find(({ id }) => id === findingId),
+    answer,
+  );
+}
+
+/** Tells the user when a freshly loaded report shows one of their ticks undone elsewhere. */
+export function noteReport({ findings }: Report, changes: Changes): void {
+  for (const finding of findings) {
+    const { id, tick } = finding;
+    const own = ownTicks.get(id);
+    if (!own || !tick || tick.fixed === own.fixed) continue;
+    if (Date.parse(tick.updatedAt) <= Date.parse(own.updatedAt)) continue;
+    ownTicks.delete(id);
+    // A change that is still on its way may be this very value.
+    const change = changes.get(id);
+    if (!change || change.answer) tell(finding, tick);
+  }
+}
+
+export function forgetOwnTicks(): void {
+  clearTimeout(timer);
+  ownTicks.clear();
+  untold = [];
+}

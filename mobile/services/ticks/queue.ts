@@ -1,0 +1,163 @@
+import type { Finding, Tick } from "@bidcheck/contract";
+import type { StoreApi } from "zustand/vanilla";
+import {
+  type Change,
+  type Changes,
+  pendingIn,
+  type ServerTime,
+  settleStamp,
+} from "./change";
+import { createLedger, type TickStorage } from "./ledger";
+import { savedTick } from "./overlay";
+
+const AT_ONCE = 4;
+const FIRST_RETRY_MS = 1_000;
+const LONGEST_RETRY_MS = 15_000;
+
+export interface QueueParts {
+  storage: TickStorage;
+  /** Either call rejects when it is worth trying again. */
+  transport: {
+    serverTime(): Promise<ServerTime>;
+    /** The winning value, or "gone" when the finding was withdrawn. */
+    send(findingId: string, tick: Omit<Tick, "source">): Promise<Tick | "gone">;
+  };
+  clock: {
+    now(): number;
+    /** Returns the function that cancels it. */
+    later(run: () => void, ms: number): () => void;
+  };
+  onAnswer(change: Change, answer: Tick): void;
+  /** The report of this check is known to have changed. */
+  onOutdated(checkId: string): void;
+}
+
+export interface TickQueue {
+  changes: StoreApi<Changes>;
+  open(): Promise<void>;
+  /** Shows at once. Resolves to false when storage refused the change; it is sent all the same. */
+  set(checkId: string, finding: Finding, fixed: boolean): Promise<boolean>;
+  /** Sends what is pending now, without waiting for the next retry. Never rejects. */
+  flush(): Promise<void>;
+  remove(matches: (change: Change) => boolean): Promise<void>;
+  close(options: { keepPending: boolean }): Promise<void>;
+}
+
+export function createTickQueue(parts: QueueParts): TickQueue {
+  const { transport, clock } = parts;
+  const ledger = createLedger(parts.storage);
+  /** When each finding's send last failed, in turns: one that always fails must not starve the rest. */
+  const failedAt = new Map<string, number>();
+  let turn = 0;
+  let isOpen = false;
+  let wanted = false;
+  let running: Promise<void> | undefined;
+  let retryMs = FIRST_RETRY_MS;
+  let cancelRetry: (() => void) | undefined;
+
+  async function deliver(queued: Change, server: ServerTime): Promise<void> {
+    const { findingId, id } = queued;
+    if (queued.stamp === undefined) {
+      await ledger.amend({ ...queued, stamp: settleStamp(queued, server) });
+    }
+    const change = ledger.changes.getState().get(findingId);
+    if (change?.id !== id || change.stamp === undefined) return;
+
+    const { fixed, stamp } = change;
+    const updatedAt = new Date(stamp).toISOString();
+    const answer = await transport.send(findingId, { fixed, updatedAt });
+    if (!ledger.isCurrent(change)) return;
+    if (answer === "gone") {
+      await ledger.remove((other) => other.id === id);
+      return parts.onOutdated(change.checkId);
+    }
+    // It lost only because the server's clock has not reached the stamp yet, so it stays pending.
+    if (answer.fixed !== fixed && Date.parse(answer.updatedAt) < stamp) return;
+    await ledger.amend({ ...change, answer });
+    if (ledger.isCurrent(change)) parts.onAnswer(change, answer);
+  }
+
+  async function sendPending(): Promise<void> {
+    const finished = await ledger.reload();
+    for (const checkId of new Set(finished.map((change) => change.checkId))) {
+      parts.onOutdated(checkId);
+    }
+    const rank = ({ findingId }: Change): number =>
+      failedAt.get(findingId) ?? 0;
+    const batch = pendingIn(ledger.changes.getState()).sort(
+      (a, b) => rank(a) - rank(b),
+    );
+    if (batch.length === 0) return;
+
+    // Asked afresh, because the device's clock may have been changed since the last answer.
+    const server = await transport.serverTime();
+    const sendUntilFailure = async (): Promise<void> => {
+      for (let next = batch.shift(); next && isOpen; next = batch.shift()) {
+        try {
+          await deliver(next, server);
+        } catch {
+          failedAt.set(next.findingId, ++turn);
+          return;
+        }
+      }
+    };
+    await Promise.all(Array.from({ length: AT_ONCE }, sendUntilFailure));
+  }
+
+  async function run(): Promise<void> {
+    do {
+      wanted = false;
+      await sendPending().catch(() => {});
+    } while (wanted && isOpen);
+    running = undefined;
+    if (isOpen && pendingIn(ledger.changes.getState()).length > 0) {
+      cancelRetry = clock.later(flush, retryMs);
+      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+    } else retryMs = FIRST_RETRY_MS;
+  }
+
+  async function flush(): Promise<void> {
+    if (!isOpen) return;
+    cancelRetry?.();
+    wanted = true;
+    running ??= run();
+    await running;
+  }
+
+  return {
+    changes: ledger.changes,
+    flush,
+    remove: ledger.remove,
+
+    async open() {
+      isOpen = true;
+      await ledger.reload().finally(() => void flush());
+    },
+
+    async set(checkId, finding, fixed) {
+      if (!isOpen) return false;
+      const before = ledger.changes.getState().get(finding.id);
+      const seen = savedTick(finding, before);
+      const stored = ledger.add({
+        id: Math.random().toString(36).slice(2),
+        checkId,
+        findingId: finding.id,
+        fixed,
+        changedAt: clock.now(),
+        after: Math.max(
+          seen ? Date.parse(seen.updatedAt) : 0,
+          before?.stamp ?? before?.after ?? 0,
+        ),
+      });
+      void flush();
+      return stored;
+    },
+
+    close({ keepPending }) {
+      isOpen = false;
+      cancelRetry?.();
+      failedAt.clear();
+      return ledger.wipe(({ answer }) => keepPending && !answer);
+    },
+  };
+}
