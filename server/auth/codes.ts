@@ -32,7 +32,7 @@ export function hashCode(
   return keyring.hash("code", `${code}:${email}`);
 }
 
-function codeMail(to: string, code: string): Mail {
+export function codeMail(to: string, code: string): Mail {
   return {
     to,
     subject: `${code} is your Bid Checker sign-in code`,
