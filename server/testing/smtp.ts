@@ -11,15 +11,11 @@ export async function startSmtp(mails = [], port = 0) {
     closeTimeout: 50,
     onRcptTo: (_address, _session, done) =>
       done(state.refusing ? new Error("Not now") : undefined),
-    async onData(stream, session, done) {
-      const { subject, text, html } = await simpleParser(stream);
-      mails.push({
-        to: session.envelope.rcptTo[0].address,
-        subject,
-        text,
-        html,
-      });
-      done();
+    onData(stream, { envelope }, done) {
+      simpleParser(stream).then(({ subject, text, html }) => {
+        mails.push({ to: envelope.rcptTo[0].address, subject, text, html });
+        done();
+      }, done);
     },
   });
   server.on("error", () => {});

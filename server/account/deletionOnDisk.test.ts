@@ -1,0 +1,150 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { expect, onTestFinished, test } from "vitest";
+import { caller, clientFor, ok } from "../testing/client";
+import { fillAccount } from "../testing/fullAccount";
+import { launch, whenServing } from "../testing/process";
+import { newDatabase } from "../testing/services";
+import { lastCodeIn, startSmtp } from "../testing/smtp";
+
+const DYING_SERVER = fileURLToPath(
+  new URL("../testing/dyingServer.ts", import.meta.url),
+);
+
+async function newInstallation(database = {}) {
+  const folder = mkdtempSync(join(tmpdir(), "bidcheck-"));
+  const smtp = await startSmtp();
+  const env = {
+    ...database,
+    PORT: "0",
+    DATA_DIR: folder,
+    SMTP_URL: smtp.url,
+    PROVIDER_TOKEN: "provider",
+  };
+  const started = [];
+  onTestFinished(async () => {
+    await Promise.all([
+      smtp.close(),
+      ...started.map(({ stop }) => stop("SIGKILL")),
+    ]);
+    rmSync(folder, { recursive: true });
+  });
+  const filesIn = (path) =>
+    readdirSync(join(folder, path), { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map((entry) => join(entry.parentPath, entry.name));
+  return {
+    filesIn,
+    cleanedUp: () =>
+      expect
+        .poll(() => filesIn("objects"), { timeout: 30_000 })
+        .toEqual([join(folder, "objects/installation.json")]),
+    async start(killAtStep = 0) {
+      const server = await whenServing(
+        launch(process.execPath, ["--import=tsx", DYING_SERVER], {
+          env: { ...env, KILL_AT_STEP: killAtStep },
+        }),
+      );
+      started.push(server);
+      return {
+        ...server,
+        ...clientFor(server.url, env.PROVIDER_TOKEN, (email) =>
+          lastCodeIn(smtp.mails, email),
+        ),
+      };
+    },
+  };
+}
+
+test("neither the data folder's bytes nor the output hold an address, quote, file name or content", async () => {
+  const { start, filesIn, cleanedUp } = await newInstallation();
+  const server = await start();
+  const { bidder, secrets, finished } = await fillAccount(server);
+  const findAll = (texts) => {
+    const haystacks = [
+      ...filesIn(".").map((path) => readFileSync(path)),
+      Buffer.from(server.output()),
+    ];
+    return texts.filter((text) =>
+      haystacks.some((bytes) => bytes.includes(text)),
+    );
+  };
+  const privateTexts = [
+    ...Object.values(secrets),
+    bidder.accessToken,
+    bidder.refreshToken,
+  ];
+  // The order reference is stored plainly, which shows that the search can find things.
+  expect(findAll([finished.check.orderRef, ...privateTexts])).toEqual([
+    finished.check.orderRef,
+  ]);
+
+  await ok(bidder.call("DELETE", "/me"));
+  await cleanedUp();
+  await server.stop();
+  expect(findAll(privateTexts)).toEqual([]);
+});
+
+test("killed at any step of a deletion, the server comes back with the whole account or none", {
+  timeout: 600_000,
+}, async () => {
+  const { start, filesIn, cleanedUp } = await newInstallation(
+    await newDatabase(),
+  );
+  const outcomes = [];
+  let server = await start(1);
+  let account = await fillAccount(server);
+  const call = (method, path) =>
+    caller(server.url, account.bidder.accessToken)(method, path);
+  const whole = await ok(call("GET", "/me/holdings"));
+  const objectCount = filesIn("objects").length;
+
+  for (
+    let step = 1;
+    outcomes.filter((outcome) => outcome === "none").length < 3;
+    step++
+  ) {
+    await call("DELETE", "/me").catch(() => {});
+    await expect
+      .poll(
+        () =>
+          call("GET", "/health").then(
+            () => "alive",
+            () => "killed",
+          ),
+        { timeout: 20_000 },
+      )
+      .toBe("killed");
+    await server.stop("SIGKILL");
+    server = await start(step + 1);
+
+    const { body } = await call("GET", "/me/holdings");
+    if (body.code === "account_deleted") {
+      outcomes.push("none");
+      await cleanedUp();
+      expect(
+        (
+          await server.provider(
+            "GET",
+            `/provider/checks/${account.finished.check.id}`,
+          )
+        ).status,
+      ).toBe(404);
+      account = await fillAccount(server);
+    } else {
+      outcomes.push("whole");
+      expect(body).toEqual(whole);
+      expect(filesIn("objects")).toHaveLength(objectCount);
+      expect(
+        await ok(call("GET", `/documents/${account.finished.document.id}`)),
+      ).toEqual(account.bid);
+      expect(
+        (await ok(call("GET", `/reports/${account.retained.report.id}`)))
+          .findings[0].tick.fixed,
+      ).toBe(true);
+    }
+  }
+  expect(outcomes.join()).toMatch(/^(whole,){10,}none,none,none$/);
+});
