@@ -2,15 +2,7 @@ import { type Country, TENDER_ZONES } from "@bidcheck/contract";
 import { tzOffset } from "@date-fns/tz";
 import { invalidField } from "../infra/errors";
 import { DAY_MS, MINUTE_MS } from "../infra/time";
-
-const ISO_DATE = String.raw`(?<year>\d{4})-(?<month>\d\d?)-(?<day>\d\d?)`;
-// Day first, as in both countries. Slashes are not taken, since they may put the month first.
-const LOCAL_DATE = String.raw`(?<day>\d\d?)\. ?(?<month>\d\d?)\. ?(?<year>\d{4})\.?(?: ?(?:godine|године|god\.|год\.))?`;
-const TIME = String.raw`(?:t|,? (?:ora |orele |u |у |do |до )?)(?<hour>\d\d?)[:.](?<minute>\d\d)(?::(?<second>\d\d)(?:[.,]\d+)?)?`;
-const ENDING = String.raw` ?(?:(?<utc>z)|(?<sign>[+-])(?<offsetHours>0\d|1[0-4]):?(?<offsetMinutes>[0-5]\d)?|h|časova|часова|sati|сати)?`;
-const SPELLINGS = [ISO_DATE, LOCAL_DATE].map(
-  (date) => new RegExp(`^${date}(?:${TIME}${ENDING})?$`),
-);
+import { parseWrittenTime } from "./writtenTime";
 
 function offsetAt(country: Country, instant: number): number {
   return tzOffset(TENDER_ZONES[country].zone, new Date(instant));
@@ -38,39 +30,17 @@ export function readTenderTime(
   country: Country,
   wholeDay = false,
 ): Date {
-  const text = written.normalize().trim().toLowerCase().replace(/\s+/g, " ");
-  const parts = SPELLINGS.map((spelling) => spelling.exec(text)?.groups).find(
-    Boolean,
+  const { wall, hasTimeOfDay, offsetMinutes } = parseWrittenTime(
+    field,
+    written,
   );
-  if (!parts)
-    throw invalidField(
-      field,
-      "Write it as 2027-03-15 15:00, 15.03.2027 15:00 or 2027-03-15T15:00:00+02:00",
-    );
-  if (!parts.hour && !wholeDay)
+  if (!hasTimeOfDay && !wholeDay)
     throw invalidField(
       field,
       "Has no time of day. Add it, as in 2027-03-15 15:00",
     );
+  if (offsetMinutes !== null) return new Date(wall - offsetMinutes * MINUTE_MS);
 
-  const two = (digits = "0"): string => digits.padStart(2, "0");
-  const time = parts.hour
-    ? `${two(parts.hour)}:${parts.minute}:${two(parts.second)}`
-    : "23:59:59";
-  const iso = `${parts.year}-${two(parts.month)}-${two(parts.day)}T${time}.000Z`;
-  const wall = Date.parse(iso);
-  // The round trip catches 30 February, which Date would move to March.
-  if (new Date(wall).toJSON() !== iso)
-    throw invalidField(field, "No such date or time of day exists");
-  if (!iso.startsWith("20"))
-    throw invalidField(field, "The year must lie between 2000 and 2099");
-
-  if (parts.utc) return new Date(wall);
-  if (parts.sign) {
-    const minutes =
-      Number(parts.offsetHours) * 60 + Number(parts.offsetMinutes ?? 0);
-    return new Date(wall - Number(`${parts.sign}${minutes}`) * MINUTE_MS);
-  }
   const { city } = TENDER_ZONES[country];
   const [instant, twin] = instantsShowing(country, wall);
   if (instant === undefined)
