@@ -8,6 +8,8 @@ const UNUSED = [
   // zod's English messages are imported by their own path, so they stay.
   /\/zod\/v4\/(locales\/index|core\/(compile|serialize)|classic\/(from-json-schema|deserialize))\.c?js$/,
   /\/react-native-reanimated\/.*\/defaultAnimations\/(Bounce|Flip|Lightspeed|Pinwheel|Roll|Rotate|Stretch|Zoom)\.[jt]s$/,
+  // These would talk to Expo's push service.
+  /\/expo-notifications\/\w+\/(getExpoPushTokenAsync|DevicePushTokenAutoRegistration\.fx)\.[jt]s$/,
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -16,6 +16,7 @@ import {
 } from "react-native-safe-area-context";
 import { CrashGuard } from "@/components/common/CrashGuard";
 import { Toast } from "@/components/common/Toast";
+import { NotificationBanners } from "@/components/notifications/NotificationBanners";
 import { LockedNotice } from "@/components/sign-in/LockedNotice";
 import { useSession } from "@/hooks/useSession";
 import { queryClient } from "@/services/queryClient";
@@ -47,6 +48,7 @@ export function App(): ReactElement | null {
             <CrashGuard>
               {phase === "locked" ? <LockedNotice /> : <Navigation />}
             </CrashGuard>
+            <NotificationBanners />
             <Toast />
           </View>
         </QueryClientProvider>

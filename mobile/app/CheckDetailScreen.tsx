@@ -1,32 +1,45 @@
 import type { ReactElement } from "react";
-import { CheckCard } from "@/components/checks/CheckCard";
-import { Button } from "@/components/common/Button";
+import { Documents } from "@/components/check-detail/Documents";
+import { Outcome } from "@/components/check-detail/Outcome";
+import { Requests } from "@/components/check-detail/Requests";
+import { TenderCard } from "@/components/check-detail/TenderCard";
+import { Timeline } from "@/components/check-detail/Timeline";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
-import { useCheckDetail } from "@/hooks/queries/useChecks";
+import { useCheck } from "@/hooks/queries/useChecks";
+import { reloadCheck } from "@/services/checkUpdates";
 
 export function CheckDetailScreen({
-  navigation,
   route,
 }: ScreenProps<"CheckDetail">): ReactElement {
+  const text = strings.checks;
   const { checkId } = route.params;
-  const query = useCheckDetail(checkId);
-  const check = query.data;
+  const { check, detail } = useCheck(checkId);
+  // A detail from before the last status change would offer actions that are gone.
+  const current = detail.data?.status === check?.status && detail.data;
+  const state = <QueryState query={detail} cards={check ? 1 : 2} />;
   return (
     <Screen
-      title={strings.checks.detailTitle}
-      subtitle={check?.orderRef}
-      onRefresh={query.refetch}
+      title={text.detailTitle}
+      subtitle={check && text.order(check.orderRef)}
+      onRefresh={() => reloadCheck(checkId)}
     >
-      <QueryState query={query} cards={2} />
-      {check && <CheckCard check={check} />}
-      {check?.report && (
-        <Button
-          label={strings.checks.openReport}
-          onPress={() => navigation.navigate("Report", { checkId })}
-        />
+      {detail.data && state}
+      {check && <TenderCard check={check} />}
+      {check && <Outcome check={check} />}
+      {!detail.data && state}
+      {current && (
+        <>
+          <Requests check={current} />
+          <Timeline check={current} />
+          <Documents
+            title={text.files}
+            checkId={checkId}
+            documents={current.documents}
+          />
+        </>
       )}
     </Screen>
   );

@@ -8,9 +8,12 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { IconButton } from "@/components/common/IconButton";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen, usePullToRefresh } from "@/components/common/Screen";
+import { Text } from "@/components/common/Text";
+import { BlockedBanner } from "@/components/notifications/BlockedBanner";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useChecks } from "@/hooks/queries/useChecks";
+import { useNotifications } from "@/hooks/useNotifications";
 import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
 
@@ -20,6 +23,7 @@ export function ChecksScreen({
   const text = strings.checks;
   const { email } = useSession();
   const checks = useChecks();
+  const { blocked } = useNotifications(Boolean(checks.data?.length));
   const now = useNow();
   const pull = usePullToRefresh(checks.refetch);
   const { bottom } = useSafeAreaInsets();
@@ -45,14 +49,23 @@ export function ChecksScreen({
           paddingHorizontal: 16,
           paddingBottom: bottom + 24,
         }}
-        ListHeaderComponent={<QueryState query={checks} />}
+        ListHeaderComponent={
+          <View className="gap-3 pt-1">
+            <QueryState query={checks} />
+            {blocked && <BlockedBanner />}
+          </View>
+        }
         ListEmptyComponent={
           checks.data && (
             <EmptyState
               icon="inbox"
               title={text.emptyTitle}
               message={text.emptyHint}
-            />
+            >
+              <Text variant="caption" tone="muted" className="text-center">
+                {text.emptyAddress(email)}
+              </Text>
+            </EmptyState>
           )
         }
         renderItem={({ item }) => (

@@ -16,8 +16,10 @@ import { CodeEntryScreen } from "./CodeEntryScreen";
 import { DeleteDataScreen } from "./DeleteDataScreen";
 import { LegalScreen } from "./LegalScreen";
 import { linking, openedPath, stackAt } from "./linking";
+import { ReportPdfScreen } from "./ReportPdfScreen";
 import { SettingsScreen } from "./SettingsScreen";
 import { SignInScreen } from "./SignInScreen";
+import { UploadScreen } from "./UploadScreen";
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -66,6 +68,8 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Checks" component={ChecksScreen} />
             <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Upload" component={UploadScreen} />
+            <Stack.Screen name="ReportPdf" component={ReportPdfScreen} />
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
             <Stack.Screen name="Legal" component={LegalScreen} />
           </>

@@ -5,6 +5,7 @@ import type { IconName } from "@/components/common/Icon";
 import { Group, Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
+import { NotificationsRow } from "@/components/notifications/NotificationsRow";
 import { SignOutSheet } from "@/components/settings/SignOutSheet";
 import type { LegalTopic, ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
@@ -29,6 +30,7 @@ export function SettingsScreen({
     <Screen title={text.title}>
       <Group title={text.account}>
         <Row icon="mail" label={text.signedInAs} hint={email} />
+        <NotificationsRow />
         <Row
           icon="log-out"
           label={text.signOut}

@@ -14,6 +14,22 @@ function newPhone() {
     haptics: [],
     announcements: [],
     splashHidden: false,
+    /** By address, as `{bytes, at}`. */
+    files: new Map(),
+    /** What the user chooses in the next picker, as `{name, bytes}`. */
+    toPick: [],
+    cameraAllowed: true,
+    /** What went to the share sheet, as `{name, bytes}`. */
+    shared: [],
+    settingsOpened: 0,
+    notifications: {
+      permission: "undetermined",
+      /** What the user will say to the prompt. */
+      answer: "granted",
+      prompts: 0,
+      token: "ab12".repeat(16),
+      shown: [],
+    },
     /** Every request that left the phone, as "POST /auth/refresh". */
     requests: [],
     /** Set to `(request, forward) => Response` to stand between the app and the server. */

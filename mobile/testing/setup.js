@@ -6,6 +6,21 @@ jest.mock("expo-network", () => require("./fakes").network());
 jest.mock("expo-haptics", () => require("./fakes").haptics());
 jest.mock("expo-clipboard", () => require("./fakes").clipboard());
 jest.mock("expo-splash-screen", () => require("./fakes").splashScreen());
+jest.mock("expo-file-system", () => require("./fakeFiles"));
+jest.mock("expo-document-picker", () =>
+  require("./fakeMedia").documentPicker(),
+);
+jest.mock("expo-image-picker", () => require("./fakeMedia").imagePicker());
+jest.mock("expo-image-manipulator", () =>
+  require("./fakeMedia").imageManipulator(),
+);
+jest.mock("expo-camera", () => require("./fakeMedia").camera());
+jest.mock("expo-sharing", () => require("./fakeMedia").sharing());
+jest.mock("expo-linking", () => require("./fakeMedia").linking());
+jest.mock("expo-notifications", () => require("./fakeNotifications").library());
+jest.mock("react-native-webview", () => ({
+  WebView: require("react-native").View,
+}));
 jest.mock("react-native/Libraries/AppState/AppState", () =>
   require("./fakes").appState(),
 );

@@ -1,25 +1,34 @@
 import type { Check } from "@bidcheck/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Card, Divider } from "@/components/common/Card";
 import { Deadline } from "@/components/common/Deadline";
 import { Text } from "@/components/common/Text";
-import { StatusChip } from "./StatusChip";
+import { strings } from "@/constants/strings";
+import { CheckBadges } from "./CheckBadges";
+import { OpenRisks } from "./OpenRisks";
 
 interface Props {
   check: Check;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function CheckCard({ check, onPress }: Props): ReactElement {
   return (
     <Card onPress={onPress} className="gap-3">
-      <StatusChip status={check.status} />
-      <Text variant="label" numberOfLines={3}>
-        {check.tenderTitle}
-      </Text>
-      <Text variant="small" tone="muted" numberOfLines={2}>
-        {check.authority}
-      </Text>
+      <CheckBadges check={check} />
+      <View className="gap-1">
+        <Text variant="label" numberOfLines={3}>
+          {check.tenderTitle}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {check.authority}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {strings.checks.order(check.orderRef)}
+        </Text>
+      </View>
+      {check.report && <OpenRisks check={check} />}
       <Divider />
       <Deadline check={check} />
     </Card>

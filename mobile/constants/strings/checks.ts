@@ -5,13 +5,56 @@ export const checks = {
   settings: "Settings",
   emptyTitle: "No checks for this e-mail yet.",
   emptyHint: "Checks you order on the web appear here.",
+  emptyAddress: (email: string): string =>
+    `You are signed in as ${email}. If your order has another address, sign out in Settings.`,
+  countries: { RO: "Romania", RS: "Serbia" },
   status: {
     waiting_for_documents: "Waiting for documents",
     being_checked: "Being checked",
     report_ready: "Report ready",
     refunded: "Refunded",
   },
+  order: (orderRef: string): string => `Order ${orderRef}`,
   openRisks: (count: number): string => counted(count, "open rejection risk"),
+  noOpenRisks: "No open rejection risks",
+
   detailTitle: "Check",
+  authority: "Contracting authority",
+  tenderRef: "Tender reference",
+  timeline: "Status",
+  stepAhead: "Not yet",
+
+  requests: "Requested documents",
+  requestFulfilled: "Fulfilled",
+  upload: "Upload",
+  uploadFor: (label: string): string => `Upload: ${label}`,
+  unsent: (count: number): string => `${counted(count, "file")} not sent yet`,
+  nothingRequested: "Nothing is requested yet",
+  nothingRequestedHint:
+    "If the reviewer needs a document, the request appears here.",
+
+  beingChecked: "Your bid is being checked",
+  estimate: (when: string): string => `Estimated ready: ${when}`,
+  noEstimate: "The report appears here as soon as it is ready.",
+
+  summary: "Report",
+  counts: {
+    countRejection: "Rejection risks",
+    countToCheck: "To check",
+    countInOrder: "In order",
+  },
   openReport: "Open report",
+
+  refunded: "This order was refunded",
+  refundedHint: "The check has ended, and no report is available for it.",
+
+  files: "Your files",
+  keptUntil: (size: string, date: string): string =>
+    `${size} · Kept until ${date}`,
+  deleteFile: "Delete file",
+  deleteNamed: (name: string): string => `Delete ${name}`,
+  deleteFileTitle: "Delete this file?",
+  deleteFileHint:
+    "It is removed for you and the reviewer, and cannot be brought back. Passages that a report quotes stay in the report.",
+  keepFile: "Keep file",
 };

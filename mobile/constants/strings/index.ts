@@ -3,9 +3,12 @@ import { common } from "./common";
 import { deletion } from "./deletion";
 import { errors } from "./errors";
 import { legal } from "./legal";
+import { notifications } from "./notifications";
 import { report } from "./report";
+import { reportPdf } from "./reportPdf";
 import { settings } from "./settings";
 import { signIn } from "./signIn";
+import { upload } from "./upload";
 
 /** Every word of the interface. A translation is another object of this shape. */
 export const strings = {
@@ -14,7 +17,10 @@ export const strings = {
   deletion,
   errors,
   legal,
+  notifications,
   report,
+  reportPdf,
   settings,
   signIn,
+  upload,
 };

@@ -1,14 +1,23 @@
 import type { Check, CheckDetail } from "@bidcheck/contract";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { checksApi } from "@/api/endpoints/checks";
+import { hasCode } from "@/api/errors";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
 
+const listQuery = {
+  queryKey: checkKeys.list,
+  queryFn: checksApi.list,
+  meta: { persist: true },
+};
+
 export function useChecks(): UseQueryResult<Check[]> {
-  return useQuery({
-    queryKey: checkKeys.list,
-    queryFn: checksApi.list,
-    meta: { persist: true },
-  });
+  return useQuery(listQuery);
+}
+
+/** Reads the list without loading it. */
+export function useListedCheck(checkId: string): Check | undefined {
+  const { data } = useQuery({ ...listQuery, enabled: false });
+  return data?.find(({ id }) => id === checkId);
 }
 
 export function useCheckDetail(checkId: string): UseQueryResult<CheckDetail> {
@@ -17,4 +26,20 @@ export function useCheckDetail(checkId: string): UseQueryResult<CheckDetail> {
     queryFn: () => checksApi.detail(checkId),
     meta: { persist: true },
   });
+}
+
+/**
+ * The check's detail, and the newest that is known of its header and status. The list knows those
+ * too, so a check that was never opened still shows at once, and offline.
+ */
+export function useCheck(checkId: string): {
+  check?: Check;
+  detail: UseQueryResult<CheckDetail>;
+} {
+  const detail = useCheckDetail(checkId);
+  const listed = useListedCheck(checkId);
+  if (hasCode(detail.error, "not_found")) return { detail };
+  const outdated =
+    !detail.data || (listed && listed.updatedAt > detail.data.updatedAt);
+  return { check: outdated ? listed : detail.data, detail };
 }

@@ -1,5 +1,8 @@
+import { deliveredNotifications } from "@/services/push";
+import { savedPdfs } from "@/services/reportPdf";
 import { reportUpkeep } from "@/services/reports/upkeep";
 import { queuedTicks } from "@/services/ticks";
+import { unsentFiles } from "@/services/uploads/outbox";
 import { cachedQueries } from "./cachedQueries";
 import type { LocalData } from "./types";
 
@@ -9,4 +12,7 @@ export const LOCAL_STORES: readonly LocalData[] = [
   cachedQueries,
   queuedTicks,
   reportUpkeep,
+  unsentFiles,
+  savedPdfs,
+  deliveredNotifications,
 ];

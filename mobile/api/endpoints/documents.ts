@@ -1,0 +1,51 @@
+import {
+  type DocumentRequest,
+  documentRequestSchema,
+  documentSchema,
+  type UploadedDocument,
+} from "@bidcheck/contract";
+import { authorized } from "@/api/authorized";
+import { call, json, nothing, serverUrl } from "@/api/client";
+import { ApiError, errorFromAnswer } from "@/api/errors";
+import { postFile } from "@/lib/postFile";
+import type { FilePost } from "@/lib/postFileTypes";
+import { parseStored } from "@/utils/parseStored";
+
+export interface RequestAddress {
+  checkId: string;
+  requestId: string;
+}
+
+const pathOf = ({ checkId, requestId }: RequestAddress): string =>
+  `checks/${encodeURIComponent(checkId)}/requests/${encodeURIComponent(requestId)}`;
+
+export const documentsApi = {
+  /** Leaves the request open. The file's id is its idempotency key, so sending it again adds nothing. */
+  upload: (
+    to: RequestAddress,
+    file: { id: string; name: string; uri: string },
+    watch: Pick<FilePost, "onProgress" | "signal">,
+  ): Promise<UploadedDocument> =>
+    authorized(async (bearer) => {
+      const { status, body } = await postFile({
+        url: serverUrl(`${pathOf(to)}/documents`),
+        uri: file.uri,
+        headers: { ...bearer, "Idempotency-Key": file.id },
+        fields: { fileName: file.name, more: "true" },
+        ...watch,
+      }).catch(() => {
+        throw new ApiError("unreachable");
+      });
+      const document = parseStored(documentSchema, body);
+      if (!document) throw errorFromAnswer(status, body);
+      return document;
+    }),
+
+  complete: (to: RequestAddress): Promise<DocumentRequest> =>
+    call(`${pathOf(to)}/complete`, json(documentRequestSchema), {
+      method: "post",
+    }),
+
+  remove: (documentId: string): Promise<void> =>
+    call(`documents/${documentId}`, nothing, { method: "delete" }),
+};

@@ -1,0 +1,93 @@
+import type { Check, ReportSummary } from "@bidcheck/contract";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { OpenRisks } from "@/components/checks/OpenRisks";
+import { Banner } from "@/components/common/Banner";
+import { Button } from "@/components/common/Button";
+import { Group } from "@/components/common/Row";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { TONES } from "@/constants/theme";
+import { formatDateTime } from "@/utils/dates";
+
+const text = strings.checks;
+
+const COUNTS = [
+  ["countRejection", "accent"],
+  ["countToCheck", "waiting"],
+  ["countInOrder", "done"],
+] as const;
+
+interface Props {
+  check: Check;
+}
+
+function Summary({
+  check,
+  report,
+}: Props & { report: ReportSummary }): ReactElement {
+  const navigation = useNavigation();
+  const params = { checkId: check.id };
+  return (
+    <Group title={text.summary}>
+      <View className="gap-3 p-4">
+        <View className="flex-row flex-wrap gap-2">
+          {COUNTS.map(([count, tone]) => (
+            <View
+              key={count}
+              accessible
+              className={`max-w-full grow rounded-xl px-3 py-2.5 ${TONES[tone].tint}`}
+            >
+              <Text variant="title" tone={tone}>
+                {report[count]}
+              </Text>
+              <Text variant="captionStrong" tone={tone}>
+                {text.counts[count]}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <OpenRisks check={check} />
+        <Button
+          label={text.openReport}
+          onPress={() => navigation.navigate("Report", params)}
+        />
+        <Button
+          variant="secondary"
+          icon="download"
+          label={strings.reportPdf.download}
+          onPress={() => navigation.navigate("ReportPdf", params)}
+        />
+      </View>
+    </Group>
+  );
+}
+
+/** Where the check stands once it no longer waits for documents. */
+export function Outcome({ check }: Props): ReactElement | null {
+  const { status, report, estimatedReadyAt } = check;
+  if (report) return <Summary check={check} report={report} />;
+  if (status === "refunded") {
+    return (
+      <Banner
+        icon="rotate-ccw"
+        title={text.refunded}
+        message={text.refundedHint}
+      />
+    );
+  }
+  if (status !== "being_checked") return null;
+  return (
+    <Banner
+      icon="search"
+      tone="progress"
+      title={text.beingChecked}
+      message={
+        estimatedReadyAt
+          ? text.estimate(formatDateTime(estimatedReadyAt))
+          : text.noEstimate
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { Check } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { CheckBadges } from "@/components/checks/CheckBadges";
+import { Card, Divider } from "@/components/common/Card";
+import { Deadline } from "@/components/common/Deadline";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+
+/** Past this, a title in heading type would fill the screen. */
+const LONG_TITLE = 120;
+
+function Fact({ label, value }: Record<string, string>): ReactElement {
+  return (
+    <View>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Text variant="small" selectable>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function TenderCard({ check }: { check: Check }): ReactElement {
+  const text = strings.checks;
+  const long = check.tenderTitle.length > LONG_TITLE;
+  return (
+    <Card className="gap-3">
+      <CheckBadges check={check} />
+      <Text variant={long ? "label" : "heading"} level={2} selectable>
+        {check.tenderTitle}
+      </Text>
+      <Fact label={text.authority} value={check.authority} />
+      <Fact label={text.tenderRef} value={check.tenderRef} />
+      <Divider />
+      <Deadline check={check} />
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { Banner } from "@/components/common/Banner";
+import { strings } from "@/constants/strings";
+import { openSystemSettings } from "@/services/systemSettings";
+
+export function BlockedBanner(): ReactElement {
+  const text = strings.notifications;
+  return (
+    <Banner
+      icon="bell-off"
+      title={text.denied}
+      message={text.deniedHint}
+      action={{ label: text.openSettings, onPress: openSystemSettings }}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  NOTIFICATION_SENTENCES,
+  type NotificationEvent,
+} from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { useStore } from "zustand";
+import { IconTile } from "@/components/common/Icon";
+import { IconButton } from "@/components/common/IconButton";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { useListedCheck } from "@/hooks/queries/useChecks";
+import { banners, hideBanners, tapBanner } from "@/services/push/banners";
+
+const FLOAT = { boxShadow: "0 6px 24px rgba(32, 34, 44, 0.22)" };
+
+function Notice({ event }: { event: NotificationEvent }): ReactElement {
+  const check = useListedCheck(event.checkId);
+  return (
+    <View
+      className="w-full max-w-form flex-row items-center rounded-2xl bg-paper pr-1"
+      style={FLOAT}
+    >
+      <Pressable
+        role="button"
+        onPress={() => tapBanner(event)}
+        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
+      >
+        <IconTile name="bell" tone="accent" />
+        <View className="flex-1">
+          <Text variant="smallStrong">
+            {NOTIFICATION_SENTENCES[event.type]}
+          </Text>
+          {check && (
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {check.tenderTitle}
+            </Text>
+          )}
+        </View>
+      </Pressable>
+      <IconButton
+        icon="x"
+        variant="bare"
+        label={strings.notifications.dismiss}
+        onPress={() => hideBanners((shown) => shown === event)}
+      />
+    </View>
+  );
+}
+
+/** The web version's notifications. On a phone the system draws them, and this stays empty. */
+export function NotificationBanners(): ReactElement {
+  const { events } = useStore(banners);
+  return (
+    <View
+      role="log"
+      pointerEvents="box-none"
+      className="absolute inset-x-3 top-2 items-center gap-2"
+    >
+      {events.map((event) => (
+        <Notice key={event.id} event={event} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { FileRow } from "@/components/check-detail/FileRow";
+import { IconButton } from "@/components/common/IconButton";
+import { ProgressBar } from "@/components/common/ProgressBar";
+import { Group } from "@/components/common/Row";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { type OutgoingFile, removeFile } from "@/services/uploads/outbox";
+import { formatSize } from "@/utils/formatSize";
+
+interface Props {
+  title: string;
+  requestId: string;
+  files: OutgoingFile[];
+  sending: boolean;
+}
+
+export function OutgoingFiles({
+  title,
+  requestId,
+  files,
+  sending,
+}: Props): ReactElement | null {
+  const text = strings.upload;
+  if (files.length === 0) return null;
+  return (
+    <Group title={title}>
+      {files.map((file) => {
+        const { id, name, progress, refusal } = file;
+        const size = formatSize(file.sizeBytes);
+        const underWay = progress !== undefined;
+        return (
+          <FileRow
+            key={id}
+            name={name}
+            hint={
+              underWay ? text.percentOf(Math.round(progress * 100), size) : size
+            }
+            tone={refusal ? "accent" : "progress"}
+            action={
+              !sending && (
+                <IconButton
+                  icon="x"
+                  variant="bare"
+                  label={text.remove(name)}
+                  onPress={() => removeFile(requestId, file)}
+                />
+              )
+            }
+          >
+            {underWay && (
+              <View className="pt-1">
+                <ProgressBar
+                  tone="progress"
+                  value={progress}
+                  label={text.progressOf(name)}
+                />
+              </View>
+            )}
+            {refusal && (
+              <Text variant="small" tone="accent">
+                {refusal}
+              </Text>
+            )}
+          </FileRow>
+        );
+      })}
+    </Group>
+  );
+}

@@ -1,0 +1,5 @@
+export const pushKeys = {
+  permission: ["push", "permission"] as const,
+  registration: (channel?: string) =>
+    ["push", "registration", channel] as const,
+};

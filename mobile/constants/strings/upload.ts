@@ -1,0 +1,57 @@
+import { MAX_FILES_PER_REQUEST, MAX_UPLOAD_BYTES } from "@bidcheck/contract";
+import { counted } from "@/utils/counted";
+import { formatSize } from "@/utils/formatSize";
+
+const LIMIT = formatSize(MAX_UPLOAD_BYTES);
+
+export const upload = {
+  title: "Upload",
+  add: "Add",
+  chooseFile: "Choose file",
+  chooseFileHint: "PDF, DOCX, XLSX, JPG or PNG",
+  takePhoto: "Take photo",
+  takePhotoHint: "For a signed form",
+  choosePhotos: "Photo library",
+  limits: `Up to ${MAX_FILES_PER_REQUEST} files of ${LIMIT} each. Add every page before you send.`,
+  photoName: (stamp: string): string => `Photo ${stamp}`,
+  preparing: "Preparing…",
+
+  notAdded: (name: string): string => `${name} was not added`,
+  tooLarge: (bytes: number): string =>
+    `This file is larger than ${LIMIT}${formatSize(bytes) === LIMIT ? "" : ` (${formatSize(bytes)})`}. Compress it, or split it into parts.`,
+  unreadable: "This file could not be read. Choose it again.",
+  unreadablePhoto: "This picture could not be read. Save the photo as JPG.",
+  pickerFailed: "That could not be opened. Try again.",
+
+  toSend: "To send",
+  received: "Received",
+  remove: (name: string): string => `Remove ${name}`,
+  progressOf: (name: string): string => `Sending ${name}`,
+  percentOf: (percent: number, size: string): string =>
+    `${percent}% of ${size}`,
+  send: (count: number): string =>
+    count > 0 ? `Send ${counted(count, "file")}` : "Send",
+  finish: "That's everything",
+  sending: "Sending. Keep the app open.",
+  failed: "Not everything was sent",
+  refusedHint: "Remove the file that was refused, then send again.",
+  sent: "Sent. The request is fulfilled.",
+
+  fulfilled: "This request is fulfilled",
+  arrived: (count: number): string =>
+    count > 0
+      ? `${counted(count, "file")} arrived before that.`
+      : "No file arrived for this request.",
+  notSent: "Not sent",
+  backToCheck: "Back to the check",
+
+  cameraDenied: "Camera access is off",
+  cameraDeniedHint:
+    "Bid Checker needs the camera to photograph a signed form. Allow it in the system settings, or choose a file instead.",
+  cameraHint: "Fit the whole page in the frame, with the signature.",
+  cameraFailed: "The camera gave no picture. Try again, or choose a file.",
+  shutter: "Take picture",
+  photoTaken: "The photo you took",
+  usePhoto: "Use photo",
+  retake: "Retake",
+};

@@ -1,0 +1,42 @@
+import type { Check, PushPayload } from "@bidcheck/contract";
+import { checkKeys } from "@/constants/queryKeys/checkKeys";
+import { navigationRef } from "@/lib/navigation";
+import { reloadCheck } from "@/services/checkUpdates";
+import { queryClient } from "@/services/queryClient";
+
+const isRefunded = (checks: Check[] | undefined, checkId: string): boolean =>
+  Boolean(
+    checks?.some(({ id, status }) => id === checkId && status === "refunded"),
+  );
+
+/** The list keeps its place, and Back leads to it. */
+function show(checkId: string, screens: ("CheckDetail" | "Report")[]): void {
+  const list = navigationRef.getRootState()?.routes[0];
+  navigationRef.resetRoot({
+    routes: [
+      { name: "Checks", key: list?.key },
+      ...screens.map((name) => ({ name, params: { checkId } })),
+    ],
+  });
+}
+
+/** Opens what a tapped notification is about, at once, and corrects that if the news is out of date. */
+export async function openTarget({
+  checkId,
+  type,
+}: PushPayload): Promise<void> {
+  const refunded = (): boolean =>
+    isRefunded(queryClient.getQueryData(checkKeys.list), checkId);
+  const toReport = type === "report_ready" && !refunded();
+  show(checkId, toReport ? ["CheckDetail", "Report"] : ["CheckDetail"]);
+  await reloadCheck(checkId);
+  if (!toReport || !refunded()) return;
+
+  const stillThere = navigationRef
+    .getRootState()
+    ?.routes.some(
+      ({ name, params }) =>
+        name === "Report" && (params as PushPayload).checkId === checkId,
+    );
+  if (stillThere) show(checkId, ["CheckDetail"]);
+}

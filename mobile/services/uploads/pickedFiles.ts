@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+// Where the pickers, the camera, the re-encoder and the upload task leave copies.
+const CACHE_FOLDERS = [
+  "DocumentPicker",
+  "ImagePicker",
+  "Camera",
+  "ImageManipulator",
+  "uploads",
+];
+
+function remove(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** The system's document picker makes a copy of its own, in tmp/<bundle id>-Inbox. */
+function inboxes(): (File | Directory)[] {
+  const temporary = new Directory(Paths.document.parentDirectory, "tmp");
+  if (!temporary.exists) return [];
+  return temporary.list().filter(({ name }) => name.endsWith("-Inbox"));
+}
+
+/** The app's own copies of what the user picked. The originals are never touched. */
+export const pickedFiles = {
+  async sizeOf(uri: string): Promise<number> {
+    const file = new File(uri);
+    if (!file.exists) throw new Error("The picked file is gone");
+    return file.size;
+  },
+
+  discard: (uri: string): void => remove(new File(uri)),
+
+  /** Once the picker has handed over our copy. */
+  discardSystemCopies: (): void => inboxes().forEach(remove),
+
+  discardAll(): void {
+    for (const name of CACHE_FOLDERS) remove(new Directory(Paths.cache, name));
+    pickedFiles.discardSystemCopies();
+  },
+};

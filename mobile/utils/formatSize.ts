@@ -1,0 +1,7 @@
+/** "840 kB", "2.4 MB", in the binary units that the upload limit uses. */
+export function formatSize(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1024);
+  return kilobytes < 1000
+    ? `${kilobytes} kB`
+    : `${Number((kilobytes / 1024).toFixed(1))} MB`;
+}

@@ -1,0 +1,4 @@
+/** Unique, not secret. Browsers give `crypto.randomUUID` to HTTPS pages only. */
+export function uniqueName(): string {
+  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+}
