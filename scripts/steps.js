@@ -2,10 +2,10 @@
 import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
-import { join, relative } from "node:path";
+import { dirname, join, relative } from "node:path";
 import { fileURLToPath } from "node:url";
 
-const ROOT = fileURLToPath(new URL("..", import.meta.url));
+export const ROOT = dirname(dirname(fileURLToPath(import.meta.url)));
 const NOT_SOURCE = /^(node_modules|dist|ios|testing|\..*|.*\.test\..*)$/;
 
 /** @param {string} command @param {string[]} args */
