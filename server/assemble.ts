@@ -85,11 +85,7 @@ export async function startServer(
   }
 
   try {
-    await prepareInstallation(
-      context.database,
-      context.objects,
-      context.keyring,
-    );
+    await prepareInstallation(context, context.keyring);
     await context.jobs.start(jobHandlers(context));
     return { url: await listen(router, context.settings), context, close };
   } catch (error) {

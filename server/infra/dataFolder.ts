@@ -5,7 +5,9 @@ import {
   existsSync,
   mkdirSync,
   openSync,
+  readdirSync,
   readFileSync,
+  renameSync,
   writeFileSync,
 } from "node:fs";
 import { join } from "node:path";
@@ -22,7 +24,8 @@ type SecretName = keyof typeof SECRET_FILES;
 
 function createFolder(dataDir: string): void {
   mkdirSync(dataDir, { recursive: true });
-  chmodSync(dataDir, 0o700);
+  // A folder that holds other things, such as /tmp, is not ours to close.
+  if (readdirSync(dataDir).length === 0) chmodSync(dataDir, 0o700);
 }
 
 /** The operating system holds the lock, so it ends with the process, however that ends. */
@@ -57,9 +60,8 @@ export function readOrCreateSecret(
     name === "masterKey" ? "base64" : "hex",
   );
   createFolder(settings.dataDir);
-  writeFileSync(join(settings.dataDir, SECRET_FILES[name]), `${secret}\n`, {
-    mode: 0o600,
-    flush: true,
-  });
+  const path = join(settings.dataDir, SECRET_FILES[name]);
+  writeFileSync(`${path}.part`, `${secret}\n`, { mode: 0o600, flush: true });
+  renameSync(`${path}.part`, path);
   return secret;
 }

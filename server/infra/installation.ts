@@ -1,63 +1,100 @@
 import { randomUUID } from "node:crypto";
-import { json } from "node:stream/consumers";
+import { text } from "node:stream/consumers";
+import * as z from "zod";
 import type { Keyring } from "./crypto/keyring";
-import type { Database } from "./database/database";
+import {
+  hasTable,
+  schemaOfDatabase,
+  schemaOfProgram,
+} from "./database/catalog";
+import type { Queries } from "./database/database";
 import { OperatorError } from "./errors";
 import type { ObjectStore } from "./objects/store";
+import type { Storage } from "./storage";
 import { installation } from "./tables";
 
-export type Marker = typeof installation.$inferSelect;
+export const markerSchema = z.object({ id: z.uuid(), keyCheck: z.string() });
+export type Marker = z.infer<typeof markerSchema>;
 
 export const MARKER_OBJECT = "installation.json";
 
-async function markerInDatabase(
-  database: Database,
+export async function markerInDatabase(
+  db: Queries,
 ): Promise<Marker | undefined> {
-  const [table] = await database.run<{ exists: boolean }>(
-    {
-      name: "installation-table",
-      text: "select to_regclass('installation') is not null as exists",
-    },
-    [],
-  );
-  return table?.exists
-    ? (await database.db.select().from(installation))[0]
-    : undefined;
+  if (!(await hasTable(db, "installation"))) return undefined;
+  return (await db.select().from(installation))[0];
 }
 
-async function markerInStore(
+export async function markerInStore(
   objects: ObjectStore,
 ): Promise<Marker | undefined> {
   const stored = await objects.get(MARKER_OBJECT);
-  return stored ? ((await json(stored)) as Marker) : undefined;
+  if (!stored) return undefined;
+  const content = await text(stored);
+  try {
+    return markerSchema.parse(JSON.parse(content));
+  } catch {
+    throw new OperatorError(
+      `${MARKER_OBJECT} in the object store is damaged. Restore a backup into an empty store.`,
+    );
+  }
 }
 
-/** Refuses parts that do not belong together before writing anything, then migrates. */
-export function prepareInstallation(
-  database: Database,
+export function writeMarker(
   objects: ObjectStore,
+  marker: Marker,
+): Promise<void> {
+  return objects.put(MARKER_OBJECT, Buffer.from(JSON.stringify(marker)));
+}
+
+export function requireMasterKey(
+  { id, keyCheck }: Marker,
+  keyring: Keyring | undefined,
+): Keyring {
+  if (keyring?.hash("installation", id) === keyCheck) return keyring;
+  throw new OperatorError(
+    keyring
+      ? "MASTER_KEY is not the key that this installation's data is encrypted with."
+      : "Set MASTER_KEY to the key that this installation's data is encrypted with.",
+  );
+}
+
+export async function refuseNewerDatabase(db: Queries): Promise<void> {
+  if ((await schemaOfDatabase(db)) > schemaOfProgram())
+    throw new OperatorError(
+      "The database was upgraded by a newer version of bidcheck. Run that version.",
+    );
+}
+
+/** Only reads, and refuses parts that do not belong together. A new installation has no marker. */
+export async function identifyInstallation(
+  { database: { db }, objects }: Storage,
+  keyring: Keyring | undefined,
+): Promise<Marker | undefined> {
+  const inDatabase = await markerInDatabase(db);
+  const inStore = await markerInStore(objects);
+  if (inDatabase && inDatabase.id !== inStore?.id) {
+    throw new OperatorError(
+      "The database and the object store belong to different installations. Check DATABASE_URL, DATA_DIR and the S3_ settings.",
+    );
+  }
+  if (inStore) requireMasterKey(inStore, keyring);
+  await refuseNewerDatabase(db);
+  return inStore;
+}
+
+export function prepareInstallation(
+  storage: Storage,
   keyring: Keyring,
 ): Promise<void> {
+  const { database, objects } = storage;
   return database.exclusively(async () => {
-    const inDatabase = await markerInDatabase(database);
-    const inStore = await markerInStore(objects);
-    if (inDatabase && inDatabase.id !== inStore?.id) {
-      throw new OperatorError(
-        "The database and the object store belong to different installations. Check DATABASE_URL, DATA_DIR and the S3_ settings.",
-      );
-    }
-    const id = inStore?.id ?? randomUUID();
+    const known = await identifyInstallation(storage, keyring);
+    const id = known?.id ?? randomUUID();
     const marker = { id, keyCheck: keyring.hash("installation", id) };
-    if (inStore && inStore.keyCheck !== marker.keyCheck) {
-      throw new OperatorError(
-        "MASTER_KEY is not the key that this installation's data is encrypted with.",
-      );
-    }
-
     // The store first: a kill in between leaves an empty database, which adopts the store's marker.
-    if (!inStore)
-      await objects.put(MARKER_OBJECT, Buffer.from(JSON.stringify(marker)));
+    if (!known) await writeMarker(objects, marker);
     await database.migrate();
-    if (!inDatabase) await database.db.insert(installation).values(marker);
+    await database.db.insert(installation).values(marker).onConflictDoNothing();
   });
 }

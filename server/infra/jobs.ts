@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import { type DrizzleTransactionLike, fromDrizzle, PgBoss } from "pg-boss";
+import { rowsOf } from "./database/catalog";
 import type { Database, Queries } from "./database/database";
 import { type Logger, logError } from "./log";
 import { MINUTE_MS } from "./time";
@@ -44,9 +45,21 @@ const QUEUE_RULES = {
   deleteAfterSeconds: 2 * PERIOD_SECONDS.daily,
 };
 
+const CONNECTION_NAME = "bidcheck-jobs";
+
+/** Every running server polls the queue, so it always holds such a connection. */
+export async function isQueueInUse(db: Queries): Promise<boolean> {
+  const connections = await rowsOf(
+    db,
+    sql`select from pg_stat_activity where datname = current_database() and application_name = ${CONNECTION_NAME}`,
+  );
+  return connections.length > 0;
+}
+
 export function createJobs(database: Database, log: Logger): Jobs {
   const boss = new PgBoss({
     ...database.jobConnection,
+    application_name: CONNECTION_NAME,
     schedule: false,
     superviseIntervalSeconds: 30,
     monitorIntervalSeconds: 30,

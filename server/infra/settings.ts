@@ -223,7 +223,7 @@ export function refuseUnsafeStart(environment: Environment): void {
       ? "Listening beyond this machine"
       : "NODE_ENV=production";
     throw new OperatorError(
-      `${cause} needs these settings: ${missing.join(", ")}.\nTo try the samples from a phone, run: HOST=0.0.0.0 npm run stand-in`,
+      `${cause} needs these settings: ${missing.join(", ")}. To try the samples from a phone, run: HOST=0.0.0.0 npm run stand-in`,
     );
   }
   if ((given.PROVIDER_TOKEN?.length ?? 0) < MIN_PRODUCTION_TOKEN_LENGTH) {

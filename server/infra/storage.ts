@@ -5,7 +5,25 @@ import { createDiskStore } from "./objects/disk";
 import type { ObjectStore } from "./objects/store";
 import type { Settings } from "./settings";
 
-async function openDatabase({
+export interface Storage {
+  database: Database;
+  objects: ObjectStore;
+}
+
+// Only the drivers in use are loaded.
+
+/** Writes nothing. */
+export async function openObjectStore({
+  s3,
+  dataDir,
+}: Settings): Promise<ObjectStore> {
+  return s3
+    ? (await import("./objects/s3")).openS3Store(s3)
+    : createDiskStore(join(dataDir, "objects"));
+}
+
+/** Creates the embedded database where there is none. */
+export async function openDatabase({
   databaseUrl,
   dataDir,
 }: Settings): Promise<Database> {
@@ -18,12 +36,10 @@ async function openDatabase({
   return { ...database, close: () => database.close().finally(unlock) };
 }
 
-/** The database and object store that the settings name. Only the drivers in use are loaded. */
-export async function openStorage(
-  settings: Settings,
-): Promise<{ database: Database; objects: ObjectStore }> {
-  const objects = settings.s3
-    ? await (await import("./objects/s3")).openS3Store(settings.s3)
-    : createDiskStore(join(settings.dataDir, "objects"));
-  return { database: await openDatabase(settings), objects };
+export async function closeStorage({
+  database,
+  objects,
+}: Storage): Promise<void> {
+  objects.close?.();
+  await database.close();
 }

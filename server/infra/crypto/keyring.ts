@@ -11,6 +11,7 @@ type HashPurpose =
   | "order"
   | "upload"
   | "device"
+  | "backup"
   | "installation";
 type SealPurpose = "address" | "device" | `keys/${string}`;
 

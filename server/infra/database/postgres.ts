@@ -10,6 +10,8 @@ export function openPostgres(connectionString: string): Database {
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    // The system would wait two hours to notice a database that has vanished.
+    keepAliveInitialDelayMillis: 10_000,
   };
   const pool = new pg.Pool(connection);
   // A lost connection also fails its query, which is where it is handled. Unheard, it ends the process.

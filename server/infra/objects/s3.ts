@@ -26,6 +26,8 @@ export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
     accessKeyId,
     secretAccessKey,
   } = settings;
+  // On Node 20 the SDK would print a notice of several lines into the JSON log.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true";
   const client = new S3Client({
     endpoint,
     region,
@@ -39,9 +41,9 @@ export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
 
   const versioning = await client
     .send(new GetBucketVersioningCommand({ Bucket }))
-    .catch((error: Error) => {
+    .catch((error: NodeJS.ErrnoException) => {
       throw new OperatorError(
-        `The bucket cannot be read (${error.name}). Check the S3_ settings.`,
+        `The bucket cannot be read (${error.code ?? error.name}). Check the S3_ settings.`,
       );
     });
   // A suspended bucket still holds its earlier versions.
@@ -78,8 +80,11 @@ export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
       }
     },
     async *keys() {
-      for await (const page of paginateListObjectsV2({ client }, { Bucket })) {
-        yield* (page.Contents ?? []).flatMap(({ Key }) => Key ?? []);
+      try {
+        for await (const page of paginateListObjectsV2({ client }, { Bucket }))
+          yield* (page.Contents ?? []).flatMap(({ Key }) => Key ?? []);
+      } catch (error) {
+        outage(error);
       }
     },
     close: () => client.destroy(),
