@@ -1,4 +1,5 @@
 import { Command } from "commander";
+import type { RestoreOptions } from "../backup/restore";
 import { VERSION } from "../infra/version";
 import { addProviderCommands } from "./providerCommands";
 import { runCommand } from "./terminal";
@@ -23,6 +24,33 @@ program
   .command("demo")
   .description("the same, with sample checks in a new data folder")
   .action(async () => (await import("./demo")).runDemo());
+program
+  .command("backup <file>")
+  .description(
+    "write the database and all stored objects to a new encrypted file",
+  )
+  .addHelpText(
+    "after",
+    "\nIt takes the server's settings. The master key is not in the file: keep it apart.",
+  )
+  .action(async (file: string) => (await import("./backup")).runBackup(file));
+program
+  .command("restore <file>")
+  .description(
+    "put a backup into the database and object store that the settings name",
+  )
+  .option(
+    "--overwrite",
+    "give up the checks and changes that are newer than the backup",
+  )
+  .option("--storage-lost", "copy back the objects that the store has lost")
+  .addHelpText(
+    "after",
+    "\nStop every server first. What was deleted in this installation stays deleted.",
+  )
+  .action(async (file: string, options: RestoreOptions) =>
+    (await import("./backup")).runRestore(file, options),
+  );
 
 addProviderCommands(program);
 

@@ -1,0 +1,129 @@
+import { existsSync } from "node:fs";
+import { getTableName, sql } from "drizzle-orm";
+import { deletions } from "../account/tables";
+import { checks } from "../checks/tables";
+import { listTables, schemaOfDatabase } from "../infra/database/catalog";
+import type { Queries } from "../infra/database/database";
+import { OperatorError } from "../infra/errors";
+import {
+  identifyInstallation,
+  MARKER_OBJECT,
+  markerInDatabase,
+  markerInStore,
+  requireMasterKey,
+} from "../infra/installation";
+import type { ObjectStore } from "../infra/objects/store";
+import type { Settings } from "../infra/settings";
+import {
+  closeStorage,
+  openDatabase,
+  openObjectStore,
+  type Storage,
+} from "../infra/storage";
+import { VERSION } from "../infra/version";
+import { readKeyring } from "../parts";
+import { type AddFrame, writeArchive } from "./archive";
+import { keysDueForRemoval, keysInUse } from "./objectKeys";
+import { readTable } from "./rows";
+
+export interface BackupSummary {
+  checks: number;
+  objects: number;
+  /** Objects that the database points to and the store has lost. */
+  missingObjects: number;
+}
+
+const DELETIONS = getTableName(deletions);
+
+async function addTable(
+  add: AddFrame,
+  tx: Queries,
+  name: string,
+): Promise<void> {
+  for await (const rows of readTable(tx, name)) await add("rows", name, rows);
+}
+
+async function addObjects(
+  add: AddFrame,
+  objects: ObjectStore,
+  unwanted: Set<string>,
+): Promise<Set<string>> {
+  const added = new Set<string>();
+  for await (const key of objects.keys()) {
+    if (key === MARKER_OBJECT || unwanted.has(key)) continue;
+    const content = await objects.get(key);
+    if (!content) continue;
+    await add("object", key);
+    for await (const chunk of content) await add("data", "", chunk);
+    added.add(key);
+  }
+  return added;
+}
+
+/**
+ * The rows come from one snapshot. Its objects were written before it, and one that goes while
+ * we copy was deleted, so the record of deletions is read last and a restore applies it.
+ */
+async function addInstallation(
+  add: AddFrame,
+  { database, objects }: Storage,
+): Promise<BackupSummary> {
+  const snapshot = await database.transaction(async (tx) => {
+    await tx.execute(
+      sql`set transaction isolation level repeatable read, read only`,
+    );
+    for (const name of await listTables(tx))
+      if (name !== DELETIONS) await addTable(add, tx, name);
+    return {
+      checks: await tx.$count(checks),
+      inUse: await keysInUse(tx),
+      due: await keysDueForRemoval(tx),
+    };
+  });
+  const added = await addObjects(add, objects, snapshot.due);
+  await database.transaction((tx) => addTable(add, tx, DELETIONS));
+
+  const missing = [...(await keysInUse(database.db))].filter(
+    (key) => snapshot.inUse.has(key) && !added.has(key),
+  );
+  return {
+    checks: snapshot.checks,
+    objects: added.size,
+    missingObjects: missing.length,
+  };
+}
+
+function noInstallation(): OperatorError {
+  return new OperatorError(
+    "There is no installation to back up. Check DATABASE_URL, DATA_DIR and the S3_ settings.",
+  );
+}
+
+export async function backUp(
+  settings: Settings,
+  path: string,
+): Promise<BackupSummary> {
+  if (existsSync(path)) throw new OperatorError(`${path} exists already.`);
+  const objects = await openObjectStore(settings);
+  const installation = await markerInStore(objects);
+  if (!installation) throw noInstallation();
+  const keyring = requireMasterKey(installation, readKeyring(settings));
+
+  const storage = { objects, database: await openDatabase(settings) };
+  try {
+    const { db } = storage.database;
+    await identifyInstallation(storage, keyring);
+    if (!(await markerInDatabase(db))) throw noInstallation();
+    const head = {
+      version: VERSION,
+      schema: await schemaOfDatabase(db),
+      createdAt: new Date().toISOString(),
+      installation,
+    };
+    return await writeArchive(path, keyring, head, (add) =>
+      addInstallation(add, storage),
+    );
+  } finally {
+    await closeStorage(storage);
+  }
+}

@@ -1,0 +1,202 @@
+import { open } from "node:fs/promises";
+import { Readable } from "node:stream";
+import { sql } from "drizzle-orm";
+import { closeContext, createContext } from "../assemble";
+import { checks } from "../checks/tables";
+import type { Context } from "../infra/context";
+import { listTables, schemaOfProgram } from "../infra/database/catalog";
+import type { Queries } from "../infra/database/database";
+import { OperatorError } from "../infra/errors";
+import {
+  type Marker,
+  markerInDatabase,
+  markerInStore,
+  refuseNewerDatabase,
+  writeMarker,
+} from "../infra/installation";
+import { isQueueInUse } from "../infra/jobs";
+import { removeDueObjects } from "../infra/objects/removals";
+import type { ObjectStore } from "../infra/objects/store";
+import type { Settings } from "../infra/settings";
+import { openDatabase, openObjectStore } from "../infra/storage";
+import { partsOn, readKeyring } from "../parts";
+import { type Archive, type Frame, openArchive } from "./archive";
+import {
+  ACCOUNT_TABLES,
+  keepDeleted,
+  rememberPresent,
+  type StaysDeleted,
+} from "./keepDeleted";
+import { keysDueForRemoval, keysInUse } from "./objectKeys";
+import { insertRows } from "./rows";
+
+export interface RestoreOptions {
+  overwrite?: boolean;
+  storageLost?: boolean;
+}
+
+export interface RestoreSummary {
+  backupOf: string;
+  checks: number;
+  staysDeleted: StaysDeleted;
+}
+
+/** Reads all of it, so that damage is found before anything changes. Returns its objects' keys. */
+async function verify({ head, frames }: Archive): Promise<Set<string>> {
+  const keys = new Set<string>();
+  for await (const { kind, name, read } of frames()) {
+    await read();
+    if (kind === "object") keys.add(name);
+  }
+  if (head.schema !== schemaOfProgram())
+    throw new OperatorError(
+      `The backup has the tables of bidcheck ${head.version}. Restore it with that version.`,
+    );
+  return keys;
+}
+
+function isOfBackup(marker: Marker | undefined, { head }: Archive): boolean {
+  if (!marker || marker.id === head.installation.id) return Boolean(marker);
+  throw new OperatorError(
+    "The database or the object store holds another installation. Restore into empty ones.",
+  );
+}
+
+async function replaceRows(
+  tx: Queries,
+  archive: Archive,
+  kept: string[],
+): Promise<void> {
+  const tables = (await listTables(tx)).filter((name) => !kept.includes(name));
+  await tx.execute(
+    sql`truncate ${sql.join(
+      tables.map((name) => sql.identifier(name)),
+      sql`, `,
+    )}`,
+  );
+  for await (const { kind, name, read } of archive.frames()) {
+    if (kind === "rows" && !kept.includes(name))
+      await insertRows(tx, name, String(await read()));
+  }
+}
+
+async function copyObjects(
+  archive: Archive,
+  objects: ObjectStore,
+  isWanted: (key: string) => boolean,
+): Promise<void> {
+  async function* contentOf(frames: Frame[]): AsyncGenerator<Buffer> {
+    for (const frame of frames) yield await frame.read();
+  }
+  let current: { key: string; data: Frame[] } | undefined;
+  for await (const frame of archive.frames()) {
+    if (frame.kind === "data") {
+      current?.data.push(frame);
+      continue;
+    }
+    if (current && isWanted(current.key))
+      await objects.put(current.key, Readable.from(contentOf(current.data)));
+    current =
+      frame.kind === "object" ? { key: frame.name, data: [] } : undefined;
+  }
+}
+
+async function listKeys(objects: ObjectStore): Promise<Set<string>> {
+  const keys = new Set<string>();
+  for await (const key of objects.keys()) keys.add(key);
+  return keys;
+}
+
+/** Lost and deleted objects look alike when the database is older than the store, so the operator decides. */
+async function refuseUnexplainedGaps(
+  db: Queries,
+  stored: Set<string>,
+): Promise<void> {
+  const missing = [...(await keysInUse(db))].filter((key) => !stored.has(key));
+  if (missing.length === 0) return;
+  throw new OperatorError(
+    `The object store lacks ${missing.length} of the database's objects. If it lost them, add --storage-lost. If the database is an older copy, restore into an empty one.`,
+  );
+}
+
+async function restoreInto(
+  context: Context,
+  archive: Archive,
+  inBackup: Set<string>,
+  options: RestoreOptions,
+): Promise<RestoreSummary> {
+  const { database, db, objects } = context;
+  const databaseSurvives = isOfBackup(await markerInDatabase(db), archive);
+  const storeSurvives = isOfBackup(await markerInStore(objects), archive);
+  // What such a store no longer holds was deleted, even if the record of that is lost.
+  const storeIsWhole = storeSurvives && !options.storageLost;
+  await refuseNewerDatabase(db);
+  if (await isQueueInUse(db))
+    throw new OperatorError(
+      "A server is running on this database. Stop every server first.",
+    );
+  if (databaseSurvives && !options.overwrite && (await db.$count(checks)) > 0)
+    throw new OperatorError(
+      "The database holds checks. Add --overwrite to give up all that is newer than the backup.",
+    );
+  const stored = await listKeys(objects);
+  if (databaseSurvives && storeIsWhole) await refuseUnexplainedGaps(db, stored);
+  const isToCopy = (key: string): boolean =>
+    !storeIsWhole && inBackup.has(key) && !stored.has(key);
+
+  await database.migrate();
+  const staysDeleted = await database.transaction(async (tx) => {
+    const carryOver = await rememberPresent(context, tx);
+    await replaceRows(
+      tx,
+      archive,
+      databaseSurvives || storeSurvives ? ACCOUNT_TABLES : [],
+    );
+    await carryOver();
+    const deleted = await keepDeleted(
+      context,
+      tx,
+      (key) => stored.has(key) || isToCopy(key),
+    );
+    const due = await keysDueForRemoval(tx);
+    await copyObjects(
+      archive,
+      objects,
+      (key) => isToCopy(key) && !due.has(key),
+    );
+    return deleted;
+  });
+  // Last, so that a half-filled store is never taken for a whole one.
+  if (!storeSurvives) await writeMarker(objects, archive.head.installation);
+  await removeDueObjects(context);
+  return {
+    backupOf: archive.head.createdAt,
+    checks: await db.$count(checks),
+    staysDeleted,
+  };
+}
+
+export async function restore(
+  settings: Settings,
+  path: string,
+  options: RestoreOptions,
+): Promise<RestoreSummary> {
+  const file = await open(path);
+  try {
+    const archive = await openArchive(file, readKeyring(settings));
+    const inBackup = await verify(archive);
+    const objects = await openObjectStore(settings);
+    // Already here, because opening the embedded database may create it.
+    isOfBackup(await markerInStore(objects), archive);
+
+    const storage = { objects, database: await openDatabase(settings) };
+    const context = createContext(partsOn(settings, storage, ""));
+    // No queue runs: the restore removes what is due itself.
+    context.jobs.enqueue = async () => {};
+    return await storage.database
+      .exclusively(() => restoreInto(context, archive, inBackup, options))
+      .finally(() => closeContext(context));
+  } finally {
+    await file.close();
+  }
+}

@@ -1,0 +1,28 @@
+import { backUp } from "../backup/backup";
+import { type RestoreOptions, restore } from "../backup/restore";
+import { readSettings } from "../infra/settings";
+import { explainingStorageFaults } from "./storageFaults";
+import { printJson, printProblem } from "./terminal";
+
+export async function runBackup(file: string): Promise<void> {
+  const summary = await explainingStorageFaults(() =>
+    backUp(readSettings(process.env), file),
+  );
+  printJson(summary);
+  if (summary.missingObjects > 0) {
+    printProblem(
+      `The object store has lost ${summary.missingObjects} objects, and this backup lacks them. Keep your earlier backups.`,
+    );
+  }
+}
+
+export async function runRestore(
+  file: string,
+  options: RestoreOptions,
+): Promise<void> {
+  printJson(
+    await explainingStorageFaults(() =>
+      restore(readSettings(process.env), file, options),
+    ),
+  );
+}
