@@ -1,0 +1,385 @@
+import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { sql } from "drizzle-orm";
+import { describe, expect, test, vi } from "vitest";
+import { startServer } from "../assemble";
+import { listTables, rowsOf } from "../infra/database/catalog";
+import { readSettings } from "../infra/settings";
+import { openParts } from "../parts";
+import { caller, clientFor, newEmail, ok } from "../testing/client";
+import {
+  aPicture,
+  contentOf,
+  newDataDir,
+  newFolder,
+  newSecrets,
+  storedKeys,
+  withStorage,
+} from "../testing/installation";
+import { runBidcheck } from "../testing/process";
+import { HAS_SERVICES, newBucket, newDatabase } from "../testing/services";
+import { lastCodeIn } from "../testing/smtp";
+import { refusal } from "../testing/suite";
+import { backUp } from "./backup";
+import { restore } from "./restore";
+
+vi.setConfig({ testTimeout: 300_000 });
+
+const secrets = newSecrets();
+const embedded = () => ({ ...secrets, ...newDataDir(), PORT: "0" });
+const newPlace = async () => ({
+  ...embedded(),
+  ...(await newDatabase()),
+  ...(await newBucket()),
+});
+const newPath = () => join(newFolder(), "backup");
+const restoreAt = (env, path, options = {}) =>
+  restore(readSettings(env), path, options);
+
+async function backupOf(env) {
+  const path = newPath();
+  expect(await backUp(readSettings(env), path)).toMatchObject({
+    missingObjects: 0,
+  });
+  return path;
+}
+
+async function withServer(env, use) {
+  const mails = [];
+  const server = await startServer({
+    ...(await openParts(readSettings(env))),
+    mailer: { send: async (mail) => void mails.push(mail) },
+  });
+  const client = clientFor(server.url, env.PROVIDER_TOKEN, (email) =>
+    lastCodeIn(mails, email),
+  );
+  try {
+    return await use({
+      ...client,
+      as: ({ accessToken }) => caller(server.url, accessToken),
+    });
+  } finally {
+    await server.close();
+  }
+}
+
+/** A signed-in bidder with two files and a ticked report. */
+async function fillAccount(server, { fileBytes = 2_000, ...order } = {}) {
+  const bidder = await server.signIn(newEmail());
+  const check = await server.createCheck({ email: bidder.email, ...order });
+  const picture = aPicture(fileBytes);
+  const file = await server.attach(check.id, picture, "Понуда.jpg");
+  const spare = await server.attach(check.id, aPicture(), "Anexă.jpg");
+  const report = await server.publish(check.id, [
+    { documentName: "Понуда.jpg" },
+  ]);
+  await ok(
+    bidder.call("PUT", `/findings/${report.findings[0].id}/tick`, {
+      fixed: true,
+      updatedAt: new Date().toISOString(),
+    }),
+  );
+  return { ...bidder, check, picture, file, spare, report };
+}
+
+async function expectWhole(call, { report, file, picture }) {
+  const { findings } = await ok(call("GET", `/reports/${report.id}`));
+  expect(findings).toMatchObject([
+    { quote: report.findings[0].quote, tick: { fixed: true } },
+  ]);
+  expect(picture.equals(await ok(call("GET", `/documents/${file.id}`)))).toBe(
+    true,
+  );
+}
+
+function everyRow(env) {
+  return withStorage(env, async ({ database }) =>
+    database.transaction(async (tx) => {
+      await tx.execute(sql`set local time zone 'UTC'`);
+      const tables = {};
+      for (const name of await listTables(tx))
+        tables[name] = (
+          await rowsOf(
+            tx,
+            sql`select one::text as row from ${sql.identifier(name)} one`,
+          )
+        )
+          .map(({ row }) => row)
+          .sort();
+      return tables;
+    }),
+  );
+}
+
+async function loseDatabase(env) {
+  rmSync(join(env.DATA_DIR, "database"), { recursive: true, force: true });
+  return { ...env, ...(await newDatabase()) };
+}
+
+test("the commands carry an embedded installation to new storage whole, a later table included", async () => {
+  const [from, fresh] = [embedded(), await newPlace()];
+  const account = await withServer(from, (server) =>
+    fillAccount(server, {
+      fileBytes: 6_000_000,
+      tenderTitle: 'Școala "Ђ" \\ 1\'',
+    }),
+  );
+  const addTable = async ({ database, db }) => {
+    await database.migrate();
+    await db.execute(
+      sql`create table a_later_one (id bigserial, owner uuid references checks)`,
+    );
+  };
+  await withStorage(fresh, addTable);
+  await withStorage(from, async (storage) => {
+    await addTable(storage);
+    await storage.db.execute(
+      sql`insert into a_later_one (owner) select id from checks, generate_series(1, 4500)`,
+    );
+  });
+
+  const path = newPath();
+  const made = await runBidcheck(from, ["backup", path]);
+  expect(JSON.parse(made.stdout)).toEqual({
+    checks: 1,
+    objects: 3,
+    missingObjects: 0,
+  });
+  expect(await runBidcheck(from, ["backup", path])).toMatchObject({
+    code: 1,
+    stderr: `${path} exists already.\n`,
+  });
+  const bytes = readFileSync(path);
+  for (const secret of [
+    secrets.MASTER_KEY,
+    Buffer.from(secrets.MASTER_KEY, "base64"),
+    account.check.orderRef,
+  ])
+    expect(bytes.includes(secret)).toBe(false);
+
+  expect(await runBidcheck(fresh, ["restore", path])).toMatchObject({
+    code: 0,
+    stderr: "",
+  });
+  expect(await everyRow(fresh)).toEqual(await everyRow(from));
+  expect(await storedKeys(fresh)).toEqual(await storedKeys(from));
+  await withServer(fresh, async (server) => {
+    await expectWhole(server.as(account), account);
+    await fillAccount(server);
+  });
+});
+
+test("a damaged or cut backup, a wrong key or another installation changes nothing", async () => {
+  const env = await newPlace();
+  await withServer(env, fillAccount);
+  const path = await backupOf(env);
+  const good = readFileSync(path);
+  const state = async () => [
+    await everyRow(env),
+    await storedKeys(env),
+    contentOf(join(env.DATA_DIR, "objects")),
+  ];
+  const before = await state();
+
+  for (
+    let fromEnd = 1;
+    fromEnd <= good.length;
+    fromEnd += fromEnd < 50 ? 1 : 53
+  ) {
+    const at = good.length - fromEnd;
+    for (const spoilt of [
+      good.subarray(0, at),
+      Buffer.from(good).fill(good[at] ^ 1, at, at + 1),
+    ]) {
+      writeFileSync(path, spoilt);
+      await expect(restoreAt(env, path, { overwrite: true })).rejects.toThrow(
+        /damaged|another format|MASTER_KEY/,
+      );
+    }
+  }
+  writeFileSync(path, '{"bidcheckBackup":2}\n');
+  await expect(restoreAt(env, path)).rejects.toThrow(/another format/);
+  expect(await state()).toEqual(before);
+
+  writeFileSync(path, good);
+  const elsewhere = newDataDir();
+  await expect(restoreAt(elsewhere, path)).rejects.toThrow(/^Set MASTER_KEY/);
+  await expect(
+    restoreAt({ ...elsewhere, ...newSecrets() }, path),
+  ).rejects.toThrow(/^MASTER_KEY is not/);
+  await expect(backupOf(elsewhere)).rejects.toThrow(/no installation/);
+  expect(existsSync(elsewhere.DATA_DIR)).toBe(false);
+
+  const taken = await newPlace();
+  await withServer(taken, async () => {});
+  await expect(restoreAt(taken, path)).rejects.toThrow(/another installation/);
+});
+
+describe("what was deleted since the backup stays deleted", () => {
+  async function deleteAfterBackup() {
+    const env = await newPlace();
+    const accounts = await withServer(env, async (server) => ({
+      staying: await fillAccount(server),
+      leaving: await fillAccount(server),
+      retained: await fillAccount(server, { retainUntil: "2099-01-01" }),
+      empty: await server.signIn(newEmail()),
+    }));
+    const path = await backupOf(env);
+    await withServer(env, async ({ as }) => {
+      await ok(
+        as(accounts.staying)(
+          "DELETE",
+          `/documents/${accounts.staying.spare.id}`,
+        ),
+      );
+      for (const name of ["leaving", "retained", "empty"])
+        await ok(as(accounts[name])("DELETE", "/me"));
+      await vi.waitUntil(
+        async () => (await storedKeys(env)).length === 3,
+        30_000,
+      );
+    });
+    return { env, path, accounts, keys: await storedKeys(env) };
+  }
+
+  async function expectStillDeleted(env, { accounts, keys }, sessionCode) {
+    const { staying, leaving, retained, empty } = accounts;
+    expect(await storedKeys(env)).toEqual(keys);
+    await withServer(env, async (server) => {
+      for (const account of [leaving, retained, empty]) {
+        expect(await server.as(account)("GET", "/me")).toMatchObject(
+          refusal(401, sessionCode),
+        );
+        const again = await server.signIn(account.email);
+        expect(await ok(again.call("GET", "/checks"))).toEqual({ checks: [] });
+      }
+      const { call } = await server.signIn(staying.email);
+      await expectWhole(call, staying);
+      expect(await call("GET", `/documents/${staying.spare.id}`)).toMatchObject(
+        refusal(410, "removed", { reason: "request" }),
+      );
+      expect(
+        (await ok(server.provider("GET", "/provider/checks"))).checks,
+      ).toMatchObject([
+        { id: staying.check.id, email: staying.email },
+        { id: retained.check.id, email: null },
+      ]);
+      expect(
+        (await ok(server.provider("GET", "/provider/deletions"))).deletions,
+      ).toHaveLength(7);
+      await expect(
+        server.createCheck({
+          email: leaving.email,
+          orderRef: leaving.check.orderRef,
+        }),
+      ).rejects.toThrow(/order_exists/);
+    });
+  }
+
+  test("over the installation, and when its object store is lost", async () => {
+    const story = await deleteAfterBackup();
+    const { env, path } = story;
+    await expect(restoreAt(env, path)).rejects.toThrow(/--overwrite/);
+    expect(await restoreAt(env, path, { overwrite: true })).toMatchObject({
+      checks: 2,
+      staysDeleted: { checks: 2, documents: 1 },
+    });
+    await expectStillDeleted(env, story, "account_deleted");
+
+    await withStorage(env, ({ objects }) => objects.remove(story.keys.at(-1)));
+    expect(await backUp(readSettings(env), newPath())).toMatchObject({
+      missingObjects: 1,
+    });
+    await expect(restoreAt(env, path, { overwrite: true })).rejects.toThrow(
+      /--storage-lost/,
+    );
+    await restoreAt(env, path, { overwrite: true, storageLost: true });
+    expect(await storedKeys(env)).toEqual(story.keys);
+
+    rmSync(join(env.DATA_DIR, "objects"), { recursive: true, force: true });
+    const emptyStore = { ...env, ...(await newBucket()) };
+    await restoreAt(emptyStore, path, { overwrite: true });
+    await expectStillDeleted(emptyStore, story, "account_deleted");
+  });
+
+  test("when the database is lost and the object store survives", async () => {
+    const story = await deleteAfterBackup();
+    const env = await loseDatabase(story.env);
+    await restoreAt(env, story.path);
+    await expectStillDeleted(env, story, "unauthorized");
+  });
+});
+
+test("a restore keeps a corrected address, and a newer backup undoes it", async () => {
+  const env = await newPlace();
+  const misaddressed = await withServer(env, fillAccount);
+  const older = await backupOf(env);
+  const email = newEmail();
+  const later = await withServer(env, async (server) => {
+    await ok(
+      server.provider("PATCH", `/provider/checks/${misaddressed.check.id}`, {
+        email,
+      }),
+    );
+    return fillAccount(server);
+  });
+  const newer = await backupOf(env);
+
+  await restoreAt(env, older, { overwrite: true });
+  await withServer(env, async (server) => {
+    expect(
+      (await ok(server.provider("GET", "/provider/checks"))).checks,
+    ).toMatchObject([{ id: misaddressed.check.id, email }]);
+  });
+  expect((await everyRow(env)).object_removals).toHaveLength(3);
+
+  await restoreAt(env, newer, { overwrite: true });
+  await withServer(env, (server) => expectWhole(server.as(later), later));
+  expect((await everyRow(env)).object_removals).toEqual([]);
+});
+
+test.runIf(HAS_SERVICES)(
+  "backups beside a busy server each restore to whole checks only",
+  async () => {
+    const env = await newPlace();
+    const paths = await withServer(
+      { ...env, CODES_PER_IP_PER_HOUR: "100000" },
+      async (server) => {
+        await fillAccount(server);
+        let busy = true;
+        const traffic = [0, 1, 2].map(async () => {
+          while (busy)
+            await ok((await fillAccount(server)).call("DELETE", "/me"));
+        });
+        const made = [];
+        try {
+          while (made.length < 6) made.push(await backupOf(env));
+        } finally {
+          busy = false;
+          await Promise.all(traffic);
+        }
+        await expect(
+          restoreAt(env, made[0], { overwrite: true }),
+        ).rejects.toThrow(/Stop every server/);
+        return made;
+      },
+    );
+
+    for (const path of paths) {
+      const copy = await newPlace();
+      await restoreAt(copy, path);
+      await withServer(copy, async ({ provider }) => {
+        const { checks } = await ok(provider("GET", "/provider/checks"));
+        expect(checks).not.toEqual([]);
+        for (const { id } of checks) {
+          const { documents, report, status } = await ok(
+            provider("GET", `/provider/checks/${id}`),
+          );
+          expect(report !== null).toBe(status === "report_ready");
+          for (const file of documents)
+            await ok(provider("GET", `/provider/documents/${file.id}`));
+        }
+      });
+    }
+  },
+);
