@@ -14,9 +14,12 @@ import { CheckDetailScreen } from "./CheckDetailScreen";
 import { ChecksScreen } from "./ChecksScreen";
 import { CodeEntryScreen } from "./CodeEntryScreen";
 import { DeleteDataScreen } from "./DeleteDataScreen";
+import { DocumentPageScreen } from "./DocumentPageScreen";
+import { FindingScreen } from "./FindingScreen";
 import { LegalScreen } from "./LegalScreen";
 import { linking, openedPath, stackAt } from "./linking";
 import { ReportPdfScreen } from "./ReportPdfScreen";
+import { ReportScreen } from "./ReportScreen";
 import { SettingsScreen } from "./SettingsScreen";
 import { SignInScreen } from "./SignInScreen";
 import { UploadScreen } from "./UploadScreen";
@@ -67,6 +70,9 @@ export function Navigation(): ReactElement {
           <>
             <Stack.Screen name="Checks" component={ChecksScreen} />
             <Stack.Screen name="CheckDetail" component={CheckDetailScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
+            <Stack.Screen name="Finding" component={FindingScreen} />
+            <Stack.Screen name="DocumentPage" component={DocumentPageScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Upload" component={UploadScreen} />
             <Stack.Screen name="ReportPdf" component={ReportPdfScreen} />

@@ -7,6 +7,11 @@ import type { Routes } from "@/constants/routes";
 
 type RouteName = keyof Routes;
 
+const reportWithTabs = {
+  path: "checks/:checkId/report",
+  screens: { rejection_risk: "", to_check: "to-check", in_order: "in-order" },
+};
+
 const config: LinkingOptions<Routes>["config"] = {
   path: "app",
   screens: {
@@ -15,7 +20,7 @@ const config: LinkingOptions<Routes>["config"] = {
     Checks: "checks",
     CheckDetail: "checks/:checkId",
     Upload: "checks/:checkId/requests/:requestId",
-    Report: "checks/:checkId/report",
+    Report: reportWithTabs,
     Finding: "checks/:checkId/findings/:findingId",
     DocumentPage: "checks/:checkId/findings/:findingId/page",
     ReportPdf: "checks/:checkId/pdf",

@@ -1,10 +1,9 @@
 import type { Category, Check, Finding } from "@bidcheck/contract";
-import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { reportQuery } from "@/services/reports/query";
 import { tickQueue } from "@/services/ticks";
 import { type Progress, progressOf } from "@/services/ticks/overlay";
+import { useCachedReport } from "./queries/useReport";
 
 export function useProgress(
   findings: readonly Finding[],
@@ -21,7 +20,7 @@ export function useProgress(
  * is newer than the report makes the report load again: see `services/reports/upkeep`.
  */
 export function useOpenRejections(check: Check): number {
-  const { data } = useQuery({ ...reportQuery(check.id), enabled: false });
+  const { data } = useCachedReport(check.id);
   const { fixed, total } = useProgress(data?.findings ?? [], "rejection_risk");
   if (!check.report) return 0;
   return data ? total - fixed : check.report.openRejection;

@@ -35,6 +35,16 @@ export const reportsApi = {
       { method: "put", json: tick, timeout: TICK_TIMEOUT_MS },
     ),
 
+  page: (documentId: string, page: number): Promise<ArrayBuffer> =>
+    call(
+      `documents/${encodeURIComponent(documentId)}/pages/${page}`,
+      async (response) => {
+        // Refuses what a Wi-Fi login page sends in the picture's place.
+        await nothing(response);
+        return response.arrayBuffer();
+      },
+    ),
+
   /** The cheapest call there is, made for the server's time on its answer. */
   ping: (): Promise<void> =>
     callPublic("health", nothing, { timeout: TICK_TIMEOUT_MS }),

@@ -2,10 +2,8 @@ import { checkIdOf, checkKeys } from "./checkKeys";
 
 export const reportKeys = {
   report: (checkId: string) => [...checkKeys.of(checkId), "report"] as const,
-  pages: (checkId: string, documentId: string) =>
-    [...checkKeys.of(checkId), "pages", documentId] as const,
   page: (checkId: string, documentId: string, page: number) =>
-    [...reportKeys.pages(checkId, documentId), page] as const,
+    [...checkKeys.of(checkId), "page", documentId, page] as const,
 };
 
 /** The check whose report this key stands for, if it stands for one. */

@@ -2,6 +2,7 @@ import { checks } from "./checks";
 import { common } from "./common";
 import { deletion } from "./deletion";
 import { errors } from "./errors";
+import { finding } from "./finding";
 import { legal } from "./legal";
 import { notifications } from "./notifications";
 import { report } from "./report";
@@ -16,6 +17,7 @@ export const strings = {
   common,
   deletion,
   errors,
+  finding,
   legal,
   notifications,
   report,

@@ -40,11 +40,12 @@ export const report = {
     `${tab}, ${counted(count, "match", "matches")}`,
   allRisksFixed: "Every rejection risk is marked fixed.",
   search: "Search findings",
+  searchHint: "Search",
   clearSearch: "Clear search",
   hideFixed: "Hide fixed",
   byDocument: "By document",
   noMatches: "No matches on this tab",
-  noMatchesHint: "The other tabs show how many matches they have.",
+  noMatchesHint: "Each tab below counts its own matches.",
   allHidden: "Everything here is marked fixed",
   showFixed: "Show fixed",
   page: (page: number | null): string =>

@@ -1,3 +1,4 @@
+import type { Finding } from "@bidcheck/contract";
 import { useIsFocused } from "@react-navigation/native";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import type { LoadedReport } from "@/api/endpoints/reports";
@@ -6,12 +7,28 @@ import { reportQuery } from "@/services/reports/query";
 
 const POLL_MS = 15_000;
 
+type ReportResult = UseQueryResult<LoadedReport>;
+
 /** The report, refreshed for as long as the calling screen is the visible one. */
-export function useReport(checkId: string): UseQueryResult<LoadedReport> {
+export function useReport(checkId: string): ReportResult {
   const visible = useIsFocused();
   return useQuery({
     ...reportQuery(checkId),
     refetchInterval: ({ state }) =>
       visible && !hasCode(state.error, "refunded") ? POLL_MS : false,
   });
+}
+
+/** Follows the report without asking for it. */
+export function useCachedReport(checkId: string): ReportResult {
+  return useQuery({ ...reportQuery(checkId), enabled: false });
+}
+
+export function useFinding(
+  checkId: string,
+  findingId: string,
+): { query: ReportResult; finding: Finding | undefined } {
+  const query = useReport(checkId);
+  const finding = query.data?.findings.find(({ id }) => id === findingId);
+  return { query, finding };
 }

@@ -1,3 +1,4 @@
+import { savedPages } from "@/services/pages";
 import { deliveredNotifications } from "@/services/push";
 import { savedPdfs } from "@/services/reportPdf";
 import { reportUpkeep } from "@/services/reports/upkeep";
@@ -15,4 +16,5 @@ export const LOCAL_STORES: readonly LocalData[] = [
   unsentFiles,
   savedPdfs,
   deliveredNotifications,
+  savedPages,
 ];

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { IconButton } from "@/components/common/IconButton";
+import { QueryState } from "@/components/common/QueryState";
+import { Screen, Scroll } from "@/components/common/Screen";
+import { EvidenceCard } from "@/components/finding/EvidenceCard";
+import { FindingFooter } from "@/components/finding/FindingFooter";
+import { FindingText } from "@/components/finding/FindingText";
+import { NoFinding } from "@/components/finding/NoFinding";
+import type { ScreenProps } from "@/constants/routes";
+import { strings } from "@/constants/strings";
+import { useCheck } from "@/hooks/queries/useChecks";
+import { useFinding } from "@/hooks/queries/useReport";
+import {
+  CAN_SHARE,
+  copyFinding,
+  shareFinding,
+} from "@/services/reports/sharing";
+
+export function FindingScreen({
+  navigation,
+  route,
+}: ScreenProps<"Finding">): ReactElement {
+  const text = strings.finding;
+  const { checkId, findingId } = route.params;
+  const { query, finding } = useFinding(checkId, findingId);
+  const tender = useCheck(checkId).check?.tenderTitle;
+  if (!query.data || !finding) {
+    return <NoFinding title={text.title} absent={text.missing} query={query} />;
+  }
+
+  return (
+    <Screen
+      title={text.title}
+      subtitle={tender}
+      scroll={false}
+      action={
+        <View className="flex-row gap-2">
+          <IconButton
+            icon="copy"
+            label={text.copy}
+            onPress={() => copyFinding(finding, tender)}
+          />
+          {CAN_SHARE && (
+            <IconButton
+              icon="share"
+              label={text.share}
+              onPress={() => shareFinding(finding, tender)}
+            />
+          )}
+        </View>
+      }
+      footer={
+        <FindingFooter
+          report={query.data}
+          finding={finding}
+          onMove={(id) => navigation.setParams({ findingId: id })}
+        />
+      }
+    >
+      {/* Each finding opens at its top, while the footer keeps the keyboard's focus. */}
+      <Scroll key={findingId} onRefresh={query.refetch}>
+        <View className="gap-4 px-4 pt-1 pb-6">
+          <QueryState query={query} />
+          <FindingText finding={finding} />
+          {finding.evidence && (
+            <EvidenceCard
+              checkId={checkId}
+              finding={finding}
+              evidence={finding.evidence}
+              onOpen={() =>
+                navigation.navigate("DocumentPage", { checkId, findingId })
+              }
+            />
+          )}
+        </View>
+      </Scroll>
+    </Screen>
+  );
+}

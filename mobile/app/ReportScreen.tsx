@@ -1,0 +1,49 @@
+import { isUnfinished } from "@bidcheck/contract";
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import { Deadline } from "@/components/common/Deadline";
+import { EmptyState } from "@/components/common/EmptyState";
+import { QueryState } from "@/components/common/QueryState";
+import { Screen } from "@/components/common/Screen";
+import { ReportTabs } from "@/components/report/ReportTabs";
+import type { ScreenProps } from "@/constants/routes";
+import { strings } from "@/constants/strings";
+import { useCheck } from "@/hooks/queries/useChecks";
+import { useReport } from "@/hooks/queries/useReport";
+import { forgetView } from "@/services/reports/view";
+
+export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
+  const text = strings.report;
+  const { checkId } = route.params;
+  const query = useReport(checkId);
+  const { check } = useCheck(checkId);
+  useEffect(() => () => forgetView(checkId), [checkId]);
+
+  const frame = { title: text.title, subtitle: check?.tenderTitle };
+  if (query.data) {
+    return (
+      <Screen {...frame} scroll={false}>
+        {check && (
+          <View className="px-5 pb-2">
+            <Deadline check={check} />
+          </View>
+        )}
+        <ReportTabs report={query.data} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...frame}>
+      {query.error && check && isUnfinished(check.status) ? (
+        <EmptyState
+          icon="clock"
+          tone="progress"
+          title={text.notReady}
+          message={text.notReadyHint}
+        />
+      ) : (
+        <QueryState query={query} cards={4} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+const { killApp, signInAs, startApp, until } = require("@/testing/app");
+const { storedFiles } = require("@/testing/fakeFiles");
+const { phone, setAppState, setOnline } = require("@/testing/phone");
+const { newEmail, standInSuite } = require("@/testing/standIn");
+
+const server = standInSuite();
+
+const TITLE = "Garanția de participare este sub suma cerută";
+const SAMPLE = "bidder@example.com";
+
+/** Launches the app and goes straight to a screen. */
+async function openAt(name, params) {
+  const app = await startApp();
+  const { Image } = require("react-native");
+  Image.getSize = (_uri, done) => done(1556, 2200);
+  const { navigationRef } = require("@/lib/navigation");
+  app.act(() => navigationRef.navigate(name, params));
+  return app;
+}
+
+async function publishReport() {
+  const email = newEmail();
+  const check = await server.createCheck(email);
+  const path = `/provider/checks/${check.id}`;
+  await server.provider("POST", `${path}/start`);
+  const finding = {
+    category: "rejection_risk",
+    title: TITLE,
+    documentName: "Понуда.pdf",
+    page: 12,
+    quote: "<b>20.000</b> lei\n=1+1",
+    recommendation: "Cereți un amendament.",
+  };
+  const { body: report } = await server.provider("POST", `${path}/report`, {
+    findings: [finding],
+  });
+  await signInAs(email);
+  const params = { checkId: check.id, findingId: report.findings[0].id };
+  return { email, report, params };
+}
+
+test("a finding goes to the clipboard and the share sheet as the same plain text", async () => {
+  const { params } = await publishReport();
+  const { screen, fireEvent } = await openAt("Finding", params);
+  const { Share } = require("react-native");
+  Share.share = jest.fn(async () => ({ action: "dismissedAction" }));
+
+  fireEvent.press(await screen.findByLabelText("Copy as text"));
+  await screen.findByText("Finding copied");
+  expect(phone.clipboard).toBe(
+    [
+      "Reabilitarea rețelei de apă",
+      `Rejection risk: ${TITLE}\nПонуда.pdf · Page 12`,
+      "“<b>20.000</b> lei\n=1+1”",
+      "Recommendation: Cereți un amendament.",
+    ].join("\n\n"),
+  );
+  fireEvent.press(screen.getByLabelText("Share as text"));
+  expect(Share.share).toHaveBeenCalledWith({ message: phone.clipboard });
+  expect(screen.getByText("Cereți un amendament.").props.selectable).toBe(true);
+});
+
+test("a tick survives a kill during its call and an offline restart, and arrives as the app's", async () => {
+  const { params, email, report } = await publishReport();
+  const first = await openAt("Report", { checkId: params.checkId });
+  const box = await first.screen.findByLabelText(`Fixed: ${TITLE}`);
+  await until(() => [...phone.storage.keys()].join().includes('"report"'));
+  phone.intercept = (request, forward) =>
+    request.method === "PUT" ? new Promise(() => {}) : forward();
+  first.fireEvent.press(box);
+  first.screen.getByText("fixed 1/1");
+  await first.waitFor(() => expect(phone.requests.join()).toContain("PUT"));
+  killApp();
+
+  Object.assign(phone, { intercept: undefined, online: false });
+  const { screen, act } = await openAt("Finding", params);
+  await screen.findByText(/Waiting to sync/);
+  act(() => setOnline(true));
+  await screen.findByText(/Marked fixed in the app/);
+  const web = await server.otherDevice(email);
+  const { body } = await web("GET", `/reports/${report.id}`);
+  expect(body.findings[0].tick).toMatchObject({ fixed: true, source: "app" });
+});
+
+test("a page is kept as a file, opens offline, and goes with the file's removal or the wipe", async () => {
+  const web = await server.otherDevice(SAMPLE);
+  const { checks } = (await web("GET", "/checks")).body;
+  const check = checks.find(({ orderRef }) => orderRef === "BC-10482");
+  const { findings } = (await web("GET", `/reports/${check.report.id}`)).body;
+  const [guarantee, validity] = findings;
+  const open = ({ id }) =>
+    openAt("DocumentPage", { checkId: check.id, findingId: id });
+  const pageOf = ({ evidence, page }) =>
+    `Documents/pages/${check.id}_${evidence.documentId}_${page}.jpg`;
+  await signInAs(SAMPLE);
+
+  for (const finding of [guarantee, validity]) {
+    const { waitFor } = await open(finding);
+    await waitFor(() => expect(storedFiles()).toContain(pageOf(finding)));
+    await require("@/services/localData/cachedQueries").saveCachedQueries();
+  }
+  const { bytes } = phone.files.get(`file:///app/${pageOf(guarantee)}`);
+  expect([...bytes.subarray(0, 2)]).toEqual([0xff, 0xd8]);
+
+  phone.online = false;
+  const { screen, act, waitFor } = await openAt("Finding", {
+    checkId: check.id,
+    findingId: guarantee.id,
+  });
+  await screen.findByLabelText("Page 2, with the quote highlighted");
+
+  await web("DELETE", `/documents/${validity.evidence.documentId}`);
+  phone.online = true;
+  act(() => setAppState("active"));
+  await waitFor(() => expect(storedFiles()).toEqual([pageOf(guarantee)]));
+  await act(() => require("@/services/session").signOut());
+  expect(storedFiles()).toEqual([]);
+});

@@ -1,0 +1,103 @@
+import type { Evidence, Finding } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Icon, type IconName } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { TONES, type Tone } from "@/constants/theme";
+import { useRemoval } from "@/hooks/queries/usePageImage";
+import { openingPage } from "@/utils/highlight";
+import { QuotePreview } from "./QuotePreview";
+
+interface VerdictProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  hint?: string;
+}
+
+function Verdict({
+  icon,
+  tone = "neutral",
+  title,
+  hint,
+}: VerdictProps): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      <View className="pt-0.5">
+        <Icon name={icon} size={16} color={TONES[tone].color} />
+      </View>
+      <View className="flex-1">
+        <Text variant="smallStrong" tone={tone}>
+          {title}
+        </Text>
+        {hint && (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  checkId: string;
+  finding: Finding;
+  evidence: Evidence;
+  onOpen: () => void;
+}
+
+/** Whether the quote was found in the file, and the way to its page. */
+export function EvidenceCard({
+  checkId,
+  finding,
+  evidence,
+  onOpen,
+}: Props): ReactElement | null {
+  const text = strings.finding;
+  const { documentId, verified, pageCount, nextPageBoxes } = evidence;
+  const removal = useRemoval(checkId, documentId);
+  const page = openingPage(finding);
+  const unchecked = !verified && finding.quote !== null;
+  if (!removal && !unchecked && pageCount === 0) return null;
+
+  return (
+    <Card className="gap-3">
+      {verified && (
+        <Verdict
+          icon="check-circle"
+          tone="done"
+          title={text.found(page)}
+          hint={nextPageBoxes.length > 0 ? text.foundAcross(page) : undefined}
+        />
+      )}
+      {unchecked && <Verdict icon="info" title={text.notVerified} />}
+      {removal && (
+        <Verdict
+          icon="trash-2"
+          title={strings.errors.removed[removal]}
+          hint={text.removedHint}
+        />
+      )}
+      {!removal && verified && (
+        <QuotePreview
+          checkId={checkId}
+          evidence={evidence}
+          page={page}
+          onOpen={onOpen}
+        />
+      )}
+      {!removal && pageCount > 0 && (
+        <Button
+          variant="secondary"
+          icon="maximize-2"
+          label={finding.page === null ? text.seeDocument : text.seeOnPage}
+          onPress={onOpen}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Finding } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { Platform, type Role, View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Chip } from "@/components/common/Chip";
+import { Icon, IconTile } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { CATEGORY_LOOKS } from "@/components/report/categoryLooks";
+import { strings } from "@/constants/strings";
+import { colors, TONES } from "@/constants/theme";
+
+// iOS has no such role.
+const BLOCK_QUOTE = Platform.select({ web: "blockquote" as Role });
+
+/** What is wrong, where it stands, and what to do. Every word is shown as it was written. */
+export function FindingText({ finding }: { finding: Finding }): ReactElement {
+  const { report, finding: text } = strings;
+  const look = CATEGORY_LOOKS[finding.category];
+  return (
+    <>
+      <View className="gap-2 px-1">
+        <Chip label={report.categories[finding.category].one} {...look} />
+        <Text variant="heading" level={2} selectable>
+          {finding.title}
+        </Text>
+      </View>
+
+      <Card className="gap-3.5">
+        <View className="flex-row items-center gap-3">
+          <IconTile name="file-text" />
+          <View className="flex-1">
+            <Text variant="smallStrong" selectable>
+              {finding.documentName}
+            </Text>
+            <Text variant="small" tone="muted">
+              {report.page(finding.page)}
+            </Text>
+          </View>
+        </View>
+        {finding.quote === null ? (
+          <Text variant="small" tone="muted">
+            {text.noQuote}
+          </Text>
+        ) : (
+          <View
+            role={BLOCK_QUOTE}
+            className="border-l-[3px] py-0.5 pl-3.5"
+            style={{ borderLeftColor: TONES[look.tone].color }}
+          >
+            <Text selectable>{finding.quote}</Text>
+          </View>
+        )}
+      </Card>
+
+      <View className={`gap-2 rounded-2xl p-4 ${TONES.progress.tint}`}>
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="arrow-right-circle" size={16} color={colors.progress} />
+          <Text
+            variant="smallStrong"
+            tone="progress"
+            level={3}
+            className="shrink"
+          >
+            {text.recommendation}
+          </Text>
+        </View>
+        <Text selectable>{finding.recommendation}</Text>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { Icon, type IconName } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { TextField } from "@/components/common/TextField";
+import { strings } from "@/constants/strings";
+import { colors } from "@/constants/theme";
+import { useReportView } from "@/hooks/useReportView";
+import { setFilter } from "@/services/reports/view";
+import { haptics } from "@/utils/haptics";
+
+interface PillProps {
+  icon: IconName;
+  label: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+}
+
+function Pill({ icon, label, on, onChange }: PillProps): ReactElement {
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={on}
+      aria-label={label}
+      onPress={() => {
+        haptics.press();
+        onChange(!on);
+      }}
+      className="min-h-11 max-w-full justify-center active:opacity-60"
+    >
+      <View
+        className={`flex-row items-center gap-1.5 rounded-3xl border px-3 py-1.5 ${on ? "border-ink bg-ink" : "border-hairline bg-paper"}`}
+      >
+        <Icon name={icon} size={14} color={on ? colors.paper : colors.ink} />
+        <Text
+          variant="smallStrong"
+          tone={on ? "paper" : "ink"}
+          className="shrink"
+        >
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+export function FilterBar({ checkId }: { checkId: string }): ReactElement {
+  const text = strings.report;
+  const { search, hideFixed, byDocument } = useReportView(checkId);
+  return (
+    <View className="-mb-2 gap-1">
+      <TextField
+        hideLabel
+        label={text.search}
+        placeholder={text.searchHint}
+        icon="search"
+        value={search}
+        onChangeText={(typed) => setFilter(checkId, { search: typed })}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        clearButtonMode="always"
+        enterKeyHint="search"
+      />
+      <View className="flex-row flex-wrap gap-x-2">
+        <Pill
+          icon="eye-off"
+          label={text.hideFixed}
+          on={hideFixed}
+          onChange={(on) => setFilter(checkId, { hideFixed: on })}
+        />
+        <Pill
+          icon="file-text"
+          label={text.byDocument}
+          on={byDocument}
+          onChange={(on) => setFilter(checkId, { byDocument: on })}
+        />
+      </View>
+    </View>
+  );
+}

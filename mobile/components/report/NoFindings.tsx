@@ -1,0 +1,60 @@
+import type { Category } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { Button } from "@/components/common/Button";
+import { EmptyState } from "@/components/common/EmptyState";
+import { strings } from "@/constants/strings";
+import { useReportView } from "@/hooks/useReportView";
+import { setFilter } from "@/services/reports/view";
+import { CATEGORY_LOOKS } from "./categoryLooks";
+
+interface Props {
+  checkId: string;
+  category: Category;
+  /** The tab has findings, and the filter hides them all. */
+  filtered: boolean;
+}
+
+export function NoFindings({
+  checkId,
+  category,
+  filtered,
+}: Props): ReactElement {
+  const text = strings.report;
+  const { search, hideFixed } = useReportView(checkId);
+  if (!filtered) {
+    const { empty, emptyHint } = text.categories[category];
+    const { icon } = CATEGORY_LOOKS[category];
+    return (
+      <EmptyState
+        icon={icon}
+        tone="neutral"
+        title={empty}
+        message={emptyHint}
+      />
+    );
+  }
+  const searching = search.trim() !== "";
+  return (
+    <EmptyState
+      icon={searching ? "search" : "check"}
+      tone={searching ? "neutral" : "done"}
+      title={searching ? text.noMatches : text.allHidden}
+      message={searching ? text.noMatchesHint : undefined}
+    >
+      {searching && (
+        <Button
+          variant="secondary"
+          label={text.clearSearch}
+          onPress={() => setFilter(checkId, { search: "" })}
+        />
+      )}
+      {hideFixed && (
+        <Button
+          variant="secondary"
+          label={text.showFixed}
+          onPress={() => setFilter(checkId, { hideFixed: false })}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,29 @@
+import { type Category, categorySchema, type Report } from "@bidcheck/contract";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { memo, type ReactElement, useEffect } from "react";
+import { prepareSearch } from "@/services/reports/arrange";
+import { FindingList } from "./FindingList";
+import { ReportTabBar } from "./ReportTabBar";
+
+const Tabs = createBottomTabNavigator<Record<Category, undefined>>();
+
+export const ReportTabs = memo(function ReportTabs({
+  report,
+}: {
+  report: Report;
+}): ReactElement {
+  useEffect(() => prepareSearch(report.findings), [report.findings]);
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <ReportTabBar {...bar} report={report} />}
+    >
+      {categorySchema.options.map((category) => (
+        <Tabs.Screen key={category} name={category}>
+          {() => <FindingList report={report} category={category} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { Platform, Pressable, View } from "react-native";
+import { Icon } from "@/components/common/Icon";
+import { strings } from "@/constants/strings";
+import { colors } from "@/constants/theme";
+import type { TickState } from "@/hooks/useTick";
+import { haptics } from "@/utils/haptics";
+
+interface Props {
+  label: string;
+  tick: TickState;
+}
+
+export function TickBox({ label, tick }: Props): ReactElement {
+  const { fixed } = tick;
+  const waiting = tick.waitingSince !== undefined;
+  const toggle = (): void => {
+    haptics.press();
+    tick.set(!fixed);
+  };
+  // react-native-web presses only buttons on Space, which is the key for a checkbox.
+  const keyboard = Platform.OS === "web" && {
+    onKeyDown(event: KeyboardEvent): void {
+      if (event.key !== " ") return;
+      event.preventDefault();
+      if (!event.repeat) toggle();
+    },
+  };
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={fixed}
+      accessibilityHint={waiting ? strings.report.waiting : undefined}
+      onPress={toggle}
+      className="w-14 items-center gap-1.5 rounded-2xl pt-3.5 active:opacity-60"
+      {...(keyboard as object)}
+    >
+      <View
+        className={`h-6 w-6 items-center justify-center rounded-full border-2 ${fixed ? "border-done bg-done" : "border-outline bg-paper"}`}
+      >
+        {fixed && <Icon name="check" size={15} color={colors.paper} />}
+      </View>
+      {waiting && <Icon name="upload-cloud" size={14} color={colors.muted} />}
+    </Pressable>
+  );
+}

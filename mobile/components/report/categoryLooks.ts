@@ -1,0 +1,10 @@
+import type { Category } from "@bidcheck/contract";
+import type { IconName } from "@/components/common/Icon";
+import type { Tone } from "@/constants/theme";
+
+export const CATEGORY_LOOKS: Record<Category, { icon: IconName; tone: Tone }> =
+  {
+    rejection_risk: { icon: "alert-octagon", tone: "accent" },
+    to_check: { icon: "help-circle", tone: "waiting" },
+    in_order: { icon: "check-circle", tone: "done" },
+  };

@@ -1,0 +1,36 @@
+import type { Category, Finding } from "@bidcheck/contract";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { arrange } from "@/services/reports/arrange";
+import {
+  PLAIN_VIEW,
+  type ReportView,
+  reportViews,
+} from "@/services/reports/view";
+import { tickQueue } from "@/services/ticks";
+import { isFixed } from "@/services/ticks/overlay";
+
+export function useReportView(checkId: string): ReportView {
+  return useStore(reportViews, (views) => views[checkId] ?? PLAIN_VIEW);
+}
+
+/** One tab's findings under a view. The array changes only when its rows do, not with every tick. */
+export function useShownFindings(
+  findings: readonly Finding[],
+  category: Category,
+  { search, byDocument, hideFixed, kept }: ReportView,
+): Finding[] {
+  const arranged = useMemo(
+    () => arrange(findings, category, { search, byDocument }),
+    [findings, category, search, byDocument],
+  );
+  return useStore(
+    tickQueue.changes,
+    useShallow((changes) =>
+      hideFixed
+        ? arranged.filter((one) => kept.has(one.id) || !isFixed(one, changes))
+        : arranged,
+    ),
+  );
+}
