@@ -7,6 +7,7 @@ export default defineConfig({
       "server/vitest.config.js",
       "mobile/vitest.config.mjs",
       "e2e/vitest.config.js",
+      "e2e/sync/vitest.config.js",
     ],
   },
 });

@@ -1,0 +1,194 @@
+import type { Page } from "playwright-core";
+import sharp from "sharp";
+import { expect, test } from "vitest";
+import { createProviderClient } from "../server/infra/providerClient";
+import { writeBidPdf } from "../server/samples/bidPdf";
+import { loadSamples, SAMPLE_EMAIL } from "../server/samples/load";
+import {
+  button,
+  cutOffApi,
+  foreground,
+  inspect,
+  newEmail,
+  screenshot,
+  see,
+  shown,
+} from "./support/page";
+import { publishReport, row, switchNamed, tickBox } from "./support/report";
+import { browserSuite } from "./support/suite";
+
+const suite = browserSuite();
+const QUOTE = "Garanția este valabilă 60 de zile";
+
+async function publish() {
+  const filler = "Ofertantul respectă cerințele caietului de sarcini.\n\n";
+  const pages = ["Prima pagină", `${filler.repeat(22)}${QUOTE}`, "A treia"];
+  const photo = await sharp({
+    create: { width: 900, height: 600, channels: 3, background: "#d8d2c4" },
+  })
+    .jpeg()
+    .toBuffer();
+  return publishReport(
+    suite.server,
+    [{ page: 2 }, { documentName: "Formular.jpg", page: null }],
+    {
+      files: { "Oferta.pdf": await writeBidPdf(pages), "Formular.jpg": photo },
+    },
+  );
+}
+
+const picture = (page: Page, name: string) =>
+  page.getByRole("img", { name, exact: true });
+const highlighted = (page: Page, number: number) =>
+  picture(page, `Page ${number}, with the quote highlighted`);
+const highlight = (page: Page) =>
+  page.getByTestId("highlight").filter({ visible: true }).first();
+
+/** Whether the middle of the highlight is on the screen, uncovered and unclipped. */
+const highlightInView = (page: Page) =>
+  highlight(page).evaluate((mark) => {
+    const { x, y, width, height } = mark.getBoundingClientRect();
+    return document.elementFromPoint(x + width / 2, y + height / 2) === mark;
+  });
+
+const savedPages = (page: Page) =>
+  page.evaluate(async () => {
+    const done = (request) =>
+      new Promise((resolve) => {
+        request.onsuccess = () => resolve(request.result);
+      });
+    const database = await done(indexedDB.open("pages"));
+    return done(
+      database.transaction("pictures").objectStore("pictures").count(),
+    );
+  });
+
+test("on the samples: open a report, read a finding, see it on the page, tick it", async () => {
+  const { url, providerToken } = suite.server;
+  await loadSamples(createProviderClient(url, providerToken));
+  const page = await suite.open({ as: SAMPLE_EMAIL });
+  await row(page, "Reabilitarea termică").click();
+  await button(page, "Open report").click();
+  const title = "Garanția de participare este sub suma cerută";
+  await row(page, title).waitFor();
+  await inspect(page, "report");
+
+  await row(page, title).click();
+  await see(page, "să plătească suma de 20.000 lei");
+  await see(page, "Fișa de date cere o garanție de 25.000 lei.");
+  await see(page, "Quote found on page 2");
+  await highlighted(page, 2).waitFor();
+  await inspect(page, "finding");
+  await button(page, "See on the page").scrollIntoViewIfNeeded();
+  await expect.poll(() => highlightInView(page)).toBe(true);
+  await screenshot(page, "finding-preview");
+
+  await button(page, "See on the page").click();
+  await see(page, /Page 2 of \d/);
+  await expect.poll(() => highlightInView(page)).toBe(true);
+  await inspect(page, "document-page");
+  await button(page, "Back").click();
+  await switchNamed(page, "Fixed").click();
+  await see(page, "Marked fixed on the web");
+  await screenshot(page, "finding-fixed");
+  await button(page, "Back").click();
+  await tickBox(page, title, true).waitFor();
+  await see(page, /fixed 1\/\d/);
+  await screenshot(page, "report-ticked");
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await screenshot(page, "report-wide");
+});
+
+test("a page opens at the highlight, zooms, turns, and works offline once seen", async () => {
+  const { atFinding } = await publish();
+  const page = await suite.open(atFinding(0, "/page"));
+  await expect.poll(() => highlightInView(page)).toBe(true);
+  const { width } = await highlight(page).boundingBox();
+  await button(page, "Zoom in").click();
+  await expect
+    .poll(async () => (await highlight(page).boundingBox()).width / width)
+    .toBeCloseTo(1.5, 1);
+  await expect.poll(() => highlightInView(page)).toBe(true);
+  await screenshot(page, "document-page-zoomed");
+
+  await button(page, "Previous page").click();
+  await picture(page, "Page 1").waitFor();
+  expect(await button(page, "Previous page").isDisabled()).toBe(true);
+  await button(page, "Back to the quote").click();
+  await expect.poll(() => highlightInView(page)).toBe(true);
+
+  await cutOffApi(page);
+  await page.reload();
+  await highlighted(page, 2).waitFor();
+  await button(page, "Next page").click();
+  await see(page, "No connection");
+  await inspect(page, "document-page-offline");
+});
+
+test("a picture is shown with no claim that the quote was found", async () => {
+  const { atFinding } = await publish();
+  const page = await suite.open(atFinding(1));
+  await see(page, "The quote could not be checked against this file.");
+  expect(await shown(page, "Quote found").count()).toBe(0);
+  await inspect(page, "finding-unverified");
+  await button(page, "See the document").click();
+  const { width, height } = await picture(page, "Page 1").boundingBox();
+  expect(width / height).toBeCloseTo(1.5);
+});
+
+async function openWithSavedPage() {
+  const published = await publish();
+  const page = await suite.open(published.atFinding(0));
+  await highlighted(page, 2).waitFor();
+  expect(await savedPages(page)).toBe(1);
+  return { ...published, page };
+}
+
+test("a file removed on another device loses its pages, and the quote stays", async () => {
+  const { page, call, documents } = await openWithSavedPage();
+  await call("DELETE", `/documents/${documents["Oferta.pdf"].id}`);
+  await foreground(page);
+  await see(page, "Removed at your request");
+  await see(page, QUOTE);
+  expect(await button(page, "See on the page").count()).toBe(0);
+  await expect.poll(() => savedPages(page)).toBe(0);
+  await inspect(page, "finding-removed");
+});
+
+test("turning to a page of a file removed meanwhile says so and drops the others", async () => {
+  const { page, call, documents } = await openWithSavedPage();
+  await button(page, "See on the page").click();
+  await highlighted(page, 2).waitFor();
+  await call("DELETE", `/documents/${documents["Oferta.pdf"].id}`);
+  await button(page, "Next page").dispatchEvent("click");
+  await see(page, "Removed at your request");
+  await expect.poll(() => savedPages(page)).toBe(0);
+  await inspect(page, "document-page-removed");
+});
+
+test("pages go after 90 days, also offline", async () => {
+  const { page } = await openWithSavedPage();
+  await cutOffApi(page);
+  await page.clock.install({ time: Date.now() + 91 * 86_400_000 });
+  await page.reload();
+  await see(page, "Removed after 90 days");
+  await expect.poll(() => savedPages(page)).toBe(0);
+});
+
+test.each([
+  ["a refund", ({ check }) => suite.server.refund(check.id)],
+  [
+    "a corrected address",
+    ({ check }) =>
+      suite.server.provider("PATCH", `/provider/checks/${check.id}`, {
+        email: newEmail(),
+      }),
+  ],
+  ["the account's deletion", ({ call }) => call("DELETE", "/me")],
+])("pages go with %s", async (_, happen) => {
+  const opened = await openWithSavedPage();
+  await happen(opened);
+  await foreground(opened.page);
+  await expect.poll(() => savedPages(opened.page)).toBe(0);
+  await shown(opened.page, QUOTE).waitFor({ state: "detached" });
+});
