@@ -244,3 +244,31 @@ test("an address that names no report or no finding says so", async () => {
   await page.goto(`${suite.server.url}/app/checks/${id}/report`);
   await see(page, "The report is not ready yet");
 });
+
+test("a long list keeps its place across a finding and another tab, and draws only what is near", async () => {
+  const { atFinding } = await publish(
+    Array.from({ length: 600 }, (_, n) => ({ title: `Constatarea ${n}.` })),
+  );
+  const page = await suite.open(atFinding(0));
+  await see(page, "1 of 600");
+  const drawn = () => page.locator("[role=checkbox]").count();
+  expect(await drawn()).toBeLessThan(60);
+  await button(page, "Back").click();
+  await row(page, "Constatarea 1.").hover();
+  await page.mouse.wheel(0, 9_000);
+  await expect.poll(() => rowTitles(page)).not.toContain("Constatarea 1.");
+  const titles = await rowTitles(page);
+  const middle = row(page, titles[Math.floor(titles.length / 2)]);
+  await middle.hover();
+  const place = await middle.boundingBox();
+
+  await middle.click();
+  await see(page, / of 600/);
+  expect(await drawn()).toBeLessThan(60);
+  await button(page, "Back").click();
+  await expect.poll(() => middle.boundingBox()).toEqual(place);
+  await tab(page, "To check").click();
+  await see(page, "Nothing to check");
+  await tab(page, "Rejection risks").click();
+  await expect.poll(() => middle.boundingBox()).toEqual(place);
+});
