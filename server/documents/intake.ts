@@ -9,12 +9,13 @@ import {
 } from "@bidcheck/contract";
 import type { FastifyRequest } from "fastify";
 import { fileTypeFromStream } from "file-type";
+import pLimit from "p-limit";
 import type { Context } from "../infra/context";
 import { createEncryptor } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError, unavailable } from "../infra/errors";
 import { withNewObject } from "../infra/objects/removals";
-import { openStoredFile, type StoredFile, withWholeFile } from "./storedFile";
+import { openStoredFile, type StoredFile } from "./storedFile";
 import {
   readUploadForm,
   refuseDeclaredOversize,
@@ -47,14 +48,21 @@ async function judgeType(
   }
 }
 
+// One at a time, so that a rush of uploads starts one PDF worker and leaves the others to readers.
+const countingTurn = pLimit(1);
+
 async function countPages(
   context: Context,
   file: Omit<ReceivedFile, "pageCount">,
 ): Promise<number> {
   if (file.mimeType !== PDF_TYPE)
     return file.mimeType.startsWith("image/") ? 1 : 0;
-  const pageCount = await withWholeFile(context, file, (whole) =>
-    context.pdf.countPages(whole),
+  const pageCount = await countingTurn(async () =>
+    context.pdf
+      .countPages(await openStoredFile(context, file))
+      .catch((error: unknown) => {
+        throw error instanceof ApiError ? error : unavailable(error);
+      }),
   );
   if (pageCount > MAX_PDF_PAGES) {
     throw new ApiError(

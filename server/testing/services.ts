@@ -7,6 +7,8 @@ export const HAS_SERVICES = Boolean(
   process.env.TEST_DATABASE_URL && process.env.TEST_S3_ENDPOINT,
 );
 
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true";
+
 export const S3_CREDENTIALS = {
   accessKeyId: "test",
   secretAccessKey: "test-secret",

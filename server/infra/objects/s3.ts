@@ -1,21 +1,46 @@
-import type { Readable } from "node:stream";
+import { open, rm, writeFile } from "node:fs/promises";
+import { Readable } from "node:stream";
 import {
-  AbortMultipartUploadCommand,
   DeleteObjectCommand,
   GetBucketVersioningCommand,
   GetObjectCommand,
-  ListMultipartUploadsCommand,
   NoSuchKey,
+  PutObjectCommand,
   paginateListObjectsV2,
   S3Client,
 } from "@aws-sdk/client-s3";
-import { Upload } from "@aws-sdk/lib-storage";
 import { OperatorError, unavailable } from "../errors";
 import type { S3Settings } from "../settings";
+import { temporaryPath } from "../temporary";
 import type { ObjectStore } from "./store";
+
+const ignore = (): void => {};
 
 function outage(cause: unknown): never {
   throw unavailable(cause);
+}
+
+/**
+ * S3 wants the length first, or parts of 5 MB, which many uploads at once cannot all hold in memory.
+ * The file loses its name at once, so a kill leaves nothing.
+ */
+async function spool(
+  body: Readable,
+  use: (file: Readable, length: number) => Promise<void>,
+): Promise<void> {
+  const path = temporaryPath();
+  const file = await open(path, "wx+", 0o600);
+  try {
+    await rm(path);
+    await writeFile(file, body);
+    const { size } = await file.stat();
+    const send = (): Promise<void> =>
+      use(file.createReadStream({ start: 0, autoClose: false }), size);
+    // The SDK repeats a failed call, but not one with a stream.
+    await send().catch(send);
+  } finally {
+    await file.close();
+  }
 }
 
 export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
@@ -36,6 +61,8 @@ export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
     // Objects carry their own authentication tag, and not every store knows the newer checksums.
     requestChecksumCalculation: "WHEN_REQUIRED",
     responseChecksumValidation: "WHEN_REQUIRED",
+    // Or it would print a line of its own into the JSON log when a stream fails.
+    logger: { debug: ignore, info: ignore, warn: ignore, error: ignore },
     requestHandler: { connectionTimeout: 5_000, socketTimeout: 60_000 },
   });
 
@@ -53,13 +80,22 @@ export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
     );
   }
 
+  async function send(
+    Key: string,
+    Body: Readable | Uint8Array,
+    ContentLength: number,
+  ): Promise<void> {
+    await client.send(
+      new PutObjectCommand({ Bucket, Key, Body, ContentLength }),
+    );
+  }
+
   return {
-    async put(Key, Body) {
-      // One part in flight keeps an upload's memory near the 5 MB that S3 asks of a part.
-      await new Upload({ client, params: { Bucket, Key, Body }, queueSize: 1 })
-        .done()
-        .catch(outage);
-    },
+    put: (key, body) =>
+      (body instanceof Readable
+        ? spool(body, (file, length) => send(key, file, length))
+        : send(key, body, body.length)
+      ).catch(outage),
     get: (Key) =>
       client.send(new GetObjectCommand({ Bucket, Key })).then(
         ({ Body }) => Body as Readable,
@@ -67,17 +103,6 @@ export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
       ),
     async remove(Key) {
       await client.send(new DeleteObjectCommand({ Bucket, Key })).catch(outage);
-      // A killed server leaves the parts of its upload, which no listing of objects shows.
-      const { Uploads = [] } = await client
-        .send(new ListMultipartUploadsCommand({ Bucket, Prefix: Key }))
-        .catch(outage);
-      for (const { UploadId } of Uploads.filter(
-        (upload) => upload.Key === Key,
-      )) {
-        await client
-          .send(new AbortMultipartUploadCommand({ Bucket, Key, UploadId }))
-          .catch(outage);
-      }
     },
     async *keys() {
       try {

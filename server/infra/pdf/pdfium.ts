@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { createContext, Script } from "node:vm";
 import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
+import type { FileInPieces } from "./scratchFile";
 
 export type Pdfium = WrappedPdfiumModule & {
   pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array };
@@ -60,9 +61,38 @@ function runStep<T>(step: () => T, timeout: number): T | null {
   }
 }
 
+function openInMemory(lib: Pdfium, bytes: Uint8Array): number {
+  const start = lib.pdfium.wasmExports.malloc(bytes.length);
+  if (!start) throw new Error("PDFium has no memory for the file");
+  lib.pdfium.HEAPU8.set(bytes, start);
+  return lib.FPDF_LoadMemDocument(start, bytes.length, "");
+}
+
+function openInPieces(lib: Pdfium, file: FileInPieces): number {
+  const { pdfium } = lib;
+  const getBlock = (
+    _: number,
+    position: number,
+    target: number,
+    length: number,
+  ): number => {
+    pdfium.HEAPU8.set(file.read(position, length), target);
+    return 1;
+  };
+  // FPDF_FILEACCESS: the length, the reading function, and a parameter for it.
+  const fields = Uint32Array.of(
+    file.length,
+    pdfium.addFunction(getBlock, "iiiii"),
+    0,
+  );
+  const access = pdfium.wasmExports.malloc(fields.byteLength);
+  pdfium.HEAPU8.set(new Uint8Array(fields.buffer), access);
+  return lib.FPDF_LoadCustomDocument(access, "");
+}
+
 // Each document gets an instance of its own, so that nothing of one file can reach another.
 async function load(
-  bytes: Uint8Array,
+  file: Uint8Array | FileInPieces,
   stepMs: number,
 ): Promise<(OpenDocument & { pageCount: number }) | null> {
   wasmBinary ??= readFile(
@@ -71,20 +101,21 @@ async function load(
   const lib = (await init({ wasmBinary: await wasmBinary })) as Pdfium;
   lib.PDFiumExt_Init();
   const scratch = lib.pdfium.wasmExports.malloc(SCRATCH_BYTES);
-  const start = lib.pdfium.wasmExports.malloc(bytes.length);
-  if (!start) throw new Error("PDFium has no memory for the file");
-  lib.pdfium.HEAPU8.set(bytes, start);
 
   return runStep(() => {
-    const document = lib.FPDF_LoadMemDocument(start, bytes.length, "");
+    const document =
+      "read" in file ? openInPieces(lib, file) : openInMemory(lib, file);
     if (!document) return null;
     const pageCount = lib.FPDF_GetPageCount(document);
     return { lib, document, scratch, pageCount };
   }, stepMs);
 }
 
-export async function openPdf(bytes: Uint8Array, stepMs: number): Promise<Pdf> {
-  let open = await load(bytes, stepMs);
+export async function openPdf(
+  file: Uint8Array | FileInPieces,
+  stepMs: number,
+): Promise<Pdf> {
+  let open = await load(file, stepMs);
   const pageCount = open?.pageCount ?? 0;
   let faults = 0;
 
@@ -94,7 +125,7 @@ export async function openPdf(bytes: Uint8Array, stepMs: number): Promise<Pdf> {
       const exists =
         Number.isInteger(number) && number >= 1 && number <= pageCount;
       if (!exists || faults >= MAX_FAULTS) return null;
-      open ??= await load(bytes, stepMs);
+      open ??= await load(file, stepMs);
       const loaded = open;
       const done =
         loaded &&

@@ -1,12 +1,20 @@
 import type { Check, Finding } from "@bidcheck/contract";
 import workerpool from "workerpool";
 import { openPdf } from "./pdfium";
+import { readScratchFile, type ScratchFile } from "./scratchFile";
 import type { CitedQuote, DocumentFile, LocatedQuotes } from "./types";
 
 const stepMs = Number(process.argv[2]);
 
 // Each job imports its own libraries, so that a new worker loads only what it needs.
 const jobs = {
+  countPages(file: ScratchFile): Promise<number> {
+    return readScratchFile(
+      file,
+      async (pieces) => (await openPdf(pieces, stepMs)).pageCount,
+    );
+  },
+
   async locateQuotes(
     bytes: Uint8Array,
     quotes: CitedQuote[],

@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import { ACCEPTED_TYPES } from "@bidcheck/contract";
 import fc from "fast-check";
 import sharp from "sharp";
@@ -12,6 +13,8 @@ const writeOffer = (document) => write(document, "prețul este ferm", 50, 50);
 const picture = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: "grey" } });
 const offer = await drawPdf(writeOffer);
+const pagesOfOffer = async (workshop) =>
+  (await workshop.locateQuotes(offer, [])).pageCount;
 
 function workshopWith(limits) {
   const workshop = createPdfWorkshop({ workers: 1, ...limits });
@@ -37,6 +40,23 @@ describe("files without text to check", () => {
       locations: [UNREADABLE, UNREADABLE],
     });
     expect(await workshop.renderPage(file, 1)).toBeNull();
+  });
+
+  test("pages are counted from a stream, also where the file's index is wrong", async () => {
+    const { bytes } = await drawPdf((document) => {
+      for (let page = 1; page < 300; page++) writeOffer(document.addPage());
+    });
+    const shifted = Buffer.concat([
+      bytes.subarray(0, 9),
+      Buffer.alloc(100_003, " "),
+      bytes.subarray(9),
+    ]);
+    const locked = await drawPdf(writeOffer, { userPassword: "secret" });
+    const count = (content) => workshop.countPages(Readable.from([content]));
+    expect(await count(bytes)).toBe(300);
+    expect(await count(shifted)).toBe(300);
+    expect(await count(bytes.subarray(0, 200))).toBe(0);
+    expect(await count(locked.bytes)).toBe(0);
   });
 
   test("a PDF that only restricts editing is read", async () => {
@@ -93,7 +113,6 @@ describe("files without text to check", () => {
       2200,
       undefined,
     ]);
-    expect(await workshop.countPages(file)).toBe(1);
     expect(await workshop.renderPage(file, 2)).toBeNull();
     expect(
       await workshop.renderPage({ ...file, bytes: bytes.subarray(0, 99) }, 1),
@@ -156,13 +175,13 @@ describe("limits", async () => {
     vi.runOnlyPendingTimers();
     vi.useRealTimers();
     await expect(job).rejects.toMatchObject(UNAVAILABLE);
-    expect(await workshop.countPages(offer)).toBe(1);
+    expect(await pagesOfOffer(workshop)).toBe(1);
   });
 
   test("a full queue refuses at once, and what it accepted is finished", async () => {
     const workshop = workshopWith({ waitingJobs: 1 });
     const [running, waiting, refused] = [1, 2, 3].map(() =>
-      workshop.countPages(offer),
+      pagesOfOffer(workshop),
     );
     await expect(refused).rejects.toMatchObject(UNAVAILABLE);
     expect(await Promise.all([running, waiting])).toEqual([1, 1]);
@@ -174,19 +193,19 @@ describe("limits", async () => {
         .length;
     await vi.waitFor(() => expect(processes()).toBe(0), 10_000);
     const workshop = workshopWith({ idleMs: 50 });
-    await workshop.countPages(offer);
+    await pagesOfOffer(workshop);
     expect(processes()).toBe(1);
     await vi.waitFor(() => expect(processes()).toBe(0), 10_000);
-    expect(await workshop.countPages(offer)).toBe(1);
+    expect(await pagesOfOffer(workshop)).toBe(1);
   });
 
   test("closing refuses running and later jobs", async () => {
     const workshop = workshopWith({});
-    const running = expect(workshop.countPages(offer)).rejects.toMatchObject(
+    const running = expect(pagesOfOffer(workshop)).rejects.toMatchObject(
       UNAVAILABLE,
     );
     await workshop.close();
     await running;
-    await expect(workshop.countPages(offer)).rejects.toMatchObject(UNAVAILABLE);
+    await expect(pagesOfOffer(workshop)).rejects.toMatchObject(UNAVAILABLE);
   });
 });

@@ -1,5 +1,7 @@
+import type { Readable } from "node:stream";
 import { type Check, type Finding, PDF_TYPE } from "@bidcheck/contract";
 import { createWorkerPool, DEFAULT_LIMITS, type PoolLimits } from "./pool";
+import { withScratchFile } from "./scratchFile";
 import type { CitedQuote, DocumentFile, LocatedQuotes } from "./types";
 
 export type * from "./types";
@@ -14,8 +16,8 @@ export interface PdfWorkshop {
     file: DocumentFile,
     quotes: CitedQuote[],
   ): Promise<LocatedQuotes>;
-  /** 1 for a picture, and 0 where nothing can be drawn. */
-  countPages(file: DocumentFile): Promise<number>;
+  /** 0 where nothing can be drawn. The PDF is never held whole in memory. */
+  countPages(pdf: Readable): Promise<number>;
   renderPage(file: DocumentFile, page: number): Promise<DocumentFile | null>;
   writeReport(check: Check, findings: Finding[]): Promise<Uint8Array>;
   close(): Promise<void>;
@@ -36,7 +38,8 @@ export function createPdfWorkshop(
 
   return {
     locateQuotes,
-    countPages: async (file) => (await locateQuotes(file, [])).pageCount,
+    countPages: (pdf) =>
+      withScratchFile(pdf, (file) => pool.run("countPages", file)),
     async renderPage(file, page) {
       if (file.mimeType === PDF_TYPE) {
         return pool.run("renderPdfPage", file.bytes, page);
