@@ -6,6 +6,7 @@ export default defineConfig({
       "contract",
       "server/vitest.config.js",
       "mobile/vitest.config.mjs",
+      "mobile/ios-project/vitest.config.mjs",
       "e2e/vitest.config.js",
       "e2e/sync/vitest.config.js",
     ],

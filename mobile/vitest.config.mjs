@@ -6,6 +6,12 @@ export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL(".", import.meta.url)) } },
   test: {
     name: "mobile",
-    exclude: ["**/*.ios.test.*", "**/node_modules/**", "dist/**", "ios/**"],
+    exclude: [
+      "**/*.ios.test.*",
+      "**/node_modules/**",
+      "dist/**",
+      "ios/**",
+      "ios-project/**",
+    ],
   },
 });
