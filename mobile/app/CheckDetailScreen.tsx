@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
+import { hasCode } from "@/api/errors";
 import { Documents } from "@/components/check-detail/Documents";
 import { Outcome } from "@/components/check-detail/Outcome";
 import { Requests } from "@/components/check-detail/Requests";
 import { TenderCard } from "@/components/check-detail/TenderCard";
 import { Timeline } from "@/components/check-detail/Timeline";
+import { Banner } from "@/components/common/Banner";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { Skeleton } from "@/components/common/Skeleton";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
@@ -14,22 +17,31 @@ import { reloadCheck } from "@/services/checkUpdates";
 export function CheckDetailScreen({
   route,
 }: ScreenProps<"CheckDetail">): ReactElement {
-  const text = strings.checks;
+  const { checks: text, common } = strings;
   const { checkId } = route.params;
   const { check, detail } = useCheck(checkId);
   // A detail from before the last status change would offer actions that are gone.
   const current = detail.data?.status === check?.status && detail.data;
-  const state = <QueryState query={detail} cards={check ? 1 : 2} />;
+  const partial = check && !detail.data;
+  const offline = hasCode(detail.error, "unreachable");
   return (
     <Screen
       title={text.detailTitle}
       subtitle={check && text.order(check.orderRef)}
       onRefresh={() => reloadCheck(checkId)}
     >
-      {detail.data && state}
+      {(detail.data || !check) && <QueryState query={detail} cards={2} />}
+      {partial && detail.error && (
+        <Banner
+          icon={offline ? "wifi-off" : "alert-triangle"}
+          title={offline ? common.noConnection : common.loadFailed}
+          message={text.partlyLoaded}
+          action={{ label: common.retry, onPress: () => detail.refetch() }}
+        />
+      )}
       {check && <TenderCard check={check} />}
       {check && <Outcome check={check} />}
-      {!detail.data && state}
+      {partial && !detail.error && <Skeleton cards={1} />}
       {current && (
         <>
           <Requests check={current} />

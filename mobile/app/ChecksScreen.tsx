@@ -45,12 +45,14 @@ export function ChecksScreen({
       <FlashList
         data={sortByDeadline(checks.data ?? [], now)}
         keyExtractor={(check) => check.id}
+        // Otherwise a new check, with the nearest deadline, would arrive out of sight above the first.
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: 16,
           paddingBottom: bottom + 24,
         }}
         ListHeaderComponent={
-          <View className="gap-3 pt-1">
+          <View className="gap-3">
             <QueryState query={checks} />
             {blocked && <BlockedBanner />}
           </View>
@@ -62,7 +64,11 @@ export function ChecksScreen({
               title={text.emptyTitle}
               message={text.emptyHint}
             >
-              <Text variant="caption" tone="muted" className="text-center">
+              <Text
+                variant="captionStrong"
+                tone="muted"
+                className="text-center"
+              >
                 {text.emptyAddress(email)}
               </Text>
             </EmptyState>

@@ -8,9 +8,8 @@ import { ErrorState } from "@/components/common/ErrorState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
-import { OutboxNotices } from "@/components/upload/OutboxNotices";
 import { OutgoingFiles } from "@/components/upload/OutgoingFiles";
-import { SendButton } from "@/components/upload/SendButton";
+import { SendControls } from "@/components/upload/SendControls";
 import { Sources } from "@/components/upload/Sources";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
@@ -62,7 +61,7 @@ export function UploadScreen({
       subtitle={check.tenderTitle}
       footer={
         open ? (
-          <SendButton to={to} received={received.length > 0} />
+          <SendControls to={to} received={received.length > 0} />
         ) : (
           <Button label={text.backToCheck} onPress={navigation.goBack} />
         )
@@ -79,7 +78,6 @@ export function UploadScreen({
           </Text>
         ) : null}
       </Card>
-      {open && outbox && <OutboxNotices outbox={outbox} />}
       {!open &&
         (request.fulfilled ? (
           <Banner tone="done" icon="check" title={text.fulfilled} />
@@ -91,6 +89,16 @@ export function UploadScreen({
             message={text.arrived(received.length)}
           />
         ))}
+      {outbox?.notAdded.map(({ id, name, reason }) => (
+        <Banner
+          key={id}
+          announce
+          tone="accent"
+          icon="alert-circle"
+          title={text.notAdded(name)}
+          message={reason}
+        />
+      ))}
       <OutgoingFiles
         title={open ? text.toSend : text.notSent}
         requestId={requestId}

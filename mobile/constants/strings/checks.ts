@@ -5,8 +5,7 @@ export const checks = {
   settings: "Settings",
   emptyTitle: "No checks for this e-mail yet.",
   emptyHint: "Checks you order on the web appear here.",
-  emptyAddress: (email: string): string =>
-    `You are signed in as ${email}. If your order has another address, sign out in Settings.`,
+  emptyAddress: (email: string): string => `Signed in as ${email}`,
   countries: { RO: "Romania", RS: "Serbia" },
   status: {
     waiting_for_documents: "Waiting for documents",
@@ -19,6 +18,7 @@ export const checks = {
   noOpenRisks: "No open rejection risks",
 
   detailTitle: "Check",
+  partlyLoaded: "Requests, files and the status history are not loaded yet.",
   authority: "Contracting authority",
   tenderRef: "Tender reference",
   timeline: "Status",

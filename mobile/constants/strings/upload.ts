@@ -17,6 +17,8 @@ export const upload = {
   preparing: "Preparing…",
 
   notAdded: (name: string): string => `${name} was not added`,
+  leftOut: (count: number): string =>
+    `${counted(count, "file was", "files were")} left out. See why above.`,
   tooLarge: (bytes: number): string =>
     `This file is larger than ${LIMIT}${formatSize(bytes) === LIMIT ? "" : ` (${formatSize(bytes)})`}. Compress it, or split it into parts.`,
   unreadable: "This file could not be read. Choose it again.",
@@ -32,9 +34,9 @@ export const upload = {
   send: (count: number): string =>
     count > 0 ? `Send ${counted(count, "file")}` : "Send",
   finish: "That's everything",
-  sending: "Sending. Keep the app open.",
-  failed: "Not everything was sent",
-  refusedHint: "Remove the file that was refused, then send again.",
+  sending: "Sending…",
+  sendingHint: "Keep the app open.",
+  refusedHint: "A file was refused. Remove it, then send again.",
   sent: "Sent. The request is fulfilled.",
 
   fulfilled: "This request is fulfilled",

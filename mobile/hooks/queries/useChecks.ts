@@ -1,8 +1,10 @@
 import type { Check, CheckDetail } from "@bidcheck/contract";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { checksApi } from "@/api/endpoints/checks";
 import { hasCode } from "@/api/errors";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
+import { queryClient } from "@/services/queryClient";
 
 const listQuery = {
   queryKey: checkKeys.list,
@@ -38,6 +40,12 @@ export function useCheck(checkId: string): {
 } {
   const detail = useCheckDetail(checkId);
   const listed = useListedCheck(checkId);
+  const listBehind =
+    detail.data && listed && detail.data.updatedAt > listed.updatedAt;
+  useEffect(() => {
+    if (listBehind) void queryClient.prefetchQuery(listQuery);
+  }, [listBehind]);
+
   if (hasCode(detail.error, "not_found")) return { detail };
   const outdated =
     !detail.data || (listed && listed.updatedAt > detail.data.updatedAt);

@@ -25,6 +25,10 @@ export async function openTarget({
   checkId,
   type,
 }: PushPayload): Promise<void> {
+  // The tap that launched the app is heard before the navigator has mounted.
+  if (!navigationRef.isReady()) {
+    await new Promise((ready) => navigationRef.addListener("ready", ready));
+  }
   const refunded = (): boolean =>
     isRefunded(queryClient.getQueryData(checkKeys.list), checkId);
   const toReport = type === "report_ready" && !refunded();

@@ -49,12 +49,12 @@ export async function gather(
     return [];
   });
   if (picked.length === 0) return;
-  updateOutbox(to.requestId, () => ({
+  updateOutbox(to.requestId, ({ preparing }) => ({
     notAdded: [],
-    preparing: true,
+    preparing: preparing + 1,
     failure: undefined,
   }));
   // One at a time: a decoded photo takes up to 200 MB.
   for (const file of picked) await add(to, file);
-  updateOutbox(to.requestId, () => ({ preparing: false }));
+  updateOutbox(to.requestId, ({ preparing }) => ({ preparing: preparing - 1 }));
 }

@@ -18,7 +18,8 @@ export interface Outbox {
   files: OutgoingFile[];
   /** What the last pick left out, and why. */
   notAdded: { id: string; name: string; reason: string }[];
-  preparing?: boolean;
+  /** How many picks are still being measured or re-encoded. */
+  preparing: number;
   /** Set while sending. */
   transfer?: AbortController;
   failure?: string;
@@ -33,7 +34,9 @@ export function outboxOf(requestId: string): Outbox | undefined {
 
 export function openOutbox({ checkId, requestId }: RequestAddress): void {
   if (outboxOf(requestId)) return;
-  outboxes.setState({ [requestId]: { checkId, files: [], notAdded: [] } });
+  outboxes.setState({
+    [requestId]: { checkId, files: [], notAdded: [], preparing: 0 },
+  });
 }
 
 /** Does nothing to an outbox that was closed meanwhile, so late work cannot bring one back. */

@@ -10,14 +10,24 @@ const CACHE_FOLDERS = [
 ];
 
 function remove(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+  try {
+    entry.delete();
+  } catch {
+    // It is gone already, or the next launch sweeps it. Neither should fail an upload.
+  }
 }
 
 /** The system's document picker makes a copy of its own, in tmp/<bundle id>-Inbox. */
-function inboxes(): (File | Directory)[] {
+function inboxCopies(): (File | Directory)[] {
   const temporary = new Directory(Paths.document.parentDirectory, "tmp");
   if (!temporary.exists) return [];
-  return temporary.list().filter(({ name }) => name.endsWith("-Inbox"));
+  return temporary
+    .list()
+    .flatMap((entry) =>
+      entry instanceof Directory && entry.name.endsWith("-Inbox")
+        ? entry.list()
+        : [],
+    );
 }
 
 /** The app's own copies of what the user picked. The originals are never touched. */
@@ -31,7 +41,7 @@ export const pickedFiles = {
   discard: (uri: string): void => remove(new File(uri)),
 
   /** Once the picker has handed over our copy. */
-  discardSystemCopies: (): void => inboxes().forEach(remove),
+  discardSystemCopies: (): void => inboxCopies().forEach(remove),
 
   discardAll(): void {
     for (const name of CACHE_FOLDERS) remove(new Directory(Paths.cache, name));
