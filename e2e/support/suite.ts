@@ -28,7 +28,11 @@ export function browserSuite(options?: Parameters<typeof startTestServer>[0]) {
       startTestServer(options),
       chromium.launch({
         executablePath: findBrowser(),
-        args: ["--disable-gpu", "--disable-quic"],
+        args: [
+          "--disable-gpu",
+          "--disable-quic",
+          "--use-fake-device-for-media-stream",
+        ],
       }),
     ]);
   });

@@ -73,6 +73,24 @@ function standInSuite() {
       expect(status).toBe(201);
       return body;
     },
+
+    /** Starts the check and publishes a report with one rejection risk. */
+    async publish(checkId) {
+      const path = `/provider/checks/${checkId}`;
+      await server.provider("POST", `${path}/start`);
+      const finding = {
+        category: "rejection_risk",
+        title: "Garanția expiră prea devreme",
+        documentName: "Oferta.pdf",
+        page: 1,
+        quote: "valabilă 60 de zile",
+        recommendation: "Prelungiți garanția.",
+      };
+      const { status } = await server.provider("POST", `${path}/report`, {
+        findings: [finding],
+      });
+      expect(status).toBe(201);
+    },
   };
 
   beforeAll(async () => {

@@ -1,0 +1,31 @@
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import type { Page } from "playwright-core";
+import { onTestFinished } from "vitest";
+import { button } from "./page";
+
+/** Picks files, given as `{name: bytes}`, through a row of the Upload screen. */
+export async function choose(page: Page, files, row = /Choose file/) {
+  const folder = mkdtempSync(join(tmpdir(), "picked-"));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const paths = Object.entries(files).map(([name, bytes]) => {
+    writeFileSync(join(folder, name), bytes);
+    return join(folder, name);
+  });
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, row).click();
+  await (await chooser).setFiles(paths);
+}
+
+/** The checks whose PDF this browser holds. */
+export const savedPdfs = (page: Page) =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        indexedDB.open("reports").onsuccess = ({ target: { result } }) => {
+          const store = result.transaction("pdf").objectStore("pdf");
+          store.getAllKeys().onsuccess = ({ target }) => resolve(target.result);
+        };
+      }),
+  );
