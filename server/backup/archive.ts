@@ -1,7 +1,7 @@
 // A backup is one line of JSON, then frames: two lengths, a label, and a payload sealed under a key
 // that comes from the master key and that line. Each seal covers the frame's number and label,
 // and the last frame is an end mark, so a change, a gap or a cut cannot pass unnoticed.
-import { type FileHandle, link, open, rm } from "node:fs/promises";
+import { type FileHandle, open, rename, rm } from "node:fs/promises";
 import * as z from "zod";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Keyring } from "../infra/crypto/keyring";
@@ -46,7 +46,7 @@ function keyOf(keyring: Keyring, headLine: string): Buffer {
   return Buffer.from(keyring.hash("backup", headLine), "base64url");
 }
 
-/** The file appears whole or not at all, and never replaces another. */
+/** The file appears whole or not at all. */
 export async function writeArchive<T>(
   path: string,
   keyring: Keyring,
@@ -71,11 +71,11 @@ export async function writeArchive<T>(
     const result = await fill(add);
     await add("end", "");
     await file.sync();
-    await link(unfinished, path);
+    await rename(unfinished, path);
     return result;
   } finally {
     await file.close();
-    await rm(unfinished);
+    await rm(unfinished, { force: true });
   }
 }
 

@@ -18,7 +18,7 @@ program
   .description("run the server and the web app")
   .action(async () => {
     const { runUntilStopped, startRealServer } = await import("./serve");
-    runUntilStopped(await startRealServer());
+    await runUntilStopped(await startRealServer());
   });
 program
   .command("demo")

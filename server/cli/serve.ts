@@ -11,15 +11,23 @@ export async function startRealServer(): Promise<RunningServer> {
   );
 }
 
-export function runUntilStopped(server: RunningServer, hint?: string): void {
-  let closing = false;
-  // Ctrl-C reaches us twice under npm, which passes the signal on.
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.on(signal, () => {
-      if (!closing) void server.close().then(() => process.exit());
-      closing = true;
-    });
+/** A stop that comes while `preparing` waits for it, so that nothing is left half done. */
+export async function runUntilStopped(
+  server: RunningServer,
+  hint?: string,
+  preparing?: Promise<void>,
+): Promise<void> {
+  // The handlers stay, because Ctrl-C reaches us twice under npm, which passes the signal on.
+  const stopped = new Promise((resolve) =>
+    process.on("SIGINT", resolve).on("SIGTERM", resolve),
+  );
+  try {
+    await preparing;
+    if (hint) console.log(hint);
+    console.log(`Open ${server.url}/app/`);
+    await stopped;
+  } finally {
+    await explainingStorageFaults(server.close);
   }
-  if (hint) console.log(hint);
-  console.log(`Open ${server.url}/app/`);
+  process.exit();
 }

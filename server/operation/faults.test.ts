@@ -220,5 +220,8 @@ test.runIf(HAS_SERVICES)(
         [...(await keysInUse(db)), "installation.json"].sort(),
       );
     });
+
+    await postgres.halt();
+    expect(await steady.stop(), steady.output().slice(-2000)).toBe(0);
   },
 );

@@ -192,6 +192,20 @@ test("shutdown lets a running upload finish", async () => {
   expect(await stopped).toBe(0);
 });
 
+test("a demo that is stopped while it loads its samples finishes them first", async () => {
+  const env = { ...newDataDir(), ...newSecrets() };
+  const demo = launchServer(env, ["demo"]);
+  await vi.waitUntil(
+    () => existsSync(join(env.DATA_DIR, "objects/keys")),
+    SOON,
+  );
+  expect(await demo.stop("SIGINT")).toBe(0);
+  const { checks } = await ok(
+    (await serve(env)).provider("GET", "/provider/checks"),
+  );
+  expect(new Set(checks.map(({ status }) => status)).size).toBe(4);
+});
+
 describe.runIf(HAS_SERVICES)("on PostgreSQL and S3", () => {
   test("production starts, and refuses another installation's parts before writing", async () => {
     const production = {
