@@ -14,6 +14,7 @@ import {
   shown,
   signIn,
   storage,
+  storedFiles,
 } from "./support/page";
 import { browserSuite } from "./support/suite";
 
@@ -50,7 +51,7 @@ async function fullAccount() {
     fixed: true,
     updatedAt: new Date().toISOString(),
   });
-  return { email, kept, file, call };
+  return { email, kept, file, call, finding: report.findings[0] };
 }
 
 async function readyToDelete() {
@@ -64,6 +65,7 @@ async function expectWiped(page: Page) {
   await see(page, "Your data was deleted");
   expect(await emailField(page).inputValue()).toBe("");
   await expect.poll(() => storage(page)).toEqual({});
+  await expect.poll(() => storedFiles(page)).toEqual({});
 }
 
 test("Settings shows the address, retention, version and the legal texts", async () => {
@@ -100,7 +102,7 @@ test("Settings shows the address, retention, version and the legal texts", async
 });
 
 test("acceptance 12: deleting with the typed confirmation returns to Sign-in, and files can no longer be fetched", async () => {
-  const { email, kept, file, call } = await fullAccount();
+  const { email, kept, file, call, finding } = await fullAccount();
   const fetchFile = async () => [
     (await call("GET", `/documents/${file.id}`)).status,
     (await suite.server.provider("GET", `/provider/documents/${file.id}`))
@@ -108,10 +110,16 @@ test("acceptance 12: deleting with the typed confirmation returns to Sign-in, an
   ];
   expect(await fetchFile()).toEqual([200, 200]);
 
-  const page = await suite.open({ as: email });
+  // The device holds a report, its PDF and a page before the deletion.
+  const page = await suite.open({ as: email, path: `checks/${kept.id}/pdf` });
+  await expect.poll(() => storedFiles(page)).toHaveProperty("reports");
+  const app = `${suite.server.url}/app`;
+  await page.goto(`${app}/checks/${kept.id}/findings/${finding.id}/page`);
+  await expect.poll(() => storedFiles(page)).toHaveProperty("pages");
   await expect
     .poll(async () => JSON.stringify(await storage(page)))
-    .toContain(READY);
+    .toContain(finding.quote);
+  await page.goto(app);
   await button(page, "Settings").click();
   await button(page, /^Delete my data/).click();
   for (const text of [

@@ -61,6 +61,27 @@ export const foreground = (page: Page) =>
 export const storage = (page: Page) =>
   page.evaluate(() => Object.fromEntries(Object.entries(localStorage)));
 
+/** How many records each IndexedDB database holds, for those that hold any. */
+export const storedFiles = (page: Page) =>
+  page.evaluate(async () => {
+    const done = (request) =>
+      new Promise((resolve) => {
+        request.onsuccess = () => resolve(request.result);
+      });
+    const counts = {};
+    for (const { name } of await indexedDB.databases()) {
+      const database = await done(indexedDB.open(name));
+      for (const store of database.objectStoreNames) {
+        const count = await done(
+          database.transaction(store).objectStore(store).count(),
+        );
+        if (count > 0) counts[name] = (counts[name] ?? 0) + count;
+      }
+      database.close();
+    }
+    return counts;
+  });
+
 export async function screenshot(page: Page, name: string) {
   await page.evaluate(() => document.fonts.ready);
   const file = new URL(`../screenshots/${name}.png`, import.meta.url);
