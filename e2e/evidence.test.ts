@@ -166,6 +166,16 @@ test("turning to a page of a file removed meanwhile says so and drops the others
   await inspect(page, "document-page-removed");
 });
 
+test("deleting the file in Check detail takes its pages", async () => {
+  const { page } = await openWithSavedPage();
+  await button(page, "Back").click();
+  await button(page, "Back").click();
+  await button(page, "Delete Oferta.pdf").click();
+  await button(page, "Delete file").click();
+  await see(page, "Removed at your request");
+  await expect.poll(() => savedPages(page)).toBe(0);
+});
+
 test("pages go after 90 days, also offline", async () => {
   const { page } = await openWithSavedPage();
   await cutOffApi(page);

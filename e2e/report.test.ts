@@ -126,7 +126,7 @@ test("previous and next follow the list's order and filter", async () => {
   ]);
   await tickElsewhere(6, true);
   const page = await suite.open(atReport);
-  await switchNamed(page, "By document").click();
+  await switchNamed(page, "By document").press("Space");
   await switchNamed(page, "Hide fixed").click();
   await expect
     .poll(() => rowTitles(page))

@@ -8,7 +8,7 @@ export const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 /**
  * A phone or a browser tab around the app's real queue. Its calls wait in `world.packets` until the
- * test delivers or loses them, and its timers run only when the test says so.
+ * test delivers or loses them, and its retries run only when the test says so.
  */
 export function newDevice(world, report, storage = new Map()) {
   let app: { alive: boolean; retry?: () => void };
@@ -100,6 +100,7 @@ export function newDevice(world, report, storage = new Map()) {
       clock: {
         now: () => world.now + device.skew,
         later(run, ms) {
+          if (ms < 1_000) return queueMicrotask(run);
           own.retry = run;
           device.retryDelays.push(ms);
           return () => delete own.retry;

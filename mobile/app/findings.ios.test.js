@@ -5,6 +5,9 @@ const { newEmail, standInSuite } = require("@/testing/standIn");
 
 const server = standInSuite();
 
+// The server answers in its own time, outside any act().
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
 const TITLE = "Garanția de participare este sub suma cerută";
 const SAMPLE = "bidder@example.com";
 

@@ -64,6 +64,8 @@ export function PageViewer({
       style={BOTH_WAYS}
       contentContainerStyle={{ width }}
       maximumZoomScale={MAX_PINCH}
+      // The offset is already within the page, and iOS may not have the new size yet.
+      scrollToOverflowEnabled
       onContentSizeChange={restoreFocus}
       scrollEventThrottle={32}
       onScroll={({ nativeEvent: { contentOffset, zoomScale } }) => {

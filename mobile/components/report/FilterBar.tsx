@@ -8,6 +8,7 @@ import { colors } from "@/constants/theme";
 import { useReportView } from "@/hooks/useReportView";
 import { setFilter } from "@/services/reports/view";
 import { haptics } from "@/utils/haptics";
+import { pressOnSpace } from "@/utils/pressOnSpace";
 
 interface PillProps {
   icon: IconName;
@@ -26,6 +27,7 @@ function Pill({ icon, label, on, onChange }: PillProps): ReactElement {
         haptics.press();
         onChange(!on);
       }}
+      {...pressOnSpace(() => onChange(!on))}
       className="min-h-11 max-w-full justify-center active:opacity-60"
     >
       <View

@@ -1,7 +1,7 @@
 import type { Category, Report } from "@bidcheck/contract";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { strings } from "@/constants/strings";
@@ -10,8 +10,12 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useProgress } from "@/hooks/useReportProgress";
 import { useReportView, useShownFindings } from "@/hooks/useReportView";
 import { haptics } from "@/utils/haptics";
+import { pressOnSpace } from "@/utils/pressOnSpace";
 import { CATEGORY_LOOKS } from "./categoryLooks";
 import { PinnedText } from "./PinnedText";
+
+// iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 interface TabProps {
   report: Report;
@@ -68,10 +72,11 @@ function Tab({
   const { tab } = text.categories[category];
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={active}
       aria-label={(searching ? text.tabMatches : text.tabCount)(tab, length)}
       onPress={onPress}
+      {...pressOnSpace(onPress)}
       className="min-h-14 grow flex-col-reverse items-center justify-center rounded-2xl px-2 py-1 active:opacity-70"
       style={{ backgroundColor: active ? color : colors.canvas }}
     >

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { Platform, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import type { TickState } from "@/hooks/useTick";
 import { haptics } from "@/utils/haptics";
+import { pressOnSpace } from "@/utils/pressOnSpace";
 
 interface Props {
   label: string;
@@ -18,14 +19,6 @@ export function TickBox({ label, tick }: Props): ReactElement {
     haptics.press();
     tick.set(!fixed);
   };
-  // react-native-web presses only buttons on Space, which is the key for a checkbox.
-  const keyboard = Platform.OS === "web" && {
-    onKeyDown(event: KeyboardEvent): void {
-      if (event.key !== " ") return;
-      event.preventDefault();
-      if (!event.repeat) toggle();
-    },
-  };
   return (
     <Pressable
       role="checkbox"
@@ -34,7 +27,7 @@ export function TickBox({ label, tick }: Props): ReactElement {
       accessibilityHint={waiting ? strings.report.waiting : undefined}
       onPress={toggle}
       className="w-14 items-center gap-1.5 rounded-2xl pt-3.5 active:opacity-60"
-      {...(keyboard as object)}
+      {...pressOnSpace(toggle)}
     >
       <View
         className={`h-6 w-6 items-center justify-center rounded-full border-2 ${fixed ? "border-done bg-done" : "border-outline bg-paper"}`}

@@ -3,15 +3,15 @@ import { useQuery } from "@tanstack/react-query";
 import { ApiError } from "@/api/errors";
 import { useNow } from "@/hooks/useNow";
 import { serverOffset } from "@/lib/serverClock";
-import { type PageImage, pageQuery } from "@/services/pages";
+import { detailQuery, type PageImage, pageQuery } from "@/services/pages";
 import { removalOf } from "@/services/pages/removal";
-import { useCheckDetail } from "./useChecks";
 
+/** Reads the check's detail, which the Finding screen loads. */
 export function useRemoval(
   checkId: string,
   documentId: string,
 ): RemovalReason | undefined {
-  const { data } = useCheckDetail(checkId);
+  const { data } = useQuery({ ...detailQuery(checkId), enabled: false });
   return removalOf(data, documentId, useNow() + (serverOffset() ?? 0));
 }
 

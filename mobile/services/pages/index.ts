@@ -25,7 +25,7 @@ export interface PageImage {
 
 const checkOf = (name: string): string => name.split("_")[0] ?? "";
 
-function detailQuery(checkId: string): FetchQueryOptions<CheckDetail> {
+export function detailQuery(checkId: string): FetchQueryOptions<CheckDetail> {
   return {
     queryKey: checkKeys.detail(checkId),
     queryFn: () => checksApi.detail(checkId),

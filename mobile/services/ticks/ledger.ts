@@ -109,8 +109,13 @@ export function createLedger(storage: TickStorage): Ledger {
     reload: () =>
       inTurn(async () => {
         const next = new Map<string, Change>();
-        for (const [, value] of await storage.entries(PREFIX)) {
-          const change = parseStored(changeSchema, value);
+        for (const [key, value] of await storage.entries(PREFIX)) {
+          // One that is unchanged keeps its identity, so its row is not drawn again.
+          const known = changes.getState().get(key.slice(PREFIX.length));
+          const change =
+            JSON.stringify(known) === value
+              ? known
+              : parseStored(changeSchema, value);
           if (change) next.set(change.findingId, change);
         }
         const before = [...changes.getState().values()];

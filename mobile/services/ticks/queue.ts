@@ -11,6 +11,8 @@ import { createLedger, type TickStorage } from "./ledger";
 import { savedTick } from "./overlay";
 
 const AT_ONCE = 4;
+/** The tick is drawn before any work goes into sending it. */
+const SEND_DELAY_MS = 100;
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 15_000;
 
@@ -149,7 +151,7 @@ export function createTickQueue(parts: QueueParts): TickQueue {
           before?.stamp ?? before?.after ?? 0,
         ),
       });
-      void flush();
+      clock.later(flush, SEND_DELAY_MS);
       return stored;
     },
 
