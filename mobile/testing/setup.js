@@ -51,5 +51,8 @@ Object.defineProperty(globalThis, "fetch", {
 const { killApp } = require("./app");
 const { resetPhone } = require("./phone");
 
+// A real server answers when it likes, so updates outside act() are expected.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
 beforeEach(resetPhone);
 afterEach(killApp);
