@@ -19,7 +19,7 @@ import { correctCheck, createCheck } from "./orders";
 import { requestDocument } from "./requests";
 import {
   listAllChecks,
-  listOwnChecks,
+  ownChecksReader,
   readCheck,
   readCheckDetail,
 } from "./views";
@@ -35,6 +35,7 @@ const PLAIN_MOVES = [
 
 export const checkRoutes: Routes = {
   bidder(router, context) {
+    const readOwnChecks = ownChecksReader(context);
     router.get(
       "/checks",
       {
@@ -43,7 +44,7 @@ export const checkRoutes: Routes = {
           response: { 200: checkListSchema },
         },
       },
-      async ({ bidder }) => ({ checks: await listOwnChecks(context, bidder) }),
+      async ({ bidder }) => ({ checks: await readOwnChecks(bidder) }),
     );
 
     router.get(

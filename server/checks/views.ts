@@ -1,6 +1,7 @@
 import type { Check, CheckDetail, CheckStatus } from "@bidcheck/contract";
 import type { ProviderCheck } from "@bidcheck/contract/provider";
-import { and, asc, eq, gt, type SQL } from "drizzle-orm";
+import { and, asc, eq, gt, type SQL, sql } from "drizzle-orm";
+import type { PgSelect } from "drizzle-orm/pg-core";
 import { presentDocument } from "../documents/records";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";
@@ -33,19 +34,20 @@ interface Listed {
   report: Pick<typeof reports.$inferSelect, keyof typeof SUMMARY> | null;
 }
 
-function selectChecks(
-  { db }: Context,
-  where: SQL | undefined,
-  limit?: number,
-): Promise<Listed[]> {
-  const query = db
+type Selection = PgSelect<
+  "checks",
+  { check: typeof checks; report: typeof SUMMARY },
+  "partial",
+  { checks: "not-null"; reports: "nullable" }
+>;
+
+function selectChecks({ db }: Context, where: SQL | undefined): Selection {
+  return db
     .select({ check: checks, report: SUMMARY })
     .from(checks)
     .leftJoin(reports, eq(reports.checkId, checks.id))
-    .where(where);
-  return limit
-    ? query.orderBy(asc(checks.id)).limit(limit)
-    : query.orderBy(asc(checks.submissionDeadline));
+    .where(where)
+    .$dynamic();
 }
 
 function presentCheck({ check, report }: Listed): Check {
@@ -79,11 +81,18 @@ function presentToProvider(
   };
 }
 
-export async function listOwnChecks(
+/** Prepared once, since every launch and foreground asks for the list. */
+export function ownChecksReader(
   context: Context,
-  bidder: Bidder,
-): Promise<Check[]> {
-  return (await selectChecks(context, visibleTo(bidder))).map(presentCheck);
+): (bidder: Bidder) => Promise<Check[]> {
+  const query = selectChecks(
+    context,
+    eq(checks.emailHash, sql.placeholder("emailHash")),
+  )
+    .orderBy(asc(checks.submissionDeadline))
+    .prepare("own-checks");
+  return async ({ emailHash }) =>
+    (await query.execute({ emailHash })).map(presentCheck);
 }
 
 export async function listAllChecks(
@@ -94,7 +103,9 @@ export async function listAllChecks(
     status && eq(checks.status, status),
     after ? gt(checks.id, after) : undefined,
   );
-  const rows = await selectChecks(context, where, PROVIDER_PAGE + 1);
+  const rows = await selectChecks(context, where)
+    .orderBy(asc(checks.id))
+    .limit(PROVIDER_PAGE + 1);
   const page = rows
     .slice(0, PROVIDER_PAGE)
     .map((listed) => presentToProvider(context, listed));
