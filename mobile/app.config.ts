@@ -88,6 +88,7 @@ const config: ExpoConfig = {
     // Expo applies changes in reverse, so this one has the last word.
     ...(release ? ["./plugins/withoutDevLauncherKeys"] : []),
     "./plugins/withoutBackups",
+    "./plugins/withSeparateSourceMap",
     ["expo-dev-client", { addGeneratedScheme: !release }],
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [

@@ -140,6 +140,12 @@ describe.each([
     );
   });
 
+  test("keeps debug tables out of a release's bytecode, as the measured export does", () => {
+    expect(project.read("project.pbxproj")).toContain(
+      'SOURCEMAP_FILE = "$(DERIVED_FILE_DIR)/main.jsbundle.map";',
+    );
+  });
+
   test("uses scenes, and takes no code over the air", () => {
     expect(info.UIApplicationSceneManifest).toBeDefined();
     expect(project.readPlist("Expo.plist").EXUpdatesEnabled).toBe(false);
