@@ -1,0 +1,66 @@
+import { fileURLToPath } from "node:url";
+import { chromium } from "playwright-core";
+import sharp from "sharp";
+import { createProviderClient } from "../server/infra/providerClient";
+import { loadSamples, SAMPLE_EMAIL } from "../server/samples/load";
+import { startTestServer } from "../server/testing/harness";
+import { findBrowser } from "./support/findBrowser.js";
+
+const SCREEN = { width: 390, height: 844 };
+const GAP = 20;
+
+const server = await startTestServer();
+await loadSamples(createProviderClient(server.url, server.providerToken));
+const browser = await chromium.launch({ executablePath: findBrowser() });
+const page = await browser.newPage({
+  viewport: SCREEN,
+  reducedMotion: "reduce",
+});
+const pictures: Buffer[] = [];
+
+const press = (name: string): Promise<void> =>
+  page.getByRole("button", { name }).first().click();
+
+async function picture(): Promise<void> {
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(1_000);
+  pictures.push(await page.screenshot());
+}
+
+await page.goto(`${server.url}/app/`);
+await page.getByRole("textbox").fill(SAMPLE_EMAIL);
+await press("Send code");
+const codeField = page.getByRole("textbox", { name: "6-digit code" });
+await codeField.waitFor();
+await codeField.fill(server.lastCode(SAMPLE_EMAIL).slice(0, 4));
+await picture();
+await codeField.fill(server.lastCode(SAMPLE_EMAIL));
+await page.getByText("2 days left").waitFor();
+await picture();
+await press("Reabilitarea termică");
+await press("Open report");
+await page.getByRole("checkbox").nth(1).click();
+await picture();
+await press("Garanția de participare");
+await page.getByTestId("highlight").first().waitFor();
+await picture();
+
+const step = SCREEN.width + GAP;
+await sharp({
+  create: {
+    width: pictures.length * step + GAP,
+    height: SCREEN.height + 2 * GAP,
+    channels: 3,
+    background: "#dcdee6",
+  },
+})
+  .composite(
+    pictures.map((input, index) => ({
+      input,
+      left: GAP + index * step,
+      top: GAP,
+    })),
+  )
+  .png({ palette: true })
+  .toFile(fileURLToPath(new URL("../docs/screens.png", import.meta.url)));
+await Promise.all([browser.close(), server.close()]);
