@@ -271,4 +271,11 @@ test("a long list keeps its place across a finding and another tab, and draws on
   await see(page, "Nothing to check");
   await tab(page, "Rejection risks").click();
   await expect.poll(() => middle.boundingBox()).toEqual(place);
+
+  await tab(page, "To check").click();
+  await searchField(page).fill("5");
+  await tab(page, "Rejection risks").click();
+  await expect
+    .poll(async () => (await rowTitles(page))[0])
+    .toBe("Constatarea 5.");
 });

@@ -15,19 +15,27 @@ test("a preview stays on the page and shows where the quote begins", () => {
   const lines = fc.array(line, { minLength: 1, maxLength: 5 });
   const slack = 1e-9;
   fc.assert(
-    fc.property(lines, fraction(50, 200), (boxes, pageRatio) => {
-      const crop = cropAround(surround(boxes), pageRatio, 3);
-      expect(Math.min(crop.x, crop.y)).toBeGreaterThanOrEqual(0);
-      expect(crop.x + crop.width).toBeLessThanOrEqual(1 + slack);
-      expect(crop.y + crop.height).toBeLessThanOrEqual(1 + slack);
-      for (const box of boxes) {
-        expect(box.x).toBeGreaterThanOrEqual(crop.x - slack);
-        expect(box.x + box.width).toBeLessThan(crop.x + crop.width + slack);
-        expect(box.y).toBeGreaterThanOrEqual(crop.y - slack);
-      }
-      const top = Math.min(...boxes.map(({ y }) => y));
-      expect(top + 0.015).toBeLessThan(crop.y + crop.height + slack);
-    }),
+    fc.property(
+      lines,
+      fraction(50, 200),
+      fc.integer({ min: 320, max: 1920 }),
+      (boxes, pageRatio, width) => {
+        const crop = cropAround(surround(boxes), pageRatio, {
+          width,
+          ratio: 3,
+        });
+        expect(Math.min(crop.x, crop.y)).toBeGreaterThanOrEqual(0);
+        expect(crop.x + crop.width).toBeLessThanOrEqual(1 + slack);
+        expect(crop.y + crop.height).toBeLessThanOrEqual(1 + slack);
+        for (const box of boxes) {
+          expect(box.x).toBeGreaterThanOrEqual(crop.x - slack);
+          expect(box.x + box.width).toBeLessThan(crop.x + crop.width + slack);
+          expect(box.y).toBeGreaterThanOrEqual(crop.y - slack);
+        }
+        const top = Math.min(...boxes.map(({ y }) => y));
+        expect(top + 0.015).toBeLessThan(crop.y + crop.height + slack);
+      },
+    ),
     { seed: 12 },
   );
 });

@@ -1,8 +1,9 @@
 import type { Box, Finding } from "@bidcheck/contract";
 
 const MARGIN = 0.03;
-/** A short quote is shown with the words around it. */
-const NARROWEST_CROP = 0.55;
+
+/** A page this many points wide is read with ease, so it never opens wider. */
+export const READABLE_WIDTH = 680;
 
 export function clamp(value: number, lowest: number, highest: number): number {
   return Math.max(lowest, Math.min(value, highest));
@@ -45,10 +46,13 @@ export function windowStart(
 export function cropAround(
   focus: Box,
   pageRatio: number,
-  frameRatio: number,
+  frame: { width: number; ratio: number },
 ): Box {
-  const width = clamp(focus.width, NARROWEST_CROP, 1);
-  const height = (width * pageRatio) / frameRatio;
+  const width = Math.min(
+    1,
+    Math.max(focus.width, frame.width / READABLE_WIDTH),
+  );
+  const height = (width * pageRatio) / frame.ratio;
   return {
     x: windowStart(focus.x, focus.width, width),
     y: windowStart(focus.y, focus.height, height),

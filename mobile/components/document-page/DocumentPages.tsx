@@ -10,13 +10,17 @@ import { Stepper } from "@/components/finding/Stepper";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { usePageImage } from "@/hooks/queries/usePageImage";
-import { boxesOn, clamp, openingPage, surround } from "@/utils/highlight";
+import {
+  boxesOn,
+  clamp,
+  openingPage,
+  READABLE_WIDTH,
+  surround,
+} from "@/utils/highlight";
 import { PageViewer } from "./PageViewer";
 
 const ZOOM_STEP = 1.5;
 const MAX_ZOOM = 5;
-/** A page this wide is read with ease, so it never opens wider. */
-const READABLE_WIDTH = 800;
 
 interface Props {
   checkId: string;

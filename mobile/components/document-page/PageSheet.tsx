@@ -2,8 +2,12 @@ import type { Box } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { type DimensionValue, Image, View, type ViewStyle } from "react-native";
 
-/** A marker pen. It is the one yellow in the app. */
-const MARKER = "rgba(255, 200, 0, 0.34)";
+/** A marker pen: it colours the paper and leaves the letters black. */
+const MARKER: ViewStyle = {
+  backgroundColor: "rgba(255, 200, 0, 0.4)",
+  mixBlendMode: "multiply",
+  borderRadius: 2,
+};
 
 const percent = (fraction: number): DimensionValue => `${fraction * 100}%`;
 
@@ -34,7 +38,7 @@ export function PageSheet({ uri, boxes, style, label }: Props): ReactElement {
         <View
           key={`${box.x},${box.y}`}
           testID="highlight"
-          style={{ ...placed(box), borderRadius: 2, backgroundColor: MARKER }}
+          style={[placed(box), MARKER]}
         />
       ))}
     </View>

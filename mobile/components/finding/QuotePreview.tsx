@@ -1,6 +1,10 @@
 import type { Evidence } from "@bidcheck/contract";
 import type { ReactElement } from "react";
-import { ActivityIndicator, Pressable } from "react-native";
+import {
+  ActivityIndicator,
+  Pressable,
+  useWindowDimensions,
+} from "react-native";
 import { hasCode } from "@/api/errors";
 import { Text } from "@/components/common/Text";
 import { PageSheet, placed } from "@/components/document-page/PageSheet";
@@ -27,6 +31,7 @@ export function QuotePreview({
 }: Props): ReactElement {
   const text = strings.finding;
   const { image, error } = usePageImage(checkId, documentId, page);
+  const frame = { width: useWindowDimensions().width, ratio: FRAME_RATIO };
   if (error) {
     return (
       <Text variant="small" tone="muted">
@@ -37,7 +42,7 @@ export function QuotePreview({
     );
   }
   const quote = surround(boxes);
-  const crop = image && quote && cropAround(quote, image.ratio, FRAME_RATIO);
+  const crop = image && quote && cropAround(quote, image.ratio, frame);
   return (
     // For a finger only: the button below does the same for keyboards and screen readers.
     <Pressable

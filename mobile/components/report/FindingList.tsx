@@ -1,7 +1,17 @@
 import type { Category, Finding, Report } from "@bidcheck/contract";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { type ReactElement, useCallback, useMemo } from "react";
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from "react";
 import { View } from "react-native";
 import { QueryState } from "@/components/common/QueryState";
 import { usePullToRefresh } from "@/components/common/Screen";
@@ -66,6 +76,12 @@ export function FindingList({ report, category }: Props): ReactElement {
     return query.refetch();
   });
 
+  const list = useRef<FlashListRef<Item>>(null);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a filter set on one tab starts every tab at its top
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view.search, view.hideFixed, view.byDocument]);
+
   const open = useCallback(
     (findingId: string) => navigate("Finding", { checkId, findingId }),
     [navigate, checkId],
@@ -84,6 +100,7 @@ export function FindingList({ report, category }: Props): ReactElement {
 
   return (
     <FlashList
+      ref={list}
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}
