@@ -30,6 +30,8 @@ import { NoFindings } from "./NoFindings";
 type Item = Finding | string;
 
 const PADDING = { paddingHorizontal: 16 };
+// As on iOS. A browser would draw twice as far, and a search redraws every row.
+const DRAW_AHEAD = 250;
 // A new filter would otherwise scroll the search field away to hold a row in place.
 const NO_ANCHOR = { disabled: true };
 
@@ -105,6 +107,7 @@ export function FindingList({ report, category }: Props): ReactElement {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      drawDistance={DRAW_AHEAD}
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={NO_ANCHOR}
       automaticallyAdjustKeyboardInsets

@@ -24,12 +24,30 @@ export interface Progress {
   total: number;
 }
 
+type Counts = Record<Category, Progress>;
+
+// The tab bar, the summary and the card all ask after each tick.
+const lastCounted = new WeakMap<
+  readonly Finding[],
+  { changes: Changes; counts: Counts }
+>();
+
 export function progressOf(
   findings: readonly Finding[],
-  category: Category,
   changes: Changes,
-): Progress {
-  const inCategory = findings.filter((one) => one.category === category);
-  const fixed = inCategory.filter((one) => isFixed(one, changes));
-  return { fixed: fixed.length, total: inCategory.length };
+): Counts {
+  const last = lastCounted.get(findings);
+  if (last?.changes === changes) return last.counts;
+  const counts: Counts = {
+    rejection_risk: { fixed: 0, total: 0 },
+    to_check: { fixed: 0, total: 0 },
+    in_order: { fixed: 0, total: 0 },
+  };
+  for (const finding of findings) {
+    const count = counts[finding.category];
+    count.total += 1;
+    if (isFixed(finding, changes)) count.fixed += 1;
+  }
+  lastCounted.set(findings, { changes, counts });
+  return counts;
 }
