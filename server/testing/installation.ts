@@ -8,7 +8,7 @@ import {
 } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { onTestFinished } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { readSettings } from "../infra/settings";
 import { closeStorage, openDatabase, openObjectStore } from "../infra/storage";
 import { clientFor } from "./client";
@@ -40,6 +40,14 @@ export function launchServer(env, args = ["serve"]) {
   const launched = launchBidcheck(env, args);
   onTestFinished(async () => void (await launched.stop("SIGKILL")));
   return launched;
+}
+
+/** The server must end at once, with one line. */
+export async function expectRefusal(env, message) {
+  const { exited, printed } = launchServer(env);
+  expect(await exited).toBe(1);
+  expect(printed.stderr).toMatch(message);
+  expect(printed.stderr.trim().split("\n")).toHaveLength(1);
 }
 
 /** A server process and a client for it. `env` holds its PROVIDER_TOKEN. */
