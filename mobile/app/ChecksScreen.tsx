@@ -9,6 +9,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen, usePullToRefresh } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
+import { WhileVisible } from "@/components/common/WhileVisible";
 import { BlockedBanner } from "@/components/notifications/BlockedBanner";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
@@ -42,50 +43,52 @@ export function ChecksScreen({
         />
       }
     >
-      <FlashList
-        data={sortByDeadline(checks.data ?? [], now)}
-        keyExtractor={(check) => check.id}
-        // Otherwise a new check, with the nearest deadline, would arrive out of sight above the first.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: 16,
-          paddingBottom: bottom + 24,
-        }}
-        ListHeaderComponent={
-          <View className="gap-3">
-            <QueryState query={checks} />
-            {blocked && <BlockedBanner />}
-          </View>
-        }
-        ListEmptyComponent={
-          checks.data && (
-            <EmptyState
-              icon="inbox"
-              title={text.emptyTitle}
-              message={text.emptyHint}
-            >
-              <Text
-                variant="captionStrong"
-                tone="muted"
-                className="text-center"
+      <WhileVisible>
+        <FlashList
+          data={sortByDeadline(checks.data ?? [], now)}
+          keyExtractor={(check) => check.id}
+          // Otherwise a new check, with the nearest deadline, would arrive out of sight above the first.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{
+            paddingHorizontal: 16,
+            paddingBottom: bottom + 24,
+          }}
+          ListHeaderComponent={
+            <View className="gap-3">
+              <QueryState query={checks} />
+              {blocked && <BlockedBanner />}
+            </View>
+          }
+          ListEmptyComponent={
+            checks.data && (
+              <EmptyState
+                icon="inbox"
+                title={text.emptyTitle}
+                message={text.emptyHint}
               >
-                {text.emptyAddress(email)}
-              </Text>
-            </EmptyState>
-          )
-        }
-        renderItem={({ item }) => (
-          <View className="pt-3">
-            <CheckCard
-              check={item}
-              onPress={() =>
-                navigation.navigate("CheckDetail", { checkId: item.id })
-              }
-            />
-          </View>
-        )}
-        {...pull}
-      />
+                <Text
+                  variant="captionStrong"
+                  tone="muted"
+                  className="text-center"
+                >
+                  {text.emptyAddress(email)}
+                </Text>
+              </EmptyState>
+            )
+          }
+          renderItem={({ item }) => (
+            <View className="pt-3">
+              <CheckCard
+                check={item}
+                onPress={() =>
+                  navigation.navigate("CheckDetail", { checkId: item.id })
+                }
+              />
+            </View>
+          )}
+          {...pull}
+        />
+      </WhileVisible>
     </Screen>
   );
 }

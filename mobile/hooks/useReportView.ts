@@ -25,12 +25,13 @@ export function useShownFindings(
     () => arrange(findings, category, { search, byDocument }),
     [findings, category, search, byDocument],
   );
-  return useStore(
+  const unfixed = useStore(
     tickQueue.changes,
     useShallow((changes) =>
       hideFixed
         ? arranged.filter((one) => kept.has(one.id) || !isFixed(one, changes))
-        : arranged,
+        : null,
     ),
   );
+  return unfixed ?? arranged;
 }

@@ -1,6 +1,6 @@
 // By path: the package's index would bundle every icon set.
 import Feather from "@expo/vector-icons/Feather";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { colors, TONES, type Tone } from "@/constants/theme";
 
@@ -13,13 +13,13 @@ interface Props {
 }
 
 /** Decoration: the text or the control beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 18,
   color = colors.ink,
 }: Props): ReactElement {
   return <Feather name={name} size={size} color={color} aria-hidden />;
-}
+});
 
 export function IconTile({
   name,

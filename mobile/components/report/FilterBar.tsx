@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Icon, type IconName } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
@@ -11,23 +11,30 @@ import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
 
 interface PillProps {
+  checkId: string;
+  filter: "hideFixed" | "byDocument";
   icon: IconName;
-  label: string;
   on: boolean;
-  onChange: (on: boolean) => void;
 }
 
-function Pill({ icon, label, on, onChange }: PillProps): ReactElement {
+const Pill = memo(function Pill({
+  checkId,
+  filter,
+  icon,
+  on,
+}: PillProps): ReactElement {
+  const label = strings.report[filter];
+  const toggle = (): void => {
+    haptics.press();
+    setFilter(checkId, { [filter]: !on });
+  };
   return (
     <Pressable
       role="switch"
       aria-checked={on}
       aria-label={label}
-      onPress={() => {
-        haptics.press();
-        onChange(!on);
-      }}
-      {...pressOnSpace(() => onChange(!on))}
+      onPress={toggle}
+      {...pressOnSpace(toggle)}
       className="min-h-11 max-w-full justify-center active:opacity-60"
     >
       <View
@@ -44,7 +51,7 @@ function Pill({ icon, label, on, onChange }: PillProps): ReactElement {
       </View>
     </Pressable>
   );
-}
+});
 
 export function FilterBar({ checkId }: { checkId: string }): ReactElement {
   const text = strings.report;
@@ -66,16 +73,16 @@ export function FilterBar({ checkId }: { checkId: string }): ReactElement {
       />
       <View className="flex-row flex-wrap gap-x-2">
         <Pill
+          checkId={checkId}
+          filter="hideFixed"
           icon="eye-off"
-          label={text.hideFixed}
           on={hideFixed}
-          onChange={(on) => setFilter(checkId, { hideFixed: on })}
         />
         <Pill
+          checkId={checkId}
+          filter="byDocument"
           icon="file-text"
-          label={text.byDocument}
           on={byDocument}
-          onChange={(on) => setFilter(checkId, { byDocument: on })}
         />
       </View>
     </View>

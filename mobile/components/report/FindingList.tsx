@@ -11,6 +11,7 @@ import {
   useEffect,
   useMemo,
   useRef,
+  useState,
 } from "react";
 import { View } from "react-native";
 import { QueryState } from "@/components/common/QueryState";
@@ -30,8 +31,8 @@ import { NoFindings } from "./NoFindings";
 type Item = Finding | string;
 
 const PADDING = { paddingHorizontal: 16 };
-// As on iOS. A browser would draw twice as far, and a search redraws every row.
-const DRAW_AHEAD = 250;
+// A search redraws every row, so rows below the screen are drawn only once the list is scrolled.
+const DRAW_AHEAD = { atTop: 20, scrolled: 250 };
 // A new filter would otherwise scroll the search field away to hold a row in place.
 const NO_ANCHOR = { disabled: true };
 
@@ -78,6 +79,7 @@ export function FindingList({ report, category }: Props): ReactElement {
     return query.refetch();
   });
 
+  const [scrolled, setScrolled] = useState(false);
   const list = useRef<FlashListRef<Item>>(null);
   // biome-ignore lint/correctness/useExhaustiveDependencies: a filter set on one tab starts every tab at its top
   useEffect(() => {
@@ -107,7 +109,10 @@ export function FindingList({ report, category }: Props): ReactElement {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      drawDistance={DRAW_AHEAD}
+      drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}
+      onScroll={({ nativeEvent }) =>
+        setScrolled(nativeEvent.contentOffset.y > 0)
+      }
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={NO_ANCHOR}
       automaticallyAdjustKeyboardInsets

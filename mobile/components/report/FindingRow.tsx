@@ -15,6 +15,13 @@ interface Props {
   onOpen: (findingId: string) => void;
 }
 
+// One element for all rows, so that a recycled row does not draw it again.
+const CHEVRON = (
+  <View className="absolute inset-y-0 right-2.5 justify-center">
+    <Icon name="chevron-right" color={colors.outline} />
+  </View>
+);
+
 /** Ticking changes colours only, so the row keeps its size and place. */
 export const FindingRow = memo(function FindingRow({
   checkId,
@@ -29,21 +36,19 @@ export const FindingRow = memo(function FindingRow({
       <Pressable
         role="button"
         onPress={() => onOpen(finding.id)}
-        className="flex-1 flex-row items-center gap-1 py-3.5 pr-2.5 active:opacity-60"
+        className="flex-1 justify-center gap-1 py-3.5 pr-8 active:opacity-60"
       >
-        <View className="flex-1 gap-1">
-          <Text
-            variant="label"
-            tone={tick.fixed ? "muted" : "ink"}
-            numberOfLines={3}
-          >
-            {finding.title}
-          </Text>
-          <Text variant="small" tone="muted" numberOfLines={2}>
-            {`${text.page(finding.page)} · ${finding.documentName}`}
-          </Text>
-        </View>
-        <Icon name="chevron-right" color={colors.outline} />
+        <Text
+          variant="label"
+          tone={tick.fixed ? "muted" : "ink"}
+          numberOfLines={3}
+        >
+          {finding.title}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {`${text.page(finding.page)} · ${finding.documentName}`}
+        </Text>
+        {CHEVRON}
       </Pressable>
     </Card>
   );

@@ -12,6 +12,15 @@ interface Props {
   tick: TickState;
 }
 
+const CIRCLE = "h-6 w-6 items-center justify-center rounded-full border-2";
+// Shared elements, so that a recycled row redraws its mark only when that differs.
+const UNTICKED = <View className={`${CIRCLE} border-outline bg-paper`} />;
+const TICKED = (
+  <View className={`${CIRCLE} border-done bg-done`}>
+    <Icon name="check" size={15} color={colors.paper} />
+  </View>
+);
+
 export function TickBox({ label, tick }: Props): ReactElement {
   const { fixed } = tick;
   const waiting = tick.waitingSince !== undefined;
@@ -29,11 +38,7 @@ export function TickBox({ label, tick }: Props): ReactElement {
       className="w-14 items-center gap-1.5 rounded-2xl pt-3.5 active:opacity-60"
       {...pressOnSpace(toggle)}
     >
-      <View
-        className={`h-6 w-6 items-center justify-center rounded-full border-2 ${fixed ? "border-done bg-done" : "border-outline bg-paper"}`}
-      >
-        {fixed && <Icon name="check" size={15} color={colors.paper} />}
-      </View>
+      {fixed ? TICKED : UNTICKED}
       {waiting && <Icon name="upload-cloud" size={14} color={colors.muted} />}
     </Pressable>
   );

@@ -1,16 +1,9 @@
 import type { Check, CheckDetail } from "@bidcheck/contract";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { checksApi } from "@/api/endpoints/checks";
 import { hasCode } from "@/api/errors";
-import { checkKeys } from "@/constants/queryKeys/checkKeys";
+import { detailQuery, listQuery } from "@/services/checkQueries";
 import { queryClient } from "@/services/queryClient";
-
-const listQuery = {
-  queryKey: checkKeys.list,
-  queryFn: checksApi.list,
-  meta: { persist: true },
-};
 
 export function useChecks(): UseQueryResult<Check[]> {
   return useQuery(listQuery);
@@ -23,11 +16,7 @@ export function useListedCheck(checkId: string): Check | undefined {
 }
 
 export function useCheckDetail(checkId: string): UseQueryResult<CheckDetail> {
-  return useQuery({
-    queryKey: checkKeys.detail(checkId),
-    queryFn: () => checksApi.detail(checkId),
-    meta: { persist: true },
-  });
+  return useQuery(detailQuery(checkId));
 }
 
 /**

@@ -3,7 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 import { ApiError } from "@/api/errors";
 import { useNow } from "@/hooks/useNow";
 import { serverOffset } from "@/lib/serverClock";
-import { detailQuery, type PageImage, pageQuery } from "@/services/pages";
+import { detailQuery } from "@/services/checkQueries";
+import { type PageImage, pageQuery } from "@/services/pages";
 import { removalOf } from "@/services/pages/removal";
 
 /** Reads the check's detail, which the Finding screen loads. */

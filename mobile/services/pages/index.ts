@@ -5,12 +5,12 @@ import {
   type QueryCacheNotifyEvent,
 } from "@tanstack/react-query";
 import { Image } from "react-native";
-import { checksApi } from "@/api/endpoints/checks";
 import { reportsApi } from "@/api/endpoints/reports";
 import { ApiError, hasCode } from "@/api/errors";
 import { checkKeys, isDetailKey } from "@/constants/queryKeys/checkKeys";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
 import { serverNow } from "@/lib/serverClock";
+import { detailQuery } from "@/services/checkQueries";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
 import { onForeground } from "@/services/signals";
@@ -24,14 +24,6 @@ export interface PageImage {
 }
 
 const checkOf = (name: string): string => name.split("_")[0] ?? "";
-
-export function detailQuery(checkId: string): FetchQueryOptions<CheckDetail> {
-  return {
-    queryKey: checkKeys.detail(checkId),
-    queryFn: () => checksApi.detail(checkId),
-    meta: { persist: true },
-  };
-}
 
 /** A page stays only beside its check's detail, which holds the date when the file must go. */
 function mustGo(name: string): boolean {

@@ -47,17 +47,35 @@ function byDocumentAndPage(a: Finding, b: Finding): number {
   return (a.page ?? last) - (b.page ?? last) || a.order - b.order;
 }
 
+// The list and each tab's count ask about the same search.
+const lastSearch = new WeakMap<
+  readonly Finding[],
+  { search: string; matches: readonly Finding[] }
+>();
+
+function matching(
+  findings: readonly Finding[],
+  search: string,
+): readonly Finding[] {
+  const last = lastSearch.get(findings);
+  if (last?.search === search) return last.matches;
+  const words = foldText(search).split(/\s+/).filter(Boolean);
+  const matches = words.reduce(
+    (left, word) => left.filter((one) => fold(one).text.includes(word)),
+    findings,
+  );
+  lastSearch.set(findings, { search, matches });
+  return matches;
+}
+
 /** One tab's findings that hold every word of the search, as published or by document and page. */
 export function arrange(
   findings: readonly Finding[],
   category: Category,
   { search, byDocument }: { search: string; byDocument: boolean },
 ): Finding[] {
-  const words = foldText(search).split(/\s+/).filter(Boolean);
-  const matches = findings.filter(
-    (finding) =>
-      finding.category === category &&
-      words.every((word) => fold(finding).text.includes(word)),
+  const matches = matching(findings, search).filter(
+    (one) => one.category === category,
   );
   return byDocument ? matches.sort(byDocumentAndPage) : matches;
 }
