@@ -11,7 +11,7 @@ export function useProgress(
 ): Progress {
   return useStore(
     tickQueue.changes,
-    useShallow((changes) => progressOf(findings, changes)[category]),
+    useShallow((changes) => progressOf(findings, category, changes)),
   );
 }
 

@@ -13,7 +13,7 @@ import { showToast } from "@/services/toast";
 import { forgetOwnTicks, noteAnswer } from "./overrides";
 import { createTickQueue } from "./queue";
 
-export const TICK_SOURCE: TickSource = Platform.OS === "web" ? "web" : "app";
+const TICK_SOURCE: TickSource = Platform.OS === "web" ? "web" : "app";
 
 export const tickQueue = createTickQueue({
   storage: localStore,

@@ -24,30 +24,48 @@ export interface Progress {
   total: number;
 }
 
-type Counts = Record<Category, Progress>;
+interface Tally {
+  byId: Map<string, Finding>;
+  /** As the report was loaded, before any change. */
+  counts: Record<Category, Progress>;
+}
 
-// The tab bar, the summary and the card all ask after each tick.
-const lastCounted = new WeakMap<
-  readonly Finding[],
-  { changes: Changes; counts: Counts }
->();
+const NO_CHANGES: Changes = new Map();
+const tallies = new WeakMap<readonly Finding[], Tally>();
 
-export function progressOf(
-  findings: readonly Finding[],
-  changes: Changes,
-): Counts {
-  const last = lastCounted.get(findings);
-  if (last?.changes === changes) return last.counts;
-  const counts: Counts = {
-    rejection_risk: { fixed: 0, total: 0 },
-    to_check: { fixed: 0, total: 0 },
-    in_order: { fixed: 0, total: 0 },
+function tallyOf(findings: readonly Finding[]): Tally {
+  const known = tallies.get(findings);
+  if (known) return known;
+  const tally: Tally = {
+    byId: new Map(findings.map((finding) => [finding.id, finding])),
+    counts: {
+      rejection_risk: { fixed: 0, total: 0 },
+      to_check: { fixed: 0, total: 0 },
+      in_order: { fixed: 0, total: 0 },
+    },
   };
   for (const finding of findings) {
-    const count = counts[finding.category];
+    const count = tally.counts[finding.category];
     count.total += 1;
-    if (isFixed(finding, changes)) count.fixed += 1;
+    count.fixed += Number(isFixed(finding, NO_CHANGES));
   }
-  lastCounted.set(findings, { changes, counts });
-  return counts;
+  tallies.set(findings, tally);
+  return tally;
+}
+
+/** Walks the changes, not the report, so that a tick costs the same in a report of any size. */
+export function progressOf(
+  findings: readonly Finding[],
+  category: Category,
+  changes: Changes,
+): Progress {
+  const { byId, counts } = tallyOf(findings);
+  const progress = { ...counts[category] };
+  for (const id of changes.keys()) {
+    const finding = byId.get(id);
+    if (finding?.category !== category) continue;
+    progress.fixed +=
+      Number(isFixed(finding, changes)) - Number(isFixed(finding, NO_CHANGES));
+  }
+  return progress;
 }
