@@ -88,7 +88,7 @@ export async function screenshot(page: Page, name: string) {
   await page.screenshot({ path: fileURLToPath(file), animations: "disabled" });
 }
 
-export async function expectAccessible(page: Page) {
+async function expectAccessible(page: Page) {
   // Evaluated, because the content security policy refuses an injected script tag.
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run());
@@ -100,7 +100,7 @@ export async function expectAccessible(page: Page) {
 }
 
 /** At 320 px with text at 200%, no text may stick out sideways. Leaves the page as it was. */
-export async function expectToHoldLargeText(page: Page, name: string) {
+async function expectToHoldLargeText(page: Page, name: string) {
   const before = page.viewportSize();
   const setTextSize = (size: string) =>
     page.evaluate((size) => {
