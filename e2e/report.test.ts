@@ -279,3 +279,21 @@ test("a long list keeps its place across a finding and another tab, and draws on
     .poll(async () => (await rowTitles(page))[0])
     .toBe("Constatarea 5.");
 });
+
+test("a row that a search has recycled ticks and opens the finding that it shows", async () => {
+  const findings = Array.from({ length: 60 }, (_, index) => ({
+    title: `Constatarea nr. ${index}.`,
+    recommendation: `Soluția ${index}.`,
+  }));
+  const { email, check } = await publishReport(suite.server, findings);
+  const page = await suite.open({
+    as: email,
+    path: `checks/${check.id}/report`,
+  });
+  await tickBox(page, "Constatarea nr. 0.").waitFor();
+  await searchField(page).fill("57");
+  await tickBox(page, "Constatarea nr. 57.").click();
+  await row(page, "Constatarea nr. 57.").click();
+  await see(page, "Soluția 57.");
+  expect(await switchNamed(page, "Fixed").isChecked()).toBe(true);
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 import { TONES, type Tone } from "@/constants/theme";
 
@@ -31,7 +31,7 @@ interface Props extends TextProps {
 }
 
 /** Choose size, weight and colour by `variant` and `tone`; `className` is for layout. */
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   tone = "ink",
   level,
@@ -49,4 +49,4 @@ export function Text({
       {...rest}
     />
   );
-}
+});

@@ -1,13 +1,55 @@
 import type { Finding } from "@bidcheck/contract";
-import { memo, type ReactElement } from "react";
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  use,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from "react";
 import { Pressable, View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
-import { useTick } from "@/hooks/useTick";
+import { type TickState, useTick } from "@/hooks/useTick";
 import { TickBox } from "./TickBox";
+
+const RowContent = createContext<{ finding: Finding; tick: TickState } | null>(
+  null,
+);
+
+function RowTick(): ReactElement | null {
+  const row = use(RowContent);
+  return (
+    row && (
+      <TickBox label={strings.report.tick(row.finding.title)} tick={row.tick} />
+    )
+  );
+}
+
+function RowText(): ReactElement | null {
+  const row = use(RowContent);
+  if (!row) return null;
+  return (
+    <>
+      <Text
+        variant="label"
+        tone={row.tick.fixed ? "muted" : "ink"}
+        numberOfLines={3}
+      >
+        {row.finding.title}
+      </Text>
+      <Text
+        variant="small"
+        tone="muted"
+        numberOfLines={2}
+      >{`${strings.report.page(row.finding.page)} · ${row.finding.documentName}`}</Text>
+    </>
+  );
+}
 
 interface Props {
   checkId: string;
@@ -15,41 +57,36 @@ interface Props {
   onOpen: (findingId: string) => void;
 }
 
-// One element for all rows, so that a recycled row does not draw it again.
-const CHEVRON = (
-  <View className="absolute inset-y-0 right-2.5 justify-center">
-    <Icon name="chevron-right" color={colors.outline} />
-  </View>
-);
-
 /** Ticking changes colours only, so the row keeps its size and place. */
 export const FindingRow = memo(function FindingRow({
   checkId,
   finding,
   onOpen,
 }: Props): ReactElement {
-  const text = strings.report;
   const tick = useTick(checkId, finding);
-  return (
-    <Card flush className="mt-2.5 flex-row">
-      <TickBox label={text.tick(finding.title)} tick={tick} />
-      <Pressable
-        role="button"
-        onPress={() => onOpen(finding.id)}
-        className="flex-1 justify-center gap-1 py-3.5 pr-8 active:opacity-60"
-      >
-        <Text
-          variant="label"
-          tone={tick.fixed ? "muted" : "ink"}
-          numberOfLines={3}
+  const shownId = useRef(finding.id);
+  useLayoutEffect(() => {
+    shownId.current = finding.id;
+  }, [finding.id]);
+
+  // Drawn once. A tick, or a search that recycles the row, redraws only what reads the context.
+  const frame = useMemo(
+    () => (
+      <Card flush className="mt-2.5 flex-row">
+        <RowTick />
+        <Pressable
+          role="button"
+          onPress={() => onOpen(shownId.current)}
+          className="flex-1 justify-center gap-1 py-3.5 pr-8 active:opacity-60"
         >
-          {finding.title}
-        </Text>
-        <Text variant="small" tone="muted" numberOfLines={2}>
-          {`${text.page(finding.page)} · ${finding.documentName}`}
-        </Text>
-        {CHEVRON}
-      </Pressable>
-    </Card>
+          <RowText />
+          <View className="absolute inset-y-0 right-2.5 justify-center">
+            <Icon name="chevron-right" color={colors.outline} />
+          </View>
+        </Pressable>
+      </Card>
+    ),
+    [onOpen],
   );
+  return <RowContent value={{ finding, tick }}>{frame}</RowContent>;
 });
