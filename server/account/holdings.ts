@@ -1,6 +1,7 @@
 import { type Holdings, isUnfinished } from "@bidcheck/contract";
-import { and, count, eq, gt, isNull } from "drizzle-orm";
+import { and, count, eq } from "drizzle-orm";
 import type { CheckRow } from "../checks/tables";
+import { isStillHeld } from "../documents/records";
 import { documents } from "../documents/tables";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
@@ -30,11 +31,7 @@ export async function countHoldings(
     unfinishedChecks: owned.filter(({ status }) => isUnfinished(status)).length,
     documents: await db.$count(
       documents,
-      and(
-        isAnyOf(documents.checkId, ids),
-        isNull(documents.deletedAt),
-        gt(documents.deleteAfter, now),
-      ),
+      and(isAnyOf(documents.checkId, ids), isStillHeld(now)),
     ),
     ticks: ticked?.total ?? 0,
     retained: owned

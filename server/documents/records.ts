@@ -3,7 +3,7 @@ import {
   type RemovalReason,
   type UploadedDocument,
 } from "@bidcheck/contract";
-import { and, eq, gt, isNull } from "drizzle-orm";
+import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
 import { type Actor, found, visibleTo } from "../checks/access";
 import { checks } from "../checks/tables";
 import { unseal } from "../infra/crypto/cipher";
@@ -17,6 +17,11 @@ export function removalReasonOf(
   now: Date,
 ): RemovalReason | null {
   return row.removalReason ?? (row.deleteAfter <= now ? "retention" : null);
+}
+
+/** The files for which `removalReasonOf` is null. */
+export function isStillHeld(now: Date): SQL | undefined {
+  return and(isNull(documents.deletedAt), gt(documents.deleteAfter, now));
 }
 
 export function nameOf(key: Uint8Array, row: DocumentRow): string {
@@ -73,10 +78,6 @@ export async function countFilesOfRequest(
 ): Promise<number> {
   return await db.$count(
     documents,
-    and(
-      eq(documents.requestId, requestId),
-      isNull(documents.deletedAt),
-      gt(documents.deleteAfter, now),
-    ),
+    and(eq(documents.requestId, requestId), isStillHeld(now)),
   );
 }

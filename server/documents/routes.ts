@@ -62,12 +62,11 @@ export const documentRoutes: Routes = {
         },
       },
       async (request, reply) => {
-        const { bidder, params, headers } = request;
+        const { bidder, params } = request;
         const destination = {
           actor: bidder,
           checkId: params.id,
           requestId: params.rid,
-          idempotencyKey: headers["idempotency-key"],
         };
         return reply
           .code(201)
@@ -150,12 +149,11 @@ export const documentRoutes: Routes = {
         },
       },
       async (request, reply) => {
-        const { params, headers } = request;
+        const { params } = request;
         const destination = {
           actor: "provider" as const,
           checkId: params.id,
           requestId: null,
-          idempotencyKey: headers["idempotency-key"],
         };
         return reply
           .code(201)

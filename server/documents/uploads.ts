@@ -37,15 +37,15 @@ interface Destination {
   checkId: string;
   /** Null for a file that came with the order. */
   requestId: string | null;
-  idempotencyKey?: string;
 }
 
 export async function addDocument(
   context: Context,
   request: FastifyRequest,
-  { actor, checkId, requestId, idempotencyKey }: Destination,
+  { actor, checkId, requestId }: Destination,
 ): Promise<UploadedDocument> {
   const { db, keyring, checkKeys, now } = context;
+  const idempotencyKey = request.headers["idempotency-key"];
   const idempotencyHash = idempotencyKey
     ? keyring.hash("upload", `${requestId ?? checkId}:${idempotencyKey}`)
     : null;
