@@ -13,6 +13,7 @@ import {
   screenshot,
   see,
   shown,
+  storedFiles,
 } from "./support/page";
 import { publishReport, row, switchNamed, tickBox } from "./support/report";
 import { browserSuite } from "./support/suite";
@@ -51,17 +52,7 @@ const highlightInView = (page: Page) =>
     return document.elementFromPoint(x + width / 2, y + height / 2) === mark;
   });
 
-const savedPages = (page: Page) =>
-  page.evaluate(async () => {
-    const done = (request) =>
-      new Promise((resolve) => {
-        request.onsuccess = () => resolve(request.result);
-      });
-    const database = await done(indexedDB.open("pages"));
-    return done(
-      database.transaction("pictures").objectStore("pictures").count(),
-    );
-  });
+const savedPages = async (page: Page) => (await storedFiles(page)).pages ?? 0;
 
 test("on the samples: open a report, read a finding, see it on the page, tick it", async () => {
   const { url, providerToken } = suite.server;
