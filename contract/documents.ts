@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { idSchema, instantSchema } from "./common";
-import { removalReasonSchema } from "./errors";
+import { type RemovalReason, removalReasonSchema } from "./errors";
 
 export const PDF_TYPE = "application/pdf";
 
@@ -55,3 +55,12 @@ export const documentSchema = z.object({
   removalReason: removalReasonSchema.nullable(),
 });
 export type UploadedDocument = z.infer<typeof documentSchema>;
+
+/** Why a file is gone, or null. One past its date counts as gone, also offline and before the daily job. */
+export function removalReasonOf(
+  file: { removalReason: RemovalReason | null; deleteAfter: Date | string },
+  now: Date | number,
+): RemovalReason | null {
+  const expired = new Date(file.deleteAfter) <= now;
+  return file.removalReason ?? (expired ? "retention" : null);
+}

@@ -1,6 +1,8 @@
 export * from "./account";
 export * from "./auth";
+export * from "./categories";
 export * from "./checks";
+export { default as colors } from "./colors.json";
 export * from "./common";
 export * from "./deadline";
 export * from "./documents";
@@ -9,5 +11,6 @@ export * from "./errors";
 export * from "./fold";
 export * from "./limits";
 export * from "./notifications";
+export * from "./received";
 export * from "./reports";
 export * from "./status";

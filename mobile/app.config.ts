@@ -1,5 +1,5 @@
+import colors from "@bidcheck/contract/colors.json";
 import type { ExpoConfig } from "expo/config";
-import colors from "./constants/colors.json";
 import { version } from "./package.json";
 
 const NAME = "Bid Checker";

@@ -23,7 +23,7 @@ module.exports = {
     spacing: inPixels(defaultTheme.spacing),
     borderRadius: inPixels(defaultTheme.borderRadius),
     extend: {
-      colors: require("./constants/colors.json"),
+      colors: require("@bidcheck/contract/colors.json"),
       maxWidth: { column: "680px", form: "440px" },
       fontFamily: {
         regular: ["Inter_400Regular"],

@@ -1,5 +1,5 @@
+import colors from "@bidcheck/contract/colors.json";
 import sharp, { type Sharp } from "sharp";
-import colors from "@/constants/colors.json";
 import { MARK } from "@/constants/mark";
 
 function draw(page: string, ink: string, margin: number): Sharp {

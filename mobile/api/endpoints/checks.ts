@@ -1,8 +1,8 @@
 import {
   type Check,
   type CheckDetail,
-  checkDetailSchema,
   checkListSchema,
+  receivedCheckDetailSchema,
 } from "@bidcheck/contract";
 import { call, json } from "@/api/client";
 
@@ -11,5 +11,8 @@ export const checksApi = {
     (await call("checks", json(checkListSchema))).checks,
 
   detail: (checkId: string): Promise<CheckDetail> =>
-    call(`checks/${encodeURIComponent(checkId)}`, json(checkDetailSchema)),
+    call(
+      `checks/${encodeURIComponent(checkId)}`,
+      json(receivedCheckDetailSchema),
+    ),
 };

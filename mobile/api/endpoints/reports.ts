@@ -1,6 +1,6 @@
 import {
   type Report,
-  reportSchema,
+  receivedReportSchema,
   type Tick,
   tickAnswerSchema,
 } from "@bidcheck/contract";
@@ -22,7 +22,7 @@ export const reportsApi = {
         known && response.status === 304
           ? known
           : {
-              ...(await json(reportSchema)(response)),
+              ...(await json(receivedReportSchema)(response)),
               etag: response.headers.get("etag") ?? undefined,
             },
       { headers: known?.etag ? { "If-None-Match": known.etag } : {} },

@@ -1,3 +1,4 @@
+import { CATEGORIES } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
 
 export const checks = {
@@ -39,9 +40,9 @@ export const checks = {
 
   summary: "Report",
   counts: {
-    countRejection: "Rejection risks",
-    countToCheck: "To check",
-    countInOrder: "In order",
+    countRejection: CATEGORIES.rejection_risk.name,
+    countToCheck: CATEGORIES.to_check.name,
+    countInOrder: CATEGORIES.in_order.name,
   },
   openReport: "Open report",
 

@@ -1,4 +1,4 @@
-import type { Tick } from "@bidcheck/contract";
+import { CATEGORIES, type Tick } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
 
 const PLACES = { app: "in the app", web: "on the web" };
@@ -13,20 +13,20 @@ export const report = {
   title: "Report",
   categories: {
     rejection_risk: {
-      tab: "Rejection risks",
-      one: "Rejection risk",
+      tab: CATEGORIES.rejection_risk.name,
+      one: CATEGORIES.rejection_risk.nameOfOne,
       empty: "No rejection risks in this report",
-      emptyHint: "Go through “To check” before you submit.",
+      emptyHint: `Go through “${CATEGORIES.to_check.name}” before you submit.`,
     },
     to_check: {
-      tab: "To check",
-      one: "To check",
+      tab: CATEGORIES.to_check.name,
+      one: CATEGORIES.to_check.nameOfOne,
       empty: "Nothing to check",
       emptyHint: "The reviewer left no open points for you to confirm.",
     },
     in_order: {
-      tab: "In order",
-      one: "In order",
+      tab: CATEGORIES.in_order.name,
+      one: CATEGORIES.in_order.nameOfOne,
       empty: "Nothing listed as in order",
       emptyHint: "This report holds only what needs your attention.",
     },
