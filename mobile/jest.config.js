@@ -9,7 +9,10 @@ module.exports = {
   moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/$1" },
   modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/ios/"],
   transformIgnorePatterns: [
-    untransformed.replace("(?!(", "(?!(ky|nativewind|@shopify/flash-list|"),
+    untransformed.replace(
+      "(?!(",
+      "(?!(ky|p-limit|yocto-queue|nativewind|@shopify/flash-list|",
+    ),
     ...alsoIgnored,
   ],
   setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],

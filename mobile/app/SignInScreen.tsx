@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Text } from "@/components/common/Text";
 import { Backdrop } from "@/components/sign-in/Backdrop";
 import { EmailForm } from "@/components/sign-in/EmailForm";
-import { FarewellBanner } from "@/components/sign-in/FarewellBanner";
+import { SessionEndBanner } from "@/components/sign-in/SessionEndBanner";
 import { Welcome } from "@/components/sign-in/Welcome";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
@@ -12,20 +12,20 @@ import { useSession } from "@/hooks/useSession";
 export function SignInScreen({
   navigation,
 }: ScreenProps<"SignIn">): ReactElement {
-  const { email, farewell } = useSession();
+  const { email, ended } = useSession();
   return (
     <Backdrop keyboardGap={220}>
       {/* Not centred: the field would move under the finger as messages come and go. */}
       <View className="grow gap-4 pt-8 pb-4">
         <Welcome />
-        {farewell && (
+        {ended && (
           <View className="rounded-2xl bg-paper">
-            <FarewellBanner farewell={farewell} />
+            <SessionEndBanner ended={ended} />
           </View>
         )}
         <EmailForm
           initialEmail={email}
-          onCodeAwaited={() => navigation.navigate("CodeEntry")}
+          onCodeExpected={() => navigation.navigate("CodeEntry")}
         />
       </View>
       <Text variant="caption" tone="muted" className="px-4 text-center">

@@ -17,12 +17,12 @@ import { OfflineBanner } from "./OfflineBanner";
 
 interface Props {
   initialEmail: string;
-  onCodeAwaited: () => void;
+  onCodeExpected: () => void;
 }
 
 export function EmailForm({
   initialEmail,
-  onCodeAwaited,
+  onCodeExpected,
 }: Props): ReactElement {
   const text = strings.signIn;
   const online = useOnline();
@@ -33,7 +33,7 @@ export function EmailForm({
   const { field, fieldState } = useController({ control, name: "email" });
   const sending = useMutation({
     mutationFn: sendCode,
-    onSuccess: onCodeAwaited,
+    onSuccess: onCodeExpected,
     onError: haptics.failure,
   });
 
@@ -77,7 +77,7 @@ export function EmailForm({
               ? {
                   label: text.haveCode,
                   onPress: () =>
-                    bringOwnCode(sending.variables).then(onCodeAwaited),
+                    bringOwnCode(sending.variables).then(onCodeExpected),
                 }
               : undefined
           }

@@ -4,10 +4,10 @@ import { hasCode, isTransient } from "@/api/errors";
 import { onReconnect } from "@/services/signals";
 import { resendWaitSeconds } from "./codeTiming";
 import {
-  awaitCode,
   beginSession,
   currentSession,
   endSession,
+  rememberCode,
 } from "./lifecycle";
 
 const SIGN_OUT_RETRY_MS = 15_000;
@@ -18,12 +18,12 @@ export async function sendCode(email: string): Promise<void> {
   const earlier = before.email === email ? before.code : undefined;
   if (earlier && resendWaitSeconds(earlier, Date.now()) > 0) return;
   await authApi.sendCode(email);
-  await awaitCode(email, { sentAt: Date.now(), resent: Boolean(earlier) });
+  await rememberCode(email, { sentAt: Date.now(), resent: Boolean(earlier) });
 }
 
 /** Goes on without a new mail, for a user who may not ask for another but holds a valid code. */
 export function bringOwnCode(email: string): Promise<void> {
-  return awaitCode(email, { sentAt: null, resent: true });
+  return rememberCode(email, { sentAt: null, resent: true });
 }
 
 export async function verifyCode(email: string, code: string): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Tokens } from "@bidcheck/contract";
+import pLimit from "p-limit";
 import { type Credentials, setCredentials } from "@/api/authorized";
 import { authApi } from "@/api/endpoints/auth";
 import { hasCode } from "@/api/errors";
@@ -6,7 +7,7 @@ import { vault } from "@/lib/storage/vault";
 import { loadLocalData, wipeLocalData } from "@/services/localData";
 import type { WipeReason } from "@/services/localData/types";
 import { onForeground } from "@/services/signals";
-import { type Farewell, sessionStore } from "./state";
+import { type SessionEnd, sessionStore } from "./state";
 import {
   NO_SESSION,
   readSession,
@@ -18,17 +19,11 @@ let session = NO_SESSION;
 let credentials: Credentials | undefined;
 /** The vault refused the last write, so memory is ahead of it. */
 let unsaved = false;
-let lastChange: Promise<unknown> = Promise.resolve();
+/** So that a sign-in never overlaps the wipe before it. */
+const oneAtATime = pLimit(1);
 
 export function currentSession(): StoredSession {
   return session;
-}
-
-/** Changes run one after another, so that a sign-in never overlaps the wipe before it. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(change);
-  lastChange = done.catch(() => {});
-  return done;
 }
 
 async function save(next: StoredSession): Promise<void> {
@@ -39,10 +34,10 @@ async function save(next: StoredSession): Promise<void> {
   );
 }
 
-function show(farewell?: Farewell): void {
+function show(ended?: SessionEnd): void {
   const { email, code, tokens } = session;
   const phase = tokens ? "signedIn" : "signedOut";
-  sessionStore.setState({ phase, email, code, farewell }, true);
+  sessionStore.setState({ phase, email, code, ended }, true);
 }
 
 function disconnect(): void {
@@ -55,11 +50,11 @@ async function open(email: string, first: Tokens): Promise<void> {
   const tokens = (): Tokens => (credentials === own && session.tokens) || first;
 
   const renew = async (refused: string): Promise<void> => {
-    await catchUp();
+    await followVault();
     if (credentials !== own || tokens().accessToken !== refused) return;
     try {
       const renewed = await authApi.refresh(tokens().refreshToken);
-      await inTurn(async () => {
+      await oneAtATime(async () => {
         if (credentials === own) await save({ email, tokens: renewed });
       });
     } catch (error) {
@@ -93,10 +88,10 @@ async function open(email: string, first: Tokens): Promise<void> {
 }
 
 /** Follows what the vault holds: at launch, once it is unlocked, and after another tab changed it. */
-export function catchUp(): Promise<void> {
-  return inTurn(async () => {
+export function followVault(): Promise<void> {
+  return oneAtATime(async () => {
     if (unsaved) return save(session);
-    const { phase, farewell } = sessionStore.getState();
+    const { phase, ended } = sessionStore.getState();
     const launching = phase === "starting" || phase === "locked";
     const stored = await readSession().catch(() => undefined);
     if (!stored) {
@@ -117,36 +112,36 @@ export function catchUp(): Promise<void> {
     }
     // A tab that is already at Sign-in keeps the address that it is working on.
     if (!launching && !before.tokens) {
-      session = { ...before, awaited: stored.awaited };
+      session = { ...before, expiredEmail: stored.expiredEmail };
       return;
     }
-    show(stored.awaited ? { reason: "expiry" } : farewell);
-    await wipeLocalData(stored.awaited ? "expiry" : "sign-out");
+    show(stored.expiredEmail ? { reason: "expiry" } : ended);
+    await wipeLocalData(stored.expiredEmail ? "expiry" : "sign-out");
   });
 }
 
 export function restoreSession(): Promise<void> {
-  vault.watch(catchUp);
-  onForeground(catchUp);
-  return catchUp();
+  vault.watch(followVault);
+  onForeground(followVault);
+  return followVault();
 }
 
 /** Remembers the address and its code, so that Code entry survives a restart. */
-export function awaitCode(
+export function rememberCode(
   email: string,
   code: StoredSession["code"],
 ): Promise<void> {
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     if (session.tokens) return;
-    await save({ email, code, awaited: session.awaited });
+    await save({ email, code, expiredEmail: session.expiredEmail });
     show();
   });
 }
 
 export function beginSession(email: string, tokens: Tokens): Promise<void> {
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     if (session.tokens) return;
-    if (session.awaited !== email) await wipeLocalData("sign-out");
+    if (session.expiredEmail !== email) await wipeLocalData("sign-out");
     await save({ email, tokens });
     await open(email, tokens);
   });
@@ -155,14 +150,16 @@ export function beginSession(email: string, tokens: Tokens): Promise<void> {
 /** Ends the session on this device. The vault goes first: a launch that finds it empty wipes again. */
 export function endSession(
   reason: WipeReason,
-  farewell?: Farewell,
+  ended?: SessionEnd,
 ): Promise<void> {
   disconnect();
-  return inTurn(async () => {
+  return oneAtATime(async () => {
     disconnect();
     const { email } = session;
-    await save(reason === "expiry" ? { email, awaited: email } : NO_SESSION);
-    show(farewell);
+    await save(
+      reason === "expiry" ? { email, expiredEmail: email } : NO_SESSION,
+    );
+    show(ended);
     await wipeLocalData(reason);
   });
 }

@@ -6,7 +6,6 @@ const server = standInSuite();
 const stored = () => JSON.parse(phone.keychain.get("session"));
 const refreshes = () =>
   phone.requests.filter((request) => request === "POST /auth/refresh").length;
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 async function start() {
   const app = await startServices();
@@ -82,7 +81,8 @@ test.each([
     const before = [new Map(phone.storage), new Map(phone.keychain)];
     intercept("/auth/refresh", answer);
     await expect(me()).rejects.toBeDefined();
-    await pause(50);
+    // Waits its turn behind any change of the session that the failure started.
+    await require("./lifecycle").followVault();
     expect(phase()).toBe("signedIn");
     expect([phone.storage, phone.keychain]).toEqual(before);
 
@@ -132,7 +132,7 @@ test("a rejected refresh keeps only the address, across a restart too", async ()
   expect((await start()).sessionStore.getState()).toMatchObject({
     phase: "signedOut",
     email,
-    farewell: { reason: "expiry" },
+    ended: { reason: "expiry" },
   });
 });
 
@@ -140,7 +140,7 @@ test("nothing of one user reaches the next, with a call in flight and a cache wr
   const app = await startStale();
   const [check] = await app.loadList();
   const held = holdAnswer("/checks");
-  app.loadList().catch(() => {});
+  const inFlight = app.loadList().catch(() => {});
   await until(() => held.release);
   app.queryClient.setQueryData(
     ["checks"],
@@ -153,13 +153,15 @@ test("nothing of one user reaches the next, with a call in flight and a cache wr
   await app.verifyCode(next, "123456");
   held.release();
 
-  for (const wait of [0, 2_000]) {
-    await pause(wait);
-    const everything = JSON.stringify([...phone.storage, ...phone.keychain]);
-    expect(everything).not.toContain(check.id);
-    expect(everything).not.toContain(app.email);
-    expect(app.queryClient.getQueryData(["checks"])).toBeUndefined();
-  }
+  await inFlight;
+  expect(app.queryClient.getQueryData(["checks"])).toBeUndefined();
+
+  // The next user's first write comes after any that was waiting.
+  await app.loadList();
+  await until(() => phone.storage.has('cache:at:["checks"]'));
+  const everything = JSON.stringify([...phone.storage, ...phone.keychain]);
+  expect(everything).not.toContain(check.id);
+  expect(everything).not.toContain(app.email);
 });
 
 test("signing out offline wipes at once, and ends the session when the network is back", async () => {
@@ -204,7 +206,7 @@ test("deletion leaves storage and the Keychain empty, and keeps the receipt in m
   expect(sessionStore.getState()).toMatchObject({
     phase: "signedOut",
     email: "",
-    farewell: { reason: "deletion", receipt: { deleted: { checks: 1 } } },
+    ended: { reason: "deletion", receipt: { deleted: { checks: 1 } } },
   });
 });
 
@@ -215,6 +217,6 @@ test("a phone whose access token has lapsed learns of a deletion from the refres
   await until(() => phone.keychain.size + phone.storage.size === 0);
   expect(sessionStore.getState()).toMatchObject({
     email: "",
-    farewell: { reason: "deletion" },
+    ended: { reason: "deletion" },
   });
 });

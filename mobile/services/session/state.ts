@@ -9,7 +9,7 @@ export interface PendingCode {
 }
 
 /** Why the user is looking at Sign-in, when it was not their own Sign out. */
-export type Farewell =
+export type SessionEnd =
   { reason: "expiry" } | { reason: "deletion"; receipt?: DeletionReceipt };
 
 export interface SessionState {
@@ -17,7 +17,7 @@ export interface SessionState {
   /** The signed-in address, or the one to fill in. */
   email: string;
   code?: PendingCode;
-  farewell?: Farewell;
+  ended?: SessionEnd;
 }
 
 /** What screens and other services may know of the session. Tokens are not in it. */

@@ -10,19 +10,29 @@ const storedSessionSchema = z.object({
   code: z
     .object({ sentAt: z.number().nullable(), resent: z.boolean() })
     .optional(),
-  /** The address whose session expired here. Its unsent ticks wait for it and for no other. */
+  /** The stored name of `expiredEmail`. */
   awaited: z.string().optional(),
 });
-export type StoredSession = z.infer<typeof storedSessionSchema>;
+
+export interface StoredSession
+  extends Omit<z.infer<typeof storedSessionSchema>, "awaited"> {
+  /** The address whose session expired here. Its unsent ticks wait for it and for no other. */
+  expiredEmail?: string;
+}
 
 export const NO_SESSION: StoredSession = { email: "" };
 
 export async function readSession(): Promise<StoredSession> {
-  return parseStored(storedSessionSchema, await vault.read()) ?? NO_SESSION;
+  const stored = parseStored(storedSessionSchema, await vault.read());
+  if (!stored) return NO_SESSION;
+  const { awaited: expiredEmail, ...session } = stored;
+  return { ...session, expiredEmail };
 }
 
-export function writeSession(session: StoredSession): Promise<void> {
-  return session.email
-    ? withRoom(() => vault.write(JSON.stringify(session)))
-    : vault.clear();
+export function writeSession({
+  expiredEmail,
+  ...session
+}: StoredSession): Promise<void> {
+  const stored = JSON.stringify({ ...session, awaited: expiredEmail });
+  return session.email ? withRoom(() => vault.write(stored)) : vault.clear();
 }

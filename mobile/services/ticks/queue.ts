@@ -7,7 +7,7 @@ import {
   type ServerTime,
   settleStamp,
 } from "./change";
-import { createLedger, type TickStorage } from "./ledger";
+import { createChangeStore, type TickStorage } from "./changeStore";
 import { savedTick } from "./overlay";
 
 const AT_ONCE = 4;
@@ -47,7 +47,7 @@ export interface TickQueue {
 
 export function createTickQueue(parts: QueueParts): TickQueue {
   const { transport, clock } = parts;
-  const ledger = createLedger(parts.storage);
+  const store = createChangeStore(parts.storage);
   /** When each finding's send last failed, in turns: one that always fails must not starve the rest. */
   const failedAt = new Map<string, number>();
   let turn = 0;
@@ -60,33 +60,33 @@ export function createTickQueue(parts: QueueParts): TickQueue {
   async function deliver(queued: Change, server: ServerTime): Promise<void> {
     const { findingId, id } = queued;
     if (queued.stamp === undefined) {
-      await ledger.amend({ ...queued, stamp: settleStamp(queued, server) });
+      await store.amend({ ...queued, stamp: settleStamp(queued, server) });
     }
-    const change = ledger.changes.getState().get(findingId);
+    const change = store.changes.getState().get(findingId);
     if (change?.id !== id || change.stamp === undefined) return;
 
     const { fixed, stamp } = change;
     const updatedAt = new Date(stamp).toISOString();
     const answer = await transport.send(findingId, { fixed, updatedAt });
-    if (!ledger.isCurrent(change)) return;
+    if (!store.isCurrent(change)) return;
     if (answer === "gone") {
-      await ledger.remove((other) => other.id === id);
+      await store.remove((other) => other.id === id);
       return parts.onOutdated(change.checkId);
     }
     // It lost only because the server's clock has not reached the stamp yet, so it stays pending.
     if (answer.fixed !== fixed && Date.parse(answer.updatedAt) < stamp) return;
-    await ledger.amend({ ...change, answer });
-    if (ledger.isCurrent(change)) parts.onAnswer(change, answer);
+    await store.amend({ ...change, answer });
+    if (store.isCurrent(change)) parts.onAnswer(change, answer);
   }
 
   async function sendPending(): Promise<void> {
-    const finished = await ledger.reload();
+    const finished = await store.reload();
     for (const checkId of new Set(finished.map((change) => change.checkId))) {
       parts.onOutdated(checkId);
     }
     const rank = ({ findingId }: Change): number =>
       failedAt.get(findingId) ?? 0;
-    const batch = pendingIn(ledger.changes.getState()).sort(
+    const batch = pendingIn(store.changes.getState()).sort(
       (a, b) => rank(a) - rank(b),
     );
     if (batch.length === 0) return;
@@ -112,7 +112,7 @@ export function createTickQueue(parts: QueueParts): TickQueue {
       await sendPending().catch(() => {});
     } while (wanted && isOpen);
     running = undefined;
-    if (isOpen && pendingIn(ledger.changes.getState()).length > 0) {
+    if (isOpen && pendingIn(store.changes.getState()).length > 0) {
       cancelRetry = clock.later(flush, retryMs);
       retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
     } else retryMs = FIRST_RETRY_MS;
@@ -127,20 +127,20 @@ export function createTickQueue(parts: QueueParts): TickQueue {
   }
 
   return {
-    changes: ledger.changes,
+    changes: store.changes,
     flush,
-    remove: ledger.remove,
+    remove: store.remove,
 
     async open() {
       isOpen = true;
-      await ledger.reload().finally(() => void flush());
+      await store.reload().finally(() => void flush());
     },
 
     async set(checkId, finding, fixed) {
       if (!isOpen) return false;
-      const before = ledger.changes.getState().get(finding.id);
+      const before = store.changes.getState().get(finding.id);
       const seen = savedTick(finding, before);
-      const stored = ledger.add({
+      const stored = store.add({
         id: Math.random().toString(36).slice(2),
         checkId,
         findingId: finding.id,
@@ -159,7 +159,7 @@ export function createTickQueue(parts: QueueParts): TickQueue {
       isOpen = false;
       cancelRetry?.();
       failedAt.clear();
-      return ledger.wipe(({ answer }) => keepPending && !answer);
+      return store.wipe(({ answer }) => keepPending && !answer);
     },
   };
 }

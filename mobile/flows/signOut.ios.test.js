@@ -49,7 +49,7 @@ async function expire() {
   });
   phone.online = true;
   const { sessionStore } = await startServices();
-  await until(() => sessionStore.getState().farewell);
+  await until(() => sessionStore.getState().ended);
 }
 
 test("Sign out warns about an unsent tick, and wipes it only when told to go on", async () => {

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
 import { strings } from "@/constants/strings";
-import type { Farewell } from "@/services/session/state";
+import type { SessionEnd } from "@/services/session/state";
 
-export function FarewellBanner({
-  farewell,
+export function SessionEndBanner({
+  ended,
 }: {
-  farewell: Farewell;
+  ended: SessionEnd;
 }): ReactElement {
   const text = strings.signIn;
-  return farewell.reason === "expiry" ? (
+  return ended.reason === "expiry" ? (
     <Banner
       announce
       icon="lock"
@@ -24,9 +24,7 @@ export function FarewellBanner({
       tone="done"
       title={text.deleted}
       message={
-        farewell.receipt
-          ? text.deletedSummary(farewell.receipt)
-          : text.deletedUnseen
+        ended.receipt ? text.deletedSummary(ended.receipt) : text.deletedUnseen
       }
     />
   );

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { parseStored } from "@/utils/parseStored";
 import { type Change, type Changes, changeSchema } from "./change";
@@ -11,7 +12,7 @@ export interface TickStorage {
   remove(...keys: string[]): Promise<void>;
 }
 
-export interface Ledger {
+export interface ChangeStore {
   changes: StoreApi<Changes>;
   isCurrent(change: Change): boolean;
   /** Shows the change at once, then stores it. False when storage refuses it. */
@@ -26,17 +27,11 @@ export interface Ledger {
 }
 
 /** The changes in memory and in storage, one key for each finding. Browser tabs share the storage. */
-export function createLedger(storage: TickStorage): Ledger {
+export function createChangeStore(storage: TickStorage): ChangeStore {
   const changes = createStore<Changes>(() => new Map());
   /** Findings for which memory is ahead of storage. */
   const unsaved = new Set<string>();
-  let lastStep: Promise<unknown> = Promise.resolve();
-
-  function inTurn<T>(step: () => Promise<T>): Promise<T> {
-    const done = lastStep.then(step);
-    lastStep = done.catch(() => {});
-    return done;
-  }
+  const oneAtATime = pLimit(1);
 
   function edit(apply: (draft: Map<string, Change>) => void): void {
     const draft = new Map(changes.getState());
@@ -73,11 +68,11 @@ export function createLedger(storage: TickStorage): Ledger {
     add(change) {
       unsaved.add(change.findingId);
       edit((draft) => draft.set(change.findingId, change));
-      return inTurn(async () => !isCurrent(change) || write(change));
+      return oneAtATime(async () => !isCurrent(change) || write(change));
     },
 
     amend: (change) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         const stored = await storedFor(change);
         if (!isCurrent(change)) return;
         const { findingId } = change;
@@ -92,7 +87,7 @@ export function createLedger(storage: TickStorage): Ledger {
       }),
 
     remove: (matches) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         const leaving = [...changes.getState().values()].filter(matches);
         if (leaving.length === 0) return;
         edit((draft) => {
@@ -107,7 +102,7 @@ export function createLedger(storage: TickStorage): Ledger {
       }),
 
     reload: () =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         const next = new Map<string, Change>();
         for (const [key, value] of await storage.entries(PREFIX)) {
           // One that is unchanged keeps its identity, so its row is not drawn again.
@@ -127,7 +122,7 @@ export function createLedger(storage: TickStorage): Ledger {
       }),
 
     wipe: (keep) =>
-      inTurn(async () => {
+      oneAtATime(async () => {
         changes.setState(new Map(), true);
         unsaved.clear();
         const leaving = (await storage.entries(PREFIX)).filter(([, value]) => {
