@@ -1,7 +1,7 @@
 import type { Page } from "playwright-core";
 import sharp from "sharp";
 import { expect, test } from "vitest";
-import { createProviderClient } from "../server/infra/providerClient";
+import { createProviderClient } from "../server/provider-client/providerClient";
 import { writeBidPdf } from "../server/samples/bidPdf";
 import { loadSamples, SAMPLE_EMAIL } from "../server/samples/load";
 import {

@@ -1,7 +1,7 @@
 import { fileURLToPath } from "node:url";
 import { chromium } from "playwright-core";
 import sharp from "sharp";
-import { createProviderClient } from "../server/infra/providerClient";
+import { createProviderClient } from "../server/provider-client/providerClient";
 import { loadSamples, SAMPLE_EMAIL } from "../server/samples/load";
 import { startTestServer } from "../server/testing/harness";
 import { findBrowser } from "./support/findBrowser.js";

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
-import { drawPdf } from "../server/infra/pdf/testing/fixtures";
+import { drawPdf } from "../server/reading/testing/fixtures";
 import { fileForm, ok } from "../server/testing/client";
 import { savedPdfs } from "./support/files";
 import {

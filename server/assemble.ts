@@ -1,4 +1,5 @@
 import type { AddressInfo } from "node:net";
+import { hasOwner } from "./checks/access";
 import { jobHandlers } from "./housekeeping";
 import { buildRouter } from "./http";
 import type { Context, Parts } from "./infra/context";
@@ -8,7 +9,7 @@ import { OperatorError } from "./infra/errors";
 import type { Router } from "./infra/http/routes";
 import { prepareInstallation } from "./infra/installation";
 import { createJobs } from "./infra/jobs";
-import { createPdfWorkshop } from "./infra/pdf/workshop";
+import { createWorkerPool } from "./infra/workers/pool";
 
 export interface RunningServer {
   /** Where this machine reaches it. */
@@ -26,15 +27,17 @@ export function createContext({ masterKey, ...parts }: Parts): Context {
     ...parts,
     db: parts.database.db,
     keyring,
-    checkKeys: createCheckKeys(parts.objects, keyring),
+    checkKeys: createCheckKeys(parts, keyring, (checkId) =>
+      hasOwner(parts.database.db, checkId),
+    ),
     jobs: createJobs(parts.database, parts.log),
-    pdf: createPdfWorkshop(),
+    workers: createWorkerPool(),
   };
 }
 
 export async function closeContext({
   jobs,
-  pdf,
+  workers,
   push,
   mailer,
   objects,
@@ -42,7 +45,7 @@ export async function closeContext({
 }: Context): Promise<void> {
   await jobs.stop();
   await Promise.all([
-    pdf.close(),
+    workers.close(),
     push?.close(),
     mailer.close?.(),
     objects.close?.(),

@@ -20,7 +20,6 @@ import * as z from "zod";
 import { accountRoutes } from "./account/routes";
 import { bidderGuard, providerGuard } from "./auth/guards";
 import { authRoutes } from "./auth/routes";
-import { checkRoutes } from "./checks/routes";
 import { documentRoutes } from "./documents/routes";
 import type { Context } from "./infra/context";
 import { notFound } from "./infra/errors";
@@ -31,6 +30,7 @@ import { serveWebApp } from "./infra/http/webApp";
 import { MINUTE_MS } from "./infra/time";
 import { VERSION } from "./infra/version";
 import { notificationRoutes } from "./notifications/routes";
+import { orderRoutes } from "./orders/routes";
 import { reportRoutes } from "./reports/routes";
 
 const serviceRoutes: Routes = {
@@ -72,7 +72,7 @@ const FEATURES = [
   serviceRoutes,
   authRoutes,
   accountRoutes,
-  checkRoutes,
+  orderRoutes,
   documentRoutes,
   reportRoutes,
   notificationRoutes,

@@ -1,4 +1,5 @@
 import { and, inArray, isNull, lte } from "drizzle-orm";
+import { recordDeletions } from "../checks/deletionRecord";
 import { type CheckRow, checks, documentRequests } from "../checks/tables";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";
@@ -8,7 +9,6 @@ import { isAnyOf } from "../infra/database/sql";
 import { queueRemoval } from "../infra/objects/removals";
 import { notificationEvents } from "../notifications/tables";
 import { findings, reports } from "../reports/tables";
-import { recordDeletions } from "./deletionRecord";
 import { isRetained } from "./holdings";
 
 /** Removes checks that are locked in `tx`, down to the bare record where the law asks for one. */

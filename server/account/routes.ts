@@ -8,10 +8,10 @@ import { deletionListSchema } from "@bidcheck/contract/provider";
 import { and, asc, eq, ne } from "drizzle-orm";
 import { users } from "../auth/tables";
 import { visibleTo } from "../checks/access";
+import { listDeletions } from "../checks/deletionRecord";
 import { checks } from "../checks/tables";
 import { afterQuery, type Bidder, type Routes } from "../infra/http/routes";
 import { deleteAccount } from "./deleteAccount";
-import { listDeletions } from "./deletionRecord";
 import { countHoldings } from "./holdings";
 
 export const accountRoutes: Routes = {

@@ -1,7 +1,6 @@
 import { existsSync } from "node:fs";
 import { getTableName, sql } from "drizzle-orm";
-import { deletions } from "../account/tables";
-import { checks } from "../checks/tables";
+import { checks, deletions } from "../checks/tables";
 import { listTables, schemaOfDatabase } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";
 import { OperatorError } from "../infra/errors";

@@ -8,9 +8,7 @@ import {
   or,
   sql,
 } from "drizzle-orm";
-import { recordDeletions } from "../account/deletionRecord";
 import { eraseChecks } from "../account/erasure";
-import { deletions } from "../account/tables";
 import {
   networkAllowances,
   sessions,
@@ -18,7 +16,8 @@ import {
   tokens,
   users,
 } from "../auth/tables";
-import { checks } from "../checks/tables";
+import { recordDeletions } from "../checks/deletionRecord";
+import { checks, deletions } from "../checks/tables";
 import { removeDocuments } from "../documents/removal";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";

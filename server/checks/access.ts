@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 import type { Queries } from "../infra/database/database";
 import { ApiError, notFound } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
@@ -44,6 +44,12 @@ export async function lockCheck(
       .where(and(eq(checks.id, id), visibleTo(actor)))
       .for("update"),
   );
+}
+
+/** False once its owner has deleted it, also where a record is kept by law. */
+export async function hasOwner(db: Queries, id: string): Promise<boolean> {
+  const owned = and(eq(checks.id, id), isNotNull(checks.emailHash));
+  return (await db.$count(checks, owned)) > 0;
 }
 
 export function requireLinked(check: CheckRow): CheckRow {

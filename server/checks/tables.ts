@@ -64,3 +64,13 @@ export const documentRequests = pgTable(
   (table) => [index().on(table.checkId)],
 );
 export type RequestRow = typeof documentRequests.$inferSelect;
+
+/** What owners have deleted. Ids and hashes only, kept for good. */
+export const deletions = pgTable("deletions", {
+  position: bigserial({ mode: "number" }).primaryKey(),
+  id: uuid().notNull().unique(),
+  kind: text().$type<"check" | "document">().notNull(),
+  checkId: uuid().notNull(),
+  orderHash: text().unique(),
+  deletedAt: instant().notNull(),
+});

@@ -3,11 +3,11 @@ import { checkStatusSchema, idSchema } from "@bidcheck/contract";
 import { type Command, InvalidArgumentError, Option } from "commander";
 import { readSecret } from "../infra/dataFolder";
 import { ApiError, OperatorError } from "../infra/errors";
+import { readSettings } from "../infra/settings";
 import {
   createProviderClient,
   type ProviderClient,
-} from "../infra/providerClient";
-import { readSettings } from "../infra/settings";
+} from "../provider-client/providerClient";
 import {
   CONNECTION_HELP,
   CORRECTION_HELP,

@@ -15,6 +15,7 @@ import { createEncryptor } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError, unavailable } from "../infra/errors";
 import { withNewObject } from "../infra/objects/removals";
+import { readingIn } from "../reading/reading";
 import { openStoredFile, type StoredFile } from "./storedFile";
 import {
   readUploadForm,
@@ -58,8 +59,8 @@ async function countPages(
   if (file.mimeType !== PDF_TYPE)
     return file.mimeType.startsWith("image/") ? 1 : 0;
   const pageCount = await countingTurn(async () =>
-    context.pdf
-      .countPages(await openStoredFile(context, file))
+    readingIn(context.workers)
+      .countPages(await openStoredFile(context, file), file.mimeType)
       .catch((error: unknown) => {
         throw error instanceof ApiError ? error : unavailable(error);
       }),

@@ -1,7 +1,7 @@
 import type { RemovalReason } from "@bidcheck/contract";
 import { and, eq, inArray, isNull, lte, type SQL } from "drizzle-orm";
-import { recordDeletions } from "../account/deletionRecord";
 import { lockCheck } from "../checks/access";
+import { recordDeletions } from "../checks/deletionRecord";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import type { Bidder } from "../infra/http/routes";

@@ -11,9 +11,10 @@ import {
   noContent,
   type Routes,
 } from "../infra/http/routes";
+import { readingIn } from "../reading/reading";
 import { findDocument, nameOf, requirePresent } from "./records";
 import { deleteOwnDocument } from "./removal";
-import { openStoredFile, sendDownload, withWholeFile } from "./storedFile";
+import { openDocument, sendDownload, withWholeFile } from "./storedFile";
 import { UPLOAD_DESCRIPTION } from "./uploadForm";
 import { addDocument, completeRequest } from "./uploads";
 
@@ -44,7 +45,7 @@ async function download(
   const fileName = nameOf(await context.checkKeys.get(row.checkId), row);
   return sendDownload(
     reply,
-    await openStoredFile(context, row),
+    await openDocument(context, row),
     row.mimeType,
     fileName,
   );
@@ -111,7 +112,7 @@ export const documentRoutes: Routes = {
         const picture =
           params.n <= row.pageCount &&
           (await withWholeFile(context, row, (whole) =>
-            context.pdf.renderPage(whole, params.n),
+            readingIn(context.workers).drawPage(whole, params.n),
           ));
         if (!picture)
           throw new ApiError(

@@ -4,7 +4,11 @@ import type { FastifyReply } from "fastify";
 import pLimit from "p-limit";
 import type { Context } from "../infra/context";
 import { createDecryptor } from "../infra/crypto/cipher";
-import { notFound, unavailable } from "../infra/errors";
+import { unavailable } from "../infra/errors";
+import { openObject } from "../infra/objects/openObject";
+import type { DocumentFile } from "../reading/reader";
+import { findDocument, requirePresent } from "./records";
+import type { DocumentRow } from "./tables";
 
 /** An object encrypted under its check's key. */
 export interface StoredFile {
@@ -13,14 +17,14 @@ export interface StoredFile {
   cipherHeader: Uint8Array;
 }
 
-/** The stream fails at its end if the object was altered. */
+/** The stream fails at its end if the object was altered. `askAgain` is as for `openObject`. */
 export async function openStoredFile(
-  { objects, checkKeys }: Context,
+  context: Context,
   file: StoredFile,
+  askAgain: () => Promise<unknown> = async () => {},
 ): Promise<Readable> {
-  const key = await checkKeys.get(file.checkId);
-  const stored = await objects.get(file.storageKey);
-  if (!stored) throw notFound();
+  const key = await context.checkKeys.get(file.checkId);
+  const stored = await openObject(context, file.storageKey, askAgain);
   // The reader of the last stream hears of any error.
   return pipeline(
     stored,
@@ -29,16 +33,28 @@ export async function openStoredFile(
   );
 }
 
+export function openDocument(
+  context: Context,
+  row: DocumentRow,
+): Promise<Readable> {
+  return openStoredFile(context, row, async () =>
+    requirePresent(
+      await findDocument(context.db, "provider", row.id),
+      context.now(),
+    ),
+  );
+}
+
 // PDFium needs a whole file in memory, so only a few are held at once.
 const wholeFileTurn = pLimit(2);
 
 export function withWholeFile<T>(
   context: Context,
-  file: StoredFile & { sizeBytes: number; mimeType: string },
-  use: (whole: { bytes: Uint8Array; mimeType: string }) => Promise<T>,
+  file: DocumentRow,
+  use: (whole: DocumentFile) => Promise<T>,
 ): Promise<T> {
   return wholeFileTurn(async () => {
-    const stream = await openStoredFile(context, file);
+    const stream = await openDocument(context, file);
     const bytes = Buffer.alloc(file.sizeBytes);
     let filled = 0;
     try {

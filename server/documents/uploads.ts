@@ -15,12 +15,6 @@ import {
   lockCheck,
   requireLinked,
 } from "../checks/access";
-import {
-  findRequest,
-  fulfilRequest,
-  presentRequest,
-  requireWaiting,
-} from "../checks/requests";
 import type { CheckRow } from "../checks/tables";
 import type { Context } from "../infra/context";
 import { seal } from "../infra/crypto/cipher";
@@ -28,6 +22,12 @@ import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
 import { DAY_MS, later } from "../infra/time";
+import {
+  findRequest,
+  fulfilRequest,
+  presentRequest,
+  requireWaiting,
+} from "../workflow/requests";
 import { receiveFile } from "./intake";
 import { countFilesOfRequest, presentDocument } from "./records";
 import { type DocumentRow, documents } from "./tables";

@@ -5,9 +5,9 @@ import type { Jobs } from "./jobs";
 import type { Logger } from "./log";
 import type { Mailer } from "./mail";
 import type { ObjectStore } from "./objects/store";
-import type { PdfWorkshop } from "./pdf/workshop";
 import type { PushChannel } from "./push";
 import type { Settings } from "./settings";
+import type { WorkerPool } from "./workers/pool";
 
 /** All that the real server, the stand-in and the tests differ in. */
 export interface Parts {
@@ -28,5 +28,5 @@ export interface Context extends Omit<Parts, "masterKey"> {
   keyring: Keyring;
   checkKeys: CheckKeys;
   jobs: Jobs;
-  pdf: PdfWorkshop;
+  workers: WorkerPool;
 }

@@ -6,6 +6,7 @@ import { withWholeFile } from "../documents/storedFile";
 import { type DocumentRow, documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
+import { readingIn } from "../reading/reading";
 import { citationsAmong } from "./citations";
 
 interface Quoted {
@@ -21,7 +22,7 @@ export async function gatherEvidence(
   checkId: string,
   findings: NewFinding[],
 ): Promise<(Evidence | null)[]> {
-  const { db, checkKeys, pdf, now } = context;
+  const { db, checkKeys, workers, now } = context;
   const key = await checkKeys.get(checkId);
   const rows = await db
     .select()
@@ -74,7 +75,7 @@ export async function gatherEvidence(
 
   for (const [file, quotes] of quotesByFile) {
     const { locations } = await withWholeFile(context, file, (whole) =>
-      pdf.locateQuotes(
+      readingIn(workers).locateQuotes(
         whole,
         quotes.map(({ page, quote }) => ({ page, quote })),
       ),

@@ -13,8 +13,8 @@ import {
   requireLinked,
   visibleTo,
 } from "../checks/access";
-import { checks } from "../checks/tables";
-import { readCheck } from "../checks/views";
+import { type CheckRow, checks } from "../checks/tables";
+import { presentTender } from "../checks/tender";
 import { receiveFile } from "../documents/intake";
 import { openStoredFile } from "../documents/storedFile";
 import type { Context } from "../infra/context";
@@ -22,11 +22,12 @@ import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
+import { printReport } from "./print/printReport";
 import { readReport, refuseRefunded } from "./read";
 import { reports } from "./tables";
 
 interface PdfRecord {
-  checkId: string;
+  check: CheckRow;
   storageKey: string | null;
   cipherHeader: Uint8Array | null;
 }
@@ -36,7 +37,7 @@ async function findPdfRecord(
   actor: Actor,
   reportId: string,
 ): Promise<PdfRecord> {
-  const { check, ...pdf } = found(
+  const record = found(
     await db
       .select({
         check: checks,
@@ -47,8 +48,8 @@ async function findPdfRecord(
       .innerJoin(checks, eq(checks.id, reports.checkId))
       .where(and(eq(reports.id, reportId), visibleTo(actor))),
   );
-  refuseRefunded(requireLinked(check).status);
-  return { checkId: check.id, ...pdf };
+  refuseRefunded(requireLinked(record.check).status);
+  return record;
 }
 
 /** Generated afresh, so that it never shows a deadline that has since been corrected. */
@@ -57,30 +58,21 @@ export async function readReportPdf(
   bidder: Bidder,
   reportId: string,
 ): Promise<{ body: Readable | Uint8Array; fileName: string }> {
-  const { checkId, storageKey, cipherHeader } = await findPdfRecord(
-    context.db,
-    bidder,
-    reportId,
-  );
-  const {
-    email: _,
-    retainUntil: __,
-    ...check
-  } = await readCheck(context, bidder, checkId);
+  const find = (): Promise<PdfRecord> =>
+    findPdfRecord(context.db, bidder, reportId);
+  const { check, storageKey, cipherHeader } = await find();
   const fileName = `Bid check ${check.tenderRef}.pdf`;
   if (storageKey && cipherHeader) {
-    return {
-      body: await openStoredFile(context, {
-        checkId,
-        storageKey,
-        cipherHeader,
-      }),
-      fileName,
-    };
+    const file = { checkId: check.id, storageKey, cipherHeader };
+    return { body: await openStoredFile(context, file, find), fileName };
   }
   const { json } = await readReport(context, bidder.emailHash, reportId);
-  const { findings } = JSON.parse(String(json)) as Report;
-  return { body: await context.pdf.writeReport(check, findings), fileName };
+  const { findings, publishedAt } = JSON.parse(String(json)) as Report;
+  const printed = { ...presentTender(check), report: { publishedAt } };
+  return {
+    body: await printReport(context.workers, printed, findings),
+    fileName,
+  };
 }
 
 export async function replaceReportPdf(
@@ -88,15 +80,15 @@ export async function replaceReportPdf(
   request: FastifyRequest,
   reportId: string,
 ): Promise<{ sizeBytes: number }> {
-  const { checkId } = await findPdfRecord(context.db, "provider", reportId);
+  const { check } = await findPdfRecord(context.db, "provider", reportId);
   return receiveFile(
     context,
     request,
-    { checkId, maxBytes: MAX_ATTACHMENT_BYTES },
+    { checkId: check.id, maxBytes: MAX_ATTACHMENT_BYTES },
     async (tx, file, keep) => {
       if (file.mimeType !== PDF_TYPE)
         throw new ApiError("unsupported_type", "The report must be a PDF.");
-      await lockCheck(tx, "provider", checkId);
+      await lockCheck(tx, "provider", check.id);
       const { storageKey: replaced } = await findPdfRecord(
         tx,
         "provider",

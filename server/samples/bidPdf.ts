@@ -7,7 +7,7 @@ import {
   type TextStyle,
   widthOf,
   wrap,
-} from "../infra/pdf/typesetting";
+} from "../reports/print/typesetting";
 
 export interface Letterhead {
   company: string;

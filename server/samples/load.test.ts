@@ -1,6 +1,6 @@
 import { checkStatusSchema, timeLeft } from "@bidcheck/contract";
 import { beforeAll, expect, test } from "vitest";
-import { createProviderClient } from "../infra/providerClient";
+import { createProviderClient } from "../provider-client/providerClient";
 import { ok } from "../testing/harness";
 import { serverSuite } from "../testing/suite";
 import { writeBidPdf } from "./bidPdf";

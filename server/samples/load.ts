@@ -1,7 +1,7 @@
 import { type Check, type Country, TENDER_ZONES } from "@bidcheck/contract";
 import { TZDate } from "@date-fns/tz";
 import { addDays, addHours, set } from "date-fns";
-import type { ProviderClient } from "../infra/providerClient";
+import type { ProviderClient } from "../provider-client/providerClient";
 import { writeBidPdf } from "./bidPdf";
 import type { SampleOrder } from "./order";
 import { kindergartenFood } from "./orders/kindergartenFood";

@@ -2,6 +2,8 @@ import { randomBytes } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import { LRUCache } from "lru-cache";
 import { notFound } from "../errors";
+import type { Logger } from "../log";
+import { openObject } from "../objects/openObject";
 import type { ObjectStore } from "../objects/store";
 import { MINUTE_MS } from "../time";
 import { KEY_BYTES } from "./cipher";
@@ -10,7 +12,10 @@ import type { Keyring } from "./keyring";
 /** Each check's own key. It lives in the object store, so no database backup holds it. */
 export interface CheckKeys {
   create(checkId: string): Promise<void>;
-  /** Ask only after the database has granted access: that is what ends access on every server at once. */
+  /**
+   * Ask only after the database has granted access: that is what ends access on every server at once.
+   * Ask outside a transaction, as a missing key is looked up in the database.
+   */
   get(checkId: string): Promise<Buffer>;
   forget(objectKey: string): void;
 }
@@ -20,8 +25,9 @@ export function keyObjectOf(checkId: string): `keys/${string}` {
 }
 
 export function createCheckKeys(
-  objects: ObjectStore,
+  parts: { objects: ObjectStore; log: Logger },
   keyring: Keyring,
+  isInUse: (checkId: string) => Promise<boolean>,
 ): CheckKeys {
   const recent = new LRUCache<string, Buffer>({
     max: 10_000,
@@ -31,14 +37,15 @@ export function createCheckKeys(
   return {
     async create(checkId) {
       const name = keyObjectOf(checkId);
-      await objects.put(name, keyring.seal(name, randomBytes(KEY_BYTES)));
+      await parts.objects.put(name, keyring.seal(name, randomBytes(KEY_BYTES)));
     },
     async get(checkId) {
       const name = keyObjectOf(checkId);
       const known = recent.get(name);
       if (known) return known;
-      const stored = await objects.get(name);
-      if (!stored) throw notFound();
+      const stored = await openObject(parts, name, async () => {
+        if (!(await isInUse(checkId))) throw notFound();
+      });
       const key = keyring.unseal(name, await buffer(stored));
       recent.set(name, key);
       return key;

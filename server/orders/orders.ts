@@ -1,0 +1,136 @@
+import type { Country } from "@bidcheck/contract";
+import type { CheckCorrection, NewCheck } from "@bidcheck/contract/provider";
+import { eq } from "drizzle-orm";
+import { v7 as timeOrderedId } from "uuid";
+import { lockCheck, requireLinked } from "../checks/access";
+import { wasOrderDeleted } from "../checks/deletionRecord";
+import { type CheckRow, checks, statusChanges } from "../checks/tables";
+import { readTenderTime } from "../checks/tenderTime";
+import type { Context } from "../infra/context";
+import { keyObjectOf } from "../infra/crypto/checkKeys";
+import type { Keyring } from "../infra/crypto/keyring";
+import { ApiError, invalidField } from "../infra/errors";
+import { withNewObject } from "../infra/objects/removals";
+
+function ownerColumns(
+  keyring: Keyring,
+  email: string,
+): Pick<CheckRow, "emailHash" | "sealedEmail"> {
+  return {
+    emailHash: keyring.hash("address", email),
+    sealedEmail: keyring.seal("address", email),
+  };
+}
+
+/** Undefined leaves a column as it is, and null clears it. */
+function optionalTimes(
+  { estimatedReadyAt, retainUntil }: CheckCorrection,
+  country: Country,
+): Partial<CheckRow> {
+  return {
+    estimatedReadyAt:
+      typeof estimatedReadyAt === "string"
+        ? readTenderTime("estimatedReadyAt", estimatedReadyAt, country)
+        : estimatedReadyAt,
+    retainUntil:
+      typeof retainUntil === "string"
+        ? readTenderTime("retainUntil", retainUntil, country, true)
+        : retainUntil,
+  };
+}
+
+function orderExists(): ApiError {
+  return new ApiError(
+    "order_exists",
+    "This orderRef belongs to another address, or its owner has deleted it.",
+  );
+}
+
+/** Safe to repeat: the same order gives the same check. */
+export async function createCheck(
+  context: Context,
+  order: NewCheck,
+): Promise<{ id: string; created: boolean }> {
+  const { database, keyring, checkKeys, now } = context;
+  const { email, estimatedReadyAt, retainUntil, ...tender } = order;
+  const row = {
+    ...tender,
+    ...ownerColumns(keyring, email),
+    ...optionalTimes({ estimatedReadyAt, retainUntil }, order.country),
+    id: timeOrderedId(),
+    submissionDeadline: readTenderTime(
+      "submissionDeadline",
+      order.submissionDeadline,
+      order.country,
+    ),
+    status: "waiting_for_documents" as const,
+    updatedAt: now(),
+  };
+
+  return withNewObject(context, keyObjectOf(row.id), async (keep) => {
+    await checkKeys.create(row.id);
+    return database.transaction(async (tx) => {
+      const inserted = await tx
+        .insert(checks)
+        .values(row)
+        .onConflictDoNothing()
+        .returning({ id: checks.id });
+      // After the insert, which waits for a deletion of the same order to commit.
+      if (await wasOrderDeleted(keyring, tx, order.orderRef))
+        throw orderExists();
+      if (inserted.length === 0) {
+        const [existing] = await tx
+          .select()
+          .from(checks)
+          .where(eq(checks.orderRef, order.orderRef));
+        if (existing?.emailHash !== row.emailHash) throw orderExists();
+        return { id: existing.id, created: false };
+      }
+      await tx
+        .insert(statusChanges)
+        .values({ checkId: row.id, status: row.status, at: row.updatedAt });
+      await keep(tx);
+      return { id: row.id, created: true };
+    });
+  });
+}
+
+export function correctCheck(
+  { database, keyring, now }: Context,
+  id: string,
+  correction: CheckCorrection,
+): Promise<void> {
+  const {
+    email,
+    submissionDeadline,
+    estimatedReadyAt,
+    retainUntil,
+    ...tender
+  } = correction;
+  return database.transaction(async (tx) => {
+    const check = requireLinked(await lockCheck(tx, "provider", id));
+    const country = tender.country ?? check.country;
+    if (country !== check.country && !submissionDeadline) {
+      throw invalidField(
+        "submissionDeadline",
+        "Send it with a new country, whose clocks differ by an hour",
+      );
+    }
+    await tx
+      .update(checks)
+      .set({
+        ...tender,
+        ...(email && ownerColumns(keyring, email)),
+        ...optionalTimes({ estimatedReadyAt, retainUntil }, country),
+        ...(submissionDeadline && {
+          submissionDeadline: readTenderTime(
+            "submissionDeadline",
+            submissionDeadline,
+            country,
+          ),
+        }),
+        updatedAt: now(),
+      })
+      .where(eq(checks.id, id));
+  });
+}

@@ -1,0 +1,161 @@
+import type { Check, CheckDetail, CheckStatus } from "@bidcheck/contract";
+import type { ProviderCheck } from "@bidcheck/contract/provider";
+import { and, asc, eq, gt, type SQL, sql } from "drizzle-orm";
+import type { PgSelect } from "drizzle-orm/pg-core";
+import { type Actor, found, visibleTo } from "../checks/access";
+import {
+  type CheckRow,
+  checks,
+  documentRequests,
+  statusChanges,
+} from "../checks/tables";
+import { presentTender } from "../checks/tender";
+import { presentDocument } from "../documents/records";
+import { documents } from "../documents/tables";
+import type { Context } from "../infra/context";
+import type { Bidder } from "../infra/http/routes";
+import { reports } from "../reports/tables";
+import { presentRequest } from "../workflow/requests";
+
+const PROVIDER_PAGE = 200;
+
+const SUMMARY = {
+  id: reports.id,
+  publishedAt: reports.publishedAt,
+  countRejection: reports.countRejection,
+  countToCheck: reports.countToCheck,
+  countInOrder: reports.countInOrder,
+  openRejection: reports.openRejection,
+  tickVersion: reports.tickVersion,
+};
+
+interface Listed {
+  check: CheckRow;
+  report: Pick<typeof reports.$inferSelect, keyof typeof SUMMARY> | null;
+}
+
+type Selection = PgSelect<
+  "checks",
+  { check: typeof checks; report: typeof SUMMARY },
+  "partial",
+  { checks: "not-null"; reports: "nullable" }
+>;
+
+function selectChecks({ db }: Context, where: SQL | undefined): Selection {
+  return db
+    .select({ check: checks, report: SUMMARY })
+    .from(checks)
+    .leftJoin(reports, eq(reports.checkId, checks.id))
+    .where(where)
+    .$dynamic();
+}
+
+function presentCheck({ check, report }: Listed): Check {
+  return {
+    ...presentTender(check),
+    report:
+      report && check.status !== "refunded"
+        ? { ...report, publishedAt: report.publishedAt.toISOString() }
+        : null,
+  };
+}
+
+function presentToProvider(
+  { keyring }: Context,
+  listed: Listed,
+): ProviderCheck {
+  const { sealedEmail, retainUntil } = listed.check;
+  return {
+    ...presentCheck(listed),
+    email: sealedEmail && keyring.unseal("address", sealedEmail).toString(),
+    retainUntil: retainUntil?.toISOString() ?? null,
+  };
+}
+
+/** Prepared once, since every launch and foreground asks for the list. */
+export function ownChecksReader(
+  context: Context,
+): (bidder: Bidder) => Promise<Check[]> {
+  const query = selectChecks(
+    context,
+    eq(checks.emailHash, sql.placeholder("emailHash")),
+  )
+    .orderBy(asc(checks.submissionDeadline))
+    .prepare("own-checks");
+  return async ({ emailHash }) =>
+    (await query.execute({ emailHash })).map(presentCheck);
+}
+
+export async function listAllChecks(
+  context: Context,
+  { status, after }: { status?: CheckStatus; after?: string },
+): Promise<{ checks: ProviderCheck[]; next: string | null }> {
+  const where = and(
+    status && eq(checks.status, status),
+    after ? gt(checks.id, after) : undefined,
+  );
+  const rows = await selectChecks(context, where)
+    .orderBy(asc(checks.id))
+    .limit(PROVIDER_PAGE + 1);
+  const page = rows
+    .slice(0, PROVIDER_PAGE)
+    .map((listed) => presentToProvider(context, listed));
+  return {
+    checks: page,
+    next: rows.length > PROVIDER_PAGE ? (page.at(-1)?.id ?? null) : null,
+  };
+}
+
+/** With the provider's fields, which a bidder route's answer schema leaves out. */
+export async function readCheck(
+  context: Context,
+  actor: Actor,
+  id: string,
+): Promise<ProviderCheck> {
+  return presentToProvider(
+    context,
+    found(
+      await selectChecks(context, and(eq(checks.id, id), visibleTo(actor))),
+    ),
+  );
+}
+
+export async function readCheckDetail(
+  context: Context,
+  actor: Actor,
+  id: string,
+): Promise<CheckDetail & ProviderCheck> {
+  const { db, checkKeys, now } = context;
+  const check = await readCheck(context, actor, id);
+  const [changes, requestRows, documentRows] = await Promise.all([
+    db
+      .select()
+      .from(statusChanges)
+      .where(eq(statusChanges.checkId, id))
+      .orderBy(asc(statusChanges.position)),
+    db
+      .select()
+      .from(documentRequests)
+      .where(eq(documentRequests.checkId, id))
+      .orderBy(asc(documentRequests.id)),
+    db
+      .select()
+      .from(documents)
+      .where(eq(documents.checkId, id))
+      .orderBy(asc(documents.id)),
+  ]);
+  const timeline = changes.map(({ status, at }) => ({
+    status,
+    at: at.toISOString(),
+  }));
+  if (check.email === null)
+    return { ...check, timeline, documentRequests: [], documents: [] };
+
+  const key = await checkKeys.get(id);
+  return {
+    ...check,
+    timeline,
+    documentRequests: requestRows.map((row) => presentRequest(key, row)),
+    documents: documentRows.map((row) => presentDocument(key, row, now())),
+  };
+}

@@ -1,0 +1,147 @@
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { createContext, Script } from "node:vm";
+import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
+import type { FileInPieces } from "../../infra/workers/scratchFile";
+
+export type Pdfium = WrappedPdfiumModule & {
+  pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array };
+};
+
+interface OpenDocument {
+  lib: Pdfium;
+  document: number;
+  /** A few bytes of PDFium's memory, for the results that it returns through pointers. */
+  scratch: number;
+}
+
+export interface OpenPage extends OpenDocument {
+  index: number;
+  page: number;
+}
+
+export interface Pdf {
+  /** 0 for a locked or damaged file. */
+  pageCount: number;
+  /** Null where the page does not exist, is damaged or passes a limit. */
+  withPage<T>(page: number, use: (page: OpenPage) => T): Promise<T | null>;
+}
+
+/** A flag for drawing a page with its stamps, signatures and form fields. */
+export const WITH_ANNOTATIONS = 0x01;
+
+const SCRATCH_BYTES = 64;
+/** After this many pages have broken PDFium or passed a limit, the rest is not tried. */
+const MAX_FAULTS = 3;
+/** A step that had less of a processor than this was starved, not slow. */
+const FAIR_PROCESSOR_SHARE = 0.5;
+
+const stepContext = createContext({ step: undefined });
+const callStep = new Script("step()");
+let wasmBinary: Promise<ArrayBuffer> | undefined;
+
+/** Null when the file made the step crash, run out of memory or run out of time. */
+function runStep<T>(step: () => T, timeout: number): T | null {
+  const before = process.cpuUsage();
+  try {
+    // Only a script's timeout can interrupt a synchronous call into WebAssembly.
+    stepContext.step = step;
+    return callStep.runInContext(stepContext, { timeout });
+  } catch (error) {
+    const { code, name } = error as NodeJS.ErrnoException;
+    if (code === "ERR_SCRIPT_EXECUTION_TIMEOUT") {
+      const { user, system } = process.cpuUsage(before);
+      if ((user + system) / 1000 >= timeout * FAIR_PROCESSOR_SHARE) return null;
+    }
+    // A trap or abort in WebAssembly, or its stack overflowing.
+    if (name === "RuntimeError" || name === "RangeError") return null;
+    throw error;
+  } finally {
+    stepContext.step = undefined;
+  }
+}
+
+function openInMemory(lib: Pdfium, bytes: Uint8Array): number {
+  const start = lib.pdfium.wasmExports.malloc(bytes.length);
+  if (!start) throw new Error("PDFium has no memory for the file");
+  lib.pdfium.HEAPU8.set(bytes, start);
+  return lib.FPDF_LoadMemDocument(start, bytes.length, "");
+}
+
+function openInPieces(lib: Pdfium, file: FileInPieces): number {
+  const { pdfium } = lib;
+  const getBlock = (
+    _: number,
+    position: number,
+    target: number,
+    length: number,
+  ): number => {
+    pdfium.HEAPU8.set(file.read(position, length), target);
+    return 1;
+  };
+  // FPDF_FILEACCESS: the length, the reading function, and a parameter for it.
+  const fields = Uint32Array.of(
+    file.length,
+    pdfium.addFunction(getBlock, "iiiii"),
+    0,
+  );
+  const access = pdfium.wasmExports.malloc(fields.byteLength);
+  pdfium.HEAPU8.set(new Uint8Array(fields.buffer), access);
+  return lib.FPDF_LoadCustomDocument(access, "");
+}
+
+// Each document gets an instance of its own, so that nothing of one file can reach another.
+async function load(
+  file: Uint8Array | FileInPieces,
+  stepMs: number,
+): Promise<(OpenDocument & { pageCount: number }) | null> {
+  wasmBinary ??= readFile(
+    createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"),
+  ).then((file) => new Uint8Array(file).buffer);
+  const lib = (await init({ wasmBinary: await wasmBinary })) as Pdfium;
+  lib.PDFiumExt_Init();
+  const scratch = lib.pdfium.wasmExports.malloc(SCRATCH_BYTES);
+
+  return runStep(() => {
+    const document =
+      "read" in file ? openInPieces(lib, file) : openInMemory(lib, file);
+    if (!document) return null;
+    const pageCount = lib.FPDF_GetPageCount(document);
+    return { lib, document, scratch, pageCount };
+  }, stepMs);
+}
+
+export async function openPdf(
+  file: Uint8Array | FileInPieces,
+  stepMs: number,
+): Promise<Pdf> {
+  let open = await load(file, stepMs);
+  const pageCount = open?.pageCount ?? 0;
+  let faults = 0;
+
+  return {
+    pageCount,
+    async withPage(number, use) {
+      const exists =
+        Number.isInteger(number) && number >= 1 && number <= pageCount;
+      if (!exists || faults >= MAX_FAULTS) return null;
+      open ??= await load(file, stepMs);
+      const loaded = open;
+      const done =
+        loaded &&
+        runStep(() => {
+          const index = number - 1;
+          const page = loaded.lib.FPDF_LoadPage(loaded.document, index);
+          if (!page) return { value: null };
+          const value = use({ ...loaded, index, page });
+          loaded.lib.FPDF_ClosePage(page);
+          return { value };
+        }, stepMs);
+      if (done) return done.value;
+      // An interrupted instance cannot be trusted again.
+      open = null;
+      faults += 1;
+      return null;
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { Box } from "@bidcheck/contract";
+import type { FileInPieces } from "../infra/workers/scratchFile";
+
+export interface DocumentFile {
+  bytes: Uint8Array;
+  mimeType: string;
+}
+
+export interface CitedQuote {
+  /** The page's position in the file, from 1. */
+  page: number | null;
+  quote: string;
+}
+
+export type QuoteLocation =
+  | { outcome: "found"; boxes: Box[]; nextPageBoxes: Box[] }
+  | { outcome: "unreadable" }
+  | {
+      outcome: "problem";
+      reason: "page_missing" | "page_out_of_range" | "wrong_page" | "not_found";
+      foundOnPages: number[];
+    };
+
+export interface LocatedQuotes {
+  pageCount: number;
+  locations: QuoteLocation[];
+}
+
+/** A file that cannot be read opens too: it has no pages, and every quote in it is unreadable. */
+export interface OpenDocument {
+  /** 0 where no page can be drawn. */
+  pageCount: number;
+  drawPage(page: number): Promise<DocumentFile | null>;
+  /** One location for each quote, in the same order. */
+  locateQuotes(quotes: CitedQuote[]): Promise<QuoteLocation[]>;
+}
+
+/** Each format has one. It runs in a worker, and gets `stepMs` for opening and for each page. */
+export type Reader = (
+  file: Uint8Array | FileInPieces,
+  stepMs: number,
+) => Promise<OpenDocument>;
+
+export function unreadable(pageCount = 0): OpenDocument {
+  return {
+    pageCount,
+    drawPage: async () => null,
+    locateQuotes: async (quotes) =>
+      quotes.map(() => ({ outcome: "unreadable" })),
+  };
+}

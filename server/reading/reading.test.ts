@@ -1,0 +1,210 @@
+import { Readable } from "node:stream";
+import { ACCEPTED_TYPES } from "@bidcheck/contract";
+import fc from "fast-check";
+import sharp from "sharp";
+import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { addEndlessPage, asPdf, drawPdf, write } from "./testing/fixtures";
+import { startReading } from "./testing/startReading";
+
+const UNREADABLE = { outcome: "unreadable" };
+const UNAVAILABLE = { body: { code: "unavailable" } };
+const wrongQuote = (page) => ({ page, quote: "prețul este altul" });
+const writeOffer = (document) => write(document, "prețul este ferm", 50, 50);
+const picture = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: "grey" } });
+const offer = await drawPdf(writeOffer);
+const pagesOfOffer = async (reading) =>
+  (await reading.locateQuotes(offer, [])).pageCount;
+
+function readingWith(limits) {
+  const reading = startReading(limits);
+  onTestFinished(() => reading.close());
+  return reading;
+}
+
+describe("files without text to check", () => {
+  const reading = startReading();
+  afterAll(() => reading.close());
+
+  test.each([
+    ["a locked PDF", () => drawPdf(writeOffer, { userPassword: "secret" })],
+    ["the start of a PDF", () => asPdf(offer.bytes.subarray(0, 200))],
+    ["no bytes", () => asPdf(new Uint8Array())],
+    ["a DOCX", () => ({ bytes: offer.bytes, mimeType: ACCEPTED_TYPES.docx })],
+  ])("%s has no page and no verified quote", async (_, make) => {
+    const file = await make();
+    expect(
+      await reading.locateQuotes(file, [wrongQuote(1), wrongQuote(null)]),
+    ).toEqual({
+      pageCount: 0,
+      locations: [UNREADABLE, UNREADABLE],
+    });
+    expect(await reading.drawPage(file, 1)).toBeNull();
+  });
+
+  test("pages are counted from a stream, also where the file's index is wrong", async () => {
+    const { bytes } = await drawPdf((document) => {
+      for (let page = 1; page < 300; page++) writeOffer(document.addPage());
+    });
+    const shifted = Buffer.concat([
+      bytes.subarray(0, 9),
+      Buffer.alloc(100_003, " "),
+      bytes.subarray(9),
+    ]);
+    const locked = await drawPdf(writeOffer, { userPassword: "secret" });
+    const count = (content) =>
+      reading.countPages(Readable.from([content]), ACCEPTED_TYPES.pdf);
+    expect(await count(bytes)).toBe(300);
+    expect(await count(shifted)).toBe(300);
+    expect(await count(bytes.subarray(0, 200))).toBe(0);
+    expect(await count(locked.bytes)).toBe(0);
+  });
+
+  test("a PDF that only restricts editing is read", async () => {
+    const file = await drawPdf(writeOffer, { ownerPassword: "secret" });
+    const { locations } = await reading.locateQuotes(file, [wrongQuote(1)]);
+    expect(locations[0].reason).toBe("not_found");
+  });
+
+  test("a scan is unreadable even with a stamp, and a blank page or a logo is no scan", async () => {
+    const scan = await picture(60, 80).jpeg().toBuffer();
+    const file = await drawPdf((document) => {
+      document.image(scan, 0, 0, { width: 600 });
+      document.addPage().image(scan, 0, 0, { width: 600 });
+      write(document, "Semnat digital", 50, 700);
+      document.addPage();
+      writeOffer(document.addPage().image(scan, 500, 0, { width: 60 }));
+    });
+    const { locations } = await reading.locateQuotes(
+      file,
+      [1, 2, 3, 4].map(wrongQuote),
+    );
+    expect(locations.map(({ outcome }) => outcome)).toEqual([
+      "unreadable",
+      "unreadable",
+      "problem",
+      "problem",
+    ]);
+  });
+
+  test("a wholly scanned PDF needs no page, but a page past its end is a problem", async () => {
+    const scan = await picture(60, 80).jpeg().toBuffer();
+    const file = await drawPdf((document) => document.image(scan, 0, 0));
+    const { locations } = await reading.locateQuotes(
+      file,
+      [null, 2].map(wrongQuote),
+    );
+    expect(locations).toMatchObject([
+      UNREADABLE,
+      { reason: "page_out_of_range" },
+    ]);
+  });
+
+  test("a photo is one page, drawn upright, bounded and without its metadata", async () => {
+    const bytes = await picture(4400, 2200)
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
+    const file = { bytes, mimeType: "image/jpeg" };
+    const drawn = await sharp(
+      (await reading.drawPage(file, 1)).bytes,
+    ).metadata();
+    expect([drawn.width, drawn.height, drawn.exif]).toEqual([
+      1100,
+      2200,
+      undefined,
+    ]);
+    expect(await reading.drawPage(file, 2)).toBeNull();
+    expect(
+      await reading.drawPage({ ...file, bytes: bytes.subarray(0, 99) }, 1),
+    ).toBeNull();
+  });
+
+  test.each([0, 2, 1.5, 2 ** 32 + 1])(
+    "page %d of one is not drawn",
+    async (page) => {
+      expect(await reading.drawPage(offer, page)).toBeNull();
+    },
+  );
+
+  test("a PDF with random bytes overwritten never fails or verifies a wrong quote", async () => {
+    const { bytes } = await drawPdf(writeOffer, { compress: false });
+    const damage = fc.array(fc.tuple(fc.nat(bytes.length - 1), fc.nat(255)), {
+      minLength: 40,
+      maxLength: 80,
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.noBias(damage), async (changes) => {
+        const file = asPdf(Uint8Array.from(bytes));
+        for (const [at, value] of changes) file.bytes[at] = value;
+        const { locations } = await reading.locateQuotes(file, [wrongQuote(1)]);
+        expect(locations[0].outcome).not.toBe("found");
+        await reading.drawPage(file, 1);
+      }),
+      { seed: 3, numRuns: 15 },
+    );
+  });
+});
+
+describe("limits", async () => {
+  const endless = await drawPdf((document) => {
+    writeOffer(document);
+    addEndlessPage(document);
+    writeOffer(document.addPage());
+  });
+
+  test("a page that passes the memory limit is unreadable, and the others are still checked", async () => {
+    const reading = readingWith({ memoryMegabytes: 128, stepMs: 60_000 });
+    const { locations } = await reading.locateQuotes(
+      endless,
+      [1, 2, 3].map(wrongQuote),
+    );
+    expect(locations.map(({ outcome }) => outcome)).toEqual([
+      "problem",
+      "unreadable",
+      "problem",
+    ]);
+    expect(await reading.drawPage(endless, 2)).toBeNull();
+  });
+
+  test("a job that passes its deadline is unavailable, and the next one is served", async () => {
+    const reading = readingWith({});
+    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+    const job = reading.locateQuotes(endless, [wrongQuote(2)]);
+    vi.runOnlyPendingTimers();
+    vi.useRealTimers();
+    await expect(job).rejects.toMatchObject(UNAVAILABLE);
+    expect(await pagesOfOffer(reading)).toBe(1);
+  });
+
+  test("a full queue refuses at once, and what it accepted is finished", async () => {
+    const reading = readingWith({ waitingJobs: 1 });
+    const [running, waiting, refused] = [1, 2, 3].map(() =>
+      pagesOfOffer(reading),
+    );
+    await expect(refused).rejects.toMatchObject(UNAVAILABLE);
+    expect(await Promise.all([running, waiting])).toEqual([1, 1]);
+  });
+
+  test("idle workers end, and new ones start when needed", async () => {
+    const processes = () =>
+      process.getActiveResourcesInfo().filter((kind) => kind === "ProcessWrap")
+        .length;
+    await vi.waitFor(() => expect(processes()).toBe(0), 10_000);
+    const reading = readingWith({ idleMs: 50 });
+    await pagesOfOffer(reading);
+    expect(processes()).toBe(1);
+    await vi.waitFor(() => expect(processes()).toBe(0), 10_000);
+    expect(await pagesOfOffer(reading)).toBe(1);
+  });
+
+  test("closing refuses running and later jobs", async () => {
+    const reading = readingWith({});
+    const running = expect(pagesOfOffer(reading)).rejects.toMatchObject(
+      UNAVAILABLE,
+    );
+    await reading.close();
+    await running;
+    await expect(pagesOfOffer(reading)).rejects.toMatchObject(UNAVAILABLE);
+  });
+});

@@ -1,0 +1,55 @@
+import {
+  type CheckStatus,
+  canMove,
+  type NotificationType,
+} from "@bidcheck/contract";
+import { eq } from "drizzle-orm";
+import { requireLinked } from "../checks/access";
+import { type CheckRow, checks, statusChanges } from "../checks/tables";
+import type { Context } from "../infra/context";
+import type { Queries } from "../infra/database/database";
+import { ApiError } from "../infra/errors";
+import { recordEvent } from "../notifications/events";
+
+const NOTIFICATION_ON: Partial<Record<CheckStatus, NotificationType>> = {
+  waiting_for_documents: "documents_needed",
+  report_ready: "report_ready",
+  refunded: "refunded",
+};
+
+export function requireMove(check: CheckRow, to: CheckStatus): void {
+  if (to !== "refunded") requireLinked(check);
+  if (!canMove(check.status, to)) {
+    throw new ApiError(
+      "invalid_transition",
+      `A check that is ${check.status} cannot move to ${to}.`,
+    );
+  }
+}
+
+/** The one place where a status changes. `check` is locked in `tx`. */
+export async function moveCheck(
+  context: Context,
+  tx: Queries,
+  check: CheckRow,
+  to: CheckStatus,
+): Promise<void> {
+  requireMove(check, to);
+  if (check.status === "refunded") return;
+
+  const at = context.now();
+  await tx
+    .update(checks)
+    .set({ status: to, updatedAt: at })
+    .where(eq(checks.id, check.id));
+  if (check.status !== to)
+    await tx
+      .insert(statusChanges)
+      .values({ checkId: check.id, status: to, at });
+  const type = NOTIFICATION_ON[to];
+  if (type && check.emailHash)
+    await recordEvent(context, tx, check.emailHash, {
+      checkId: check.id,
+      type,
+    });
+}
