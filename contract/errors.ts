@@ -30,8 +30,10 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export const removalReasonSchema = z.enum(["retention", "request"]);
-export type RemovalReason = z.infer<typeof removalReasonSchema>;
+/** `other` is never sent. It is how the app reads a reason of a later release. */
+export type RemovalReason = "retention" | "request" | "other";
+export const removalReasonSchema: z.ZodType<RemovalReason, RemovalReason> =
+  z.enum(["retention", "request"]);
 
 export const quoteProblemSchema = z.object({
   index: z.int(),

@@ -1,29 +1,103 @@
 import * as z from "zod";
+import { meSchema } from "./account";
 import { checkDetailSchema, checkSchema } from "./checks";
-import { findingSchema, reportSchema } from "./reports";
+import { idSchema, serviceSchema } from "./common";
+import { documentRequestSchema, documentSchema } from "./documents";
+import { errorBodySchema, removalReasonSchema } from "./errors";
+import { notificationTypeSchema } from "./notifications";
+import {
+  findingSchema,
+  reportSchema,
+  tickSchema,
+  tickSourceSchema,
+} from "./reports";
 
-// Answers as the app reads them, from the server or from its offline copy. Either may be of an
-// earlier release, so each field added since 1.0 has its default here.
+// Answers as the app reads them, from the server or from its offline copy. These may be of an
+// earlier release, so each field added since 1.0 has its default here. They may be of a later one,
+// so unknown fields are dropped and unknown names have a stand-in. A check's status and country
+// and a finding's category have none: to guess or skip one would mislead about the bid.
 
-const receivedFindingSchema = z
-  .object({
-    ...findingSchema.shape,
+/** One of the known names, or `fallback` for any other name. */
+function knownOr<T, const F>(
+  known: z.ZodType<T>,
+  fallback: F,
+): z.ZodType<T | F> {
+  return z.union([known, z.string().transform(() => fallback)]);
+}
+
+/** The entries that can be read. Only for lists that lose nothing vital by skipping one. */
+function readableOf<T>(entry: z.ZodType<T>): z.ZodType<T[]> {
+  return z
+    .array(z.unknown())
+    .transform((all) => all.flatMap((one) => entry.safeParse(one).data ?? []));
+}
+
+const receivedRemovalReasonSchema = knownOr(removalReasonSchema, "other");
+
+export const receivedTickSchema = tickSchema.extend({
+  source: knownOr(tickSourceSchema, "other"),
+});
+
+const receivedFindingSchema = findingSchema
+  .extend({
     number: z.int().optional(),
     revision: z.int().default(1),
+    tick: receivedTickSchema.nullable(),
   })
   .transform((finding) => ({
     ...finding,
     number: finding.number ?? finding.order + 1,
   }));
 
-export const receivedReportSchema = z.object({
-  ...reportSchema.shape,
+export const receivedReportSchema = reportSchema.extend({
   findings: z.array(receivedFindingSchema),
 });
 
-export const receivedCheckSchema = z.object({ ...checkSchema.shape });
-
-export const receivedCheckDetailSchema = z.object({
-  ...checkDetailSchema.shape,
-  ...receivedCheckSchema.shape,
+export const receivedDocumentSchema = documentSchema.extend({
+  removalReason: receivedRemovalReasonSchema.nullable(),
 });
+
+export const receivedRequestSchema = documentRequestSchema.extend({});
+
+export const receivedCheckSchema = checkSchema.extend({});
+
+export const receivedCheckListSchema = z.object({
+  checks: z.array(receivedCheckSchema),
+});
+
+export const receivedCheckDetailSchema = checkDetailSchema.extend({
+  ...receivedCheckSchema.shape,
+  documentRequests: z.array(receivedRequestSchema),
+  documents: z.array(receivedDocumentSchema),
+  timeline: readableOf(checkDetailSchema.shape.timeline.element),
+});
+
+export const receivedMeSchema = meSchema.extend({});
+
+export const receivedServiceSchema = serviceSchema.extend({
+  // Asking for events works with every server.
+  push: knownOr(serviceSchema.shape.push, "local"),
+});
+
+/** Of a type that is unknown, a push still says which check has changed. */
+export const receivedPushSchema = z.object({
+  checkId: idSchema,
+  type: notificationTypeSchema.optional().catch(undefined),
+});
+export type ReceivedPush = z.infer<typeof receivedPushSchema>;
+
+/** Only the id is certain. It is all that the cursor needs. */
+const receivedEventSchema = receivedPushSchema.extend({
+  id: z.string(),
+  checkId: idSchema.optional().catch(undefined),
+});
+export type ReceivedEvent = z.infer<typeof receivedEventSchema>;
+
+export const receivedEventListSchema = z.object({
+  events: z.array(receivedEventSchema),
+});
+
+/** `problems` is for the provider alone. */
+export const receivedErrorSchema = errorBodySchema
+  .omit({ problems: true })
+  .extend({ reason: receivedRemovalReasonSchema.optional() });

@@ -8,8 +8,12 @@ export const categorySchema = z.enum([
 ]);
 export type Category = z.infer<typeof categorySchema>;
 
-export const tickSourceSchema = z.enum(["app", "web"]);
-export type TickSource = z.infer<typeof tickSourceSchema>;
+/** `other` is never sent. It is how the app reads a source of a later release. */
+export type TickSource = "app" | "web" | "other";
+export const tickSourceSchema: z.ZodType<TickSource, TickSource> = z.enum([
+  "app",
+  "web",
+]);
 
 export const tickSchema = z.object({
   fixed: z.boolean(),

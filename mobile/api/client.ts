@@ -3,6 +3,7 @@ import ky, { type Options } from "ky";
 import * as z from "zod";
 import { SERVER_URL } from "@/constants/server";
 import { noteServerTime } from "@/lib/serverClock";
+import { parseStored } from "@/utils/parseStored";
 import { authorized } from "./authorized";
 import { ApiError, errorFromAnswer } from "./errors";
 
@@ -17,19 +18,25 @@ export type CallOptions = Pick<
   "method" | "json" | "searchParams" | "timeout"
 > & { headers?: Record<string, string> };
 
-/** Turns a 2xx or 304 answer into a value. Whatever it throws counts as `unreachable`. */
+/** Turns a 2xx or 304 answer into a value. Anything but an ApiError that it throws counts as `unreachable`. */
 export type Reader<T> = (response: Response) => Promise<T>;
+
+/** A Wi-Fi login page or a proxy answers too, but not with our header. */
+const isOurs = (response: Response): boolean =>
+  response.headers.has(SERVER_TIME_HEADER);
 
 export const json =
   <T>(schema: z.ZodType<T>): Reader<T> =>
-  async (response) =>
-    schema.parse(await response.json());
+  async (response) => {
+    const body = await response.text();
+    const value = parseStored(schema, body);
+    if (value !== undefined) return value;
+    throw errorFromAnswer(response.status, body, isOurs(response));
+  };
 
-/** For answers without a body. A Wi-Fi login page also says 200, but not with our header. */
+/** For answers without a body. */
 export const nothing: Reader<void> = async (response) => {
-  if (!response.headers.has(SERVER_TIME_HEADER)) {
-    throw new ApiError("unreachable");
-  }
+  if (!isOurs(response)) throw new ApiError("unreachable");
 };
 
 /** The full address of a path such as `checks/1`. */
@@ -58,7 +65,11 @@ export async function callPublic<T>(
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (serverTime) noteServerTime(serverTime, sentAt, Date.now());
     if (response.status >= 400) {
-      throw errorFromAnswer(response.status, await response.text());
+      throw errorFromAnswer(
+        response.status,
+        await response.text(),
+        isOurs(response),
+      );
     }
     return await read(response);
   } catch (error) {

@@ -2,16 +2,19 @@ import {
   ERROR_STATUS,
   type ErrorBody,
   type ErrorCode,
-  errorBodySchema,
+  receivedErrorSchema,
 } from "@bidcheck/contract";
+import * as z from "zod";
 import { strings } from "@/constants/strings";
 import { parseStored } from "@/utils/parseStored";
 
 /**
  * `unreachable`: our server gave no answer (no network, a timeout, a proxy, a Wi-Fi login page).
+ * `app_outdated`: our server answered in full, in a way that this version of the app cannot read.
  * `signed_out`: the session that made the call has ended since, so its answer was dropped.
  */
-export type FailureCode = ErrorCode | "unreachable" | "signed_out";
+export type FailureCode =
+  ErrorCode | "unreachable" | "app_outdated" | "signed_out";
 
 export class ApiError extends Error {
   constructor(
@@ -22,11 +25,24 @@ export class ApiError extends Error {
   }
 }
 
-/** The error that a refusal stands for. Only a body in our own format counts as our server's word. */
-export function errorFromAnswer(status: number, body: string): ApiError {
-  const refusal = parseStored(errorBodySchema, body);
+function isWholeJson(body: string): boolean {
+  return parseStored(z.unknown(), body) !== undefined;
+}
+
+/**
+ * The error for an answer that is not the one asked for. Only a known code counts as our server's
+ * verdict: no status alone ends a session or says that something is gone.
+ */
+export function errorFromAnswer(
+  status: number,
+  body: string,
+  fromOurServer = false,
+): ApiError {
+  const refusal = parseStored(receivedErrorSchema, body);
   if (refusal) return new ApiError(refusal.code, refusal);
-  return new ApiError(status >= 500 ? "unavailable" : "unreachable");
+  if (status >= 500) return new ApiError("unavailable");
+  if (!fromOurServer || !isWholeJson(body)) return new ApiError("unreachable");
+  return new ApiError(status === 429 ? "rate_limited" : "app_outdated");
 }
 
 export function hasCode(
@@ -41,16 +57,32 @@ export function isTransient(error: unknown): boolean {
   if (!(error instanceof ApiError) || error.code === "signed_out") return false;
   return (
     error.code === "unreachable" ||
+    error.code === "app_outdated" ||
     error.code === "rate_limited" ||
     ERROR_STATUS[error.code] >= 500
   );
+}
+
+/** The heading and the hint for a load that failed. */
+export function describeFailedLoad(error: unknown): {
+  title: string;
+  hint: string;
+} {
+  const { common } = strings;
+  if (hasCode(error, "unreachable")) {
+    return { title: common.noConnection, hint: common.offlineHint };
+  }
+  if (hasCode(error, "app_outdated")) {
+    return { title: common.appOutdated, hint: common.appOutdatedHint };
+  }
+  return { title: common.loadFailed, hint: common.loadFailedHint };
 }
 
 /** Our own sentence for any failure. Raw error text is never shown. */
 export function describeError(error: unknown): string {
   const { errors } = strings;
   if (!(error instanceof ApiError)) return errors.other;
-  const { triesLeft, retryAfterSeconds, reason = "retention" } = error.details;
+  const { triesLeft, retryAfterSeconds, reason = "other" } = error.details;
   if (error.code === "removed") return errors.removed[reason];
   if (error.code === "code_incorrect" && triesLeft !== undefined) {
     return errors.codeIncorrect(triesLeft);

@@ -10,7 +10,11 @@ export async function postFile({
   onProgress,
   signal,
 }: FilePost): Promise<PostAnswer> {
-  return new File(uri).upload(url, {
+  const {
+    status,
+    body,
+    headers: received,
+  } = await new File(uri).upload(url, {
     uploadType: UploadType.MULTIPART,
     fieldName: "file",
     parameters: fields,
@@ -21,4 +25,5 @@ export async function postFile({
       onProgress(bytesSent / totalBytes),
     signal,
   });
+  return { status, body, hasHeader: (name) => new Headers(received).has(name) };
 }

@@ -23,7 +23,11 @@ export async function postFile({
     request.upload.onprogress = ({ loaded, total }) =>
       onProgress(loaded / total);
     request.onload = () =>
-      resolve({ status: request.status, body: request.responseText });
+      resolve({
+        status: request.status,
+        body: request.responseText,
+        hasHeader: (name) => request.getResponseHeader(name) !== null,
+      });
     request.onerror = reject;
     request.onabort = reject;
     signal.addEventListener("abort", () => request.abort());

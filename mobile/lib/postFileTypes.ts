@@ -13,4 +13,5 @@ export interface FilePost {
 export interface PostAnswer {
   status: number;
   body: string;
+  hasHeader(name: string): boolean;
 }

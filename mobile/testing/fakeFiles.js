@@ -101,7 +101,11 @@ const network = () =>
         new Promise((_, reject) => signal?.addEventListener("abort", reject)),
       ]);
       // A refusal resolves too.
-      return { status: response.status, body: await response.text() };
+      return {
+        status: response.status,
+        headers: Object.fromEntries(response.headers),
+        body: await response.text(),
+      };
     },
   });
 

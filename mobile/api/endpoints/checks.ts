@@ -1,14 +1,14 @@
 import {
   type Check,
   type CheckDetail,
-  checkListSchema,
   receivedCheckDetailSchema,
+  receivedCheckListSchema,
 } from "@bidcheck/contract";
 import { call, json } from "@/api/client";
 
 export const checksApi = {
   list: async (): Promise<Check[]> =>
-    (await call("checks", json(checkListSchema))).checks,
+    (await call("checks", json(receivedCheckListSchema))).checks,
 
   detail: (checkId: string): Promise<CheckDetail> =>
     call(

@@ -1,7 +1,8 @@
 import {
   type DocumentRequest,
-  documentRequestSchema,
-  documentSchema,
+  receivedDocumentSchema,
+  receivedRequestSchema,
+  SERVER_TIME_HEADER,
   type UploadedDocument,
 } from "@bidcheck/contract";
 import { authorized } from "@/api/authorized";
@@ -27,7 +28,7 @@ export const documentsApi = {
     watch: Pick<FilePost, "onProgress" | "signal">,
   ): Promise<UploadedDocument> =>
     authorized(async (bearer) => {
-      const { status, body } = await postFile({
+      const { status, body, hasHeader } = await postFile({
         url: serverUrl(`${pathOf(to)}/documents`),
         uri: file.uri,
         headers: { ...bearer, "Idempotency-Key": file.id },
@@ -36,13 +37,14 @@ export const documentsApi = {
       }).catch(() => {
         throw new ApiError("unreachable");
       });
-      const document = parseStored(documentSchema, body);
-      if (!document) throw errorFromAnswer(status, body);
+      const document = parseStored(receivedDocumentSchema, body);
+      if (!document)
+        throw errorFromAnswer(status, body, hasHeader(SERVER_TIME_HEADER));
       return document;
     }),
 
   complete: (to: RequestAddress): Promise<DocumentRequest> =>
-    call(`${pathOf(to)}/complete`, json(documentRequestSchema), {
+    call(`${pathOf(to)}/complete`, json(receivedRequestSchema), {
       method: "post",
     }),
 

@@ -1,6 +1,6 @@
 import {
-  type NotificationEvent,
-  notificationListSchema,
+  type ReceivedEvent,
+  receivedEventListSchema,
 } from "@bidcheck/contract";
 import { call, json, nothing } from "@/api/client";
 
@@ -12,9 +12,9 @@ export const notificationsApi = {
     }),
 
   /** Oldest first. */
-  events: async (after: string): Promise<NotificationEvent[]> =>
+  events: async (after: string): Promise<ReceivedEvent[]> =>
     (
-      await call("notifications", json(notificationListSchema), {
+      await call("notifications", json(receivedEventListSchema), {
         searchParams: { after },
       })
     ).events,

@@ -1,9 +1,10 @@
 import {
   type Report,
   receivedReportSchema,
+  receivedTickSchema,
   type Tick,
-  tickAnswerSchema,
 } from "@bidcheck/contract";
+import * as z from "zod";
 import { call, callPublic, json, nothing } from "@/api/client";
 
 // Short, so that a call which hangs as the signal returns does not hold up the queue.
@@ -12,6 +13,11 @@ const TICK_TIMEOUT_MS = 10_000;
 export interface LoadedReport extends Report {
   etag?: string;
 }
+
+/** For the offline copy. */
+export const loadedReportSchema = receivedReportSchema.extend({
+  etag: z.string().optional(),
+});
 
 export const reportsApi = {
   /** Gives back `known` itself while it is still current. */
@@ -31,7 +37,7 @@ export const reportsApi = {
   putTick: (findingId: string, tick: Tick): Promise<Tick> =>
     call(
       `findings/${encodeURIComponent(findingId)}/tick`,
-      json(tickAnswerSchema),
+      json(receivedTickSchema),
       { method: "put", json: tick, timeout: TICK_TIMEOUT_MS },
     ),
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { describeError, hasCode } from "@/api/errors";
+import { describeError, describeFailedLoad, hasCode } from "@/api/errors";
 import { strings } from "@/constants/strings";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
@@ -12,6 +12,7 @@ interface Props {
 /** A load that failed with nothing cached to show instead. */
 export function ErrorState({ error, onRetry }: Props): ReactElement {
   const { common } = strings;
+  const { title, hint } = describeFailedLoad(error);
   const offline = hasCode(error, "unreachable");
   if (hasCode(error, "not_found", "refunded", "removed")) {
     return (
@@ -22,8 +23,8 @@ export function ErrorState({ error, onRetry }: Props): ReactElement {
     <EmptyState
       icon={offline ? "wifi-off" : "alert-triangle"}
       tone="neutral"
-      title={offline ? common.noConnection : common.loadFailed}
-      message={offline ? common.offlineHint : common.loadFailedHint}
+      title={title}
+      message={hint}
     >
       <Button
         variant="secondary"

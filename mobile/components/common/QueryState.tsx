@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { hasCode } from "@/api/errors";
+import { describeFailedLoad, hasCode } from "@/api/errors";
 import { strings } from "@/constants/strings";
 import { useOnline } from "@/hooks/useOnline";
 import { formatMoment } from "@/utils/dates";
@@ -37,7 +37,7 @@ export function QueryState({ query, cards }: Props): ReactElement | null {
     <Banner
       icon={offline ? "wifi-off" : "alert-triangle"}
       tone={offline ? "neutral" : "waiting"}
-      title={offline ? common.noConnection : common.loadFailed}
+      title={offline ? common.noConnection : describeFailedLoad(error).title}
       message={common.lastUpdated(formatMoment(dataUpdatedAt))}
       action={online ? { label: common.retry, onPress: retry } : undefined}
     />

@@ -1,6 +1,11 @@
 import { DISCLAIMER } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
 
+export const HOW_TO_UPDATE =
+  process.env.EXPO_OS === "web"
+    ? "Reload the page to get the latest version."
+    : "Install the latest version from the App Store.";
+
 export const common = {
   appName: "Bid Checker",
   disclaimer: DISCLAIMER,
@@ -13,6 +18,8 @@ export const common = {
   loadFailed: "Couldn't load, try again",
   loadFailedHint: "The fault is on our side. Nothing of yours is lost.",
   offlineHint: "This will load as soon as you are back online.",
+  appOutdated: "This app needs updating",
+  appOutdatedHint: `${HOW_TO_UPDATE} Your ticks are kept.`,
   lastUpdated: (when: string): string => `Last updated ${when}`,
   deadlinePassed: "Deadline passed",
   dueToday: "Due today",

@@ -5,12 +5,14 @@ import {
   unsupportedTypeMessage,
 } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
+import { common, HOW_TO_UPDATE } from "./common";
 
 export const errors = {
   other: "Something went wrong on our side. Try again.",
   codes: {
     unreachable:
       "Couldn't reach the server. Check your connection and try again.",
+    app_outdated: `${common.appOutdated}. ${HOW_TO_UPDATE}`,
     code_incorrect: "Code incorrect",
     code_expired: "Code expired, send a new one",
     too_many_failures: "Too many wrong tries. A new code is required.",
@@ -29,6 +31,7 @@ export const errors = {
   removed: {
     retention: `Removed after ${RETENTION_DAYS} days`,
     request: "Removed at your request",
+    other: "Removed",
   },
   codeIncorrect: (triesLeft: number): string =>
     `Code incorrect. ${counted(triesLeft, "try", "tries")} left.`,

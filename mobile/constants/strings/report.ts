@@ -1,7 +1,7 @@
 import { CATEGORIES, type Tick } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
 
-const PLACES = { app: "in the app", web: "on the web" };
+const PLACES = { app: "in the app", web: "on the web", other: "elsewhere" };
 const TOAST_TITLE_LENGTH = 60;
 
 const shortened = (title: string): string =>

@@ -1,15 +1,15 @@
 import {
   NOTIFICATION_SENTENCES,
-  type PushPayload,
-  pushPayloadSchema,
+  type ReceivedPush,
+  receivedPushSchema,
 } from "@bidcheck/contract";
 import * as Notifications from "expo-notifications";
 import type { DeviceGateway } from "./types";
 
 function payloadOf(
   notification?: Notifications.Notification,
-): PushPayload | undefined {
-  return pushPayloadSchema.safeParse(notification?.request.content.data).data;
+): ReceivedPush | undefined {
+  return receivedPushSchema.safeParse(notification?.request.content.data).data;
 }
 
 /** Apple's own channel. Expo's push service is never contacted. */

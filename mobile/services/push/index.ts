@@ -22,6 +22,6 @@ export const deliveredNotifications: LocalData = {
   },
 
   // The notification of a refund stays: it leads to the refund notice.
-  dropChecks: (fateOf) =>
-    deviceGateway.dismiss((checkId) => fateOf(checkId) === "not_found"),
+  dropChecks: (whyGone) =>
+    deviceGateway.dismiss((checkId) => whyGone(checkId) === "not_found"),
 };

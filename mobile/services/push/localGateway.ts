@@ -1,4 +1,4 @@
-import type { PushPayload } from "@bidcheck/contract";
+import type { NotificationEvent, ReceivedPush } from "@bidcheck/contract";
 import { Platform } from "react-native";
 import { notificationsApi } from "@/api/endpoints/notifications";
 import { localStore } from "@/lib/storage/localStore";
@@ -13,7 +13,7 @@ const BEFORE_ALL = "00000000-0000-0000-0000-000000000000";
 
 export const forgetCursor = (): Promise<void> => localStore.remove(CURSOR);
 
-async function poll(handler: (payload: PushPayload) => void): Promise<void> {
+async function poll(handler: (payload: ReceivedPush) => void): Promise<void> {
   const cursor = await localStore.get(CURSOR);
   const events = await notificationsApi.events(cursor ?? BEFORE_ALL);
   const latest = events.at(-1)?.id ?? cursor ?? BEFORE_ALL;
@@ -21,9 +21,16 @@ async function poll(handler: (payload: PushPayload) => void): Promise<void> {
   // What happened before this sign-in is not news.
   if (cursor === null) return;
 
-  const newest = new Map(events.map((event) => [event.checkId, event]));
-  for (const event of newest.values()) {
-    handler(event);
+  // An event of an unknown type has no sentence to show, but its check has changed.
+  const changed = new Map<string, ReceivedPush>();
+  const toShow = new Map<string, NotificationEvent>();
+  for (const { id, checkId, type } of events) {
+    if (!checkId) continue;
+    changed.set(checkId, { checkId, type });
+    if (type) toShow.set(checkId, { id, checkId, type });
+  }
+  for (const push of changed.values()) handler(push);
+  for (const event of toShow.values()) {
     await deviceGateway.show(event).catch(() => {});
   }
 }

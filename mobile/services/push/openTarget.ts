@@ -1,4 +1,4 @@
-import type { Check, PushPayload } from "@bidcheck/contract";
+import type { Check, ReceivedPush } from "@bidcheck/contract";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { navigationRef } from "@/lib/navigation";
 import { reloadCheck } from "@/services/checkUpdates";
@@ -24,7 +24,7 @@ function show(checkId: string, screens: ("CheckDetail" | "Report")[]): void {
 export async function openTarget({
   checkId,
   type,
-}: PushPayload): Promise<void> {
+}: ReceivedPush): Promise<void> {
   // The tap that launched the app is heard before the navigator has mounted.
   if (!navigationRef.isReady()) {
     await new Promise((ready) => navigationRef.addListener("ready", ready));
@@ -40,7 +40,7 @@ export async function openTarget({
     .getRootState()
     ?.routes.some(
       ({ name, params }) =>
-        name === "Report" && (params as PushPayload).checkId === checkId,
+        name === "Report" && (params as ReceivedPush).checkId === checkId,
     );
   if (stillThere) show(checkId, ["CheckDetail"]);
 }

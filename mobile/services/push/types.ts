@@ -1,9 +1,9 @@
-import type { NotificationEvent, PushPayload } from "@bidcheck/contract";
+import type { NotificationEvent, ReceivedPush } from "@bidcheck/contract";
 
 export type PushPermission = "granted" | "denied" | "undetermined";
 
 /** Returns the function that stops listening. */
-type Subscribe = (handler: (payload: PushPayload) => void) => () => void;
+type Subscribe = (handler: (payload: ReceivedPush) => void) => () => void;
 
 export interface PushGateway {
   getPermission(): Promise<PushPermission>;
