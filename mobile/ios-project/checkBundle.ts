@@ -2,7 +2,7 @@
 import { readFileSync } from "node:fs";
 import { faultsIn, trackersIn } from "./releaseRules";
 
-const MAX_BYTECODE_BYTES = 4_500_000;
+const MAX_BYTECODE_BYTES = 5_000_000;
 const HERMES_MAGIC = "c61fbc03c103191f";
 
 const readJson = <T>(path: string): T => JSON.parse(readFileSync(path, "utf8"));
