@@ -33,12 +33,14 @@ export function QueryState({ query, cards }: Props): ReactElement | null {
   }
   if (online && !error) return null;
   const offline = !online || hasCode(error, "unreachable");
+  const updated = common.lastUpdated(formatMoment(dataUpdatedAt));
+  const outdated = !offline && hasCode(error, "app_outdated");
   return (
     <Banner
       icon={offline ? "wifi-off" : "alert-triangle"}
       tone={offline ? "neutral" : "waiting"}
       title={offline ? common.noConnection : describeFailedLoad(error).title}
-      message={common.lastUpdated(formatMoment(dataUpdatedAt))}
+      message={outdated ? `${updated}. ${common.appOutdatedHint}` : updated}
       action={online ? { label: common.retry, onPress: retry } : undefined}
     />
   );
