@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Page } from "playwright-core";
 import { onTestFinished } from "vitest";
-import { button } from "./page";
+import { button, storedFileKeys } from "./page";
 
 /** Picks files, given as `{name: bytes}`, through a row of the Upload screen. */
 export async function choose(page: Page, files, row = /Choose file/) {
@@ -19,13 +19,7 @@ export async function choose(page: Page, files, row = /Choose file/) {
 }
 
 /** The checks whose PDF this browser holds. */
-export const savedPdfs = (page: Page) =>
-  page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open("reports").onsuccess = ({ target: { result } }) => {
-          const store = result.transaction("pdf").objectStore("pdf");
-          store.getAllKeys().onsuccess = ({ target }) => resolve(target.result);
-        };
-      }),
-  );
+export const savedPdfs = async (page: Page) =>
+  (await storedFileKeys(page))
+    .filter((key) => key.endsWith(".pdf"))
+    .map((key) => key.split("_")[0]);

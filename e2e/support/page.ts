@@ -61,26 +61,34 @@ export const foreground = (page: Page) =>
 export const storage = (page: Page) =>
   page.evaluate(() => Object.fromEntries(Object.entries(localStorage)));
 
-/** How many records each IndexedDB database holds, for those that hold any. */
-export const storedFiles = (page: Page) =>
+/** The keys of all records in all IndexedDB databases. */
+export const storedFileKeys = (page: Page) =>
   page.evaluate(async () => {
     const done = (request) =>
       new Promise((resolve) => {
         request.onsuccess = () => resolve(request.result);
       });
-    const counts = {};
+    const keys = [];
     for (const { name } of await indexedDB.databases()) {
       const database = await done(indexedDB.open(name));
       for (const store of database.objectStoreNames) {
-        const count = await done(
-          database.transaction(store).objectStore(store).count(),
-        );
-        if (count > 0) counts[name] = (counts[name] ?? 0) + count;
+        const records = database.transaction(store).objectStore(store);
+        keys.push(...(await done(records.getAllKeys())));
       }
       database.close();
     }
-    return counts;
+    return keys;
   });
+
+/** How many report PDFs and other files (pages) are stored, for the kinds that have any. */
+export async function storedFiles(page: Page) {
+  const counts = {};
+  for (const key of await storedFileKeys(page)) {
+    const kind = key.endsWith(".pdf") ? "reports" : "pages";
+    counts[kind] = (counts[kind] ?? 0) + 1;
+  }
+  return counts;
+}
 
 export async function screenshot(page: Page, name: string) {
   await page.evaluate(() => document.fonts.ready);

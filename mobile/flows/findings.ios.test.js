@@ -94,7 +94,7 @@ test("a page is kept as a file, opens offline, and goes with the file's removal 
   const open = ({ id }) =>
     openAt("DocumentPage", { checkId: check.id, findingId: id });
   const pageOf = ({ evidence, page }) =>
-    `Documents/pages/${check.id}_${evidence.documentId}_${page}.jpg`;
+    `Documents/files/${check.id}_document_${evidence.documentId}/${page}.jpg`;
   await signInAs(SAMPLE);
 
   for (const finding of [guarantee, validity]) {

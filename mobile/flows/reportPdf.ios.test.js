@@ -1,4 +1,4 @@
-const { signInAs, startApp, until } = require("@/testing/app");
+const { signInAs, startApp, startServices, until } = require("@/testing/app");
 const { storedFiles } = require("@/testing/fakeFiles");
 const { phone, setAppState } = require("@/testing/phone");
 const { newEmail, standInSuite } = require("@/testing/standIn");
@@ -30,7 +30,9 @@ test("the PDF goes to the viewer and the share sheet under a readable name, also
   const first = await launchAtPdf();
   await first.press("Share");
   expect(phone.requests).toContain("POST /auth/refresh");
-  expect(storedFiles()).toEqual([`Documents/reports/${id}/${NAME}`]);
+  expect(storedFiles()).toEqual([
+    expect.stringMatching(`^Documents/files/${id}_report_[^/]+/${NAME}$`),
+  ]);
   expect(first.screen.getByLabelText("Report PDF").props).toMatchObject({
     source: { uri: expect.stringMatching(/^file:.*\.pdf$/) },
     originWhitelist: ["file://*"],
@@ -101,19 +103,20 @@ test.each([
 });
 
 test("a download that lands after sign-out is not kept", async () => {
-  await signInWithReport();
-  let landed = false;
+  const id = await signInWithReport();
+  await startServices();
+  const { queryClient } = require("@/services/queryClient");
+  const { detailQuery } = require("@/services/checkQueries");
+  const check = await queryClient.fetchQuery(detailQuery(id));
   phone.intercept = async (request, forward) => {
     const response = await forward();
     if (!isPdf(request)) return response;
     const whole = new Response(await response.arrayBuffer());
     await require("@/services/session").signOut();
-    setTimeout(() => {
-      landed = true;
-    }, 20);
     return whole;
   };
-  await launchAtPdf();
-  await until(() => landed);
+  await expect(
+    require("@/services/reportPdf").downloadPdf(check, check.report.id),
+  ).rejects.toMatchObject({ code: "signed_out" });
   expect(storedFiles()).toEqual([]);
 });

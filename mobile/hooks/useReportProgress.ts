@@ -17,7 +17,7 @@ export function useProgress(
 
 /**
  * Counted from the report wherever it is on the device, so the two cannot disagree. A summary that
- * is newer than the report makes the report load again: see `services/reports/upkeep`.
+ * differs from the report makes the report load again: see `services/reports/offlineReports`.
  */
 export function useOpenRejections(check: Check): number {
   const { data } = useCachedReport(check.id);

@@ -1,18 +1,39 @@
 import type { Check, CheckDetail } from "@bidcheck/contract";
 import type { FetchQueryOptions } from "@tanstack/react-query";
 import { checksApi } from "@/api/endpoints/checks";
+import { hasCode } from "@/api/errors";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
+import { checkChanged, checkIsGone, listChanged } from "./checkEvents";
+import { queryClient } from "./queryClient";
 
 export const listQuery: FetchQueryOptions<Check[]> = {
   queryKey: checkKeys.list,
   queryFn: checksApi.list,
-  meta: { persist: true },
+  meta: { onLoaded: listChanged },
 };
 
 export function detailQuery(checkId: string): FetchQueryOptions<CheckDetail> {
   return {
     queryKey: checkKeys.detail(checkId),
     queryFn: () => checksApi.detail(checkId),
-    meta: { persist: true },
+    meta: {
+      onLoaded: checkChanged,
+      onFailed(error) {
+        if (hasCode(error, "not_found")) checkIsGone(checkId, "not_found");
+      },
+    },
   };
+}
+
+export function cachedDetail(checkId: string): CheckDetail | undefined {
+  return queryClient.getQueryData(checkKeys.detail(checkId));
+}
+
+/** From the list or from the check's detail, whichever came last. */
+export function cachedCheck(checkId: string): Check | undefined {
+  const list = queryClient.getQueryState<Check[]>(checkKeys.list);
+  const detail = queryClient.getQueryState<Check>(checkKeys.detail(checkId));
+  return detail?.data && detail.dataUpdatedAt >= (list?.dataUpdatedAt ?? 0)
+    ? detail.data
+    : list?.data?.find(({ id }) => id === checkId);
 }

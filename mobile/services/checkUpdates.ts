@@ -1,5 +1,6 @@
 import type { CheckDetail } from "@bidcheck/contract";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
+import { checkChanged } from "./checkEvents";
 import { queryClient } from "./queryClient";
 
 /** Loads a check and the list anew wherever they show. Never rejects. */
@@ -16,8 +17,9 @@ export function amendCheck(
   checkId: string,
   change: (check: CheckDetail) => Partial<CheckDetail>,
 ): void {
-  queryClient.setQueryData<CheckDetail>(
+  const amended = queryClient.setQueryData<CheckDetail>(
     checkKeys.detail(checkId),
     (check) => check && { ...check, ...change(check) },
   );
+  if (amended) checkChanged(amended);
 }

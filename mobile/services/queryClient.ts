@@ -1,10 +1,32 @@
-import { QueryClient } from "@tanstack/react-query";
-import { isTransient } from "@/api/errors";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
+import { hasCode, isTransient } from "@/api/errors";
+import { checkIdOf } from "@/constants/queryKeys/checkKeys";
+import { checkIsGone } from "./checkEvents";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    /** What a query does about the outcome of each load, once that is in the cache. */
+    queryMeta: {
+      onLoaded?(data: unknown): void;
+      onFailed?(error: Error): void;
+    };
+  }
+}
 
 const RECOVERY_MS = 15_000;
 
-/** A query with `meta: { persist: true }` is kept on the device and restored before the first screen. */
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onSuccess: (data, { meta }) => meta?.onLoaded?.(data),
+    onError(error, { meta, queryKey }) {
+      meta?.onFailed?.(error);
+      // Any call about a check may be the first to hear of its refund.
+      const checkId = checkIdOf(queryKey);
+      if (checkId && hasCode(error, "refunded")) {
+        checkIsGone(checkId, "refunded");
+      }
+    },
+  }),
   defaultOptions: {
     queries: {
       gcTime: Number.POSITIVE_INFINITY,

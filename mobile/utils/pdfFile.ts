@@ -1,11 +1,12 @@
-/** How much of each end of a file `isWholePdf` needs. */
-export const PDF_EDGE_BYTES = 2048;
+const EDGE_BYTES = 2048;
 
 // Two Cyrillic bytes or four of an emoji each, within the 255 that a file name may have.
 const MAX_NAME_CHARACTERS = 60;
 
 /** Tells a PDF from a Wi-Fi login page, and from a transfer that stopped halfway. */
-export function isWholePdf(head: Uint8Array, tail: Uint8Array): boolean {
+export function isWholePdf(bytes: Uint8Array): boolean {
+  const head = bytes.subarray(0, EDGE_BYTES);
+  const tail = bytes.subarray(-EDGE_BYTES);
   return (
     String.fromCharCode(...head).includes("%PDF-") &&
     String.fromCharCode(...tail).includes("%%EOF")

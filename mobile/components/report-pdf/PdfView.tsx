@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { WebView } from "react-native-webview";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
-import type { SavedPdf } from "@/services/reportPdf/types";
+import type { SavedFile } from "@/services/savedFiles/types";
 
-export function PdfView({ pdf }: { pdf: SavedPdf }): ReactElement {
+export function PdfView({ pdf }: { pdf: SavedFile }): ReactElement {
   return (
     <WebView
       // A fresh copy has the address of the one before.

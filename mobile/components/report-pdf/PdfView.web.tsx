@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/common/EmptyState";
 import { strings } from "@/constants/strings";
-import type { SavedPdf } from "@/services/reportPdf/types";
+import type { SavedFile } from "@/services/savedFiles/types";
 
-export function PdfView({ pdf }: { pdf: SavedPdf }): ReactElement {
+export function PdfView({ pdf }: { pdf: SavedFile }): ReactElement {
   const text = strings.reportPdf;
   if (!navigator.pdfViewerEnabled) {
     return (

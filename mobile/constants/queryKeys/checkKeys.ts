@@ -9,7 +9,3 @@ export const checkKeys = {
 export function checkIdOf(key: readonly unknown[]): string | undefined {
   return key[0] === "check" ? String(key[1]) : undefined;
 }
-
-export function isDetailKey(key: readonly unknown[]): boolean {
-  return key[0] === "check" && key[2] === "detail";
-}

@@ -1,6 +1,8 @@
 import { checkKeys } from "./checkKeys";
 
 export const pdfKeys = {
-  saved: (checkId: string) => [...checkKeys.of(checkId), "pdf", "saved"],
-  fresh: (checkId: string) => [...checkKeys.of(checkId), "pdf", "fresh"],
+  saved: (checkId: string, reportId?: string) =>
+    [...checkKeys.of(checkId), "pdf", reportId, "saved"] as const,
+  fresh: (checkId: string, reportId?: string) =>
+    [...checkKeys.of(checkId), "pdf", reportId, "fresh"] as const,
 };

@@ -16,6 +16,5 @@ export function useService(): UseQueryResult<Service> {
   return useQuery({
     queryKey: accountKeys.service,
     queryFn: accountApi.service,
-    meta: { persist: true },
   });
 }

@@ -5,7 +5,7 @@ import { useNow } from "@/hooks/useNow";
 import { serverOffset } from "@/lib/serverClock";
 import { detailQuery } from "@/services/checkQueries";
 import { type PageImage, pageQuery } from "@/services/pages";
-import { removalOf } from "@/services/pages/removal";
+import { removalOf } from "@/services/savedFiles/removal";
 
 /** Reads the check's detail, which the Finding screen loads. */
 export function useRemoval(

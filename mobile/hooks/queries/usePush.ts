@@ -30,7 +30,6 @@ export function usePush(): Push {
   const me = useQuery({
     queryKey: accountKeys.me,
     queryFn: accountApi.me,
-    meta: { persist: true },
   });
   const permission = useQuery({
     queryKey: pushKeys.permission,

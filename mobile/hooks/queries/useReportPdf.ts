@@ -2,10 +2,10 @@ import type { Check } from "@bidcheck/contract";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { pdfKeys } from "@/constants/queryKeys/pdfKeys";
 import { downloadPdf, findSavedPdf } from "@/services/reportPdf";
-import type { SavedPdf } from "@/services/reportPdf/types";
+import type { SavedFile } from "@/services/savedFiles/types";
 
 interface ReportPdf {
-  pdf?: SavedPdf;
+  pdf?: SavedFile;
   /** Why no fresh copy came. */
   error: Error | null;
   retry: () => void;
@@ -18,18 +18,18 @@ const ONCE_A_VISIT = { gcTime: 0, staleTime: Number.POSITIVE_INFINITY };
 export function useReportPdf(checkId: string, check?: Check): ReportPdf {
   const reportId = check?.report?.id;
   const saved = useQuery({
-    queryKey: pdfKeys.saved(checkId),
-    queryFn: check ? () => findSavedPdf(check.id) : skipToken,
+    queryKey: pdfKeys.saved(checkId, reportId),
+    queryFn: reportId ? () => findSavedPdf(checkId, reportId) : skipToken,
     ...ONCE_A_VISIT,
   });
   const fresh = useQuery({
-    queryKey: pdfKeys.fresh(checkId),
+    queryKey: pdfKeys.fresh(checkId, reportId),
     queryFn: check && reportId ? () => downloadPdf(check, reportId) : skipToken,
     enabled: !saved.isPending,
     ...ONCE_A_VISIT,
   });
   return {
-    pdf: reportId ? (fresh.data ?? saved.data ?? undefined) : undefined,
+    pdf: fresh.data ?? saved.data ?? undefined,
     error: fresh.error,
     retry: () => void fresh.refetch(),
   };

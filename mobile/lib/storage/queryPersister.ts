@@ -1,12 +1,11 @@
-import type { DehydratedState } from "@tanstack/react-query";
+import type { DehydratedState, QueryKey } from "@tanstack/react-query";
 import type { Persister } from "@tanstack/react-query-persist-client";
 import * as z from "zod";
-import { parseStored } from "@/utils/parseStored";
 import { CACHE_PREFIX, localStore } from "./localStore";
 
 type StoredQuery = DehydratedState["queries"][number];
 
-// Raise it when a cached answer changes shape: entries of another format are dropped at launch.
+// Of the entry around the data. Raising it drops every offline report, so a new field gets a default instead.
 const FORMAT = 1;
 const DATA = `${CACHE_PREFIX}data:`;
 // Apart from the data, so that an unchanged answer rewrites a few bytes.
@@ -17,6 +16,7 @@ const entrySchema = z.object({
   queryKey: z.array(z.unknown()),
   data: z.unknown(),
 });
+type Entry = z.infer<typeof entrySchema>;
 
 /** What storage holds, as far as this launch knows. */
 const saved = new Map<string, { data: unknown; dataUpdatedAt: number }>();
@@ -54,13 +54,12 @@ async function save({
 
 function revive(
   queryHash: string,
-  { queryKey, data }: z.infer<typeof entrySchema>,
+  { queryKey, data }: Entry,
   dataUpdatedAt: number,
 ): StoredQuery {
   return {
     queryHash,
     queryKey,
-    meta: { persist: true },
     dehydratedAt: dataUpdatedAt,
     state: {
       data,
@@ -79,8 +78,21 @@ function revive(
   };
 }
 
+/** Gives stored data today's shape. It throws or gives undefined for what it cannot read. */
+type ParseData = (queryKey: QueryKey, data: unknown) => unknown;
+
+function readEntry(value: string, parse: ParseData): Entry | undefined {
+  try {
+    const entry = entrySchema.parse(JSON.parse(value));
+    const data = parse(entry.queryKey, entry.data);
+    return data === undefined ? undefined : { ...entry, data };
+  } catch {
+    return undefined;
+  }
+}
+
 /** Keeps each query's last good data under its own key, and writes only those that changed. */
-export const queryPersister: Persister = {
+export const createQueryPersister = (parse: ParseData): Persister => ({
   async persistClient({ clientState: { queries } }) {
     const present = new Set(queries.map((query) => query.queryHash));
     const gone = [...saved.keys()].filter((hash) => !present.has(hash));
@@ -93,7 +105,7 @@ export const queryPersister: Persister = {
     for (const [key, value] of stored) {
       if (!key.startsWith(DATA)) continue;
       const hash = key.slice(DATA.length);
-      const entry = parseStored(entrySchema, value);
+      const entry = readEntry(value, parse);
       const dataUpdatedAt = Number(stored.get(LOADED_AT + hash));
       if (entry && dataUpdatedAt) {
         saved.set(hash, { data: entry.data, dataUpdatedAt });
@@ -108,4 +120,4 @@ export const queryPersister: Persister = {
     saved.clear();
     return localStore.clear(CACHE_PREFIX);
   },
-};
+});

@@ -8,18 +8,16 @@ afterEach(() => jest.restoreAllMocks());
 async function start() {
   await startServices();
   const { queryClient } = require("@/services/queryClient");
-  const { checksApi } = require("@/api/endpoints/checks");
+  const { detailQuery, listQuery } = require("@/services/checkQueries");
+  const { reportQuery } = require("@/services/reports/query");
   const { saveCachedQueries } = require("./cachedQueries");
-  const load = (queryKey, queryFn) =>
-    queryClient
-      .fetchQuery({ queryKey, queryFn, meta: { persist: true } })
-      .finally(saveCachedQueries);
+  const load = (query) =>
+    queryClient.fetchQuery(query).finally(saveCachedQueries);
   return {
     queryClient,
-    load,
-    loadList: () => load(["checks"], checksApi.list),
-    loadDetail: ({ id }) =>
-      load(["check", id, "detail"], () => checksApi.detail(id)),
+    loadList: () => load(listQuery),
+    loadDetail: ({ id }) => load(detailQuery(id)),
+    loadReport: ({ id }) => load(reportQuery(id)),
   };
 }
 
@@ -78,6 +76,22 @@ test("a damaged entry is dropped and the others are kept", async () => {
   );
 });
 
+test("a stored report that lacks newer fields gets their defaults and keeps its ETag", async () => {
+  const { loadReport, check } = await startWithCheck();
+  await server.publish(check.id);
+  const report = await loadReport(check);
+  const queryKey = ["check", check.id, "report"];
+  const findings = report.findings.map(({ number, revision, ...old }) => old);
+  phone.storage.set(
+    `cache:data:${JSON.stringify(queryKey)}`,
+    JSON.stringify({ format: 1, queryKey, data: { ...report, findings } }),
+  );
+  phone.online = false;
+  const restored = (await start()).queryClient.getQueryData(queryKey);
+  expect(restored).toEqual({ ...report, etag: expect.any(String) });
+  expect(restored.findings).toMatchObject([{ number: 1, revision: 1 }]);
+});
+
 test("a check that leaves the list leaves the phone", async () => {
   const { loadList, check } = await startWithCheck();
   await server.provider("PATCH", `/provider/checks/${check.id}`, {
@@ -88,10 +102,11 @@ test("a check that leaves the list leaves the phone", async () => {
 });
 
 test("a refund drops what is stored under the check, but for its notice", async () => {
-  const { load, loadDetail, check } = await startWithCheck();
+  const { loadReport, loadDetail, check } = await startWithCheck();
   const holdsQuote = () =>
-    JSON.stringify([...phone.storage]).includes("Preț unitar");
-  await load(["check", check.id, "passage"], async () => "Preț unitar");
+    JSON.stringify([...phone.storage]).includes("valabilă 60 de zile");
+  await server.publish(check.id);
+  await loadReport(check);
   await until(holdsQuote);
   await server.provider("POST", `/provider/checks/${check.id}/refund`);
   await loadDetail(check);

@@ -1,16 +1,19 @@
+import { hashKey } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 import { ApiError } from "@/api/errors";
-import { checkIdOf, isDetailKey } from "@/constants/queryKeys/checkKeys";
-import { queryPersister as persister } from "@/lib/storage/queryPersister";
+import { checkIdOf, checkKeys } from "@/constants/queryKeys/checkKeys";
+import { createQueryPersister } from "@/lib/storage/queryPersister";
 import { queryClient } from "@/services/queryClient";
 import { onBackground } from "@/services/signals";
+import { parserOf } from "./storedQueries";
 import type { LocalData } from "./types";
 
 const SAVE_DELAY_MS = 250;
 
+const persister = createQueryPersister((key, data) => parserOf(key)?.(data));
 let timer: ReturnType<typeof setTimeout> | undefined;
 let subscriptions: (() => void)[] = [];
 
@@ -28,28 +31,29 @@ export async function saveCachedQueries(): Promise<void> {
     persister,
     dehydrateOptions: {
       // By data, not by status: a failed refetch must not evict the last good answer.
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.persist === true && state.data !== undefined,
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        state.data !== undefined && parserOf(queryKey) !== undefined,
     },
   }).catch(() => {});
 }
 
-export const cachedQueries: LocalData = {
-  async load() {
-    await persistQueryClientRestore({
-      queryClient,
-      persister,
-      maxAge: Number.POSITIVE_INFINITY,
-    }).catch(() => {});
-    subscriptions = [
-      onBackground(saveCachedQueries),
-      queryClient.getQueryCache().subscribe(({ type }) => {
-        if (type !== "updated" && type !== "removed") return;
-        timer ??= setTimeout(saveCachedQueries, SAVE_DELAY_MS);
-      }),
-    ];
-  },
+/** Fills the cache from storage, and saves its changes from then on. Never rejects. */
+export async function restoreCachedQueries(): Promise<void> {
+  await persistQueryClientRestore({
+    queryClient,
+    persister,
+    maxAge: Number.POSITIVE_INFINITY,
+  }).catch(() => {});
+  subscriptions = [
+    onBackground(saveCachedQueries),
+    queryClient.getQueryCache().subscribe(({ type }) => {
+      if (type !== "updated" && type !== "removed") return;
+      timer ??= setTimeout(saveCachedQueries, SAVE_DELAY_MS);
+    }),
+  ];
+}
 
+export const cachedQueries: LocalData = {
   async wipe() {
     for (const stop of subscriptions.splice(0)) stop();
     cancelSave();
@@ -57,19 +61,19 @@ export const cachedQueries: LocalData = {
     await persister.removeClient();
   },
 
-  dropChecks(fateOf) {
+  dropChecks(whyGone) {
     const cache = queryClient.getQueryCache();
     for (const query of cache.getAll()) {
       const checkId = checkIdOf(query.queryKey);
-      const fate = checkId && fateOf(checkId);
+      const reason = checkId && whyGone(checkId);
+      if (!reason) continue;
       // The detail of a refunded check is its refund notice.
-      if (!fate || (fate === "refunded" && isDetailKey(query.queryKey))) {
-        continue;
-      }
+      const isDetail = query.queryHash === hashKey(checkKeys.detail(checkId));
+      if (reason === "refunded" && isDetail) continue;
       if (query.getObserversCount() === 0) cache.remove(query);
       else if (query.state.data !== undefined) {
         // An open screen says why, where removing its query would only make it fetch again.
-        const error = new ApiError(fate);
+        const error = new ApiError(reason);
         query.setState({ data: undefined, status: "error", error });
       }
     }

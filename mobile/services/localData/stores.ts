@@ -1,20 +1,17 @@
-import { savedPages } from "@/services/pages";
 import { deliveredNotifications } from "@/services/push";
-import { savedPdfs } from "@/services/reportPdf";
-import { reportUpkeep } from "@/services/reports/upkeep";
+import { offlineReports } from "@/services/reports/offlineReports";
+import { savedFiles } from "@/services/savedFiles";
 import { queuedTicks } from "@/services/ticks";
 import { unsentFiles } from "@/services/uploads/outbox";
 import { cachedQueries } from "./cachedQueries";
 import type { LocalData } from "./types";
 
-/** Every holder of the user's data on the device. Sign-out, expiry and deletion wipe this list. */
+/** Every holder of the user's data on the device, in any order. Sign-out, expiry and deletion wipe this list. */
 export const LOCAL_STORES: readonly LocalData[] = [
-  // The cache comes first: the others may read it as they load.
   cachedQueries,
-  queuedTicks,
-  reportUpkeep,
-  unsentFiles,
-  savedPdfs,
   deliveredNotifications,
-  savedPages,
+  offlineReports,
+  queuedTicks,
+  savedFiles,
+  unsentFiles,
 ];

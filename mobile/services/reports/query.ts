@@ -1,35 +1,53 @@
-import type { Check } from "@bidcheck/contract";
 import type { FetchQueryOptions } from "@tanstack/react-query";
 import { checksApi } from "@/api/endpoints/checks";
 import { type LoadedReport, reportsApi } from "@/api/endpoints/reports";
-import { ApiError } from "@/api/errors";
-import { checkKeys } from "@/constants/queryKeys/checkKeys";
+import { ApiError, hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
+import { cachedCheck } from "@/services/checkQueries";
 import { queryClient } from "@/services/queryClient";
+import {
+  afterReportLoad,
+  beforeReportLoad,
+} from "@/services/ticks/reportLoads";
 
 export function cachedReport(checkId: string): LoadedReport | undefined {
   return queryClient.getQueryData(reportKeys.report(checkId));
 }
 
-/** A link or a notification can name a report before the list knows of it. */
-async function reportIdOf(checkId: string): Promise<string> {
-  const listed = queryClient
-    .getQueryData<Check[]>(checkKeys.list)
-    ?.find(({ id }) => id === checkId);
-  const { report, status } = listed?.report
-    ? listed
-    : await checksApi.detail(checkId);
-  if (report) return report.id;
+function discardReport(checkId: string): void {
+  queryClient
+    .getQueryCache()
+    .find({ queryKey: reportKeys.report(checkId) })
+    ?.setState({ data: undefined, status: "pending" });
+}
+
+/**
+ * The id that the device knows is only a shortcut, and the check has the last word: a link can come
+ * before the list, and a restored backup can take a report away or lead to another.
+ */
+async function loadReport(checkId: string): Promise<LoadedReport> {
+  const cached = cachedReport(checkId);
+  const knownId = cached?.id ?? cachedCheck(checkId)?.report?.id;
+  if (knownId) {
+    try {
+      return await reportsApi.get(knownId, cached);
+    } catch (error) {
+      if (!hasCode(error, "not_found")) throw error;
+    }
+  }
+  const { report, status } = await checksApi.detail(checkId);
+  if (cached && cached.id !== report?.id) discardReport(checkId);
+  if (report) return reportsApi.get(report.id);
   throw new ApiError(status === "refunded" ? "refunded" : "not_found");
 }
 
 export function reportQuery(checkId: string): FetchQueryOptions<LoadedReport> {
   return {
     queryKey: reportKeys.report(checkId),
-    async queryFn() {
-      const known = cachedReport(checkId);
-      return reportsApi.get(known?.id ?? (await reportIdOf(checkId)), known);
+    queryFn() {
+      beforeReportLoad(checkId);
+      return loadReport(checkId);
     },
-    meta: { persist: true },
+    meta: { onLoaded: afterReportLoad },
   };
 }

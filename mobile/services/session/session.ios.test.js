@@ -10,18 +10,13 @@ const refreshes = () =>
 async function start() {
   const app = await startServices();
   const { queryClient } = require("@/services/queryClient");
-  const { checksApi } = require("@/api/endpoints/checks");
+  const { listQuery } = require("@/services/checkQueries");
   return {
     ...app,
     queryClient,
     me: require("@/api/endpoints/account").accountApi.me,
     phase: () => app.sessionStore.getState().phase,
-    loadList: () =>
-      queryClient.fetchQuery({
-        queryKey: ["checks"],
-        queryFn: checksApi.list,
-        meta: { persist: true },
-      }),
+    loadList: () => queryClient.fetchQuery(listQuery),
   };
 }
 

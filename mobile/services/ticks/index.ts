@@ -71,6 +71,6 @@ export const queuedTicks: LocalData = {
     return tickQueue.close({ keepPending: reason === "expiry" });
   },
 
-  dropChecks: (fateOf) =>
-    tickQueue.remove(({ checkId }) => fateOf(checkId) !== undefined),
+  dropChecks: (whyGone) =>
+    tickQueue.remove(({ checkId }) => whyGone(checkId) !== undefined),
 };

@@ -74,11 +74,11 @@ export const unsentFiles: LocalData = {
     pickedFiles.discardAll();
   },
 
-  dropChecks(fateOf) {
+  dropChecks(whyGone) {
     for (const [requestId, { checkId }] of Object.entries(
       outboxes.getState(),
     )) {
-      if (fateOf(checkId)) closeOutbox(requestId);
+      if (whyGone(checkId)) closeOutbox(requestId);
     }
   },
 };

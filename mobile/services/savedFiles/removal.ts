@@ -1,4 +1,8 @@
-import type { CheckDetail, RemovalReason } from "@bidcheck/contract";
+import {
+  type CheckDetail,
+  type RemovalReason,
+  removalReasonOf,
+} from "@bidcheck/contract";
 
 /** Why a file is gone. One past its date counts as gone, also offline and before the server's job. */
 export function removalOf(
@@ -7,7 +11,5 @@ export function removalOf(
   now: number,
 ): RemovalReason | undefined {
   const document = check?.documents.find(({ id }) => id === documentId);
-  if (!document) return undefined;
-  const expired = Date.parse(document.deleteAfter) <= now;
-  return document.removalReason ?? (expired ? "retention" : undefined);
+  return (document && removalReasonOf(document, now)) ?? undefined;
 }

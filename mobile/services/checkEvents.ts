@@ -1,0 +1,36 @@
+import type { Check, CheckDetail } from "@bidcheck/contract";
+
+export type GoneReason = "not_found" | "refunded";
+
+/** Why a check's data must leave the device, or undefined while it may stay. */
+export type WhyGone = (checkId: string) => GoneReason | undefined;
+
+interface CheckListener {
+  checksChanged(checks: (Check | CheckDetail)[]): void;
+  dropChecks(whyGone: WhyGone): void;
+}
+
+let listener: CheckListener | undefined;
+
+export function setCheckListener(next: CheckListener): void {
+  listener = next;
+}
+
+export function checkIsGone(checkId: string, reason: GoneReason): void {
+  listener?.dropChecks((id) => (id === checkId ? reason : undefined));
+}
+
+export function checkChanged(check: CheckDetail): void {
+  if (check.status === "refunded") checkIsGone(check.id, "refunded");
+  listener?.checksChanged([check]);
+}
+
+/** The list is complete, so any check that it leaves out is gone. */
+export function listChanged(checks: Check[]): void {
+  const statuses = new Map(checks.map(({ id, status }) => [id, status]));
+  listener?.dropChecks((id) => {
+    if (!statuses.has(id)) return "not_found";
+    return statuses.get(id) === "refunded" ? "refunded" : undefined;
+  });
+  listener?.checksChanged(checks);
+}

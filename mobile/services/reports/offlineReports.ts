@@ -1,0 +1,50 @@
+import type { Check } from "@bidcheck/contract";
+import { serverNow } from "@/lib/serverClock";
+import type { LocalData } from "@/services/localData/types";
+import { queryClient } from "@/services/queryClient";
+import { tickQueue } from "@/services/ticks";
+import { cachedReport, reportQuery } from "./query";
+
+let wipes = 0;
+
+const deadlineOf = ({ submissionDeadline }: Check): number =>
+  Date.parse(submissionDeadline);
+
+/** A report is wanted while its deadline is ahead; one that is here must agree with its summary. */
+function needsLoading(check: Check): boolean {
+  const { id, report } = check;
+  const cached = cachedReport(id);
+  if (cached) {
+    // Not only when the summary is ahead: a restored backup takes the server back.
+    return (
+      cached.id !== report?.id || cached.tickVersion !== report.tickVersion
+    );
+  }
+  if (!report) return false;
+  const changes = [...tickQueue.changes.getState().values()];
+  return (
+    deadlineOf(check) > serverNow() ||
+    changes.some(({ checkId }) => checkId === id)
+  );
+}
+
+/** Loads reports before they are opened, so that they open offline. */
+export const offlineReports: LocalData = {
+  // One at a time and nearest deadline first, to leave a poor signal to what the user is doing.
+  async checksChanged(checks) {
+    const wipesBefore = wipes;
+    const soonestFirst = [...checks].sort(
+      (a, b) => deadlineOf(a) - deadlineOf(b),
+    );
+    for (const check of soonestFirst) {
+      if (wipes !== wipesBefore) return;
+      if (needsLoading(check)) {
+        await queryClient.prefetchQuery(reportQuery(check.id));
+      }
+    }
+  },
+
+  wipe() {
+    wipes += 1;
+  },
+};

@@ -1,0 +1,29 @@
+/** What a saved file was made from. The file stays only as long as its check has that. */
+export interface Source {
+  checkId: string;
+  kind: "report" | "document";
+  id: string;
+}
+
+export interface SavedFile {
+  /** An address that an Image or a viewer can show. */
+  uri: string;
+  name: string;
+  /** Differs from one save to the next. */
+  savedAt: number;
+}
+
+/** Files on the device, in one folder for each source. */
+export interface FileStore {
+  sources(): Promise<Source[]>;
+  names(source: Source): Promise<string[]>;
+  find(source: Source, name: string): Promise<SavedFile | undefined>;
+  /** Replaces a file of the same name. */
+  save(
+    source: Source,
+    name: string,
+    bytes: Uint8Array<ArrayBuffer>,
+  ): Promise<SavedFile>;
+  remove(which: (source: Source) => boolean): Promise<void>;
+  sharePdf(pdf: SavedFile): Promise<void>;
+}
