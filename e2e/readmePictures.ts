@@ -23,8 +23,19 @@ const press = (name: string): Promise<void> =>
 
 async function picture(): Promise<void> {
   await page.mouse.move(0, 0);
-  await page.waitForTimeout(1_000);
-  pictures.push(await page.screenshot());
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === "loaded" &&
+      [...document.images].every((image) => image.complete),
+  );
+  // The screen has come to rest once two pictures in a row are the same.
+  let before: Buffer;
+  let shot = await page.screenshot({ animations: "disabled" });
+  do {
+    before = shot;
+    shot = await page.screenshot({ animations: "disabled" });
+  } while (!shot.equals(before));
+  pictures.push(shot);
 }
 
 await page.goto(`${server.url}/app/`);

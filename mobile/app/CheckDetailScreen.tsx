@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { hasCode } from "@/api/errors";
+import { describeFailedLoad, hasCode } from "@/api/errors";
 import { Documents } from "@/components/check-detail/Documents";
 import { Outcome } from "@/components/check-detail/Outcome";
 import { Requests } from "@/components/check-detail/Requests";
@@ -34,7 +34,11 @@ export function CheckDetailScreen({
       {partial && detail.error && (
         <Banner
           icon={offline ? "wifi-off" : "alert-triangle"}
-          title={offline ? common.noConnection : common.loadFailed}
+          title={
+            offline
+              ? common.noConnection
+              : describeFailedLoad(detail.error).title
+          }
           message={text.partlyLoaded}
           action={{ label: common.retry, onPress: () => detail.refetch() }}
         />

@@ -77,17 +77,6 @@ function multipart(file, { parameters = {}, fieldName = file.name }) {
 
 const network = () =>
   whileAlive({
-    async download(url, file, { headers } = {}) {
-      const response = await send(url, { headers });
-      if (!response.ok) {
-        throw new Error(
-          `Unable to download a file: response has status ${response.status}`,
-        );
-      }
-      file.write(Buffer.from(await response.arrayBuffer()));
-      return file;
-    },
-
     async upload(file, url, { signal, onProgress, headers, ...options }) {
       if (signal?.aborted) throw new Error("The operation was aborted.");
       const asForm = options.uploadType === 1;
@@ -110,8 +99,6 @@ const network = () =>
   });
 
 class File extends Entry {
-  static downloadFileAsync = (...args) => network().download(...args);
-
   constructor(...parts) {
     super();
     this.uri = join(parts);
@@ -133,20 +120,10 @@ class File extends Entry {
       throw new Error("the folder doesn't exist");
     phone.files.set(this.uri, { bytes: Buffer.from(content), at: Date.now() });
   }
-  open() {
-    const bytes = this.bytesSync();
-    return {
-      offset: 0,
-      readBytes(length) {
-        this.offset += length;
-        return bytes.subarray(this.offset - length, this.offset);
-      },
-      close() {},
-    };
-  }
   moveSync(target) {
     if (target.exists) throw new Error("it already exists");
     target.write(this.bytesSync());
+    phone.files.get(target.uri).at = this.lastModified;
     this.delete();
     this.uri = target.uri;
   }
@@ -169,7 +146,7 @@ function putFile(folder, name, bytes) {
   return file.uri;
 }
 
-/** Every file on the phone, like "Documents/reports/1/a.pdf". */
+/** Every file on the phone, like "Documents/files/1_report_2/a.pdf". */
 const storedFiles = () =>
   under(HOME)
     .filter((path) => !path.endsWith("/"))

@@ -57,7 +57,9 @@ export async function deleteMyData(): Promise<void> {
     await endSession("deletion", { reason: "deletion", receipt });
   } catch (error) {
     // The reply may have been lost after the deed. If so, any call answers `account_deleted`.
-    if (hasCode(error, "unreachable")) accountApi.me().catch(() => {});
+    if (hasCode(error, "unreachable", "app_outdated")) {
+      accountApi.me().catch(() => {});
+    }
     throw error;
   }
 }

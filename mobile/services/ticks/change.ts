@@ -1,4 +1,4 @@
-import { tickSchema } from "@bidcheck/contract";
+import { receivedTickSchema } from "@bidcheck/contract";
 import * as z from "zod";
 
 /** This device's last change to one finding. It is pending until it has an answer. */
@@ -15,7 +15,7 @@ export const changeSchema = z.object({
   /** In server time. Settled before the first send and never moved, so a retry cannot beat a later change. */
   stamp: z.number().optional(),
   /** The winning value. It stays until the cached report has caught up with it. */
-  answer: tickSchema.optional(),
+  answer: receivedTickSchema.optional(),
 });
 export type Change = z.infer<typeof changeSchema>;
 
