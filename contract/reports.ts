@@ -52,9 +52,9 @@ export type Evidence = z.infer<typeof evidenceSchema>;
 export const findingSchema = z.object({
   id: idSchema,
   /** From 1 in the order first published. Never changed or reused in a report. */
-  number: z.int().optional(),
+  number: z.int(),
   /** The report's revision that added or last changed it. */
-  revision: z.int().optional(),
+  revision: z.int(),
   category: categorySchema,
   title: z.string(),
   documentName: z.string(),

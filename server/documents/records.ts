@@ -1,6 +1,6 @@
 import {
   RETENTION_DAYS,
-  type RemovalReason,
+  removalReasonOf,
   type UploadedDocument,
 } from "@bidcheck/contract";
 import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
@@ -10,14 +10,6 @@ import { unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { type DocumentRow, documents } from "./tables";
-
-/** A file past its date counts as removed before the daily job has reached it. */
-export function removalReasonOf(
-  row: DocumentRow,
-  now: Date,
-): RemovalReason | null {
-  return row.removalReason ?? (row.deleteAfter <= now ? "retention" : null);
-}
 
 /** The files for which `removalReasonOf` is null. */
 export function isStillHeld(now: Date): SQL | undefined {

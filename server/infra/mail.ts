@@ -1,3 +1,4 @@
+import { colors } from "@bidcheck/contract";
 import { createTransport } from "nodemailer";
 import { isLoopback } from "./network";
 
@@ -26,7 +27,7 @@ function htmlOf({ paragraphs, lead }: Mail): string {
       lead && index === 0 ? ' style="font-size:32px;font-weight:700"' : "";
     return `<p${style}>${paragraph.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</p>`;
   });
-  return `<div style="font:16px/1.5 sans-serif;color:#20222c">\n${body.join("\n")}\n</div>`;
+  return `<div style="font:16px/1.5 sans-serif;color:${colors.ink}">\n${body.join("\n")}\n</div>`;
 }
 
 export function createTerminalMailer(): Mailer {

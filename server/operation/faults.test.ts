@@ -108,6 +108,7 @@ function startLoad(kinds, servers) {
             `${lane.name} ${lane.kind}: ${error.message} ${error.cause ?? ""}`,
           );
       }
+      // Paces the load. Nothing is waited for here.
       await sleep(lane.kind === "tick" ? 20 : 250);
     }
   });
@@ -180,11 +181,12 @@ test.runIf(HAS_SERVICES)(
     }
     await load.more("done");
     for (let kill = 0; kill < KILLS; kill++) {
+      // After each kind of work in turn, so that the others are caught at varying points.
+      const last = Object.keys(kinds)[kill % Object.keys(kinds).length];
       await load.more(
         "done",
-        ({ name, kind }) => name === "victim" && kind === "tick",
+        ({ name, kind }) => name === "victim" && kind === last,
       );
-      await sleep(kill * 37);
       servers.victim.killed = true;
       await servers.victim.stop("SIGKILL");
       servers.victim = await serve(env, mailbox);

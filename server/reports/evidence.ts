@@ -1,7 +1,12 @@
-import { type Evidence, PDF_TYPE, type QuoteProblem } from "@bidcheck/contract";
+import {
+  type Evidence,
+  PDF_TYPE,
+  type QuoteProblem,
+  removalReasonOf,
+} from "@bidcheck/contract";
 import type { NewFinding } from "@bidcheck/contract/provider";
 import { asc, eq } from "drizzle-orm";
-import { nameOf, removalReasonOf } from "../documents/records";
+import { nameOf } from "../documents/records";
 import { withWholeFile } from "../documents/storedFile";
 import { type DocumentRow, documents } from "../documents/tables";
 import type { Context } from "../infra/context";

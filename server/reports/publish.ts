@@ -1,23 +1,20 @@
 import { randomUUID } from "node:crypto";
-import type { Category, Finding, Report } from "@bidcheck/contract";
+import type { Category, Report } from "@bidcheck/contract";
 import type { NewFinding } from "@bidcheck/contract/provider";
 import { sql } from "drizzle-orm";
 import { findCheck, lockCheck } from "../checks/access";
 import type { Context } from "../infra/context";
-import { seal } from "../infra/crypto/cipher";
 import { moveCheck, requireMove } from "../workflow/moves";
 import { gatherEvidence } from "./evidence";
-import { toFindingLines } from "./findingLines";
+import { type StoredFinding, sealFindings } from "./storedFindings";
 import { findings as findingsTable, reports } from "./tables";
-
-type CheckedFinding = Omit<Finding, "tick">;
 
 /** Everything that publishing checks, with nothing written. */
 export async function checkFindings(
   context: Context,
   checkId: string,
   drafts: NewFinding[],
-): Promise<CheckedFinding[]> {
+): Promise<StoredFinding[]> {
   requireMove(await findCheck(context.db, "provider", checkId), "report_ready");
   const evidence = await gatherEvidence(context, checkId, drafts);
   return drafts.map(
@@ -26,6 +23,8 @@ export async function checkFindings(
       order,
     ) => ({
       id: randomUUID(),
+      number: order + 1,
+      revision: 1,
       category,
       title,
       documentName,
@@ -41,7 +40,7 @@ export async function checkFindings(
 export async function publishReport(
   context: Context,
   checkId: string,
-  findings: CheckedFinding[],
+  findings: StoredFinding[],
 ): Promise<Report> {
   const id = randomUUID();
   const publishedAt = context.now();
@@ -55,10 +54,10 @@ export async function publishReport(
     countInOrder: count("in_order"),
     tickVersion: publishedAt.getTime(),
   };
-  const sealedFindings = seal(
+  const sealed = sealFindings(
     await context.checkKeys.get(checkId),
     id,
-    toFindingLines(findings),
+    findings,
   );
 
   await context.database.transaction(async (tx) => {
@@ -72,13 +71,12 @@ export async function publishReport(
       ...head,
       publishedAt,
       openRejection: head.countRejection,
-      sealedFindings,
+      ...sealed,
     });
     await tx.execute(sql`
-      insert into ${findingsTable} (id, report_id, position, category)
-      select id, ${id}::uuid, number - 1, category
-      from unnest(${sql.param(findings.map((finding) => finding.id))}::uuid[], ${sql.param(findings.map(({ category }) => category))}::text[])
-        with ordinality as finding (id, category, number)`);
+      insert into ${findingsTable} (id, report_id, category)
+      select id, ${id}::uuid, category
+      from unnest(${sql.param(findings.map((finding) => finding.id))}::uuid[], ${sql.param(findings.map(({ category }) => category))}::text[]) finding (id, category)`);
   });
   return {
     ...head,

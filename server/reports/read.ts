@@ -1,9 +1,8 @@
 import type { CheckStatus, Report, TickSource } from "@bidcheck/contract";
 import type { Context } from "../infra/context";
-import { unseal } from "../infra/crypto/cipher";
 import type { Statement } from "../infra/database/database";
 import { ApiError, notFound } from "../infra/errors";
-import { spliceTicks } from "./findingLines";
+import { findingsWithTicks } from "./storedFindings";
 
 export function refuseRefunded(status: CheckStatus): void {
   if (status === "refunded")
@@ -18,9 +17,10 @@ interface ReportRow extends Omit<Report, "findings" | "publishedAt"> {
   status: CheckStatus;
   /** Null when the caller already has this version. */
   sealedFindings: Uint8Array | null;
+  findingsFormat: number;
   ticks:
     | [
-        position: number,
+        findingId: string,
         fixed: boolean,
         updatedAtMs: number,
         source: TickSource,
@@ -34,9 +34,10 @@ const READ_REPORT: Statement = {
   text: `
     select reports.id, check_id as "checkId", published_at as "publishedAt", count_rejection as "countRejection",
       count_to_check as "countToCheck", count_in_order as "countInOrder", tick_version::float8 as "tickVersion", status,
+      findings_format as "findingsFormat",
       case when tick_version <> $3 then sealed_findings end as "sealedFindings",
       case when tick_version <> $3 then (
-        select json_agg(json_build_array(position, fixed, (extract(epoch from ticks.updated_at) * 1000)::bigint, source) order by position)
+        select json_agg(json_build_array(finding_id, fixed, (extract(epoch from ticks.updated_at) * 1000)::bigint, source))
         from ticks where report_id = reports.id
       ) end as ticks
     from reports join checks on checks.id = reports.check_id
@@ -56,25 +57,25 @@ export async function readReport(
     knownVersion,
   ]);
   if (!row) throw notFound();
-  const { status, sealedFindings, ticks, ...head } = row;
+  const { status, sealedFindings, findingsFormat, ticks, ...head } = row;
   refuseRefunded(status);
   if (!sealedFindings) return { version: head.tickVersion, json: null };
 
-  const lines = unseal(await checkKeys.get(head.checkId), id, sealedFindings);
-  const pieces = spliceTicks(
-    lines,
-    (ticks ?? []).map(([position, fixed, updatedAt, source]) => [
-      position,
-      JSON.stringify({
-        fixed,
-        updatedAt: new Date(updatedAt).toISOString(),
-        source,
-      }),
+  const tickOf = new Map(
+    ticks?.map(([findingId, fixed, updatedAt, source]) => [
+      findingId,
+      { fixed, updatedAt: new Date(updatedAt).toISOString(), source },
     ]),
+  );
+  const findings = findingsWithTicks(
+    await checkKeys.get(head.checkId),
+    id,
+    { findingsFormat, sealedFindings },
+    tickOf,
   );
   const opening = `${JSON.stringify(head).slice(0, -1)},"findings":[`;
   return {
     version: head.tickVersion,
-    json: Buffer.concat([Buffer.from(opening), ...pieces, Buffer.from("]}")]),
+    json: Buffer.concat([Buffer.from(opening), ...findings, Buffer.from("]}")]),
   };
 }

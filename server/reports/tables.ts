@@ -26,6 +26,8 @@ export const reports = pgTable("reports", {
   tickVersion: bigint({ mode: "number" }).notNull(),
   /** Every finding's text, under the check's key. Null on a record kept by law. */
   sealedFindings: bytes(),
+  /** See storedFindings.ts. */
+  findingsFormat: integer().notNull().default(1),
   /** The provider's own PDF. Without one it is generated for each download. */
   pdfStorageKey: text(),
   pdfCipherHeader: bytes(),
@@ -39,7 +41,6 @@ export const findings = pgTable(
     reportId: uuid()
       .notNull()
       .references(() => reports.id, { onDelete: "cascade" }),
-    position: integer().notNull(),
     category: text().$type<Category>().notNull(),
   },
   (table) => [index().on(table.reportId)],
@@ -53,10 +54,9 @@ export const ticks = pgTable(
       .references(() => findings.id, { onDelete: "cascade" }),
     // Repeated from the finding, so that a report's ticks are one index scan.
     reportId: uuid().notNull(),
-    position: integer().notNull(),
     fixed: boolean().notNull(),
     updatedAt: instant().notNull(),
     source: text().$type<TickSource>().notNull(),
   },
-  (table) => [index().on(table.reportId, table.position)],
+  (table) => [index().on(table.reportId)],
 );

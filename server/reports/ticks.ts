@@ -51,7 +51,6 @@ export async function putTick(
     const winner = {
       findingId,
       reportId: finding.reportId,
-      position: finding.position,
       ...change,
     };
     await tx

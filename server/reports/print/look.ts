@@ -1,37 +1,31 @@
-import type { Category } from "@bidcheck/contract";
+import { CATEGORIES, type Category, colors } from "@bidcheck/contract";
 import { A4, type TextStyle } from "./typesetting";
 
-export const COLOURS = {
-  ink: "#20222c",
-  muted: "#5b5e6b",
-  accent: "#c71c4b",
-  canvas: "#f5f6f9",
-  hairline: "#dcdee5",
+const MEANINGS: Record<Category, string> = {
+  rejection_risk: "These can get the bid rejected.",
+  to_check: "Look at these before you submit.",
+  in_order: "Checked, with nothing to correct.",
 };
 
-export const CATEGORIES: Record<
-  Category,
-  { name: string; meaning: string; colour: string; tint: string }
-> = {
-  rejection_risk: {
-    name: "Rejection risks",
-    meaning: "These can get the bid rejected.",
-    colour: COLOURS.accent,
-    tint: "#fbeef2",
-  },
-  to_check: {
-    name: "To check",
-    meaning: "Look at these before you submit.",
-    colour: "#b45309",
-    tint: "#fdf6ee",
-  },
-  in_order: {
-    name: "In order",
-    meaning: "Checked, with nothing to correct.",
-    colour: "#047857",
-    tint: "#ecf6f2",
-  },
-};
+const TINT = 0.07;
+
+/** The colour laid thinly over white paper. */
+function tintOf(colour: string): string {
+  return colour.replace(/\w\w/g, (channel) =>
+    Math.round(255 - (255 - Number.parseInt(channel, 16)) * TINT).toString(16),
+  );
+}
+
+export function lookOf(category: Category): {
+  name: string;
+  meaning: string;
+  colour: string;
+  tint: string;
+} {
+  const { name, color } = CATEGORIES[category];
+  const colour = colors[color];
+  return { name, meaning: MEANINGS[category], colour, tint: tintOf(colour) };
+}
 
 const MARGIN = 50;
 export const FRAME = {
@@ -44,7 +38,7 @@ export const FRAME = {
 function style(
   font: TextStyle["font"],
   size: number,
-  colour = COLOURS.ink,
+  colour = colors.ink,
 ): TextStyle {
   return { font, size, colour };
 }
@@ -53,13 +47,13 @@ const REGULAR = "DejaVuSansCondensed";
 const BOLD = "DejaVuSansCondensed-Bold";
 
 export const STYLES = {
-  brand: style(BOLD, 9, COLOURS.accent),
+  brand: style(BOLD, 9, colors.accent),
   tender: style(BOLD, 17),
   count: style(BOLD, 22),
   section: style(BOLD, 14),
   title: style(BOLD, 11),
   body: style(REGULAR, 10),
-  hint: style(REGULAR, 9, COLOURS.muted),
-  label: style(BOLD, 7.5, COLOURS.muted),
-  footer: style(REGULAR, 7.5, COLOURS.muted),
+  hint: style(REGULAR, 9, colors.muted),
+  label: style(BOLD, 7.5, colors.muted),
+  footer: style(REGULAR, 7.5, colors.muted),
 };

@@ -1,13 +1,14 @@
 import {
   type Category,
   categorySchema,
+  colors,
   DISCLAIMER,
   type Finding,
   TENDER_ZONES,
 } from "@bidcheck/contract";
 import type { Tender } from "../../checks/tender";
 import { banded, beside, paginate, type Row, space, textRows } from "./column";
-import { CATEGORIES, COLOURS, FRAME, STYLES } from "./look";
+import { FRAME, lookOf, STYLES } from "./look";
 import {
   createDocument,
   type Document,
@@ -37,7 +38,7 @@ function wallTime(instant: string, check: PrintedCheck): string {
 }
 
 function rule(document: Document, y: number): void {
-  document.rect(FRAME.left, y, FRAME.width, 0.5).fill(COLOURS.hairline);
+  document.rect(FRAME.left, y, FRAME.width, 0.5).fill(colors.hairline);
 }
 
 function tenderRows(document: Document, check: PrintedCheck): Row[] {
@@ -73,7 +74,7 @@ function countsRow(document: Document, groups: Group[]): Row {
     height,
     draw(y) {
       groups.forEach(({ category, findings }, index) => {
-        const { name, colour, tint } = CATEGORIES[category];
+        const { name, colour, tint } = lookOf(category);
         const x = FRAME.left + index * (width + PADDING);
         document.roundedRect(x, y, width, height, 10).fill(tint);
         drawLine(
@@ -90,7 +91,7 @@ function countsRow(document: Document, groups: Group[]): Row {
 }
 
 function headingRows(document: Document, { category, findings }: Group): Row[] {
-  const { name, meaning, colour } = CATEGORIES[category];
+  const { name, meaning, colour } = lookOf(category);
   const heading = `${name} (${findings.length})`;
   return [
     space(24),
@@ -106,7 +107,7 @@ function findingRows(
   finding: Finding,
   number: number,
 ): Row[] {
-  const { colour, tint } = CATEGORIES[finding.category];
+  const { colour, tint } = lookOf(finding.category);
   const inset = NUMBER_WIDTH + PADDING;
   const place = finding.page === null ? "no page" : `page ${finding.page}`;
   const quote =
@@ -144,7 +145,7 @@ function findingRows(
     ...banded(document, quote, {
       indent: NUMBER_WIDTH,
       width: 2,
-      colour: COLOURS.hairline,
+      colour: colors.hairline,
     }),
     space(8),
     ...banded(document, recommendation, {

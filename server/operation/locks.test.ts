@@ -1,0 +1,90 @@
+// Each test fails when the row lock that it names is taken away.
+import { describe, expect, test } from "vitest";
+import { fillAccount } from "../testing/fullAccount";
+import { fileForm, newEmail, ok } from "../testing/harness";
+import { aPicture } from "../testing/installation";
+import { objectKeys } from "../testing/inventory";
+import { overlap } from "../testing/races";
+import { HAS_SERVICES } from "../testing/services";
+import { refusal, serverSuite } from "../testing/suite";
+
+describe.runIf(HAS_SERVICES)("overlapping calls", () => {
+  const server = serverSuite();
+  const upload = (bidder, check, request) => () =>
+    bidder.call(
+      "POST",
+      `/checks/${check.id}/requests/${request.id}/documents`,
+      fileForm(aPicture(), "a.jpg"),
+    );
+
+  test("the check's lock: the last two requests, fulfilled at once, start the check", async () => {
+    const bidder = await server.signIn(newEmail());
+    const check = await server.createCheck({ email: bidder.email });
+    await overlap(
+      server,
+      upload(bidder, check, await server.requestDocument(check.id)),
+      upload(bidder, check, await server.requestDocument(check.id)),
+    );
+    expect(await ok(bidder.call("GET", `/checks/${check.id}`))).toMatchObject({
+      status: "being_checked",
+    });
+  });
+
+  test("a tick's lock: an older tick does not replace one that is being stored", async () => {
+    const bidder = await server.signIn(newEmail());
+    const check = await server.createCheck({ email: bidder.email });
+    const report = await server.publish(check.id);
+    const tick = (fixed, updatedAt) => () =>
+      bidder.call("PUT", `/findings/${report.findings[0].id}/tick`, {
+        fixed,
+        updatedAt,
+      });
+    const [, older] = await overlap(
+      server,
+      tick(true, "2020-01-02T00:00:00Z"),
+      tick(false, "2020-01-01T00:00:00Z"),
+    );
+    expect(older.body.fixed).toBe(true);
+    const { findings } = await ok(bidder.call("GET", `/reports/${report.id}`));
+    expect(findings[0].tick.fixed).toBe(true);
+  });
+
+  test("the session's lock: of two copies of a session, used at once, the second ends it", async () => {
+    const bidder = await server.signIn(newEmail());
+    const refresh =
+      ({ refreshToken }) =>
+      () =>
+        server.call("POST", "/auth/refresh", { refreshToken });
+    const [, second] = await overlap(
+      server,
+      refresh(await ok(refresh(bidder)())),
+      refresh(await ok(refresh(bidder)())),
+    );
+    expect(second).toMatchObject(refusal(401, "session_expired"));
+  });
+
+  test("the account's lock: a device that is being registered is deleted and counted", async () => {
+    const bidder = await server.signIn(newEmail());
+    const [, receipt] = await overlap(
+      server,
+      () =>
+        bidder.call("POST", "/devices", { pushToken: "a", platform: "ios" }),
+      () => bidder.call("DELETE", "/me"),
+    );
+    expect(receipt.body.deleted.devices).toBe(1);
+  });
+
+  test("the deletion's lock on its checks: a file that is being stored goes too", async () => {
+    const before = await objectKeys(server.context);
+    const { bidder, waiting } = await fillAccount(server);
+    const [stored, receipt] = await overlap(
+      server,
+      upload(bidder, waiting.check, waiting.request),
+      () => bidder.call("DELETE", "/me"),
+    );
+    expect([stored.status, receipt.body.deleted.documents]).toEqual([201, 4]);
+    await expect
+      .poll(() => objectKeys(server.context), { timeout: 30_000 })
+      .toEqual(before);
+  });
+});
