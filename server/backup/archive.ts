@@ -13,9 +13,10 @@ const MAX_HEAD_BYTES = 4096;
 const LENGTHS_BYTES = 6;
 const MAX_PAYLOAD_BYTES = 256 * 1024 * 1024;
 
-const formatSchema = z.object({ bidcheckBackup: z.int() });
+const formatSchema = z.object({ bidcheckBackup: z.int().min(FORMAT) });
 const headSchema = z.object({
   version: z.string(),
+  /** The migration level of its rows. */
   schema: z.int(),
   createdAt: z.iso.datetime(),
   installation: markerSchema,
@@ -142,7 +143,7 @@ function parseHead(line: string): Head {
     );
   }
   throw new OperatorError(
-    "The backup is in another format. Restore it with the version of bidcheck that made it.",
+    "The backup was made by a newer version of bidcheck. Upgrade, then restore it.",
   );
 }
 

@@ -1,122 +1,36 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { sql } from "drizzle-orm";
 import { describe, expect, test, vi } from "vitest";
-import { startServer } from "../assemble";
-import { listTables, rowsOf } from "../infra/database/catalog";
 import { readSettings } from "../infra/settings";
-import { openParts } from "../parts";
-import { caller, clientFor, newEmail, ok } from "../testing/client";
 import {
-  aPicture,
+  backupOf,
+  embedded,
+  everyRow,
+  expectWhole,
+  fillAccount,
+  loseDatabase,
+  newPath,
+  newPlace,
+  restoreAt,
+  secrets,
+  withServer,
+} from "../testing/backups";
+import { newEmail, ok } from "../testing/client";
+import {
   contentOf,
   newDataDir,
-  newFolder,
   newSecrets,
   storedKeys,
   withStorage,
 } from "../testing/installation";
 import { runBidcheck } from "../testing/process";
-import { HAS_SERVICES, newBucket, newDatabase } from "../testing/services";
-import { lastCodeIn } from "../testing/smtp";
+import { HAS_SERVICES, newBucket } from "../testing/services";
 import { refusal } from "../testing/suite";
 import { backUp } from "./backup";
-import { restore } from "./restore";
 
 vi.setConfig({ testTimeout: 300_000 });
 
-const secrets = newSecrets();
-const embedded = () => ({ ...secrets, ...newDataDir(), PORT: "0" });
-const newPlace = async () => ({
-  ...embedded(),
-  ...(await newDatabase()),
-  ...(await newBucket()),
-});
-const newPath = () => join(newFolder(), "backup");
-const restoreAt = (env, path, options = {}) =>
-  restore(readSettings(env), path, options);
-
-async function backupOf(env) {
-  const path = newPath();
-  expect(await backUp(readSettings(env), path)).toMatchObject({
-    missingObjects: 0,
-  });
-  return path;
-}
-
-async function withServer(env, use) {
-  const mails = [];
-  const server = await startServer({
-    ...(await openParts(readSettings(env))),
-    mailer: { send: async (mail) => void mails.push(mail) },
-  });
-  const client = clientFor(server.url, env.PROVIDER_TOKEN, (email) =>
-    lastCodeIn(mails, email),
-  );
-  try {
-    return await use({
-      ...client,
-      as: ({ accessToken }) => caller(server.url, accessToken),
-    });
-  } finally {
-    await server.close();
-  }
-}
-
-/** A signed-in bidder with two files and a ticked report. */
-async function fillAccount(server, { fileBytes = 2_000, ...order } = {}) {
-  const bidder = await server.signIn(newEmail());
-  const check = await server.createCheck({ email: bidder.email, ...order });
-  const picture = aPicture(fileBytes);
-  const file = await server.attach(check.id, picture, "Понуда.jpg");
-  const spare = await server.attach(check.id, aPicture(), "Anexă.jpg");
-  const report = await server.publish(check.id, [
-    { documentName: "Понуда.jpg" },
-  ]);
-  await ok(
-    bidder.call("PUT", `/findings/${report.findings[0].id}/tick`, {
-      fixed: true,
-      updatedAt: new Date().toISOString(),
-    }),
-  );
-  return { ...bidder, check, picture, file, spare, report };
-}
-
-async function expectWhole(call, { report, file, picture }) {
-  const { findings } = await ok(call("GET", `/reports/${report.id}`));
-  expect(findings).toMatchObject([
-    { quote: report.findings[0].quote, tick: { fixed: true } },
-  ]);
-  expect(picture.equals(await ok(call("GET", `/documents/${file.id}`)))).toBe(
-    true,
-  );
-}
-
-function everyRow(env) {
-  return withStorage(env, async ({ database }) =>
-    database.transaction(async (tx) => {
-      await tx.execute(sql`set local time zone 'UTC'`);
-      const tables = {};
-      for (const name of await listTables(tx))
-        tables[name] = (
-          await rowsOf(
-            tx,
-            sql`select one::text as row from ${sql.identifier(name)} one`,
-          )
-        )
-          .map(({ row }) => row)
-          .sort();
-      return tables;
-    }),
-  );
-}
-
-async function loseDatabase(env) {
-  rmSync(join(env.DATA_DIR, "database"), { recursive: true, force: true });
-  return { ...env, ...(await newDatabase()) };
-}
-
-test("the commands carry an embedded installation to new storage whole, a later table included", async () => {
+test("the commands carry an embedded installation to new storage whole", async () => {
   const [from, fresh] = [embedded(), await newPlace()];
   const account = await withServer(from, (server) =>
     fillAccount(server, {
@@ -124,19 +38,6 @@ test("the commands carry an embedded installation to new storage whole, a later 
       tenderTitle: 'Școala "Ђ" \\ 1\'',
     }),
   );
-  const addTable = async ({ database, db }) => {
-    await database.migrate();
-    await db.execute(
-      sql`create table a_later_one (id bigserial, owner uuid references checks)`,
-    );
-  };
-  await withStorage(fresh, addTable);
-  await withStorage(from, async (storage) => {
-    await addTable(storage);
-    await storage.db.execute(
-      sql`insert into a_later_one (owner) select id from checks, generate_series(1, 4500)`,
-    );
-  });
 
   const path = newPath();
   const made = await runBidcheck(from, ["backup", path]);
@@ -193,12 +94,12 @@ test("a damaged or cut backup, a wrong key or another installation changes nothi
     ]) {
       writeFileSync(path, spoilt);
       await expect(restoreAt(env, path, { overwrite: true })).rejects.toThrow(
-        /damaged|another format|MASTER_KEY/,
+        /damaged|newer version|MASTER_KEY/,
       );
     }
   }
   writeFileSync(path, '{"bidcheckBackup":2}\n');
-  await expect(restoreAt(env, path)).rejects.toThrow(/another format/);
+  await expect(restoreAt(env, path)).rejects.toThrow(/newer version/);
   expect(await state()).toEqual(before);
 
   writeFileSync(path, good);

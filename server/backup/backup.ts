@@ -1,8 +1,9 @@
 import { existsSync } from "node:fs";
 import { getTableName, sql } from "drizzle-orm";
 import { checks, deletions } from "../checks/tables";
-import { listTables, schemaOfDatabase } from "../infra/database/catalog";
+import { listTables } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";
+import { migrationLevelOf } from "../infra/database/migrations";
 import { OperatorError } from "../infra/errors";
 import {
   identifyInstallation,
@@ -22,7 +23,7 @@ import {
 import { VERSION } from "../infra/version";
 import { readKeyring } from "../parts";
 import { type AddFrame, writeArchive } from "./archive";
-import { keysDueForRemoval, keysInUse } from "./objectKeys";
+import { keysInUse, keysToRemove } from "./objectKeys";
 import { readTable } from "./rows";
 
 export interface BackupSummary {
@@ -76,10 +77,10 @@ async function addInstallation(
     return {
       checks: await tx.$count(checks),
       inUse: await keysInUse(tx),
-      due: await keysDueForRemoval(tx),
+      toRemove: await keysToRemove(tx),
     };
   });
-  const added = await addObjects(add, objects, snapshot.due);
+  const added = await addObjects(add, objects, snapshot.toRemove);
   await database.transaction((tx) => addTable(add, tx, DELETIONS));
 
   const missing = [...(await keysInUse(database.db))].filter(
@@ -98,6 +99,7 @@ function noInstallation(): OperatorError {
   );
 }
 
+/** Migrates nothing: the backup holds the tables as the database has them, and names their level. */
 export async function backUp(
   settings: Settings,
   path: string,
@@ -115,13 +117,18 @@ export async function backUp(
     if (!(await markerInDatabase(db))) throw noInstallation();
     const head = {
       version: VERSION,
-      schema: await schemaOfDatabase(db),
+      schema: await migrationLevelOf(db),
       createdAt: new Date().toISOString(),
       installation,
     };
-    return await writeArchive(path, keyring, head, (add) =>
-      addInstallation(add, storage),
-    );
+    return await writeArchive(path, keyring, head, async (add) => {
+      const summary = await addInstallation(add, storage);
+      if ((await migrationLevelOf(db)) !== head.schema)
+        throw new OperatorError(
+          "A server migrated the database during the backup. Back up again.",
+        );
+      return summary;
+    });
   } finally {
     await closeStorage(storage);
   }

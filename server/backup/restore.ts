@@ -1,11 +1,13 @@
 import { open } from "node:fs/promises";
 import { Readable } from "node:stream";
-import { sql } from "drizzle-orm";
 import { closeContext, createContext } from "../assemble";
 import { checks } from "../checks/tables";
 import type { Context } from "../infra/context";
-import { listTables, schemaOfProgram } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";
+import {
+  knownMigrationLevels,
+  latestMigrationLevel,
+} from "../infra/database/migrations";
 import { OperatorError } from "../infra/errors";
 import {
   type Marker,
@@ -21,14 +23,10 @@ import type { Settings } from "../infra/settings";
 import { openDatabase, openObjectStore } from "../infra/storage";
 import { partsOn, readKeyring } from "../parts";
 import { type Archive, type Frame, openArchive } from "./archive";
-import {
-  ACCOUNT_TABLES,
-  keepDeleted,
-  rememberPresent,
-  type StaysDeleted,
-} from "./keepDeleted";
-import { keysDueForRemoval, keysInUse } from "./objectKeys";
-import { insertRows } from "./rows";
+import { keepingLaterChanges, recordUnusedObjects } from "./laterChanges";
+import { keysInUse, keysToRemove } from "./objectKeys";
+import { type RepeatedDeletions, repeatDeletions } from "./repeatDeletions";
+import { replaceRows } from "./replaceRows";
 
 export interface RestoreOptions {
   overwrite?: boolean;
@@ -38,7 +36,7 @@ export interface RestoreOptions {
 export interface RestoreSummary {
   backupOf: string;
   checks: number;
-  staysDeleted: StaysDeleted;
+  staysDeleted: RepeatedDeletions;
 }
 
 /** Reads all of it, so that damage is found before anything changes. Returns its objects' keys. */
@@ -48,36 +46,23 @@ async function verify({ head, frames }: Archive): Promise<Set<string>> {
     await read();
     if (kind === "object") keys.add(name);
   }
-  if (head.schema !== schemaOfProgram())
+  if (!knownMigrationLevels().includes(head.schema))
     throw new OperatorError(
-      `The backup has the tables of bidcheck ${head.version}. Restore it with that version.`,
+      head.schema > latestMigrationLevel()
+        ? `The backup was made by a newer version of bidcheck. Upgrade to ${head.version} or later, then restore it.`
+        : `The backup has tables that no release had. Restore it with the build of ${head.version} that made it.`,
     );
   return keys;
 }
 
-function isOfBackup(marker: Marker | undefined, { head }: Archive): boolean {
+function belongsToBackup(
+  marker: Marker | undefined,
+  { head }: Archive,
+): boolean {
   if (!marker || marker.id === head.installation.id) return Boolean(marker);
   throw new OperatorError(
     "The database or the object store holds another installation. Restore into empty ones.",
   );
-}
-
-async function replaceRows(
-  tx: Queries,
-  archive: Archive,
-  kept: string[],
-): Promise<void> {
-  const tables = (await listTables(tx)).filter((name) => !kept.includes(name));
-  await tx.execute(
-    sql`truncate ${sql.join(
-      tables.map((name) => sql.identifier(name)),
-      sql`, `,
-    )}`,
-  );
-  for await (const { kind, name, read } of archive.frames()) {
-    if (kind === "rows" && !kept.includes(name))
-      await insertRows(tx, name, String(await read()));
-  }
 }
 
 async function copyObjects(
@@ -126,8 +111,8 @@ async function restoreInto(
   options: RestoreOptions,
 ): Promise<RestoreSummary> {
   const { database, db, objects } = context;
-  const databaseSurvives = isOfBackup(await markerInDatabase(db), archive);
-  const storeSurvives = isOfBackup(await markerInStore(objects), archive);
+  const databaseSurvives = belongsToBackup(await markerInDatabase(db), archive);
+  const storeSurvives = belongsToBackup(await markerInStore(objects), archive);
   // What such a store no longer holds was deleted, even if the record of that is lost.
   const storeIsWhole = storeSurvives && !options.storageLost;
   await refuseNewerDatabase(db);
@@ -146,19 +131,22 @@ async function restoreInto(
 
   await database.migrate();
   const staysDeleted = await database.transaction(async (tx) => {
-    const carryOver = await rememberPresent(context, tx);
-    await replaceRows(
-      tx,
-      archive,
-      databaseSurvives || storeSurvives ? ACCOUNT_TABLES : [],
+    await keepingLaterChanges(context, tx, () =>
+      replaceRows(tx, archive, {
+        keepAccounts: databaseSurvives || storeSurvives,
+      }),
     );
-    await carryOver();
-    const deleted = await keepDeleted(
+    const deleted = await repeatDeletions(
       context,
       tx,
       (key) => stored.has(key) || isToCopy(key),
     );
-    const due = await keysDueForRemoval(tx);
+    await recordUnusedObjects(context, tx, [
+      // A store without our marker may hold somebody else's objects.
+      ...(storeSurvives ? stored : []),
+      ...[...inBackup].filter((key) => stored.has(key) || isToCopy(key)),
+    ]);
+    const due = await keysToRemove(tx, context.now());
     await copyObjects(
       archive,
       objects,
@@ -180,6 +168,7 @@ export async function restore(
   settings: Settings,
   path: string,
   options: RestoreOptions,
+  now: () => Date = () => new Date(),
 ): Promise<RestoreSummary> {
   const file = await open(path);
   try {
@@ -187,10 +176,13 @@ export async function restore(
     const inBackup = await verify(archive);
     const objects = await openObjectStore(settings);
     // Already here, because opening the embedded database may create it.
-    isOfBackup(await markerInStore(objects), archive);
+    belongsToBackup(await markerInStore(objects), archive);
 
     const storage = { objects, database: await openDatabase(settings) };
-    const context = createContext(partsOn(settings, storage, ""));
+    const context = createContext({
+      ...partsOn(settings, storage, ""),
+      now,
+    });
     // No queue runs: the restore removes what is due itself.
     context.jobs.enqueue = async () => {};
     return await storage.database

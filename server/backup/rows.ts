@@ -1,5 +1,5 @@
-import { sql } from "drizzle-orm";
-import { rowsOf } from "../infra/database/catalog";
+import { type SQL, sql } from "drizzle-orm";
+import { rowsOf, type Table } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";
 
 const BATCH_BYTES = 4 * 1024 * 1024;
@@ -31,15 +31,49 @@ export async function* readTable(
   await tx.execute(sql`close backup`);
 }
 
-export async function insertRows(
+export function identifiers(names: string[]): SQL {
+  return sql.join(
+    names.map((name) => sql.identifier(name)),
+    sql`, `,
+  );
+}
+
+/** `source` is a FROM list that names the rows `given`. */
+async function insertFrom(
   tx: Queries,
-  name: string,
+  { name, columns, generated }: Table,
+  source: SQL,
+): Promise<void> {
+  const written = columns.filter((column) => !generated.includes(column));
+  await tx.execute(sql`
+    insert into ${sql.identifier(name)} (${identifiers(written)}) overriding system value
+    select ${identifiers(written)} from (select given.* from ${source}) incoming`);
+}
+
+export function insertRows(
+  tx: Queries,
+  table: Table,
   jsonList: string,
 ): Promise<void> {
-  const table = sql.identifier(name);
-  await tx.execute(sql`
-    insert into ${table} overriding system value
-    select * from json_populate_recordset(null::${table}, ${jsonList}::text::json)`);
+  return insertFrom(
+    tx,
+    table,
+    sql`json_populate_recordset(null::${sql.identifier(table.name)}, ${jsonList}::text::json) given`,
+  );
+}
+
+/** Through JSON, because each schema has its own copy of a type such as an enum. */
+export function copyRows(
+  tx: Queries,
+  table: Table,
+  fromSchema: SQL,
+): Promise<void> {
+  const name = sql.identifier(table.name);
+  return insertFrom(
+    tx,
+    table,
+    sql`${fromSchema}.${name} one, json_populate_record(null::${name}, row_to_json(one.*)) given`,
+  );
 }
 
 /** Moves each counter past the rows that were inserted, and never back, as a rollback would not undo that. */

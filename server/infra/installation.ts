@@ -2,12 +2,9 @@ import { randomUUID } from "node:crypto";
 import { text } from "node:stream/consumers";
 import * as z from "zod";
 import type { Keyring } from "./crypto/keyring";
-import {
-  hasTable,
-  schemaOfDatabase,
-  schemaOfProgram,
-} from "./database/catalog";
+import { hasTable } from "./database/catalog";
 import type { Queries } from "./database/database";
+import { latestMigrationLevel, migrationLevelOf } from "./database/migrations";
 import { OperatorError } from "./errors";
 import type { ObjectStore } from "./objects/store";
 import type { Storage } from "./storage";
@@ -22,7 +19,9 @@ export async function markerInDatabase(
   db: Queries,
 ): Promise<Marker | undefined> {
   if (!(await hasTable(db, "installation"))) return undefined;
-  return (await db.select().from(installation))[0];
+  // Only the columns of the first release, since this runs before any migration.
+  const { id, keyCheck } = installation;
+  return (await db.select({ id, keyCheck }).from(installation))[0];
 }
 
 export async function markerInStore(
@@ -60,7 +59,7 @@ export function requireMasterKey(
 }
 
 export async function refuseNewerDatabase(db: Queries): Promise<void> {
-  if ((await schemaOfDatabase(db)) > schemaOfProgram())
+  if ((await migrationLevelOf(db)) > latestMigrationLevel())
     throw new OperatorError(
       "The database was upgraded by a newer version of bidcheck. Run that version.",
     );

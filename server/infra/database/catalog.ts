@@ -1,6 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
-import { readMigrationFiles } from "drizzle-orm/migrator";
-import { MIGRATIONS, type Queries } from "./database";
+import type { Queries } from "./database";
 
 /** Both drivers answer in this shape, which their common type does not say. */
 export async function rowsOf<Row>(db: Queries, query: SQL): Promise<Row[]> {
@@ -14,38 +13,43 @@ export async function hasTable(db: Queries, name: string): Promise<boolean> {
   );
 }
 
-/** A schema is named by the time of its last migration, and an empty database by 0. */
-export async function schemaOfDatabase(db: Queries): Promise<number> {
-  if (!(await hasTable(db, "drizzle.__drizzle_migrations"))) return 0;
-  const [latest] = await rowsOf<{ at: string | null }>(
-    db,
-    sql`select max(created_at)::text as at from drizzle.__drizzle_migrations`,
-  );
-  return Number(latest?.at);
-}
-
-export function schemaOfProgram(): number {
-  return Math.max(
-    ...readMigrationFiles(MIGRATIONS).map(({ folderMillis }) => folderMillis),
-  );
+export interface Table {
+  name: string;
+  /** The other tables that it refers to. */
+  parents: string[];
+  columns: string[];
+  /** The columns that the database computes, which take no value in an insert. */
+  generated: string[];
 }
 
 /** Our tables as the database has them, each after those that it refers to. */
-export async function listTables(db: Queries): Promise<string[]> {
-  const tables = await rowsOf<{ name: string; parents: string[] }>(
+export async function describeTables(db: Queries): Promise<Table[]> {
+  const tables = await rowsOf<Table>(
     db,
     sql`
-      select relname::text as name, array(
-        select parent.relname::text from pg_constraint join pg_class parent on parent.oid = confrelid
-        where conrelid = child.oid and confrelid <> child.oid) as parents
+      select relname::text as name,
+        array(
+          select parent.relname::text from pg_constraint join pg_class parent on parent.oid = confrelid
+          where conrelid = child.oid and confrelid <> child.oid) as parents,
+        array(
+          select attname::text from pg_attribute
+          where attrelid = child.oid and attnum > 0 and not attisdropped) as columns,
+        array(
+          select attname::text from pg_attribute
+          where attrelid = child.oid and attgenerated <> '') as generated
       from pg_class child
       where relkind = 'r' and relnamespace = current_schema()::regnamespace
       order by name`,
   );
-  const parentsOf = new Map(tables.map(({ name, parents }) => [name, parents]));
-  const withParents = (name: string): string[] => [
-    ...(parentsOf.get(name) ?? []).flatMap(withParents),
-    name,
+  const withParents = (table: Table): Table[] => [
+    ...tables
+      .filter(({ name }) => table.parents.includes(name))
+      .flatMap(withParents),
+    table,
   ];
-  return [...new Set([...parentsOf.keys()].flatMap(withParents))];
+  return [...new Set(tables.flatMap(withParents))];
+}
+
+export async function listTables(db: Queries): Promise<string[]> {
+  return (await describeTables(db)).map(({ name }) => name);
 }

@@ -1,0 +1,70 @@
+// What a restore does about all that happened after its backup.
+import { RETENTION_DAYS } from "@bidcheck/contract";
+import { sql } from "drizzle-orm";
+import type { Context } from "../infra/context";
+import type { Queries } from "../infra/database/database";
+import { isAnyOf } from "../infra/database/sql";
+import { MARKER_OBJECT } from "../infra/installation";
+import { objectRemovals } from "../infra/tables";
+import { DAY_MS, later } from "../infra/time";
+import { keysInUse } from "./objectKeys";
+import { advanceSequences } from "./rows";
+
+/** Runs `replace`, then puts back the deletions, addresses and retention dates that were current. */
+export async function keepingLaterChanges(
+  context: Context,
+  tx: Queries,
+  replace: () => Promise<void>,
+): Promise<void> {
+  const usedBefore = [...(await keysInUse(tx))];
+  await tx.execute(
+    sql`create temp table present_deletions on commit drop as table deletions`,
+  );
+  await tx.execute(
+    sql`create temp table present_removals on commit drop as table object_removals`,
+  );
+  await tx.execute(sql`
+    create temp table present_checks on commit drop as select id, email_hash, sealed_email, retain_until from checks`);
+
+  await replace();
+
+  // After the backup's entries and in their own order, so a provider who pages on misses none.
+  await tx.execute(sql`
+    update present_deletions set position = position + (select coalesce(max(position), 0) from deletions)`);
+  await tx.execute(
+    sql`insert into deletions table present_deletions on conflict do nothing`,
+  );
+  await advanceSequences(tx);
+
+  // A corrected address stays corrected, and the law keeps only the records that it keeps now.
+  await tx.execute(sql`
+    update checks set retain_until = null where email_hash is not null and id in (select id from present_deletions)`);
+  await tx.execute(sql`
+    update checks set retain_until = present.retain_until,
+      email_hash = coalesce(present.email_hash, checks.email_hash),
+      sealed_email = coalesce(present.sealed_email, checks.sealed_email)
+    from present_checks present where present.id = checks.id and checks.email_hash is not null`);
+
+  await tx.execute(
+    sql`insert into object_removals table present_removals on conflict do nothing`,
+  );
+  // The backup may know one of these as an upload under way, which is due within hours.
+  await tx
+    .delete(objectRemovals)
+    .where(isAnyOf(objectRemovals.key, usedBefore));
+  await recordUnusedObjects(context, tx, usedBefore);
+}
+
+/** Records for removal those of `keys` that no row points to. Not at once, so that a newer backup can undo this restore. */
+export async function recordUnusedObjects(
+  { now }: Context,
+  tx: Queries,
+  keys: string[],
+): Promise<void> {
+  const inUse = await keysInUse(tx);
+  const unused = keys.filter((key) => key !== MARKER_OBJECT && !inUse.has(key));
+  const dueAt = later(now(), RETENTION_DAYS * DAY_MS).toISOString();
+  await tx.execute(sql`
+    insert into object_removals (key, due_at) select unnest(${sql.param(unused)}::text[]), ${dueAt}::timestamptz
+    on conflict do nothing`);
+}

@@ -1,0 +1,75 @@
+import { and, inArray, isNotNull, lte, or } from "drizzle-orm";
+import { eraseChecks } from "../account/erasure";
+import { recordDeletions } from "../checks/deletionRecord";
+import { checks, deletions } from "../checks/tables";
+import { removeDocuments } from "../documents/removal";
+import { documents } from "../documents/tables";
+import type { Context } from "../infra/context";
+import { keyObjectOf } from "../infra/crypto/checkKeys";
+import type { Queries } from "../infra/database/database";
+import { isAnyOf } from "../infra/database/sql";
+import { queueRemoval } from "../infra/objects/removals";
+import { objectRemovals } from "../infra/tables";
+import { reports } from "../reports/tables";
+import { keysInUse } from "./objectKeys";
+
+export interface RepeatedDeletions {
+  checks: number;
+  documents: number;
+}
+
+/** Deletes again what the record of deletions names, and whatever has lost its object. */
+export async function repeatDeletions(
+  context: Context,
+  tx: Queries,
+  isAvailable: (key: string) => boolean,
+): Promise<RepeatedDeletions> {
+  const now = context.now();
+  const inUse = [...(await keysInUse(tx))];
+  const gone = new Set(inUse.filter((key) => !isAvailable(key)));
+  await tx.delete(objectRemovals).where(isAnyOf(objectRemovals.key, inUse));
+  const recorded = tx.select({ id: deletions.id }).from(deletions);
+
+  const ids = await tx.select({ id: checks.id }).from(checks);
+  const keyless = ids
+    .map(({ id }) => id)
+    .filter((id) => gone.has(keyObjectOf(id)));
+  const erased = await tx
+    .select()
+    .from(checks)
+    .where(
+      and(
+        isNotNull(checks.emailHash),
+        or(inArray(checks.id, recorded), isAnyOf(checks.id, keyless)),
+      ),
+    );
+  await eraseChecks(context, tx, erased, now);
+
+  const named = await removeDocuments(
+    context,
+    tx,
+    inArray(documents.id, recorded),
+    "request",
+  );
+  await removeDocuments(
+    context,
+    tx,
+    lte(documents.deleteAfter, now),
+    "retention",
+  );
+  const vanished = await removeDocuments(
+    context,
+    tx,
+    isAnyOf(documents.storageKey, [...gone]),
+    "request",
+  );
+  await recordDeletions(context, tx, { checks: [], documents: vanished });
+
+  // The provider's PDF was replaced since. The generated one stands in.
+  await tx
+    .update(reports)
+    .set({ pdfStorageKey: null, pdfCipherHeader: null })
+    .where(isAnyOf(reports.pdfStorageKey, [...gone]));
+  await queueRemoval(context, tx, [...gone]);
+  return { checks: erased.length, documents: named.length + vanished.length };
+}
