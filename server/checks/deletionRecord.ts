@@ -3,7 +3,7 @@ import { asc, eq, gt } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Keyring } from "../infra/crypto/keyring";
 import type { Queries } from "../infra/database/database";
-import { takeTurn } from "../infra/database/sql";
+import { lockUntilCommit } from "../infra/database/sql";
 import { invalidField } from "../infra/errors";
 import { deletions } from "./tables";
 
@@ -36,7 +36,7 @@ export async function recordDeletions(
     })),
   ];
   // A provider who pages on from the last entry must not miss one that commits late.
-  await takeTurn(tx, "deletions");
+  await lockUntilCommit(tx, "deletions");
   for (let start = 0; start < rows.length; start += PAGE) {
     await tx
       .insert(deletions)

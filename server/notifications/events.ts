@@ -5,7 +5,7 @@ import { users } from "../auth/tables";
 import { checks } from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
-import { takeTurn } from "../infra/database/sql";
+import { lockUntilCommit } from "../infra/database/sql";
 import type { Bidder } from "../infra/http/routes";
 import { DAY_MS, later } from "../infra/time";
 import { devices, notificationEvents as events } from "./tables";
@@ -19,7 +19,7 @@ export async function recordEvent(
   emailHash: string,
   payload: PushPayload,
 ): Promise<void> {
-  await takeTurn(tx, `events:${emailHash}`);
+  await lockUntilCommit(tx, `events:${emailHash}`);
   const [latest] = await tx
     .select({ sentAt: max(events.sentAt) })
     .from(events)

@@ -19,8 +19,11 @@ export function isAnyOf(column: Column, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
-/** Until commit, so that rows written under one name become visible in the order of their ids. */
-export async function takeTurn(tx: Queries, name: string): Promise<void> {
+/** So that rows written under one name become visible in the order of their ids. */
+export async function lockUntilCommit(
+  tx: Queries,
+  name: string,
+): Promise<void> {
   await tx.execute(
     sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
   );
