@@ -17,7 +17,7 @@ export function setCredentials(credentials: Credentials | undefined): void {
 /**
  * Runs a transfer with the bearer header, and once more after a silent refresh if it throws
  * `ApiError("unauthorized")`. An answer that outlives its session becomes `signed_out`.
- * Transfers that bypass ky (file upload and download) call this themselves.
+ * Transfers that bypass ky (file uploads) call this themselves.
  */
 export async function authorized<T>(
   send: (headers: { Authorization: string }) => Promise<T>,
