@@ -62,7 +62,7 @@ export async function publishReport(
     atCheck: at(""),
     atReport: at("/report"),
     atFinding: (index: number, rest = "") =>
-      at(`/findings/${report.findings[index].id}${rest}`),
+      at(`/findings/${report.findings[index].number}${rest}`),
     async ticks() {
       const { findings } = await ok(call("GET", `/reports/${report.id}`));
       return findings.map(({ tick }) => tick?.fixed ?? null);

@@ -9,15 +9,15 @@ export function DocumentPageScreen({
   route,
 }: ScreenProps<"DocumentPage">): ReactElement {
   const text = strings.finding;
-  const { checkId, findingId } = route.params;
-  const { query, finding } = useFinding(checkId, findingId);
+  const { checkId } = route.params;
+  const { query, finding } = useFinding(route.params);
   if (!finding?.evidence?.pageCount) {
     const absent = finding ? text.noPages : text.missing;
     return <NoFinding title={text.pageTitle} absent={absent} query={query} />;
   }
   return (
     <DocumentPages
-      key={findingId}
+      key={`${finding.number} ${finding.evidence.documentId} ${finding.page}`}
       checkId={checkId}
       finding={finding}
       evidence={finding.evidence}

@@ -22,8 +22,8 @@ export function FindingScreen({
   route,
 }: ScreenProps<"Finding">): ReactElement {
   const text = strings.finding;
-  const { checkId, findingId } = route.params;
-  const { query, finding } = useFinding(checkId, findingId);
+  const { checkId } = route.params;
+  const { query, finding } = useFinding(route.params);
   const tender = useCheck(checkId).check?.tenderTitle;
   if (!query.data || !finding) {
     return <NoFinding title={text.title} absent={text.missing} query={query} />;
@@ -54,12 +54,12 @@ export function FindingScreen({
         <FindingFooter
           report={query.data}
           finding={finding}
-          onMove={(id) => navigation.setParams({ findingId: id })}
+          onMove={(number) => navigation.setParams({ finding: String(number) })}
         />
       }
     >
       {/* Each finding opens at its top, while the footer keeps the keyboard's focus. */}
-      <Scroll key={findingId} onRefresh={query.refetch}>
+      <Scroll key={finding.number} onRefresh={query.refetch}>
         <View className="gap-4 px-4 pt-1 pb-6">
           <QueryState query={query} />
           <FindingText finding={finding} />
@@ -68,9 +68,7 @@ export function FindingScreen({
               checkId={checkId}
               finding={finding}
               evidence={finding.evidence}
-              onOpen={() =>
-                navigation.navigate("DocumentPage", { checkId, findingId })
-              }
+              onOpen={() => navigation.navigate("DocumentPage", route.params)}
             />
           )}
         </View>

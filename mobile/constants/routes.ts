@@ -2,6 +2,12 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type LegalTopic = "terms" | "privacy" | "disclaimer";
 
+export type FindingAddress = {
+  checkId: string;
+  /** Its number, which outlives a correction. A bookmark from 1.0 has its id instead. */
+  finding: string;
+};
+
 /** On the web every parameter shows in the address bar, so they hold ids and nothing private. */
 export type Routes = {
   SignIn: undefined;
@@ -10,8 +16,8 @@ export type Routes = {
   CheckDetail: { checkId: string };
   Upload: { checkId: string; requestId: string };
   Report: { checkId: string };
-  Finding: { checkId: string; findingId: string };
-  DocumentPage: { checkId: string; findingId: string };
+  Finding: FindingAddress;
+  DocumentPage: FindingAddress;
   ReportPdf: { checkId: string };
   Settings: undefined;
   DeleteData: undefined;

@@ -38,7 +38,7 @@ async function publishReport() {
     findings: [finding],
   });
   await signInAs(email);
-  const params = { checkId: check.id, findingId: report.findings[0].id };
+  const params = { checkId: check.id, finding: "1" };
   return { email, report, params };
 }
 
@@ -91,8 +91,8 @@ test("a page is kept as a file, opens offline, and goes with the file's removal 
   const check = checks.find(({ orderRef }) => orderRef === "BC-10482");
   const { findings } = (await web("GET", `/reports/${check.report.id}`)).body;
   const [guarantee, validity] = findings;
-  const open = ({ id }) =>
-    openAt("DocumentPage", { checkId: check.id, findingId: id });
+  const open = ({ number }) =>
+    openAt("DocumentPage", { checkId: check.id, finding: String(number) });
   const pageOf = ({ evidence, page }) =>
     `Documents/files/${check.id}_document_${evidence.documentId}/${page}.jpg`;
   await signInAs(SAMPLE);
@@ -108,7 +108,7 @@ test("a page is kept as a file, opens offline, and goes with the file's removal 
   phone.online = false;
   const { screen, act, waitFor } = await openAt("Finding", {
     checkId: check.id,
-    findingId: guarantee.id,
+    finding: String(guarantee.number),
   });
   await screen.findByLabelText("Page 2, with the quote highlighted");
 

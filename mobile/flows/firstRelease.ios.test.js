@@ -84,15 +84,15 @@ test("offline it shows the checks, report, tick, page and PDF; online the tick a
     answerTo(`/reports/${reportId}/pdf`).sha256,
   );
 
-  go("Finding", { findingId: onPage.id });
+  go("Finding", { finding: onPage.id });
   await screen.findByLabelText("Page 1, with the quote highlighted");
   for (const { id, quote, recommendation } of findings) {
-    go("Finding", { findingId: id });
+    go("Finding", { finding: id });
     for (const text of [quote, recommendation].filter(Boolean))
       await screen.findByText(text, { exact: false });
   }
 
-  go("Finding", { findingId: tickedOffline.id });
+  go("Finding", { finding: tickedOffline.id });
   await screen.findByText(/Waiting to sync/);
   act(() => setOnline(true));
   await screen.findByText(/Marked fixed in the app/);

@@ -23,7 +23,7 @@ function lastChange({ waitingSince, saved }: TickState): string {
 interface Props {
   report: Report;
   finding: Finding;
-  onMove: (findingId: string) => void;
+  onMove: (number: number) => void;
 }
 
 export function FindingFooter({
@@ -65,7 +65,7 @@ export function FindingFooter({
             current: text.position(place, siblings.length),
             next: text.next,
           }}
-          onMove={(to) => onMove((siblings[to - 1] ?? finding).id)}
+          onMove={(to) => onMove((siblings[to - 1] ?? finding).number)}
         />
       )}
     </>

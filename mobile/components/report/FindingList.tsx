@@ -87,7 +87,8 @@ export function FindingList({ report, category }: Props): ReactElement {
   }, [view.search, view.hideFixed, view.byDocument]);
 
   const open = useCallback(
-    (findingId: string) => navigate("Finding", { checkId, findingId }),
+    (number: number) =>
+      navigate("Finding", { checkId, finding: String(number) }),
     [navigate, checkId],
   );
   const renderItem = useCallback<ListRenderItem<Item>>(

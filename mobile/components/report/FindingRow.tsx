@@ -54,7 +54,7 @@ function RowText(): ReactElement | null {
 interface Props {
   checkId: string;
   finding: Finding;
-  onOpen: (findingId: string) => void;
+  onOpen: (number: number) => void;
 }
 
 /** Ticking changes colours only, so the row keeps its size and place. */
@@ -64,10 +64,10 @@ export const FindingRow = memo(function FindingRow({
   onOpen,
 }: Props): ReactElement {
   const tick = useTick(checkId, finding);
-  const shownId = useRef(finding.id);
+  const shownNumber = useRef(finding.number);
   useLayoutEffect(() => {
-    shownId.current = finding.id;
-  }, [finding.id]);
+    shownNumber.current = finding.number;
+  }, [finding.number]);
 
   // Drawn once. A tick, or a search that recycles the row, redraws only what reads the context.
   const frame = useMemo(
@@ -76,7 +76,7 @@ export const FindingRow = memo(function FindingRow({
         <RowTick />
         <Pressable
           role="button"
-          onPress={() => onOpen(shownId.current)}
+          onPress={() => onOpen(shownNumber.current)}
           className="flex-1 justify-center gap-1 py-3.5 pr-8 active:opacity-60"
         >
           <RowText />

@@ -1,8 +1,10 @@
 import type { Finding } from "@bidcheck/contract";
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 import type { LoadedReport } from "@/api/endpoints/reports";
 import { hasCode } from "@/api/errors";
+import type { FindingAddress, ScreenProps } from "@/constants/routes";
 import { reportQuery } from "@/services/reports/query";
 
 const POLL_MS = 15_000;
@@ -24,11 +26,18 @@ export function useCachedReport(checkId: string): ReportResult {
   return useQuery({ ...reportQuery(checkId), enabled: false });
 }
 
-export function useFinding(
-  checkId: string,
-  findingId: string,
-): { query: ReportResult; finding: Finding | undefined } {
+export function useFinding({ checkId, finding: named }: FindingAddress): {
+  query: ReportResult;
+  finding: Finding | undefined;
+} {
   const query = useReport(checkId);
-  const finding = query.data?.findings.find(({ id }) => id === findingId);
+  const navigation = useNavigation<ScreenProps<"Finding">["navigation"]>();
+  const finding = query.data?.findings.find(
+    ({ number, id }) => named === String(number) || named === id,
+  );
+  const current = finding ? String(finding.number) : named;
+  useEffect(() => {
+    if (current !== named) navigation.setParams({ finding: current });
+  }, [current, named, navigation]);
   return { query, finding };
 }
