@@ -1,6 +1,7 @@
 import { and, inArray, isNull, lte } from "drizzle-orm";
 import { recordDeletions } from "../checks/deletionRecord";
 import { type CheckRow, checks, documentRequests } from "../checks/tables";
+import { removeExtracts } from "../documents/extracts";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
@@ -21,6 +22,7 @@ export async function eraseChecks(
   const ids = owned.map(({ id }) => id);
   const theirReports = isAnyOf(reports.checkId, ids);
 
+  await removeExtracts(context, tx, isAnyOf(documents.checkId, ids));
   const files = await tx
     .delete(documents)
     .where(isAnyOf(documents.checkId, ids))

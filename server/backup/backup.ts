@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { getTableName, sql } from "drizzle-orm";
 import { checks, deletions } from "../checks/tables";
+import { isExtract } from "../documents/extracts";
 import { listTables } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";
 import { migrationLevelOf } from "../infra/database/migrations";
@@ -84,7 +85,7 @@ async function addInstallation(
   await database.transaction((tx) => addTable(add, tx, DELETIONS));
 
   const missing = [...(await keysInUse(database.db))].filter(
-    (key) => snapshot.inUse.has(key) && !added.has(key),
+    (key) => snapshot.inUse.has(key) && !added.has(key) && !isExtract(key),
   );
   return {
     checks: snapshot.checks,

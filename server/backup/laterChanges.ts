@@ -1,10 +1,12 @@
 // What a restore does about all that happened after its backup.
 import { RETENTION_DAYS } from "@bidcheck/contract";
 import { sql } from "drizzle-orm";
+import { isExtract } from "../documents/extracts";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
 import { MARKER_OBJECT } from "../infra/installation";
+import { queueRemoval } from "../infra/objects/removals";
 import { objectRemovals } from "../infra/tables";
 import { DAY_MS, later } from "../infra/time";
 import { keysInUse } from "./objectKeys";
@@ -57,13 +59,15 @@ export async function keepingLaterChanges(
 
 /** Records for removal those of `keys` that no row points to. Not at once, so that a newer backup can undo this restore. */
 export async function recordUnusedObjects(
-  { now }: Context,
+  context: Context,
   tx: Queries,
   keys: string[],
 ): Promise<void> {
   const inUse = await keysInUse(tx);
   const unused = keys.filter((key) => key !== MARKER_OBJECT && !inUse.has(key));
-  const dueAt = later(now(), RETENTION_DAYS * DAY_MS).toISOString();
+  // Without its row, an extract would outlive the deletion of its file.
+  await queueRemoval(context, tx, unused.filter(isExtract));
+  const dueAt = later(context.now(), RETENTION_DAYS * DAY_MS).toISOString();
   await tx.execute(sql`
     insert into object_removals (key, due_at) select unnest(${sql.param(unused)}::text[]), ${dueAt}::timestamptz
     on conflict do nothing`);

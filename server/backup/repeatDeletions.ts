@@ -3,7 +3,7 @@ import { eraseChecks } from "../account/erasure";
 import { recordDeletions } from "../checks/deletionRecord";
 import { checks, deletions } from "../checks/tables";
 import { removeDocuments } from "../documents/removal";
-import { documents } from "../documents/tables";
+import { documents, extracts } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Queries } from "../infra/database/database";
@@ -64,6 +64,8 @@ export async function repeatDeletions(
     "request",
   );
   await recordDeletions(context, tx, { checks: [], documents: vanished });
+
+  await tx.delete(extracts).where(isAnyOf(extracts.storageKey, [...gone]));
 
   // The provider's PDF was replaced since. The generated one stands in.
   await tx

@@ -2,6 +2,7 @@ import { open } from "node:fs/promises";
 import { Readable } from "node:stream";
 import { closeContext, createContext } from "../assemble";
 import { checks } from "../checks/tables";
+import { isExtract } from "../documents/extracts";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import {
@@ -97,7 +98,9 @@ async function refuseUnexplainedGaps(
   db: Queries,
   stored: Set<string>,
 ): Promise<void> {
-  const missing = [...(await keysInUse(db))].filter((key) => !stored.has(key));
+  const missing = [...(await keysInUse(db))].filter(
+    (key) => !stored.has(key) && !isExtract(key),
+  );
   if (missing.length === 0) return;
   throw new OperatorError(
     `The object store lacks ${missing.length} of the database's objects. If it lost them, add --storage-lost. If the database is an older copy, restore into an empty one.`,

@@ -4,8 +4,10 @@ import { lockCheck } from "../checks/access";
 import { recordDeletions } from "../checks/deletionRecord";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
+import { isAnyOf } from "../infra/database/sql";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
+import { removeExtracts } from "./extracts";
 import { findDocument } from "./records";
 import { type DocumentRow, documents } from "./tables";
 
@@ -27,6 +29,14 @@ export async function removeDocuments(
     context,
     tx,
     removed.map(({ storageKey }) => storageKey),
+  );
+  await removeExtracts(
+    context,
+    tx,
+    isAnyOf(
+      documents.id,
+      removed.map(({ id }) => id),
+    ),
   );
   return removed;
 }

@@ -1,6 +1,13 @@
 import type { RemovalReason } from "@bidcheck/contract";
 import { sql } from "drizzle-orm";
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { checks, documentRequests } from "../checks/tables";
 import { bytes, instant } from "../infra/database/sql";
 
@@ -35,3 +42,17 @@ export const documents = pgTable(
   ],
 );
 export type DocumentRow = typeof documents.$inferSelect;
+
+/** What was derived from a file. */
+export const extracts = pgTable(
+  "extracts",
+  {
+    documentId: uuid()
+      .notNull()
+      .references(() => documents.id, { onDelete: "cascade" }),
+    /** Keyed, since a name may be made from the document's text. */
+    nameHash: text().notNull(),
+    storageKey: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.documentId, table.nameHash] })],
+);

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { keepExtract } from "../documents/extracts";
 import { writeBidPdf } from "../samples/bidPdf";
 import { fileForm, newEmail, ok } from "./client";
 
@@ -55,6 +56,12 @@ export async function fillAccount(server) {
       }),
     );
     await ok(bidder.call("GET", `/documents/${document.id}/pages/1`));
+    await keepExtract(
+      server.context,
+      { id: document.id, checkId: check.id },
+      secrets.quote,
+      secrets.content,
+    );
     return { check, request, document, report };
   }
 

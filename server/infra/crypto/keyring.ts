@@ -10,6 +10,7 @@ type HashPurpose =
   | "provider"
   | "order"
   | "upload"
+  | "extract"
   | "device"
   | "backup"
   | "installation";
