@@ -25,8 +25,23 @@ test.each([
   "2027-03-15T13:00:00.000Z",
   "2027-03-15T14:00:00+01:00",
   "2027-03-15 08:00:00-0500",
+  "2027-03-15T03:00-10:00",
+  "15.03.2027, ora 15",
+  "15.03.2027, la ora 15.",
+  "15.03.2027. године до 15,00 часова",
+  "15.03.2027. do 15h",
+  "15/03/2027 15:00:00 (UTC+02:00)",
+  "15.03.2027 14:00 GMT+1",
+  "15.03.2027 13:00 UTC",
 ])("%j is 15:00 in Bucharest", (written) => {
   expect(shown(written)).toBe("2027-03-15T15:00:00+02:00");
+});
+
+test.each([
+  ["15.03.2030. године до 8,30 часова", "08:30"],
+  ["15.03.2030. године до 8 часова", "08:00"],
+])("%j is %s in Belgrade", (written, time) => {
+  expect(shown(written, "RS")).toBe(`2030-03-15T${time}:00+01:00`);
 });
 
 test("the offset is the country's on that day", () => {
@@ -45,6 +60,11 @@ test.each([
   ["03/04/2027 10:00", "either way round"],
   ["15 brumar 2027 10:00", "No such date"],
   ["2027-03-15 3:00 PM", "Write it as"],
+  ["15.03.2027 15", "Write it as"],
+  ["15.03.2027. до 8,5 часова", "Write it as"],
+  ["15.03.2027, orele 10-12", "Write it as"],
+  ["15.03.2027 10:00-12:00", "Write it as"],
+  ["03/04/2027 15:00:00 (UTC+03:00)", "either way round"],
   ["0227-03-15 10:00", "year"],
 ])("%j is refused: %s", (written, cause) => {
   expect(() => shown(written)).toThrow(cause);

@@ -31,10 +31,14 @@ const DATES = [
   String.raw`(?<day>\d\d?)\.?[ -](?<name>[a-z]{3})[a-z]*\.?[ -]${YEAR}`,
   String.raw`(?<name>[a-z]{3})[a-z]*\.? (?<day>\d\d?),? ${YEAR}`,
 ];
-const TIME = String.raw`(?:t|,? (?:ora |orele |u |do )?)(?<hour>\d\d?)[:.](?<minute>\d\d)(?::(?<second>\d\d)(?:[.,]\d+)?)?`;
-const ENDING = String.raw` ?(?:(?<utc>z)|(?<sign>[+-])(?<offsetHours>0\d|1[0-4]):?(?<offsetMinutes>[0-5]\d)?|h|casova|sati)?`;
+const BEFORE_TIME = "(?:(?<iso>t)|,? (?:la )?(?<ora>ora |orele )?(?:u |do )?)";
+const HOURS_WORD = String.raw`(?<hoursWord> ?(?:h|casova|cas\.?|casa|sati|sata))?`;
+const CLOCK = String.raw`(?<hour>\d\d?)(?:[:.,](?<minute>\d\d)(?::(?<second>\d\d)(?:[.,]\d+)?)?)?`;
+const OFFSET = String.raw`(?<sign>[+-])(?<offsetHours>0?\d|1[0-4])(?::?(?<offsetMinutes>[0-5]\d))?`;
+const ZONE = String.raw` ?\(?(?<utc>z|utc|gmt)? ?(?:${OFFSET})?\)?\.?`;
 const SPELLINGS = DATES.map(
-  (date) => new RegExp(`^${date}(?:${TIME}${ENDING})?$`),
+  (date) =>
+    new RegExp(`^${date}(?:${BEFORE_TIME}${CLOCK}${HOURS_WORD}${ZONE})?$`),
 );
 
 type Parts = Record<string, string | undefined>;
@@ -51,13 +55,25 @@ function offsetOf({
   );
 }
 
+/** A bare number may be anything, and "10-12" or "10:00-12:00" is a span of hours. */
+function isClear(parts: Parts): boolean {
+  const { hour, minute, second, ora, hoursWord, utc, sign } = parts;
+  if (hour && !(minute || ora || hoursWord)) return false;
+  if (!sign || utc) return true;
+  const mayBeSpan =
+    sign === "-" &&
+    !(second || parts.iso) &&
+    Number(parts.offsetHours) > Number(hour);
+  return Boolean(minute && parts.offsetMinutes) && !mayBeSpan;
+}
+
 /** Reads a date as people in both countries write it, and refuses to guess. */
 export function parseWrittenTime(field: string, written: string): WrittenTime {
   const text = foldText(written).trim().replace(/\s+/g, " ");
   const parts: Parts | undefined = SPELLINGS.map(
     (spelling) => spelling.exec(text)?.groups,
   ).find(Boolean);
-  if (!parts)
+  if (!parts || !isClear(parts))
     throw invalidField(
       field,
       "Write it as 2027-03-15 15:00, 15.03.2027 15:00 or 2027-03-15T15:00:00+02:00",
@@ -78,7 +94,7 @@ export function parseWrittenTime(field: string, written: string): WrittenTime {
 
   const two = (digits: string | number = 0): string =>
     String(digits).padStart(2, "0");
-  const time = hour ? `${two(hour)}:${minute}:${two(second)}` : "23:59:59";
+  const time = hour ? `${two(hour)}:${two(minute)}:${two(second)}` : "23:59:59";
   const iso = `${year}-${two(month)}-${two(day)}T${time}.000Z`;
   const wall = Date.parse(iso);
   // The round trip catches 30 February, which Date would move to March.
