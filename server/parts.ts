@@ -46,16 +46,18 @@ export function partsOn(
   storage: Storage,
   providerToken: string,
 ): Parts {
+  const { smtpUrl } = settings;
+  const log = createLogger();
   return {
     settings,
     ...storage,
     masterKey: Buffer.from(readOrCreateSecret(settings, "masterKey"), "base64"),
     providerToken,
-    mailer: settings.smtpUrl
-      ? createSmtpMailer(settings.smtpUrl, settings.mailFrom)
-      : createTerminalMailer(),
+    mailer: smtpUrl
+      ? createSmtpMailer({ ...settings, smtpUrl }, log)
+      : createTerminalMailer(settings),
     push: null,
-    log: createLogger(),
+    log,
     now: () => new Date(),
     generateCode: randomCode,
   };

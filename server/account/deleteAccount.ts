@@ -6,7 +6,6 @@ import { visibleTo } from "../checks/access";
 import { checks } from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Bidder } from "../infra/http/routes";
-import { logError } from "../infra/log";
 import type { Mail } from "../infra/mail";
 import { devices } from "../notifications/tables";
 import { eraseChecks } from "./erasure";
@@ -40,7 +39,7 @@ export async function deleteAccount(
   context: Context,
   bidder: Bidder,
 ): Promise<DeletionReceipt> {
-  const { database, keyring, jobs, mailer, log } = context;
+  const { database, keyring, jobs, mailer } = context;
   const receipt = await database.transaction(async (tx) => {
     // The code goes and the limits stay. First, because signing in locks in this order too.
     await tx
@@ -79,15 +78,11 @@ export async function deleteAccount(
 
   jobs.wake("remove-objects");
   // Not a job, which would have to keep the address.
-  mailer
-    .send(
-      confirmationMail(
-        keyring.unseal("address", bidder.sealedEmail).toString(),
-        receipt,
-      ),
-    )
-    .catch((error: unknown) =>
-      logError(log, "A deletion was not confirmed by mail", error),
-    );
+  void mailer.send(
+    confirmationMail(
+      keyring.unseal("address", bidder.sealedEmail).toString(),
+      receipt,
+    ),
+  );
   return receipt;
 }

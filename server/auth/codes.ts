@@ -4,7 +4,7 @@ import type { Context } from "../infra/context";
 import type { Keyring } from "../infra/crypto/keyring";
 import type { Statement } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
-import type { Mail } from "../infra/mail";
+import { type Mail, mailTexts } from "../infra/mail";
 import { networkOf } from "../infra/network";
 import { later, MINUTE_MS } from "../infra/time";
 import { type Caller, reserveCode } from "./allowance";
@@ -33,15 +33,13 @@ export function hashCode(
 }
 
 export function codeMail(to: string, code: string): Mail {
+  const texts = mailTexts.code;
   return {
     to,
-    subject: `${code} is your Bid Checker sign-in code`,
-    lead: true,
-    paragraphs: [
-      code,
-      `Enter this code in Bid Checker within ${CODE_LIFETIME_MINUTES} minutes.`,
-      "Tell it to nobody. If you did not ask for it, ignore this mail.",
-    ],
+    subject: texts.subject(code),
+    title: texts.title,
+    code,
+    paragraphs: [texts.enterWithin(CODE_LIFETIME_MINUTES), texts.keepSecret],
   };
 }
 
@@ -59,15 +57,12 @@ export async function sendCode(
   const caller = identifyCaller(keyring, email, ip);
   const giveBack = await reserveCode(context, caller);
   const code = generateCode();
-  try {
-    await mailer.send(codeMail(email, code));
-  } catch (error) {
+  const delivery = await mailer.send(codeMail(email, code));
+  if (delivery === "unavailable" || delivery === "mailbox_refused") {
     await giveBack();
     throw new ApiError(
       "mail_unavailable",
       "The mail could not be sent. Try again shortly.",
-      {},
-      error,
     );
   }
   // Only now, so that a failed mail leaves the earlier code valid.

@@ -1,4 +1,5 @@
 import { resolve } from "node:path";
+import { emailSchema } from "@bidcheck/contract";
 import ipaddr from "ipaddr.js";
 import * as z from "zod";
 import { OperatorError } from "./errors";
@@ -77,6 +78,24 @@ const environmentSchema = z.object({
     .string()
     .includes("@", "must hold an e-mail address")
     .default("Bid Checker <no-reply@localhost>"),
+  PROVIDER_NAME: z
+    .string()
+    .regex(/^.{1,120}$/u, "must be one line of at most 120 characters")
+    .optional(),
+  SUPPORT_EMAIL: emailSchema.optional(),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: "must be an http:// or https:// address",
+      abort: true,
+    })
+    .transform((address) => new URL(address))
+    .refine(
+      ({ href, origin }) => href === `${origin}/`,
+      "must be an address without a path, such as https://checks.example.com",
+    )
+    .transform(({ origin }) => origin)
+    .optional(),
   MASTER_KEY: z
     .string()
     .regex(
@@ -138,6 +157,10 @@ export interface Settings {
   s3?: S3Settings;
   smtpUrl?: string;
   mailFrom: string;
+  providerName?: string;
+  supportEmail?: string;
+  /** Without a closing slash. */
+  publicUrl?: string;
   masterKey?: string;
   providerToken?: string;
   codesPerIpPerHour: number;
@@ -196,6 +219,9 @@ export function readSettings(environment: Environment): Settings {
     },
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    providerName: data.PROVIDER_NAME,
+    supportEmail: data.SUPPORT_EMAIL,
+    publicUrl: data.PUBLIC_URL,
     masterKey: data.MASTER_KEY,
     providerToken: data.PROVIDER_TOKEN,
     codesPerIpPerHour: data.CODES_PER_IP_PER_HOUR,

@@ -17,7 +17,7 @@ import {
   withStorage,
 } from "./installation";
 import { newBucket, newDatabase } from "./services";
-import { lastCodeIn } from "./smtp";
+import { lastCodeIn, mailerInto } from "./smtp";
 
 export const secrets = newSecrets();
 export const embedded = () => ({ ...secrets, ...newDataDir(), PORT: "0" });
@@ -42,7 +42,7 @@ export async function withServer(env, use, parts = {}) {
   const mails = [];
   const server = await startServer({
     ...(await openParts(readSettings(env))),
-    mailer: { send: async (mail) => void mails.push(mail) },
+    mailer: mailerInto(mails),
     ...parts,
   });
   const client = clientFor(server.url, env.PROVIDER_TOKEN, (email) =>

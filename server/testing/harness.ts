@@ -11,7 +11,7 @@ import { addFaultSwitch } from "../stand-in/faults";
 import { createMemoryStore } from "../stand-in/memoryStore";
 import { clientFor } from "./client";
 import { newBucket, newDatabase } from "./services";
-import { lastCodeIn, startSmtp } from "./smtp";
+import { lastCodeIn, mailerInto, startSmtp } from "./smtp";
 
 export { aFinding, anOrder, caller, fileForm, newEmail, ok } from "./client";
 
@@ -21,6 +21,7 @@ export { aFinding, anOrder, caller, fileForm, newEmail, ok } from "./client";
  */
 export async function startTestServer({
   smtp = false,
+  mailLimits = {},
   env = {},
   parts = {},
 } = {}) {
@@ -33,6 +34,7 @@ export async function startTestServer({
   });
   const mails = [];
   const logs = [];
+  const log = createLogger({ write: (line) => logs.push(line) });
   const smtpServer = smtp ? await startSmtp(mails) : undefined;
   let ahead = 0;
   const clock = {
@@ -50,10 +52,14 @@ export async function startTestServer({
         : await openEmbeddedDatabase()),
     objects: settings.s3 ? await openS3Store(settings.s3) : createMemoryStore(),
     mailer: smtpServer
-      ? createSmtpMailer(smtpServer.url, settings.mailFrom)
-      : { send: async (mail) => void mails.push(mail) },
+      ? createSmtpMailer(
+          { ...settings, smtpUrl: smtpServer.url },
+          log,
+          mailLimits,
+        )
+      : mailerInto(mails),
     push: null,
-    log: createLogger({ write: (line) => logs.push(line) }),
+    log,
     now: clock.now,
     generateCode: randomCode,
     ...parts,

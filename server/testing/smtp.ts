@@ -1,22 +1,46 @@
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-/** A real SMTP server on loopback. `state.refusing` makes it turn mail away. */
+/** An SMTP refusal, from its line: "550 5.1.1 No such user". */
+export const smtpReply = (line) =>
+  Object.assign(new Error(line.slice(4)), {
+    responseCode: Number(line.slice(0, 3)),
+  });
+
+/**
+ * A real SMTP server on loopback. `state.refusing` makes it turn mail away. A test may set
+ * `state.onConnect`, `onSender`, `onRecipient` and `onMail` (after the mail is in `mails`):
+ * the server's answer waits for them, and is the `smtpReply` that they throw.
+ */
 export async function startSmtp(mails = [], port = 0) {
   const state = { refusing: false };
+  const answer = (done, step) =>
+    Promise.resolve()
+      .then(step)
+      .then(() => done(), done);
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 50,
-    onRcptTo: (_address, _session, done) =>
-      done(state.refusing ? new Error("Not now") : undefined),
-    onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject, text, html }) => {
-        mails.push({ to: envelope.rcptTo[0].address, subject, text, html });
-        done();
-      }, done);
-    },
+    onConnect: (session, done) =>
+      answer(done, () => state.onConnect?.(session)),
+    onClose: (session) => state.onClose?.(session),
+    onMailFrom: (_address, _session, done) =>
+      answer(done, () => state.onSender?.()),
+    onRcptTo: ({ address }, _session, done) =>
+      answer(done, () => {
+        if (state.refusing) throw smtpReply("554 5.3.2 Not now");
+        return state.onRecipient?.(address);
+      }),
+    onData: (stream, { envelope }, done) =>
+      answer(done, async () => {
+        const { subject, text, html, replyTo } = await simpleParser(stream);
+        const to = envelope.rcptTo[0].address;
+        const mail = { to, subject, text, html, replyTo: replyTo?.text };
+        mails.push(mail);
+        await state.onMail?.(mail);
+      }),
   });
   server.on("error", () => {});
   await new Promise((resolve) => server.listen(port, "127.0.0.1", resolve));
@@ -37,3 +61,10 @@ export function lastCodeIn(mails, email) {
   );
   return mail?.subject.slice(0, 6);
 }
+
+export const mailerInto = (mails) => ({
+  async send(mail) {
+    mails.push(mail);
+    return "sent";
+  },
+});

@@ -1,0 +1,75 @@
+import { colors } from "@bidcheck/contract";
+import { mailTexts } from "./texts";
+import type { Mail, Sender } from "./types";
+
+const { frame } = mailTexts;
+
+function footerOf({ providerName, supportEmail }: Sender): string[] {
+  return [
+    ...(providerName ? [frame.providedBy(providerName)] : []),
+    ...(supportEmail ? [frame.writeTo(supportEmail)] : []),
+  ];
+}
+
+function buttonOf(
+  { link }: Mail,
+  { publicUrl }: Sender,
+): { label: string; url: string } | undefined {
+  return link && publicUrl
+    ? { label: link.label, url: publicUrl + link.path }
+    : undefined;
+}
+
+export function textOf(mail: Mail, sender: Sender): string {
+  const button = buttonOf(mail, sender);
+  const footer = footerOf(sender);
+  const blocks = [
+    mail.title,
+    mail.code,
+    ...mail.paragraphs,
+    button && `${button.label}\n${button.url}`,
+    footer.length > 0 && ["-- ", ...footer].join("\n"),
+  ];
+  return `${blocks.filter(Boolean).join("\n\n")}\n`;
+}
+
+function escaped(text: string): string {
+  return text.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+}
+
+// Styles are inline, since mail programs drop style sheets. Lines stay under 77
+// characters, so that a code mail needs no transfer encoding.
+export function htmlOf(mail: Mail, sender: Sender): string {
+  const button = buttonOf(mail, sender);
+  const card = [
+    `<h1 style="margin:0;font-size:22px;line-height:1.3">
+${escaped(mail.title ?? mail.subject)}</h1>`,
+    // One run of digits next to the word "code", which is what iOS offers for autofill.
+    mail.code &&
+      `<p style="margin:16px 0 0;padding:14px;border-radius:16px;
+background:${colors.canvas};font-size:34px;font-weight:700;
+letter-spacing:6px;text-align:center">${escaped(mail.code)}</p>`,
+    ...mail.paragraphs.map(
+      (paragraph) => `<p style="margin:16px 0 0">\n${escaped(paragraph)}</p>`,
+    ),
+    button &&
+      `<a href="${escaped(button.url)}"
+style="display:block;margin-top:24px;padding:14px;border-radius:16px;
+background:${colors.accent};color:${colors.paper};font-weight:700;
+text-align:center;text-decoration:none">${escaped(button.label)}</a>`,
+  ];
+  return `<!doctype html>
+<meta name="viewport" content="width=device-width">
+<body style="margin:0;background:${colors.canvas}">
+<div style="max-width:480px;margin:auto;padding:24px 16px;color:${colors.ink};
+font:16px/1.5 Inter,-apple-system,Arial,sans-serif;word-break:break-word">
+<p style="margin:0 8px 16px;font-size:18px;font-weight:700;color:${colors.accent}">
+${frame.product}</p>
+<div style="padding:24px;border-radius:24px;background:${colors.paper}">
+${card.filter(Boolean).join("\n")}
+</div>
+<p style="margin:16px 8px 0;font-size:14px;color:${colors.muted}">
+${footerOf(sender).map(escaped).join("<br>\n")}</p>
+</div>
+</body>`;
+}

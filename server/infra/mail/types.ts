@@ -1,0 +1,32 @@
+import type { Settings } from "../settings";
+
+export interface Mail {
+  to: string;
+  subject: string;
+  /** The heading. Without one, the subject is. */
+  title?: string;
+  /** A sign-in code. Someone is waiting for it, so its mail goes before all others. */
+  code?: string;
+  paragraphs: string[];
+  /** A button to a path of the web app. It is left out where PUBLIC_URL is not set. */
+  link?: { label: string; path: string };
+}
+
+/**
+ * - `unconfirmed`: the mail server took the whole mail and has not answered. It has probably gone.
+ * - `mailbox_refused`: the address does not exist, so trying again is useless.
+ * - `unavailable`: nothing went out, and nothing will.
+ */
+export type Delivery =
+  "sent" | "unconfirmed" | "mailbox_refused" | "unavailable";
+
+export interface Mailer {
+  /** Answers within a bounded time, never rejects, and logs a failure itself. */
+  send(mail: Mail): Promise<Delivery>;
+  close?(): void;
+}
+
+export type Sender = Pick<
+  Settings,
+  "providerName" | "supportEmail" | "publicUrl"
+>;
