@@ -57,5 +57,9 @@ export const errorBodySchema = z.object({
   retryAfterSeconds: z.int().optional(),
   reason: removalReasonSchema.optional(),
   problems: z.array(quoteProblemSchema).optional(),
+  /** Which of a code's several causes it is, as a name that a program can rely on. */
+  detail: z.string().optional(),
+  /** Of the pages that need character recognition. The same request carries on from there. */
+  progress: z.object({ pagesRead: z.int(), pagesToRead: z.int() }).optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

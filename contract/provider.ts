@@ -3,7 +3,7 @@ import { checkDetailSchema, checkSchema, countrySchema } from "./checks";
 import { idSchema, instantSchema } from "./common";
 import { emailSchema } from "./email";
 import { MAX_FINDINGS, MAX_PASSAGE_LENGTH, MAX_TITLE_LENGTH } from "./limits";
-import { categorySchema } from "./reports";
+import { categorySchema, reportSchema } from "./reports";
 
 const MAX_REFERENCE_LENGTH = 200;
 
@@ -69,10 +69,31 @@ export const newReportSchema = z.strictObject({
     .max(MAX_FINDINGS, `A report holds at most ${MAX_FINDINGS} findings`),
 });
 
+export const unverifiedQuoteSchema = z.object({
+  index: z.int(),
+  reason: z.enum([
+    "marked_unverified",
+    "no_document",
+    "file_removed",
+    "locked",
+    "damaged",
+    "dynamic_form",
+    "page_missing",
+    "not_recognised",
+  ]),
+});
+export type UnverifiedQuote = z.infer<typeof unverifiedQuoteSchema>;
+export type UnverifiedReason = UnverifiedQuote["reason"];
+
+const unverified = z.array(unverifiedQuoteSchema);
+
 export const dryRunAnswerSchema = z.object({
   findings: z.int(),
   verified: z.int(),
+  unverified,
 });
+
+export const publishedReportSchema = reportSchema.extend({ unverified });
 
 const providerFields = {
   /** Null once its owner has deleted their data and only the legal record remains. */

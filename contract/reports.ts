@@ -44,6 +44,8 @@ export const evidenceSchema = z.object({
   boxes: z.array(boxSchema),
   /** The rest of a quote that runs on past the cited page. */
   nextPageBoxes: z.array(boxSchema),
+  /** The boxes of each further place where the quote stands on the cited page, if there is one. */
+  otherPlaces: z.array(z.array(boxSchema)).optional(),
   /** 0 where no page can be drawn: DOCX, XLSX, a locked or damaged PDF. */
   pageCount: z.int(),
 });

@@ -84,7 +84,7 @@ test("an order is worked from creation to refund", {
   ).toMatch(/^Finding 1 \(Garanție\): category: /);
   expect(
     await answerOf("publish", id, report({ page: 2 }), "--dry-run"),
-  ).toEqual({ findings: 1, verified: 1 });
+  ).toEqual({ findings: 1, verified: 1, unverified: [] });
   await answerOf(
     "replace-pdf",
     (await answerOf("publish", id, report({ page: 2 }))).id,

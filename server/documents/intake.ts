@@ -58,9 +58,9 @@ async function countPages(
 ): Promise<number> {
   if (file.mimeType !== PDF_TYPE)
     return file.mimeType.startsWith("image/") ? 1 : 0;
-  const pageCount = await countingTurn(async () =>
+  const { pageCount } = await countingTurn(async () =>
     readingIn(context.workers)
-      .countPages(await openStoredFile(context, file), file.mimeType)
+      .inspect(await openStoredFile(context, file), file.mimeType)
       .catch((error: unknown) => {
         throw error instanceof ApiError ? error : unavailable(error);
       }),

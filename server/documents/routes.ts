@@ -101,24 +101,26 @@ export const documentRoutes: Routes = {
         schema: {
           summary: "A picture of one page",
           params: idParams.extend({ n: z.coerce.number().int().min(1) }),
+          querystring: z.object({
+            size: z.enum(["normal", "large"]).default("normal"),
+          }),
           response: { 200: fileAnswer("image/*") },
         },
       },
-      async ({ bidder, params }, reply) => {
+      async ({ bidder, params, query }, reply) => {
         const row = requirePresent(
           await findDocument(context.db, bidder, params.id),
           context.now(),
         );
-        const picture =
-          params.n <= row.pageCount &&
-          (await withWholeFile(context, row, (whole) =>
-            readingIn(context.workers).drawPage(whole, params.n),
-          ));
-        if (!picture)
-          throw new ApiError(
-            "not_found",
-            "This page does not exist or cannot be drawn.",
-          );
+        if (params.n > row.pageCount)
+          throw new ApiError("not_found", "There is no such page to draw.");
+        const picture = await withWholeFile(context, row, (whole) =>
+          readingIn(context.workers).drawPage(whole, params.n, query.size),
+        );
+        if (typeof picture === "string")
+          throw new ApiError("not_found", "This page cannot be drawn.", {
+            detail: picture,
+          });
         return reply.type(picture.mimeType).send(picture.bytes);
       },
     );

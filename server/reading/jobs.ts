@@ -4,18 +4,25 @@ import {
   type ScratchFile,
 } from "../infra/workers/scratchFile";
 import { readerFor } from "./formats";
-import type { CitedQuote, DocumentFile, LocatedQuotes } from "./reader";
+import type {
+  CitedQuote,
+  DocumentFile,
+  FileFacts,
+  FileProblem,
+  LocatedQuotes,
+  PictureSize,
+} from "./reader";
 
-export async function countPages(
+export async function inspect(
   file: ScratchFile,
   mimeType: string,
   stepMs: number,
-): Promise<number> {
+): Promise<FileFacts> {
   const read = await readerFor(mimeType);
-  return readScratchFile(
-    file,
-    async (pieces) => (await read(pieces, stepMs)).pageCount,
-  );
+  return readScratchFile(file, async (pieces) => {
+    const { pageCount, problem } = await read(pieces, stepMs);
+    return { pageCount, problem };
+  });
 }
 
 export async function locateQuotes(
@@ -33,8 +40,9 @@ export async function locateQuotes(
 export async function drawPage(
   { bytes, mimeType }: DocumentFile,
   page: number,
+  size: PictureSize,
   stepMs: number,
-): Promise<DocumentFile | null> {
+): Promise<DocumentFile | FileProblem> {
   const document = await (await readerFor(mimeType))(bytes, stepMs);
-  return document.drawPage(page);
+  return (await document.drawPage(page, size)) ?? document.problem ?? "damaged";
 }

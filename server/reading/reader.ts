@@ -12,9 +12,29 @@ export interface CitedQuote {
   quote: string;
 }
 
+/** `damaged` includes a file that is cut off. A `dynamic_form` holds only a placeholder page. */
+export type FileProblem = "locked" | "damaged" | "dynamic_form";
+
+export interface FileFacts {
+  /** 0 where no page can be drawn. */
+  pageCount: number;
+  problem: FileProblem | null;
+}
+
+/** `large` is for zooming into small print. */
+export type PictureSize = "normal" | "large";
+
 export type QuoteLocation =
-  | { outcome: "found"; boxes: Box[]; nextPageBoxes: Box[] }
-  | { outcome: "unreadable" }
+  | {
+      outcome: "found";
+      boxes: Box[];
+      nextPageBoxes: Box[];
+      otherPlaces?: Box[][];
+    }
+  | {
+      outcome: "unreadable";
+      reason: FileProblem | "page_missing" | "not_recognised";
+    }
   | {
       outcome: "problem";
       reason: "page_missing" | "page_out_of_range" | "wrong_page" | "not_found";
@@ -27,10 +47,8 @@ export interface LocatedQuotes {
 }
 
 /** A file that cannot be read opens too: it has no pages, and every quote in it is unreadable. */
-export interface OpenDocument {
-  /** 0 where no page can be drawn. */
-  pageCount: number;
-  drawPage(page: number): Promise<DocumentFile | null>;
+export interface OpenDocument extends FileFacts {
+  drawPage(page: number, size: PictureSize): Promise<DocumentFile | null>;
   /** One location for each quote, in the same order. */
   locateQuotes(quotes: CitedQuote[]): Promise<QuoteLocation[]>;
 }
@@ -41,11 +59,15 @@ export type Reader = (
   stepMs: number,
 ) => Promise<OpenDocument>;
 
-export function unreadable(pageCount = 0): OpenDocument {
+export function unreadable(
+  problem: FileProblem = "damaged",
+  pageCount = 0,
+): OpenDocument {
   return {
     pageCount,
+    problem,
     drawPage: async () => null,
     locateQuotes: async (quotes) =>
-      quotes.map(() => ({ outcome: "unreadable" })),
+      quotes.map(() => ({ outcome: "unreadable", reason: problem })),
   };
 }

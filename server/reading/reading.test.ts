@@ -6,7 +6,7 @@ import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { addEndlessPage, asPdf, drawPdf, write } from "./testing/fixtures";
 import { startReading } from "./testing/startReading";
 
-const UNREADABLE = { outcome: "unreadable" };
+const unreadable = (reason) => ({ outcome: "unreadable", reason });
 const UNAVAILABLE = { body: { code: "unavailable" } };
 const wrongQuote = (page) => ({ page, quote: "prețul este altul" });
 const writeOffer = (document) => write(document, "prețul este ferm", 50, 50);
@@ -27,19 +27,31 @@ describe("files without text to check", () => {
   afterAll(() => reading.close());
 
   test.each([
-    ["a locked PDF", () => drawPdf(writeOffer, { userPassword: "secret" })],
-    ["the start of a PDF", () => asPdf(offer.bytes.subarray(0, 200))],
-    ["no bytes", () => asPdf(new Uint8Array())],
-    ["a DOCX", () => ({ bytes: offer.bytes, mimeType: ACCEPTED_TYPES.docx })],
-  ])("%s has no page and no verified quote", async (_, make) => {
+    [
+      "a locked PDF",
+      "locked",
+      () => drawPdf(writeOffer, { userPassword: "secret" }),
+    ],
+    [
+      "the start of a PDF",
+      "damaged",
+      () => asPdf(offer.bytes.subarray(0, 200)),
+    ],
+    ["no bytes", "damaged", () => asPdf(new Uint8Array())],
+    [
+      "a DOCX",
+      "damaged",
+      () => ({ bytes: offer.bytes, mimeType: ACCEPTED_TYPES.docx }),
+    ],
+  ])("%s has no page and no verified quote", async (_, problem, make) => {
     const file = await make();
     expect(
       await reading.locateQuotes(file, [wrongQuote(1), wrongQuote(null)]),
     ).toEqual({
       pageCount: 0,
-      locations: [UNREADABLE, UNREADABLE],
+      locations: [unreadable(problem), unreadable(problem)],
     });
-    expect(await reading.drawPage(file, 1)).toBeNull();
+    expect(await reading.drawPage(file, 1)).toBe(problem);
   });
 
   test("pages are counted from a stream, also where the file's index is wrong", async () => {
@@ -52,12 +64,17 @@ describe("files without text to check", () => {
       bytes.subarray(9),
     ]);
     const locked = await drawPdf(writeOffer, { userPassword: "secret" });
-    const count = (content) =>
-      reading.countPages(Readable.from([content]), ACCEPTED_TYPES.pdf);
-    expect(await count(bytes)).toBe(300);
-    expect(await count(shifted)).toBe(300);
-    expect(await count(bytes.subarray(0, 200))).toBe(0);
-    expect(await count(locked.bytes)).toBe(0);
+    const inspect = (content) =>
+      reading.inspect(Readable.from([content]), ACCEPTED_TYPES.pdf);
+    const padded = Buffer.concat([bytes, Buffer.alloc(5000)]);
+    for (const whole of [bytes, shifted, padded])
+      expect(await inspect(whole)).toEqual({ pageCount: 300, problem: null });
+    expect(await inspect(locked.bytes)).toEqual({
+      pageCount: 0,
+      problem: "locked",
+    });
+    for (const end of [200, bytes.length / 2, -30])
+      expect((await inspect(bytes.subarray(0, end))).problem).toBe("damaged");
   });
 
   test("a PDF that only restricts editing is read", async () => {
@@ -95,7 +112,7 @@ describe("files without text to check", () => {
       [null, 2].map(wrongQuote),
     );
     expect(locations).toMatchObject([
-      UNREADABLE,
+      unreadable("page_missing"),
       { reason: "page_out_of_range" },
     ]);
   });
@@ -114,16 +131,16 @@ describe("files without text to check", () => {
       2200,
       undefined,
     ]);
-    expect(await reading.drawPage(file, 2)).toBeNull();
+    expect(await reading.drawPage(file, 2)).toBe("damaged");
     expect(
       await reading.drawPage({ ...file, bytes: bytes.subarray(0, 99) }, 1),
-    ).toBeNull();
+    ).toBe("damaged");
   });
 
   test.each([0, 2, 1.5, 2 ** 32 + 1])(
     "page %d of one is not drawn",
     async (page) => {
-      expect(await reading.drawPage(offer, page)).toBeNull();
+      expect(await reading.drawPage(offer, page)).toBe("damaged");
     },
   );
 
@@ -164,7 +181,7 @@ describe("limits", async () => {
       "unreadable",
       "problem",
     ]);
-    expect(await reading.drawPage(endless, 2)).toBeNull();
+    expect(await reading.drawPage(endless, 2)).toBe("damaged");
   });
 
   test("a job that passes its deadline is unavailable, and the next one is served", async () => {

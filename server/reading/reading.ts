@@ -1,13 +1,24 @@
 import type { Readable } from "node:stream";
 import { jobsOf, type WorkerPool } from "../infra/workers/pool";
 import { withScratchFile } from "../infra/workers/scratchFile";
-import type { CitedQuote, DocumentFile, LocatedQuotes } from "./reader";
+import type {
+  CitedQuote,
+  DocumentFile,
+  FileFacts,
+  FileProblem,
+  LocatedQuotes,
+  PictureSize,
+} from "./reader";
 
-/** A file that cannot be read ends as `unreadable`, 0 pages or null, and never as an error. */
+/** A file that cannot be read ends as `unreadable` or with a `FileProblem`, and never as an error. */
 export interface Reading {
   /** The file is never held whole in the server's memory. */
-  countPages(content: Readable, mimeType: string): Promise<number>;
-  drawPage(file: DocumentFile, page: number): Promise<DocumentFile | null>;
+  inspect(content: Readable, mimeType: string): Promise<FileFacts>;
+  drawPage(
+    file: DocumentFile,
+    page: number,
+    size?: PictureSize,
+  ): Promise<DocumentFile | FileProblem>;
   locateQuotes(
     file: DocumentFile,
     quotes: CitedQuote[],
@@ -20,11 +31,12 @@ export function readingIn(workers: WorkerPool): Reading {
   const run = jobsOf<typeof import("./jobs")>(workers, JOBS);
   const { stepMs } = workers.limits;
   return {
-    countPages: (content, mimeType) =>
+    inspect: (content, mimeType) =>
       withScratchFile(content, (file) =>
-        run("countPages", file, mimeType, stepMs),
+        run("inspect", file, mimeType, stepMs),
       ),
-    drawPage: (file, page) => run("drawPage", file, page, stepMs),
+    drawPage: (file, page, size = "normal") =>
+      run("drawPage", file, page, size, stepMs),
     locateQuotes: (file, quotes) => run("locateQuotes", file, quotes, stepMs),
   };
 }

@@ -1,10 +1,13 @@
 import {
   type Evidence,
-  PDF_TYPE,
   type QuoteProblem,
   removalReasonOf,
 } from "@bidcheck/contract";
-import type { NewFinding } from "@bidcheck/contract/provider";
+import type {
+  NewFinding,
+  UnverifiedQuote,
+  UnverifiedReason,
+} from "@bidcheck/contract/provider";
 import { asc, eq } from "drizzle-orm";
 import { nameOf } from "../documents/records";
 import { withWholeFile } from "../documents/storedFile";
@@ -21,12 +24,22 @@ interface Quoted {
   evidence: Evidence;
 }
 
+function byIndex(a: { index: number }, b: { index: number }): number {
+  return a.index - b.index;
+}
+
+export interface GatheredEvidence {
+  evidence: (Evidence | null)[];
+  /** Every finding that has a quote which was not found. */
+  unverified: UnverifiedQuote[];
+}
+
 /** Each finding's evidence, or a refusal that lists every quote that is not where it is said to be. */
 export async function gatherEvidence(
   context: Context,
   checkId: string,
   findings: NewFinding[],
-): Promise<(Evidence | null)[]> {
+): Promise<GatheredEvidence> {
   const { db, checkKeys, workers, now } = context;
   const key = await checkKeys.get(checkId);
   const rows = await db
@@ -44,15 +57,22 @@ export async function gatherEvidence(
 
   const problems: QuoteProblem[] = [];
   const quotesByFile = new Map<DocumentRow, Quoted[]>();
+  const unverified: UnverifiedQuote[] = [];
   const allEvidence = findings.map((finding, index) => {
+    const { page, quote } = finding;
+    const leaveUnverified = (reason: UnverifiedReason): void => {
+      if (quote !== null) unverified.push({ index, reason });
+    };
     const citation = citationOf(finding);
-    if (!citation) return null;
+    if (!citation) {
+      leaveUnverified(finding.unverified ? "marked_unverified" : "no_document");
+      return null;
+    }
     if ("problem" in citation) {
       problems.push({ index, reason: citation.problem, foundOnPages: [] });
       return null;
     }
     const { file } = citation;
-    const { page, quote, unverified } = finding;
     const evidence: Evidence = {
       documentId: file.id,
       verified: false,
@@ -60,20 +80,16 @@ export async function gatherEvidence(
       nextPageBoxes: [],
       pageCount: file.pageCount,
     };
-    if (
-      unverified ||
-      file.removed ||
-      file.mimeType !== PDF_TYPE ||
-      file.pageCount === 0
-    )
-      return evidence;
-
-    if (quote !== null) {
+    const isPastTheEnd = file.pageCount > 0 && (page ?? 0) > file.pageCount;
+    const isChecked = quote !== null && !finding.unverified && !file.removed;
+    if (isChecked) {
       const quotes = quotesByFile.get(file) ?? [];
       quotes.push({ index, page, quote, evidence });
       quotesByFile.set(file, quotes);
-    } else if (page !== null && page > file.pageCount) {
+    } else if (isPastTheEnd) {
       problems.push({ index, reason: "page_out_of_range", foundOnPages: [] });
+    } else {
+      leaveUnverified(file.removed ? "file_removed" : "marked_unverified");
     }
     return evidence;
   });
@@ -85,14 +101,13 @@ export async function gatherEvidence(
         quotes.map(({ page, quote }) => ({ page, quote })),
       ),
     );
-    quotes.forEach(({ index, evidence }, place) => {
-      const location = locations[place];
+    quotes.forEach(({ index, evidence }, position) => {
+      const location = locations[position];
       if (location?.outcome === "found") {
-        Object.assign(evidence, {
-          verified: true,
-          boxes: location.boxes,
-          nextPageBoxes: location.nextPageBoxes,
-        });
+        const { outcome: _, ...place } = location;
+        Object.assign(evidence, { verified: true, ...place });
+      } else if (location?.outcome === "unreadable") {
+        unverified.push({ index, reason: location.reason });
       } else if (location?.outcome === "problem") {
         problems.push({
           index,
@@ -103,12 +118,13 @@ export async function gatherEvidence(
     });
   }
 
-  if (problems.length === 0) return allEvidence;
+  if (problems.length === 0)
+    return { evidence: allEvidence, unverified: unverified.sort(byIndex) };
   throw new ApiError(
     "quote_mismatch",
     "Nothing was published: some findings do not match their documents. Correct each, or mark it unverified.",
     {
-      problems: problems.sort((a, b) => a.index - b.index),
+      problems: problems.sort(byIndex),
     },
   );
 }

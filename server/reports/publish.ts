@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Category, Report } from "@bidcheck/contract";
-import type { NewFinding } from "@bidcheck/contract/provider";
+import type { NewFinding, UnverifiedQuote } from "@bidcheck/contract/provider";
 import { sql } from "drizzle-orm";
 import { findCheck, lockCheck } from "../checks/access";
 import type { Context } from "../infra/context";
@@ -14,10 +14,14 @@ export async function checkFindings(
   context: Context,
   checkId: string,
   drafts: NewFinding[],
-): Promise<StoredFinding[]> {
+): Promise<{ findings: StoredFinding[]; unverified: UnverifiedQuote[] }> {
   requireMove(await findCheck(context.db, "provider", checkId), "report_ready");
-  const evidence = await gatherEvidence(context, checkId, drafts);
-  return drafts.map(
+  const { evidence, unverified } = await gatherEvidence(
+    context,
+    checkId,
+    drafts,
+  );
+  const findings = drafts.map(
     (
       { category, title, documentName, page, quote, recommendation },
       order,
@@ -35,6 +39,7 @@ export async function checkFindings(
       evidence: evidence[order] ?? null,
     }),
   );
+  return { findings, unverified };
 }
 
 export async function publishReport(

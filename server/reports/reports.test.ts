@@ -42,7 +42,8 @@ test("findings come back whole and in order, whatever their text", async () => {
     ...quotes.map((quote) => ({ quote })),
     { category: "in_order", page: null, quote: null },
   ]);
-  expect(await ok(read())).toEqual(report);
+  const { unverified: _, ...stored } = report;
+  expect(await ok(read())).toEqual(stored);
   await ok(tick(1, true, 1000));
   await ok(tick(4, true, 1000));
   const { findings, ...counts } = reportSchema.parse(await ok(read()));
@@ -268,6 +269,10 @@ describe("quotes at publishing", async () => {
     expect(await ok(publish(findings, "?dryRun=true"))).toEqual({
       findings: 5,
       verified: 2,
+      unverified: [
+        { index: 2, reason: "marked_unverified" },
+        { index: 3, reason: "not_recognised" },
+      ],
     });
     expect((await publish(findings, "?dryrun=true")).status).toBe(400);
     expect(await status()).toBe("being_checked");

@@ -8,6 +8,7 @@ import {
 import {
   dryRunAnswerSchema,
   newReportSchema,
+  publishedReportSchema,
 } from "@bidcheck/contract/provider";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
@@ -95,21 +96,25 @@ export const reportRoutes: Routes = {
           // Strict, so that a misspelt dryRun does not publish.
           querystring: z.strictObject({ dryRun: z.stringbool().optional() }),
           body: newReportSchema,
-          response: { 200: dryRunAnswerSchema, 201: reportSchema },
+          response: { 200: dryRunAnswerSchema, 201: publishedReportSchema },
         },
       },
       async ({ params, query, body }, reply) => {
-        const findings = await checkFindings(context, params.id, body.findings);
+        const { findings, unverified } = await checkFindings(
+          context,
+          params.id,
+          body.findings,
+        );
         if (query.dryRun) {
           return {
             findings: findings.length,
             verified: findings.filter(({ evidence }) => evidence?.verified)
               .length,
+            unverified,
           };
         }
-        return reply
-          .code(201)
-          .send(await publishReport(context, params.id, findings));
+        const report = await publishReport(context, params.id, findings);
+        return reply.code(201).send({ ...report, unverified });
       },
     );
 

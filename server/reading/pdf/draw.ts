@@ -1,6 +1,6 @@
 import sharp from "sharp";
-import { encodePage, LONG_SIDE_PIXELS } from "../pageImage";
-import type { DocumentFile } from "../reader";
+import { encodePage, scaleFor } from "../pageImage";
+import type { DocumentFile, PictureSize } from "../reader";
 import { type OpenPage, type Pdf, WITH_ANNOTATIONS } from "./pdfium";
 
 const CHANNELS = 4;
@@ -13,10 +13,10 @@ interface Bitmap {
   height: number;
 }
 
-function draw({ lib, page }: OpenPage): Bitmap | null {
+function draw({ lib, page }: OpenPage, size: PictureSize): Bitmap | null {
   const pageWidth = lib.FPDF_GetPageWidthF(page);
   const pageHeight = lib.FPDF_GetPageHeightF(page);
-  const scale = LONG_SIDE_PIXELS / Math.max(pageWidth, pageHeight);
+  const scale = scaleFor(size, pageWidth, pageHeight);
   const width = Math.round(pageWidth * scale);
   const height = Math.round(pageHeight * scale);
   const bitmap = lib.FPDFBitmap_Create(width, height, 0);
@@ -33,8 +33,9 @@ function draw({ lib, page }: OpenPage): Bitmap | null {
 export async function drawPdfPage(
   pdf: Pdf,
   page: number,
+  size: PictureSize,
 ): Promise<DocumentFile | null> {
-  const bitmap = await pdf.withPage(page, draw);
+  const bitmap = await pdf.withPage(page, (open) => draw(open, size));
   if (!bitmap) return null;
   const { pixels, width, height } = bitmap;
   return encodePage(

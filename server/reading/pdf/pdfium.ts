@@ -23,6 +23,7 @@ export interface OpenPage extends OpenDocument {
 export interface Pdf {
   /** 0 for a locked or damaged file. */
   pageCount: number;
+  isLocked: boolean;
   /** Null where the page does not exist, is damaged or passes a limit. */
   withPage<T>(page: number, use: (page: OpenPage) => T): Promise<T | null>;
 }
@@ -30,6 +31,7 @@ export interface Pdf {
 /** A flag for drawing a page with its stamps, signatures and form fields. */
 export const WITH_ANNOTATIONS = 0x01;
 
+const PASSWORD_ERROR = 4;
 const SCRATCH_BYTES = 64;
 /** After this many pages have broken PDFium or passed a limit, the rest is not tried. */
 const MAX_FAULTS = 3;
@@ -94,7 +96,7 @@ function openInPieces(lib: Pdfium, file: FileInPieces): number {
 async function load(
   file: Uint8Array | FileInPieces,
   stepMs: number,
-): Promise<(OpenDocument & { pageCount: number }) | null> {
+): Promise<(OpenDocument & { pageCount: number; isLocked: boolean }) | null> {
   wasmBinary ??= readFile(
     createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"),
   ).then((file) => new Uint8Array(file).buffer);
@@ -105,9 +107,9 @@ async function load(
   return runStep(() => {
     const document =
       "read" in file ? openInPieces(lib, file) : openInMemory(lib, file);
-    if (!document) return null;
+    const isLocked = !document && lib.FPDF_GetLastError() === PASSWORD_ERROR;
     const pageCount = lib.FPDF_GetPageCount(document);
-    return { lib, document, scratch, pageCount };
+    return { lib, document, scratch, pageCount, isLocked };
   }, stepMs);
 }
 
@@ -121,6 +123,7 @@ export async function openPdf(
 
   return {
     pageCount,
+    isLocked: open?.isLocked ?? false,
     async withPage(number, use) {
       const exists =
         Number.isInteger(number) && number >= 1 && number <= pageCount;

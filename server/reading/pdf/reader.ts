@@ -1,15 +1,19 @@
 import { locateQuotes } from "../quotes/locate";
-import type { Reader } from "../reader";
+import { type Reader, unreadable } from "../reader";
+import { isCutOff } from "./cutOff";
 import { readPageText } from "./pageText";
 import { openPdf } from "./pdfium";
 
 export const readPdf: Reader = async (file, stepMs) => {
   const pdf = await openPdf(file, stepMs);
   const { pageCount, withPage } = pdf;
+  if (pageCount === 0) return unreadable(pdf.isLocked ? "locked" : "damaged");
   return {
     pageCount,
+    problem: isCutOff(file) ? "damaged" : null,
     // The picture library loads only in a worker that draws.
-    drawPage: async (page) => (await import("./draw")).drawPdfPage(pdf, page),
+    drawPage: async (page, size) =>
+      (await import("./draw")).drawPdfPage(pdf, page, size),
     locateQuotes: (quotes) =>
       locateQuotes(
         { pageCount, readPage: (page) => withPage(page, readPageText) },

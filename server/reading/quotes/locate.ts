@@ -17,7 +17,8 @@ interface Search {
   settled?: QuoteLocation;
 }
 
-const UNREADABLE: QuoteLocation = { outcome: "unreadable" };
+const DAMAGED: QuoteLocation = { outcome: "unreadable", reason: "damaged" };
+const NOT_RECOGNISED: QuoteLocation = { ...DAMAGED, reason: "not_recognised" };
 
 /** Undefined when the page can be read and the quote is not on it. */
 async function lookOnPage(
@@ -26,7 +27,7 @@ async function lookOnPage(
   page: SearchablePage | null,
   parts: string[],
 ): Promise<QuoteLocation | undefined> {
-  if (!page) return UNREADABLE;
+  if (!page) return DAMAGED;
   for await (const reading of page.readings()) {
     const match = findQuote(reading, parts);
     if (!match) continue;
@@ -38,7 +39,7 @@ async function lookOnPage(
       nextPageBoxes: next ? highlight(match.onNextPage, next) : [],
     };
   }
-  return page.text.hidesText ? UNREADABLE : undefined;
+  return page.text.hidesText ? NOT_RECOGNISED : undefined;
 }
 
 async function lookOnCitedPages(
@@ -93,7 +94,6 @@ export async function locateQuotes(
   quotes: CitedQuote[],
 ): Promise<QuoteLocation[]> {
   const { pageCount } = source;
-  if (pageCount === 0) return quotes.map(() => UNREADABLE);
   const pages = createPages(source);
   const searches: Search[] = quotes.map(({ page, quote }) => ({
     page,
@@ -110,7 +110,9 @@ export async function locateQuotes(
     if (settled) return settled;
     const problem = { outcome: "problem", foundOnPages } as const;
     if (page === null) {
-      return hasText ? { ...problem, reason: "page_missing" } : UNREADABLE;
+      return hasText
+        ? { ...problem, reason: "page_missing" }
+        : { outcome: "unreadable", reason: "page_missing" };
     }
     if (page > pageCount) return { ...problem, reason: "page_out_of_range" };
     return {
