@@ -39,9 +39,15 @@ export const documentRequestSchema = z.object({
   label: z.string(),
   note: z.string(),
   fulfilled: z.boolean(),
+  /** The check is waiting for it. One that was closed is neither open nor fulfilled. */
+  open: z.boolean(),
   requestedAt: instantSchema,
 });
 export type DocumentRequest = z.infer<typeof documentRequestSchema>;
+
+/** Why the reviewer may be unable to open a file. */
+export const fileProblemSchema = z.enum(["locked", "damaged"]);
+export type FileProblem = z.infer<typeof fileProblemSchema>;
 
 export const documentSchema = z.object({
   id: idSchema,
@@ -49,6 +55,7 @@ export const documentSchema = z.object({
   fileName: z.string(),
   mimeType: z.string(),
   sizeBytes: z.int(),
+  problem: fileProblemSchema.nullable(),
   uploadedAt: instantSchema,
   deleteAfter: instantSchema,
   deletedAt: instantSchema.nullable(),

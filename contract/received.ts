@@ -2,7 +2,11 @@ import * as z from "zod";
 import { meSchema } from "./account";
 import { checkDetailSchema, checkSchema } from "./checks";
 import { idSchema, serviceSchema } from "./common";
-import { documentRequestSchema, documentSchema } from "./documents";
+import {
+  documentRequestSchema,
+  documentSchema,
+  fileProblemSchema,
+} from "./documents";
 import { errorBodySchema, removalReasonSchema } from "./errors";
 import { notificationTypeSchema } from "./notifications";
 import {
@@ -54,10 +58,16 @@ export const receivedReportSchema = reportSchema.extend({
 });
 
 export const receivedDocumentSchema = documentSchema.extend({
+  problem: knownOr(fileProblemSchema, "damaged").nullable().default(null),
   removalReason: receivedRemovalReasonSchema.nullable(),
 });
 
-export const receivedRequestSchema = documentRequestSchema.extend({});
+export const receivedRequestSchema = documentRequestSchema
+  .extend({ open: z.boolean().optional() })
+  .transform(({ open, ...request }) => ({
+    ...request,
+    open: open ?? !request.fulfilled,
+  }));
 
 export const receivedCheckSchema = checkSchema.extend({});
 
@@ -65,12 +75,21 @@ export const receivedCheckListSchema = z.object({
   checks: z.array(receivedCheckSchema),
 });
 
-export const receivedCheckDetailSchema = checkDetailSchema.extend({
-  ...receivedCheckSchema.shape,
-  documentRequests: z.array(receivedRequestSchema),
-  documents: z.array(receivedDocumentSchema),
-  timeline: readableOf(checkDetailSchema.shape.timeline.element),
-});
+export const receivedCheckDetailSchema = checkDetailSchema
+  .extend({
+    ...receivedCheckSchema.shape,
+    documentRequests: z.array(receivedRequestSchema),
+    documents: z.array(receivedDocumentSchema),
+    timeline: readableOf(checkDetailSchema.shape.timeline.element),
+  })
+  // A 1.0 server waits for every request that is not fulfilled, but only in this status.
+  .overwrite((check) => ({
+    ...check,
+    documentRequests: check.documentRequests.map((request) => ({
+      ...request,
+      open: request.open && check.status === "waiting_for_documents",
+    })),
+  }));
 
 export const receivedMeSchema = meSchema.extend({});
 

@@ -59,6 +59,8 @@ export const documentRequests = pgTable(
     /** The label and the note, under the check's key. */
     sealedText: bytes().notNull(),
     fulfilled: boolean().notNull().default(false),
+    /** The provider closed it, or the check moved on without it. That is final. */
+    closed: boolean().notNull().default(false),
     requestedAt: instant().notNull(),
   },
   (table) => [index().on(table.checkId)],

@@ -3,6 +3,7 @@ import { pipeline, type Readable } from "node:stream";
 import {
   ACCEPTED_TYPES,
   extensionOf,
+  type FileProblem,
   MAX_PDF_PAGES,
   PDF_TYPE,
   unsupportedTypeMessage,
@@ -26,6 +27,7 @@ import {
 export interface ReceivedFile extends StoredFile, UploadForm {
   mimeType: string;
   pageCount: number;
+  problem: FileProblem | null;
 }
 
 /** By content. A DOCX or XLSX may show what it is only at its end, so the stored file is read back. */
@@ -52,13 +54,16 @@ async function judgeType(
 // One at a time, so that a rush of uploads starts one PDF worker and leaves the others to readers.
 const countingTurn = pLimit(1);
 
-async function countPages(
+async function inspectFile(
   context: Context,
-  file: Omit<ReceivedFile, "pageCount">,
-): Promise<number> {
+  file: Omit<ReceivedFile, "pageCount" | "problem">,
+): Promise<Pick<ReceivedFile, "pageCount" | "problem">> {
   if (file.mimeType !== PDF_TYPE)
-    return file.mimeType.startsWith("image/") ? 1 : 0;
-  const { pageCount } = await countingTurn(async () =>
+    return {
+      pageCount: file.mimeType.startsWith("image/") ? 1 : 0,
+      problem: null,
+    };
+  const { pageCount, problem } = await countingTurn(async () =>
     readingIn(context.workers)
       .inspect(await openStoredFile(context, file), file.mimeType)
       .catch((error: unknown) => {
@@ -71,7 +76,8 @@ async function countPages(
       `The PDF has ${pageCount} pages and the limit is ${MAX_PDF_PAGES}. Split it.`,
     );
   }
-  return pageCount;
+  // A dynamic form cannot be drawn here, but the reviewer's reader opens it.
+  return { pageCount, problem: problem === "dynamic_form" ? null : problem };
 }
 
 /**
@@ -108,7 +114,7 @@ export async function receiveFile<T>(
       ...stored,
       mimeType: await judgeType(context, stored, form.fileName),
     };
-    const file = { ...typed, pageCount: await countPages(context, typed) };
+    const file = { ...typed, ...(await inspectFile(context, typed)) };
     return context.database.transaction((tx) =>
       commit(tx, file, () => keep(tx)),
     );

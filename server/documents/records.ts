@@ -32,6 +32,7 @@ export function presentDocument(
     fileName: nameOf(key, row),
     mimeType: row.mimeType,
     sizeBytes: row.sizeBytes,
+    problem: row.problem,
     uploadedAt: row.uploadedAt.toISOString(),
     deleteAfter: row.deleteAfter.toISOString(),
     deletedAt:

@@ -1,17 +1,41 @@
 import type { RemovalReason } from "@bidcheck/contract";
-import { and, eq, inArray, isNull, lte, type SQL } from "drizzle-orm";
+import {
+  and,
+  eq,
+  inArray,
+  isNull,
+  lte,
+  notExists,
+  type SQL,
+} from "drizzle-orm";
 import { lockCheck } from "../checks/access";
 import { recordDeletions } from "../checks/deletionRecord";
+import { documentRequests } from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
+import { unfulfilRequests } from "../workflow/requests";
 import { removeExtracts } from "./extracts";
-import { findDocument } from "./records";
+import { findDocument, isStillHeld } from "./records";
 import { type DocumentRow, documents } from "./tables";
 
 const BATCH = 1_000;
+
+/** The requests that these files were the last ones of. */
+function emptiedBy(
+  tx: Queries,
+  removed: DocumentRow[],
+  now: Date,
+): SQL | undefined {
+  const ids = removed.flatMap(({ requestId }) => requestId ?? []);
+  const stillHeld = tx
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(eq(documents.requestId, documentRequests.id), isStillHeld(now)));
+  return and(isAnyOf(documentRequests.id, ids), notExists(stillHeld));
+}
 
 /** The rows stay, to tell the bidder what became of each file. */
 export async function removeDocuments(
@@ -38,6 +62,8 @@ export async function removeDocuments(
       removed.map(({ id }) => id),
     ),
   );
+  if (removalReason === "request")
+    await unfulfilRequests(tx, emptiedBy(tx, removed, context.now()));
   return removed;
 }
 

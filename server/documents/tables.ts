@@ -1,4 +1,4 @@
-import type { RemovalReason } from "@bidcheck/contract";
+import type { FileProblem, RemovalReason } from "@bidcheck/contract";
 import { sql } from "drizzle-orm";
 import {
   index,
@@ -26,6 +26,7 @@ export const documents = pgTable(
     mimeType: text().notNull(),
     sizeBytes: integer().notNull(),
     pageCount: integer().notNull(),
+    problem: text().$type<FileProblem>(),
     storageKey: text().notNull(),
     /** The nonce and tag of the stored object. */
     cipherHeader: bytes().notNull(),

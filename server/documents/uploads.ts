@@ -23,13 +23,17 @@ import { ApiError } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
 import { DAY_MS, later } from "../infra/time";
 import {
+  endRequest,
   findRequest,
-  fulfilRequest,
   presentRequest,
   requireWaiting,
 } from "../workflow/requests";
 import { receiveFile } from "./intake";
-import { countFilesOfRequest, presentDocument } from "./records";
+import {
+  countFilesOfRequest,
+  presentDocument,
+  requirePresent,
+} from "./records";
 import { type DocumentRow, documents } from "./tables";
 
 interface Destination {
@@ -56,17 +60,18 @@ export async function addDocument(
     check: CheckRow,
   ): Promise<DocumentRow | undefined> {
     requireLinked(check);
-    if (requestId) await findRequest(queries, check, requestId);
+    const asked = requestId && (await findRequest(queries, check, requestId));
     const [earlier] = idempotencyHash
       ? await queries
           .select()
           .from(documents)
           .where(eq(documents.idempotencyHash, idempotencyHash))
       : [];
-    if (earlier || !requestId) return earlier;
-    requireWaiting(check);
+    if (earlier) return requirePresent(earlier, now());
+    if (!asked) return;
+    requireWaiting(check, asked);
     if (
-      (await countFilesOfRequest(queries, requestId, now())) >=
+      (await countFilesOfRequest(queries, asked.id, now())) >=
       MAX_FILES_PER_REQUEST
     ) {
       throw new ApiError(
@@ -106,7 +111,7 @@ export async function addDocument(
       await tx.insert(documents).values(row);
       await keep();
       if (requestId && !more)
-        await fulfilRequest(context, tx, check, requestId);
+        await endRequest(context, tx, check, requestId, "fulfilled");
       return row;
     },
   );
@@ -124,11 +129,11 @@ export async function completeRequest(
     const check = await lockCheck(tx, bidder, checkId);
     const request = await findRequest(tx, check, requestId);
     if (request.fulfilled) return request;
-    requireWaiting(check);
+    requireWaiting(check, request);
     if ((await countFilesOfRequest(tx, requestId, context.now())) === 0) {
       throw new ApiError("no_files", "Send a file for this request first.");
     }
-    await fulfilRequest(context, tx, check, requestId);
+    await endRequest(context, tx, check, requestId, "fulfilled");
     return { ...request, fulfilled: true };
   });
   return presentRequest(await context.checkKeys.get(checkId), row);

@@ -13,9 +13,15 @@ import {
   providerCheckSchema,
 } from "@bidcheck/contract/provider";
 import { lockCheck } from "../checks/access";
-import { afterQuery, idParams, type Routes } from "../infra/http/routes";
+import {
+  afterQuery,
+  idParameter,
+  idParams,
+  noContent,
+  type Routes,
+} from "../infra/http/routes";
 import { moveCheck } from "../workflow/moves";
-import { requestDocument } from "../workflow/requests";
+import { closeRequest, requestDocument } from "../workflow/requests";
 import { correctCheck, createCheck } from "./orders";
 import {
   listAllChecks,
@@ -131,6 +137,21 @@ export const orderRoutes: Routes = {
       },
       async ({ params, body }, reply) =>
         reply.code(201).send(await requestDocument(context, params.id, body)),
+    );
+
+    router.delete(
+      "/checks/:id/requests/:rid",
+      {
+        schema: {
+          summary: "Close a request that is no longer needed",
+          params: idParams.extend({ rid: idParameter }),
+          response: { 204: noContent },
+        },
+      },
+      async ({ params }, reply) => {
+        await closeRequest(context, params.id, params.rid);
+        reply.code(204);
+      },
     );
 
     for (const { action, to, summary } of PLAIN_MOVES) {

@@ -3,9 +3,14 @@ import {
   canMove,
   type NotificationType,
 } from "@bidcheck/contract";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { requireLinked } from "../checks/access";
-import { type CheckRow, checks, statusChanges } from "../checks/tables";
+import {
+  type CheckRow,
+  checks,
+  documentRequests,
+  statusChanges,
+} from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
@@ -46,6 +51,16 @@ export async function moveCheck(
     await tx
       .insert(statusChanges)
       .values({ checkId: check.id, status: to, at });
+  if (check.status === "waiting_for_documents" && to !== check.status)
+    await tx
+      .update(documentRequests)
+      .set({ closed: true })
+      .where(
+        and(
+          eq(documentRequests.checkId, check.id),
+          eq(documentRequests.fulfilled, false),
+        ),
+      );
   const type = NOTIFICATION_ON[to];
   if (type && check.emailHash)
     await recordEvent(context, tx, check.emailHash, {

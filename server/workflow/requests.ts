@@ -1,10 +1,11 @@
 import type { DocumentRequest } from "@bidcheck/contract";
 import type { NewRequest } from "@bidcheck/contract/provider";
-import { and, eq } from "drizzle-orm";
+import { and, eq, ne, not, type SQL, sql } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { findCheck, found, lockCheck, requireLinked } from "../checks/access";
 import {
   type CheckRow,
+  checks,
   documentRequests,
   type RequestRow,
 } from "../checks/tables";
@@ -13,6 +14,12 @@ import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { moveCheck } from "./moves";
+
+/** Only a waiting check has such requests: `moveCheck` closes them. */
+export const isOpen = and(
+  not(documentRequests.fulfilled),
+  not(documentRequests.closed),
+);
 
 export function presentRequest(
   key: Uint8Array,
@@ -25,6 +32,7 @@ export function presentRequest(
     id: row.id,
     ...text,
     fulfilled: row.fulfilled,
+    open: !row.fulfilled && !row.closed,
     requestedAt: row.requestedAt.toISOString(),
   };
 }
@@ -42,6 +50,7 @@ export async function requestDocument(
     checkId,
     sealedText: seal(key, id, JSON.stringify(text)),
     fulfilled: false,
+    closed: false,
     requestedAt: context.now(),
   };
   await context.database.transaction(async (tx) => {
@@ -74,32 +83,60 @@ export async function findRequest(
   );
 }
 
-export function requireWaiting(check: CheckRow): void {
-  if (check.status !== "waiting_for_documents") {
+export function requireWaiting(check: CheckRow, request: RequestRow): void {
+  if (check.status !== "waiting_for_documents" || request.closed) {
     throw new ApiError(
       "not_waiting",
-      "This check is no longer waiting for documents.",
+      "This check is no longer waiting for this document.",
     );
   }
 }
 
-/** Fulfilling the last open request starts the check. `check` is locked in `tx`. */
-export async function fulfilRequest(
+/** Ending the last open request starts the check. `check` is locked in `tx`. */
+export async function endRequest(
   context: Context,
   tx: Queries,
   check: CheckRow,
   id: string,
+  how: "fulfilled" | "closed",
 ): Promise<void> {
   await tx
     .update(documentRequests)
-    .set({ fulfilled: true })
+    .set({ [how]: true })
     .where(eq(documentRequests.id, id));
+  if (check.status !== "waiting_for_documents") return;
   const open = await tx.$count(
     documentRequests,
-    and(
-      eq(documentRequests.checkId, check.id),
-      eq(documentRequests.fulfilled, false),
-    ),
+    and(eq(documentRequests.checkId, check.id), isOpen),
   );
   if (open === 0) await moveCheck(context, tx, check, "being_checked");
+}
+
+/** Safe to repeat, whatever the status is by then. */
+export function closeRequest(
+  context: Context,
+  checkId: string,
+  id: string,
+): Promise<void> {
+  return context.database.transaction(async (tx) => {
+    const check = requireLinked(await lockCheck(tx, "provider", checkId));
+    await findRequest(tx, check, id);
+    await endRequest(context, tx, check, id, "closed");
+  });
+}
+
+/** For requests that have lost their last file. Each opens again only if its check is still waiting. */
+export async function unfulfilRequests(
+  tx: Queries,
+  which: SQL | undefined,
+): Promise<void> {
+  const movedOn = ne(checks.status, "waiting_for_documents");
+  await tx
+    .update(documentRequests)
+    .set({
+      fulfilled: false,
+      closed: sql`${documentRequests.closed} or ${movedOn}`,
+    })
+    .from(checks)
+    .where(and(eq(checks.id, documentRequests.checkId), which));
 }
