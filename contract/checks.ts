@@ -29,6 +29,8 @@ export const checkSchema = z.object({
   submissionDeadline: instantSchema,
   /** Midnight before the deadline in the tender country. Its offset differs when clocks change. */
   deadlineDayStartsAt: instantSchema,
+  /** The deadline before its last change, written the same way. */
+  previousDeadline: instantSchema.nullable(),
   status: checkStatusSchema,
   estimatedReadyAt: instantSchema.nullable(),
   updatedAt: instantSchema,

@@ -5,6 +5,9 @@ export const notificationTypeSchema = z.enum([
   "report_ready",
   "documents_needed",
   "refunded",
+  "report_corrected",
+  "deadline_changed",
+  "deadline_near",
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
@@ -13,6 +16,9 @@ export const NOTIFICATION_SENTENCES: Record<NotificationType, string> = {
   report_ready: "Your report is ready.",
   documents_needed: "Your check needs documents.",
   refunded: "Your order was refunded.",
+  report_corrected: "Your report was corrected.",
+  deadline_changed: "Your submission deadline has changed.",
+  deadline_near: "Your deadline is near, and your check still has open items.",
 };
 
 export const pushPayloadSchema = z.object({

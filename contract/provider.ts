@@ -39,6 +39,7 @@ const tenderFields = {
 export const newCheckSchema = z.strictObject({
   orderRef: filledText(MAX_REFERENCE_LENGTH).trim().normalize(),
   ...tenderFields,
+  sample: z.boolean().optional().describe("For trying out: it sends no mail"),
 });
 export type NewCheck = z.infer<typeof newCheckSchema>;
 

@@ -69,7 +69,9 @@ export const receivedRequestSchema = documentRequestSchema
     open: open ?? !request.fulfilled,
   }));
 
-export const receivedCheckSchema = checkSchema.extend({});
+export const receivedCheckSchema = checkSchema.extend({
+  previousDeadline: checkSchema.shape.previousDeadline.default(null),
+});
 
 export const receivedCheckListSchema = z.object({
   checks: z.array(receivedCheckSchema),

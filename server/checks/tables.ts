@@ -23,6 +23,11 @@ export const checks = pgTable(
     authority: text().notNull(),
     tenderRef: text().notNull(),
     submissionDeadline: instant().notNull(),
+    previousDeadline: instant(),
+    /** The reminder of this deadline has gone to this address. */
+    reminded: boolean().notNull().default(false),
+    /** Made for trying the product out, so it sends no mail. */
+    sample: boolean().notNull().default(false),
     status: text().$type<CheckStatus>().notNull(),
     estimatedReadyAt: instant(),
     retainUntil: instant(),
@@ -31,6 +36,7 @@ export const checks = pgTable(
   (table) => [
     index().on(table.emailHash),
     index().on(table.status, table.id),
+    index().on(table.submissionDeadline),
     index().on(table.retainUntil).where(sql`${table.emailHash} is null`),
   ],
 );

@@ -14,6 +14,9 @@ export function presentTender(check: CheckRow): Tender {
     authority: check.authority,
     tenderRef: check.tenderRef,
     ...writeDeadline(check.submissionDeadline, check.country),
+    previousDeadline:
+      check.previousDeadline &&
+      writeDeadline(check.previousDeadline, check.country).submissionDeadline,
     status: check.status,
     estimatedReadyAt: check.estimatedReadyAt?.toISOString() ?? null,
     updatedAt: check.updatedAt.toISOString(),

@@ -1,5 +1,5 @@
 import type { NotificationType } from "@bidcheck/contract";
-import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { sessions, users } from "../auth/tables";
 import { checks } from "../checks/tables";
 import { bytes, instant } from "../infra/database/sql";
@@ -34,6 +34,9 @@ export const notificationEvents = pgTable(
       .references(() => checks.id, { onDelete: "cascade" }),
     type: text().$type<NotificationType>().notNull(),
     sentAt: instant().notNull(),
+    awaitsMail: boolean().notNull().default(false),
+    /** The event whose mail job has taken this one on. */
+    mailedWith: uuid(),
   },
   (table) => [index().on(table.checkId)],
 );

@@ -90,6 +90,7 @@ export const orderRoutes: Routes = {
           summary: "All checks, oldest first, a page at a time",
           querystring: afterQuery.extend({
             status: checkStatusSchema.optional(),
+            orderRef: newCheckSchema.shape.orderRef.optional(),
           }),
           response: { 200: providerCheckListSchema },
         },

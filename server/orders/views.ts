@@ -88,10 +88,15 @@ export function ownChecksReader(
 
 export async function listAllChecks(
   context: Context,
-  { status, after }: { status?: CheckStatus; after?: string },
+  {
+    status,
+    orderRef,
+    after,
+  }: { status?: CheckStatus; orderRef?: string; after?: string },
 ): Promise<{ checks: ProviderCheck[]; next: string | null }> {
   const where = and(
     status && eq(checks.status, status),
+    orderRef ? eq(checks.orderRef, orderRef) : undefined,
     after ? gt(checks.id, after) : undefined,
   );
   const rows = await selectChecks(context, where)

@@ -39,6 +39,7 @@ async function loadOrder(
   const { tender, status } = order;
   const { id } = await provider.json<Check>("POST", "/checks", {
     ...tender,
+    sample: true,
     email: SAMPLE_EMAIL,
     submissionDeadline: closingTime(order.daysLeft, tender.country),
     estimatedReadyAt:
