@@ -9,6 +9,9 @@ export const instantSchema = z.iso.datetime({
 /** On every answer: the server's clock in epoch milliseconds, for stamping ticks. */
 export const SERVER_TIME_HEADER = "x-server-time";
 
+/** On any call, optional: the server's time in epoch milliseconds after which it must not take effect. */
+export const ACT_BEFORE_HEADER = "x-act-before";
+
 export const DISCLAIMER =
   "Bid Checker helps you check a bid and is not legal advice. You decide what to submit.";
 

@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
   not_waiting: 409,
   too_many_files: 409,
   no_files: 409,
+  too_late: 409,
   refunded: 410,
   removed: 410,
   file_too_large: 413,

@@ -23,6 +23,7 @@ import { authRoutes } from "./auth/routes";
 import { documentRoutes } from "./documents/routes";
 import type { Context } from "./infra/context";
 import { notFound } from "./infra/errors";
+import { assertInTime } from "./infra/http/actBefore";
 import { createErrorHandler } from "./infra/http/errorHandler";
 import { acceptJsonBodies } from "./infra/http/jsonBody";
 import type { Router, Routes } from "./infra/http/routes";
@@ -141,6 +142,10 @@ export async function buildRouter(
       "x-content-type-options": "nosniff",
       [SERVER_TIME_HEADER]: context.now().getTime(),
     });
+    done();
+  });
+  router.addHook("preHandler", (request, _reply, done) => {
+    assertInTime(request, context.now());
     done();
   });
   acceptJsonBodies(router);

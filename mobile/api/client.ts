@@ -11,6 +11,7 @@ import { ApiError, errorFromAnswer } from "./errors";
 z.config({ jitless: true });
 
 const FIRST_BYTE_MS = 20_000;
+const PING_MS = 10_000;
 const WHOLE_ANSWER_MS = 120_000;
 
 export type CallOptions = Pick<
@@ -77,6 +78,11 @@ export async function callPublic<T>(
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** The cheapest call there is, made for the server's time on its answer. */
+export function ping(): Promise<void> {
+  return callPublic("health", nothing, { timeout: PING_MS });
 }
 
 /** A call as the signed-in user, refreshing the session when needed. */

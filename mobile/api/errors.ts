@@ -63,6 +63,18 @@ export function isTransient(error: unknown): boolean {
   );
 }
 
+/** Whether a call that failed so may have taken effect all the same. Our own 5xx can follow a commit. */
+export function leavesUnknown(error: unknown): boolean {
+  return hasCode(
+    error,
+    "unreachable",
+    "app_outdated",
+    "signed_out",
+    "internal",
+    "unavailable",
+  );
+}
+
 /** The heading and the hint for a load that failed. */
 export function describeFailedLoad(error: unknown): {
   title: string;

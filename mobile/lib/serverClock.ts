@@ -1,4 +1,5 @@
 let offset: number | undefined;
+let latest = 0;
 
 /**
  * The server read its clock between our sending and receiving, which bounds the offset. The lower
@@ -10,6 +11,7 @@ export function noteServerTime(
   sentAt: number,
   receivedAt: number,
 ): void {
+  latest = serverTime;
   const lowest = serverTime - receivedAt;
   const highest = serverTime - sentAt;
   if (offset === undefined || offset < lowest || offset > highest) {
@@ -24,4 +26,9 @@ export function serverOffset(): number | undefined {
 
 export function serverNow(): number {
   return Date.now() + (offset ?? 0);
+}
+
+/** The time on the last answer. Unlike `serverNow`, the server's clock has certainly passed it. */
+export function latestServerTime(): number {
+  return latest;
 }

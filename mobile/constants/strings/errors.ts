@@ -26,6 +26,7 @@ export const errors = {
     unsupported_type: unsupportedTypeMessage(),
     too_many_files: `A request takes at most ${MAX_FILES_PER_REQUEST} files.`,
     not_waiting: "This check is no longer waiting for documents.",
+    too_late: "This did not reach the server in time. Try again.",
     no_files: "Add a file first.",
   },
   removed: {
