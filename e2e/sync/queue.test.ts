@@ -147,12 +147,12 @@ test("ticks that always fail do not hold up the others", async () => {
   expect(pending(phone)).toHaveLength(4);
 });
 
-test("retries back off to fifteen seconds", async () => {
+test("retries back off to ten seconds", async () => {
   const phone = await world.device(await world.publish(1));
   phone.online = false;
   await change(phone, 0, true);
   for (let round = 0; round < 5; round++) await phone.retry();
-  expect(phone.retryDelays).toEqual([1e3, 2e3, 4e3, 8e3, 15e3, 15e3]);
+  expect(phone.retryDelays).toEqual([1e3, 2e3, 4e3, 8e3, 10e3, 10e3]);
 });
 
 test("one tab's late answer leaves another tab's newer untick in place", async () => {

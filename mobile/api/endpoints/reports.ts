@@ -6,9 +6,7 @@ import {
 } from "@bidcheck/contract";
 import * as z from "zod";
 import { call, callPublic, json, nothing } from "@/api/client";
-
-// Short, so that a call which hangs as the signal returns does not hold up the queue.
-const TICK_TIMEOUT_MS = 10_000;
+import { SYNC_TIMEOUT_MS } from "@/constants/syncTimes";
 
 export interface LoadedReport extends Report {
   etag?: string;
@@ -31,14 +29,16 @@ export const reportsApi = {
               ...(await json(receivedReportSchema)(response)),
               etag: response.headers.get("etag") ?? undefined,
             },
-      { headers: known?.etag ? { "If-None-Match": known.etag } : {} },
+      known?.etag
+        ? { headers: { "If-None-Match": known.etag }, timeout: SYNC_TIMEOUT_MS }
+        : {},
     ),
 
   putTick: (findingId: string, tick: Tick): Promise<Tick> =>
     call(
       `findings/${encodeURIComponent(findingId)}/tick`,
       json(receivedTickSchema),
-      { method: "put", json: tick, timeout: TICK_TIMEOUT_MS },
+      { method: "put", json: tick, timeout: SYNC_TIMEOUT_MS },
     ),
 
   page: (documentId: string, page: number): Promise<ArrayBuffer> =>
@@ -53,5 +53,5 @@ export const reportsApi = {
 
   /** The cheapest call there is, made for the server's time on its answer. */
   ping: (): Promise<void> =>
-    callPublic("health", nothing, { timeout: TICK_TIMEOUT_MS }),
+    callPublic("health", nothing, { timeout: SYNC_TIMEOUT_MS }),
 };

@@ -5,9 +5,8 @@ import { useEffect } from "react";
 import type { LoadedReport } from "@/api/endpoints/reports";
 import { hasCode } from "@/api/errors";
 import type { FindingAddress, ScreenProps } from "@/constants/routes";
+import { REPORT_POLL_MS } from "@/constants/syncTimes";
 import { reportQuery } from "@/services/reports/query";
-
-const POLL_MS = 15_000;
 
 type ReportResult = UseQueryResult<LoadedReport>;
 
@@ -17,7 +16,7 @@ export function useReport(checkId: string): ReportResult {
   return useQuery({
     ...reportQuery(checkId),
     refetchInterval: ({ state }) =>
-      visible && !hasCode(state.error, "refunded") ? POLL_MS : false,
+      visible && !hasCode(state.error, "refunded") ? REPORT_POLL_MS : false,
   });
 }
 

@@ -1,5 +1,6 @@
 import type { Finding, Tick } from "@bidcheck/contract";
 import type { StoreApi } from "zustand/vanilla";
+import { FIRST_RETRY_MS, LONGEST_RETRY_MS } from "@/constants/syncTimes";
 import {
   type Change,
   type Changes,
@@ -13,8 +14,6 @@ import { savedTick } from "./overlay";
 const AT_ONCE = 4;
 /** The tick is drawn before any work goes into sending it. */
 const SEND_DELAY_MS = 100;
-const FIRST_RETRY_MS = 1_000;
-const LONGEST_RETRY_MS = 15_000;
 
 export interface QueueParts {
   storage: TickStorage;
@@ -107,13 +106,17 @@ export function createTickQueue(parts: QueueParts): TickQueue {
   }
 
   async function run(): Promise<void> {
+    let began: number;
     do {
+      began = clock.now();
       wanted = false;
       await sendPending().catch(() => {});
     } while (wanted && isOpen);
     running = undefined;
     if (isOpen && pendingIn(store.changes.getState()).length > 0) {
-      cancelRetry = clock.later(flush, retryMs);
+      const spent = Math.max(clock.now() - began, 0);
+      const wait = Math.max(retryMs - spent, FIRST_RETRY_MS);
+      cancelRetry = clock.later(flush, wait);
       retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
     } else retryMs = FIRST_RETRY_MS;
   }
