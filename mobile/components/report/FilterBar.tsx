@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Icon, type IconName } from "@/components/common/Icon";
+import { SearchField } from "@/components/common/SearchField";
 import { Text } from "@/components/common/Text";
-import { TextField } from "@/components/common/TextField";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { useReportView } from "@/hooks/useReportView";
@@ -58,18 +58,11 @@ export function FilterBar({ checkId }: { checkId: string }): ReactElement {
   const { search, hideFixed, byDocument } = useReportView(checkId);
   return (
     <View className="-mb-2 gap-1">
-      <TextField
-        hideLabel
+      <SearchField
         label={text.search}
         placeholder={text.searchHint}
-        icon="search"
         value={search}
         onChangeText={(typed) => setFilter(checkId, { search: typed })}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        clearButtonMode="always"
-        enterKeyHint="search"
       />
       <View className="flex-row flex-wrap gap-x-2">
         <Pill
