@@ -1,5 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+} from "react";
+import { Modal, PanResponder, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   useAnimatedStyle,
@@ -13,11 +19,18 @@ import { COLUMN } from "./Screen";
 import { Text } from "./Text";
 
 const RISE = 160;
+const SLIDE = { duration: 220 };
+/** A drag closes the sheet when it goes this far, or is flicked this fast (points a millisecond). */
+const CLOSING = { distance: 90, speed: 0.7 };
+/** A busy sheet follows the finger this little. */
+const RESISTANCE = 0.15;
 
 interface Props {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Refuses every way of closing it. */
+  busy?: boolean;
   children: ReactNode;
 }
 
@@ -25,13 +38,39 @@ export function Sheet({
   visible,
   title,
   onClose,
+  busy = false,
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const offset = useSharedValue(RISE);
   useEffect(() => {
-    offset.set(withTiming(visible ? 0 : RISE, { duration: 220 }));
+    if (visible) offset.set(RISE);
+    offset.set(withTiming(visible ? 0 : offset.get() + RISE, SLIDE));
   }, [visible, offset]);
+
+  const close = (): void => {
+    if (!busy) onClose();
+  };
+  const latest = useRef({ busy, close });
+  useEffect(() => {
+    latest.current = { busy, close };
+  });
+  const drag = useMemo(() => {
+    const settle = (): void => offset.set(withTiming(0, SLIDE));
+    return PanResponder.create({
+      onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderMove: (_, { dy }) =>
+        offset.set(Math.max(dy, 0) * (latest.current.busy ? RESISTANCE : 1)),
+      onPanResponderTerminate: settle,
+      onPanResponderRelease(_, { dy, vy }) {
+        settle();
+        const flicked = dy > CLOSING.distance / 4 && vy > CLOSING.speed;
+        if (flicked || dy > CLOSING.distance) latest.current.close();
+      },
+    });
+  }, [offset]);
+
   const rise = useAnimatedStyle(() => ({
     flexShrink: 1,
     transform: [{ translateY: offset.get() }],
@@ -42,13 +81,13 @@ export function Sheet({
       transparent
       animationType="fade"
       visible={visible}
-      onRequestClose={onClose}
+      onRequestClose={close}
       aria-label={title}
     >
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={close}
         className="absolute inset-0 bg-ink/50"
       />
       <KeyboardAvoidingView
@@ -62,26 +101,32 @@ export function Sheet({
       >
         <Animated.View style={rise}>
           <View
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={close}
             className={`${COLUMN} shrink rounded-t-3xl bg-paper`}
           >
-            <View className="mt-2 h-1 w-10 self-center rounded-full bg-hairline" />
+            <View
+              {...drag.panHandlers}
+              className="gap-2 px-5 pt-2 pb-3 web:cursor-grab web:touch-none web:select-none"
+            >
+              <View className="h-1 w-10 self-center rounded-full bg-hairline" />
+              <View className="flex-row items-center gap-3">
+                <Text variant="heading" level={2} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  icon="x"
+                  variant="round"
+                  label={strings.common.close}
+                  disabled={busy}
+                  onPress={close}
+                />
+              </View>
+            </View>
             <ScrollView keyboardShouldPersistTaps="handled">
               <View
-                className="gap-3 px-5 pt-2"
+                className="gap-3 px-5"
                 style={{ paddingBottom: Math.max(bottom, 20) }}
               >
-                <View className="flex-row items-center gap-3">
-                  <Text variant="heading" level={2} className="flex-1">
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="x"
-                    variant="round"
-                    label={strings.common.close}
-                    onPress={onClose}
-                  />
-                </View>
                 {children}
               </View>
             </ScrollView>
