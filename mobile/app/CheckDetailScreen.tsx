@@ -5,10 +5,11 @@ import { Outcome } from "@/components/check-detail/Outcome";
 import { Requests } from "@/components/check-detail/Requests";
 import { TenderCard } from "@/components/check-detail/TenderCard";
 import { Timeline } from "@/components/check-detail/Timeline";
-import { Banner } from "@/components/common/Banner";
-import { QueryState } from "@/components/common/QueryState";
+import { CheckDetailSkeleton } from "@/components/checks/CheckSkeletons";
+import { Notice } from "@/components/common/Notice";
+import { QueryState, StaleNotice } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
-import { Skeleton } from "@/components/common/Skeleton";
+import { GroupSkeleton } from "@/components/common/Skeleton";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
@@ -29,23 +30,29 @@ export function CheckDetailScreen({
       title={text.detailTitle}
       subtitle={check && text.order(check.orderRef)}
       onRefresh={() => reloadCheck(checkId)}
+      notice={
+        partial && detail.error ? (
+          <Notice
+            icon={offline ? "wifi-off" : "alert-triangle"}
+            title={
+              offline
+                ? common.noConnection
+                : describeFailedLoad(detail.error).title
+            }
+            message={text.partlyLoaded}
+            action={{ label: common.retry, onPress: () => detail.refetch() }}
+          />
+        ) : (
+          <StaleNotice query={detail} />
+        )
+      }
     >
-      {(detail.data || !check) && <QueryState query={detail} cards={2} />}
-      {partial && detail.error && (
-        <Banner
-          icon={offline ? "wifi-off" : "alert-triangle"}
-          title={
-            offline
-              ? common.noConnection
-              : describeFailedLoad(detail.error).title
-          }
-          message={text.partlyLoaded}
-          action={{ label: common.retry, onPress: () => detail.refetch() }}
-        />
+      {!check && (
+        <QueryState query={detail} skeleton={<CheckDetailSkeleton />} />
       )}
       {check && <TenderCard check={check} />}
       {check && <Outcome check={check} />}
-      {partial && !detail.error && <Skeleton cards={1} />}
+      {partial && !detail.error && <GroupSkeleton rows={3} />}
       {current && (
         <>
           <Requests check={current} />

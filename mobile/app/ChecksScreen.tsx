@@ -1,12 +1,13 @@
-import { sortByDeadline } from "@bidcheck/contract";
+import { type Check, sortByDeadline } from "@bidcheck/contract";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CheckCard } from "@/components/checks/CheckCard";
+import { ChecksSkeleton } from "@/components/checks/CheckSkeletons";
 import { EmptyState } from "@/components/common/EmptyState";
 import { IconButton } from "@/components/common/IconButton";
-import { QueryState } from "@/components/common/QueryState";
+import { Notice } from "@/components/common/Notice";
+import { QueryState, StaleNotice } from "@/components/common/QueryState";
 import { Screen, usePullToRefresh } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { WhileVisible } from "@/components/common/WhileVisible";
@@ -17,6 +18,11 @@ import { useChecks } from "@/hooks/queries/useChecks";
 import { useNotifications } from "@/hooks/useNotifications";
 import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
+import { useSteadyList } from "@/hooks/useSteadyList";
+
+/** What sets a card's place and height. */
+const shapeOf = (check: Check): string =>
+  [check.id, check.status, check.tenderTitle, check.authority].join();
 
 export function ChecksScreen({
   navigation,
@@ -26,8 +32,12 @@ export function ChecksScreen({
   const checks = useChecks();
   const { blocked } = useNotifications(Boolean(checks.data?.length));
   const now = useNow();
-  const pull = usePullToRefresh(checks.refetch);
-  const { bottom } = useSafeAreaInsets();
+  const sorted = sortByDeadline(checks.data ?? [], now);
+  const list = useSteadyList(
+    { sorted, blocked },
+    sorted.map((check) => shapeOf(check) + blocked).join(),
+  );
+  const pull = usePullToRefresh(() => checks.refetch().finally(list.catchUp));
 
   return (
     <Screen
@@ -35,6 +45,19 @@ export function ChecksScreen({
       subtitle={email}
       back={false}
       scroll={false}
+      notice={
+        <>
+          {list.behind && (
+            <Notice
+              icon="refresh-cw"
+              tone="progress"
+              title={text.changed}
+              action={{ label: strings.common.show, onPress: list.catchUp }}
+            />
+          )}
+          <StaleNotice query={checks} />
+        </>
+      }
       action={
         <IconButton
           icon="settings"
@@ -44,50 +67,52 @@ export function ChecksScreen({
       }
     >
       <WhileVisible>
-        <FlashList
-          data={sortByDeadline(checks.data ?? [], now)}
-          keyExtractor={(check) => check.id}
-          // Otherwise a new check, with the nearest deadline, would arrive out of sight above the first.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{
-            paddingHorizontal: 16,
-            paddingBottom: bottom + 24,
-          }}
-          ListHeaderComponent={
-            <View className="gap-3">
-              <QueryState query={checks} />
-              {blocked && <BlockedBanner />}
-            </View>
-          }
-          ListEmptyComponent={
-            checks.data && (
-              <EmptyState
-                icon="inbox"
-                title={text.emptyTitle}
-                message={text.emptyHint}
-              >
-                <Text
-                  variant="captionStrong"
-                  tone="muted"
-                  className="text-center"
+        <View {...list.surface}>
+          <FlashList
+            data={list.shown.sorted}
+            keyExtractor={(check) => check.id}
+            // Otherwise a new check, with the nearest deadline, would arrive out of sight above the first.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{
+              paddingHorizontal: 16,
+              paddingBottom: 24,
+            }}
+            ListHeaderComponent={
+              <>
+                <QueryState query={checks} skeleton={<ChecksSkeleton />} />
+                {list.shown.blocked && <BlockedBanner />}
+              </>
+            }
+            ListEmptyComponent={
+              checks.data && (
+                <EmptyState
+                  icon="inbox"
+                  title={text.emptyTitle}
+                  message={text.emptyHint}
                 >
-                  {text.emptyAddress(email)}
-                </Text>
-              </EmptyState>
-            )
-          }
-          renderItem={({ item }) => (
-            <View className="pt-3">
-              <CheckCard
-                check={item}
-                onPress={() =>
-                  navigation.navigate("CheckDetail", { checkId: item.id })
-                }
-              />
-            </View>
-          )}
-          {...pull}
-        />
+                  <Text
+                    variant="captionStrong"
+                    tone="muted"
+                    className="text-center"
+                  >
+                    {text.emptyAddress(email)}
+                  </Text>
+                </EmptyState>
+              )
+            }
+            renderItem={({ item }) => (
+              <View className="pt-3">
+                <CheckCard
+                  check={item}
+                  onPress={() =>
+                    navigation.navigate("CheckDetail", { checkId: item.id })
+                  }
+                />
+              </View>
+            )}
+            {...pull}
+          />
+        </View>
       </WhileVisible>
     </Screen>
   );

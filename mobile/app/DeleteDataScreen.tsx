@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
-import { QueryState } from "@/components/common/QueryState";
+import { QueryState, StaleNotice } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { GroupSkeleton } from "@/components/common/Skeleton";
 import { DeletionForm } from "@/components/settings/DeletionForm";
 import { HoldingsSummary } from "@/components/settings/HoldingsSummary";
 import { strings } from "@/constants/strings";
@@ -13,14 +14,18 @@ export function DeleteDataScreen(): ReactElement {
   const { email } = useSession();
   const holdings = useHoldings();
   return (
-    <Screen title={text.title} subtitle={email}>
+    <Screen
+      title={text.title}
+      subtitle={email}
+      notice={<StaleNotice query={holdings} />}
+    >
       <Banner
         icon="alert-triangle"
         tone="accent"
         title={text.warning}
         message={text.warningHint}
       />
-      <QueryState query={holdings} cards={2} />
+      <QueryState query={holdings} skeleton={<GroupSkeleton rows={4} />} />
       {holdings.data && (
         <>
           <HoldingsSummary holdings={holdings.data} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { DocumentPages } from "@/components/document-page/DocumentPages";
+import { PageSkeleton } from "@/components/document-page/PageSkeleton";
 import { NoFinding } from "@/components/finding/NoFinding";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
@@ -13,7 +14,14 @@ export function DocumentPageScreen({
   const { query, finding } = useFinding(route.params);
   if (!finding?.evidence?.pageCount) {
     const absent = finding ? text.noPages : text.missing;
-    return <NoFinding title={text.pageTitle} absent={absent} query={query} />;
+    return (
+      <NoFinding
+        title={text.pageTitle}
+        absent={absent}
+        query={query}
+        skeleton={<PageSkeleton />}
+      />
+    );
   }
   return (
     <DocumentPages

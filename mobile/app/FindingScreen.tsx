@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
-import { QueryState } from "@/components/common/QueryState";
+import { StaleNotice } from "@/components/common/QueryState";
 import { Screen, Scroll } from "@/components/common/Screen";
 import { EvidenceCard } from "@/components/finding/EvidenceCard";
 import { FindingFooter } from "@/components/finding/FindingFooter";
+import { FindingSkeleton } from "@/components/finding/FindingSkeleton";
 import { FindingText } from "@/components/finding/FindingText";
 import { NoFinding } from "@/components/finding/NoFinding";
 import type { ScreenProps } from "@/constants/routes";
@@ -26,7 +27,14 @@ export function FindingScreen({
   const { query, finding } = useFinding(route.params);
   const tender = useCheck(checkId).check?.tenderTitle;
   if (!query.data || !finding) {
-    return <NoFinding title={text.title} absent={text.missing} query={query} />;
+    return (
+      <NoFinding
+        title={text.title}
+        absent={text.missing}
+        query={query}
+        skeleton={<FindingSkeleton />}
+      />
+    );
   }
 
   return (
@@ -50,6 +58,7 @@ export function FindingScreen({
           )}
         </View>
       }
+      notice={<StaleNotice query={query} />}
       footer={
         <FindingFooter
           report={query.data}
@@ -61,7 +70,6 @@ export function FindingScreen({
       {/* Each finding opens at its top, while the footer keeps the keyboard's focus. */}
       <Scroll key={finding.number} onRefresh={query.refetch}>
         <View className="gap-4 px-4 pt-1 pb-6">
-          <QueryState query={query} />
           <FindingText finding={finding} />
           {finding.evidence && (
             <EvidenceCard

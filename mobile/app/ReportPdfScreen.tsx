@@ -8,6 +8,7 @@ import { ErrorState } from "@/components/common/ErrorState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
+import { PageSkeleton } from "@/components/document-page/PageSkeleton";
 import { PdfView } from "@/components/report-pdf/PdfView";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
@@ -54,7 +55,8 @@ export function ReportPdfScreen({
   }
 
   function withoutPdf(): ReactElement {
-    if (!check) return <QueryState query={detail} cards={1} />;
+    if (!check)
+      return <QueryState query={detail} skeleton={<PageSkeleton />} />;
     if (!check.report) {
       const refunded = check.status === "refunded";
       const title = refunded ? strings.errors.codes.refunded : text.noReport;

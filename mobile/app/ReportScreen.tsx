@@ -5,6 +5,7 @@ import { Deadline } from "@/components/common/Deadline";
 import { EmptyState } from "@/components/common/EmptyState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { ReportSkeleton } from "@/components/report/ReportSkeleton";
 import { ReportTabs } from "@/components/report/ReportTabs";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
@@ -42,7 +43,7 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
           message={text.notReadyHint}
         />
       ) : (
-        <QueryState query={query} cards={4} />
+        <QueryState query={query} skeleton={<ReportSkeleton />} />
       )}
     </Screen>
   );

@@ -5,12 +5,13 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { ErrorState } from "@/components/common/ErrorState";
-import { QueryState } from "@/components/common/QueryState";
+import { QueryState, StaleNotice } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { OutgoingFiles } from "@/components/upload/OutgoingFiles";
 import { SendControls } from "@/components/upload/SendControls";
 import { Sources } from "@/components/upload/Sources";
+import { UploadSkeleton } from "@/components/upload/UploadSkeleton";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
@@ -37,7 +38,7 @@ export function UploadScreen({
             onRetry={query.refetch}
           />
         ) : (
-          <QueryState query={query} cards={2} />
+          <QueryState query={query} skeleton={<UploadSkeleton />} />
         )}
       </Screen>
     );
@@ -59,6 +60,7 @@ export function UploadScreen({
     <Screen
       title={text.title}
       subtitle={check.tenderTitle}
+      notice={<StaleNotice query={query} />}
       footer={
         open ? (
           <SendControls to={to} received={received.length > 0} />
@@ -67,7 +69,6 @@ export function UploadScreen({
         )
       }
     >
-      <QueryState query={query} />
       <Card className="gap-1">
         <Text variant="heading" level={2}>
           {request.label}

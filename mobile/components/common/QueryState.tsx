@@ -2,46 +2,60 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { describeFailedLoad, hasCode } from "@/api/errors";
 import { strings } from "@/constants/strings";
+import { useLasting } from "@/hooks/useLasting";
 import { useOnline } from "@/hooks/useOnline";
 import { formatMoment } from "@/utils/dates";
-import { Banner } from "./Banner";
 import { ErrorState } from "./ErrorState";
-import { Skeleton } from "./Skeleton";
+import { Notice } from "./Notice";
 
-interface Props {
-  query: Pick<UseQueryResult, "data" | "error" | "dataUpdatedAt" | "refetch">;
-  /** How many cards the skeleton has. */
-  cards?: number;
+export type Query = Pick<
+  UseQueryResult,
+  "data" | "error" | "dataUpdatedAt" | "refetch" | "isFetching"
+>;
+
+/** A load that takes longer than this is worth a word. */
+const SLOW_MS = 1_500;
+
+/** Stands in for a query's content until there is any: the skeleton, or the error. */
+export function QueryState({
+  query,
+  skeleton,
+}: {
+  query: Query;
+  skeleton: ReactElement;
+}): ReactElement | null {
+  if (query.data !== undefined) return null;
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+  ) : (
+    skeleton
+  );
 }
 
-/**
- * Goes above a query's content. Without data it is the skeleton or the error; with data that may
- * be out of date it is the "Last updated" banner; otherwise nothing.
- */
-export function QueryState({ query, cards }: Props): ReactElement | null {
+/** "Last updated", while the query's content may be out of date. */
+export function StaleNotice({ query }: { query: Query }): ReactElement | null {
   const online = useOnline();
   const { common } = strings;
-  const { data, error, dataUpdatedAt } = query;
-  const retry = (): void => void query.refetch();
+  const { data, error } = query;
+  const slow = useLasting(query.isFetching, SLOW_MS);
+  const failing = !online || error !== null;
+  if (data === undefined || !(failing || slow)) return null;
 
-  if (data === undefined) {
-    return error ? (
-      <ErrorState error={error} onRetry={retry} />
-    ) : (
-      <Skeleton cards={cards} />
+  const updated = common.lastUpdated(formatMoment(query.dataUpdatedAt));
+  if (!failing)
+    return (
+      <Notice icon="refresh-cw" title={common.updating} message={updated} />
     );
-  }
-  if (online && !error) return null;
   const offline = !online || hasCode(error, "unreachable");
-  const updated = common.lastUpdated(formatMoment(dataUpdatedAt));
   const outdated = !offline && hasCode(error, "app_outdated");
+  const retry = { label: common.retry, onPress: () => void query.refetch() };
   return (
-    <Banner
+    <Notice
       icon={offline ? "wifi-off" : "alert-triangle"}
       tone={offline ? "neutral" : "waiting"}
       title={offline ? common.noConnection : describeFailedLoad(error).title}
       message={outdated ? `${updated}. ${common.appOutdatedHint}` : updated}
-      action={online ? { label: common.retry, onPress: retry } : undefined}
+      action={online ? retry : undefined}
     />
   );
 }

@@ -56,6 +56,10 @@ export function Scroll({
 interface Props extends HeaderProps, ScrollProps {
   /** False when the content is a list or a viewer that fills the screen. It then minds the bottom inset itself. */
   scroll?: boolean;
+  /** `Notice`s. They go under the content, so that nothing moves when one appears. */
+  notice?: ReactNode;
+  /** Takes the whole width of a wide screen. */
+  wide?: boolean;
   /** Stays at the bottom, clear of the home bar. */
   footer?: ReactNode;
 }
@@ -63,29 +67,37 @@ interface Props extends HeaderProps, ScrollProps {
 export function Screen({
   children,
   scroll = true,
+  notice,
+  wide = false,
   footer,
   onRefresh,
   keyboardGap,
   ...header
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const column = wide ? "" : COLUMN;
   return (
     <View role="main" className="flex-1 bg-canvas" style={{ paddingTop: top }}>
-      <View className={COLUMN}>
+      <View className={column}>
         <Header {...header} />
       </View>
       {scroll ? (
         <Scroll onRefresh={onRefresh} keyboardGap={keyboardGap}>
           <View
             className={`${COLUMN} grow gap-4 px-4 pt-1`}
-            style={{ paddingBottom: 24 + (footer ? 0 : bottom) }}
+            style={{ paddingBottom: 24 + (footer || notice ? 0 : bottom) }}
           >
             {children}
           </View>
         </Scroll>
       ) : (
-        <View className={`${COLUMN} flex-1`}>{children}</View>
+        <View className={`${column} flex-1`}>{children}</View>
       )}
+      {notice ? (
+        <View className={column} style={{ paddingBottom: footer ? 0 : bottom }}>
+          {notice}
+        </View>
+      ) : null}
       {footer ? (
         <View
           className="border-hairline border-t bg-paper"

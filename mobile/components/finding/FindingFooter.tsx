@@ -1,8 +1,8 @@
 import type { Finding, Report } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { PinnedText } from "@/components/common/PinnedText";
 import { Toggle } from "@/components/common/Toggle";
-import { PinnedText } from "@/components/report/PinnedText";
 import { strings } from "@/constants/strings";
 import { TONES } from "@/constants/theme";
 import { useReportView, useShownFindings } from "@/hooks/useReportView";

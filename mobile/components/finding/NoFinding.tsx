@@ -10,13 +10,13 @@ interface Props extends ComponentProps<typeof QueryState> {
 }
 
 /** A finding's screen while its report loads, or when the address names nothing in it. */
-export function NoFinding({ title, absent, query }: Props): ReactElement {
+export function NoFinding({ title, absent, ...state }: Props): ReactElement {
   return (
     <Screen title={title}>
-      {query.data ? (
+      {state.query.data ? (
         <EmptyState icon="slash" tone="neutral" title={absent} />
       ) : (
-        <QueryState query={query} cards={2} />
+        <QueryState {...state} />
       )}
     </Screen>
   );

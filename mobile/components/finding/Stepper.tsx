@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
-import { PinnedText } from "@/components/report/PinnedText";
+import { PinnedText } from "@/components/common/PinnedText";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 interface Props {

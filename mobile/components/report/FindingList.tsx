@@ -14,7 +14,7 @@ import {
   useState,
 } from "react";
 import { View } from "react-native";
-import { QueryState } from "@/components/common/QueryState";
+import { StaleNotice } from "@/components/common/QueryState";
 import { usePullToRefresh } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
@@ -104,36 +104,38 @@ export function FindingList({ report, category }: Props): ReactElement {
   );
 
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}
-      onScroll={({ nativeEvent }) =>
-        setScrolled(nativeEvent.contentOffset.y > 0)
-      }
-      contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
-        <View className="gap-3 pt-1">
-          <QueryState query={query} />
-          <FilterBar checkId={checkId} />
-        </View>
-      }
-      ListEmptyComponent={
-        <NoFindings
-          checkId={checkId}
-          category={category}
-          filtered={hasFindings}
-        />
-      }
-      ListFooterComponent={Disclaimer}
-      {...pull}
-    />
+    <>
+      <FlashList
+        ref={list}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}
+        onScroll={({ nativeEvent }) =>
+          setScrolled(nativeEvent.contentOffset.y > 0)
+        }
+        contentContainerStyle={PADDING}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View className="gap-3 pt-1">
+            <FilterBar checkId={checkId} />
+          </View>
+        }
+        ListEmptyComponent={
+          <NoFindings
+            checkId={checkId}
+            category={category}
+            filtered={hasFindings}
+          />
+        }
+        ListFooterComponent={Disclaimer}
+        {...pull}
+      />
+      <StaleNotice query={query} />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { Platform, Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
+import { PinnedText } from "@/components/common/PinnedText";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { strings } from "@/constants/strings";
 import { colors, TONES } from "@/constants/theme";
@@ -12,7 +13,6 @@ import { useReportView, useShownFindings } from "@/hooks/useReportView";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
 import { CATEGORY_LOOKS } from "./categoryLooks";
-import { PinnedText } from "./PinnedText";
 
 // iOS has no trait for a tab, so VoiceOver would not say that it can be pressed.
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";

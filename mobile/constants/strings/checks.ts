@@ -4,6 +4,7 @@ import { counted } from "@/utils/counted";
 export const checks = {
   title: "Your checks",
   settings: "Settings",
+  changed: "Your checks have changed",
   emptyTitle: "No checks for this e-mail yet.",
   emptyHint: "Checks you order on the web appear here.",
   emptyAddress: (email: string): string => `Signed in as ${email}`,

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { Text } from "@/components/common/Text";
+import { Text } from "./Text";
 
 const CAPS = {
   label: "web:text-[min(1rem,20px)]",
