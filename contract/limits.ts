@@ -8,6 +8,8 @@ export const RESEND_COOLDOWN_SECONDS = 60;
 
 export const MAX_UPLOAD_BYTES = 25 * MEGABYTE;
 export const MAX_ATTACHMENT_BYTES = 100 * MEGABYTE;
+/** The XML inside a DOCX or XLSX. Its pictures do not count. */
+export const MAX_UNZIPPED_BYTES = 100 * MEGABYTE;
 export const MAX_FILES_PER_REQUEST = 20;
 export const RETENTION_DAYS = 90;
 

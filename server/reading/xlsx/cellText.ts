@@ -1,0 +1,78 @@
+import { dateToSerial, isDateFormat } from "numfmt";
+import { raised, shownIn, tickBox } from "../office/symbols";
+import { attribute, child, isTrue, valueAt, type XmlNode } from "../office/xml";
+import type { CellStyle } from "./styles";
+
+const DAYS_FROM_1900_TO_1904 = 1_462;
+const BUILT_IN_DATES = [14, 15, 16, 17, 22];
+
+/** Excel writes a character that XML cannot hold as `_x000D_`. */
+function unescaped(text = ""): string {
+  return text.replace(/_x([\dA-F]{4})_/gi, (_, code: string) =>
+    String.fromCharCode(Number.parseInt(code, 16)),
+  );
+}
+
+/** A run with a font of its own is resolved here. The others take the font of each cell that shows them. */
+export type RichText = string | (string | { shown: string })[];
+
+export function richTextOf(item: XmlNode | undefined): RichText {
+  if (!item || !child(item, "r")) return unescaped(child(item, "t")?.text);
+  return item.children.map((run) => {
+    if (run.name !== "r") return run.name === "t" ? unescaped(run.text) : "";
+    const text = unescaped(child(run, "t")?.text);
+    const look = child(run, "rPr");
+    if (!look) return text;
+    const shown = shownIn(valueAt(look, "rFont"), text);
+    const isRaised = valueAt(look, "vertAlign") === "superscript";
+    return { shown: isRaised ? raised(shown) : shown };
+  });
+}
+
+function inFont(text: RichText, font: string | undefined): string {
+  if (typeof text === "string") return shownIn(font, text);
+  return text
+    .map((run) => (typeof run === "string" ? shownIn(font, run) : run.shown))
+    .join("");
+}
+
+function showsDate({ format }: CellStyle): boolean {
+  return typeof format === "number"
+    ? BUILT_IN_DATES.includes(format)
+    : /[dy]/i.test(format) && isDateFormat(format);
+}
+
+export interface BookSettings {
+  strings: RichText[];
+  countsFrom1904: boolean;
+}
+
+/** A formula gives the value that was stored with it. */
+export function valueOfCell(
+  cell: XmlNode,
+  style: CellStyle,
+  { strings, countsFrom1904 }: BookSettings,
+): string | number {
+  const type = attribute(cell, "t") ?? "n";
+  const inline = child(cell, "is");
+  if (inline) return inFont(richTextOf(inline), style.font);
+  const stored = child(cell, "v")?.text ?? "";
+  if (stored === "") return "";
+  const number = Number(stored);
+  switch (type) {
+    case "s":
+      return inFont(strings[number] ?? "", style.font);
+    case "b":
+      if (style.isTickBox) return tickBox(isTrue(stored));
+      return isTrue(stored) ? "TRUE" : "FALSE";
+    case "d":
+      return dateToSerial((stored.match(/\d+/g) ?? []).map(Number)) ?? stored;
+    case "n":
+      if (!Number.isFinite(number)) return stored;
+      return countsFrom1904 && showsDate(style)
+        ? number + DAYS_FROM_1900_TO_1904
+        : number;
+    default:
+      return shownIn(style.font, unescaped(stored));
+  }
+}

@@ -1,0 +1,72 @@
+import { format, getFormatFromId } from "numfmt";
+import type { OfficePackage } from "../office/package";
+import { attribute, children, descendants, valueAt } from "../office/xml";
+
+/** A workbook stores numbers bare. Separators and month names come from the computer that shows it. */
+export const LOCALES = ["ro", "sr", "en"] as const;
+export type Locale = (typeof LOCALES)[number];
+
+export interface CellStyle {
+  /** A pattern, or the number of a built-in one. */
+  format: string | number;
+  font?: string;
+  /** Shows TRUE and FALSE as a tick box. */
+  isTickBox?: boolean;
+}
+
+export const PLAIN: CellStyle = { format: 0 };
+
+/** Excel's own limit. */
+const MAX_PATTERN_LENGTH = 255;
+
+export async function readCellStyles(
+  office: OfficePackage,
+  part: string | undefined,
+): Promise<CellStyle[]> {
+  const patterns = new Map<number, string>();
+  let fonts: (string | undefined)[] = [];
+  let styles: CellStyle[] = [];
+  await office.read(part, {
+    numFmts(list) {
+      for (const one of list.children) {
+        const pattern = attribute(one, "formatCode") ?? "";
+        if (pattern.length <= MAX_PATTERN_LENGTH)
+          patterns.set(Number(attribute(one, "numFmtId")), pattern);
+      }
+    },
+    fonts(list) {
+      fonts = list.children.map((font) => valueAt(font, "name"));
+    },
+    cellXfs(list) {
+      styles = children(list, "xf").map((style) => {
+        const id = Number(attribute(style, "numFmtId") ?? 0);
+        return {
+          format: patterns.get(id) || id,
+          font: fonts[Number(attribute(style, "fontId"))],
+          isTickBox: descendants(style, "xfComplement").length > 0,
+        };
+      });
+    },
+  });
+  return styles;
+}
+
+export function formatValue(
+  value: string | number,
+  style: CellStyle,
+  locale: Locale,
+): string {
+  if (typeof value === "string" && typeof style.format === "number")
+    return value;
+  const options = { locale, nbsp: false };
+  try {
+    const pattern =
+      typeof style.format === "string"
+        ? style.format
+        : getFormatFromId(style.format, locale);
+    return format(pattern, value, options).trim();
+  } catch {
+    // Excel shows a value with an unknown pattern plainly.
+    return format("General", value, options);
+  }
+}

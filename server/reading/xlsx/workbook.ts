@@ -1,0 +1,80 @@
+import type { FileInPieces } from "../../infra/workers/scratchFile";
+import {
+  allowance,
+  MAX_CHARACTERS,
+  mainPartOf,
+  openPackage,
+  partOfType,
+} from "../office/package";
+import { attribute, isTrue, type XmlNode } from "../office/xml";
+import { richTextOf } from "./cellText";
+import { type Book, type Grid, readGrid } from "./sheet";
+import { formatValue, type Locale, readCellStyles } from "./styles";
+
+const MAX_CELLS = 2_000_000;
+
+export interface Sheet extends Grid {
+  name: string;
+  hidden: boolean;
+}
+
+/** One sheet at a time. Throws for a file that is damaged or too large. */
+export async function* sheetsOf(
+  file: Uint8Array | FileInPieces,
+): AsyncGenerator<Sheet> {
+  const office = await openPackage(file);
+  const main = await mainPartOf(office);
+  const links = await office.linksOf(main);
+  const book: Book = {
+    strings: [],
+    countsFrom1904: false,
+    styles: await readCellStyles(office, partOfType(links, "styles")),
+    spendCells: allowance(MAX_CELLS),
+    spendCharacters: allowance(MAX_CHARACTERS),
+  };
+  const listed: XmlNode[] = [];
+  await office.read(main, {
+    workbookPr(node) {
+      book.countsFrom1904 ||= isTrue(attribute(node, "date1904"));
+    },
+    sheets: (node) => void listed.push(...node.children),
+  });
+  await office.read(partOfType(links, "sharedStrings"), {
+    si: (node) => void book.strings.push(richTextOf(node)),
+  });
+  for (const node of listed) {
+    const link = links.get(attribute(node, "id") ?? "");
+    if (link?.type !== "worksheet") continue;
+    if (!office.has(link.part)) throw new Error("A sheet is missing");
+    yield {
+      name: attribute(node, "name")?.slice(0, 100) ?? "",
+      hidden: (attribute(node, "state") ?? "visible") !== "visible",
+      ...(await readGrid(office, link.part, book)),
+    };
+  }
+}
+
+export interface DisplayedSheet {
+  name: string;
+  hidden: boolean;
+  /** Empty rows are left out. `cells` starts at column A, and includes hidden columns. */
+  rows: { number: number; hidden: boolean; cells: string[] }[];
+}
+
+/** Every cell as a computer set to `locale` shows it. */
+export async function readSheets(
+  bytes: Uint8Array,
+  locale: Locale = "en",
+): Promise<DisplayedSheet[]> {
+  const sheets: DisplayedSheet[] = [];
+  for await (const { name, hidden, rows } of sheetsOf(bytes)) {
+    const displayed = rows.map((row) => {
+      const cells = Array<string>(row.cells.at(-1)?.column ?? 0).fill("");
+      for (const { column, value, style } of row.cells)
+        cells[column - 1] = formatValue(value, style, locale);
+      return { ...row, cells };
+    });
+    sheets.push({ name, hidden, rows: displayed });
+  }
+  return sheets;
+}
