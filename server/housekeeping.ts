@@ -6,10 +6,13 @@ import type { JobHandlers } from "./infra/jobs";
 import { removeDueObjects } from "./infra/objects/removals";
 import { deliverPush } from "./notifications/devices";
 import { forgetOldEvents } from "./notifications/events";
+import { deliverMail } from "./notifications/mail";
+import { remindOfDeadlines } from "./orders/reminders";
 
 /** Each job does whatever is due, so it is safe to repeat and catches up after downtime. */
 export function jobHandlers(context: Context): JobHandlers {
   async function sweep(): Promise<void> {
+    await remindOfDeadlines(context);
     await forgetExpiredCodes(context);
     await removeDueObjects(context);
   }
@@ -17,6 +20,7 @@ export function jobHandlers(context: Context): JobHandlers {
   return {
     "remove-objects": () => removeDueObjects(context),
     push: ({ eventId, deviceId }) => deliverPush(context, eventId, deviceId),
+    mail: ({ checkId, eventId }) => deliverMail(context, checkId, eventId),
     sweep,
     async daily() {
       await removeExpiredDocuments(context);

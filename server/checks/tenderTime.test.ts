@@ -65,6 +65,7 @@ test.each([
   ["15.03.2027, orele 10-12", "Write it as"],
   ["15.03.2027 10:00-12:00", "Write it as"],
   ["03/04/2027 15:00:00 (UTC+03:00)", "either way round"],
+  ["15/07/2027 15:00:00 (UTC+02:00)", "summer time"],
   ["0227-03-15 10:00", "year"],
 ])("%j is refused: %s", (written, cause) => {
   expect(() => shown(written)).toThrow(cause);

@@ -30,7 +30,7 @@ export function readTenderTime(
   country: Country,
   wholeDay = false,
 ): Date {
-  const { wall, hasTimeOfDay, offsetMinutes } = parseWrittenTime(
+  const { wall, hasTimeOfDay, offsetMinutes, offsetIsLabel } = parseWrittenTime(
     field,
     written,
   );
@@ -39,9 +39,22 @@ export function readTenderTime(
       field,
       "Has no time of day. Add it, as in 2027-03-15 15:00",
     );
-  if (offsetMinutes !== null) return new Date(wall - offsetMinutes * MINUTE_MS);
-
   const { city } = TENDER_ZONES[country];
+  if (offsetMinutes !== null) {
+    const stated = wall - offsetMinutes * MINUTE_MS;
+    const inWinter = offsetAt(country, new Date(stated).setUTCMonth(0));
+    if (
+      offsetIsLabel &&
+      offsetMinutes === inWinter &&
+      offsetAt(country, stated) !== inWinter
+    )
+      throw invalidField(
+        field,
+        `Names winter time, but ${city} has summer time then. Write what the clocks there will show, without an offset`,
+      );
+    return new Date(stated);
+  }
+
   const [instant, twin] = instantsShowing(country, wall);
   if (instant === undefined)
     throw invalidField(

@@ -6,6 +6,8 @@ export interface WrittenTime {
   wall: number;
   hasTimeOfDay: boolean;
   offsetMinutes: number | null;
+  /** As in "(UTC+02:00)", which calendars print as a zone's name all year. */
+  offsetIsLabel: boolean;
 }
 
 // How each month's name starts in Romanian, Serbian and English.
@@ -106,5 +108,6 @@ export function parseWrittenTime(field: string, written: string): WrittenTime {
     wall,
     hasTimeOfDay: hour !== undefined,
     offsetMinutes: offsetOf(parts),
+    offsetIsLabel: Boolean(parts.utc && parts.sign),
   };
 }

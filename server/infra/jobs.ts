@@ -9,6 +9,7 @@ import { MINUTE_MS } from "./time";
 interface JobPayloads {
   "remove-objects": Record<string, never>;
   push: { eventId: string; deviceId: string };
+  mail: { checkId: string; eventId: string };
   sweep: Record<string, never>;
   daily: Record<string, never>;
 }
@@ -24,6 +25,7 @@ export interface Jobs {
     tx: Queries,
     name: Name,
     payload: JobPayloads[Name],
+    delaySeconds?: number,
   ): Promise<void>;
   /** Spares a committed job the wait for the next poll. */
   wake(name: JobName): void;
@@ -33,6 +35,8 @@ export interface Jobs {
 
 // Every server offers these each minute and the queue takes one per period, also after downtime.
 const PERIOD_SECONDS = { sweep: 5 * 60, daily: 24 * 60 * 60 } as const;
+
+const BATCH_SIZES: Partial<Record<JobName, number>> = { push: 10, mail: 10 };
 
 const QUEUE_RULES = {
   retryLimit: 30,
@@ -83,7 +87,7 @@ export function createJobs(database: Database, log: Logger): Jobs {
     handler: JobHandlers[Name],
   ): Promise<void> {
     const options = {
-      batchSize: name === "push" ? 10 : 2,
+      batchSize: BATCH_SIZES[name] ?? 2,
       burstWhenBatchFull: true,
       perJobResults: true,
     } as const;
@@ -107,8 +111,9 @@ export function createJobs(database: Database, log: Logger): Jobs {
   }
 
   return {
-    async enqueue(tx, name, payload) {
+    async enqueue(tx, name, payload, delaySeconds) {
       await boss.send(name, payload, {
+        startAfter: delaySeconds,
         db: fromDrizzle(tx as DrizzleTransactionLike, sql),
       });
     },

@@ -96,6 +96,7 @@ const environmentSchema = z.object({
     )
     .transform(({ origin }) => origin)
     .optional(),
+  NOTIFY_BY_MAIL: z.stringbool("must be on or off").default(true),
   MASTER_KEY: z
     .string()
     .regex(
@@ -157,6 +158,7 @@ export interface Settings {
   s3?: S3Settings;
   smtpUrl?: string;
   mailFrom: string;
+  notifyByMail: boolean;
   providerName?: string;
   supportEmail?: string;
   /** Without a closing slash. */
@@ -219,6 +221,7 @@ export function readSettings(environment: Environment): Settings {
     },
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    notifyByMail: data.NOTIFY_BY_MAIL,
     providerName: data.PROVIDER_NAME,
     supportEmail: data.SUPPORT_EMAIL,
     publicUrl: data.PUBLIC_URL,

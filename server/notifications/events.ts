@@ -8,13 +8,14 @@ import type { Queries } from "../infra/database/database";
 import { lockUntilCommit } from "../infra/database/sql";
 import type { Bidder } from "../infra/http/routes";
 import { DAY_MS, later } from "../infra/time";
+import { MAIL_GATHERING_SECONDS } from "./mail";
 import { devices, notificationEvents as events } from "./tables";
 
 const KEPT_MS = 30 * DAY_MS;
 
-/** In the transaction of the status change, so there is never one without the other. */
+/** In the transaction of the change, which has locked the check, so there is never one without the other. */
 export async function recordEvent(
-  { jobs, push, now }: Context,
+  { jobs, push, settings, now }: Context,
   tx: Queries,
   emailHash: string,
   payload: PushPayload,
@@ -27,9 +28,19 @@ export async function recordEvent(
     .where(eq(checks.emailHash, emailHash));
   const msecs = Math.max(now().getTime(), Number(latest?.sentAt ?? 0) + 1);
   const eventId = timeOrderedId({ msecs });
-  await tx
-    .insert(events)
-    .values({ id: eventId, ...payload, sentAt: new Date(msecs) });
+  await tx.insert(events).values({
+    id: eventId,
+    ...payload,
+    sentAt: new Date(msecs),
+    awaitsMail: settings.notifyByMail,
+  });
+  if (settings.notifyByMail)
+    await jobs.enqueue(
+      tx,
+      "mail",
+      { checkId: payload.checkId, eventId },
+      MAIL_GATHERING_SECONDS,
+    );
   if (!push) return;
 
   // A job per device, so that a retry for one does not repeat on the others.
@@ -64,6 +75,13 @@ export async function listEvents(
       ),
     )
     .orderBy(asc(events.id));
+}
+
+export async function forgetEventsOf(
+  tx: Queries,
+  checkId: string,
+): Promise<void> {
+  await tx.delete(events).where(eq(events.checkId, checkId));
 }
 
 export async function forgetOldEvents({ db, now }: Context): Promise<void> {

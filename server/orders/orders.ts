@@ -2,7 +2,7 @@ import type { Country } from "@bidcheck/contract";
 import type { CheckCorrection, NewCheck } from "@bidcheck/contract/provider";
 import { eq } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
-import { lockCheck, requireLinked } from "../checks/access";
+import { found, lockCheck, requireLinked } from "../checks/access";
 import { wasOrderDeleted } from "../checks/deletionRecord";
 import { type CheckRow, checks, statusChanges } from "../checks/tables";
 import { readTenderTime } from "../checks/tenderTime";
@@ -11,6 +11,7 @@ import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Keyring } from "../infra/crypto/keyring";
 import { ApiError, invalidField } from "../infra/errors";
 import { withNewObject } from "../infra/objects/removals";
+import { announceChange } from "./changeNews";
 
 function ownerColumns(
   keyring: Keyring,
@@ -96,10 +97,11 @@ export async function createCheck(
 }
 
 export function correctCheck(
-  { database, keyring, now }: Context,
+  context: Context,
   id: string,
   correction: CheckCorrection,
 ): Promise<void> {
+  const { database, keyring, now } = context;
   const {
     email,
     submissionDeadline,
@@ -116,21 +118,30 @@ export function correctCheck(
         "Send it with a new country, whose clocks differ by an hour",
       );
     }
-    await tx
+    const owner = email ? ownerColumns(keyring, email) : null;
+    const deadline = submissionDeadline
+      ? readTenderTime("submissionDeadline", submissionDeadline, country)
+      : check.submissionDeadline;
+    const deadlineMoved =
+      deadline.getTime() !== check.submissionDeadline.getTime();
+    const ownerChanged = owner !== null && owner.emailHash !== check.emailHash;
+
+    const corrected = await tx
       .update(checks)
       .set({
         ...tender,
-        ...(email && ownerColumns(keyring, email)),
+        ...owner,
         ...optionalTimes({ estimatedReadyAt, retainUntil }, country),
-        ...(submissionDeadline && {
-          submissionDeadline: readTenderTime(
-            "submissionDeadline",
-            submissionDeadline,
-            country,
-          ),
-        }),
+        submissionDeadline: deadline,
+        ...(deadlineMoved && { previousDeadline: check.submissionDeadline }),
+        ...((deadlineMoved || ownerChanged) && { reminded: false }),
         updatedAt: now(),
       })
-      .where(eq(checks.id, id));
+      .where(eq(checks.id, id))
+      .returning();
+    await announceChange(context, tx, found(corrected), {
+      deadlineMoved,
+      ownerChanged,
+    });
   });
 }

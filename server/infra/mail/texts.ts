@@ -15,4 +15,11 @@ export const mailTexts = {
     keepSecret:
       "Tell it to nobody. If you did not ask for it, ignore this mail.",
   },
+  /** The news itself is the sentence of its notification. */
+  news: {
+    open: "Open the check",
+    signIn: "To see it, sign in to Bid Checker with this e-mail address.",
+    turnOff:
+      "To stop these mails, turn off Notifications in Bid Checker's Settings.",
+  },
 };

@@ -1,0 +1,100 @@
+import {
+  type CheckStatus,
+  NOTIFICATION_SENTENCES,
+  type NotificationType,
+} from "@bidcheck/contract";
+import { and, eq, or } from "drizzle-orm";
+import { users } from "../auth/tables";
+import { type CheckRow, checks } from "../checks/tables";
+import type { Context } from "../infra/context";
+import { mailTexts } from "../infra/mail/texts";
+import type { Mail } from "../infra/mail/types";
+import { notificationEvents as events } from "./tables";
+
+/** How long a mail waits for further news of its check. */
+export const MAIL_GATHERING_SECONDS = 10;
+
+/** News that a later status has overtaken is not mailed. The weightiest comes first. */
+const TRUE_WHILE: Record<NotificationType, (status: CheckStatus) => boolean> = {
+  refunded: (status) => status === "refunded",
+  deadline_changed: (status) => status !== "refunded",
+  documents_needed: (status) => status === "waiting_for_documents",
+  report_ready: (status) => status === "report_ready",
+  report_corrected: (status) => status === "report_ready",
+  deadline_near: (status) => status !== "refunded",
+};
+
+function mailOf(to: string, checkId: string, news: string[]): Mail | null {
+  const [subject, ...further] = news;
+  if (!subject) return null;
+  const text = mailTexts.news;
+  return {
+    to,
+    subject,
+    paragraphs: [...further, text.signIn, text.turnOff],
+    link: { label: text.open, path: `/app/checks/${checkId}` },
+  };
+}
+
+function mayBeMailed({ settings, now }: Context, check: CheckRow): boolean {
+  return (
+    settings.notifyByMail && !check.sample && check.submissionDeadline > now()
+  );
+}
+
+/**
+ * Each event has a job. The first to run takes on all of the check's waiting events, and finds
+ * them again if it is retried. Address and switch are read only now, as it may run much later.
+ */
+function takeNews(
+  context: Context,
+  checkId: string,
+  eventId: string,
+): Promise<Mail | null> {
+  return context.database.transaction(async (tx) => {
+    const [check] = await tx
+      .select()
+      .from(checks)
+      .where(eq(checks.id, checkId))
+      .for("update");
+    if (!(check?.emailHash && check.sealedEmail)) return null;
+    const taken = await tx
+      .update(events)
+      .set({ awaitsMail: false, mailedWith: eventId })
+      .where(
+        and(
+          eq(events.checkId, checkId),
+          or(eq(events.awaitsMail, true), eq(events.mailedWith, eventId)),
+        ),
+      )
+      .returning();
+    if (taken.length === 0 || !mayBeMailed(context, check)) return null;
+
+    // An address without an account has the switch as it starts: on.
+    const [user] = await tx
+      .select()
+      .from(users)
+      .where(eq(users.emailHash, check.emailHash));
+    if (user?.pushEnabled === false) return null;
+    const wanted = taken.filter(
+      ({ sentAt }) => !user?.pushResumedAt || sentAt >= user.pushResumedAt,
+    );
+    const news = (Object.keys(TRUE_WHILE) as NotificationType[])
+      .filter((type) => wanted.some((event) => event.type === type))
+      .filter((type) => TRUE_WHILE[type](check.status))
+      .map((type) => NOTIFICATION_SENTENCES[type]);
+    const to = context.keyring.unseal("address", check.sealedEmail).toString();
+    return mailOf(to, checkId, news);
+  });
+}
+
+/** Throws, for the queue to try again, only when nothing went out. */
+export async function deliverMail(
+  context: Context,
+  checkId: string,
+  eventId: string,
+): Promise<void> {
+  const mail = await takeNews(context, checkId, eventId);
+  if (mail && (await context.mailer.send(mail)) === "unavailable")
+    throw new Error("The mail server is unavailable");
+}

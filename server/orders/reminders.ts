@@ -1,0 +1,49 @@
+import { and, eq, gt, isNotNull, lte, not, type SQL, sql } from "drizzle-orm";
+import { checks, documentRequests } from "../checks/tables";
+import type { Context } from "../infra/context";
+import { HOUR_MS, later } from "../infra/time";
+import { recordEvent } from "../notifications/events";
+import { reports } from "../reports/tables";
+import { isOpen } from "../workflow/requests";
+
+const LEAD_MS = 48 * HOUR_MS;
+
+const hasOpenItems = sql`(
+  exists (select from ${documentRequests} where ${and(eq(documentRequests.checkId, checks.id), isOpen)})
+  or (${eq(checks.status, "report_ready")} and exists (
+    select from ${reports} where ${and(eq(reports.checkId, checks.id), gt(reports.openRejection, 0))})))`;
+
+function needsReminder(now: Date): SQL | undefined {
+  return and(
+    gt(checks.submissionDeadline, now),
+    lte(checks.submissionDeadline, later(now, LEAD_MS)),
+    not(checks.reminded),
+    isNotNull(checks.emailHash),
+    hasOpenItems,
+  );
+}
+
+/** Once a deadline, as soon as its last 48 hours find a request or a rejection risk open. */
+export async function remindOfDeadlines(context: Context): Promise<void> {
+  const { db, database, now } = context;
+  const due = await db
+    .select({ id: checks.id })
+    .from(checks)
+    .where(needsReminder(now()));
+  for (const { id } of due) {
+    await database.transaction(async (tx) => {
+      // Locked first, so that the next statement sees what another writer has just done.
+      await tx.select().from(checks).where(eq(checks.id, id)).for("update");
+      const [check] = await tx
+        .update(checks)
+        .set({ reminded: true })
+        .where(and(eq(checks.id, id), needsReminder(now())))
+        .returning();
+      if (check?.emailHash)
+        await recordEvent(context, tx, check.emailHash, {
+          checkId: id,
+          type: "deadline_near",
+        });
+    });
+  }
+}
