@@ -13,7 +13,7 @@ interface Bitmap {
   height: number;
 }
 
-function draw({ lib, page }: OpenPage, size: PictureSize): Bitmap | null {
+function draw({ lib, page, form }: OpenPage, size: PictureSize): Bitmap | null {
   const pageWidth = lib.FPDF_GetPageWidthF(page);
   const pageHeight = lib.FPDF_GetPageHeightF(page);
   const scale = scaleFor(size, pageWidth, pageHeight);
@@ -25,6 +25,7 @@ function draw({ lib, page }: OpenPage, size: PictureSize): Bitmap | null {
   const flags = WITH_ANNOTATIONS | RED_FIRST;
   lib.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
   lib.FPDF_RenderPageBitmap(bitmap, page, 0, 0, width, height, 0, flags);
+  lib.FPDF_FFLDraw(form, bitmap, page, 0, 0, width, height, 0, flags);
   const start = lib.FPDFBitmap_GetBuffer(bitmap);
   const end = start + width * height * CHANNELS;
   return { pixels: lib.pdfium.HEAPU8.subarray(start, end), width, height };

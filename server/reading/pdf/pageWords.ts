@@ -1,12 +1,17 @@
 import { heightOf, type Rect, type Word } from "../quotes/page";
-import type { OpenPage, Pdfium } from "./pdfium";
+import { CROSSED_BOX, EMPTY_BOX, mayBeTick, tickOf } from "../quotes/symbols";
+import type { TickField } from "./forms";
+import { type OpenPage, type Pdfium, SCRATCH_BYTES } from "./pdfium";
 
 /** What PDFium reports for a hyphen at the end of a line. */
 const LINE_END_HYPHEN = 0x02;
 
 type CharacterCalls = Pick<
   Pdfium,
-  "FPDFText_GetUnicode" | "FPDFText_GetLooseCharBox"
+  | "FPDFText_GetUnicode"
+  | "FPDFText_GetLooseCharBox"
+  | "FPDFText_GetTextObject"
+  | "FPDFTextObj_GetFont"
 >;
 
 /** PDFium's rectangle at `scratch`, in the page's own space, where y points up. */
@@ -50,6 +55,26 @@ function standsApart(word: Word, character: string, rect: Rect): boolean {
   return isRaised && /\d\d$/.test(word.text + character);
 }
 
+export function tickWords(
+  open: OpenPage,
+  ticks: TickField[],
+  turns: number,
+): Word[] {
+  open.lib.FPDF_GetPageBoundingBox(open.page, open.scratch);
+  const visible = rectAt(open);
+  return ticks.map(({ rect, isTicked }) => ({
+    text: isTicked ? CROSSED_BOX : EMPTY_BOX,
+    ...turned(rect, visible, turns),
+  }));
+}
+
+function fontName({ lib, scratch }: OpenPage, font: number): string {
+  const length = lib.FPDFFont_GetBaseFontName(font, scratch, SCRATCH_BYTES);
+  return length > 0 && length <= SCRATCH_BYTES
+    ? lib.pdfium.UTF8ToString(scratch)
+    : "";
+}
+
 export function readWords(open: OpenPage, text: number, turns: number): Word[] {
   const { lib, page, scratch } = open;
   // The checked wrappers take longer than the calls that are made for every character.
@@ -57,13 +82,25 @@ export function readWords(open: OpenPage, text: number, turns: number): Word[] {
   lib.FPDF_GetPageBoundingBox(page, scratch);
   const visible = rectAt(open);
   const count = lib.FPDFText_CountChars(text);
+  const fontNames = new Map<number, string>();
+  const tickAt = (index: number, code: number): string | undefined => {
+    const font = calls.FPDFTextObj_GetFont(
+      calls.FPDFText_GetTextObject(text, index),
+    );
+    const name = fontNames.get(font) ?? fontName(open, font);
+    fontNames.set(font, name);
+    return tickOf(name, code);
+  };
 
   const words: Word[] = [];
   let word: Word | undefined;
   for (let index = 0; index < count; index++) {
     const code = calls.FPDFText_GetUnicode(text, index);
     const character =
-      code === LINE_END_HYPHEN ? "-" : String.fromCodePoint(code);
+      code === LINE_END_HYPHEN
+        ? "-"
+        : (mayBeTick(code) && tickAt(index, code)) ||
+          String.fromCodePoint(code);
     if (character.trim() === "") {
       word = undefined;
       continue;

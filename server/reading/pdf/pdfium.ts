@@ -3,6 +3,8 @@ import { createRequire } from "node:module";
 import { createContext, Script } from "node:vm";
 import { init, type WrappedPdfiumModule } from "@embedpdf/pdfium";
 import type { FileInPieces } from "../../infra/workers/scratchFile";
+import { respellCommaLetters } from "./commaLetters";
+import { installFonts } from "./fonts";
 
 export type Pdfium = WrappedPdfiumModule & {
   pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array };
@@ -16,14 +18,26 @@ interface OpenDocument {
 }
 
 export interface OpenPage extends OpenDocument {
+  /** What draws form fields and visible signatures, and knows their values. */
+  form: number;
   index: number;
   page: number;
 }
 
-export interface Pdf {
+interface PdfFacts {
   /** 0 for a locked or damaged file. */
   pageCount: number;
   isLocked: boolean;
+  /** Only Adobe's reader can lay such a form out. Its pages are a notice that says so. */
+  isDynamicForm: boolean;
+}
+
+interface LoadedPdf extends OpenDocument {
+  facts: PdfFacts;
+  form?: number;
+}
+
+export interface Pdf extends PdfFacts {
   /** Null where the page does not exist, is damaged or passes a limit. */
   withPage<T>(page: number, use: (page: OpenPage) => T): Promise<T | null>;
 }
@@ -32,7 +46,8 @@ export interface Pdf {
 export const WITH_ANNOTATIONS = 0x01;
 
 const PASSWORD_ERROR = 4;
-const SCRATCH_BYTES = 64;
+const DYNAMIC_XFA = 2;
+export const SCRATCH_BYTES = 64;
 /** After this many pages have broken PDFium or passed a limit, the rest is not tried. */
 const MAX_FAULTS = 3;
 /** A step that had less of a processor than this was starved, not slow. */
@@ -96,12 +111,13 @@ function openInPieces(lib: Pdfium, file: FileInPieces): number {
 async function load(
   file: Uint8Array | FileInPieces,
   stepMs: number,
-): Promise<(OpenDocument & { pageCount: number; isLocked: boolean }) | null> {
+): Promise<LoadedPdf | null> {
   wasmBinary ??= readFile(
     createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"),
   ).then((file) => new Uint8Array(file).buffer);
   const lib = (await init({ wasmBinary: await wasmBinary })) as Pdfium;
   lib.PDFiumExt_Init();
+  installFonts(lib);
   const scratch = lib.pdfium.wasmExports.malloc(SCRATCH_BYTES);
 
   return runStep(() => {
@@ -109,8 +125,36 @@ async function load(
       "read" in file ? openInPieces(lib, file) : openInMemory(lib, file);
     const isLocked = !document && lib.FPDF_GetLastError() === PASSWORD_ERROR;
     const pageCount = lib.FPDF_GetPageCount(document);
-    return { lib, document, scratch, pageCount, isLocked };
+    const isDynamicForm = lib.FPDF_GetFormType(document) === DYNAMIC_XFA;
+    return {
+      lib,
+      document,
+      scratch,
+      facts: { pageCount, isLocked, isDynamicForm },
+    };
   }, stepMs);
+}
+
+function onPage<T>(
+  loaded: LoadedPdf,
+  index: number,
+  use: (page: OpenPage) => T,
+): T | null {
+  const { lib, document, scratch } = loaded;
+  loaded.form ??= lib.PDFiumExt_InitFormFillEnvironment(
+    document,
+    lib.PDFiumExt_OpenFormFillInfo(),
+  );
+  const { form } = loaded;
+  const page = lib.FPDF_LoadPage(document, index);
+  if (!page) return null;
+  const open = { lib, document, scratch, form, index, page };
+  respellCommaLetters(open);
+  lib.FORM_OnAfterLoadPage(page, form);
+  const value = use(open);
+  lib.FORM_OnBeforeClosePage(page, form);
+  lib.FPDF_ClosePage(page);
+  return value;
 }
 
 export async function openPdf(
@@ -118,28 +162,24 @@ export async function openPdf(
   stepMs: number,
 ): Promise<Pdf> {
   let open = await load(file, stepMs);
-  const pageCount = open?.pageCount ?? 0;
+  const facts = open?.facts ?? {
+    pageCount: 0,
+    isLocked: false,
+    isDynamicForm: false,
+  };
   let faults = 0;
 
   return {
-    pageCount,
-    isLocked: open?.isLocked ?? false,
+    ...facts,
     async withPage(number, use) {
       const exists =
-        Number.isInteger(number) && number >= 1 && number <= pageCount;
+        Number.isInteger(number) && number >= 1 && number <= facts.pageCount;
       if (!exists || faults >= MAX_FAULTS) return null;
       open ??= await load(file, stepMs);
       const loaded = open;
       const done =
         loaded &&
-        runStep(() => {
-          const index = number - 1;
-          const page = loaded.lib.FPDF_LoadPage(loaded.document, index);
-          if (!page) return { value: null };
-          const value = use({ ...loaded, index, page });
-          loaded.lib.FPDF_ClosePage(page);
-          return { value };
-        }, stepMs);
+        runStep(() => ({ value: onPage(loaded, number - 1, use) }), stepMs);
       if (done) return done.value;
       // An interrupted instance cannot be trusted again.
       open = null;

@@ -8,6 +8,7 @@ export const readPdf: Reader = async (file, stepMs) => {
   const pdf = await openPdf(file, stepMs);
   const { pageCount, withPage } = pdf;
   if (pageCount === 0) return unreadable(pdf.isLocked ? "locked" : "damaged");
+  if (pdf.isDynamicForm) return unreadable("dynamic_form", pageCount);
   return {
     pageCount,
     problem: isCutOff(file) ? "damaged" : null,

@@ -1,4 +1,6 @@
 import { foldText } from "@bidcheck/contract";
+import { inOneScript } from "./lookAlikes";
+import { evenOutBoxes, nameCopiedBoxes, UNREAD } from "./symbols";
 
 /** Text reduced to what a quote must get right. */
 export interface Comparable {
@@ -11,7 +13,7 @@ export interface Comparable {
 }
 
 // Letters that stand for an apostrophe are left out, like the apostrophe itself.
-const TOKEN = /(?:[^\P{L}\u02b0-\u02ff]|\p{N})+|[%‰§<>=+±≤≥÷☐☑☒\p{Sc}]/gu;
+const TOKEN = /(?:[^\P{L}\u02b0-\u02ff]|\p{N})+|[%‰§<>=+±≤≥÷☐☑☒\ufffd\p{Sc}]/gu;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2064\ufeff]/g;
 const DASH = /[\p{Pd}\u2212\u2043]/gu;
 const APOSTROPHE = /[‘’‚‛`´ʼ′]/g;
@@ -24,7 +26,7 @@ const ROMAN_NUMERAL = /^[ivx]+$/;
 export function foldCharacters(text: string): string {
   if (/^[!-_a-~]*$/.test(text)) return text.toLowerCase();
   // Folding alone would make 10² into 102 and ≠ into =.
-  const guarded = text
+  const guarded = inOneScript(evenOutBoxes(text))
     .replace(INVISIBLE, "")
     .replace(APOSTROPHE, "'")
     .replace(RAISED_AFTER_DIGIT, " ")
@@ -125,7 +127,8 @@ export function toComparable(text: string): Comparable {
 
 /** The keys of a quote's parts, which "…" separates. Empty if it has no letter or digit. */
 export function quoteParts(quote: string): string[] {
-  return foldCharacters(quote)
+  return foldCharacters(nameCopiedBoxes(quote))
+    .replaceAll(UNREAD, "")
     .replace(/\s+/g, " ")
     .split(/\.{3,}|(?:\. ){2,}\./)
     .map((part) => toComparable(part).key)

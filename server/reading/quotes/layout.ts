@@ -7,6 +7,7 @@ import {
   stretchesOf,
   type Word,
 } from "./page";
+import { isMark } from "./symbols";
 
 // In line heights.
 const MAX_WORD_GAP = 0.7;
@@ -27,6 +28,58 @@ export function linesOf(words: Word[]): Word[][] {
     else lines.push([word]);
   }
   return lines.map((line) => line.sort((a, b) => a.left - b.left));
+}
+
+/** Files draw tick boxes apart from their labels. This puts each beside the nearest word of its line. */
+export function withMarksInPlace(words: Word[]): Word[] {
+  if (!words.some(({ text }) => isMark(text))) return words;
+  const around = new Map<Word, Word[]>();
+  const placed = new Set<Word>();
+  for (const line of linesOf(words)) {
+    let previous: Word | undefined;
+    let marks: Word[] = [];
+    for (const word of line) {
+      if (isMark(word.text)) {
+        marks.push(word);
+        continue;
+      }
+      const labelsPrevious = (mark: Word): boolean =>
+        previous !== undefined &&
+        mark.left - previous.right < word.left - mark.right;
+      if (previous) around.get(previous)?.push(...marks.filter(labelsPrevious));
+      around.set(word, [
+        ...marks.filter((mark) => !labelsPrevious(mark)),
+        word,
+      ]);
+      previous = word;
+      marks = [];
+    }
+    if (!previous) continue;
+    around.get(previous)?.push(...marks);
+    for (const word of line) placed.add(word);
+  }
+  return words.flatMap(
+    (word) => around.get(word) ?? (placed.has(word) ? [] : word),
+  );
+}
+
+/** A mark holds on to both its neighbours, so that no reading down a column leaves it out. */
+function phrasesOf(words: Word[]): Block[] {
+  const phrases: Block[] = [];
+  for (const phrase of stretchesOf(words, MAX_WORD_GAP)) {
+    const last = phrases.at(-1);
+    const atTheGap = [last?.words.at(-1), phrase.words[0]];
+    if (
+      last &&
+      onOneLine(last, phrase) &&
+      atTheGap.some((word) => word && isMark(word.text))
+    ) {
+      Object.assign(last, enclose(last, phrase)).words.push(...phrase.words);
+    } else {
+      phrases.push(phrase);
+    }
+  }
+  return phrases;
 }
 
 function overlapAcross(a: Rect, b: Rect): boolean {
@@ -101,7 +154,7 @@ function earlierInColumns(a: Rect, b: Rect): boolean {
  */
 export function readingOrders(words: Word[]): Word[][] {
   const byLines = linesOf(words).flat();
-  const phrases = stretchesOf(byLines, MAX_WORD_GAP);
+  const phrases = phrasesOf(byLines);
   if (phrases.length > MAX_PHRASES) return [words, byLines];
   const blocks = blocksOf(phrases);
   return [

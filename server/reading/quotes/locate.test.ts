@@ -235,3 +235,35 @@ test("a passage is found on exactly the pages that hold its words in a row", asy
     { seed: 5, numRuns: 300 },
   );
 });
+
+test.each([
+  ["Pок испоруке, Hови Cад", "Рок испоруке, Нови Сад"],
+  ["Pок испоруке", "Pок испоруке"],
+  ["Рrеdmet nabavke", "Predmet nabavke"],
+  ["□ Da ⊠ Nu", "☐ Da ☒ Nu"],
+])("look-alikes are read as they look: %s", async (page, quote) => {
+  expect((await locate(page, quote)).outcome).toBe("found");
+});
+
+test("no reading order passes over a tick box or unread ink", async () => {
+  const list = "Subcontractare:\n☐     Da\n☒     Nu";
+  expect((await locate(list, "Subcontractare: ☐ Da ☒ Nu")).outcome).toBe(
+    "found",
+  );
+  expect((await locate(list, "☒ Da")).outcome).toBe("problem");
+  for (const quote of ["oferta este", "oferta \ufffd este"])
+    expect((await locate("oferta \ufffd este", quote)).outcome).toBe("problem");
+});
+
+test("each further place of a quote on its page has its boxes", async () => {
+  const pages = [
+    "30 de zile, 130 de zile\nsau 30 de\nzile; 30 de zile",
+    "30 de zile",
+  ];
+  const { boxes, otherPlaces } = await locate(pages, "30 de zile");
+  expect(
+    [boxes, ...otherPlaces].map((place) => place.map(({ y }) => y * 800)),
+  ).toEqual([[20], [32, 44], [44]]);
+  expect(await locate(pages, "130 de zile")).not.toHaveProperty("otherPlaces");
+  expect((await locate("da ".repeat(80), "da")).otherPlaces).toHaveLength(50);
+});

@@ -1,6 +1,6 @@
 import type { CitedQuote, QuoteLocation } from "../reader";
 import { quoteParts } from "./comparable";
-import { findQuote } from "./match";
+import { findQuote, type Match, type Reading } from "./match";
 import { indexOpenings } from "./openings";
 import { highlight } from "./page";
 import {
@@ -9,6 +9,7 @@ import {
   type Pages,
   type SearchablePage,
 } from "./pages";
+import { CROSSED_BOX, TICKED_BOX } from "./symbols";
 
 interface Search {
   page: number | null;
@@ -19,6 +20,22 @@ interface Search {
 
 const DAMAGED: QuoteLocation = { outcome: "unreadable", reason: "damaged" };
 const NOT_RECOGNISED: QuoteLocation = { ...DAMAGED, reason: "not_recognised" };
+
+const MAX_OTHER_PLACES = 50;
+
+function laterMatches(
+  reading: Reading,
+  parts: string[],
+  first: Match,
+): Match[] {
+  const matches: Match[] = [];
+  let match = findQuote(reading, parts, first.end);
+  while (match && matches.length < MAX_OTHER_PLACES) {
+    matches.push(match);
+    match = findQuote(reading, parts, match.end);
+  }
+  return matches;
+}
 
 /** Undefined when the page can be read and the quote is not on it. */
 async function lookOnPage(
@@ -33,11 +50,21 @@ async function lookOnPage(
     if (!match) continue;
     const runsOn = match.onNextPage.some((words) => words.length > 0);
     const next = runsOn ? await pages.text(number + 1) : null;
+    const otherPlaces = laterMatches(reading, parts, match).map(({ onPage }) =>
+      highlight(onPage, page.text),
+    );
     return {
       outcome: "found",
       boxes: highlight(match.onPage, page.text),
       nextPageBoxes: next ? highlight(match.onNextPage, next) : [],
+      ...(otherPlaces.length > 0 && { otherPlaces }),
     };
+  }
+  if (page.text.hasTickFields && parts.join().includes(TICKED_BOX)) {
+    const crossed = parts.map((part) =>
+      part.replaceAll(TICKED_BOX, CROSSED_BOX),
+    );
+    return lookOnPage(pages, number, page, crossed);
   }
   return page.text.hidesText ? NOT_RECOGNISED : undefined;
 }

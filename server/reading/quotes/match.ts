@@ -22,6 +22,8 @@ export interface Reading extends Comparable {
 export interface Match {
   onPage: Word[][];
   onNextPage: Word[][];
+  /** Where to go on looking for the next occurrence. */
+  end: number;
 }
 
 function gapBetween(word: Word, next: Word | undefined): string {
@@ -69,12 +71,13 @@ function findPart(
   return at;
 }
 
-/** The range of words of each part, or null. */
+/** The range of words of each part, and where the last one ends in the key. */
 function findParts(
   reading: Reading,
   parts: string[],
-): [number, number][] | null {
-  let end = 0;
+  from: number,
+): { ranges: [number, number][]; end: number } | null {
+  let end = from;
   for (const part of parts) {
     const at = findPart(reading, part, end, 1);
     if (at < 0) return null;
@@ -83,25 +86,32 @@ function findParts(
   const wordAt = (offset = 0): number =>
     reading.offsets.findLastIndex((start) => start <= offset);
   // Going back from the last part gives the tightest passage, not a first word's earliest use.
-  return parts
+  let start = end;
+  const ranges = parts
     .toReversed()
     .map((part): [number, number] => {
-      end = findPart(reading, part, end - part.length, -1);
-      const lastOffset = (reading.ends.get(end + part.length) ?? 1) - 1;
-      return [wordAt(reading.starts.get(end)), wordAt(lastOffset) + 1];
+      start = findPart(reading, part, start - part.length, -1);
+      const lastOffset = (reading.ends.get(start + part.length) ?? 1) - 1;
+      return [wordAt(reading.starts.get(start)), wordAt(lastOffset) + 1];
     })
     .reverse();
+  return { ranges, end };
 }
 
-/** The quote's first occurrence that starts on the reading's first page. */
-export function findQuote(reading: Reading, parts: string[]): Match | null {
+/** The quote's first occurrence after `after` that starts on the reading's first page. */
+export function findQuote(
+  reading: Reading,
+  parts: string[],
+  after = 0,
+): Match | null {
   const { words, firstPageWords, running } = reading;
-  const ranges = findParts(reading, parts) ?? [];
+  const { ranges = [], end = 0 } = findParts(reading, parts, after) ?? {};
   const onPage = ranges.map(([from, to]) =>
     words.slice(from, Math.min(to, firstPageWords)),
   );
   if (onPage.flat().every((word) => running?.has(word))) return null;
   return {
+    end,
     onPage,
     onNextPage: ranges.map(([from, to]) =>
       words.slice(Math.max(from, firstPageWords), to),

@@ -10,6 +10,8 @@ export interface Rect {
 
 export interface Word extends Rect {
   text: string;
+  /** Where it stands on a skewed picture. The word's own rectangle is then the straightened one. */
+  shown?: Rect;
 }
 
 /** Words that belong together: part of a line, a table cell or a paragraph. */
@@ -26,10 +28,14 @@ export interface PageText {
   turns: number;
   /** The page shows writing that `words` lacks, so a quote that is missing may still be right. */
   hidesText: boolean;
+  /** A ticked field is read as ☒, whichever mark it is drawn with. */
+  hasTickFields?: boolean;
 }
 
 /** In line heights. Justified text stays one box, and distant cells do not. */
 const MAX_HIGHLIGHTED_GAP = 2;
+/** In line heights. A slanting line gets a staircase of boxes, which leaves its neighbours clear. */
+const MAX_SLANTED_HEIGHT = 1.4;
 
 export function heightOf(rect: Rect): number {
   return rect.bottom - rect.top;
@@ -94,9 +100,23 @@ export function stretchesOf(words: Word[], lineHeights: number): Block[] {
   return stretches;
 }
 
+function rectsOf(stretch: Block): Rect[] {
+  const rects: Rect[] = [];
+  for (const { shown } of stretch.words) {
+    if (!shown) return [stretch];
+    const last = rects.at(-1);
+    const joined = last && enclose(last, shown);
+    if (joined && heightOf(joined) <= heightOf(shown) * MAX_SLANTED_HEIGHT)
+      rects.splice(-1, 1, joined);
+    else rects.push(shown);
+  }
+  return rects;
+}
+
 /** One box for each unbroken stretch of a line. */
 export function highlight(passages: Word[][], page: PageText): Box[] {
   return passages
     .flatMap((words) => stretchesOf(words, MAX_HIGHLIGHTED_GAP))
-    .map((stretch) => shownBox(stretch, page));
+    .flatMap(rectsOf)
+    .map((rect) => shownBox(rect, page));
 }
