@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
-import { DocumentPages } from "@/components/document-page/DocumentPages";
+import {
+  citationOf,
+  DocumentPages,
+} from "@/components/document-page/DocumentPages";
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
 import { NoFinding } from "@/components/finding/NoFinding";
 import type { ScreenProps } from "@/constants/routes";
@@ -25,7 +28,7 @@ export function DocumentPageScreen({
   }
   return (
     <DocumentPages
-      key={`${finding.number} ${finding.evidence.documentId} ${finding.page}`}
+      key={citationOf(finding)}
       checkId={checkId}
       finding={finding}
       evidence={finding.evidence}

@@ -3,40 +3,49 @@ import { Image } from "react-native";
 import { reportsApi } from "@/api/endpoints/reports";
 import { hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
+import type { Size } from "@/utils/viewport";
 import { cachedDetail, detailQuery } from "./checkQueries";
 import { queryClient } from "./queryClient";
 import { saveFile } from "./savedFiles";
 import { fileStore } from "./savedFiles/fileStore";
 import type { SavedFile, Source } from "./savedFiles/types";
 
-export interface PageImage {
+/** Its size is in pixels. */
+export interface PageImage extends Size {
   uri: string;
-  /** Width over height. */
-  ratio: number;
+}
+
+export interface PageAddress {
+  checkId: string;
+  documentId: string;
+  page: number;
+  /** The picture for small print, with about twice the pixels each way. */
+  large?: boolean;
 }
 
 function measure({ uri }: SavedFile): Promise<PageImage> {
   return new Promise((resolve, reject) =>
     Image.getSize(
       uri,
-      (width, height) => resolve({ uri, ratio: width / height }),
+      (width, height) => resolve({ uri, width, height }),
       reject,
     ),
   );
 }
 
-async function loadPage(
-  checkId: string,
-  documentId: string,
-  page: number,
-): Promise<PageImage> {
+async function loadPage({
+  checkId,
+  documentId,
+  page,
+  large,
+}: PageAddress): Promise<PageImage> {
   const source: Source = { checkId, kind: "document", id: documentId };
-  const name = `${page}.jpg`;
+  const name = `${page}${large ? "-large" : ""}.jpg`;
   const saved = await fileStore.find(source, name).catch(() => undefined);
   if (saved) return measure(saved);
 
   const [bytes] = await Promise.all([
-    reportsApi.page(documentId, page),
+    reportsApi.page(documentId, page, large),
     cachedDetail(checkId)?.report ??
       queryClient.fetchQuery(detailQuery(checkId)),
   ]).catch(async (error: unknown) => {
@@ -49,14 +58,11 @@ async function loadPage(
   return measure(await saveFile(source, name, new Uint8Array(bytes)));
 }
 
-export function pageQuery(
-  checkId: string,
-  documentId: string,
-  page: number,
-): FetchQueryOptions<PageImage> {
+export function pageQuery(address: PageAddress): FetchQueryOptions<PageImage> {
+  const { checkId, documentId, page, large = false } = address;
   return {
-    queryKey: reportKeys.page(checkId, documentId, page),
-    queryFn: () => loadPage(checkId, documentId, page),
+    queryKey: [...reportKeys.page(checkId, documentId, page), large],
+    queryFn: () => loadPage(address),
     staleTime: Number.POSITIVE_INFINITY,
     // The address is looked up anew for each visit, as the file may have been removed since.
     gcTime: 0,

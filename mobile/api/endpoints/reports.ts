@@ -41,9 +41,13 @@ export const reportsApi = {
       { method: "put", json: tick, timeout: SYNC_TIMEOUT_MS },
     ),
 
-  page: (documentId: string, page: number): Promise<ArrayBuffer> =>
+  page: (
+    documentId: string,
+    page: number,
+    large?: boolean,
+  ): Promise<ArrayBuffer> =>
     call(
-      `documents/${encodeURIComponent(documentId)}/pages/${page}`,
+      `documents/${encodeURIComponent(documentId)}/pages/${page}${large ? "?size=large" : ""}`,
       async (response) => {
         // Refuses what a Wi-Fi login page sends in the picture's place.
         await nothing(response);

@@ -1,5 +1,5 @@
 import type { Evidence } from "@bidcheck/contract";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import {
   ActivityIndicator,
   Pressable,
@@ -7,14 +7,14 @@ import {
 } from "react-native";
 import { hasCode } from "@/api/errors";
 import { Text } from "@/components/common/Text";
-import { PageSheet, placed } from "@/components/document-page/PageSheet";
+import { PageSheet } from "@/components/document-page/PageSheet";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
-import { usePageImage } from "@/hooks/queries/usePageImage";
-import { cropAround, surround } from "@/utils/highlight";
+import { usePageImage, useSharperImage } from "@/hooks/queries/usePageImage";
+import { pageSize, readableZoom, viewOn } from "@/utils/viewport";
 
 // Fixed, so that nothing jumps when the page arrives.
-const FRAME_RATIO = 3;
+const HEIGHT = 128;
 
 interface Props {
   checkId: string;
@@ -25,13 +25,20 @@ interface Props {
 
 export function QuotePreview({
   checkId,
-  evidence: { documentId, boxes },
+  evidence: { documentId, boxes, otherPlaces = [] },
   page,
   onOpen,
 }: Props): ReactElement {
   const text = strings.finding;
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const { image, error } = usePageImage(checkId, documentId, page);
-  const frame = { width: useWindowDimensions().width, ratio: FRAME_RATIO };
+  const layout = {
+    frame: { width, height: HEIGHT },
+    ratio: image ? image.width / image.height : 1,
+  };
+  const view = viewOn(boxes, readableZoom(boxes, layout), layout);
+  const size = pageSize(layout, view.zoom);
+  const sharper = useSharperImage({ checkId, documentId, page }, image, size);
   if (error) {
     return (
       <Text variant="small" tone="muted">
@@ -41,35 +48,44 @@ export function QuotePreview({
       </Text>
     );
   }
-  const quote = surround(boxes);
-  const crop = image && quote && cropAround(quote, image.ratio, frame);
   return (
-    // For a finger only: the button below does the same for keyboards and screen readers.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={onOpen}
-      className="justify-center overflow-hidden rounded-xl border border-hairline bg-canvas active:opacity-70"
-      style={{ aspectRatio: FRAME_RATIO }}
-    >
-      {image && crop ? (
-        <PageSheet
-          uri={image.uri}
-          boxes={boxes}
-          label={text.pagePicture(page, true)}
-          style={placed({
-            x: -crop.x / crop.width,
-            y: -crop.y / crop.height,
-            width: 1 / crop.width,
-            height: 1 / crop.height,
-          })}
-        />
-      ) : (
-        <ActivityIndicator
-          color={colors.muted}
-          aria-label={strings.common.loading}
-        />
+    <>
+      {/* For a finger only: the button below does the same for keyboards and screen readers. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onOpen}
+        onLayout={({ nativeEvent }) =>
+          setWidth(nativeEvent.layout.width || width)
+        }
+        className="justify-center overflow-hidden rounded-xl border border-hairline bg-canvas active:opacity-70"
+        style={{ height: HEIGHT }}
+      >
+        {image ? (
+          <PageSheet
+            image={image}
+            sharper={sharper}
+            size={size}
+            places={[boxes, ...otherPlaces]}
+            label={text.pagePicture(page, true)}
+            style={{
+              position: "absolute",
+              left: -view.x * size.width,
+              top: -view.y * size.height,
+            }}
+          />
+        ) : (
+          <ActivityIndicator
+            color={colors.muted}
+            aria-label={strings.common.loading}
+          />
+        )}
+      </Pressable>
+      {otherPlaces.length > 0 && (
+        <Text variant="small" tone="muted">
+          {text.placeCount(otherPlaces.length + 1)}
+        </Text>
       )}
-    </Pressable>
+    </>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
+import { Icon } from "@/components/common/Icon";
 import { IconButton } from "@/components/common/IconButton";
 import { PinnedText } from "@/components/common/PinnedText";
+import { colors } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 interface Props {
@@ -10,12 +12,34 @@ interface Props {
   total: number;
   labels: { previous: string; current: string; next: string };
   onMove: (place: number) => void;
+  /** Makes the current place a button. */
+  jump?: { hint: string; onPress: () => void };
+  /** Where Next leads from the last place. */
+  onward?: { label: string; spokenLabel: string; onPress: () => void };
 }
 
-export function Stepper({ place, total, labels, onMove }: Props): ReactElement {
+export function Stepper({
+  place,
+  total,
+  labels,
+  onMove,
+  jump,
+  onward,
+}: Props): ReactElement {
   useAnnouncement(labels.current);
+  const beyond = place >= total ? onward : undefined;
+  const stuck = place >= total && !beyond;
+  const current = (
+    <PinnedText
+      variant="smallStrong"
+      aria-live="polite"
+      className="text-center"
+    >
+      {labels.current}
+    </PinnedText>
+  );
   return (
-    <View className="grow flex-row items-center gap-1">
+    <View className="shrink grow flex-row items-center gap-1">
       <IconButton
         icon="chevron-left"
         variant="round"
@@ -23,20 +47,37 @@ export function Stepper({ place, total, labels, onMove }: Props): ReactElement {
         disabled={place <= 1}
         onPress={() => onMove(place - 1)}
       />
-      <PinnedText
-        variant="smallStrong"
-        aria-live="polite"
-        className="flex-1 text-center"
+      {jump ? (
+        <Pressable
+          role="button"
+          aria-label={`${labels.current}. ${jump.hint}`}
+          onPress={jump.onPress}
+          className="min-h-11 flex-1 justify-center rounded-full border border-hairline px-1 active:opacity-60"
+        >
+          {current}
+        </Pressable>
+      ) : (
+        <View className="flex-1">{current}</View>
+      )}
+      {/* One button for both, so that it keeps the keyboard's focus. */}
+      <Pressable
+        role="button"
+        aria-label={beyond?.spokenLabel ?? labels.next}
+        disabled={stuck}
+        onPress={beyond?.onPress ?? (() => onMove(place + 1))}
+        className="h-11 min-w-11 flex-row items-center justify-center rounded-full bg-ink/5 px-3 active:opacity-60"
       >
-        {labels.current}
-      </PinnedText>
-      <IconButton
-        icon="chevron-right"
-        variant="round"
-        label={labels.next}
-        disabled={place >= total}
-        onPress={() => onMove(place + 1)}
-      />
+        {beyond && (
+          <PinnedText variant="smallStrong" className="px-1">
+            {beyond.label}
+          </PinnedText>
+        )}
+        <Icon
+          name="chevron-right"
+          size={20}
+          color={stuck ? colors.outline : colors.ink}
+        />
+      </Pressable>
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import { counted } from "@/utils/counted";
+
 export const finding = {
   title: "Finding",
   missing: "This finding is not in the report",
@@ -9,11 +11,13 @@ export const finding = {
   position: (place: number, total: number): string => `${place} of ${total}`,
   previous: "Previous finding",
   next: "Next finding",
+  nextTab: (tab: string): string => `Next tab: ${tab}`,
   copy: "Copy as text",
   share: "Share as text",
   copied: "Finding copied",
+  copiedMany: (count: number): string => `${counted(count, "finding")} copied`,
   notCopied: "Couldn't copy. Select the text instead.",
-  notShared: "Couldn't open sharing. Copy the finding instead.",
+  notShared: "Couldn't open sharing. Copy the text instead.",
   found: (page: number): string => `Quote found on page ${page}`,
   foundAcross: (page: number): string => `It continues on page ${page + 1}.`,
   notVerified: "The quote could not be checked against this file.",
@@ -30,6 +34,17 @@ export const finding = {
   pageUndrawable: "This page cannot be shown",
   previousPage: "Previous page",
   nextPage: "Next page",
+  goToPage: "Go to a page",
+  pageNumber: "Page number",
+  pageRange: (total: number): string => `Enter a number from 1 to ${total}.`,
+  showPage: "Show the page",
+  turnPage: "Rotate the page",
+  fillWindow: "Show the page in the whole window",
+  placeCount: (count: number): string =>
+    `The quote stands ${count} times on this page.`,
+  placeOf: (place: number, total: number): string =>
+    `Place ${place} of ${total} on this page`,
+  nextPlace: "Next place",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",
   backToQuote: "Back to the quote",

@@ -45,9 +45,27 @@ export const report = {
   hideFixed: "Hide fixed",
   byDocument: "By document",
   noMatches: "No matches on this tab",
-  noMatchesHint: "Each tab below counts its own matches.",
+  noMatchesHint: "Each tab counts its own matches.",
   allHidden: "Everything here is marked fixed",
   showFixed: "Show fixed",
+  numbered: (number: number, title: string): string => `${number}. ${title}`,
+  reopened: (count: number): string =>
+    `${counted(count, "finding")} marked not fixed elsewhere`,
+  send: "Copy or share these findings",
+  sendDocument: (name: string): string =>
+    `Copy or share the findings in ${name}`,
+  sendTitle: "Send to a colleague",
+  sendHint:
+    "As plain text, with each finding's number, quote and recommendation. Only what the search and Hide fixed leave is sent.",
+  allTabs: "All tabs",
+  findingCount: (count: number): string => counted(count, "finding"),
+  copyScope: (scope: string): string => `Copy: ${scope}`,
+  shareScope: (scope: string): string => `Share: ${scope}`,
+  listPane: "Findings",
+  choose: "Choose a finding",
+  chooseHint: "It opens here, beside its page.",
+  noPageHint: "The finding holds all that the reviewer cited.",
+  keys: { move: "Move", tick: "Tick", search: "Search", space: "Space" },
   page: (page: number | null): string =>
     page === null ? "No page" : `Page ${page}`,
   tick: (title: string): string => `Fixed: ${title}`,

@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { hasCode } from "@/api/errors";
+import { EmptyState } from "@/components/common/EmptyState";
+import { ErrorState } from "@/components/common/ErrorState";
+import { Scroll } from "@/components/common/Screen";
+import { strings } from "@/constants/strings";
+import { useSharperImage } from "@/hooks/queries/usePageImage";
+import type { PageView } from "@/hooks/usePageView";
+import { pageSize } from "@/utils/viewport";
+import { PageSheet } from "./PageSheet";
+import { PageSkeleton } from "./PageSkeleton";
+import { ZoomSurface } from "./ZoomSurface";
+
+function NoPage({ view }: { view: PageView }): ReactElement {
+  const { error, retry } = view;
+  if (!error) return <PageSkeleton />;
+  return (
+    <Scroll>
+      {hasCode(error, "not_found") ? (
+        <EmptyState
+          icon="slash"
+          tone="neutral"
+          title={strings.finding.pageUndrawable}
+        />
+      ) : (
+        <ErrorState error={error} onRetry={retry} />
+      )}
+    </Scroll>
+  );
+}
+
+/** The page, filling whatever room it is given. */
+export function PageCanvas({ view }: { view: PageView }): ReactElement {
+  const { shown, page, turns, places } = view;
+  const sharper = useSharperImage(
+    { checkId: view.checkId, documentId: view.evidence.documentId, page },
+    shown?.image,
+    shown && pageSize(shown.layout, view.zoom),
+  );
+  return (
+    <View
+      testID="page-frame"
+      className="flex-1 overflow-hidden"
+      onLayout={({ nativeEvent }) => view.onFrame(nativeEvent.layout)}
+    >
+      {shown ? (
+        <ZoomSurface
+          key={`${page} ${turns} ${shown.layout.frame.width}`}
+          layout={shown.layout}
+          target={shown.target}
+          onMove={view.onMove}
+          onZoom={view.zoomBy}
+        >
+          {(size) => (
+            <PageSheet
+              image={shown.image}
+              sharper={sharper}
+              size={size}
+              turns={turns}
+              places={places}
+              place={view.place}
+              label={strings.finding.pagePicture(page, places.length > 0)}
+            />
+          )}
+        </ZoomSurface>
+      ) : (
+        <NoPage view={view} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { IconButton } from "@/components/common/IconButton";
+import { Notice } from "@/components/common/Notice";
+import { Stepper } from "@/components/finding/Stepper";
+import { strings } from "@/constants/strings";
+import type { PageView } from "@/hooks/usePageView";
+import { maxZoom } from "@/utils/viewport";
+import { GoToPageSheet } from "./GoToPageSheet";
+
+const ZOOM_STEP = 1.5;
+/** iOS reports a zoom back with a rounding error. */
+const NEARLY = 1.01;
+
+interface Props {
+  view: PageView;
+}
+
+/** Turning the page round, and the way back to the quote. */
+export function PageActions({
+  view,
+  variant,
+}: Props & { variant: "tile" | "bare" }): ReactElement {
+  const text = strings.finding;
+  return (
+    <View className={`flex-row ${variant === "tile" ? "gap-2" : ""}`}>
+      <IconButton
+        icon="rotate-cw"
+        variant={variant}
+        label={text.turnPage}
+        disabled={!view.shown}
+        onPress={view.turn}
+      />
+      {view.hasQuote && (
+        <IconButton
+          icon="crosshair"
+          variant={variant}
+          label={text.backToQuote}
+          onPress={() => view.toQuote()}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Says that the quote stands on this page more than once, and leads from place to place. */
+export function QuotePlaces({ view }: Props): ReactElement | null {
+  const text = strings.finding;
+  const { place, places } = view;
+  if (places.length < 2) return null;
+  return (
+    <Notice
+      icon="layers"
+      tone="waiting"
+      title={text.placeOf(place + 1, places.length)}
+      action={{
+        label: text.nextPlace,
+        onPress: () => view.toQuote((place + 1) % places.length),
+      }}
+    />
+  );
+}
+
+export function PageControls({ view }: Props): ReactElement {
+  const text = strings.finding;
+  const { page, shown, zoom } = view;
+  const { pageCount } = view.evidence;
+  const [asking, setAsking] = useState(false);
+  return (
+    <View className="flex-row items-center gap-1">
+      <Stepper
+        place={page}
+        total={pageCount}
+        labels={{
+          previous: text.previousPage,
+          current: text.pageOf(page, pageCount),
+          next: text.nextPage,
+        }}
+        onMove={view.goTo}
+        jump={
+          pageCount > 1
+            ? { hint: text.goToPage, onPress: () => setAsking(true) }
+            : undefined
+        }
+      />
+      <IconButton
+        icon="zoom-out"
+        variant="bare"
+        label={text.zoomOut}
+        disabled={!shown || zoom < NEARLY}
+        onPress={() => view.zoomBy(1 / ZOOM_STEP)}
+      />
+      <IconButton
+        icon="zoom-in"
+        variant="bare"
+        label={text.zoomIn}
+        disabled={!shown || zoom * NEARLY > maxZoom(shown.layout)}
+        onPress={() => view.zoomBy(ZOOM_STEP)}
+      />
+      <GoToPageSheet
+        visible={asking}
+        pageCount={pageCount}
+        onGo={view.goTo}
+        onClose={() => setAsking(false)}
+      />
+    </View>
+  );
+}
