@@ -9,11 +9,15 @@ export type Country = z.infer<typeof countrySchema>;
 export const reportSummarySchema = z.object({
   id: idSchema,
   publishedAt: instantSchema,
+  revision: z.int(),
+  revisedAt: instantSchema.nullable(),
+  /** Its PDF is the provider's own file, which follows neither ticks nor the deadline. */
+  providerPdf: z.boolean(),
   countRejection: z.int(),
   countToCheck: z.int(),
   countInOrder: z.int(),
   openRejection: z.int(),
-  /** Rises with every stored tick, so a client can tell which of two answers is newer. */
+  /** Rises with every stored tick and correction, so a client can tell which of two answers is newer. */
   tickVersion: z.int(),
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;

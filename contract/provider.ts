@@ -64,11 +64,39 @@ export const newFindingSchema = z.strictObject({
 });
 export type NewFinding = z.infer<typeof newFindingSchema>;
 
+function findingList<Finding extends z.ZodType>(
+  finding: Finding,
+): z.ZodArray<Finding> {
+  return z
+    .array(finding)
+    .max(MAX_FINDINGS, `A report holds at most ${MAX_FINDINGS} findings`);
+}
+
 export const newReportSchema = z.strictObject({
-  findings: z
-    .array(newFindingSchema)
-    .max(MAX_FINDINGS, `A report holds at most ${MAX_FINDINGS} findings`),
+  findings: findingList(newFindingSchema),
 });
+
+export const correctedFindingSchema = newFindingSchema.extend({
+  number: z
+    .int32()
+    .min(1, "Numbers count from 1")
+    .nullish()
+    .describe("Of the finding that it continues. Without one it is new"),
+  keepTick: z
+    .boolean()
+    .optional()
+    .describe("The change mends a typing mistake, so the tick stays"),
+});
+export type CorrectedFinding = z.infer<typeof correctedFindingSchema>;
+
+export const reportCorrectionSchema = z.strictObject({
+  revision: z.int32().describe("The revision that is being replaced"),
+  note: text(MAX_PASSAGE_LENGTH)
+    .nullish()
+    .transform((note) => note?.trim() || null),
+  findings: findingList(correctedFindingSchema),
+});
+export type ReportCorrection = z.infer<typeof reportCorrectionSchema>;
 
 export const unverifiedQuoteSchema = z.object({
   index: z.int(),
@@ -81,6 +109,7 @@ export const unverifiedQuoteSchema = z.object({
     "dynamic_form",
     "page_missing",
     "not_recognised",
+    "carried_over",
   ]),
 });
 export type UnverifiedQuote = z.infer<typeof unverifiedQuoteSchema>;
@@ -92,9 +121,39 @@ export const dryRunAnswerSchema = z.object({
   findings: z.int(),
   verified: z.int(),
   unverified,
+  draftPdf: z.string().optional().describe("In base64, with pdf=true"),
 });
+export type DryRunAnswer = z.infer<typeof dryRunAnswerSchema>;
 
 export const publishedReportSchema = reportSchema.extend({ unverified });
+
+const numbers = z.array(z.int());
+
+const correctionOutcomeSchema = z.object({
+  unverified,
+  changes: z
+    .object({
+      added: numbers,
+      changed: numbers,
+      ticksCleared: numbers,
+      withdrawn: numbers,
+    })
+    .describe("The findings' numbers"),
+  pdfDropped: z
+    .boolean()
+    .describe("The provider's own PDF gives way to the generated one"),
+});
+export type CorrectionOutcome = z.infer<typeof correctionOutcomeSchema>;
+export type FindingChanges = CorrectionOutcome["changes"];
+
+export const correctionDryRunSchema = dryRunAnswerSchema.extend(
+  correctionOutcomeSchema.shape,
+);
+export type CorrectionDryRun = z.infer<typeof correctionDryRunSchema>;
+
+export const correctionAnswerSchema = reportSchema.extend(
+  correctionOutcomeSchema.shape,
+);
 
 const providerFields = {
   /** Null once its owner has deleted their data and only the legal record remains. */

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { meSchema } from "./account";
-import { checkDetailSchema, checkSchema } from "./checks";
+import { checkDetailSchema, checkSchema, reportSummarySchema } from "./checks";
 import { idSchema, serviceSchema } from "./common";
 import {
   documentRequestSchema,
@@ -46,6 +46,7 @@ const receivedFindingSchema = findingSchema
   .extend({
     number: z.int().optional(),
     revision: z.int().default(1),
+    addedIn: z.int().default(1),
     tick: receivedTickSchema.nullable(),
   })
   .transform((finding) => ({
@@ -53,7 +54,15 @@ const receivedFindingSchema = findingSchema
     number: finding.number ?? finding.order + 1,
   }));
 
+const revisionFields = {
+  revision: z.int().default(1),
+  revisedAt: reportSchema.shape.revisedAt.default(null),
+};
+
 export const receivedReportSchema = reportSchema.extend({
+  ...revisionFields,
+  note: reportSchema.shape.note.default(null),
+  withdrawn: reportSchema.shape.withdrawn.default([]),
   findings: z.array(receivedFindingSchema),
 });
 
@@ -70,6 +79,9 @@ export const receivedRequestSchema = documentRequestSchema
   }));
 
 export const receivedCheckSchema = checkSchema.extend({
+  report: reportSummarySchema
+    .extend({ ...revisionFields, providerPdf: z.boolean().default(false) })
+    .nullable(),
   previousDeadline: checkSchema.shape.previousDeadline.default(null),
 });
 

@@ -57,6 +57,8 @@ export const findingSchema = z.object({
   number: z.int(),
   /** The report's revision that added or last changed it. */
   revision: z.int(),
+  /** The report's revision that added it. */
+  addedIn: z.int(),
   category: categorySchema,
   title: z.string(),
   documentName: z.string(),
@@ -69,10 +71,23 @@ export const findingSchema = z.object({
 });
 export type Finding = z.infer<typeof findingSchema>;
 
+export const withdrawnFindingSchema = findingSchema.pick({
+  number: true,
+  title: true,
+});
+export type WithdrawnFinding = z.infer<typeof withdrawnFindingSchema>;
+
 export const reportSchema = z.object({
   id: idSchema,
   checkId: idSchema,
   publishedAt: instantSchema,
+  /** From 1. Each correction adds one. */
+  revision: z.int(),
+  /** When it was last corrected, and what the reviewer said with that correction. */
+  revisedAt: instantSchema.nullable(),
+  note: z.string().nullable(),
+  /** Every finding that any correction left out. */
+  withdrawn: z.array(withdrawnFindingSchema),
   countRejection: z.int(),
   countToCheck: z.int(),
   countInOrder: z.int(),

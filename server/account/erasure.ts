@@ -57,6 +57,8 @@ export async function eraseChecks(
     .update(reports)
     .set({
       sealedFindings: null,
+      sealedCorrection: null,
+      sealedReceipt: null,
       pdfStorageKey: null,
       pdfCipherHeader: null,
       openRejection: reports.countRejection,

@@ -1,4 +1,9 @@
-import type { Check, CheckDetail, CheckStatus } from "@bidcheck/contract";
+import type {
+  Check,
+  CheckDetail,
+  CheckStatus,
+  ReportSummary,
+} from "@bidcheck/contract";
 import type { ProviderCheck } from "@bidcheck/contract/provider";
 import { and, asc, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { PgSelect } from "drizzle-orm/pg-core";
@@ -22,6 +27,9 @@ const PROVIDER_PAGE = 200;
 const SUMMARY = {
   id: reports.id,
   publishedAt: reports.publishedAt,
+  revision: reports.revision,
+  revisedAt: reports.revisedAt,
+  pdfStorageKey: reports.pdfStorageKey,
   countRejection: reports.countRejection,
   countToCheck: reports.countToCheck,
   countInOrder: reports.countInOrder,
@@ -50,13 +58,23 @@ function selectChecks({ db }: Context, where: SQL | undefined): Selection {
     .$dynamic();
 }
 
+function presentSummary({
+  pdfStorageKey,
+  ...report
+}: NonNullable<Listed["report"]>): ReportSummary {
+  return {
+    ...report,
+    publishedAt: report.publishedAt.toISOString(),
+    revisedAt: report.revisedAt?.toISOString() ?? null,
+    providerPdf: pdfStorageKey !== null,
+  };
+}
+
 function presentCheck({ check, report }: Listed): Check {
   return {
     ...presentTender(check),
     report:
-      report && check.status !== "refunded"
-        ? { ...report, publishedAt: report.publishedAt.toISOString() }
-        : null,
+      report && check.status !== "refunded" ? presentSummary(report) : null,
   };
 }
 

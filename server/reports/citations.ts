@@ -14,6 +14,10 @@ function comparable(name: string): string {
   return name.trim().normalize().toLowerCase();
 }
 
+export function isSameName(a: string, b: string): boolean {
+  return comparable(a) === comparable(b);
+}
+
 /** Which of a check's files a finding cites. Null where it cites none and needs none. */
 export function citationsAmong<File extends CitableFile>(
   files: File[],

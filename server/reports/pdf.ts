@@ -1,9 +1,5 @@
 import type { Readable } from "node:stream";
-import {
-  MAX_ATTACHMENT_BYTES,
-  PDF_TYPE,
-  type Report,
-} from "@bidcheck/contract";
+import { MAX_ATTACHMENT_BYTES, PDF_TYPE } from "@bidcheck/contract";
 import { and, eq } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import {
@@ -23,7 +19,7 @@ import { ApiError } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
 import { printReport } from "./print/printReport";
-import { readReport, refuseRefunded } from "./read";
+import { readReportOf, refuseRefunded } from "./read";
 import { reports } from "./tables";
 
 interface PdfRecord {
@@ -52,7 +48,7 @@ async function findPdfRecord(
   return record;
 }
 
-/** Generated afresh, so that it never shows a deadline that has since been corrected. */
+/** Generated afresh, so that it shows the ticks and the deadline of this moment. */
 export async function readReportPdf(
   context: Context,
   bidder: Bidder,
@@ -66,11 +62,14 @@ export async function readReportPdf(
     const file = { checkId: check.id, storageKey, cipherHeader };
     return { body: await openStoredFile(context, file, find), fileName };
   }
-  const { json } = await readReport(context, bidder.emailHash, reportId);
-  const { findings, publishedAt } = JSON.parse(String(json)) as Report;
-  const printed = { ...presentTender(check), report: { publishedAt } };
+  const madeAt = context.now().toISOString();
+  const report = {
+    ...(await readReportOf(context, check)),
+    madeAt,
+    isDraft: false,
+  };
   return {
-    body: await printReport(context.workers, printed, findings),
+    body: await printReport(context.workers, presentTender(check), report),
     fileName,
   };
 }

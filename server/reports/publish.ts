@@ -1,45 +1,40 @@
 import { randomUUID } from "node:crypto";
-import type { Category, Report } from "@bidcheck/contract";
+import type { Report } from "@bidcheck/contract";
 import type { NewFinding, UnverifiedQuote } from "@bidcheck/contract/provider";
-import { sql } from "drizzle-orm";
 import { findCheck, lockCheck } from "../checks/access";
+import type { CheckRow } from "../checks/tables";
 import type { Context } from "../infra/context";
 import { moveCheck, requireMove } from "../workflow/moves";
 import { gatherEvidence } from "./evidence";
+import { countsOf, writeFindingRows } from "./findingRows";
+import { revise } from "./revise";
+import { UNCORRECTED } from "./storedCorrection";
 import { type StoredFinding, sealFindings } from "./storedFindings";
-import { findings as findingsTable, reports } from "./tables";
+import { reports } from "./tables";
 
 /** Everything that publishing checks, with nothing written. */
 export async function checkFindings(
   context: Context,
   checkId: string,
   drafts: NewFinding[],
-): Promise<{ findings: StoredFinding[]; unverified: UnverifiedQuote[] }> {
-  requireMove(await findCheck(context.db, "provider", checkId), "report_ready");
+): Promise<{
+  check: CheckRow;
+  findings: StoredFinding[];
+  unverified: UnverifiedQuote[];
+}> {
+  const check = await findCheck(context.db, "provider", checkId);
+  requireMove(check, "report_ready");
   const { evidence, unverified } = await gatherEvidence(
     context,
     checkId,
     drafts,
   );
-  const findings = drafts.map(
-    (
-      { category, title, documentName, page, quote, recommendation },
-      order,
-    ) => ({
-      id: randomUUID(),
-      number: order + 1,
-      revision: 1,
-      category,
-      title,
-      documentName,
-      page,
-      quote,
-      recommendation,
-      order,
-      evidence: evidence[order] ?? null,
-    }),
+  const { findings } = revise(
+    { revision: 0, findings: [], withdrawn: [] },
+    drafts.map((draft) => ({ draft })),
+    evidence,
   );
-  return { findings, unverified };
+  return { check, findings, unverified };
 }
 
 export async function publishReport(
@@ -49,14 +44,10 @@ export async function publishReport(
 ): Promise<Report> {
   const id = randomUUID();
   const publishedAt = context.now();
-  const count = (wanted: Category): number =>
-    findings.filter(({ category }) => category === wanted).length;
   const head = {
     id,
     checkId,
-    countRejection: count("rejection_risk"),
-    countToCheck: count("to_check"),
-    countInOrder: count("in_order"),
+    ...countsOf(findings),
     tickVersion: publishedAt.getTime(),
   };
   const sealed = sealFindings(
@@ -78,13 +69,11 @@ export async function publishReport(
       openRejection: head.countRejection,
       ...sealed,
     });
-    await tx.execute(sql`
-      insert into ${findingsTable} (id, report_id, category)
-      select id, ${id}::uuid, category
-      from unnest(${sql.param(findings.map((finding) => finding.id))}::uuid[], ${sql.param(findings.map(({ category }) => category))}::text[]) finding (id, category)`);
+    await writeFindingRows(tx, id, findings);
   });
   return {
     ...head,
+    ...UNCORRECTED,
     publishedAt: publishedAt.toISOString(),
     findings: findings.map((finding) => ({ ...finding, tick: null })),
   };

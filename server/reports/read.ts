@@ -1,8 +1,17 @@
 import type { CheckStatus, Report, TickSource } from "@bidcheck/contract";
+import { eq } from "drizzle-orm";
+import { found } from "../checks/access";
+import type { CheckRow } from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Statement } from "../infra/database/database";
 import { ApiError, notFound } from "../infra/errors";
+import {
+  type Correction,
+  storedCorrection,
+  UNCORRECTED,
+} from "./storedCorrection";
 import { findingsWithTicks } from "./storedFindings";
+import { reports } from "./tables";
 
 export function refuseRefunded(status: CheckStatus): void {
   if (status === "refunded")
@@ -12,11 +21,13 @@ export function refuseRefunded(status: CheckStatus): void {
     );
 }
 
-interface ReportRow extends Omit<Report, "findings" | "publishedAt"> {
+interface ReportRow
+  extends Omit<Report, "findings" | "publishedAt" | keyof Correction> {
   publishedAt: Date;
   status: CheckStatus;
   /** Null when the caller already has this version. */
   sealedFindings: Uint8Array | null;
+  sealedCorrection: Uint8Array | null;
   findingsFormat: number;
   ticks:
     | [
@@ -36,6 +47,7 @@ const READ_REPORT: Statement = {
       count_to_check as "countToCheck", count_in_order as "countInOrder", tick_version::float8 as "tickVersion", status,
       findings_format as "findingsFormat",
       case when tick_version <> $3 then sealed_findings end as "sealedFindings",
+      case when tick_version <> $3 then sealed_correction end as "sealedCorrection",
       case when tick_version <> $3 then (
         select json_agg(json_build_array(finding_id, fixed, (extract(epoch from ticks.updated_at) * 1000)::bigint, source))
         from ticks where report_id = reports.id
@@ -57,10 +69,21 @@ export async function readReport(
     knownVersion,
   ]);
   if (!row) throw notFound();
-  const { status, sealedFindings, findingsFormat, ticks, ...head } = row;
-  refuseRefunded(status);
-  if (!sealedFindings) return { version: head.tickVersion, json: null };
+  refuseRefunded(row.status);
+  if (!row.sealedFindings) return { version: row.tickVersion, json: null };
 
+  const {
+    status: _,
+    sealedFindings,
+    sealedCorrection,
+    findingsFormat,
+    ticks,
+    ...head
+  } = row;
+  const key = await checkKeys.get(head.checkId);
+  const correction = sealedCorrection
+    ? storedCorrection.open(key, id, sealedCorrection)
+    : UNCORRECTED;
   const tickOf = new Map(
     ticks?.map(([findingId, fixed, updatedAt, source]) => [
       findingId,
@@ -68,14 +91,30 @@ export async function readReport(
     ]),
   );
   const findings = findingsWithTicks(
-    await checkKeys.get(head.checkId),
+    key,
     id,
     { findingsFormat, sealedFindings },
     tickOf,
   );
-  const opening = `${JSON.stringify(head).slice(0, -1)},"findings":[`;
+  const opening = `${JSON.stringify({ ...head, ...correction }).slice(0, -1)},"findings":[`;
   return {
     version: head.tickVersion,
     json: Buffer.concat([Buffer.from(opening), ...findings, Buffer.from("]}")]),
   };
+}
+
+/** A check's report as its bidder gets it. */
+export async function readReportOf(
+  context: Context,
+  { id: checkId, emailHash }: CheckRow,
+): Promise<Report> {
+  if (!emailHash) throw notFound();
+  const { id } = found(
+    await context.db
+      .select({ id: reports.id })
+      .from(reports)
+      .where(eq(reports.checkId, checkId)),
+  );
+  const { json } = await readReport(context, emailHash, id);
+  return JSON.parse(String(json));
 }

@@ -6,19 +6,36 @@ import {
   tickRequestSchema,
 } from "@bidcheck/contract";
 import {
+  correctionAnswerSchema,
+  correctionDryRunSchema,
   dryRunAnswerSchema,
   newReportSchema,
   publishedReportSchema,
+  reportCorrectionSchema,
 } from "@bidcheck/contract/provider";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
+import { findCheck } from "../checks/access";
 import { sendDownload } from "../documents/storedFile";
 import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
 import { fileAnswer, idParams, type Routes } from "../infra/http/routes";
+import { correctReport } from "./correct";
+import { tryCorrecting, tryPublishing } from "./dryRuns";
 import { readReportPdf, replaceReportPdf } from "./pdf";
 import { checkFindings, publishReport } from "./publish";
-import { readReport } from "./read";
+import { readReport, readReportOf } from "./read";
 import { putTick } from "./ticks";
+
+// Strict, so that a misspelt or forgotten dryRun does not publish.
+const dryRunQuery = z
+  .strictObject({
+    dryRun: z.stringbool().default(false),
+    pdf: z.stringbool().default(false),
+  })
+  .refine(({ dryRun, pdf }) => dryRun || !pdf, {
+    path: ["pdf"],
+    error: "Needs dryRun=true",
+  });
 
 function versionIn(ifNoneMatch = ""): number | undefined {
   const digits = /"(\d{1,15})"/.exec(ifNoneMatch)?.[1];
@@ -93,29 +110,58 @@ export const reportRoutes: Routes = {
         schema: {
           summary: "Check the quotes and publish the report",
           params: idParams,
-          // Strict, so that a misspelt dryRun does not publish.
-          querystring: z.strictObject({ dryRun: z.stringbool().optional() }),
+          querystring: dryRunQuery,
           body: newReportSchema,
           response: { 200: dryRunAnswerSchema, 201: publishedReportSchema },
         },
       },
-      async ({ params, query, body }, reply) => {
+      async ({ params, query: { dryRun, pdf }, body }, reply) => {
+        if (dryRun)
+          return tryPublishing(context, params.id, body.findings, pdf);
         const { findings, unverified } = await checkFindings(
           context,
           params.id,
           body.findings,
         );
-        if (query.dryRun) {
-          return {
-            findings: findings.length,
-            verified: findings.filter(({ evidence }) => evidence?.verified)
-              .length,
-            unverified,
-          };
-        }
         const report = await publishReport(context, params.id, findings);
         return reply.code(201).send({ ...report, unverified });
       },
+    );
+
+    router.get(
+      "/checks/:id/report",
+      {
+        schema: {
+          summary: "The current report, as its bidder gets it",
+          params: idParams,
+          response: { 200: reportSchema },
+        },
+      },
+      async ({ params }) =>
+        readReportOf(
+          context,
+          await findCheck(context.db, "provider", params.id),
+        ),
+    );
+
+    router.put(
+      "/checks/:id/report",
+      {
+        bodyLimit: MAX_REPORT_JSON_BYTES,
+        schema: {
+          summary: "Replace the report with its next revision",
+          params: idParams,
+          querystring: dryRunQuery,
+          body: reportCorrectionSchema,
+          response: {
+            200: z.union([correctionAnswerSchema, correctionDryRunSchema]),
+          },
+        },
+      },
+      ({ params, query: { dryRun, pdf }, body }) =>
+        dryRun
+          ? tryCorrecting(context, params.id, body, pdf)
+          : correctReport(context, params.id, body),
     );
 
     router.put(

@@ -18,6 +18,7 @@ type Upgrade = (earlier: StoredFinding) => StoredFinding;
 /** From format 1 on, each to the next. A new field of a finding is a new entry here. */
 const UPGRADES: Upgrade[] = [
   (earlier) => ({ ...earlier, number: earlier.order + 1, revision: 1 }),
+  (earlier) => ({ ...earlier, addedIn: 1 }),
 ];
 const FORMAT = UPGRADES.length + 1;
 

@@ -28,6 +28,11 @@ export const reports = pgTable("reports", {
   sealedFindings: bytes(),
   /** See storedFindings.ts. */
   findingsFormat: integer().notNull().default(1),
+  revision: integer().notNull().default(1),
+  revisedAt: instant(),
+  /** See storedCorrection.ts. Both are null before a correction, and on a record kept by law. */
+  sealedCorrection: bytes(),
+  sealedReceipt: bytes(),
   /** The provider's own PDF. Without one it is generated for each download. */
   pdfStorageKey: text(),
   pdfCipherHeader: bytes(),

@@ -6,6 +6,7 @@ import { checks } from "../checks/tables";
 import type { Context } from "../infra/context";
 import { invalidField } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
+import { nextTickVersion } from "./findingRows";
 import { refuseRefunded } from "./read";
 import { findings, reports, ticks } from "./tables";
 
@@ -31,9 +32,9 @@ export async function putTick(
   const updatedAt = min([sent.updatedAt, now()]);
 
   return database.transaction(async (tx) => {
-    const { finding, status } = found(
+    const { status } = found(
       await tx
-        .select({ finding: findings, status: checks.status })
+        .select({ status: checks.status })
         .from(findings)
         .innerJoin(reports, eq(reports.id, findings.reportId))
         .innerJoin(checks, eq(checks.id, reports.checkId))
@@ -41,10 +42,14 @@ export async function putTick(
         .for("update", { of: checks }),
     );
     refuseRefunded(status);
-    const [stored] = await tx
-      .select()
-      .from(ticks)
-      .where(eq(ticks.findingId, findingId));
+    // Read under the lock: a correction that held it may have replaced the finding or its category.
+    const { finding, stored } = found(
+      await tx
+        .select({ finding: findings, stored: ticks })
+        .from(findings)
+        .leftJoin(ticks, eq(ticks.findingId, findings.id))
+        .where(eq(findings.id, findingId)),
+    );
     if (stored && stored.updatedAt >= updatedAt) return answer(stored);
 
     const change = { fixed: sent.fixed, updatedAt, source: sent.source };
@@ -65,7 +70,7 @@ export async function putTick(
       .update(reports)
       .set({
         openRejection: sql`${reports.openRejection} - ${newlyFixed}`,
-        tickVersion: sql`greatest(${reports.tickVersion} + 1, ${now().getTime()})`,
+        tickVersion: nextTickVersion(now()),
       })
       .where(eq(reports.id, finding.reportId));
     return answer(winner);

@@ -97,6 +97,16 @@ export function clientFor(url, providerToken, lastCode) {
       });
     },
 
+    /** Corrects the report, at its first revision unless told. Findings are given as to `publish`. */
+    correct: (checkId, findings, fields = {}) =>
+      ok(
+        provider("PUT", `/provider/checks/${checkId}/report`, {
+          revision: 1,
+          findings: findings.map((one) => aFinding(one)),
+          ...fields,
+        }),
+      ),
+
     async signIn(email) {
       await ok(call("POST", "/auth/code", { email }));
       const tokens = await ok(

@@ -39,9 +39,14 @@ export async function fillAccount(server) {
         { "idempotency-key": "first" },
       ),
     );
-    const report = await server.publish(check.id, [
-      { documentName: secrets.fileName, quote: secrets.quote },
+    const quoted = { documentName: secrets.fileName, quote: secrets.quote };
+    await server.publish(check.id, [
+      quoted,
+      { ...quoted, title: secrets.quote },
     ]);
+    const report = await server.correct(check.id, [{ ...quoted, number: 1 }], {
+      note: secrets.note,
+    });
     await ok(
       server.provider(
         "PUT",

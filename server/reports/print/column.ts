@@ -1,3 +1,4 @@
+import { colors } from "@bidcheck/contract";
 import { FRAME } from "./look";
 import { type Document, drawLine, type TextStyle, wrap } from "./typesetting";
 
@@ -14,6 +15,10 @@ const MIN_START = 150;
 
 export function space(height: number): Row {
   return { height };
+}
+
+export function rule(document: Document, y: number): void {
+  document.rect(FRAME.left, y, FRAME.width, 0.5).fill(colors.hairline);
 }
 
 export function textRows(

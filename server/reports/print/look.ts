@@ -1,16 +1,10 @@
 import { CATEGORIES, type Category, colors } from "@bidcheck/contract";
 import { A4, type TextStyle } from "./typesetting";
 
-const MEANINGS: Record<Category, string> = {
-  rejection_risk: "These can get the bid rejected.",
-  to_check: "Look at these before you submit.",
-  in_order: "Checked, with nothing to correct.",
-};
-
 const TINT = 0.07;
 
 /** The colour laid thinly over white paper. */
-function tintOf(colour: string): string {
+export function tintOf(colour: string): string {
   return colour.replace(/\w\w/g, (channel) =>
     Math.round(255 - (255 - Number.parseInt(channel, 16)) * TINT).toString(16),
   );
@@ -18,14 +12,15 @@ function tintOf(colour: string): string {
 
 export function lookOf(category: Category): {
   name: string;
-  meaning: string;
   colour: string;
   tint: string;
 } {
   const { name, color } = CATEGORIES[category];
   const colour = colors[color];
-  return { name, meaning: MEANINGS[category], colour, tint: tintOf(colour) };
+  return { name, colour, tint: tintOf(colour) };
 }
+
+export const PADDING = 10;
 
 const MARGIN = 50;
 export const FRAME = {
@@ -52,8 +47,11 @@ export const STYLES = {
   count: style(BOLD, 22),
   section: style(BOLD, 14),
   title: style(BOLD, 11),
+  strong: style(BOLD, 10),
   body: style(REGULAR, 10),
   hint: style(REGULAR, 9, colors.muted),
+  warning: style(REGULAR, 9, colors.waiting),
+  mark: style(BOLD, 8),
   label: style(BOLD, 7.5, colors.muted),
   footer: style(REGULAR, 7.5, colors.muted),
 };

@@ -1,15 +1,15 @@
-import type { Finding } from "@bidcheck/contract";
+import type { Tender } from "../../checks/tender";
 import { jobsOf, type WorkerPool } from "../../infra/workers/pool";
-import type { PrintedCheck } from "./writeReport";
+import type { PrintedReport } from "./printed";
 
 const WRITER = new URL("writeReport.ts", import.meta.url);
 
 /** In a worker, since a long report takes seconds. */
 export function printReport(
   workers: WorkerPool,
-  check: PrintedCheck,
-  findings: Finding[],
+  tender: Tender,
+  report: PrintedReport,
 ): Promise<Uint8Array> {
   const run = jobsOf<typeof import("./writeReport")>(workers, WRITER);
-  return run("writeReport", check, findings);
+  return run("writeReport", tender, report);
 }

@@ -1,4 +1,4 @@
-import { DISCLAIMER } from "@bidcheck/contract";
+import { DISCLAIMER, QUOTE_NOT_CHECKED } from "@bidcheck/contract";
 import { afterAll, expect, test } from "vitest";
 import { readPageText } from "../../reading/pdf/pageText";
 import { openPdf } from "../../reading/pdf/pdfium";
@@ -15,9 +15,13 @@ const check = {
   tenderRef: "ЈН 12/2027",
   orderRef: "BC-1",
   submissionDeadline: "2027-07-15T10:00:00+02:00",
-  report: { publishedAt: "2027-01-05T23:30:00Z" },
 };
 const finding = (fields) => ({
+  number: 1,
+  revision: 1,
+  addedIn: 1,
+  tick: null,
+  evidence: null,
   category: "to_check",
   title: "Titlu",
   documentName: "Ofertă.pdf",
@@ -27,9 +31,15 @@ const finding = (fields) => ({
   ...fields,
 });
 
-async function readReport(findings) {
+async function readReport(findings, fields = {}) {
   const pdf = await openPdf(
-    await printReport(reading.workers, check, findings),
+    await printReport(reading.workers, check, {
+      publishedAt: "2027-01-05T23:30:00Z",
+      madeAt: "2027-01-07T09:05:00Z",
+      withdrawn: [],
+      findings,
+      ...fields,
+    }),
     60_000,
   );
   const pages = [];
@@ -46,7 +56,56 @@ test("the head keeps every letter, and gives times as the tender country's clock
   expect(text).toContain(check.authority);
   expect(text).toContain("Thursday 15 July 2027, 10:00 Belgrade time");
   expect(text).toContain("Wednesday 6 January 2027, 00:30 Belgrade time");
+  expect(text).toContain(
+    "This PDF was made Thursday 7 January 2027, 10:05 Belgrade time",
+  );
   expect(text).toContain("Rejection risks (0) None.");
+  expect(text).not.toMatch(/Corrected|Withdrawn|DRAFT/);
+});
+
+test("a finding has its number in the report, its tick, and the warning about its quote", async () => {
+  const [{ text }] = await readReport([
+    finding({
+      number: 18,
+      title: "Bifat",
+      tick: { fixed: true },
+      evidence: { verified: true },
+    }),
+    finding({
+      number: 4999,
+      title: "Debifat",
+      tick: { fixed: false },
+      evidence: { verified: false },
+    }),
+  ]);
+  expect(text).toContain("2 1 fixed To check");
+  expect(text).toContain(
+    "18. Bifat Fixed Ofertă.pdf · page 12 citat RECOMMENDATION",
+  );
+  expect(text).toContain(
+    `4999. Debifat Ofertă.pdf · page 12 citat ${QUOTE_NOT_CHECKED}`,
+  );
+});
+
+test("a corrected report says when, why, and what is changed, new or withdrawn", async () => {
+  const pages = await readReport(
+    [
+      finding({ title: "Schimbat", revision: 2 }),
+      finding({ number: 3, title: "Adăugat", revision: 2, addedIn: 2 }),
+    ],
+    {
+      revisedAt: "2027-01-06T12:00:00Z",
+      note: "Износ је исправљен.",
+      withdrawn: [{ number: 2, title: "Retras" }],
+    },
+  );
+  const text = pages.map((page) => page.text).join(" ");
+  expect(text).toContain(
+    "Corrected on Wednesday 6 January 2027, 13:00 Belgrade time Износ је исправљен.",
+  );
+  expect(text).toMatch(
+    /Withdrawn by the reviewer \(1\).* 2\. Retras.*1\. Schimbat Changed.*3\. Adăugat New/,
+  );
 });
 
 test("findings are grouped by category, with their text left plain", async () => {

@@ -1,0 +1,87 @@
+// Publishing and correcting with nothing written, and the PDF that either would lead to.
+import type {
+  CorrectionDryRun,
+  DryRunAnswer,
+  NewFinding,
+  ReportCorrection,
+} from "@bidcheck/contract/provider";
+import type { CheckRow } from "../checks/tables";
+import { presentTender } from "../checks/tender";
+import type { Context } from "../infra/context";
+import { checkCorrection } from "./correct";
+import type { PrintedReport } from "./print/printed";
+import { printReport } from "./print/printReport";
+import { checkFindings } from "./publish";
+import { UNCORRECTED } from "./storedCorrection";
+
+async function describeDraft(
+  { workers, now }: Context,
+  check: CheckRow,
+  draft: Omit<PrintedReport, "madeAt" | "isDraft">,
+  withPdf: boolean,
+): Promise<Omit<DryRunAnswer, "unverified">> {
+  const counts = {
+    findings: draft.findings.length,
+    verified: draft.findings.filter(({ evidence }) => evidence?.verified)
+      .length,
+  };
+  if (!withPdf) return counts;
+  const pdf = await printReport(workers, presentTender(check), {
+    ...draft,
+    madeAt: now().toISOString(),
+    isDraft: true,
+  });
+  return { ...counts, draftPdf: Buffer.from(pdf).toString("base64") };
+}
+
+export async function tryPublishing(
+  context: Context,
+  checkId: string,
+  drafts: NewFinding[],
+  withPdf: boolean,
+): Promise<DryRunAnswer> {
+  const { check, findings, unverified } = await checkFindings(
+    context,
+    checkId,
+    drafts,
+  );
+  const draft = {
+    ...UNCORRECTED,
+    publishedAt: null,
+    findings: findings.map((finding) => ({ ...finding, tick: null })),
+  };
+  return {
+    ...(await describeDraft(context, check, draft, withPdf)),
+    unverified,
+  };
+}
+
+export async function tryCorrecting(
+  context: Context,
+  checkId: string,
+  request: ReportCorrection,
+  withPdf: boolean,
+): Promise<CorrectionDryRun> {
+  const { check, current, next, outcome } = await checkCorrection(
+    context,
+    checkId,
+    request,
+  );
+  const ticks = new Map(current.findings.map(({ id, tick }) => [id, tick]));
+  const draft = next
+    ? {
+        ...next,
+        publishedAt: current.publishedAt,
+        revisedAt: context.now().toISOString(),
+        note: request.note,
+        findings: next.findings.map((finding) => ({
+          ...finding,
+          tick: ticks.get(finding.id) ?? null,
+        })),
+      }
+    : current;
+  return {
+    ...(await describeDraft(context, check, draft, withPdf)),
+    ...outcome,
+  };
+}

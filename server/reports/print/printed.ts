@@ -1,0 +1,15 @@
+import type { Category, Finding, Report } from "@bidcheck/contract";
+
+export interface PrintedReport
+  extends Pick<Report, "revisedAt" | "note" | "withdrawn" | "findings"> {
+  /** Null in the draft of a first report. */
+  publishedAt: string | null;
+  /** The ticks are those of this moment. */
+  madeAt: string;
+  isDraft: boolean;
+}
+
+export interface Group {
+  category: Category;
+  findings: Finding[];
+}

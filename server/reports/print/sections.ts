@@ -1,0 +1,188 @@
+// The body of the PDF: a section for each category, and one for what was withdrawn.
+import {
+  changeOf,
+  colors,
+  type Finding,
+  isQuoteUnchecked,
+  type WithdrawnFinding,
+} from "@bidcheck/contract";
+import { banded, beside, type Row, rule, space, textRows } from "./column";
+import { FRAME, lookOf, PADDING, STYLES, tintOf } from "./look";
+import type { Group } from "./printed";
+import { sentences } from "./sentences";
+import {
+  type Document,
+  drawLine,
+  type TextStyle,
+  widthOf,
+} from "./typesetting";
+
+/** Wide enough for four digits. */
+const NUMBER_WIDTH = 36;
+const MARK = { padding: 6, height: 14, gap: 4 };
+
+interface Mark {
+  text: string;
+  colour: string;
+}
+
+function headingRows(
+  document: Document,
+  heading: string,
+  hint: string,
+  colour: string,
+): Row[] {
+  return [
+    space(24),
+    ...beside(textRows(document, heading, { ...STYLES.section, colour }), () =>
+      document.outline.addItem(heading),
+    ),
+    ...textRows(document, hint, STYLES.hint),
+  ];
+}
+
+function marksOf(finding: Finding): Mark[] {
+  const change = changeOf(finding);
+  return [
+    ...(change
+      ? [{ text: sentences.changeMarks[change], colour: colors.progress }]
+      : []),
+    ...(finding.tick?.fixed
+      ? [{ text: sentences.fixed, colour: colors.done }]
+      : []),
+  ];
+}
+
+/** The number comes first also in the file, so that copied text and a screen reader have it there. */
+function titleRows(
+  document: Document,
+  { number, title }: WithdrawnFinding,
+  style: TextStyle,
+  numberColour: string,
+  marks: Mark[] = [],
+): Row[] {
+  const widthOfMark = ({ text }: Mark): number =>
+    widthOf(document, text, STYLES.mark) + 2 * MARK.padding;
+  const marksWidth = marks.reduce(
+    (sum, mark) => sum + MARK.gap + widthOfMark(mark),
+    0,
+  );
+  const lines = textRows(document, title, style, NUMBER_WIDTH, marksWidth);
+  const [first = space(0), ...rest] = beside(lines, (y) =>
+    drawLine(
+      document,
+      sentences.numbered(number),
+      { ...style, colour: numberColour },
+      FRAME.left,
+      y + 1,
+    ),
+  );
+  function draw(y: number): void {
+    first.draw?.(y);
+    let x = FRAME.left + FRAME.width - marksWidth + MARK.gap;
+    for (const mark of marks) {
+      const { text, colour } = mark;
+      document
+        .roundedRect(x, y, widthOfMark(mark), MARK.height, MARK.height / 2)
+        .fill(tintOf(colour));
+      drawLine(
+        document,
+        text,
+        { ...STYLES.mark, colour },
+        x + MARK.padding,
+        y + 2.5,
+      );
+      x += widthOfMark(mark) + MARK.gap;
+    }
+  }
+  return [{ height: first.height, draw }, ...rest];
+}
+
+function placeOf({ documentName, page }: Finding): string {
+  return page === null
+    ? sentences.withoutPage(documentName)
+    : sentences.onPage(documentName, page);
+}
+
+function findingRows(document: Document, finding: Finding): Row[] {
+  const { colour, tint } = lookOf(finding.category);
+  const inset = NUMBER_WIDTH + PADDING;
+  const quote =
+    finding.quote === null
+      ? textRows(document, sentences.noQuote, STYLES.hint, inset)
+      : textRows(document, finding.quote, STYLES.body, inset);
+  const warning = isQuoteUnchecked(finding)
+    ? [
+        space(4),
+        ...textRows(document, sentences.quoteNotChecked, STYLES.warning, inset),
+      ]
+    : [];
+  const recommendation = [
+    space(7),
+    ...textRows(
+      document,
+      sentences.recommendation,
+      { ...STYLES.label, colour },
+      inset,
+    ),
+    space(1),
+    ...textRows(document, finding.recommendation, STYLES.body, inset, PADDING),
+    space(7),
+  ];
+  return [
+    space(12),
+    { height: 12, draw: (y) => rule(document, y) },
+    ...titleRows(document, finding, STYLES.title, colour, marksOf(finding)),
+    ...textRows(document, placeOf(finding), STYLES.hint, NUMBER_WIDTH),
+    space(7),
+    ...banded(document, [...quote, ...warning], {
+      indent: NUMBER_WIDTH,
+      width: 2,
+      colour: colors.hairline,
+    }),
+    space(8),
+    ...banded(document, recommendation, {
+      indent: NUMBER_WIDTH,
+      width: FRAME.width - NUMBER_WIDTH,
+      colour: tint,
+    }),
+  ];
+}
+
+/** A heading goes with its first block, so that it never ends a page. */
+function section(heading: Row[], [first = [], ...rest]: Row[][]): Row[][] {
+  return [[...heading, ...first], ...rest];
+}
+
+export function groupBlocks(
+  document: Document,
+  { category, findings }: Group,
+): Row[][] {
+  const { name, colour } = lookOf(category);
+  const hint =
+    findings.length > 0 ? sentences.meanings[category] : sentences.none;
+  return section(
+    headingRows(
+      document,
+      sentences.section(name, findings.length),
+      hint,
+      colour,
+    ),
+    findings.map((finding) => findingRows(document, finding)),
+  );
+}
+
+export function withdrawnBlocks(
+  document: Document,
+  withdrawn: WithdrawnFinding[],
+): Row[][] {
+  if (withdrawn.length === 0) return [];
+  const heading = sentences.section(sentences.withdrawn, withdrawn.length);
+  return section(
+    headingRows(document, heading, sentences.withdrawnHint, colors.muted),
+    withdrawn.map((finding) => [
+      space(6),
+      ...titleRows(document, finding, STYLES.body, colors.muted),
+    ]),
+  );
+}
