@@ -71,28 +71,28 @@ function findPart(
   return at;
 }
 
-/** The range of words of each part, and where the last one ends in the key. */
-function findParts(
-  reading: Reading,
+/** Where each part starts and ends in the folded text, and where the last one ends in the key. */
+export function findRanges(
+  text: Comparable,
   parts: string[],
-  from: number,
+  from = 0,
 ): { ranges: [number, number][]; end: number } | null {
   let end = from;
   for (const part of parts) {
-    const at = findPart(reading, part, end, 1);
+    const at = findPart(text, part, end, 1);
     if (at < 0) return null;
     end = at + part.length;
   }
-  const wordAt = (offset = 0): number =>
-    reading.offsets.findLastIndex((start) => start <= offset);
   // Going back from the last part gives the tightest passage, not a first word's earliest use.
   let start = end;
   const ranges = parts
     .toReversed()
     .map((part): [number, number] => {
-      start = findPart(reading, part, start - part.length, -1);
-      const lastOffset = (reading.ends.get(start + part.length) ?? 1) - 1;
-      return [wordAt(reading.starts.get(start)), wordAt(lastOffset) + 1];
+      start = findPart(text, part, start - part.length, -1);
+      return [
+        text.starts.get(start) ?? 0,
+        text.ends.get(start + part.length) ?? 0,
+      ];
     })
     .reverse();
   return { ranges, end };
@@ -105,13 +105,19 @@ export function findQuote(
   after = 0,
 ): Match | null {
   const { words, firstPageWords, running } = reading;
-  const { ranges = [], end = 0 } = findParts(reading, parts, after) ?? {};
+  const found = findRanges(reading, parts, after);
+  if (!found) return null;
+  const wordAt = (offset: number): number =>
+    reading.offsets.findLastIndex((start) => start <= offset);
+  const ranges = found.ranges.map(
+    ([from, to]) => [wordAt(from), wordAt(to - 1) + 1] as const,
+  );
   const onPage = ranges.map(([from, to]) =>
     words.slice(from, Math.min(to, firstPageWords)),
   );
   if (onPage.flat().every((word) => running?.has(word))) return null;
   return {
-    end,
+    end: found.end,
     onPage,
     onNextPage: ranges.map(([from, to]) =>
       words.slice(Math.max(from, firstPageWords), to),
