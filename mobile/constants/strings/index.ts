@@ -1,5 +1,6 @@
 import { checks } from "./checks";
 import { common } from "./common";
+import { correction } from "./correction";
 import { deletion } from "./deletion";
 import { errors } from "./errors";
 import { finding } from "./finding";
@@ -15,6 +16,7 @@ import { upload } from "./upload";
 export const strings = {
   checks,
   common,
+  correction,
   deletion,
   errors,
   finding,

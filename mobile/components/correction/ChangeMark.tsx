@@ -1,0 +1,43 @@
+import { changeOf, type Finding } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/common/Banner";
+import { Chip } from "@/components/common/Chip";
+import { strings } from "@/constants/strings";
+
+const ICONS = { new: "plus", changed: "edit-2" } as const;
+
+interface Props {
+  finding: Finding;
+}
+
+/** "New" or "Changed" in a finding's row. */
+export function ChangeMark({ finding }: Props): ReactElement | null {
+  const change = changeOf(finding);
+  return (
+    change && (
+      <Chip
+        tone="progress"
+        icon={ICONS[change]}
+        label={strings.correction.marks[change]}
+      />
+    )
+  );
+}
+
+/** The same on the finding's own screen, where it may appear while the bidder reads. */
+export function ChangeBanner({ finding }: Props): ReactElement | null {
+  const { marks, newHint, changedHint } = strings.correction;
+  const change = changeOf(finding);
+  return (
+    change && (
+      <Banner
+        key={finding.revision}
+        announce
+        tone="progress"
+        icon={ICONS[change]}
+        title={marks[change]}
+        message={change === "new" ? newHint : changedHint}
+      />
+    )
+  );
+}

@@ -1,0 +1,62 @@
+import type { Report } from "@bidcheck/contract";
+import { memo, type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Icon } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { colors } from "@/constants/theme";
+import { CorrectionNote } from "./CorrectionNote";
+
+const SHOWN_AT_FIRST = 3;
+
+const WithdrawnList = memo(function WithdrawnList({
+  withdrawn,
+}: Pick<Report, "withdrawn">): ReactElement {
+  const text = strings.correction;
+  const [all, setAll] = useState(false);
+  return (
+    <Card flush className="gap-1.5 px-4 py-3">
+      <View className="flex-row gap-3">
+        <View className="pt-0.5">
+          <Icon name="slash" size={16} color={colors.muted} />
+        </View>
+        <View className="flex-1 gap-1">
+          <Text variant="smallStrong" level={2}>
+            {text.withdrawn}
+          </Text>
+          {(all ? withdrawn : withdrawn.slice(0, SHOWN_AT_FIRST)).map(
+            ({ number, title }) => (
+              <Text key={number} variant="small" tone="muted" numberOfLines={2}>
+                {strings.report.numbered(number, title)}
+              </Text>
+            ),
+          )}
+        </View>
+      </View>
+      {withdrawn.length > SHOWN_AT_FIRST && (
+        <Button
+          variant="quiet"
+          label={all ? text.readLess : text.allWithdrawn(withdrawn.length)}
+          onPress={() => setAll(!all)}
+        />
+      )}
+    </Card>
+  );
+});
+
+/** Above a corrected report's findings: the note, and what was withdrawn. */
+export function CorrectionSummary({
+  report: { revisedAt, note, withdrawn },
+}: {
+  report: Report;
+}): ReactElement | null {
+  if (!revisedAt) return null;
+  return (
+    <View className="gap-2.5">
+      <CorrectionNote revisedAt={revisedAt} note={note} />
+      {withdrawn.length > 0 && <WithdrawnList withdrawn={withdrawn} />}
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { CHANGE_MARKS } from "@bidcheck/contract";
+
+export const correction = {
+  marks: CHANGE_MARKS,
+  corrected: (when: string): string => `Corrected by the reviewer on ${when}`,
+  arrived: "The reviewer has corrected this report",
+  show: "Show",
+  readAll: "Read the whole note",
+  readLess: "Show less",
+  withdrawn: "Withdrawn by the reviewer",
+  withdrawnHint: "It no longer applies. Stop any work on it.",
+  allWithdrawn: (count: number): string => `Show all ${count}`,
+  changedHint: "The reviewer changed this finding after publishing the report.",
+  newHint: "The reviewer added this finding after publishing the report.",
+  ticksDropped: (count: number): string =>
+    count === 1
+      ? "Your tick was not kept, because the reviewer changed or withdrew that finding."
+      : `${count} of your ticks were not kept, because the reviewer changed or withdrew those findings.`,
+};
