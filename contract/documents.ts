@@ -14,24 +14,37 @@ export const ACCEPTED_TYPES: Readonly<Record<string, string>> = {
   png: "image/png",
 };
 
-const ADVICE: readonly [extensions: string[], advice: string][] = [
-  [["p7s", "p7m"], "Send the PDF inside the signed file."],
-  [["doc", "rtf", "odt"], "Save it as DOCX."],
-  [["xls", "ods", "csv"], "Save it as XLSX."],
-  [["zip", "rar", "7z"], "Unpack it and send the files inside."],
-  [["heic", "heif"], "Save the photo as JPG."],
+/** The `detail` of an `unsupported_type` or `file_too_large` answer to an upload. */
+export type FileRefusal =
+  | "signed_envelope"
+  | "other_document"
+  | "other_spreadsheet"
+  | "archive"
+  | "heic_photo"
+  | "other_type"
+  | "encrypted"
+  | "damaged"
+  | "unzipped_too_large"
+  | "too_many_pages";
+
+const REFUSED: readonly [extensions: string[], refusal: FileRefusal][] = [
+  [["p7s", "p7m"], "signed_envelope"],
+  [["doc", "rtf", "odt"], "other_document"],
+  [["xls", "ods", "csv"], "other_spreadsheet"],
+  [["zip", "rar", "7z"], "archive"],
+  [["heic", "heif"], "heic_photo"],
 ];
 
 export function extensionOf(fileName: string): string {
   return /\.([^.]+)$/.exec(fileName.trim())?.[1]?.toLowerCase() ?? "";
 }
 
-/** Why a file is refused and what to do about it, given what it seems to be, best guess first. */
-export function unsupportedTypeMessage(...extensions: string[]): string {
-  const advice = extensions
-    .map((extension) => ADVICE.find(([known]) => known.includes(extension)))
+/** Why a file is refused, given what it seems to be, best guess first. */
+export function refusalOfExtension(...extensions: string[]): FileRefusal {
+  const refusal = extensions
+    .map((extension) => REFUSED.find(([known]) => known.includes(extension)))
     .find(Boolean)?.[1];
-  return `Only PDF, DOCX, XLSX, JPG and PNG files are accepted. ${advice ?? "Save it as one of these."}`;
+  return refusal ?? "other_type";
 }
 
 export const documentRequestSchema = z.object({

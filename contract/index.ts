@@ -8,6 +8,7 @@ export * from "./deadline";
 export * from "./documents";
 export * from "./email";
 export * from "./errors";
+export * from "./excerpts";
 export * from "./findings";
 export * from "./fold";
 export * from "./limits";

@@ -5,9 +5,9 @@ import {
   checkStatusSchema,
   emailSchema,
   foldText,
+  refusalOfExtension,
   sortByDeadline,
   timeLeft,
-  unsupportedTypeMessage,
 } from "./index";
 
 const HOUR = 3_600_000;
@@ -139,9 +139,7 @@ describe("folding", () => {
   });
 });
 
-test("a refusal says what to do", () => {
-  expect(unsupportedTypeMessage("", "p7s")).toContain(
-    "Send the PDF inside the signed file",
-  );
-  expect(unsupportedTypeMessage("cfb", "doc")).toContain("Save it as DOCX");
+test("a refusal names the likeliest cause", () => {
+  expect(refusalOfExtension("", "p7s")).toBe("signed_envelope");
+  expect(refusalOfExtension("cfb", "doc")).toBe("other_document");
 });

@@ -32,6 +32,7 @@ import { MINUTE_MS } from "./infra/time";
 import { VERSION } from "./infra/version";
 import { notificationRoutes } from "./notifications/routes";
 import { orderRoutes } from "./orders/routes";
+import { excerptRoutes } from "./reports/excerpts";
 import { reportRoutes } from "./reports/routes";
 
 const serviceRoutes: Routes = {
@@ -76,6 +77,7 @@ const FEATURES = [
   orderRoutes,
   documentRoutes,
   reportRoutes,
+  excerptRoutes,
   notificationRoutes,
 ];
 

@@ -102,6 +102,11 @@ export function describeError(error: unknown): string {
   if (error.code === "rate_limited" && retryAfterSeconds !== undefined) {
     return errors.rateLimited(retryAfterSeconds);
   }
+  if (error.code === "unsupported_type" || error.code === "file_too_large") {
+    const causes: Partial<Record<string, string>> = errors.fileRefusals;
+    const sentence = causes[error.details.detail ?? ""];
+    if (sentence) return sentence;
+  }
   const sentences: Partial<Record<FailureCode, string>> = errors.codes;
   return sentences[error.code] ?? errors.other;
 }

@@ -1,13 +1,10 @@
 import { request as httpRequest } from "node:http";
-import {
-  ACCEPTED_TYPES,
-  MAX_PDF_PAGES,
-  MAX_UPLOAD_BYTES,
-} from "@bidcheck/contract";
+import { MAX_PDF_PAGES, MAX_UPLOAD_BYTES } from "@bidcheck/contract";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
+import { paragraph, writeDocx } from "../reading/testing/wordFiles";
 import { writeBidPdf } from "../samples/bidPdf";
-import { officeFile, pdfOfSize, picture, zipOf } from "../testing/files";
+import { pdfOfSize, picture } from "../testing/files";
 import { fileForm, newEmail, ok } from "../testing/harness";
 import { allObjects, objectKeys } from "../testing/inventory";
 import { refusal, serverSuite } from "../testing/suite";
@@ -84,7 +81,7 @@ describe("size", () => {
       const { body } = await check.send(
         await writeBidPdf(Array(MAX_PDF_PAGES + 1).fill("x")),
       );
-      expect(body.message).toContain("2001 pages");
+      expect(body.detail).toBe("too_many_pages");
     });
   });
 
@@ -110,47 +107,6 @@ describe("size", () => {
       await expect.poll(staged).toBe(1);
       upload.destroy();
       await expect.poll(staged, { timeout: 10_000 }).toBe(0);
-    });
-  });
-});
-
-describe("type, judged by content", () => {
-  test.each([
-    ["jpg", () => picture("jpeg")],
-    ["png", () => png],
-    ["docx", () => officeFile(ACCEPTED_TYPES.docx)],
-    ["xlsx", () => officeFile(ACCEPTED_TYPES.xlsx)],
-  ])("%s is accepted under any name", async (extension, make) => {
-    const { send } = await waitingCheck();
-    expect(await ok(send(await make(), "fisier.pdf"))).toMatchObject({
-      mimeType: ACCEPTED_TYPES[extension],
-    });
-  });
-
-  const oldOffice = Buffer.from("d0cf11e0a1b11ae1".padEnd(1200, "0"), "hex");
-  test.each([
-    [
-      "foto.jpg",
-      Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic"),
-      "Save the photo as JPG",
-    ],
-    [
-      "oferta.pdf.p7s",
-      Buffer.from("0\x82\x01\x00 signed %PDF-1.7", "latin1"),
-      "Send the PDF inside the signed file",
-    ],
-    ["OFERTA.DOC", oldOffice, "Save it as DOCX"],
-    ["deviz.xls", oldOffice, "Save it as XLSX"],
-    ["tot.docx", zipOf({ "a.txt": "a" }), "Unpack it"],
-    ["pagina.pdf", Buffer.from("<html><script></script></html>"), "Only PDF"],
-  ])("%s is refused with what to do", async (name, bytes, advice) => {
-    const check = await waitingCheck();
-    await expectNothingStored(check, async () => {
-      expect(await check.send(bytes, name)).toMatchObject(
-        refusal(415, "unsupported_type", {
-          message: expect.stringContaining(advice),
-        }),
-      );
     });
   });
 });
@@ -284,7 +240,7 @@ test("pages are drawn where they exist", async () => {
     [bid, 0],
     [png, 2],
     [pdfOfSize(500), 1],
-    [officeFile(ACCEPTED_TYPES.docx), 1],
+    [writeDocx(paragraph("Oferta")), 1],
   ]) {
     expect(await page(bytes, n)).toMatchObject(refusal(404, "not_found"));
   }

@@ -1,84 +1,19 @@
 import { randomUUID } from "node:crypto";
 import { pipeline, type Readable } from "node:stream";
-import {
-  ACCEPTED_TYPES,
-  extensionOf,
-  type FileProblem,
-  MAX_PDF_PAGES,
-  PDF_TYPE,
-  unsupportedTypeMessage,
-} from "@bidcheck/contract";
 import type { FastifyRequest } from "fastify";
-import { fileTypeFromStream } from "file-type";
-import pLimit from "p-limit";
 import type { Context } from "../infra/context";
 import { createEncryptor } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
-import { ApiError, unavailable } from "../infra/errors";
 import { withNewObject } from "../infra/objects/removals";
-import { readingIn } from "../reading/reading";
-import { openStoredFile, type StoredFile } from "./storedFile";
+import { type JudgedFile, judgeFile } from "./judgeFile";
+import type { StoredFile } from "./storedFile";
 import {
   readUploadForm,
   refuseDeclaredOversize,
   type UploadForm,
 } from "./uploadForm";
 
-export interface ReceivedFile extends StoredFile, UploadForm {
-  mimeType: string;
-  pageCount: number;
-  problem: FileProblem | null;
-}
-
-/** By content. A DOCX or XLSX may show what it is only at its end, so the stored file is read back. */
-async function judgeType(
-  context: Context,
-  file: StoredFile,
-  fileName: string,
-): Promise<string> {
-  const stream = await openStoredFile(context, file);
-  try {
-    const detected = await fileTypeFromStream(stream).catch(() => undefined);
-    if (stream.errored) throw unavailable(stream.errored);
-    const accepted = ACCEPTED_TYPES[detected?.ext ?? ""];
-    if (accepted) return accepted;
-    throw new ApiError(
-      "unsupported_type",
-      unsupportedTypeMessage(detected?.ext ?? "", extensionOf(fileName)),
-    );
-  } finally {
-    stream.destroy();
-  }
-}
-
-// One at a time, so that a rush of uploads starts one PDF worker and leaves the others to readers.
-const countingTurn = pLimit(1);
-
-async function inspectFile(
-  context: Context,
-  file: Omit<ReceivedFile, "pageCount" | "problem">,
-): Promise<Pick<ReceivedFile, "pageCount" | "problem">> {
-  if (file.mimeType !== PDF_TYPE)
-    return {
-      pageCount: file.mimeType.startsWith("image/") ? 1 : 0,
-      problem: null,
-    };
-  const { pageCount, problem } = await countingTurn(async () =>
-    readingIn(context.workers)
-      .inspect(await openStoredFile(context, file), file.mimeType)
-      .catch((error: unknown) => {
-        throw error instanceof ApiError ? error : unavailable(error);
-      }),
-  );
-  if (pageCount > MAX_PDF_PAGES) {
-    throw new ApiError(
-      "file_too_large",
-      `The PDF has ${pageCount} pages and the limit is ${MAX_PDF_PAGES}. Split it.`,
-    );
-  }
-  // A dynamic form cannot be drawn here, but the reviewer's reader opens it.
-  return { pageCount, problem: problem === "dynamic_form" ? null : problem };
-}
+export type ReceivedFile = StoredFile & UploadForm & JudgedFile;
 
 /**
  * The one way in for a file: streamed, encrypted and judged, then recorded by `commit`.
@@ -110,11 +45,10 @@ export async function receiveFile<T>(
   return withNewObject(context, storageKey, async (keep) => {
     const form = await readUploadForm(request, maxBytes, store);
     const stored = { ...form, checkId, storageKey, cipherHeader: header() };
-    const typed = {
+    const file = {
       ...stored,
-      mimeType: await judgeType(context, stored, form.fileName),
+      ...(await judgeFile(context, stored, form.fileName)),
     };
-    const file = { ...typed, ...(await inspectFile(context, typed)) };
     return context.database.transaction((tx) =>
       commit(tx, file, () => keep(tx)),
     );

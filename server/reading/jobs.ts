@@ -1,9 +1,11 @@
 // What the worker processes run. The server calls it through reading.ts.
+import type { Excerpt } from "@bidcheck/contract";
 import {
   readScratchFile,
   type ScratchFile,
 } from "../infra/workers/scratchFile";
 import { readerFor } from "./formats";
+import type { Container, ContainerFormat } from "./office/identify";
 import type {
   CitedQuote,
   DocumentFile,
@@ -12,6 +14,14 @@ import type {
   LocatedQuotes,
   PictureSize,
 } from "./reader";
+
+export async function identify(
+  file: ScratchFile,
+  format: ContainerFormat,
+): Promise<Container> {
+  const { identifyContainer } = await import("./office/identify");
+  return readScratchFile(file, (pieces) => identifyContainer(pieces, format));
+}
 
 export async function inspect(
   file: ScratchFile,
@@ -35,6 +45,15 @@ export async function locateQuotes(
     pageCount: document.pageCount,
     locations: await document.locateQuotes(quotes),
   };
+}
+
+export async function makeExcerpts(
+  { bytes, mimeType }: DocumentFile,
+  quotes: string[],
+  stepMs: number,
+): Promise<(Excerpt | null)[]> {
+  const document = await (await readerFor(mimeType))(bytes, stepMs);
+  return (await document.makeExcerpts?.(quotes)) ?? [];
 }
 
 export async function drawPage(

@@ -1,4 +1,4 @@
-import type { Box } from "@bidcheck/contract";
+import type { Box, Excerpt } from "@bidcheck/contract";
 import type { FileInPieces } from "../infra/workers/scratchFile";
 
 export interface DocumentFile {
@@ -30,6 +30,8 @@ export type QuoteLocation =
       boxes: Box[];
       nextPageBoxes: Box[];
       otherPlaces?: Box[][];
+      sheet?: string;
+      cell?: string;
     }
   | {
       outcome: "unreadable";
@@ -51,6 +53,8 @@ export interface OpenDocument extends FileFacts {
   drawPage(page: number, size: PictureSize): Promise<DocumentFile | null>;
   /** One location for each quote, in the same order. */
   locateQuotes(quotes: CitedQuote[]): Promise<QuoteLocation[]>;
+  /** In a format without pages. Null for a quote that is not found. */
+  makeExcerpts?(quotes: string[]): Promise<(Excerpt | null)[]>;
 }
 
 /** Each format has one. It runs in a worker, and gets `stepMs` for opening and for each page. */

@@ -1,6 +1,8 @@
 import type { Readable } from "node:stream";
+import type { Excerpt } from "@bidcheck/contract";
 import { jobsOf, type WorkerPool } from "../infra/workers/pool";
 import { withScratchFile } from "../infra/workers/scratchFile";
+import type { Container, ContainerFormat } from "./office/identify";
 import type {
   CitedQuote,
   DocumentFile,
@@ -14,6 +16,11 @@ import type {
 export interface Reading {
   /** The file is never held whole in the server's memory. */
   inspect(content: Readable, mimeType: string): Promise<FileFacts>;
+  identify(content: Readable, format: ContainerFormat): Promise<Container>;
+  makeExcerpts(
+    file: DocumentFile,
+    quotes: string[],
+  ): Promise<(Excerpt | null)[]>;
   drawPage(
     file: DocumentFile,
     page: number,
@@ -35,6 +42,9 @@ export function readingIn(workers: WorkerPool): Reading {
       withScratchFile(content, (file) =>
         run("inspect", file, mimeType, stepMs),
       ),
+    identify: (content, format) =>
+      withScratchFile(content, (file) => run("identify", file, format)),
+    makeExcerpts: (file, quotes) => run("makeExcerpts", file, quotes, stepMs),
     drawPage: (file, page, size = "normal") =>
       run("drawPage", file, page, size, stepMs),
     locateQuotes: (file, quotes) => run("locateQuotes", file, quotes, stepMs),

@@ -2,12 +2,13 @@ import {
   MAX_FILES_PER_REQUEST,
   MAX_UPLOAD_BYTES,
   RETENTION_DAYS,
-  unsupportedTypeMessage,
 } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
 import { common, HOW_TO_UPDATE } from "./common";
+import { fileRefusals } from "./fileRefusals";
 
 export const errors = {
+  fileRefusals,
   other: "Something went wrong on our side. Try again.",
   codes: {
     unreachable:
@@ -23,7 +24,7 @@ export const errors = {
     refunded: "This order was refunded, so its report was withdrawn.",
     empty_file: "This file is empty.",
     file_too_large: `This file is larger than ${MAX_UPLOAD_BYTES / 1024 / 1024} MB.`,
-    unsupported_type: unsupportedTypeMessage(),
+    unsupported_type: fileRefusals.other_type,
     too_many_files: `A request takes at most ${MAX_FILES_PER_REQUEST} files.`,
     not_waiting: "This check is no longer waiting for documents.",
     too_late: "This did not reach the server in time. Try again.",

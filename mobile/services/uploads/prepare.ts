@@ -2,7 +2,7 @@ import {
   ACCEPTED_TYPES,
   extensionOf,
   MAX_UPLOAD_BYTES,
-  unsupportedTypeMessage,
+  refusalOfExtension,
 } from "@bidcheck/contract";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { strings } from "@/constants/strings";
@@ -48,7 +48,9 @@ async function measure({ uri, name }: Picked): Promise<number> {
   // A name without an extension is left to the server, which judges by content.
   const extension = extensionOf(name);
   if (/^[a-z\d]+$/.test(extension) && !ACCEPTED_TYPES[extension]) {
-    throw new Refusal(unsupportedTypeMessage(extension));
+    throw new Refusal(
+      strings.errors.fileRefusals[refusalOfExtension(extension)],
+    );
   }
   const size = await pickedFiles.sizeOf(uri);
   if (size === 0) throw new Refusal(strings.errors.codes.empty_file);

@@ -1,12 +1,19 @@
 // Symbol fonts put pictures in the slots of letters: þ in Wingdings is a ticked box.
+import {
+  CROSSED_BOX,
+  EMPTY_BOX,
+  nameCopiedBoxes,
+  tickOf,
+} from "../quotes/symbols";
 
 function table(slots: string, signs: string): Map<string, string> {
   return new Map([...slots].map((slot, at) => [slot, signs[at] ?? ""]));
 }
 
+/** What each has besides the tick boxes of `tickOf`. */
 const FONTS = new Map([
-  ["wingdings", table("opqr¨xýþûü", "☐☐☐☐☐☒☒☑✗✓")],
-  ["wingdings 2", table("£*0QRSTOP", "☐☐☐☒☑☒☒✗✓")],
+  ["wingdings", table("ûü", "✗✓")],
+  ["wingdings 2", table("OP", "✗✓")],
   ["wingdings 3", table("", "")],
   ["webdings", table("cgar", "☐☒✓✗")],
   ["symbol", table("£³´¸¹·¾abdglmpDFfW", "≤≥×÷≠•—αβδγλμπΔΦφΩ")],
@@ -16,17 +23,22 @@ const FONTS = new Map([
 export function shownIn(font: string | undefined, text: string): string {
   const name = font?.toLowerCase() ?? "";
   const signs = FONTS.get(name);
-  if (!signs) return text;
+  // Converters keep Wingdings' codes and change the font.
+  if (!signs) return nameCopiedBoxes(text);
   return text.replace(/[!-\u00ff\uf020-\uf0ff]/g, (stored) => {
     const slot = String.fromCharCode(stored.charCodeAt(0) & 0xff);
     // Symbol has digits and punctuation in their usual places.
     const isItself = name === "symbol" || slot === " ";
-    return signs.get(slot) ?? (isItself ? slot : "•");
+    return (
+      tickOf(name, slot.charCodeAt(0)) ??
+      signs.get(slot) ??
+      (isItself ? slot : "•")
+    );
   });
 }
 
 export function tickBox(ticked: boolean): string {
-  return ticked ? "☒" : "☐";
+  return ticked ? CROSSED_BOX : EMPTY_BOX;
 }
 
 /** Raised digits get characters of their own, so that 10² is never read as 102. */

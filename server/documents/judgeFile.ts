@@ -1,0 +1,132 @@
+// What a file is, by its content alone. Its name only helps to word a refusal.
+import type { Readable } from "node:stream";
+import {
+  ACCEPTED_TYPES,
+  extensionOf,
+  type FileProblem,
+  type FileRefusal,
+  MAX_PDF_PAGES,
+  PDF_TYPE,
+  refusalOfExtension,
+} from "@bidcheck/contract";
+import { fileTypeFromBuffer } from "file-type";
+import pLimit from "p-limit";
+import type { Context } from "../infra/context";
+import { ApiError, unavailable } from "../infra/errors";
+import type { Container } from "../reading/office/identify";
+import { type Reading, readingIn } from "../reading/reading";
+import { refuseFile } from "./refusals";
+import { openStoredFile, type StoredFile } from "./storedFile";
+
+export interface JudgedFile {
+  mimeType: string;
+  pageCount: number;
+  problem: FileProblem | null;
+}
+
+/** Viewers look this far for a PDF's header. */
+const PDF_HEADER_WITHIN = 1_024;
+const HEAD_BYTES = 4_100;
+const ZIP_START = "PK\x03\x04";
+
+const CONTAINER_REFUSALS: Partial<Record<Container, FileRefusal>> = {
+  encrypted: "encrypted",
+  damaged: "damaged",
+  too_large: "unzipped_too_large",
+  other_office: "other_type",
+};
+
+async function headOf(stream: Readable): Promise<Buffer> {
+  let head = Buffer.alloc(0);
+  try {
+    for await (const chunk of stream) {
+      head = Buffer.concat([head, chunk]);
+      if (head.length >= HEAD_BYTES) break;
+    }
+  } catch (error) {
+    throw unavailable(error);
+  }
+  return head.subarray(0, HEAD_BYTES);
+}
+
+/** A signed envelope holds its PDF near its start too, and no viewer is meant to open it so. */
+function isSignedEnvelope(head: Buffer): boolean {
+  const [tag, length = 0] = head;
+  return tag === 0x30 && length >= 0x80 && length <= 0x84;
+}
+
+function hasPdfHeader(head: Buffer): boolean {
+  const at = head.toString("latin1").search(/%PDF-[12]\.\d/);
+  return at >= 0 && at <= PDF_HEADER_WITHIN;
+}
+
+// One at a time, so that a rush of uploads starts one worker and leaves the others to readers.
+const readingTurn = pLimit(1);
+
+function inWorker<T>(
+  context: Context,
+  file: StoredFile,
+  job: (reading: Reading, content: Readable) => Promise<T>,
+): Promise<T> {
+  return readingTurn(async () =>
+    job(readingIn(context.workers), await openStoredFile(context, file)).catch(
+      (error: unknown) => {
+        throw error instanceof ApiError ? error : unavailable(error);
+      },
+    ),
+  );
+}
+
+async function judgePdf(
+  context: Context,
+  file: StoredFile,
+): Promise<JudgedFile> {
+  const { pageCount, problem } = await inWorker(
+    context,
+    file,
+    (reading, content) => reading.inspect(content, PDF_TYPE),
+  );
+  if (pageCount > MAX_PDF_PAGES) throw refuseFile("too_many_pages");
+  // A dynamic form cannot be drawn here, but the reviewer's reader opens it.
+  return {
+    mimeType: PDF_TYPE,
+    pageCount,
+    problem: problem === "dynamic_form" ? null : problem,
+  };
+}
+
+export async function judgeFile(
+  context: Context,
+  file: StoredFile,
+  fileName: string,
+): Promise<JudgedFile> {
+  const head = await headOf(await openStoredFile(context, file));
+  const named = extensionOf(fileName);
+  // Only a ZIP's end tells what it holds, and unzipping is for the workers.
+  const seen = head.toString("latin1").startsWith(ZIP_START)
+    ? "zip"
+    : ((await fileTypeFromBuffer(head).catch(() => undefined))?.ext ?? "");
+  if (seen === "pdf") return judgePdf(context, file);
+  const picture = ACCEPTED_TYPES[seen];
+  if (picture) return { mimeType: picture, pageCount: 1, problem: null };
+
+  if (seen === "zip" || seen === "cfb") {
+    const container = await inWorker(context, file, (reading, content) =>
+      reading.identify(content, seen),
+    );
+    const mimeType = ACCEPTED_TYPES[container];
+    if (mimeType) return { mimeType, pageCount: 0, problem: null };
+    const refusal = CONTAINER_REFUSALS[container];
+    if (refusal) throw refuseFile(refusal);
+    // OpenDocument files are ZIPs too, and unpacking one would not help.
+    throw refuseFile(refusalOfExtension(named, seen));
+  }
+
+  if (seen === "" && hasPdfHeader(head)) {
+    if (isSignedEnvelope(head)) throw refuseFile("signed_envelope");
+    // Any text may mention a PDF's header, so this one must open.
+    const pdf = await judgePdf(context, file);
+    if (pdf.problem !== "damaged") return pdf;
+  }
+  throw refuseFile(refusalOfExtension(seen, named));
+}

@@ -1,0 +1,100 @@
+// Excerpts are the bidder's document, so they are kept with the file and never in the report.
+import {
+  type Excerpt,
+  excerptSchema,
+  hasExcerpt,
+  type Report,
+} from "@bidcheck/contract";
+import { found } from "../checks/access";
+import { keepExtract, readExtract } from "../documents/extracts";
+import { findDocument, requirePresent } from "../documents/records";
+import { withWholeFile } from "../documents/storedFile";
+import type { DocumentRow } from "../documents/tables";
+import type { Context } from "../infra/context";
+import { notFound } from "../infra/errors";
+import {
+  type Bidder,
+  idParameter,
+  idParams,
+  type Routes,
+} from "../infra/http/routes";
+import { readingIn } from "../reading/reading";
+import { readReport } from "./read";
+
+const EXTRACT_NAME = "excerpts, format 1";
+
+type ByQuote = [quote: string, excerpt: Excerpt | null][];
+
+async function readKept(context: Context, file: DocumentRow): Promise<ByQuote> {
+  const kept = await readExtract(context, file, EXTRACT_NAME);
+  return kept ? JSON.parse(kept.toString()) : [];
+}
+
+/** All at once, since one costs a reading of the whole file. */
+async function makeAll(
+  context: Context,
+  file: DocumentRow,
+  quotes: string[],
+): Promise<ByQuote> {
+  const excerpts = await withWholeFile(context, file, (whole) =>
+    readingIn(context.workers).makeExcerpts(whole, quotes),
+  );
+  const made: ByQuote = quotes.map((quote, at) => [
+    quote,
+    excerpts[at] ?? null,
+  ]);
+  await keepExtract(context, file, EXTRACT_NAME, JSON.stringify(made));
+  return made;
+}
+
+async function readExcerpt(
+  context: Context,
+  bidder: Bidder,
+  reportId: string,
+  findingId: string,
+): Promise<Excerpt> {
+  const { json } = await readReport(context, bidder.emailHash, reportId);
+  const report: Report = JSON.parse(String(json));
+  const cited = report.findings.flatMap(({ id, quote, evidence }) =>
+    quote !== null && evidence && hasExcerpt(evidence)
+      ? [{ id, quote, documentId: evidence.documentId }]
+      : [],
+  );
+  const { quote, documentId } = found(
+    cited.filter(({ id }) => id === findingId),
+  );
+  const file = requirePresent(
+    await findDocument(context.db, bidder, documentId),
+    context.now(),
+  );
+  const quotes = cited
+    .filter((one) => one.documentId === documentId)
+    .map((one) => one.quote);
+
+  const isWanted = ([one]: ByQuote[number]): boolean => one === quote;
+  const [, excerpt] =
+    (await readKept(context, file)).find(isWanted) ??
+    found(
+      (await makeAll(context, file, [...new Set(quotes)])).filter(isWanted),
+    );
+  if (!excerpt) throw notFound();
+  return excerpt;
+}
+
+export const excerptRoutes: Routes = {
+  bidder(router, context) {
+    router.get(
+      "/reports/:id/findings/:findingId/excerpt",
+      {
+        schema: {
+          summary:
+            "What stands around a quote that was found in a DOCX or XLSX",
+          params: idParams.extend({ findingId: idParameter }),
+          response: { 200: excerptSchema },
+        },
+      },
+      ({ bidder, params }) =>
+        readExcerpt(context, bidder, params.id, params.findingId),
+    );
+  },
+};
