@@ -139,11 +139,59 @@ test("previous and next follow the list's order and filter", async () => {
   await switchNamed(page, "Fixed").click();
   await see(page, /Marked fixed on the web, \d\d:\d\d/);
   await button(page, "Next finding").click();
-  await heading(page, "Preț").waitFor();
+  await heading(page, "3. Preț").waitFor();
   await see(page, "2 of 3");
   await see(page, "Not marked yet");
   await button(page, "Back").click();
-  await tickBox(page, "DUAE", true).waitFor();
+  await expect.poll(() => rowTitles(page)).toEqual(["Preț", "Garanție"]);
+});
+
+test("Next offers the next tab that has findings, and Back then leads to that tab", async () => {
+  const { atReport } = await publish([MIXED[0], MIXED[5]]);
+  const page = await suite.open(atReport);
+  await row(page, "1. Garanție").click();
+  await button(page, "Next tab: In order").waitFor();
+  await inspect(page, "finding-last-of-tab");
+  await button(page, "Next tab: In order").click();
+  await heading(page, "2. Cazier").waitFor();
+  expect(await button(page, "Next finding").isDisabled()).toBe(true);
+  await button(page, "Back").click();
+  await expect.poll(() => rowTitles(page)).toEqual(["Cazier"]);
+});
+
+test("what the filter shows is copied with its numbers, for a tab, all tabs or one document", async () => {
+  const { atReport, tickElsewhere } = await publish(MIXED);
+  await tickElsewhere(0, true);
+  const page = await suite.open({
+    ...atReport,
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  async function copied(opener, scope) {
+    await button(page, opener).click();
+    await button(page, `Copy: ${scope}`).click();
+    await page.getByRole("dialog").waitFor({ state: "detached" });
+    const text = await page.evaluate(() => navigator.clipboard.readText());
+    return text.match(/^\d+\. .*|Fixed$/gm);
+  }
+  const all = "Copy or share these findings";
+  expect(await copied(all, "Rejection risks")).toEqual([
+    "1. Garanție",
+    "Fixed",
+    "2. DUAE",
+    "3. Preț",
+  ]);
+
+  await switchNamed(page, "Hide fixed").click();
+  await switchNamed(page, "By document").click();
+  await tickBox(page, "Preț").click();
+  expect(
+    await copied("Copy or share the findings in Oferta.pdf", "All tabs"),
+  ).toEqual(["4. Grafic", "5. Asigurare", "6. Cazier"]);
+  await searchField(page).fill("calificare");
+  expect(await copied(all, "All tabs")).toEqual(["2. DUAE"]);
+  await button(page, all).click();
+  await see(page, "Send to a colleague");
+  await inspect(page, "report-send");
 });
 
 test("a tab survives a reload, Back leaves the report, and absent parts are said in words", async () => {
@@ -273,11 +321,12 @@ test("a long list keeps its place across a finding and another tab, and draws on
   await expect.poll(() => middle.boundingBox()).toEqual(place);
 
   await tab(page, "To check").click();
+  // Finding number 5 comes first.
   await searchField(page).fill("5");
   await tab(page, "Rejection risks").click();
   await expect
     .poll(async () => (await rowTitles(page))[0])
-    .toBe("Constatarea 5.");
+    .toBe("Constatarea 4.");
 });
 
 test("a row that a search has recycled ticks and opens the finding that it shows", async () => {

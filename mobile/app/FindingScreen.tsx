@@ -1,6 +1,7 @@
+import type { Finding } from "@bidcheck/contract";
+import { CommonActions } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconButton } from "@/components/common/IconButton";
 import { StaleNotice } from "@/components/common/QueryState";
 import { Screen, Scroll } from "@/components/common/Screen";
 import { EvidenceCard } from "@/components/finding/EvidenceCard";
@@ -8,15 +9,12 @@ import { FindingFooter } from "@/components/finding/FindingFooter";
 import { FindingSkeleton } from "@/components/finding/FindingSkeleton";
 import { FindingText } from "@/components/finding/FindingText";
 import { NoFinding } from "@/components/finding/NoFinding";
+import { SendButtons } from "@/components/finding/SendButtons";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useFinding } from "@/hooks/queries/useReport";
-import {
-  CAN_SHARE,
-  copyFinding,
-  shareFinding,
-} from "@/services/reports/sharing";
+import { useOpenBesideList } from "@/hooks/useOpenBesideList";
 
 export function FindingScreen({
   navigation,
@@ -26,6 +24,7 @@ export function FindingScreen({
   const { checkId } = route.params;
   const { query, finding } = useFinding(route.params);
   const tender = useCheck(checkId).check?.tenderTitle;
+  useOpenBesideList(checkId, finding);
   if (!query.data || !finding) {
     return (
       <NoFinding
@@ -37,34 +36,26 @@ export function FindingScreen({
     );
   }
 
+  const moveTo = ({ number, category }: Finding): void => {
+    navigation.setParams({ finding: String(number) });
+    const list = navigation.getState().routes.at(-2);
+    if (category === finding.category || list?.name !== "Report") return;
+    // Back then leads to the tab that the bidder has moved on to.
+    navigation.dispatch({
+      ...CommonActions.setParams({ screen: category, params: undefined }),
+      source: list.key,
+    });
+  };
+
   return (
     <Screen
       title={text.title}
       subtitle={tender}
       scroll={false}
-      action={
-        <View className="flex-row gap-2">
-          <IconButton
-            icon="copy"
-            label={text.copy}
-            onPress={() => copyFinding(finding, tender)}
-          />
-          {CAN_SHARE && (
-            <IconButton
-              icon="share"
-              label={text.share}
-              onPress={() => shareFinding(finding, tender)}
-            />
-          )}
-        </View>
-      }
+      action={<SendButtons checkId={checkId} findings={[finding]} />}
       notice={<StaleNotice query={query} />}
       footer={
-        <FindingFooter
-          report={query.data}
-          finding={finding}
-          onMove={(number) => navigation.setParams({ finding: String(number) })}
-        />
+        <FindingFooter report={query.data} finding={finding} onMove={moveTo} />
       }
     >
       {/* Each finding opens at its top, while the footer keeps the keyboard's focus. */}

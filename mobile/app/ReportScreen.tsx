@@ -11,6 +11,7 @@ import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReport } from "@/hooks/queries/useReport";
+import { useWide } from "@/hooks/useWide";
 import { forgetView } from "@/services/reports/view";
 
 export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
@@ -18,17 +19,19 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
   const { checkId } = route.params;
   const query = useReport(checkId);
   const { check } = useCheck(checkId);
+  const wide = useWide();
   useEffect(() => () => forgetView(checkId), [checkId]);
 
   const frame = { title: text.title, subtitle: check?.tenderTitle };
   if (query.data) {
+    const deadline = check && (
+      <View className={wide ? "max-w-form px-1" : "px-5 pb-2"}>
+        <Deadline check={check} />
+      </View>
+    );
     return (
-      <Screen {...frame} scroll={false}>
-        {check && (
-          <View className="px-5 pb-2">
-            <Deadline check={check} />
-          </View>
-        )}
+      <Screen {...frame} scroll={false} wide={wide} action={wide && deadline}>
+        {!wide && deadline}
         <ReportTabs report={query.data} />
       </Screen>
     );

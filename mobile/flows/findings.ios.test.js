@@ -53,10 +53,12 @@ test("a finding goes to the clipboard and the share sheet as the same plain text
   expect(phone.clipboard).toBe(
     [
       "Reabilitarea rețelei de apă",
-      `Rejection risk: ${TITLE}\nПонуда.pdf · Page 12`,
+      "",
+      `1. ${TITLE}`,
+      "Rejection risk · Понуда.pdf · Page 12",
       "“<b>20.000</b> lei\n=1+1”",
       "Recommendation: Cereți un amendament.",
-    ].join("\n\n"),
+    ].join("\n"),
   );
   fireEvent.press(screen.getByLabelText("Share as text"));
   expect(Share.share).toHaveBeenCalledWith({ message: phone.clipboard });

@@ -10,6 +10,7 @@ import {
 } from "@/services/reports/view";
 import { tickQueue } from "@/services/ticks";
 import { isFixed } from "@/services/ticks/overlay";
+import { useHeld } from "./useHeld";
 
 export function useReportView(checkId: string): ReportView {
   return useStore(reportViews, (views) => views[checkId] ?? PLAIN_VIEW);
@@ -19,7 +20,7 @@ export function useReportView(checkId: string): ReportView {
 export function useShownFindings(
   findings: readonly Finding[],
   category: Category,
-  { search, byDocument, hideFixed, kept }: ReportView,
+  { search, byDocument, hideFixed }: ReportView,
 ): Finding[] {
   const arranged = useMemo(
     () => arrange(findings, category, { search, byDocument }),
@@ -28,10 +29,45 @@ export function useShownFindings(
   const unfixed = useStore(
     tickQueue.changes,
     useShallow((changes) =>
-      hideFixed
-        ? arranged.filter((one) => kept.has(one.id) || !isFixed(one, changes))
-        : null,
+      hideFixed ? arranged.filter((one) => !isFixed(one, changes)) : null,
     ),
   );
   return unfixed ?? arranged;
+}
+
+/**
+ * The same, but no tick adds or removes a row, whoever made it, until the view, the report's
+ * content or `visit` changes. `reopened` counts the rows that are kept out meanwhile.
+ */
+export function useSteadyFindings(
+  findings: readonly Finding[],
+  category: Category,
+  view: ReportView,
+  visit: unknown,
+): { rows: Finding[]; reopened: number } {
+  const all = useShownFindings(findings, category, {
+    ...view,
+    hideFixed: false,
+  });
+  const open = useShownFindings(findings, category, view);
+  const content = useMemo(
+    () =>
+      findings.map(({ number, revision }) => `${number}.${revision}`).join(),
+    [findings],
+  );
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a new key for a change in any of them
+  const resetKey = useMemo(() => ({}), [view, category, content, visit]);
+  const [held] = useHeld(open, view.hideFixed, resetKey);
+
+  const { hideFixed } = view;
+  const listed = useMemo(
+    () => (hideFixed ? new Set(held.map(({ number }) => number)) : undefined),
+    [hideFixed, held],
+  );
+  const rows = useMemo(
+    () => (listed ? all.filter(({ number }) => listed.has(number)) : all),
+    [all, listed],
+  );
+  const reopened = listed && open.filter(({ number }) => !listed.has(number));
+  return { rows, reopened: reopened?.length ?? 0 };
 }

@@ -1,7 +1,6 @@
 import type { Finding, Tick } from "@bidcheck/contract";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { keepInView } from "@/services/reports/view";
 import { setFixed, tickQueue } from "@/services/ticks";
 import { isFixed, savedTick } from "@/services/ticks/overlay";
 
@@ -27,9 +26,6 @@ export function useTick(checkId: string, finding: Finding): TickState {
   );
   return {
     ...state,
-    set(fixed) {
-      keepInView(checkId, finding.id);
-      setFixed(checkId, finding, fixed);
-    },
+    set: (fixed) => setFixed(checkId, finding, fixed),
   };
 }

@@ -47,7 +47,8 @@ interface Props {
   checkId: string;
   finding: Finding;
   evidence: Evidence;
-  onOpen: () => void;
+  /** Left out where the page stands beside the finding. */
+  onOpen?: () => void;
 }
 
 /** Whether the quote was found in the file, and the way to its page. */
@@ -82,7 +83,7 @@ export function EvidenceCard({
           hint={text.removedHint}
         />
       )}
-      {!removal && verified && (
+      {onOpen && !removal && verified && (
         <QuotePreview
           checkId={checkId}
           evidence={evidence}
@@ -90,7 +91,7 @@ export function EvidenceCard({
           onOpen={onOpen}
         />
       )}
-      {!removal && pageCount > 0 && (
+      {onOpen && !removal && pageCount > 0 && (
         <Button
           variant="secondary"
           icon="maximize-2"

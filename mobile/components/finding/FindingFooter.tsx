@@ -1,5 +1,5 @@
 import type { Finding, Report } from "@bidcheck/contract";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { PinnedText } from "@/components/common/PinnedText";
 import { Toggle } from "@/components/common/Toggle";
@@ -7,6 +7,7 @@ import { strings } from "@/constants/strings";
 import { TONES } from "@/constants/theme";
 import { useReportView, useShownFindings } from "@/hooks/useReportView";
 import { type TickState, useTick } from "@/hooks/useTick";
+import { beyondTab } from "@/services/reports/shown";
 import { formatMoment } from "@/utils/dates";
 import { Stepper } from "./Stepper";
 
@@ -20,42 +21,67 @@ function lastChange({ waitingSince, saved }: TickState): string {
     : finding.neverChanged;
 }
 
+export function FixedSwitch({
+  checkId,
+  finding,
+}: {
+  checkId: string;
+  finding: Finding;
+}): ReactElement {
+  const text = strings.finding;
+  const tick = useTick(checkId, finding);
+  return (
+    <View
+      className={`flex-row items-center gap-3 rounded-2xl px-4 py-2 ${TONES[tick.fixed ? "done" : "neutral"].tint}`}
+    >
+      <View className="flex-1">
+        <PinnedText variant="label" tone={tick.fixed ? "done" : "ink"}>
+          {text.fixed}
+        </PinnedText>
+        <PinnedText variant="caption" tone="muted">
+          {lastChange(tick)}
+        </PinnedText>
+      </View>
+      <Toggle label={text.fixed} value={tick.fixed} onChange={tick.set} />
+    </View>
+  );
+}
+
+/** The list that Previous and Next walk. A finding seen on the way stays in it when it is ticked. */
+function useSiblings(
+  { checkId, findings }: Report,
+  finding: Finding,
+): Finding[] {
+  const [seen, setSeen] = useState<ReadonlySet<number>>(new Set());
+  if (!seen.has(finding.number)) setSeen(new Set(seen).add(finding.number));
+  const view = useReportView(checkId);
+  const all = useShownFindings(findings, finding.category, {
+    ...view,
+    hideFixed: false,
+  });
+  const shown = new Set(useShownFindings(findings, finding.category, view));
+  return all.filter((one) => shown.has(one) || seen.has(one.number));
+}
+
 interface Props {
   report: Report;
   finding: Finding;
-  onMove: (number: number) => void;
+  onMove: (to: Finding) => void;
 }
 
 export function FindingFooter({
-  report: { checkId, findings },
+  report,
   finding,
   onMove,
 }: Props): ReactElement {
   const text = strings.finding;
-  const tick = useTick(checkId, finding);
-  const view = useReportView(checkId);
-  const siblings = useShownFindings(findings, finding.category, {
-    ...view,
-    // The open finding keeps its place even when a colleague marks it fixed.
-    kept: new Set(view.kept).add(finding.id),
-  });
+  const siblings = useSiblings(report, finding);
   const place = siblings.indexOf(finding) + 1;
-
+  const beyond = beyondTab(report, finding.category, 1);
+  const tab = beyond && strings.report.categories[beyond.category].tab;
   return (
     <>
-      <View
-        className={`flex-row items-center gap-3 rounded-2xl px-4 py-2 ${TONES[tick.fixed ? "done" : "neutral"].tint}`}
-      >
-        <View className="flex-1">
-          <PinnedText variant="label" tone={tick.fixed ? "done" : "ink"}>
-            {text.fixed}
-          </PinnedText>
-          <PinnedText variant="caption" tone="muted">
-            {lastChange(tick)}
-          </PinnedText>
-        </View>
-        <Toggle label={text.fixed} value={tick.fixed} onChange={tick.set} />
-      </View>
+      <FixedSwitch checkId={report.checkId} finding={finding} />
       {place > 0 && (
         <Stepper
           place={place}
@@ -65,7 +91,16 @@ export function FindingFooter({
             current: text.position(place, siblings.length),
             next: text.next,
           }}
-          onMove={(to) => onMove((siblings[to - 1] ?? finding).number)}
+          onMove={(to) => onMove(siblings[to - 1] ?? finding)}
+          onward={
+            tab
+              ? {
+                  label: tab,
+                  spokenLabel: text.nextTab(tab),
+                  onPress: () => onMove(beyond),
+                }
+              : undefined
+          }
         />
       )}
     </>

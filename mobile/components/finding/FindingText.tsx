@@ -1,5 +1,5 @@
 import type { Finding } from "@bidcheck/contract";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Platform, type Role, View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Chip } from "@/components/common/Chip";
@@ -12,16 +12,27 @@ import { colors, TONES } from "@/constants/theme";
 // iOS has no such role.
 const BLOCK_QUOTE = Platform.select({ web: "blockquote" as Role });
 
+interface Props {
+  finding: Finding;
+  /** Beside the category. */
+  action?: ReactNode;
+}
+
 /** What is wrong, where it stands, and what to do. Every word is shown as it was written. */
-export function FindingText({ finding }: { finding: Finding }): ReactElement {
+export function FindingText({ finding, action }: Props): ReactElement {
   const { report, finding: text } = strings;
   const look = CATEGORY_LOOKS[finding.category];
   return (
     <>
       <View className="gap-2 px-1">
-        <Chip label={report.categories[finding.category].one} {...look} />
+        <View className="flex-row items-center justify-between gap-2">
+          <View className="shrink">
+            <Chip label={report.categories[finding.category].one} {...look} />
+          </View>
+          {action}
+        </View>
         <Text variant="heading" level={2} selectable>
-          {finding.title}
+          {report.numbered(finding.number, finding.title)}
         </Text>
       </View>
 

@@ -1,14 +1,18 @@
-import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import type { Category, Report } from "@bidcheck/contract";
+import { useIsFocused } from "@react-navigation/native";
+import { memo, type ReactElement, useRef } from "react";
+import { Pressable, type TextInput, View } from "react-native";
 import { Icon, type IconName } from "@/components/common/Icon";
 import { SearchField } from "@/components/common/SearchField";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { useReportView } from "@/hooks/useReportView";
+import { useShortcuts } from "@/hooks/useShortcuts";
 import { setFilter } from "@/services/reports/view";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
+import { SendList } from "./SendList";
 
 interface PillProps {
   checkId: string;
@@ -53,17 +57,44 @@ const Pill = memo(function Pill({
   );
 });
 
-export function FilterBar({ checkId }: { checkId: string }): ReactElement {
+interface Props {
+  report: Report;
+  category: Category;
+  /** All on one line, and `/` goes to the search. */
+  wide?: boolean;
+}
+
+export function FilterBar({
+  report: { checkId },
+  category,
+  wide = false,
+}: Props): ReactElement {
   const text = strings.report;
   const { search, hideFixed, byDocument } = useReportView(checkId);
+  const field = useRef<TextInput>(null);
+  useShortcuts({ "/": () => field.current?.focus() }, useIsFocused() && wide);
+  const send = <SendList checkId={checkId} category={category} />;
   return (
-    <View className="-mb-2 gap-1">
-      <SearchField
-        label={text.search}
-        placeholder={text.searchHint}
-        value={search}
-        onChangeText={(typed) => setFilter(checkId, { search: typed })}
-      />
+    <View
+      className={
+        wide
+          ? "min-w-[460px] flex-1 flex-row items-center gap-2"
+          : "-mb-2 gap-1 pt-1"
+      }
+    >
+      <View className={`flex-row items-center gap-2 ${wide ? "flex-1" : ""}`}>
+        <View className="flex-1">
+          <SearchField
+            ref={field}
+            label={text.search}
+            placeholder={text.searchHint}
+            value={search}
+            onChangeText={(typed) => setFilter(checkId, { search: typed })}
+            selectTextOnFocus={wide}
+          />
+        </View>
+        {!wide && send}
+      </View>
       <View className="flex-row flex-wrap gap-x-2">
         <Pill
           checkId={checkId}
@@ -78,6 +109,7 @@ export function FilterBar({ checkId }: { checkId: string }): ReactElement {
           on={byDocument}
         />
       </View>
+      {wide && send}
     </View>
   );
 }

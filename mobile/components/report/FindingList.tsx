@@ -1,5 +1,4 @@
 import type { Category, Finding, Report } from "@bidcheck/contract";
-import { useNavigation } from "@react-navigation/native";
 import {
   FlashList,
   type FlashListRef,
@@ -14,21 +13,21 @@ import {
   useState,
 } from "react";
 import { View } from "react-native";
-import { StaleNotice } from "@/components/common/QueryState";
 import { usePullToRefresh } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { useCachedReport } from "@/hooks/queries/useReport";
-import { useReportView, useShownFindings } from "@/hooks/useReportView";
+import { useReportView } from "@/hooks/useReportView";
 import { inSameDocument } from "@/services/reports/arrange";
 import { setFilter } from "@/services/reports/view";
 import { tickQueue } from "@/services/ticks";
 import { FilterBar } from "./FilterBar";
 import { FindingRow } from "./FindingRow";
 import { NoFindings } from "./NoFindings";
+import { SendList } from "./SendList";
 
-/** A finding, or the name of the document whose findings follow. */
-type Item = Finding | string;
+/** A finding, or the heading of its document. */
+type Item = Finding | { firstOfDocument: Finding };
 
 const PADDING = { paddingHorizontal: 16 };
 // A search redraws every row, so rows below the screen are drawn only once the list is scrolled.
@@ -37,15 +36,15 @@ const DRAW_AHEAD = { atTop: 20, scrolled: 250 };
 const NO_ANCHOR = { disabled: true };
 
 const keyOf = (item: Item): string =>
-  typeof item === "string" ? item : item.id;
-const typeOf = (item: Item): string => typeof item;
+  "number" in item ? String(item.number) : item.firstOfDocument.id;
+const typeOf = (item: Item): string => ("number" in item ? "row" : "heading");
 
-function withDocumentNames(findings: Finding[]): Item[] {
+function withHeadings(findings: Finding[]): Item[] {
   return findings.flatMap((finding, index) => {
     const above = findings[index - 1];
     return above && inSameDocument(above, finding)
       ? [finding]
-      : [finding.documentName, finding];
+      : [{ firstOfDocument: finding }, finding];
   });
 }
 
@@ -57,85 +56,126 @@ function Disclaimer(): ReactElement {
   );
 }
 
+/** Scrolls no further than it takes to show the whole row. */
+function reveal(list: FlashListRef<Item> | null, index: number): void {
+  if (!list || index < 0) return;
+  const row = list.getLayout(index);
+  if (!row) return;
+  const top =
+    row.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+  const below = top + row.height > list.getWindowSize().height;
+  if (top >= 0 && !below) return;
+  void list.scrollToIndex({ index, viewPosition: below ? 1 : 0 });
+}
+
 interface Props {
   report: Report;
   category: Category;
+  rows: Finding[];
+  wide: boolean;
+  /** The number of the row that is open beside the list. */
+  current: number | undefined;
+  onOpen: (number: number) => void;
 }
 
-export function FindingList({ report, category }: Props): ReactElement {
+export function FindingList({
+  report,
+  category,
+  rows,
+  wide,
+  current,
+  onOpen,
+}: Props): ReactElement {
   const { checkId, findings } = report;
-  const { navigate } = useNavigation();
-  const query = useCachedReport(checkId);
+  const { refetch } = useCachedReport(checkId);
   const view = useReportView(checkId);
-  const shown = useShownFindings(findings, category, view);
   const hasFindings = findings.some((one) => one.category === category);
   const items = useMemo(
-    () => (view.byDocument ? withDocumentNames(shown) : shown),
-    [view.byDocument, shown],
+    () => (view.byDocument ? withHeadings(rows) : rows),
+    [view.byDocument, rows],
   );
   const pull = usePullToRefresh(() => {
-    setFilter(checkId, {});
     void tickQueue.flush();
-    return query.refetch();
+    return refetch().finally(() => setFilter(checkId, {}));
   });
 
   const [scrolled, setScrolled] = useState(false);
   const list = useRef<FlashListRef<Item>>(null);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a filter set on one tab starts every tab at its top
+  const filter = `${view.hideFixed} ${view.byDocument} ${view.search}`;
+  const before = useRef(filter);
+  const revealCurrent = (): void =>
+    reveal(
+      list.current,
+      items.findIndex((item) => keyOf(item) === String(current)),
+    );
+  // biome-ignore lint/correctness/useExhaustiveDependencies: other changes must leave the position alone
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [view.search, view.hideFixed, view.byDocument]);
+    // A filter set on one tab starts every tab at its top.
+    if (before.current !== filter) {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    } else if (current) revealCurrent();
+    before.current = filter;
+  }, [filter, current]);
 
-  const open = useCallback(
-    (number: number) =>
-      navigate("Finding", { checkId, finding: String(number) }),
-    [navigate, checkId],
-  );
+  // Recycled rows stand in the page in any order, so beside the finding Tab stops at one row only.
+  const stop = wide ? (current ?? rows[0]?.number) : undefined;
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item }) =>
-      typeof item === "string" ? (
-        <Text variant="smallStrong" level={2} className="px-1 pt-4">
-          {item}
-        </Text>
+      "number" in item ? (
+        <FindingRow
+          checkId={checkId}
+          finding={item}
+          onOpen={onOpen}
+          dense={wide}
+          current={item.number === current}
+          tabStop={!wide || item.number === stop}
+        />
       ) : (
-        <FindingRow checkId={checkId} finding={item} onOpen={open} />
+        <View
+          className={`flex-row items-center ${wide ? "border-b border-b-hairline bg-canvas pr-1 pl-4" : "-mb-2 pt-2 pl-1"}`}
+        >
+          <Text variant="smallStrong" level={2} className="flex-1 py-1">
+            {item.firstOfDocument.documentName}
+          </Text>
+          <SendList
+            checkId={checkId}
+            category={category}
+            documentOf={item.firstOfDocument}
+          />
+        </View>
       ),
-    [checkId, open],
+    [checkId, category, onOpen, wide, current, stop],
   );
 
   return (
-    <>
-      <FlashList
-        ref={list}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}
-        onScroll={({ nativeEvent }) =>
-          setScrolled(nativeEvent.contentOffset.y > 0)
-        }
-        contentContainerStyle={PADDING}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          <View className="gap-3 pt-1">
-            <FilterBar checkId={checkId} />
-          </View>
-        }
-        ListEmptyComponent={
-          <NoFindings
-            checkId={checkId}
-            category={category}
-            filtered={hasFindings}
-          />
-        }
-        ListFooterComponent={Disclaimer}
-        {...pull}
-      />
-      <StaleNotice query={query} />
-    </>
+    <FlashList
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}
+      onScroll={({ nativeEvent }) =>
+        setScrolled(nativeEvent.contentOffset.y > 0)
+      }
+      onLoad={revealCurrent}
+      contentContainerStyle={wide ? undefined : PADDING}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        wide ? null : <FilterBar report={report} category={category} />
+      }
+      ListEmptyComponent={
+        <NoFindings
+          checkId={checkId}
+          category={category}
+          filtered={hasFindings}
+        />
+      }
+      ListFooterComponent={Disclaimer}
+      {...pull}
+    />
   );
 }

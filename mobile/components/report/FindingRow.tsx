@@ -15,43 +15,56 @@ import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { type TickState, useTick } from "@/hooks/useTick";
+import { openRowRef } from "./rowFocus";
 import { TickBox } from "./TickBox";
+
+interface Look {
+  /** A line of a laptop's list instead of a card. */
+  dense: boolean;
+  tabStop: boolean;
+}
 
 const RowContent = createContext<{ finding: Finding; tick: TickState } | null>(
   null,
 );
 
-function RowTick(): ReactElement | null {
+function RowTick(look: Look): ReactElement | null {
   const row = use(RowContent);
   return (
     row && (
-      <TickBox label={strings.report.tick(row.finding.title)} tick={row.tick} />
+      <TickBox
+        label={strings.report.tick(row.finding.title)}
+        tick={row.tick}
+        {...look}
+      />
     )
   );
 }
 
-function RowText(): ReactElement | null {
+function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
   const row = use(RowContent);
   if (!row) return null;
   return (
     <>
       <Text
-        variant="label"
+        variant={dense ? "smallStrong" : "label"}
         tone={row.tick.fixed ? "muted" : "ink"}
-        numberOfLines={3}
+        numberOfLines={dense ? 2 : 3}
       >
-        {row.finding.title}
+        {strings.report.numbered(row.finding.number, row.finding.title)}
       </Text>
       <Text
-        variant="small"
+        variant={dense ? "caption" : "small"}
         tone="muted"
-        numberOfLines={2}
+        numberOfLines={dense ? 1 : 2}
       >{`${strings.report.page(row.finding.page)} · ${row.finding.documentName}`}</Text>
     </>
   );
 }
 
-interface Props {
+interface Props extends Look {
+  /** It is open beside the list. */
+  current: boolean;
   checkId: string;
   finding: Finding;
   onOpen: (number: number) => void;
@@ -62,6 +75,9 @@ export const FindingRow = memo(function FindingRow({
   checkId,
   finding,
   onOpen,
+  dense,
+  current,
+  tabStop,
 }: Props): ReactElement {
   const tick = useTick(checkId, finding);
   const shownNumber = useRef(finding.number);
@@ -70,23 +86,38 @@ export const FindingRow = memo(function FindingRow({
   }, [finding.number]);
 
   // Drawn once. A tick, or a search that recycles the row, redraws only what reads the context.
-  const frame = useMemo(
-    () => (
-      <Card flush className="mt-2.5 flex-row">
-        <RowTick />
+  const frame = useMemo(() => {
+    const parts = (
+      <>
+        <RowTick dense={dense} tabStop={tabStop} />
         <Pressable
+          ref={current ? openRowRef : undefined}
           role="button"
+          aria-current={current || undefined}
+          tabIndex={tabStop ? 0 : -1}
           onPress={() => onOpen(shownNumber.current)}
-          className="flex-1 justify-center gap-1 py-3.5 pr-8 active:opacity-60"
+          className={`flex-1 justify-center active:opacity-60 ${dense ? "gap-0.5 py-2.5 pr-3 web:-outline-offset-2" : "gap-1 py-3.5 pr-8"}`}
         >
-          <RowText />
-          <View className="absolute inset-y-0 right-2.5 justify-center">
-            <Icon name="chevron-right" color={colors.outline} />
-          </View>
+          <RowText dense={dense} />
+          {!dense && (
+            <View className="absolute inset-y-0 right-2.5 justify-center">
+              <Icon name="chevron-right" color={colors.outline} />
+            </View>
+          )}
         </Pressable>
+      </>
+    );
+    return dense ? (
+      <View
+        className={`flex-row border-b border-b-hairline border-l-[3px] ${current ? "border-l-ink bg-ink/5" : "border-l-transparent"}`}
+      >
+        {parts}
+      </View>
+    ) : (
+      <Card flush className="mt-2.5 flex-row">
+        {parts}
       </Card>
-    ),
-    [onOpen],
-  );
+    );
+  }, [onOpen, dense, current, tabStop]);
   return <RowContent value={{ finding, tick }}>{frame}</RowContent>;
 });

@@ -1,5 +1,4 @@
-import type { Category, Report } from "@bidcheck/contract";
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { type Category, categorySchema, type Report } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { Platform, Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
@@ -23,7 +22,10 @@ interface TabProps {
 }
 
 /** Below the list, so that the closing sentence moves no row when it appears. */
-function TabProgress({ report, category }: TabProps): ReactElement | null {
+export function TabProgress({
+  report,
+  category,
+}: TabProps): ReactElement | null {
   const text = strings.report;
   const { fixed, total } = useProgress(report.findings, category);
   const done = category === "rejection_risk" && total > 0 && fixed === total;
@@ -57,8 +59,13 @@ function Tab({
   report,
   category,
   active,
+  wide,
   onPress,
-}: TabProps & { active: boolean; onPress: () => void }): ReactElement {
+}: TabProps & {
+  active: boolean;
+  wide: boolean;
+  onPress: () => void;
+}): ReactElement {
   const text = strings.report;
   const view = useReportView(report.checkId);
   const searching = view.search.trim() !== "";
@@ -77,10 +84,15 @@ function Tab({
       aria-label={(searching ? text.tabMatches : text.tabCount)(tab, length)}
       onPress={onPress}
       {...pressOnSpace(onPress)}
-      className="min-h-14 grow flex-col-reverse items-center justify-center rounded-2xl px-2 py-1 active:opacity-70"
-      style={{ backgroundColor: active ? color : colors.canvas }}
+      className={`items-center justify-center rounded-2xl active:opacity-70 ${wide ? "min-h-12 flex-row gap-2.5 px-3.5" : "min-h-14 grow flex-col-reverse px-2 py-1"}`}
+      style={{
+        backgroundColor: active ? color : colors[wide ? "paper" : "canvas"],
+      }}
     >
-      <PinnedText variant="captionStrong" tone={active ? "paper" : "muted"}>
+      <PinnedText
+        variant={wide ? "smallStrong" : "captionStrong"}
+        tone={active ? "paper" : "muted"}
+      >
         {tab}
       </PinnedText>
       <View className="flex-row items-center gap-1.5">
@@ -97,34 +109,34 @@ function Tab({
   );
 }
 
+interface Props {
+  report: Report;
+  current: Category;
+  wide: boolean;
+  onTab: (category: Category) => void;
+}
+
 export function ReportTabBar({
   report,
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps & { report: Report }): ReactElement {
-  const categories = state.routeNames as Category[];
-  const current = categories[state.index] ?? "rejection_risk";
+  current,
+  wide,
+  onTab,
+}: Props): ReactElement {
   return (
-    <View
-      className="gap-2.5 rounded-t-3xl border border-hairline border-b-0 bg-paper px-3 pt-3"
-      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
-    >
-      <TabProgress report={report} category={current} />
-      <View role="tablist" className="flex-row gap-1.5">
-        {categories.map((category) => (
-          <Tab
-            key={category}
-            report={report}
-            category={category}
-            active={category === current}
-            onPress={() => {
-              haptics.press();
-              navigation.navigate(category);
-            }}
-          />
-        ))}
-      </View>
+    <View role="tablist" className="flex-row gap-1.5">
+      {categorySchema.options.map((category) => (
+        <Tab
+          key={category}
+          report={report}
+          category={category}
+          active={category === current}
+          wide={wide}
+          onPress={() => {
+            haptics.press();
+            onTab(category);
+          }}
+        />
+      ))}
     </View>
   );
 }

@@ -10,6 +10,8 @@ import { pressOnSpace } from "@/utils/pressOnSpace";
 interface Props {
   label: string;
   tick: TickState;
+  dense: boolean;
+  tabStop: boolean;
 }
 
 const CIRCLE = "h-6 w-6 items-center justify-center rounded-full border-2";
@@ -21,7 +23,7 @@ const TICKED = (
   </View>
 );
 
-export function TickBox({ label, tick }: Props): ReactElement {
+export function TickBox({ label, tick, dense, tabStop }: Props): ReactElement {
   const { fixed } = tick;
   const waiting = tick.waitingSince !== undefined;
   const toggle = (): void => {
@@ -35,7 +37,8 @@ export function TickBox({ label, tick }: Props): ReactElement {
       aria-checked={fixed}
       accessibilityHint={waiting ? strings.report.waiting : undefined}
       onPress={toggle}
-      className="w-14 items-center gap-1.5 rounded-2xl pt-3.5 active:opacity-60"
+      tabIndex={tabStop ? 0 : -1}
+      className={`items-center active:opacity-60 web:-outline-offset-2 ${dense ? "w-12 pt-2" : "w-14 gap-1.5 rounded-2xl pt-3.5"}`}
       {...pressOnSpace(toggle)}
     >
       {fixed ? TICKED : UNTICKED}

@@ -14,8 +14,8 @@ export const finding = {
   nextTab: (tab: string): string => `Next tab: ${tab}`,
   copy: "Copy as text",
   share: "Share as text",
-  copied: "Finding copied",
-  copiedMany: (count: number): string => `${counted(count, "finding")} copied`,
+  copied: (count: number): string =>
+    count === 1 ? "Finding copied" : `${counted(count, "finding")} copied`,
   notCopied: "Couldn't copy. Select the text instead.",
   notShared: "Couldn't open sharing. Copy the text instead.",
   found: (page: number): string => `Quote found on page ${page}`,

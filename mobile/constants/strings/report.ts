@@ -64,7 +64,8 @@ export const report = {
   listPane: "Findings",
   choose: "Choose a finding",
   chooseHint: "It opens here, beside its page.",
-  noPageHint: "The finding holds all that the reviewer cited.",
+  noPage: "No page to show",
+  noPageHint: "This finding cites no page that can be shown here.",
   keys: { move: "Move", tick: "Tick", search: "Search", space: "Space" },
   page: (page: number | null): string =>
     page === null ? "No page" : `Page ${page}`,

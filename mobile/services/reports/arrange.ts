@@ -1,9 +1,15 @@
 import { type Category, type Finding, foldText } from "@bidcheck/contract";
+import { holdsAll, searchable, searchWords } from "@/utils/search";
 
 const WARM_UP_BATCH = 40;
+/** Set off by a space, which sorts first, so that "Anexa 2.pdf" comes before "Anexa 2.1.pdf". */
+const EXTENSION = /\.([a-z]+)$/;
+/** "18", "#18", "nr. 18" or "br. 18", once the search has dropped its dots. */
+const A_NUMBER = /^(?:#|no|nr|br)? ?(\d+)$/;
 
 interface Folded {
   text: string;
+  /** Sorts "Anexa 2" before "Anexa 11". */
   document: string;
 }
 
@@ -14,9 +20,12 @@ function fold(finding: Finding): Folded {
   const known = folded.get(finding);
   if (known) return known;
   const { title, quote, recommendation, documentName } = finding;
-  const document = foldText(documentName);
-  const passages = foldText(`${title}\n${quote ?? ""}\n${recommendation}`);
-  const fresh = { text: `${passages}\n${document}`, document };
+  const fresh = {
+    text: searchable(title, quote, recommendation, documentName),
+    document: foldText(documentName)
+      .replace(/\d+/g, (digits) => digits.padStart(12, "0"))
+      .replace(EXTENSION, " $1"),
+  };
   folded.set(finding, fresh);
   return fresh;
 }
@@ -59,16 +68,22 @@ function matching(
 ): readonly Finding[] {
   const last = lastSearch.get(findings);
   if (last?.search === search) return last.matches;
-  const words = foldText(search).split(/\s+/).filter(Boolean);
-  const matches = words.reduce(
-    (left, word) => left.filter((one) => fold(one).text.includes(word)),
-    findings,
-  );
+  const words = searchWords(search);
+  const number = Number(A_NUMBER.exec(words.join(" "))?.[1]);
+  const matches =
+    words.length === 0
+      ? findings
+      : [
+          ...findings.filter((one) => one.number === number),
+          ...findings.filter(
+            (one) => one.number !== number && holdsAll(fold(one).text, words),
+          ),
+        ];
   lastSearch.set(findings, { search, matches });
   return matches;
 }
 
-/** One tab's findings that hold every word of the search, as published or by document and page. */
+/** One tab's findings that match the search: the one of that number first and then as published, or by document and page. */
 export function arrange(
   findings: readonly Finding[],
   category: Category,

@@ -2,39 +2,58 @@ import type { Finding } from "@bidcheck/contract";
 import { setStringAsync } from "expo-clipboard";
 import { Platform, Share } from "react-native";
 import { strings } from "@/constants/strings";
+import { cachedCheck } from "@/services/checkQueries";
+import { tickQueue } from "@/services/ticks";
+import { isFixed } from "@/services/ticks/overlay";
 import { showToast } from "@/services/toast";
 
 /** Most desktop browsers have no share sheet. */
 export const CAN_SHARE = Platform.OS !== "web" || "share" in navigator;
 
-function asText(finding: Finding, tender: string | undefined): string {
+const joined = (parts: unknown[], between: string): string =>
+  parts.filter(Boolean).join(between);
+
+function describe(finding: Finding): string {
   const { report, finding: text } = strings;
-  const { category, title, documentName, page, quote } = finding;
-  return [
-    tender,
-    `${report.categories[category].one}: ${title}\n${documentName} · ${report.page(page)}`,
+  const { number, category, title, documentName, quote, evidence } = finding;
+  const fixed = isFixed(finding, tickQueue.changes.getState());
+  const facts = [
+    report.categories[category].one,
+    documentName,
+    report.page(finding.page),
+    fixed && text.fixed,
+  ];
+  const lines = [
+    report.numbered(number, title),
+    joined(facts, " · "),
     quote && `“${quote}”`,
+    quote && evidence?.verified === false && text.notVerified,
     `${text.recommendation}: ${finding.recommendation}`,
-  ]
-    .filter(Boolean)
-    .join("\n\n");
+  ];
+  return joined(lines, "\n");
 }
 
-export async function copyFinding(
-  finding: Finding,
-  tender?: string,
+function asText(checkId: string, findings: Finding[]): string {
+  const tender = cachedCheck(checkId)?.tenderTitle;
+  return joined([tender, ...findings.map(describe)], "\n\n");
+}
+
+export async function copyFindings(
+  checkId: string,
+  findings: Finding[],
 ): Promise<void> {
-  const copied = await setStringAsync(asText(finding, tender)).catch(
+  const text = strings.finding;
+  const copied = await setStringAsync(asText(checkId, findings)).catch(
     () => false,
   );
-  showToast(copied ? strings.finding.copied : strings.finding.notCopied);
+  showToast(copied ? text.copied(findings.length) : text.notCopied);
 }
 
-export async function shareFinding(
-  finding: Finding,
-  tender?: string,
+export async function shareFindings(
+  checkId: string,
+  findings: Finding[],
 ): Promise<void> {
-  await Share.share({ message: asText(finding, tender) }).catch(
+  await Share.share({ message: asText(checkId, findings) }).catch(
     (error: Error) => {
       // A browser reports a closed sheet as an error.
       if (error.name !== "AbortError") showToast(strings.finding.notShared);

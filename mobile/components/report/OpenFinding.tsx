@@ -1,0 +1,121 @@
+import type { Finding } from "@bidcheck/contract";
+import { useIsFocused } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import { LIFT } from "@/components/common/Card";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Scroll } from "@/components/common/Screen";
+import { citationOf } from "@/components/document-page/DocumentPages";
+import { PagePane } from "@/components/document-page/PagePane";
+import { EvidenceCard } from "@/components/finding/EvidenceCard";
+import { FixedSwitch } from "@/components/finding/FindingFooter";
+import { FindingText } from "@/components/finding/FindingText";
+import { SendButtons } from "@/components/finding/SendButtons";
+import { strings } from "@/constants/strings";
+import { useCachedReport } from "@/hooks/queries/useReport";
+import { useShortcuts } from "@/hooks/useShortcuts";
+import { useTick } from "@/hooks/useTick";
+
+export const PANE = "overflow-hidden rounded-2xl bg-paper";
+
+interface Props {
+  checkId: string;
+  finding: Finding;
+}
+
+/** Draws nothing, so that a tick does not redraw the pane. */
+function TickOnSpace({ checkId, finding }: Props): null {
+  const tick = useTick(checkId, finding);
+  useShortcuts({ " ": () => tick.set(!tick.fixed) }, useIsFocused());
+  return null;
+}
+
+function FindingPane({ checkId, finding }: Props): ReactElement {
+  const { evidence } = finding;
+  return (
+    <View
+      role="region"
+      aria-label={strings.finding.title}
+      className="max-w-[560px] flex-[3.2] gap-2"
+    >
+      <Scroll key={finding.number}>
+        <View className="gap-4 p-1">
+          <FindingText
+            finding={finding}
+            action={<SendButtons checkId={checkId} findings={[finding]} />}
+          />
+          {evidence && (
+            <EvidenceCard
+              checkId={checkId}
+              finding={finding}
+              evidence={evidence}
+            />
+          )}
+        </View>
+      </Scroll>
+      <FixedSwitch checkId={checkId} finding={finding} />
+      <TickOnSpace checkId={checkId} finding={finding} />
+    </View>
+  );
+}
+
+function Source({ checkId, finding }: Props): ReactElement {
+  const { evidence } = finding;
+  if (evidence?.pageCount) {
+    return <PagePane checkId={checkId} finding={finding} evidence={evidence} />;
+  }
+  return (
+    <EmptyState
+      icon="file-text"
+      tone="neutral"
+      title={strings.report.noPage}
+      message={strings.report.noPageHint}
+    />
+  );
+}
+
+/** The two panes beside the list. Like a finding's own screen, they follow a correction at once. */
+export const OpenFinding = memo(function OpenFinding({
+  checkId,
+  named,
+}: {
+  checkId: string;
+  named: string | undefined;
+}): ReactElement {
+  const text = strings.report;
+  const { data: report } = useCachedReport(checkId);
+  const finding = report?.findings.find((one) => String(one.number) === named);
+  if (!finding) {
+    return (
+      <View className="flex-[7.7]">
+        {named ? (
+          <EmptyState
+            icon="slash"
+            tone="neutral"
+            title={strings.finding.missing}
+          />
+        ) : (
+          <EmptyState
+            icon="list"
+            tone="neutral"
+            title={text.choose}
+            message={text.chooseHint}
+          />
+        )}
+      </View>
+    );
+  }
+  return (
+    <>
+      <FindingPane checkId={checkId} finding={finding} />
+      <View
+        role="region"
+        aria-label={strings.finding.pageTitle}
+        className={`${PANE} flex-[4.5]`}
+        style={LIFT}
+      >
+        <Source key={citationOf(finding)} checkId={checkId} finding={finding} />
+      </View>
+    </>
+  );
+});

@@ -1,0 +1,88 @@
+import type { Category, Report } from "@bidcheck/contract";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Divider, LIFT } from "@/components/common/Card";
+import { StaleNotice } from "@/components/common/QueryState";
+import { strings } from "@/constants/strings";
+import { useCachedReport } from "@/hooks/queries/useReport";
+import { useWide } from "@/hooks/useWide";
+import { FilterBar } from "./FilterBar";
+import { KeyHints } from "./KeyHints";
+import { OpenFinding, PANE } from "./OpenFinding";
+import { ReportTabBar, TabProgress } from "./ReportTabBar";
+
+/** Apart, so that a poll redraws nothing else. */
+function ReportNotice({ checkId }: { checkId: string }): ReactElement {
+  return <StaleNotice query={useCachedReport(checkId)} />;
+}
+
+interface Props {
+  report: Report;
+  category: Category;
+  /** The number of the finding that is open beside the list. */
+  named: string | undefined;
+  onTab: (category: Category) => void;
+  /** The list. It keeps its place in the tree, and so its position, when the window is resized. */
+  children: ReactNode;
+}
+
+export function ReportLayout({
+  report,
+  category,
+  named,
+  onTab,
+  children,
+}: Props): ReactElement {
+  const wide = useWide();
+  const { bottom } = useSafeAreaInsets();
+  const tabs = (
+    <ReportTabBar
+      report={report}
+      current={category}
+      onTab={onTab}
+      wide={wide}
+    />
+  );
+  const progress = <TabProgress report={report} category={category} />;
+  return (
+    <View className="flex-1">
+      {wide && (
+        <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2 px-4 pb-3">
+          {tabs}
+          <FilterBar report={report} category={category} wide />
+        </View>
+      )}
+      <View className={`flex-1 flex-row ${wide ? "gap-3 px-4 pb-4" : ""}`}>
+        <View
+          role={wide ? "region" : undefined}
+          aria-label={wide ? strings.report.listPane : undefined}
+          className={wide ? `${PANE} max-w-[460px] flex-[3]` : "flex-1"}
+          style={wide ? LIFT : undefined}
+        >
+          {children}
+          {wide && (
+            <>
+              <Divider />
+              <View className="gap-2 p-3">
+                {progress}
+                <KeyHints />
+              </View>
+            </>
+          )}
+        </View>
+        {wide && <OpenFinding checkId={report.checkId} named={named} />}
+      </View>
+      <ReportNotice checkId={report.checkId} />
+      {!wide && (
+        <View
+          className="gap-2.5 rounded-t-3xl border border-hairline border-b-0 bg-paper px-3 pt-3"
+          style={{ paddingBottom: Math.max(bottom, 12) }}
+        >
+          {progress}
+          {tabs}
+        </View>
+      )}
+    </View>
+  );
+}

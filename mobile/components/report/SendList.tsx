@@ -1,0 +1,86 @@
+import {
+  type Category,
+  categorySchema,
+  type Finding,
+} from "@bidcheck/contract";
+import { memo, type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { IconButton } from "@/components/common/IconButton";
+import { Sheet } from "@/components/common/Sheet";
+import { Text } from "@/components/common/Text";
+import { SendButtons } from "@/components/finding/SendButtons";
+import { strings } from "@/constants/strings";
+import { inSameDocument } from "@/services/reports/arrange";
+import { cachedReport } from "@/services/reports/query";
+import { shownOn } from "@/services/reports/shown";
+
+interface Props {
+  checkId: string;
+  category: Category;
+  /** Narrows it to this finding's document. */
+  documentOf?: Finding;
+}
+
+type Scope = { name: string; findings: Finding[] };
+
+function scopesOf({ checkId, category, documentOf }: Props): Scope[] {
+  const text = strings.report;
+  const report = cachedReport(checkId);
+  const all = categorySchema.options
+    .flatMap((tab) => (report ? shownOn(report, tab) : []))
+    .filter((one) => !documentOf || inSameDocument(one, documentOf));
+  const onTab = all.filter((one) => one.category === category);
+  return [
+    { name: text.categories[category].tab, findings: onTab },
+    { name: text.allTabs, findings: all },
+  ];
+}
+
+/** The button and the sheet for sending what the filter shows, of this tab or of all. */
+export const SendList = memo(function SendList(props: Props): ReactElement {
+  const text = strings.report;
+  const document = props.documentOf?.documentName;
+  const [scopes, setScopes] = useState<Scope[]>();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <IconButton
+        icon="send"
+        variant={document ? "bare" : "tile"}
+        label={document ? text.sendDocument(document) : text.send}
+        onPress={() => {
+          setScopes(scopesOf(props));
+          setOpen(true);
+        }}
+      />
+      {scopes && (
+        <Sheet visible={open} title={text.sendTitle} onClose={close}>
+          {document && <Text variant="label">{document}</Text>}
+          <Text variant="small" tone="muted">
+            {text.sendHint}
+          </Text>
+          {scopes.map(({ name, findings }) => (
+            <View
+              key={name}
+              className="flex-row items-center gap-3 rounded-2xl bg-canvas py-3 pr-3 pl-4"
+            >
+              <View className="flex-1">
+                <Text variant="label">{name}</Text>
+                <Text variant="small" tone="muted">
+                  {text.findingCount(findings.length)}
+                </Text>
+              </View>
+              <SendButtons
+                checkId={props.checkId}
+                findings={findings}
+                scope={name}
+                onSent={close}
+              />
+            </View>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,5 @@
+/** Runs an action for a key, by its `KeyboardEvent.key`. Only a browser has any. */
+export function useShortcuts(
+  _actions: Record<string, () => void>,
+  _enabled: boolean,
+): void {}
