@@ -10,6 +10,8 @@ export type Me = z.infer<typeof meSchema>;
 const retainedOrderSchema = z.object({
   orderRef: z.string(),
   until: instantSchema,
+  /** Its date in the tender's country, which the app and the mail both show. 1.0 does not send it. */
+  untilDay: z.iso.date().optional(),
 });
 export type RetainedOrder = z.infer<typeof retainedOrderSchema>;
 
@@ -17,8 +19,13 @@ export const holdingsSchema = z.object({
   checks: z.int(),
   unfinishedChecks: z.int(),
   documents: z.int(),
+  /** Findings that are marked as fixed. */
   ticks: z.int(),
   retained: z.array(retainedOrderSchema),
+  /** Changes with what a deletion would take. Sent back as `seen`, it guards the deletion. */
+  version: z.string().optional(),
+  /** Roughly the size of the export. */
+  exportBytes: z.number().optional(),
 });
 export type Holdings = z.infer<typeof holdingsSchema>;
 
@@ -32,3 +39,8 @@ export const deletionReceiptSchema = z.object({
   retained: z.array(retainedOrderSchema),
 });
 export type DeletionReceipt = z.infer<typeof deletionReceiptSchema>;
+
+export const ZIP_TYPE = "application/zip";
+
+/** The last bytes of a whole export: the ZIP's comment. One that was cut off lacks them. */
+export const EXPORT_ENDING = "End of the Bid Checker export";

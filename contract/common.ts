@@ -15,10 +15,15 @@ export const ACT_BEFORE_HEADER = "x-act-before";
 export const DISCLAIMER =
   "Bid Checker helps you check a bid and is not legal advice. You decide what to submit.";
 
+/** What release 1.0 could not do. Its server answers these calls with 404, as if the record were gone. */
+export const SERVER_FEATURES = ["export", "check_deletion"] as const;
+export type ServerFeature = (typeof SERVER_FEATURES)[number];
+
 export const serviceSchema = z.object({
   version: z.string(),
   /** ISO 3166 code of the country that holds the documents, where the operator states one. */
   storageCountry: z.string().nullable(),
   push: z.enum(["local", "apns"]),
+  features: z.array(z.string()),
 });
 export type Service = z.infer<typeof serviceSchema>;

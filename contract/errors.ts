@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   too_many_files: 409,
   no_files: 409,
   too_late: 409,
+  summary_changed: 409,
   stale_revision: 409,
   refunded: 410,
   removed: 410,

@@ -110,6 +110,7 @@ export const receivedMeSchema = meSchema.extend({});
 export const receivedServiceSchema = serviceSchema.extend({
   // Asking for events works with every server.
   push: knownOr(serviceSchema.shape.push, "local"),
+  features: serviceSchema.shape.features.default([]),
 });
 
 /** Of a type that is unknown, a push still says which check has changed. */

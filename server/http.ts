@@ -2,6 +2,7 @@ import { constants as zlib } from "node:zlib";
 import {
   errorBodySchema,
   MAX_JSON_BYTES,
+  SERVER_FEATURES,
   SERVER_TIME_HEADER,
   serviceSchema,
 } from "@bidcheck/contract";
@@ -62,6 +63,7 @@ const serviceRoutes: Routes = {
         version: VERSION,
         storageCountry: settings.storageCountry ?? null,
         push: push ? ("apns" as const) : ("local" as const),
+        features: [...SERVER_FEATURES],
       }),
     );
     router.get("/openapi.json", { schema: { hide: true } }, () =>

@@ -81,6 +81,13 @@ test("neither the data folder's bytes nor the output hold an address, quote, fil
     finished.check.orderRef,
   ]);
 
+  await ok(bidder.call("GET", "/me/export"));
+  await ok(bidder.call("DELETE", `/checks/${finished.check.id}`));
+  await expect
+    .poll(() => filesIn("objects").join(), { timeout: 30_000 })
+    .not.toContain(finished.check.id);
+  expect(findAll(privateTexts)).toEqual([]);
+
   await ok(bidder.call("DELETE", "/me"));
   await cleanedUp();
   await server.stop();

@@ -3,16 +3,34 @@ import {
   holdingsSchema,
   type Me,
   meSchema,
+  ZIP_TYPE,
 } from "@bidcheck/contract";
 import { deletionListSchema } from "@bidcheck/contract/provider";
-import { and, asc, eq, ne } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
+import * as z from "zod";
 import { users } from "../auth/tables";
-import { visibleTo } from "../checks/access";
 import { listDeletions } from "../checks/deletionRecord";
-import { checks } from "../checks/tables";
-import { afterQuery, type Bidder, type Routes } from "../infra/http/routes";
-import { deleteAccount } from "./deleteAccount";
-import { countHoldings } from "./holdings";
+import { sendDownload } from "../documents/storedFile";
+import {
+  afterQuery,
+  type Bidder,
+  fileAnswer,
+  idParams,
+  type Routes,
+} from "../infra/http/routes";
+import { deleteAccount, deleteCheck } from "./deletion";
+import { exportAccount } from "./export";
+import { readHoldings } from "./holdings";
+
+const deletionSchema = {
+  querystring: z.object({
+    seen: z
+      .string()
+      .optional()
+      .describe("The `version` of the holdings that the user confirmed"),
+  }),
+  response: { 200: deletionReceiptSchema },
+};
 
 export const accountRoutes: Routes = {
   bidder(router, context) {
@@ -64,16 +82,7 @@ export const accountRoutes: Routes = {
           response: { 200: holdingsSchema },
         },
       },
-      async ({ bidder }) =>
-        countHoldings(
-          db,
-          await db
-            .select()
-            .from(checks)
-            .where(visibleTo(bidder))
-            .orderBy(asc(checks.id)),
-          now(),
-        ),
+      ({ bidder }) => readHoldings(context, bidder),
     );
 
     router.delete(
@@ -81,10 +90,53 @@ export const accountRoutes: Routes = {
       {
         schema: {
           summary: "Delete the account and its data",
-          response: { 200: deletionReceiptSchema },
+          ...deletionSchema,
         },
       },
-      ({ bidder }) => deleteAccount(context, bidder),
+      (request) => deleteAccount(context, request),
+    );
+
+    router.get(
+      "/checks/:id/holdings",
+      {
+        schema: {
+          summary: "What deleting one check would remove and keep",
+          params: idParams,
+          response: { 200: holdingsSchema },
+        },
+      },
+      ({ bidder, params }) => readHoldings(context, bidder, params.id),
+    );
+
+    router.delete(
+      "/checks/:id",
+      {
+        schema: {
+          summary: "Delete one check",
+          params: idParams,
+          ...deletionSchema,
+        },
+      },
+      (request) => deleteCheck(context, request, request.params.id),
+    );
+
+    router.get(
+      "/me/export",
+      {
+        // A HEAD would make the whole archive for nobody.
+        exposeHeadRoute: false,
+        schema: {
+          summary: "All of the account's data as a ZIP",
+          response: { 200: fileAnswer(ZIP_TYPE) },
+        },
+      },
+      ({ bidder }, reply) =>
+        sendDownload(
+          reply,
+          exportAccount(context, bidder),
+          ZIP_TYPE,
+          "Bid Checker data.zip",
+        ),
     );
   },
 

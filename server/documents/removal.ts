@@ -1,4 +1,4 @@
-import type { RemovalReason } from "@bidcheck/contract";
+import { type RemovalReason, removalReasonOf } from "@bidcheck/contract";
 import {
   and,
   eq,
@@ -14,6 +14,7 @@ import { documentRequests } from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
+import { assertInTime, type Call } from "../infra/http/actBefore";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
 import { unfulfilRequests } from "../workflow/requests";
@@ -69,18 +70,21 @@ export async function removeDocuments(
 
 export async function deleteOwnDocument(
   context: Context,
-  bidder: Bidder,
+  call: Call & { bidder: Bidder },
   id: string,
 ): Promise<void> {
-  const { checkId } = await findDocument(context.db, bidder, id);
+  const file = await findDocument(context.db, call.bidder, id);
   await context.database.transaction(async (tx) => {
-    await lockCheck(tx, bidder, checkId);
+    await lockCheck(tx, call.bidder, file.checkId);
+    assertInTime(call, context.now());
+    const reason = removalReasonOf(file, context.now()) ?? "request";
     const removed = await removeDocuments(
       context,
       tx,
       eq(documents.id, id),
-      "request",
+      reason,
     );
+    if (reason !== "request") return;
     await recordDeletions(context, tx, { checks: [], documents: removed });
   });
   context.jobs.wake("remove-objects");

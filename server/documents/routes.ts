@@ -134,8 +134,8 @@ export const documentRoutes: Routes = {
           response: { 204: noContent },
         },
       },
-      async ({ bidder, params }, reply) => {
-        await deleteOwnDocument(context, bidder, params.id);
+      async (request, reply) => {
+        await deleteOwnDocument(context, request, request.params.id);
         reply.code(204);
       },
     );

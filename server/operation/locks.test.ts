@@ -74,6 +74,17 @@ describe.runIf(HAS_SERVICES)("overlapping calls", () => {
     expect(receipt.body.deleted.devices).toBe(1);
   });
 
+  test("the account's lock: a summary waits for a deletion that is being committed", async () => {
+    const bidder = await server.signIn(newEmail());
+    const { id } = await server.createCheck({ email: bidder.email });
+    const [, summary] = await overlap(
+      server,
+      () => bidder.call("DELETE", `/checks/${id}`),
+      () => bidder.call("GET", `/checks/${id}/holdings`),
+    );
+    expect(summary).toMatchObject(refusal(404, "not_found"));
+  });
+
   test("the deletion's lock on its checks: a file that is being stored goes too", async () => {
     const before = await objectKeys(server.context);
     const { bidder, waiting } = await fillAccount(server);

@@ -4,10 +4,10 @@ import { writeBidPdf } from "../samples/bidPdf";
 import { fileForm, newEmail, ok } from "./client";
 
 /** An account that holds every kind of data: one check kept by law, one finished, one waiting. */
-export async function fillAccount(server) {
+export async function fillAccount(server, email = newEmail()) {
   const secret = (kind) => `${kind}${randomBytes(6).toString("hex")}`;
   const secrets = {
-    email: newEmail(),
+    email,
     quote: secret("quote"),
     fileName: secret("name"),
     content: secret("content"),

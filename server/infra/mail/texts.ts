@@ -1,3 +1,9 @@
+import type { DeletionReceipt } from "@bidcheck/contract";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+type Deleted = DeletionReceipt["deleted"];
+
 /** Every sentence of every mail. */
 export const mailTexts = {
   frame: {
@@ -21,5 +27,18 @@ export const mailTexts = {
     signIn: "To see it, sign in to Bid Checker with this e-mail address.",
     turnOff:
       "To stop these mails, turn off Notifications in Bid Checker's Settings.",
+  },
+  deletion: {
+    accountSubject: "Your Bid Checker data was deleted",
+    accountDeleted: ({ checks, documents, ticks }: Deleted): string =>
+      `As you asked, we deleted your account and its reports. Checks deleted: ${checks}. Files: ${documents}. Ticks: ${ticks}.`,
+    checkSubject: "One of your checks was deleted",
+    checkDeleted: (orderRef: string, { documents, ticks }: Deleted): string =>
+      `As you asked, we deleted the check of order ${orderRef}, with any report. Files: ${documents}. Ticks: ${ticks}. The rest of your account stays.`,
+    keptByLaw:
+      "The law makes us keep these order records, without your address, files or findings:",
+    keptUntil: (orderRef: string, day: string): string =>
+      `Order ${orderRef}, until ${format(parseISO(day), "d MMM yyyy")}.`,
+    final: "This cannot be undone.",
   },
 };

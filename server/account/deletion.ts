@@ -1,0 +1,123 @@
+import type { DeletionReceipt } from "@bidcheck/contract";
+import { asc, eq } from "drizzle-orm";
+import { signInStates, users } from "../auth/tables";
+import { found } from "../checks/access";
+import { type CheckRow, checks } from "../checks/tables";
+import type { Context } from "../infra/context";
+import type { Queries } from "../infra/database/database";
+import { ApiError } from "../infra/errors";
+import { assertInTime, type Call } from "../infra/http/actBefore";
+import type { Bidder } from "../infra/http/routes";
+import { mailTexts } from "../infra/mail/texts";
+import { devices } from "../notifications/tables";
+import { eraseChecks } from "./erasure";
+import { countHoldings, lockAccount, ownChecks } from "./holdings";
+
+interface DeletionCall extends Call {
+  bidder: Bidder;
+  /** The version of the summary that the bidder confirmed, if the caller showed one. */
+  query: { seen?: string };
+}
+
+/** Erases all of the bidder's checks, or the one named, if they are still as the bidder saw them. */
+async function eraseConfirmed(
+  context: Context,
+  tx: Queries,
+  call: DeletionCall,
+  checkId?: string,
+): Promise<{ owned: CheckRow[]; receipt: DeletionReceipt }> {
+  await lockAccount(tx, call.bidder, "update");
+  const owned = await tx
+    .select()
+    .from(checks)
+    .where(ownChecks(call.bidder, checkId))
+    .orderBy(asc(checks.id))
+    .for("update");
+  if (checkId) found(owned);
+
+  const now = context.now();
+  // Again, since the wait for the locks can be long.
+  assertInTime(call, now);
+  const { documents, ticks, retained, version } = await countHoldings(
+    tx,
+    owned,
+    now,
+  );
+  if ((call.query.seen ?? version) !== version) {
+    throw new ApiError(
+      "summary_changed",
+      "What would be deleted has changed since that summary. Nothing was deleted.",
+    );
+  }
+  await eraseChecks(context, tx, owned, now);
+  const whole = owned.length - retained.length;
+  const deleted = { checks: whole, documents, ticks, devices: 0 };
+  return { owned, receipt: { deleted, retained } };
+}
+
+/** Starts the clean-up and sends the confirmation: not by a job, which would have to keep the address. */
+function finish(
+  { jobs, keyring, mailer }: Context,
+  bidder: Bidder,
+  { retained }: DeletionReceipt,
+  subject: string,
+  summary: string,
+): void {
+  const text = mailTexts.deletion;
+  const kept = retained.map(({ orderRef, until, untilDay = until }) =>
+    text.keptUntil(orderRef, untilDay),
+  );
+  jobs.wake("remove-objects");
+  void mailer.send({
+    to: keyring.unseal("address", bidder.sealedEmail).toString(),
+    subject,
+    paragraphs: [
+      summary,
+      ...(kept.length > 0 ? [text.keptByLaw, ...kept] : []),
+      text.final,
+    ],
+  });
+}
+
+/** One transaction ends access and queues the clean-up, so a kill leaves the whole account or none. */
+export async function deleteAccount(
+  context: Context,
+  call: DeletionCall,
+): Promise<DeletionReceipt> {
+  const { bidder } = call;
+  const receipt = await context.database.transaction(async (tx) => {
+    // The code goes and the limits stay. First, because signing in locks in this order too.
+    await tx
+      .update(signInStates)
+      .set({ codeHash: null })
+      .where(eq(signInStates.emailHash, bidder.emailHash));
+    const { receipt } = await eraseConfirmed(context, tx, call);
+    const phones = await tx.$count(devices, eq(devices.userId, bidder.userId));
+    // Takes the devices with it, and leaves each session without an account.
+    await tx.delete(users).where(eq(users.id, bidder.userId));
+    return { ...receipt, deleted: { ...receipt.deleted, devices: phones } };
+  });
+  const { accountSubject, accountDeleted } = mailTexts.deletion;
+  finish(
+    context,
+    bidder,
+    receipt,
+    accountSubject,
+    accountDeleted(receipt.deleted),
+  );
+  return receipt;
+}
+
+export async function deleteCheck(
+  context: Context,
+  call: DeletionCall,
+  checkId: string,
+): Promise<DeletionReceipt> {
+  const { owned, receipt } = await context.database.transaction((tx) =>
+    eraseConfirmed(context, tx, call, checkId),
+  );
+  const { checkSubject, checkDeleted } = mailTexts.deletion;
+  const summary = checkDeleted(found(owned).orderRef, receipt.deleted);
+  finish(context, call.bidder, receipt, checkSubject, summary);
+  return receipt;
+}
