@@ -1,4 +1,6 @@
 import type { ReactElement } from "react";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Screen } from "@/components/common/Screen";
 import {
   citationOf,
   DocumentPages,
@@ -15,15 +17,21 @@ export function DocumentPageScreen({
   const text = strings.finding;
   const { checkId } = route.params;
   const { query, finding } = useFinding(route.params);
-  if (!finding?.evidence?.pageCount) {
-    const absent = finding ? text.noPages : text.missing;
+  if (!finding) {
     return (
       <NoFinding
         title={text.pageTitle}
-        absent={absent}
+        finding={route.params.finding}
         query={query}
         skeleton={<PageSkeleton />}
       />
+    );
+  }
+  if (!finding.evidence?.pageCount) {
+    return (
+      <Screen title={text.pageTitle}>
+        <EmptyState icon="slash" tone="neutral" title={text.noPages} />
+      </Screen>
     );
   }
   return (

@@ -29,7 +29,7 @@ export function FindingScreen({
     return (
       <NoFinding
         title={text.title}
-        absent={text.missing}
+        finding={route.params.finding}
         query={query}
         skeleton={<FindingSkeleton />}
       />

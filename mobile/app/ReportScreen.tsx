@@ -11,6 +11,7 @@ import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReport } from "@/hooks/queries/useReport";
+import { useSettledReport } from "@/hooks/useSettledReport";
 import { useWide } from "@/hooks/useWide";
 import { forgetView } from "@/services/reports/view";
 
@@ -19,11 +20,12 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
   const { checkId } = route.params;
   const query = useReport(checkId);
   const { check } = useCheck(checkId);
+  const { shown, behind, catchUp, surface } = useSettledReport(query.data);
   const wide = useWide();
   useEffect(() => () => forgetView(checkId), [checkId]);
 
   const frame = { title: text.title, subtitle: check?.tenderTitle };
-  if (query.data) {
+  if (shown) {
     const deadline = check && (
       <View className={wide ? "max-w-form px-1" : "px-5 pb-2"}>
         <Deadline check={check} />
@@ -32,7 +34,9 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
     return (
       <Screen {...frame} scroll={false} wide={wide} action={wide && deadline}>
         {!wide && deadline}
-        <ReportTabs report={query.data} />
+        <View {...surface}>
+          <ReportTabs report={shown} behind={behind} catchUp={catchUp} />
+        </View>
       </Screen>
     );
   }

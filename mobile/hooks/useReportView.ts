@@ -1,4 +1,4 @@
-import type { Category, Finding } from "@bidcheck/contract";
+import type { Category, Finding, Report } from "@bidcheck/contract";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -37,10 +37,10 @@ export function useShownFindings(
 
 /**
  * The same, but no tick adds or removes a row, whoever made it, until the view, the report's
- * content or `visit` changes. `reopened` counts the rows that are kept out meanwhile.
+ * revision or `visit` changes. `reopened` counts the rows that are kept out meanwhile.
  */
 export function useSteadyFindings(
-  findings: readonly Finding[],
+  { findings, revision }: Report,
   category: Category,
   view: ReportView,
   visit: unknown,
@@ -50,13 +50,8 @@ export function useSteadyFindings(
     hideFixed: false,
   });
   const open = useShownFindings(findings, category, view);
-  const content = useMemo(
-    () =>
-      findings.map(({ number, revision }) => `${number}.${revision}`).join(),
-    [findings],
-  );
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new key for a change in any of them
-  const resetKey = useMemo(() => ({}), [view, category, content, visit]);
+  const resetKey = useMemo(() => ({}), [view, category, revision, visit]);
   const [held] = useHeld(open, view.hideFixed, resetKey);
 
   const { hideFixed } = view;

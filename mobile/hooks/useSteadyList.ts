@@ -1,5 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import type { ViewProps } from "react-native";
 import { onBackground } from "@/services/signals";
 import { useHeld } from "./useHeld";
@@ -49,11 +55,12 @@ export function useSteadyList<T>(
   }, [moving]);
 
   const touch = (): void => setTouched(true);
+  const catchUp = useCallback(() => setTouched(false), []);
   const behind = held.shape !== shape;
   return {
     shown: behind ? held.latest : latest,
     behind,
-    catchUp: () => setTouched(false),
+    catchUp,
     surface: {
       onTouchStart: touch,
       onPointerMove: touch,

@@ -5,6 +5,7 @@ import { Card } from "@/components/common/Card";
 import { Chip } from "@/components/common/Chip";
 import { Icon, IconTile } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
+import { ChangeBanner } from "@/components/correction/ChangeMark";
 import { CATEGORY_LOOKS } from "@/components/report/categoryLooks";
 import { strings } from "@/constants/strings";
 import { colors, TONES } from "@/constants/theme";
@@ -35,6 +36,8 @@ export function FindingText({ finding, action }: Props): ReactElement {
           {report.numbered(finding.number, finding.title)}
         </Text>
       </View>
+
+      <ChangeBanner finding={finding} />
 
       <Card className="gap-3.5">
         <View className="flex-row items-center gap-3">

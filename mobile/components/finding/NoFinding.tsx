@@ -1,22 +1,30 @@
-import type { ComponentProps, ReactElement } from "react";
-import { EmptyState } from "@/components/common/EmptyState";
-import { QueryState } from "@/components/common/QueryState";
+import type { Report } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { type Query, QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { AbsentFinding } from "@/components/correction/AbsentFinding";
 
-interface Props extends ComponentProps<typeof QueryState> {
+interface Props {
   title: string;
-  /** What to say when the report is here and has nothing to show. */
-  absent: string;
+  /** As the address names it. */
+  finding: string;
+  query: Query & { data: Report | undefined };
+  skeleton: ReactElement;
 }
 
 /** A finding's screen while its report loads, or when the address names nothing in it. */
-export function NoFinding({ title, absent, ...state }: Props): ReactElement {
+export function NoFinding({
+  title,
+  finding,
+  query,
+  skeleton,
+}: Props): ReactElement {
   return (
     <Screen title={title}>
-      {state.query.data ? (
-        <EmptyState icon="slash" tone="neutral" title={absent} />
+      {query.data ? (
+        <AbsentFinding report={query.data} finding={finding} />
       ) : (
-        <QueryState {...state} />
+        <QueryState query={query} skeleton={skeleton} />
       )}
     </Screen>
   );

@@ -16,19 +16,21 @@ import type { TabRoutes } from "./tabRoutes";
 
 interface Props extends BottomTabScreenProps<TabRoutes> {
   report: Report;
+  catchUp: () => void;
 }
 
 function Rows({
   report,
   route: { name: category, params },
   navigation,
+  catchUp,
   visit,
 }: Props & { visit: object }): ReactElement {
-  const { checkId, findings } = report;
+  const { checkId } = report;
   const wide = useWide();
   const focused = useIsFocused();
   const view = useReportView(checkId);
-  const { rows, reopened } = useSteadyFindings(findings, category, view, visit);
+  const { rows, reopened } = useSteadyFindings(report, category, view, visit);
   const named = params?.finding;
 
   const open = useCallback(
@@ -76,6 +78,10 @@ function Rows({
         wide={wide}
         current={wide ? rows[place]?.number : undefined}
         onOpen={open}
+        onRefreshed={() => {
+          catchUp();
+          setFilter(checkId, {});
+        }}
       />
       {reopened > 0 && (
         <Notice

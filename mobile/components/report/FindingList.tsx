@@ -15,11 +15,11 @@ import {
 import { View } from "react-native";
 import { usePullToRefresh } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
+import { CorrectionSummary } from "@/components/correction/CorrectionSummary";
 import { strings } from "@/constants/strings";
 import { useCachedReport } from "@/hooks/queries/useReport";
 import { useReportView } from "@/hooks/useReportView";
 import { inSameDocument } from "@/services/reports/arrange";
-import { setFilter } from "@/services/reports/view";
 import { tickQueue } from "@/services/ticks";
 import { FilterBar } from "./FilterBar";
 import { FindingRow } from "./FindingRow";
@@ -76,6 +76,8 @@ interface Props {
   /** The number of the row that is open beside the list. */
   current: number | undefined;
   onOpen: (number: number) => void;
+  /** After a pull, which asks for all that was held back. */
+  onRefreshed: () => void;
 }
 
 export function FindingList({
@@ -85,6 +87,7 @@ export function FindingList({
   wide,
   current,
   onOpen,
+  onRefreshed,
 }: Props): ReactElement {
   const { checkId, findings } = report;
   const { refetch } = useCachedReport(checkId);
@@ -96,7 +99,7 @@ export function FindingList({
   );
   const pull = usePullToRefresh(() => {
     void tickQueue.flush();
-    return refetch().finally(() => setFilter(checkId, {}));
+    return refetch().finally(onRefreshed);
   });
 
   const [scrolled, setScrolled] = useState(false);
@@ -165,7 +168,18 @@ export function FindingList({
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
-        wide ? null : <FilterBar report={report} category={category} />
+        <>
+          {!wide && <FilterBar report={report} category={category} />}
+          {report.revisedAt && (
+            <View
+              className={
+                wide ? "border-b border-b-hairline bg-canvas p-2" : "pt-3"
+              }
+            >
+              <CorrectionSummary report={report} />
+            </View>
+          )}
+        </>
       }
       ListEmptyComponent={
         <NoFindings

@@ -12,6 +12,7 @@ import { Pressable, View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
+import { ChangeMark } from "@/components/correction/ChangeMark";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { type TickState, useTick } from "@/hooks/useTick";
@@ -46,6 +47,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
   if (!row) return null;
   return (
     <>
+      <ChangeMark finding={row.finding} />
       <Text
         variant={dense ? "smallStrong" : "label"}
         tone={row.tick.fixed ? "muted" : "ink"}

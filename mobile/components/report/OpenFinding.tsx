@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { LIFT } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Scroll } from "@/components/common/Screen";
+import { AbsentFinding } from "@/components/correction/AbsentFinding";
 import { citationOf } from "@/components/document-page/DocumentPages";
 import { PagePane } from "@/components/document-page/PagePane";
 import { EvidenceCard } from "@/components/finding/EvidenceCard";
@@ -88,12 +89,8 @@ export const OpenFinding = memo(function OpenFinding({
   if (!finding) {
     return (
       <View className="flex-[7.7]">
-        {named ? (
-          <EmptyState
-            icon="slash"
-            tone="neutral"
-            title={strings.finding.missing}
-          />
+        {report && named ? (
+          <AbsentFinding report={report} finding={named} />
         ) : (
           <EmptyState
             icon="list"

@@ -22,6 +22,7 @@ interface Props {
   category: Category;
   /** The number of the finding that is open beside the list. */
   named: string | undefined;
+  notice: ReactNode;
   onTab: (category: Category) => void;
   /** The list. It keeps its place in the tree, and so its position, when the window is resized. */
   children: ReactNode;
@@ -31,6 +32,7 @@ export function ReportLayout({
   report,
   category,
   named,
+  notice,
   onTab,
   children,
 }: Props): ReactElement {
@@ -73,6 +75,7 @@ export function ReportLayout({
         </View>
         {wide && <OpenFinding checkId={report.checkId} named={named} />}
       </View>
+      {notice}
       <ReportNotice checkId={report.checkId} />
       {!wide && (
         <View

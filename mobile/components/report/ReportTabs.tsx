@@ -1,6 +1,7 @@
 import { type Category, categorySchema, type Report } from "@bidcheck/contract";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { memo, type ReactElement, useEffect } from "react";
+import { CorrectionNotice } from "@/components/correction/CorrectionNotice";
 import { colors } from "@/constants/theme";
 import { useWide } from "@/hooks/useWide";
 import { prepareSearch } from "@/services/reports/arrange";
@@ -10,11 +11,18 @@ import type { TabRoutes } from "./tabRoutes";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+interface Props {
+  report: Report;
+  /** A correction is waiting, and `catchUp` shows it. */
+  behind: boolean;
+  catchUp: () => void;
+}
+
 export const ReportTabs = memo(function ReportTabs({
   report,
-}: {
-  report: Report;
-}): ReactElement {
+  behind,
+  catchUp,
+}: Props): ReactElement {
   const wide = useWide();
   useEffect(() => prepareSearch(report.findings), [report.findings]);
   return (
@@ -34,6 +42,7 @@ export const ReportTabs = memo(function ReportTabs({
             report={report}
             category={tab?.name as Category}
             named={tab?.params?.finding}
+            notice={behind && <CorrectionNotice onShow={catchUp} />}
             onTab={(name) =>
               navigation.navigate(name, undefined, { merge: wide })
             }
@@ -45,7 +54,9 @@ export const ReportTabs = memo(function ReportTabs({
     >
       {categorySchema.options.map((category) => (
         <Tabs.Screen key={category} name={category}>
-          {(screen) => <CategoryTab {...screen} report={report} />}
+          {(screen) => (
+            <CategoryTab {...screen} report={report} catchUp={catchUp} />
+          )}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

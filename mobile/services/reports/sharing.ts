@@ -1,4 +1,4 @@
-import type { Finding } from "@bidcheck/contract";
+import { changeOf, type Finding } from "@bidcheck/contract";
 import { setStringAsync } from "expo-clipboard";
 import { Platform, Share } from "react-native";
 import { strings } from "@/constants/strings";
@@ -17,10 +17,12 @@ function describe(finding: Finding): string {
   const { report, finding: text } = strings;
   const { number, category, title, documentName, quote, evidence } = finding;
   const fixed = isFixed(finding, tickQueue.changes.getState());
+  const change = changeOf(finding);
   const facts = [
     report.categories[category].one,
     documentName,
     report.page(finding.page),
+    change && strings.correction.marks[change],
     fixed && text.fixed,
   ];
   const lines = [
