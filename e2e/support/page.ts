@@ -96,7 +96,7 @@ export async function screenshot(page: Page, name: string) {
   await page.screenshot({ path: fileURLToPath(file), animations: "disabled" });
 }
 
-async function expectAccessible(page: Page) {
+export async function expectAccessible(page: Page) {
   // Evaluated, because the content security policy refuses an injected script tag.
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run());
