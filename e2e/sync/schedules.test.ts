@@ -26,6 +26,7 @@ const WEIGHTS = {
   restart: 1,
   killAtWrite: 1,
   setClock: 1,
+  correct: 1,
 };
 const step = fc.record({
   kind: fc.constantFrom(
@@ -47,6 +48,47 @@ const take = (list, pick) => list.splice(pick % (list.length || 1), 1)[0];
 const sendsOf = ({ id }) => world.sent.filter((call) => call.changeId === id);
 const stampOf = (intent) => Date.parse(sendsOf(intent)[0]?.tick.updatedAt);
 
+const otherAdvice = () => ({ recommendation: `Sfatul de la ${world.now}` });
+/** What a reviewer does to one finding, and whether a tick on it still counts afterwards. */
+const CORRECTIONS = [
+  [() => ({ title: `Titlul de la ${world.now}` }), true],
+  [() => ({ ...otherAdvice(), keepTick: true }), true],
+  [
+    ({ category }) => ({
+      category: category === "to_check" ? "rejection_risk" : "to_check",
+      keepTick: true,
+    }),
+    true,
+  ],
+  [otherAdvice, false],
+  [otherAdvice, false],
+  [() => ({ number: null }), false],
+];
+
+/** Corrects one finding, and turns the list around. */
+async function correct(report, pick) {
+  const { checkId, revision, findings } = await world.load(report);
+  const [change, keepsTick] = CORRECTIONS[Math.floor(pick / FINDINGS)];
+  const drafts = findings.map(
+    ({ number, category, title, recommendation }) => ({
+      number,
+      category,
+      title,
+      recommendation,
+    }),
+  );
+  const index = pick % FINDINGS;
+  Object.assign(drafts[index], change(drafts[index]));
+  const corrected = await world.server.correct(checkId, drafts.toReversed(), {
+    revision,
+  });
+  corrected.findings.toReversed().forEach(({ id, tick }, at) => {
+    const kept = keepsTick || at !== index;
+    expect(id === findings[at].id).toBe(kept);
+    expect(tick).toEqual(kept ? findings[at].tick : null);
+  });
+}
+
 /** Plays a schedule, then mends the network. Returns what the users did, oldest first. */
 async function play(devices, steps, report) {
   const intents = [];
@@ -65,7 +107,7 @@ async function play(devices, steps, report) {
       const stored = device.set(index, fixed);
       expect(device.shows(index)).toBe(fixed);
       const { id } = device.queue.changes.getState().get(findingId);
-      const intent = { id, device, index, fixed, seen, at: world.now };
+      const intent = { id, device, findingId, fixed, seen, at: world.now };
       void stored.then(() => intents.push(intent));
     },
     deliver: onPacket(async (call) => call.answer(await world.reach(call))),
@@ -95,6 +137,7 @@ async function play(devices, steps, report) {
       device.online = !device.online;
       if (device.online) void device.queue.flush();
     },
+    correct: (_device, pick) => correct(report, pick),
     restart: (device) => device.launch(),
     killAtWrite(device, pick) {
       device.writesLeft = 1 + (pick % 3);
@@ -127,15 +170,19 @@ async function play(devices, steps, report) {
   return intents;
 }
 
-function expectNothingLost(intents, devices, { id, tick }, index) {
-  const onFinding = intents.filter((intent) => intent.index === index);
+function expectNothingLost(intents, devices, { id, tick }, before) {
+  const onFinding = intents.filter((intent) => intent.findingId === id);
   for (const device of devices) {
     const last = onFinding.findLast((intent) => intent.device === device);
     if (!last) continue;
     expect(sendsOf(last)).not.toEqual([]);
     expect(Date.parse(tick.updatedAt)).toBeGreaterThanOrEqual(stampOf(last));
   }
-  if (onFinding.length === 0) return;
+  if (onFinding.length === 0) {
+    // Above all, no tick on the old advice has closed the new.
+    const earlier = before.findings.find((finding) => finding.id === id);
+    return expect(tick).toEqual(earlier?.tick ?? null);
+  }
   const winners = world.sent.filter(
     (call) => call.findingId === id && call.tick.updatedAt === tick.updatedAt,
   );
@@ -155,9 +202,10 @@ function expectSoundStamp(intent) {
   expect(stampOf(intent)).toBeGreaterThan(seenAt);
 }
 
-test("three devices converge through lost replies, duplicates, restarts and wrong clocks", async () => {
+test("three devices converge through lost replies, duplicates, restarts, wrong clocks and corrections", async () => {
   let report = await world.publish(FINDINGS);
   let resent = 0;
+  let onOldAdvice = 0;
   await fc.assert(
     fc.asyncProperty(schedule, async ({ phones, steps }) => {
       world.forgetCalls();
@@ -166,6 +214,7 @@ test("three devices converge through lost replies, duplicates, restarts and wron
         devices.push(Object.assign(await world.device(report), clock));
       }
       const intents = await play(devices, steps, report);
+      const before = report;
       report = await world.load(report);
 
       for (const device of devices) {
@@ -173,16 +222,24 @@ test("three devices converge through lost replies, duplicates, restarts and wron
         device.report = report;
       }
       report.findings.forEach((finding, index) => {
-        expectNothingLost(intents, devices, finding, index);
+        expectNothingLost(intents, devices, finding, before);
         for (const device of devices) {
           expect(device.shows(index)).toBe(finding.tick?.fixed ?? false);
         }
       });
+      const open = report.findings.filter(
+        ({ category, tick }) => category === "rejection_risk" && !tick?.fixed,
+      );
+      expect((await world.summary(report)).openRejection).toBe(open.length);
       intents.forEach(expectSoundStamp);
+      onOldAdvice += intents.filter(
+        ({ findingId }) => !report.findings.some(({ id }) => id === findingId),
+      ).length;
       resent += intents.filter((intent) => sendsOf(intent).length > 1).length;
     }),
     { seed: 20_270_106, numRuns: SCHEDULES },
   );
   // The schedules did reach the hard part.
   expect(resent).toBeGreaterThan(SCHEDULES / 2);
+  expect(onOldAdvice).toBeGreaterThan(SCHEDULES / 5);
 });

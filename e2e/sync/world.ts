@@ -23,6 +23,9 @@ export function worldSuite() {
 
     load: ({ id }) => ok(bidder.call("GET", `/reports/${id}`)),
 
+    summary: async ({ checkId }) =>
+      (await ok(bidder.call("GET", `/checks/${checkId}`))).report,
+
     async device(report, storage?) {
       const device = newDevice(world, structuredClone(report), storage);
       await device.launch();
