@@ -98,7 +98,9 @@ function titleRows(
   return [{ height: first.height, draw }, ...rest];
 }
 
-function placeOf({ documentName, page }: Finding): string {
+function placeOf({ documentName, page, evidence }: Finding): string {
+  if (evidence?.sheet && evidence.cell)
+    return sentences.inCell(documentName, evidence.sheet, evidence.cell);
   return page === null
     ? sentences.withoutPage(documentName)
     : sentences.onPage(documentName, page);

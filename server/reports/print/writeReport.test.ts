@@ -87,6 +87,14 @@ test("a finding has its number in the report, its tick, and the warning about it
   );
 });
 
+test("a quote in a spreadsheet is placed by sheet and cell", async () => {
+  const evidence = { verified: true, sheet: "Предмер", cell: "A217" };
+  const [{ text }] = await readReport([
+    finding({ documentName: "Deviz.xlsx", page: null, evidence }),
+  ]);
+  expect(text).toContain("Deviz.xlsx · sheet Предмер, cell A217 citat");
+});
+
 test("a corrected report says when, why, and what is changed, new or withdrawn", async () => {
   const pages = await readReport(
     [
