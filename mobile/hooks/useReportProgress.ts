@@ -23,5 +23,8 @@ export function useOpenRejections(check: Check): number {
   const { data } = useCachedReport(check.id);
   const { fixed, total } = useProgress(data?.findings ?? [], "rejection_risk");
   if (!check.report) return 0;
-  return data ? total - fixed : check.report.openRejection;
+  // Until a correction has loaded, only the summary knows of it.
+  return data && data.revision >= check.report.revision
+    ? total - fixed
+    : check.report.openRejection;
 }

@@ -31,7 +31,8 @@ export async function openTarget({
   }
   const refunded = (): boolean =>
     isRefunded(queryClient.getQueryData(checkKeys.list), checkId);
-  const toReport = type === "report_ready" && !refunded();
+  const aboutReport = type === "report_ready" || type === "report_corrected";
+  const toReport = aboutReport && !refunded();
   show(checkId, toReport ? ["CheckDetail", "Report"] : ["CheckDetail"]);
   await reloadCheck(checkId);
   if (!toReport || !refunded()) return;

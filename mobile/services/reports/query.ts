@@ -4,6 +4,7 @@ import { type LoadedReport, reportsApi } from "@/api/endpoints/reports";
 import { ApiError, hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
 import { cachedCheck } from "@/services/checkQueries";
+import { reloadCheck } from "@/services/checkUpdates";
 import { queryClient } from "@/services/queryClient";
 import {
   afterReportLoad,
@@ -41,6 +42,14 @@ async function loadReport(checkId: string): Promise<LoadedReport> {
   throw new ApiError(status === "refunded" ? "refunded" : "not_found");
 }
 
+function onLoaded(report: LoadedReport): void {
+  void afterReportLoad(report);
+  // The report's poll may be the first to hear of a correction, which changes the summary's counts.
+  const summary = cachedCheck(report.checkId)?.report;
+  if (summary && summary.revision < report.revision)
+    void reloadCheck(report.checkId);
+}
+
 export function reportQuery(checkId: string): FetchQueryOptions<LoadedReport> {
   return {
     queryKey: reportKeys.report(checkId),
@@ -48,6 +57,6 @@ export function reportQuery(checkId: string): FetchQueryOptions<LoadedReport> {
       beforeReportLoad(checkId);
       return loadReport(checkId);
     },
-    meta: { onLoaded: afterReportLoad },
+    meta: { onLoaded },
   };
 }

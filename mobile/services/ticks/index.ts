@@ -10,12 +10,12 @@ import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
 import { onForeground, onReconnect } from "@/services/signals";
 import { showToast } from "@/services/toast";
-import { forgetOwnTicks, noteAnswer } from "./overrides";
-import { createTickQueue } from "./queue";
+import { forgetOwnTicks, noteAnswer, noteGone } from "./overrides";
+import { createTickQueue, type TickQueue } from "./queue";
 
 const TICK_SOURCE: TickSource = Platform.OS === "web" ? "web" : "app";
 
-export const tickQueue = createTickQueue({
+export const tickQueue: TickQueue = createTickQueue({
   storage: localStore,
   transport: {
     async serverTime() {
@@ -26,8 +26,9 @@ export const tickQueue = createTickQueue({
       reportsApi
         .putTick(findingId, { ...tick, source: TICK_SOURCE })
         .catch((error: unknown) => {
-          if (hasCode(error, "not_found", "refunded")) return "gone" as const;
-          throw error;
+          if (!hasCode(error, "not_found", "refunded")) throw error;
+          noteGone(tickQueue.changes.getState().get(findingId));
+          return "gone" as const;
         }),
   },
   clock: {

@@ -10,6 +10,8 @@ const GATHER_MS = 200;
 
 /** What this launch has changed and the server has accepted, by finding id. */
 const ownTicks = new Map<string, Tick>();
+/** Ticks that found no finding, by check id. The next report shows whether a correction is why. */
+const dropped = new Map<string, Set<string>>();
 let untold: { title?: string; winner: Tick }[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -41,8 +43,24 @@ export function noteAnswer(change: Change, answer: Tick): void {
   );
 }
 
-/** Tells the user when a freshly loaded report shows one of their ticks undone elsewhere. */
-export function noteReport({ findings }: Report, changes: Changes): void {
+export function noteGone(change: Change | undefined): void {
+  if (!change?.fixed) return;
+  const { checkId, findingId } = change;
+  dropped.set(
+    checkId,
+    (dropped.get(checkId) ?? new Set<string>()).add(findingId),
+  );
+}
+
+/** Tells the user when a freshly loaded report shows one of their ticks undone elsewhere, or by a correction. */
+export function noteReport(
+  { checkId, revision, findings }: Report,
+  changes: Changes,
+): void {
+  const lost = dropped.get(checkId)?.size;
+  dropped.delete(checkId);
+  if (lost && revision > 1) showToast(strings.correction.ticksDropped(lost));
+
   for (const finding of findings) {
     const { id, tick } = finding;
     const own = ownTicks.get(id);
@@ -58,5 +76,6 @@ export function noteReport({ findings }: Report, changes: Changes): void {
 export function forgetOwnTicks(): void {
   clearTimeout(timer);
   ownTicks.clear();
+  dropped.clear();
   untold = [];
 }

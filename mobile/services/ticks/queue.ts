@@ -20,7 +20,7 @@ export interface QueueParts {
   /** Either call rejects when it is worth trying again. */
   transport: {
     serverTime(): Promise<ServerTime>;
-    /** The winning value, or "gone" when the finding was withdrawn. */
+    /** The winning value, or "gone" when the finding was withdrawn or given other advice. */
     send(findingId: string, tick: Omit<Tick, "source">): Promise<Tick | "gone">;
   };
   clock: {
