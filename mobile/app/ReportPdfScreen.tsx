@@ -1,7 +1,5 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { describeError, isTransient } from "@/api/errors";
-import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorState } from "@/components/common/ErrorState";
@@ -9,6 +7,7 @@ import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
+import { PdfNotice } from "@/components/report-pdf/PdfNotice";
 import { PdfView } from "@/components/report-pdf/PdfView";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
@@ -16,7 +15,6 @@ import { colors } from "@/constants/theme";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReportPdf } from "@/hooks/queries/useReportPdf";
 import { sharePdf } from "@/services/reportPdf";
-import { formatMoment } from "@/utils/dates";
 
 export function ReportPdfScreen({
   route,
@@ -24,7 +22,8 @@ export function ReportPdfScreen({
   const text = strings.reportPdf;
   const { checkId } = route.params;
   const { check, detail } = useCheck(checkId);
-  const { pdf, error, retry } = useReportPdf(checkId, check);
+  const state = useReportPdf(checkId, check);
+  const { pdf, outdated, error, retry } = state;
 
   if (pdf) {
     return (
@@ -32,23 +31,16 @@ export function ReportPdfScreen({
         title={text.title}
         subtitle={pdf.name}
         scroll={false}
+        notice={<PdfNotice {...state} />}
         footer={
           <Button
             icon="share"
-            label={text.share}
+            variant={outdated ? "secondary" : "primary"}
+            label={outdated ? text.shareOutdated : text.share}
             onPress={() => sharePdf(pdf)}
           />
         }
       >
-        {error && (
-          <View className="px-4 pb-3">
-            <Banner
-              icon="download"
-              title={isTransient(error) ? text.savedCopy : describeError(error)}
-              message={strings.common.lastUpdated(formatMoment(pdf.savedAt))}
-            />
-          </View>
-        )}
         <PdfView pdf={pdf} />
       </Screen>
     );

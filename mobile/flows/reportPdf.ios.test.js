@@ -49,6 +49,49 @@ test("the PDF goes to the viewer and the share sheet under a readable name, also
   expect(offline).toEqual(online);
 });
 
+test("a saved PDF follows a correction and a new tender reference without being opened", async () => {
+  const id = await signInWithReport();
+  const { press } = await launchAtPdf();
+  await press("Share");
+  await press("Back");
+  const [first] = storedFiles();
+
+  const path = `/provider/checks/${id}`;
+  await server.provider("PUT", `${path}/report`, { revision: 1, findings: [] });
+  await server.provider("PATCH", path, { tenderRef: "ЈН 13" });
+  setAppState("background");
+  setAppState("active");
+  await until(() => !storedFiles().includes(first));
+  expect(storedFiles()).toEqual([
+    expect.stringMatching(/_2\.[\d.]+\/Bid check ЈН 13\.pdf$/),
+  ]);
+});
+
+test("a copy that could not be replaced is marked outdated, also on the button that shares it", async () => {
+  const id = await signInWithReport();
+  const { screen, press } = await launchAtPdf();
+  await press("Share");
+  await server.provider("PUT", `/provider/checks/${id}/report`, {
+    revision: 1,
+    findings: [],
+  });
+  phone.intercept = (request, forward) =>
+    isPdf(request) ? new Response("", { status: 502 }) : forward();
+  setAppState("background");
+  setAppState("active");
+  await screen.findByText("This copy is outdated");
+  screen.getByText(/has corrected the report/);
+  await press("Share the outdated copy");
+
+  phone.intercept = undefined;
+  await press("Update");
+  await press("Share");
+  const [good, outdated, corrected] = phone.shared;
+  expect(outdated).toEqual(good);
+  expect(corrected.bytes).not.toEqual(good.bytes);
+  expect(storedFiles()).toHaveLength(1);
+});
+
 test("a login page, half a file or a 410 never replaces a good copy", async () => {
   await signInWithReport();
   const { screen, press } = await launchAtPdf();
@@ -116,7 +159,7 @@ test("a download that lands after sign-out is not kept", async () => {
     return whole;
   };
   await expect(
-    require("@/services/reportPdf").downloadPdf(check, check.report.id),
+    require("@/services/reportPdf").downloadPdf(id, check.report.id),
   ).rejects.toMatchObject({ code: "signed_out" });
   expect(storedFiles()).toEqual([]);
 });

@@ -1,38 +1,95 @@
 import type { Check } from "@bidcheck/contract";
 import { call } from "@/api/client";
 import { ApiError } from "@/api/errors";
+import { pdfKeys } from "@/constants/queryKeys/pdfKeys";
 import { strings } from "@/constants/strings";
 import { isWholePdf, pdfFileName } from "@/utils/pdfFile";
+import { cachedCheck, detailQuery } from "./checkQueries";
+import { queryClient } from "./queryClient";
+import { editionOf, lagOf } from "./reports/pdfEdition";
+import { cachedReport, reportQuery } from "./reports/query";
 import { saveFile } from "./savedFiles";
 import { fileStore } from "./savedFiles/fileStore";
 import type { SavedFile, Source } from "./savedFiles/types";
+import { tickQueue } from "./ticks";
 import { showToast } from "./toast";
 
-/** The newest copy: a corrected tender reference gives the next one another name. */
-export async function findSavedPdf(
-  checkId: string,
-  reportId: string,
-): Promise<SavedFile | null> {
-  const source: Source = { checkId, kind: "report", id: reportId };
-  let newest: SavedFile | null = null;
-  for (const name of await fileStore.names(source)) {
-    const copy = await fileStore.find(source, name);
-    if (copy && copy.savedAt >= (newest?.savedAt ?? 0)) newest = copy;
+export type SavedPdf = SavedFile & Pick<Source, "edition">;
+
+function isPdfOf(source: Source, reportId: string): boolean {
+  return source.kind === "report" && source.id === reportId;
+}
+
+/** The newest copy, since a kill may come between saving one and removing the one before. */
+export async function findSavedPdf(reportId: string): Promise<SavedPdf | null> {
+  let newest: SavedPdf | null = null;
+  for (const source of await fileStore.sources()) {
+    if (!isPdfOf(source, reportId)) continue;
+    for (const name of await fileStore.names(source)) {
+      const copy = await fileStore.find(source, name);
+      if (copy && copy.savedAt >= (newest?.savedAt ?? 0))
+        newest = { ...copy, edition: source.edition };
+    }
   }
   return newest;
 }
 
 /** Replaces the saved copy, but only with a whole PDF. */
 export async function downloadPdf(
-  { id: checkId, tenderRef }: Check,
+  checkId: string,
   reportId: string,
-): Promise<SavedFile> {
+): Promise<SavedPdf> {
+  // So that the PDF holds this device's ticks, and the device knows what the PDF holds.
+  await tickQueue.flush();
+  await Promise.all([
+    queryClient.prefetchQuery(detailQuery(checkId)),
+    queryClient.prefetchQuery(reportQuery(checkId)),
+  ]);
+  const check = cachedCheck(checkId);
+  if (!check?.report) throw new ApiError("not_found");
+  const edition = editionOf(check, cachedReport(checkId));
+
   const bytes = new Uint8Array(
     await call(`reports/${reportId}/pdf`, (response) => response.arrayBuffer()),
   );
   if (!isWholePdf(bytes)) throw new ApiError("unreachable");
-  const name = pdfFileName(strings.reportPdf.fileName(tenderRef));
-  return saveFile({ checkId, kind: "report", id: reportId }, name, bytes);
+  const name = pdfFileName(strings.reportPdf.fileName(check.tenderRef));
+  const saved = await saveFile(
+    { checkId, kind: "report", id: reportId, edition },
+    name,
+    bytes,
+  );
+  await fileStore
+    .remove((other) => isPdfOf(other, reportId) && other.edition !== edition)
+    .catch(() => {});
+  return { ...saved, edition };
+}
+
+/** Replaces each saved PDF that has fallen behind, so that the right one is there when the signal is not. */
+export async function refreshSavedPdfs(checks: Check[]): Promise<void> {
+  // A download loads its check, which must not ask for another download.
+  const idle = checks.filter(
+    ({ id, report }) =>
+      queryClient.getQueryState(pdfKeys.fresh(id, report?.id))?.fetchStatus !==
+      "fetching",
+  );
+  const sources = await fileStore.sources();
+  for (const check of idle) {
+    const reportId = check.report?.id;
+    if (!reportId) continue;
+    const current = editionOf(check, cachedReport(check.id));
+    if (
+      sources.some(
+        (saved) => isPdfOf(saved, reportId) && lagOf(saved.edition, current),
+      )
+    ) {
+      await queryClient.prefetchQuery({
+        queryKey: pdfKeys.fresh(check.id, reportId),
+        queryFn: () => downloadPdf(check.id, reportId),
+        gcTime: 0,
+      });
+    }
+  }
 }
 
 export function sharePdf(pdf: SavedFile): Promise<void> {

@@ -2,6 +2,7 @@ import type { Check } from "@bidcheck/contract";
 import { serverNow } from "@/lib/serverClock";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
+import { refreshSavedPdfs } from "@/services/reportPdf";
 import { tickQueue } from "@/services/ticks";
 import { cachedReport, reportQuery } from "./query";
 
@@ -28,20 +29,24 @@ function needsLoading(check: Check): boolean {
   );
 }
 
-/** Loads reports before they are opened, so that they open offline. */
-export const offlineReports: LocalData = {
-  // One at a time and nearest deadline first, to leave a poor signal to what the user is doing.
-  async checksChanged(checks) {
-    const wipesBefore = wipes;
-    const soonestFirst = [...checks].sort(
-      (a, b) => deadlineOf(a) - deadlineOf(b),
-    );
-    for (const check of soonestFirst) {
-      if (wipes !== wipesBefore) return;
-      if (needsLoading(check)) {
-        await queryClient.prefetchQuery(reportQuery(check.id));
-      }
+/** One at a time and nearest deadline first, to leave a poor signal to what the user is doing. */
+async function loadReports(checks: Check[]): Promise<void> {
+  const wipesBefore = wipes;
+  const soonestFirst = [...checks].sort(
+    (a, b) => deadlineOf(a) - deadlineOf(b),
+  );
+  for (const check of soonestFirst) {
+    if (wipes !== wipesBefore) return;
+    if (needsLoading(check)) {
+      await queryClient.prefetchQuery(reportQuery(check.id));
     }
+  }
+}
+
+/** Keeps reports and saved PDFs current before they are opened, so that they open offline. */
+export const offlineReports: LocalData = {
+  async checksChanged(checks) {
+    await Promise.all([loadReports(checks), refreshSavedPdfs(checks)]);
   },
 
   wipe() {

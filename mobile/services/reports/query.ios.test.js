@@ -31,7 +31,7 @@ async function startWithReport() {
   const app = await start(id);
   const [check] = await app.loadList();
   const report = await app.loadReport();
-  await require("@/services/reportPdf").downloadPdf(check, report.id);
+  await require("@/services/reportPdf").downloadPdf(check.id, report.id);
   return { ...app, id, email, report };
 }
 

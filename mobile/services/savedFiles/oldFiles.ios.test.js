@@ -33,7 +33,7 @@ test("the whole files of release 1.0 move into the store, offline too", async ()
     `Documents/files/${id}_document_offer/2.jpg`,
     `Documents/files/${id}_report_${report.id}/${NAME}`,
   ]);
-  const pdf = await require("@/services/reportPdf").findSavedPdf(id, report.id);
+  const pdf = await require("@/services/reportPdf").findSavedPdf(report.id);
   expect(String(phone.files.get(pdf.uri).bytes)).toBe("the PDF");
   await signOut();
   expect(storedFiles()).toEqual([]);

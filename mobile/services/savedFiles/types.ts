@@ -3,6 +3,8 @@ export interface Source {
   checkId: string;
   kind: "report" | "document";
   id: string;
+  /** Of a report's PDF: see reports/pdfEdition.ts. */
+  edition?: string;
 }
 
 export interface SavedFile {

@@ -1,0 +1,42 @@
+// Which state of a check a saved PDF shows, so that the app can tell offline that it is behind.
+import type { Check, Report } from "@bidcheck/contract";
+
+/** Why a saved PDF is behind, the gravest reason first. A copy from 1.0 says nothing of itself. */
+export type PdfLag = "revision" | "unknown" | "deadline" | "ticks" | "details";
+
+/** Fit for a folder's name. The summary or the report may be the one that was loaded last. */
+export function editionOf(
+  { report: summary, submissionDeadline, updatedAt }: Check,
+  report?: Report,
+): string {
+  if (!summary) return "";
+  const newest =
+    report && report.tickVersion > summary.tickVersion ? report : summary;
+  const providerPdf =
+    summary.providerPdf && newest.revision === summary.revision;
+  return [
+    newest.revision,
+    Number(providerPdf),
+    Date.parse(submissionDeadline),
+    newest.tickVersion,
+    Date.parse(updatedAt),
+  ].join(".");
+}
+
+/** `current` is the edition that a download would give now. */
+export function lagOf(
+  saved: string | undefined,
+  current: string,
+  hasQueuedTicks = false,
+): PdfLag | null {
+  const [revision, providerPdf, deadline, tickVersion] = current.split(".");
+  const was = saved?.split(".") ?? ["1"];
+  if (was[0] !== revision) return "revision";
+  if (!saved) return "unknown";
+  if (was[1] !== providerPdf) return "details";
+  // The provider's own file follows nothing but corrections.
+  if (providerPdf === "1") return null;
+  if (was[2] !== deadline) return "deadline";
+  if (was[3] !== tickVersion || hasQueuedTicks) return "ticks";
+  return saved === current ? null : "details";
+}
