@@ -19,7 +19,7 @@ import {
 
 /** Wide enough for four digits. */
 const NUMBER_WIDTH = 36;
-const MARK = { padding: 6, height: 14, gap: 4 };
+const MARK = { padding: 6, height: 14, gap: 5 };
 
 interface Mark {
   text: string;
@@ -53,49 +53,21 @@ function marksOf(finding: Finding): Mark[] {
   ];
 }
 
-/** The number comes first also in the file, so that copied text and a screen reader have it there. */
 function titleRows(
   document: Document,
   { number, title }: WithdrawnFinding,
   style: TextStyle,
-  numberColour: string,
-  marks: Mark[] = [],
+  colour: string,
 ): Row[] {
-  const widthOfMark = ({ text }: Mark): number =>
-    widthOf(document, text, STYLES.mark) + 2 * MARK.padding;
-  const marksWidth = marks.reduce(
-    (sum, mark) => sum + MARK.gap + widthOfMark(mark),
-    0,
-  );
-  const lines = textRows(document, title, style, NUMBER_WIDTH, marksWidth);
-  const [first = space(0), ...rest] = beside(lines, (y) =>
+  return beside(textRows(document, title, style, NUMBER_WIDTH), (y) =>
     drawLine(
       document,
       sentences.numbered(number),
-      { ...style, colour: numberColour },
+      { ...style, colour },
       FRAME.left,
       y + 1,
     ),
   );
-  function draw(y: number): void {
-    first.draw?.(y);
-    let x = FRAME.left + FRAME.width - marksWidth + MARK.gap;
-    for (const mark of marks) {
-      const { text, colour } = mark;
-      document
-        .roundedRect(x, y, widthOfMark(mark), MARK.height, MARK.height / 2)
-        .fill(tintOf(colour));
-      drawLine(
-        document,
-        text,
-        { ...STYLES.mark, colour },
-        x + MARK.padding,
-        y + 2.5,
-      );
-      x += widthOfMark(mark) + MARK.gap;
-    }
-  }
-  return [{ height: first.height, draw }, ...rest];
 }
 
 function placeOf({ documentName, page, evidence }: Finding): string {
@@ -104,6 +76,34 @@ function placeOf({ documentName, page, evidence }: Finding): string {
   return page === null
     ? sentences.withoutPage(documentName)
     : sentences.onPage(documentName, page);
+}
+
+/** Under the title: the finding's marks, then where its quote stands. */
+function placeRows(document: Document, finding: Finding): Row[] {
+  let indent = NUMBER_WIDTH;
+  const marks = marksOf(finding).map((mark) => {
+    const x = FRAME.left + indent;
+    const width = widthOf(document, mark.text, STYLES.mark) + 2 * MARK.padding;
+    indent += width + MARK.gap;
+    return { ...mark, x, width };
+  });
+  return beside(
+    textRows(document, placeOf(finding), STYLES.hint, indent),
+    (y) => {
+      for (const { text, colour, x, width } of marks) {
+        document
+          .roundedRect(x, y - 1, width, MARK.height, MARK.height / 2)
+          .fill(tintOf(colour));
+        drawLine(
+          document,
+          text,
+          { ...STYLES.mark, colour },
+          x + MARK.padding,
+          y + 1.5,
+        );
+      }
+    },
+  );
 }
 
 function findingRows(document: Document, finding: Finding): Row[] {
@@ -134,8 +134,9 @@ function findingRows(document: Document, finding: Finding): Row[] {
   return [
     space(12),
     { height: 12, draw: (y) => rule(document, y) },
-    ...titleRows(document, finding, STYLES.title, colour, marksOf(finding)),
-    ...textRows(document, placeOf(finding), STYLES.hint, NUMBER_WIDTH),
+    ...titleRows(document, finding, STYLES.title, colour),
+    space(3),
+    ...placeRows(document, finding),
     space(7),
     ...banded(document, [...quote, ...warning], {
       indent: NUMBER_WIDTH,
