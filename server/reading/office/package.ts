@@ -10,6 +10,9 @@ import { attribute, parseXml, type XmlHandlers } from "./xml";
 export const MAX_CHARACTERS = 30_000_000;
 const MAX_ENTRIES = 20_000;
 const PIECE_BYTES = 256 * 1024;
+const END_RECORD = "PK\x05\x06";
+const END_RECORD_BYTES = 22;
+const END_RECORD_WITHIN = END_RECORD_BYTES + 0xffff;
 
 export class TooLarge extends Error {}
 
@@ -49,19 +52,34 @@ export function* piecesOf(
     yield file.read(at, Math.min(PIECE_BYTES, end - at, file.length - at));
 }
 
-function openZip(file: Uint8Array | FileInPieces): Promise<yauzl.ZipFile> {
-  const options = { autoClose: false, lazyEntries: true, decodeStrings: false };
-  if (!("read" in file))
-    return yauzl.fromBufferPromise(
-      Buffer.from(file.buffer, file.byteOffset, file.length),
-      options,
-    );
+/** Portals add a byte or a line to downloads. Word ignores that, and yauzl does not. */
+function lengthOfZip(file: FileInPieces): number {
+  const start = Math.max(0, file.length - END_RECORD_WITHIN);
+  const tail = Buffer.from(file.read(start, file.length - start));
+  const at = tail.lastIndexOf(END_RECORD, -END_RECORD_BYTES);
+  if (at < 0 || tail.length < END_RECORD_BYTES) return file.length;
+  const commentBytes = tail.readUInt16LE(at + END_RECORD_BYTES - 2);
+  return Math.min(file.length, start + at + END_RECORD_BYTES + commentBytes);
+}
+
+function openZip(given: Uint8Array | FileInPieces): Promise<yauzl.ZipFile> {
+  const file: FileInPieces =
+    "read" in given
+      ? given
+      : {
+          length: given.length,
+          read: (at, length) => given.subarray(at, at + length),
+        };
   const reader = new (class extends yauzl.RandomAccessReader {
     override _readStreamForRange(start: number, end: number): Readable {
       return Readable.from(piecesOf(file, start, end), { objectMode: false });
     }
   })();
-  return yauzl.fromRandomAccessReaderPromise(reader, file.length, options);
+  return yauzl.fromRandomAccessReaderPromise(reader, lengthOfZip(file), {
+    autoClose: false,
+    lazyEntries: true,
+    decodeStrings: false,
+  });
 }
 
 /** Names ignore case, and some programs write them with backslashes. */
