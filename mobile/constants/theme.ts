@@ -27,3 +27,9 @@ export const TONES: Record<
   },
   done: { tint: "bg-done/10", text: "text-done-deep", color: colors.done },
 };
+
+/** Over the quote that is being read, and over its other places. */
+export const MARKER_INK = {
+  read: "rgba(255, 200, 0, 0.45)",
+  other: "rgba(255, 200, 0, 0.22)",
+};

@@ -1,12 +1,10 @@
 import type { FetchQueryOptions } from "@tanstack/react-query";
 import { Image } from "react-native";
 import { reportsApi } from "@/api/endpoints/reports";
-import { hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
 import type { Size } from "@/utils/viewport";
-import { cachedDetail, detailQuery } from "./checkQueries";
-import { queryClient } from "./queryClient";
 import { saveFile } from "./savedFiles";
+import { downloadPart } from "./savedFiles/documentParts";
 import { fileStore } from "./savedFiles/fileStore";
 import type { SavedFile, Source } from "./savedFiles/types";
 
@@ -44,17 +42,10 @@ async function loadPage({
   const saved = await fileStore.find(source, name).catch(() => undefined);
   if (saved) return measure(saved);
 
-  const [bytes] = await Promise.all([
+  const bytes = await downloadPart(
+    source,
     reportsApi.page(documentId, page, large),
-    cachedDetail(checkId)?.report ??
-      queryClient.fetchQuery(detailQuery(checkId)),
-  ]).catch(async (error: unknown) => {
-    if (hasCode(error, "removed")) {
-      await fileStore.remove(({ id }) => id === documentId);
-      void queryClient.prefetchQuery(detailQuery(checkId));
-    }
-    throw error;
-  });
+  );
   return measure(await saveFile(source, name, new Uint8Array(bytes)));
 }
 

@@ -115,6 +115,9 @@ class File extends Entry {
   bytesSync() {
     return phone.files.get(this.uri).bytes;
   }
+  async text() {
+    return this.bytesSync().toString();
+  }
   write(content) {
     if (!this.parentDirectory.exists)
       throw new Error("the folder doesn't exist");

@@ -5,6 +5,7 @@ import {
   hasExcerpt,
   type Report,
 } from "@bidcheck/contract";
+import * as z from "zod";
 import { found } from "../checks/access";
 import { keepExtract, readExtract } from "../documents/extracts";
 import { findDocument, requirePresent } from "../documents/records";
@@ -52,16 +53,20 @@ async function readExcerpt(
   bidder: Bidder,
   reportId: string,
   findingId: string,
+  knownRevision?: number,
 ): Promise<Excerpt> {
   const { json } = await readReport(context, bidder.emailHash, reportId);
   const report: Report = JSON.parse(String(json));
-  const cited = report.findings.flatMap(({ id, quote, evidence }) =>
+  const cited = report.findings.flatMap(({ id, revision, quote, evidence }) =>
     quote !== null && evidence && hasExcerpt(evidence)
-      ? [{ id, quote, documentId: evidence.documentId }]
+      ? [{ id, revision, quote, documentId: evidence.documentId }]
       : [],
   );
   const { quote, documentId } = found(
-    cited.filter(({ id }) => id === findingId),
+    cited.filter(
+      ({ id, revision }) =>
+        id === findingId && revision === (knownRevision ?? revision),
+    ),
   );
   const file = requirePresent(
     await findDocument(context.db, bidder, documentId),
@@ -90,11 +95,24 @@ export const excerptRoutes: Routes = {
           summary:
             "What stands around a quote that was found in a DOCX or XLSX",
           params: idParams.extend({ findingId: idParameter }),
+          querystring: z.object({
+            revision: z.coerce
+              .number()
+              .int()
+              .optional()
+              .describe("The finding's. 404 if it has changed since"),
+          }),
           response: { 200: excerptSchema },
         },
       },
-      ({ bidder, params }) =>
-        readExcerpt(context, bidder, params.id, params.findingId),
+      ({ bidder, params, query }) =>
+        readExcerpt(
+          context,
+          bidder,
+          params.id,
+          params.findingId,
+          query.revision,
+        ),
     );
   },
 };

@@ -1,4 +1,7 @@
 import {
+  type Excerpt,
+  excerptSchema,
+  type Finding,
   type Report,
   receivedReportSchema,
   receivedTickSchema,
@@ -53,6 +56,12 @@ export const reportsApi = {
         await nothing(response);
         return response.arrayBuffer();
       },
+    ),
+
+  excerpt: (reportId: string, { id, revision }: Finding): Promise<Excerpt> =>
+    call(
+      `reports/${encodeURIComponent(reportId)}/findings/${encodeURIComponent(id)}/excerpt?revision=${revision}`,
+      json(excerptSchema),
     ),
 
   /** The cheapest call there is, made for the server's time on its answer. */

@@ -7,6 +7,7 @@ import {
   View,
   type ViewStyle,
 } from "react-native";
+import { MARKER_INK } from "@/constants/theme";
 import type { PageImage } from "@/services/pages";
 import type { Size } from "@/utils/viewport";
 
@@ -15,10 +16,6 @@ const MARKER: ViewStyle = {
   position: "absolute",
   mixBlendMode: "multiply",
   borderRadius: 2,
-};
-const INK = {
-  read: "rgba(255, 200, 0, 0.45)",
-  other: "rgba(255, 200, 0, 0.22)",
 };
 
 const percent = (fraction: number): DimensionValue => `${fraction * 100}%`;
@@ -92,7 +89,8 @@ export function PageSheet({
             testID={index === place ? "highlight" : "other-highlight"}
             style={{
               ...MARKER,
-              backgroundColor: index === place ? INK.read : INK.other,
+              backgroundColor:
+                index === place ? MARKER_INK.read : MARKER_INK.other,
               left: percent(x),
               top: percent(y),
               width: percent(width),

@@ -1,10 +1,16 @@
-import type { Evidence, Finding } from "@bidcheck/contract";
+import {
+  type Evidence,
+  type Finding,
+  hasExcerpt,
+  isQuoteUnchecked,
+} from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Icon, type IconName } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
+import { ExcerptView } from "@/components/excerpt/ExcerptView";
 import { strings } from "@/constants/strings";
 import { TONES, type Tone } from "@/constants/theme";
 import { useRemoval } from "@/hooks/queries/usePageImage";
@@ -43,6 +49,26 @@ function Verdict({
   );
 }
 
+function whereFound(
+  finding: Finding,
+  evidence: Evidence,
+): Pick<VerdictProps, "title" | "hint"> {
+  const { excerpt, finding: text } = strings;
+  if (evidence.cell) return { title: excerpt.foundInCell(evidence.cell) };
+  if (hasExcerpt(evidence)) {
+    return {
+      title: excerpt.found,
+      hint: finding.page === null ? undefined : excerpt.pageUnchecked,
+    };
+  }
+  const page = openingPage(finding);
+  const runsOn = evidence.nextPageBoxes.length > 0;
+  return {
+    title: text.found(page),
+    hint: runsOn ? text.foundAcross(page) : undefined,
+  };
+}
+
 interface Props {
   checkId: string;
   finding: Finding;
@@ -59,11 +85,11 @@ export function EvidenceCard({
   onOpen,
 }: Props): ReactElement | null {
   const text = strings.finding;
-  const { documentId, verified, pageCount, nextPageBoxes } = evidence;
+  const { documentId, verified, pageCount } = evidence;
   const removal = useRemoval(checkId, documentId);
   const page = openingPage(finding);
-  const unchecked = !verified && finding.quote !== null;
-  if (!removal && !unchecked && pageCount === 0) return null;
+  const unchecked = isQuoteUnchecked(finding);
+  if (!removal && !unchecked && !verified && pageCount === 0) return null;
 
   return (
     <Card className="gap-3">
@@ -71,11 +97,16 @@ export function EvidenceCard({
         <Verdict
           icon="check-circle"
           tone="done"
-          title={text.found(page)}
-          hint={nextPageBoxes.length > 0 ? text.foundAcross(page) : undefined}
+          {...whereFound(finding, evidence)}
         />
       )}
-      {unchecked && <Verdict icon="info" title={text.notVerified} />}
+      {unchecked && (
+        <Verdict
+          icon="info"
+          title={text.notVerified}
+          hint={text.notVerifiedHint}
+        />
+      )}
       {removal && (
         <Verdict
           icon="trash-2"
@@ -83,7 +114,10 @@ export function EvidenceCard({
           hint={text.removedHint}
         />
       )}
-      {onOpen && !removal && verified && (
+      {onOpen && !removal && hasExcerpt(evidence) && (
+        <ExcerptView checkId={checkId} finding={finding} />
+      )}
+      {onOpen && !removal && verified && pageCount > 0 && (
         <QuotePreview
           checkId={checkId}
           evidence={evidence}

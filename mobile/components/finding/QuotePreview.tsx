@@ -11,6 +11,7 @@ import { PageSheet } from "@/components/document-page/PageSheet";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { usePageImage, useSharperImage } from "@/hooks/queries/usePageImage";
+import { whyNotDrawn } from "@/services/reports/place";
 import { pageSize, readableZoom, viewOn } from "@/utils/viewport";
 
 // Fixed, so that nothing jumps when the page arrives.
@@ -44,7 +45,7 @@ export function QuotePreview({
       <Text variant="small" tone="muted">
         {hasCode(error, "unreachable")
           ? text.previewOffline
-          : text.previewFailed}
+          : (whyNotDrawn(error) ?? text.previewFailed)}
       </Text>
     );
   }

@@ -2,6 +2,8 @@ import { checkKeys } from "./checkKeys";
 
 export const reportKeys = {
   report: (checkId: string) => [...checkKeys.of(checkId), "report"] as const,
+  excerpt: (checkId: string, name: string) =>
+    [...checkKeys.of(checkId), "excerpt", name] as const,
   page: (checkId: string, documentId: string, page: number) =>
     [...checkKeys.of(checkId), "page", documentId, page] as const,
 };

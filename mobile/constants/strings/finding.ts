@@ -1,3 +1,4 @@
+import { QUOTE_NOT_CHECKED } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
 
 export const finding = {
@@ -20,10 +21,11 @@ export const finding = {
   notShared: "Couldn't open sharing. Copy the text instead.",
   found: (page: number): string => `Quote found on page ${page}`,
   foundAcross: (page: number): string => `It continues on page ${page + 1}.`,
-  notVerified: "The quote could not be checked against this file.",
+  notVerified: QUOTE_NOT_CHECKED,
+  notVerifiedHint: "It may still be right. Compare it with your document.",
   seeOnPage: "See on the page",
   seeDocument: "See the document",
-  removedHint: "The file's pages can no longer be shown.",
+  removedHint: "The quote can no longer be shown in its place.",
   previewOffline: "The preview needs a connection the first time.",
   previewFailed: "Couldn't load the preview.",
   pageTitle: "Document",
@@ -32,6 +34,14 @@ export const finding = {
     `Page ${page}${highlighted ? ", with the quote highlighted" : ""}`,
   noPages: "This file has no pages to show",
   pageUndrawable: "This page cannot be shown",
+  notDrawn: {
+    dynamic_form:
+      "This is a dynamic form, which only Adobe Reader can show. Open your own copy there.",
+    locked:
+      "This file is locked with a password, so its pages cannot be shown.",
+    damaged:
+      "This page is damaged, so it cannot be shown. Open your own copy of the file.",
+  },
   previousPage: "Previous page",
   nextPage: "Next page",
   goToPage: "Go to a page",

@@ -3,6 +3,7 @@ import { common } from "./common";
 import { correction } from "./correction";
 import { deletion } from "./deletion";
 import { errors } from "./errors";
+import { excerpt } from "./excerpt";
 import { finding } from "./finding";
 import { legal } from "./legal";
 import { notifications } from "./notifications";
@@ -19,6 +20,7 @@ export const strings = {
   correction,
   deletion,
   errors,
+  excerpt,
   finding,
   legal,
   notifications,

@@ -78,7 +78,7 @@ export const legal: Record<LegalTopic, LegalText> = {
       ],
       [
         "Quotes",
-        "“Quote found on page” means that the words were matched in your file. It says nothing of whether the finding is right. Quotes from scans, photos, DOCX and XLSX files are not matched.",
+        "“Quote found” means that the words were matched in your file. It says nothing of whether the finding is right. Scans and photos are read by character recognition, which can misread, so a quote that could not be checked may still be right. The page of a quote in a DOCX file is not checked.",
       ],
       [
         "Deadlines",

@@ -56,6 +56,11 @@ export const fileStore: FileStore = {
       : newest;
   },
 
+  async readText(source, name) {
+    const record = await get<FileRecord>(keyOf(source, name), records);
+    return record && new TextDecoder().decode(record.bytes);
+  },
+
   async save(source, name, bytes) {
     const record = { bytes, savedAt: Date.now() };
     const saved = open(keyOf(source, name), name, record);

@@ -10,14 +10,16 @@ import { queryClient } from "@/services/queryClient";
 import { onForeground } from "@/services/signals";
 import { fileStore } from "./fileStore";
 import { moveOldFiles, removeOldFiles } from "./oldFiles";
-import { removalOf } from "./removal";
+import { isListed, removalOf } from "./removal";
 import type { SavedFile, Source } from "./types";
 
 /** A document's files stay only beside its check's detail, which holds the date when they must go. */
 function mustGo({ checkId, kind, id }: Source): boolean {
   if (kind === "report") return cachedCheck(checkId)?.report?.id !== id;
   const check = cachedDetail(checkId);
-  return !check?.report || removalOf(check, id, serverNow()) !== undefined;
+  return (
+    !isListed(check, id) || removalOf(check, id, serverNow()) !== undefined
+  );
 }
 
 function removeOutdated(): Promise<void> {
@@ -45,7 +47,7 @@ async function askAboutDocuments(checkIds: Set<string>): Promise<void> {
 
 let stopListening: (() => void) | undefined;
 
-/** Report PDFs and pictures of pages. */
+/** Report PDFs, pictures of pages and excerpts. */
 export const savedFiles: LocalData = {
   async load() {
     stopListening = onForeground(removeOutdated);

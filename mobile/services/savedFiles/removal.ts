@@ -13,3 +13,13 @@ export function removalOf(
   const document = check?.documents.find(({ id }) => id === documentId);
   return (document && removalReasonOf(document, now)) ?? undefined;
 }
+
+/** Whether the check has its report and this file. A restore on the server can take either away without a word. */
+export function isListed(
+  check: CheckDetail | undefined,
+  documentId: string,
+): boolean {
+  return Boolean(
+    check?.report && check.documents.some(({ id }) => id === documentId),
+  );
+}

@@ -20,6 +20,7 @@ export interface FileStore {
   sources(): Promise<Source[]>;
   names(source: Source): Promise<string[]>;
   find(source: Source, name: string): Promise<SavedFile | undefined>;
+  readText(source: Source, name: string): Promise<string | undefined>;
   /** Replaces a file of the same name. */
   save(
     source: Source,

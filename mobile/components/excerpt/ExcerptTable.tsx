@@ -1,0 +1,170 @@
+import type { ExcerptRow } from "@bidcheck/contract";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import {
+  Animated,
+  PixelRatio,
+  Platform,
+  type ScrollView,
+  View,
+} from "react-native";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { colors } from "@/constants/theme";
+import { isMarked, MarkedText, plainText } from "./MarkedText";
+
+// In points at the usual text size.
+const CHARACTER_WIDTH = 8.6;
+const PADDING = 18;
+const NARROWEST = 48;
+const WIDEST = 200;
+
+/** Wide enough for the longest word, so that no number is broken, and for short texts whole. */
+function widthOf(texts: string[]): number {
+  const longest = (all: string[]): number =>
+    all.reduce((most, { length }) => Math.max(most, length), 0) *
+      CHARACTER_WIDTH +
+    PADDING;
+  const words = texts.flatMap((text) => text.split(/\s/));
+  const wanted = Math.max(
+    NARROWEST,
+    Math.min(longest(texts), WIDEST),
+    Math.min(longest(words), 1.5 * WIDEST),
+  );
+  return wanted * PixelRatio.getFontScale();
+}
+
+function sum(numbers: number[]): number {
+  return numbers.reduce((total, one) => total + one, 0);
+}
+
+interface Props {
+  rows: ExcerptRow[];
+  /** A sheet's letters. With them it has its row numbers too. */
+  columns?: string[];
+}
+
+/** Scrolls sideways, and opens with the quote in view. */
+export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
+  const text = strings.excerpt;
+  const scroller = useRef<ScrollView>(null);
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const [room, setRoom] = useState(0);
+
+  const count = Math.max(...rows.map(({ cells }) => cells.length));
+  const wanted = [...Array(count).keys()].map((column) =>
+    widthOf(rows.map(({ cells }) => plainText(cells[column] ?? []))),
+  );
+  const gutter =
+    columns.length > 0
+      ? widthOf(rows.map(({ number }) => String(number))) - 6
+      : 0;
+  const stretch = Math.max(1, (room - gutter) / sum(wanted));
+  const widths = wanted.map((width) => width * stretch);
+
+  const marked =
+    rows
+      .map(({ cells }) => cells.map(isMarked))
+      .find((row) => row.includes(true)) ?? [];
+  const start = sum(widths.slice(0, Math.max(0, marked.indexOf(true))));
+  const end = sum(widths.slice(0, marked.lastIndexOf(true) + 1));
+  const x = room > 0 ? Math.max(0, Math.min(start, end + gutter - room)) : 0;
+  useEffect(() => {
+    scroller.current?.scrollTo({ x, animated: false });
+  }, [x]);
+
+  // The row numbers stay in place while the cells pass under them.
+  const rowNumber = (label: string | number | null): ReactElement | null =>
+    gutter > 0 ? (
+      <Animated.View
+        aria-hidden
+        style={{
+          width: gutter,
+          zIndex: 1,
+          backgroundColor: colors.canvas,
+          transform: [{ translateX: scrolled }],
+        }}
+      >
+        <Text variant="caption" tone="muted" className="py-2 text-center">
+          {label}
+        </Text>
+      </Animated.View>
+    ) : null;
+
+  return (
+    <View className="overflow-hidden rounded-xl border border-hairline bg-paper">
+      <Animated.ScrollView
+        ref={scroller}
+        horizontal
+        bounces={false}
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={Animated.event(
+          [{ nativeEvent: { contentOffset: { x: scrolled } } }],
+          {
+            useNativeDriver: Platform.OS !== "web",
+          },
+        )}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+      >
+        <View>
+          {columns.length > 0 && (
+            <View aria-hidden className="flex-row bg-canvas">
+              {rowNumber(null)}
+              {columns.map((letters, column) => (
+                <View
+                  key={letters}
+                  className="border-l border-hairline"
+                  style={{ width: widths[column] }}
+                >
+                  <Text
+                    variant="caption"
+                    tone="muted"
+                    className="py-2 text-center"
+                  >
+                    {letters}
+                  </Text>
+                </View>
+              ))}
+            </View>
+          )}
+          {[...rows.entries()].map(
+            ([at, { kind, number, afterGap, cells }]) => (
+              <View
+                key={at}
+                className={`flex-row border-hairline ${afterGap ? "border-t-4" : at > 0 || gutter > 0 ? "border-t" : ""}`}
+              >
+                {rowNumber(number)}
+                {[...cells.entries()].map(([column, spans]) => {
+                  const words = plainText(spans);
+                  const named = columns[column]
+                    ? text.spokenCell(`${columns[column]}${number}`, words)
+                    : words;
+                  return (
+                    <View
+                      key={column}
+                      className={`border-hairline px-2 py-1.5 ${column > 0 || gutter > 0 ? "border-l" : ""}`}
+                      style={{ width: widths[column] }}
+                    >
+                      {words !== "" && (
+                        <MarkedText
+                          spans={spans}
+                          variant={kind === "header" ? "smallStrong" : "small"}
+                          tone={
+                            kind === "header" || cells.some(isMarked)
+                              ? "ink"
+                              : "muted"
+                          }
+                          spoken={named}
+                        />
+                      )}
+                    </View>
+                  );
+                })}
+              </View>
+            ),
+          )}
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+}

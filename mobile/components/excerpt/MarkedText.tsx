@@ -1,0 +1,50 @@
+import type { ExcerptSpan } from "@bidcheck/contract";
+import type { ComponentProps, ReactElement } from "react";
+import { Text as NativeText, Platform } from "react-native";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { MARKER_INK } from "@/constants/theme";
+
+export const plainText = (spans: ExcerptSpan[]): string =>
+  spans.map(({ text }) => text).join("");
+
+export const isMarked = (spans: ExcerptSpan[]): boolean =>
+  spans.some(({ marked }) => marked);
+
+interface Props extends ComponentProps<typeof Text> {
+  spans: ExcerptSpan[];
+  /** For VoiceOver, which sees neither the grid nor the highlight. */
+  spoken?: string;
+}
+
+export function MarkedText({
+  spans,
+  spoken = plainText(spans),
+  ...look
+}: Props): ReactElement {
+  const label = isMarked(spans) ? strings.excerpt.spokenQuote(spoken) : spoken;
+  return (
+    <Text
+      variant="small"
+      selectable
+      aria-label={Platform.OS === "web" ? undefined : label}
+      {...look}
+    >
+      {[...spans.entries()].map(([at, { text, marked }]) => {
+        // A tab is drawn with no width or a great one, by platform.
+        const shown = text.replace(/\t/g, "\u2002");
+        return marked ? (
+          <NativeText
+            key={at}
+            testID="highlight"
+            style={{ backgroundColor: MARKER_INK.read }}
+          >
+            {shown}
+          </NativeText>
+        ) : (
+          shown
+        );
+      })}
+    </Text>
+  );
+}
