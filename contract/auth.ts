@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { idSchema, instantSchema } from "./common";
 import { emailSchema } from "./email";
 import { CODE_LENGTH } from "./limits";
 
@@ -22,3 +23,37 @@ export const tokensSchema = z.object({
   refreshToken: z.string(),
 });
 export type Tokens = z.infer<typeof tokensSchema>;
+
+export const signOutRequestSchema = z
+  .object({
+    refreshToken: z.string().optional(),
+    signOutToken: z.string().optional(),
+  })
+  .refine((given) => (given.refreshToken ?? given.signOutToken) !== undefined, {
+    path: ["refreshToken"],
+    error: "Give this or signOutToken",
+  });
+export type SignOutRequest = z.infer<typeof signOutRequestSchema>;
+
+/**
+ * What a device keeps after signing out offline: the end of its refresh token, after the first dot.
+ * A refresh token issued by 1.0 has no such part, so the short-lived access token stands in.
+ */
+export function signOutTokenOf({ accessToken, refreshToken }: Tokens): string {
+  const dot = refreshToken.indexOf(".");
+  return dot < 0 ? accessToken : refreshToken.slice(dot + 1);
+}
+
+const sessionClientSchema = z.enum(["app", "web"]);
+export type SessionClient = z.infer<typeof sessionClientSchema>;
+
+export const signedInDeviceSchema = z.object({
+  id: idSchema,
+  /** Null for a session from 1.0, until it is used again. */
+  client: sessionClientSchema.nullable(),
+  createdAt: instantSchema,
+  /** To within 15 minutes. */
+  lastUsedAt: instantSchema,
+  current: z.boolean(),
+});
+export type SignedInDevice = z.infer<typeof signedInDeviceSchema>;

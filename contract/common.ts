@@ -23,6 +23,8 @@ export const serviceSchema = z.object({
   version: z.string(),
   /** ISO 3166 code of the country that holds the documents, where the operator states one. */
   storageCountry: z.string().nullable(),
+  providerName: z.string().nullable(),
+  supportEmail: z.string().nullable(),
   push: z.enum(["local", "apns"]),
   features: z.array(z.string()),
 });

@@ -3,6 +3,7 @@ import * as z from "zod";
 /** Every error the server gives, with its HTTP status. */
 export const ERROR_STATUS = {
   invalid_request: 400,
+  address_refused: 400,
   code_incorrect: 400,
   code_expired: 400,
   too_many_failures: 400,

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { meSchema } from "./account";
+import { signedInDeviceSchema } from "./auth";
 import { checkDetailSchema, checkSchema, reportSummarySchema } from "./checks";
 import { idSchema, serviceSchema } from "./common";
 import {
@@ -108,9 +109,19 @@ export const receivedCheckDetailSchema = checkDetailSchema
 export const receivedMeSchema = meSchema.extend({});
 
 export const receivedServiceSchema = serviceSchema.extend({
+  providerName: z.string().nullable().default(null),
+  supportEmail: z.string().nullable().default(null),
   // Asking for events works with every server.
   push: knownOr(serviceSchema.shape.push, "local"),
   features: serviceSchema.shape.features.default([]),
+});
+
+export const receivedDeviceListSchema = z.object({
+  sessions: z.array(
+    signedInDeviceSchema.extend({
+      client: signedInDeviceSchema.shape.client.catch(null),
+    }),
+  ),
 });
 
 /** Of a type that is unknown, a push still says which check has changed. */

@@ -5,6 +5,7 @@ import {
   checkStatusSchema,
   emailSchema,
   foldText,
+  readableEmail,
   refusalOfExtension,
   sortByDeadline,
   timeLeft,
@@ -20,6 +21,45 @@ describe("addresses", () => {
     "ana.\u00adpop@example.com\u00a0\n",
   ])("%j is the clean address", (typed) => {
     expect(emailSchema.parse(typed)).toBe("ana.pop@example.com");
+  });
+
+  test.each([
+    ["Ponude@Фирма.СРБ", "ponude@фирма.срб"],
+    ["oferte@Construcții.ro".normalize("NFD"), "oferte@construcții.ro"],
+  ])("%j is encoded as a browser would, and shown as %j", (typed, shown) => {
+    const clean = emailSchema.parse(typed);
+    const [name, domain] = shown.split("@");
+    expect(clean).toBe(`${name}@${new URL(`https://${domain}`).hostname}`);
+    expect(readableEmail(clean)).toBe(shown);
+  });
+
+  test("cleaning is stable, and any address can be shown and typed again", () => {
+    const label = fc.oneof(
+      fc.stringMatching(/^[a-zăîșțčćžđ]{1,9}$/),
+      fc.stringMatching(/^[абвгдђјљњћџ]{1,9}$/),
+      fc.stringMatching(/^xn--[a-z0-9]{1,9}$/),
+    );
+    fc.assert(
+      fc.property(label, (name) => {
+        const clean = emailSchema.parse(`ana@${name}.срб`);
+        expect(emailSchema.parse(clean)).toBe(clean);
+        expect(emailSchema.parse(readableEmail(clean))).toBe(clean);
+      }),
+      seeded,
+    );
+  });
+
+  test.each([
+    ["ana pop@example.com", /no spaces/],
+    ["ana@exam\u00a0ple.com", /no spaces/],
+    ["ană@example.com", /without diacritics/],
+    ["ана@фирма.срб", /Latin letters/],
+    ["ana@gm\u0430il.com", /mixed/],
+    ["ana@example", /like name@company.com$/],
+  ])("%j is refused for its own reason", (typed, reason) => {
+    expect(emailSchema.safeParse(typed).error.issues[0].message).toMatch(
+      reason,
+    );
   });
 
   test("dots, plus tags and apostrophes stay", () => {

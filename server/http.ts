@@ -29,6 +29,7 @@ import { createErrorHandler } from "./infra/http/errorHandler";
 import { acceptJsonBodies } from "./infra/http/jsonBody";
 import type { Router, Routes } from "./infra/http/routes";
 import { serveWebApp } from "./infra/http/webApp";
+import { proxyTest } from "./infra/network";
 import { MINUTE_MS } from "./infra/time";
 import { VERSION } from "./infra/version";
 import { notificationRoutes } from "./notifications/routes";
@@ -62,6 +63,8 @@ const serviceRoutes: Routes = {
       () => ({
         version: VERSION,
         storageCountry: settings.storageCountry ?? null,
+        providerName: settings.providerName ?? null,
+        supportEmail: settings.supportEmail ?? null,
         push: push ? ("apns" as const) : ("local" as const),
         features: [...SERVER_FEATURES],
       }),
@@ -118,16 +121,12 @@ export async function buildRouter(
   context: Context,
   extend?: (router: Router) => void,
 ): Promise<Router> {
-  const { trustProxy } = context.settings;
   const handleError = createErrorHandler(context.log);
   const router = Fastify({
     bodyLimit: MAX_JSON_BYTES,
     // Long enough for 25 MB on a poor signal.
     requestTimeout: 30 * MINUTE_MS,
-    trustProxy:
-      typeof trustProxy === "number"
-        ? trustProxy > 0 && ((_address, hop) => hop < trustProxy)
-        : trustProxy,
+    trustProxy: proxyTest(context.settings.trustProxy),
     // A call that arrives on an open connection during shutdown is still answered.
     return503OnClosing: false,
     frameworkErrors: handleError,

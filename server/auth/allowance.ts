@@ -2,26 +2,14 @@ import { CODES_PER_HOUR } from "@bidcheck/contract";
 import { eq, sql } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Statement } from "../infra/database/database";
-import { ApiError } from "../infra/errors";
 import { HOUR_MS, later } from "../infra/time";
 import { networkAllowances, signInStates } from "./tables";
+import { barredUntil, mayTry, rateLimited } from "./wrongTries";
 
 /** Who asks, as keyed hashes. */
 export interface Caller {
   emailHash: string;
   networkHash: string;
-}
-
-export function rateLimited(now: Date, until: Date): ApiError {
-  const retryAfterSeconds = Math.max(
-    1,
-    Math.ceil((until.getTime() - now.getTime()) / 1000),
-  );
-  return new ApiError(
-    "rate_limited",
-    `Too many attempts. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`,
-    { retryAfterSeconds },
-  );
 }
 
 // $1 address, $2 network, $3 now, $4 the network's limit. The upserts lock their rows, so the limits hold across servers.
@@ -42,6 +30,7 @@ const RESERVE: Statement = {
         sent_at = array(select at from unnest(state.sent_at) at where at > $3 - interval '1 hour') || $3,
         forget_at = greatest(state.forget_at, excluded.forget_at)
       where (select count(*) from unnest(state.sent_at) at where at > $3 - interval '1 hour') < ${CODES_PER_HOUR}
+        and ${mayTry("$3", "$2")}
       returning 1
     )
     select exists(select from network) as network, exists(select from address) as address`,
@@ -55,11 +44,16 @@ const RETURN_TO_ADDRESS: Statement = {
     where email_hash = $1 and $2::timestamptz = any(sent_at)`,
 };
 
-/** Spends one code of the address's and the network's hourly allowance. Returns how to give it back. */
+interface Reservation {
+  returnToAddress(): Promise<void>;
+  returnToNetwork(): Promise<void>;
+}
+
+/** Spends one code of the address's and the network's hourly allowance, unless that code could not be tried. */
 export async function reserveCode(
   { database, db, settings, now }: Context,
   { emailHash, networkHash }: Caller,
-): Promise<() => Promise<void>> {
+): Promise<Reservation> {
   const at = now();
   const thisNetwork = eq(networkAllowances.networkHash, networkHash);
   const returnToNetwork = async (): Promise<void> => {
@@ -73,23 +67,29 @@ export async function reserveCode(
     RESERVE,
     [emailHash, networkHash, at, settings.codesPerIpPerHour],
   );
-  if (!granted?.network) {
-    const [allowance] = await db
-      .select()
-      .from(networkAllowances)
-      .where(thisNetwork);
-    throw rateLimited(at, allowance?.windowEndsAt ?? at);
+  if (granted?.address) {
+    return {
+      returnToNetwork,
+      async returnToAddress() {
+        await database.run(RETURN_TO_ADDRESS, [emailHash, at]);
+      },
+    };
   }
-  if (!granted.address) {
-    await returnToNetwork();
-    const [state] = await db
-      .select()
-      .from(signInStates)
-      .where(eq(signInStates.emailHash, emailHash));
-    throw rateLimited(at, later(state?.sentAt[0] ?? at, HOUR_MS));
+
+  if (granted?.network) await returnToNetwork();
+  const [state] = await db
+    .select()
+    .from(signInStates)
+    .where(eq(signInStates.emailHash, emailHash));
+  const barred = barredUntil(state, networkHash);
+  if (barred > at) throw rateLimited(at, barred, "wrong_tries");
+  if (granted?.network) {
+    const oldest = state?.sentAt.at(-CODES_PER_HOUR) ?? at;
+    throw rateLimited(at, later(oldest, HOUR_MS), "codes");
   }
-  return async () => {
-    await database.run(RETURN_TO_ADDRESS, [emailHash, at]);
-    await returnToNetwork();
-  };
+  const [allowance] = await db
+    .select()
+    .from(networkAllowances)
+    .where(thisNetwork);
+  throw rateLimited(at, allowance?.windowEndsAt ?? at, "codes");
 }

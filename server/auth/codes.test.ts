@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test } from "vitest";
 import { HOUR_MS, MINUTE_MS } from "../infra/time";
-import { newEmail, ok } from "../testing/harness";
+import { caller, newEmail, ok } from "../testing/harness";
 import { refusal, serverSuite } from "../testing/suite";
 import { randomCode } from "./codes";
 
@@ -18,6 +18,7 @@ const ask = (email, ip?) =>
   server.call("POST", "/auth/code", { email }, from(ip));
 const verify = (email, code, ip?) =>
   server.call("POST", "/auth/verify", { email, code }, from(ip));
+const barred = refusal(429, "rate_limited", { detail: "wrong_tries" });
 const twenty = (call) => Promise.all(Array.from({ length: 20 }, call));
 const otherThan = (code) => (code === "000000" ? "000001" : "000000");
 const mailsTo = (email) => server.mails.filter(({ to }) => to === email);
@@ -72,6 +73,19 @@ describe("a code", () => {
       }),
     );
     expect(checks).toHaveLength(1);
+  });
+
+  test("reaches a .срб address, whose orders may be under either spelling", async () => {
+    const encoded = "ponude@xn--80apmps.xn--90a3ac";
+    await server.createCheck({ email: "Ponude@Фирма.СРБ" });
+    await server.createCheck({ email: encoded });
+    await ok(ask("ponude@фирма.срб"));
+    const code = server.mails.at(-1).subject.slice(0, 6);
+    const { accessToken } = await ok(verify(encoded, code));
+    const { checks } = await ok(
+      caller(server.url, accessToken)("GET", "/checks"),
+    );
+    expect(checks).toHaveLength(2);
   });
 
   test("is answered alike for addresses with and without orders", async () => {
@@ -186,13 +200,32 @@ describe("limits", () => {
     expect((await ask(newEmail(), "2001:db8:0:1::1")).status).toBe(200);
   });
 
-  test("30 wrong tries stop one network for a day, and not the bidder", async () => {
+  test.each([
+    (port) => `192.0.2.77:${port}`,
+    (port) => `[2001:db8:7::1]:${port}`,
+    (port) => `[::ffff:192.0.2.78]:${port}`,
+    (port) => `_hidden${port}`,
+  ])("a port in X-Forwarded-For makes no new caller: %s", async (written) => {
+    const answers = await Promise.all(
+      Array.from({ length: 35 }, (_, i) =>
+        ask(newEmail(), written(50_000 + i)),
+      ),
+    );
+    expect(answers.filter(({ status }) => status === 200)).toHaveLength(30);
+    expect((await ask(newEmail(), "192.0.2.99:50000")).status).toBe(200);
+  });
+
+  test("30 wrong tries stop one network for a day, mails included, and not the bidder", async () => {
     const email = newEmail();
     await guessWrong(email, 30, "203.0.113.9");
+    const sent = mailsTo(email).length;
+    const refused = await twenty(() => ask(email, "203.0.113.9"));
+    expect(refused).toMatchObject(Array(20).fill(barred));
+    expect(Math.ceil(refused[0].body.retryAfterSeconds / 3600)).toBe(23);
+    expect(mailsTo(email)).toHaveLength(sent);
+
     const { code } = await withCode(email);
-    expect(await verify(email, code, "203.0.113.9")).toMatchObject(
-      refusal(429, "rate_limited"),
-    );
+    expect(await verify(email, code, "203.0.113.9")).toMatchObject(barred);
     expect((await verify(email, code)).status).toBe(200);
     server.clock.advance(23 * HOUR_MS);
     expect(
@@ -205,9 +238,8 @@ describe("limits", () => {
     server.clock.advance(HOUR_MS);
     for (const network of [1, 2, 3, 4])
       await guessWrong(email, 25, `203.0.113.${network}`);
-    expect(await verify(email, (await withCode(email)).code)).toMatchObject(
-      refusal(429, "rate_limited"),
-    );
+    expect(await ask(email)).toMatchObject(barred);
+    expect(await verify(email, "123456")).toMatchObject(barred);
     expect(
       (await server.call("POST", "/auth/refresh", { refreshToken })).status,
     ).toBe(200);

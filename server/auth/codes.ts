@@ -45,7 +45,10 @@ export function codeMail(to: string, code: string): Mail {
 
 const STORE_CODE: Statement = {
   name: "store-code",
-  text: "update sign_in_states set code_hash = $2, code_expires_at = $3, tries = 0 where email_hash = $1",
+  text: `
+    update sign_in_states
+    set code_hash = $2, code_expires_at = $3, tries = 0, used_code_hash = null, used_with_key_hash = null, session_id = null
+    where email_hash = $1`,
 };
 
 export async function sendCode(
@@ -55,17 +58,26 @@ export async function sendCode(
 ): Promise<void> {
   const { database, keyring, mailer, now, generateCode } = context;
   const caller = identifyCaller(keyring, email, ip);
-  const giveBack = await reserveCode(context, caller);
+  const reservation = await reserveCode(context, caller);
   const code = generateCode();
   const delivery = await mailer.send(codeMail(email, code));
-  if (delivery === "unavailable" || delivery === "mailbox_refused") {
-    await giveBack();
+  if (delivery === "mailbox_refused") {
+    // The network's allowance stays spent, or mailboxes could be probed without limit.
+    await reservation.returnToAddress();
+    throw new ApiError(
+      "address_refused",
+      "The mail server knows no such mailbox. Check the address.",
+    );
+  }
+  if (delivery === "unavailable") {
+    await reservation.returnToAddress();
+    await reservation.returnToNetwork();
     throw new ApiError(
       "mail_unavailable",
       "The mail could not be sent. Try again shortly.",
     );
   }
-  // Only now, so that a failed mail leaves the earlier code valid.
+  // Only now, so that a failed mail leaves the earlier code valid. An unconfirmed one may have arrived.
   await database.run(STORE_CODE, [
     caller.emailHash,
     hashCode(keyring, email, code),

@@ -1,4 +1,4 @@
-import { lte } from "drizzle-orm";
+import { and, eq, isNull, lte, notExists } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import { networkAllowances, sessions, signInStates, tokens } from "./tables";
 
@@ -14,5 +14,12 @@ export async function forgetExpiredSessions({
   now,
 }: Context): Promise<void> {
   await db.delete(sessions).where(lte(sessions.expiresAt, now()));
-  await db.delete(tokens).where(lte(tokens.expiresAt, now()));
+  // A session from 1.0 has no sign-out token, and is ended with its lapsed access token.
+  const fromFirstRelease = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(isNull(sessions.client), eq(sessions.id, tokens.sessionId)));
+  await db
+    .delete(tokens)
+    .where(and(lte(tokens.expiresAt, now()), notExists(fromFirstRelease)));
 }

@@ -2,14 +2,24 @@ import {
   CODE_LIFETIME_MINUTES,
   codeRequestSchema,
   refreshRequestSchema,
+  type SessionClient,
+  signedInDeviceSchema,
+  signOutRequestSchema,
   tokensSchema,
   verifyRequestSchema,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { noContent, type Routes } from "../infra/http/routes";
+import { idParams, noContent, type Routes } from "../infra/http/routes";
 import { sendCode } from "./codes";
-import { endSession, refreshSession } from "./sessions";
+import { refreshSession } from "./sessions";
+import { listDevices, signOutDevice } from "./signedInDevices";
+import { signOut } from "./signOut";
 import { verifyCode } from "./verify";
+
+/** Every browser's name starts so, and the iPhone app's does not. Nothing else of it is kept. */
+function clientOf(userAgent = ""): SessionClient {
+  return userAgent.startsWith("Mozilla/") ? "web" : "app";
+}
 
 export const authRoutes: Routes = {
   open(router, context) {
@@ -33,11 +43,20 @@ export const authRoutes: Routes = {
       {
         schema: {
           summary: "Exchange a code for a session",
+          headers: z.object({
+            "idempotency-key": z.string().max(255).optional(),
+          }),
           body: verifyRequestSchema,
           response: { 200: tokensSchema },
         },
       },
-      ({ body, ip }) => verifyCode(context, body.email, body.code, ip),
+      ({ body, ip, headers, raw }) =>
+        verifyCode(context, {
+          ...body,
+          ip,
+          client: clientOf(raw.headers["user-agent"]),
+          idempotencyKey: headers["idempotency-key"],
+        }),
     );
 
     router.post(
@@ -49,7 +68,12 @@ export const authRoutes: Routes = {
           response: { 200: tokensSchema },
         },
       },
-      ({ body }) => refreshSession(context, body.refreshToken),
+      ({ body, headers }) =>
+        refreshSession(
+          context,
+          body.refreshToken,
+          clientOf(headers["user-agent"]),
+        ),
     );
 
     router.post(
@@ -57,12 +81,42 @@ export const authRoutes: Routes = {
       {
         schema: {
           summary: "End a session",
-          body: refreshRequestSchema,
+          body: signOutRequestSchema,
           response: { 204: noContent },
         },
       },
       async ({ body }, reply) => {
-        await endSession(context, body.refreshToken);
+        await signOut(context, body);
+        reply.code(204);
+      },
+    );
+  },
+
+  bidder(router, context) {
+    router.get(
+      "/me/sessions",
+      {
+        schema: {
+          summary: "The signed-in devices",
+          response: {
+            200: z.object({ sessions: z.array(signedInDeviceSchema) }),
+          },
+        },
+      },
+      async ({ bidder }) => ({ sessions: await listDevices(context, bidder) }),
+    );
+
+    router.delete(
+      "/me/sessions/:id",
+      {
+        schema: {
+          summary: "Sign one device out",
+          params: idParams,
+          response: { 204: noContent },
+        },
+      },
+      async ({ bidder, params }, reply) => {
+        await signOutDevice(context, bidder, params.id);
         reply.code(204);
       },
     );

@@ -1,17 +1,21 @@
 import { randomBytes } from "node:crypto";
-import type { Tokens } from "@bidcheck/contract";
+import type { SessionClient, Tokens } from "@bidcheck/contract";
 import { min } from "date-fns/min";
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Keyring } from "../infra/crypto/keyring";
+import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { DAY_MS, later, MINUTE_MS } from "../infra/time";
+import { signOutTokenFor } from "./signOut";
 import { sessions, tokens } from "./tables";
 
 const TOKEN_BYTES = 32;
 const ACCESS_MS = 15 * MINUTE_MS;
-const IDLE_MS = 60 * DAY_MS;
+export const IDLE_MS = 60 * DAY_MS;
 const SESSION_MS = 180 * DAY_MS;
+
+export type Session = typeof sessions.$inferSelect;
 
 interface IssuedTokens {
   tokens: Tokens;
@@ -28,13 +32,14 @@ export function accountDeleted(): ApiError {
 export function issueTokens(
   keyring: Keyring,
   now: Date,
-  signedInAt: Date,
+  { id, createdAt }: Pick<Session, "id" | "createdAt">,
 ): IssuedTokens {
-  const accessToken = randomBytes(TOKEN_BYTES).toString("base64url");
-  const refreshToken = randomBytes(TOKEN_BYTES).toString("base64url");
+  const secret = (): string => randomBytes(TOKEN_BYTES).toString("base64url");
+  const accessToken = secret();
+  const refreshToken = `${secret()}.${signOutTokenFor(keyring, id)}`;
   const sessionExpiresAt = min([
     later(now, IDLE_MS),
-    later(signedInAt, SESSION_MS),
+    later(createdAt, SESSION_MS),
   ]);
   return {
     tokens: { accessToken, refreshToken },
@@ -45,9 +50,40 @@ export function issueTokens(
   };
 }
 
+async function storeTokens(
+  tx: Queries,
+  sessionId: string,
+  issued: IssuedTokens,
+  predecessorHash: string | null,
+): Promise<Tokens> {
+  await tx.insert(tokens).values([
+    { hash: issued.accessHash, sessionId, expiresAt: issued.accessExpiresAt },
+    { hash: issued.refreshHash, sessionId, predecessorHash },
+  ]);
+  return issued.tokens;
+}
+
+/** Another pair, for a sign-in whose answer was lost. None after a sign-out or a deletion. */
+export function reissueTokens(
+  { database, keyring, now }: Context,
+  sessionId: string,
+): Promise<Tokens | undefined> {
+  return database.transaction(async (tx) => {
+    const [session] = await tx
+      .select()
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .for("update");
+    if (!session?.userId) return undefined;
+    const issued = issueTokens(keyring, now(), session);
+    return storeTokens(tx, sessionId, issued, session.lastUsedRefreshHash);
+  });
+}
+
 export async function refreshSession(
   { database, keyring, now }: Context,
   refreshToken: string,
+  client: SessionClient,
 ): Promise<Tokens> {
   const hash = keyring.hash("refresh", refreshToken);
   const renewed = await database.transaction(async (tx) => {
@@ -71,24 +107,17 @@ export async function refreshSession(
       await tx.delete(sessions).where(thisSession);
       return null;
     }
-    const issued = issueTokens(keyring, now(), session.createdAt);
+    const issued = issueTokens(keyring, now(), session);
     await tx
       .update(sessions)
-      .set({ lastUsedRefreshHash: hash, expiresAt: issued.sessionExpiresAt })
+      .set({
+        client: session.client ?? client,
+        lastUsedRefreshHash: hash,
+        refreshedAt: now(),
+        expiresAt: issued.sessionExpiresAt,
+      })
       .where(thisSession);
-    await tx.insert(tokens).values([
-      {
-        hash: issued.accessHash,
-        sessionId: session.id,
-        expiresAt: issued.accessExpiresAt,
-      },
-      {
-        hash: issued.refreshHash,
-        sessionId: session.id,
-        predecessorHash: hash,
-      },
-    ]);
-    return issued.tokens;
+    return storeTokens(tx, session.id, issued, hash);
   });
   if (!renewed)
     throw new ApiError(
@@ -96,15 +125,4 @@ export async function refreshSession(
       "The session has ended. Sign in again.",
     );
   return renewed;
-}
-
-export async function endSession(
-  { db, keyring }: Context,
-  refreshToken: string,
-): Promise<void> {
-  const owner = db
-    .select({ id: tokens.sessionId })
-    .from(tokens)
-    .where(eq(tokens.hash, keyring.hash("refresh", refreshToken)));
-  await db.delete(sessions).where(inArray(sessions.id, owner));
 }

@@ -1,3 +1,4 @@
+import type { SessionClient } from "@bidcheck/contract";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -25,7 +26,10 @@ export const sessions = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     /** Null once the account is deleted, which is what the session's tokens then answer. */
     userId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** Null for a session from 1.0, until its next refresh. */
+    client: text().$type<SessionClient>(),
     lastUsedRefreshHash: text(),
+    refreshedAt: instant(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
@@ -53,6 +57,10 @@ export const signInStates = pgTable("sign_in_states", {
   codeHash: text(),
   codeExpiresAt: instant(),
   tries: integer().notNull().default(0),
+  /** Once the code is used: the code, its Idempotency-Key and the session, for a repeat of that call. */
+  usedCodeHash: text(),
+  usedWithKeyHash: text(),
+  sessionId: uuid(),
   sentAt: instant().array().notNull(),
   wrongAt: instant().array().notNull().default(sql`'{}'`),
   /** The network hash of each entry in `wrongAt`. */

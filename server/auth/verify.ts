@@ -1,47 +1,61 @@
-import { type Tokens, TRIES_PER_CODE } from "@bidcheck/contract";
+import { randomUUID } from "node:crypto";
+import {
+  type SessionClient,
+  type Tokens,
+  TRIES_PER_CODE,
+} from "@bidcheck/contract";
 import { eq } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Statement } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
-import { DAY_MS, later } from "../infra/time";
-import { type Caller, rateLimited } from "./allowance";
+import type { Caller } from "./allowance";
 import { hashCode, identifyCaller } from "./codes";
-import { issueTokens } from "./sessions";
+import { issueTokens, reissueTokens } from "./sessions";
 import { signInStates } from "./tables";
+import { barredUntil, mayTry, rateLimited, recentWrong } from "./wrongTries";
 
-// The lower cap is per network, so that one stranger cannot lock a bidder out for the day.
-const WRONG_PER_DAY_FROM_ONE_NETWORK = 30;
-const WRONG_PER_DAY = 100;
+export interface Try {
+  email: string;
+  code: string;
+  ip: string;
+  client: SessionClient;
+  idempotencyKey?: string;
+}
 
-const RECENT_WRONG = `unnest(wrong_at, wrong_from) wrong (at, network) where at > $4::timestamptz - interval '24 hours'`;
+// A used code is still compared for the key that used it, and wrong tries count as before.
+const RIGHT = "coalesce(code_hash, used_code_hash) = $2";
 
 // Comparing and counting are one update, so simultaneous tries take turns on the row.
-// $1 address, $2 code, $3 network, $4 now, $5 sealed address, $6 session end, $7 access token, $8 its end, $9 refresh token.
+// $1 address, $2 code, $3 network, $4 now, $5 sealed address, $6 session end, $7 access token,
+// $8 its end, $9 refresh token, $10 session, $11 idempotency key, $12 client.
 const JUDGE_TRY: Statement = {
   name: "judge-try",
   text: `
     with attempt as (
-      update sign_in_states set
-        tries = tries + 1,
+      update sign_in_states as state set
+        tries = tries + case when ${RIGHT} then 0 else 1 end,
         code_hash = nullif(code_hash, $2),
-        wrong_at = array(select at from ${RECENT_WRONG}) || case when code_hash <> $2 then array[$4] end,
-        wrong_from = array(select network from ${RECENT_WRONG}) || case when code_hash <> $2 then array[$3::text] end,
-        forget_at = case when code_hash <> $2 then $4 + interval '24 hours' else forget_at end
-      where email_hash = $1 and code_hash is not null and code_expires_at > $4 and tries < ${TRIES_PER_CODE}
-        and (select count(*) < ${WRONG_PER_DAY} and count(*) filter (where network = $3) < ${WRONG_PER_DAY_FROM_ONE_NETWORK} from ${RECENT_WRONG})
-      returning code_hash is null as matched, tries
+        used_code_hash = case when code_hash = $2 then $2 else used_code_hash end,
+        used_with_key_hash = case when code_hash = $2 then $11::text else used_with_key_hash end,
+        session_id = case when code_hash = $2 then $10::uuid else session_id end,
+        wrong_at = array(select at from ${recentWrong("$4")}) || case when not ${RIGHT} then array[$4] end,
+        wrong_from = array(select network from ${recentWrong("$4")}) || case when not ${RIGHT} then array[$3::text] end,
+        forget_at = case when ${RIGHT} then forget_at else $4 + interval '24 hours' end
+      where email_hash = $1 and (code_hash is not null or used_with_key_hash = $11)
+        and code_expires_at > $4 and tries < ${TRIES_PER_CODE} and ${mayTry("$4", "$3")}
+      returning case when used_code_hash = $2 then session_id end as session_id, tries
     ), account as (
-      insert into users (email_hash, sealed_email, created_at) select $1, $5, $4 from attempt where matched
+      insert into users (email_hash, sealed_email, created_at) select $1, $5, $4 from attempt where session_id = $10
       on conflict (email_hash) do update set sealed_email = users.sealed_email
       returning id
     ), session as (
-      insert into sessions (user_id, created_at, expires_at) select id, $4, $6 from account returning id
+      insert into sessions (id, user_id, client, created_at, expires_at) select $10, id, $12, $4, $6 from account returning id
     ), issued as (
       insert into tokens (hash, session_id, expires_at)
       select token.hash, session.id, token.expires_at
       from session, (values ($7::text, $8::timestamptz), ($9::text, null)) token (hash, expires_at)
     )
-    select matched, tries from attempt`,
+    select session_id as "sessionId", tries from attempt`,
 };
 
 function tooManyFailures(): ApiError {
@@ -49,6 +63,10 @@ function tooManyFailures(): ApiError {
     "too_many_failures",
     "Too many wrong tries. Send a new code.",
   );
+}
+
+function codeExpired(): ApiError {
+  return new ApiError("code_expired", "Code expired, send a new one.");
 }
 
 async function whyNotCompared(
@@ -60,49 +78,46 @@ async function whyNotCompared(
     .select()
     .from(signInStates)
     .where(eq(signInStates.emailHash, caller.emailHash));
-  if (state?.codeHash && state.tries >= TRIES_PER_CODE)
-    return tooManyFailures();
-
-  const wrongAt = state?.wrongAt ?? [];
-  const wrongFromHere = wrongAt.filter(
-    (_, index) => state?.wrongFrom[index] === caller.networkHash,
-  );
-  const cappedSince = Math.max(
-    Number(wrongAt.at(-WRONG_PER_DAY) ?? 0),
-    Number(wrongFromHere.at(-WRONG_PER_DAY_FROM_ONE_NETWORK) ?? 0),
-  );
-  const cappedUntil = later(new Date(cappedSince), DAY_MS);
-  return cappedUntil > at
-    ? rateLimited(at, cappedUntil)
-    : new ApiError("code_expired", "Code expired, send a new one.");
+  const until = barredUntil(state, caller.networkHash);
+  if (until > at) return rateLimited(at, until, "wrong_tries");
+  return state?.codeHash && state.tries >= TRIES_PER_CODE
+    ? tooManyFailures()
+    : codeExpired();
 }
 
 export async function verifyCode(
   context: Context,
-  email: string,
-  code: string,
-  ip: string,
+  { email, code, ip, client, idempotencyKey }: Try,
 ): Promise<Tokens> {
   const { database, keyring, now } = context;
   const at = now();
   const caller = identifyCaller(keyring, email, ip);
-  const issued = issueTokens(keyring, at, at);
-  const [attempt] = await database.run<{ matched: boolean; tries: number }>(
-    JUDGE_TRY,
-    [
-      caller.emailHash,
-      hashCode(keyring, email, code),
-      caller.networkHash,
-      at,
-      keyring.seal("address", email),
-      issued.sessionExpiresAt,
-      issued.accessHash,
-      issued.accessExpiresAt,
-      issued.refreshHash,
-    ],
-  );
+  const session = { id: randomUUID(), createdAt: at };
+  const issued = issueTokens(keyring, at, session);
+  const [attempt] = await database.run<{
+    sessionId: string | null;
+    tries: number;
+  }>(JUDGE_TRY, [
+    caller.emailHash,
+    hashCode(keyring, email, code),
+    caller.networkHash,
+    at,
+    keyring.seal("address", email),
+    issued.sessionExpiresAt,
+    issued.accessHash,
+    issued.accessExpiresAt,
+    issued.refreshHash,
+    session.id,
+    idempotencyKey ? keyring.hash("repeat", idempotencyKey) : null,
+    client,
+  ]);
   if (!attempt) throw await whyNotCompared(context, caller, at);
-  if (attempt.matched) return issued.tokens;
+  if (attempt.sessionId === session.id) return issued.tokens;
+  if (attempt.sessionId) {
+    const again = await reissueTokens(context, attempt.sessionId);
+    if (!again) throw codeExpired();
+    return again;
+  }
   const triesLeft = TRIES_PER_CODE - attempt.tries;
   throw triesLeft > 0
     ? new ApiError("code_incorrect", "Code incorrect.", { triesLeft })

@@ -7,6 +7,8 @@ type HashPurpose =
   | "network"
   | "access"
   | "refresh"
+  | "repeat"
+  | "sign-out"
   | "provider"
   | "order"
   | "upload"

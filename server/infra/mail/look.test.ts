@@ -1,0 +1,59 @@
+import { expect, test } from "vitest";
+import { ok } from "../../testing/harness";
+import { serverSuite } from "../../testing/suite";
+import { readSettings } from "../settings";
+import { textOf } from "./look";
+
+const NAME = "Licitații <Sigure> & Понуде SRL";
+const server = serverSuite({
+  smtp: true,
+  env: {
+    PROVIDER_NAME: NAME,
+    SUPPORT_EMAIL: " Help@Example.com",
+    PUBLIC_URL: "https://Checks.example.com/",
+  },
+});
+const news = {
+  to: "ana@example.com",
+  subject: "News",
+  paragraphs: ['Order <img src="x"> is ready.'],
+  link: { label: "Open", path: "/app/checks/1" },
+};
+
+test("the code mail names the provider, loads nothing, and has the code where autofill looks", async () => {
+  await ok(server.call("POST", "/auth/code", { email: "ana@example.com" }));
+  const { text, html, replyTo } = server.mails.at(-1);
+  const code = server.lastCode("ana@example.com");
+  expect(text).toContain(`sign-in code\n\n${code}\n`);
+  expect(html).toContain(`>${code}<`);
+  expect(text).toContain(NAME);
+  expect(html).toContain("Licitații &#60;Sigure&#62; &#38; Понуде SRL");
+  for (const part of [text, html, replyTo])
+    expect(part).toContain("help@example.com");
+  expect(html).not.toMatch(/http|<img|url\(|<link/);
+});
+
+test("a link starts with PUBLIC_URL or is left out, and text stays text", async () => {
+  expect(await server.context.mailer.send(news)).toBe("sent");
+  const { text, html } = server.mails.at(-1);
+  for (const part of [text, html])
+    expect(part).toContain("https://checks.example.com/app/checks/1");
+  expect(html).not.toContain("<img");
+  expect(textOf(news, {})).toBe(`${news.paragraphs[0]}\n`);
+});
+
+test("the app learns who to turn to", async () => {
+  expect(await ok(server.call("GET", "/service"))).toMatchObject({
+    providerName: NAME,
+    supportEmail: "help@example.com",
+  });
+});
+
+test.each([
+  ["PUBLIC_URL", "checks.example.com"],
+  ["PUBLIC_URL", "https://example.com/checks"],
+  ["SUPPORT_EMAIL", "help"],
+  ["PROVIDER_NAME", "Two\nlines"],
+])("%s=%j is refused by name", (name, value) => {
+  expect(() => readSettings({ [name]: value })).toThrow(name);
+});
