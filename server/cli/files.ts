@@ -1,10 +1,10 @@
-import { openAsBlob } from "node:fs";
+import { existsSync, openAsBlob } from "node:fs";
 import { readFile, stat, writeFile } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
 import { OperatorError } from "../infra/errors";
-import { parseJson } from "../infra/http/jsonBody";
+import { parseJsonText } from "./json";
 
-function failTo(
+export function failTo(
   action: string,
   path: string,
 ): (error: NodeJS.ErrnoException) => never {
@@ -14,20 +14,31 @@ function failTo(
 }
 
 /** "-" is standard input. */
-export async function readJsonFile(path: string): Promise<unknown> {
-  const bytes = await (path === "-"
-    ? buffer(process.stdin)
-    : readFile(path)
-  ).catch(failTo("read", path));
+export function readBytes(path: string): Promise<Buffer> {
+  return (path === "-" ? buffer(process.stdin) : readFile(path)).catch(
+    failTo("read", path),
+  );
+}
+
+export function textOf(path: string, bytes: Uint8Array): string {
   try {
-    return parseJson(bytes);
-  } catch (error) {
-    const cause =
-      error instanceof SyntaxError
-        ? `is not valid JSON: ${error.message}`
-        : "is not UTF-8 text. Save it as UTF-8";
-    throw new OperatorError(`${path} ${cause}.`);
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new OperatorError(
+      `${path} is not UTF-8 text. Save it as UTF-8, which Excel calls "CSV UTF-8".`,
+    );
   }
+}
+
+export async function readJsonFile(path: string): Promise<unknown> {
+  return parseJsonText(path, textOf(path, await readBytes(path)));
+}
+
+export function requireNewPath(path: string): void {
+  if (existsSync(path))
+    throw new OperatorError(
+      `${path} exists already. Remove it, or choose another name.`,
+    );
 }
 
 export async function openFile(path: string): Promise<Blob> {
@@ -40,6 +51,7 @@ export async function saveNewFile(
   path: string,
   bytes: Uint8Array,
 ): Promise<void> {
+  requireNewPath(path);
   await writeFile(path, bytes, { flag: "wx", mode: 0o600 }).catch(
     failTo("create", path),
   );

@@ -54,4 +54,11 @@ program
 
 addProviderCommands(program);
 
+program
+  .command("example <folder>")
+  .description("save a short bid to try these commands on")
+  .action(async (folder: string) =>
+    (await import("./exampleBid")).saveExampleBid(folder),
+  );
+
 await runCommand(() => program.parseAsync());

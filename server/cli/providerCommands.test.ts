@@ -1,37 +1,16 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { afterAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 import { writeBidPdf } from "../samples/bidPdf";
+import { commandSuite } from "../testing/command";
 import { aFinding, anOrder, ok } from "../testing/harness";
 import { runBidcheck } from "../testing/process";
+import { startSmtp } from "../testing/smtp";
 import { serverSuite } from "../testing/suite";
 
 const server = serverSuite();
-const folder = mkdtempSync(join(tmpdir(), "bidcheck-"));
-afterAll(() => rmSync(folder, { recursive: true }));
-
-function file(name, content) {
-  writeFileSync(
-    join(folder, name),
-    content instanceof Uint8Array || typeof content === "string"
-      ? content
-      : JSON.stringify(content),
-  );
-  return join(folder, name);
-}
-
-const run = (...args) =>
-  runBidcheck(
-    { BIDCHECK_URL: server.url, PROVIDER_TOKEN: server.providerToken },
-    args,
-  );
-
-async function answerOf(...args) {
-  const { code, stdout, stderr } = await run(...args);
-  expect({ code, stderr }).toEqual({ code: 0, stderr: "" });
-  return JSON.parse(stdout);
-}
+const { folder, file, run, answerOf, atTerminal } = commandSuite(server);
 
 test("an order is worked from creation to refund", {
   timeout: 120_000,
@@ -42,7 +21,11 @@ test("an order is worked from creation to refund", {
     file("order.json", `\ufeff${JSON.stringify(order)}\r\n`),
   );
   expect(
-    await answerOf("update", id, file("fix.json", { tenderRef: "CN42" })),
+    await answerOf(
+      "update",
+      order.orderRef,
+      file("fix.json", { tenderRef: "CN42" }),
+    ),
   ).toMatchObject({
     tenderRef: "CN42",
     submissionDeadline: "2027-03-15T15:00:00+02:00",
@@ -87,9 +70,10 @@ test("an order is worked from creation to refund", {
   ).toEqual({ findings: 1, verified: 1, unverified: [] });
   await answerOf(
     "replace-pdf",
-    (await answerOf("publish", id, report({ page: 2 }))).id,
+    (await answerOf("publish", id, report({ page: "2" }))).id,
     bid,
   );
+  await answerOf("replace-pdf", order.orderRef, bid);
   expect(await answerOf("list", "--status", "report_ready")).toMatchObject([
     { id },
   ]);
@@ -136,3 +120,64 @@ test.each([
   expect(stderr).toContain(message);
   expect(stderr).not.toContain("    at ");
 });
+
+test("when no server answers, the message names BIDCHECK_URL", async () => {
+  const gone = await startSmtp();
+  await gone.close();
+  const { code, stderr } = await runBidcheck(
+    { BIDCHECK_URL: `http://127.0.0.1:${gone.port}`, PROVIDER_TOKEN: "token" },
+    ["list"],
+  );
+  expect([code, stderr]).toEqual([1, expect.stringContaining("BIDCHECK_URL")]);
+});
+
+test("an order reference may look like an id, and a request is closed by its label", {
+  timeout: 60_000,
+}, async () => {
+  const { id, orderRef } = await server.createCheck({ orderRef: randomUUID() });
+  for (const label of ["Garanție", "DUAE", "DUAE"])
+    await server.requestDocument(id, { label });
+  expect((await run("close", orderRef, "duae")).stderr).toContain("Several");
+  const { documentRequests } = await answerOf("close", orderRef, " garantie");
+  expect(documentRequests.map(({ open }) => open)).toEqual([false, true, true]);
+});
+
+// util-linux's script lends the command a terminal.
+test.runIf(process.platform === "linux")(
+  "a terminal gets tables, nearest deadline first, in which text stays text",
+  {
+    timeout: 60_000,
+  },
+  async () => {
+    const create = (orderRef, year, fields = {}) =>
+      server.createCheck({
+        orderRef,
+        submissionDeadline: `15.03.${year} 15:00`,
+        ...fields,
+      });
+    await create("T-PASSED", 2020);
+    await create("T-LATE", 2091);
+    const soon = await create("T-SOON", 2090, {
+      tenderTitle: "Расвета\u001b[2J\nT-FAKE",
+    });
+    await server.requestDocument(soon.id);
+    const { id } = await server.attach(
+      soon.id,
+      await writeBidPdf(["a"]),
+      "Oferta.pdf",
+    );
+    await ok(
+      (await server.signIn(soon.email)).call("DELETE", `/documents/${id}`),
+    );
+
+    const list = await atTerminal("list");
+    expect(list.match(/^T-\w+/gm)).toEqual(["T-SOON", "T-LATE", "T-PASSED"]);
+    expect(list).toMatch(
+      /T-SOON +2090-03-15 15:00 RO .*1 open request, 1 removed file/,
+    );
+    const shown = await atTerminal("show", "T-SOON");
+    expect(shown).toMatch(/Cazier fiscal +Open/);
+    expect(shown).toMatch(/Oferta\.pdf +Removed by the bidder/);
+    expect(list + shown).not.toContain("\u001b");
+  },
+);

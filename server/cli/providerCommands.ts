@@ -1,99 +1,58 @@
 import { basename } from "node:path";
-import { checkStatusSchema, idSchema } from "@bidcheck/contract";
-import { type Command, InvalidArgumentError, Option } from "commander";
-import { readSecret } from "../infra/dataFolder";
-import { ApiError, OperatorError } from "../infra/errors";
-import { readSettings } from "../infra/settings";
 import {
-  createProviderClient,
-  type ProviderClient,
-} from "../provider-client/providerClient";
+  type CheckDetail,
+  checkStatusSchema,
+  foldText,
+} from "@bidcheck/contract";
+import type { ProviderCheck } from "@bidcheck/contract/provider";
+import { type Command, Option } from "commander";
+import { OperatorError } from "../infra/errors";
+import { checkTable, listTable } from "./checkTables";
+import {
+  allPages,
+  asId,
+  type CheckCall,
+  checkCommand,
+  connect,
+  reachCheck,
+} from "./connection";
 import {
   CONNECTION_HELP,
-  CORRECTION_HELP,
   ORDER_HELP,
-  REPORT_HELP,
   REQUEST_HELP,
+  UPDATE_HELP,
 } from "./examples";
 import { openFile, readJsonFile, saveNewFile } from "./files";
-import { describeReportRefusal, recordName, sendEach } from "./records";
-import { printJson } from "./terminal";
+import { recordName, sendEach } from "./records";
+import { addReportCommands } from "./reportCommands";
+import { oneLine, printAnswer, printJson } from "./terminal";
 
-function connect(): ProviderClient {
-  const settings = readSettings(process.env);
-  const token = readSecret(settings, "providerToken");
-  if (!token)
-    throw new OperatorError(
-      `Set PROVIDER_TOKEN, or start the server once so that it makes one in ${settings.dataDir}.`,
-    );
-  const host = settings.host.includes(":")
-    ? `[${settings.host}]`
-    : settings.host;
-  return createProviderClient(
-    process.env.BIDCHECK_URL || `http://${host}:${settings.port}`,
-    token,
+const JSON_OPTION = ["--json", "print JSON also at a terminal"] as const;
+
+async function show({ client, path }: CheckCall, json = false): Promise<void> {
+  const check = await client.json<CheckDetail & ProviderCheck>("GET", path);
+  await printAnswer(check, () => checkTable(check), json);
+}
+
+async function closeRequest(typedCheck: string, typed: string): Promise<void> {
+  const call = await reachCheck(typedCheck);
+  const { client, path } = call;
+  const { documentRequests } = await client.json<CheckDetail>("GET", path);
+  const plain = (text: string): string => oneLine(foldText(text));
+  const named = documentRequests.filter(({ id, label }) =>
+    [id, plain(label)].includes(plain(typed)),
   );
-}
-
-function asId(typed: string): string {
-  const { data } = idSchema.safeParse(typed.trim());
-  if (!data)
-    throw new InvalidArgumentError(
-      'It must be an "id" from an earlier answer or from `bidcheck list`.',
+  const open = named.filter((request) => request.open);
+  const request = open[0] ?? named[0];
+  if (!request || open.length > 1)
+    throw new OperatorError(
+      `${request ? "Several open requests have" : "No request has"} the label "${oneLine(typed)}". Take its id from \`bidcheck show\`.`,
     );
-  return data;
+  await client.remove(`${path}/requests/${request.id}`);
+  await show(call);
 }
 
-async function printAllPages<Key extends string>(
-  path: string,
-  key: Key,
-  filter: Record<string, string>,
-): Promise<void> {
-  const client = connect();
-  const entries: unknown[] = [];
-  const query = new URLSearchParams(filter);
-  for (;;) {
-    const page = await client.json<
-      Record<Key, unknown[]> & { next: string | null }
-    >("GET", `${path}?${query}`);
-    entries.push(...page[key]);
-    if (!page.next) return printJson(entries);
-    query.set("after", page.next);
-  }
-}
-
-async function publish(
-  id: string,
-  file: string,
-  { dryRun = false }: { dryRun?: boolean },
-): Promise<void> {
-  const content = await readJsonFile(file);
-  const report = (Array.isArray(content) ? { findings: content } : content) as {
-    findings?: unknown[];
-  } | null;
-  try {
-    printJson(
-      await connect().json(
-        "POST",
-        `/checks/${id}/report?dryRun=${dryRun}`,
-        report,
-      ),
-    );
-  } catch (error) {
-    throw error instanceof ApiError
-      ? new OperatorError(describeReportRefusal(error, report?.findings ?? []))
-      : error;
-  }
-}
-
-export function addProviderCommands(program: Command): void {
-  program.commandsGroup("Provider:").addHelpText("after", CONNECTION_HELP);
-  const onCheck = (name: string, description: string): Command =>
-    program
-      .command(name)
-      .description(description)
-      .argument("<check>", "the check's id", asId);
-
+function addOrderCommands(program: Command): void {
   program
     .command("create <orders.json>")
     .description("create a check for each order")
@@ -109,51 +68,52 @@ export function addProviderCommands(program: Command): void {
 
   program
     .command("list")
-    .description("list all checks")
+    .description("list the checks")
     .addOption(
       new Option("--status <status>", "only these").choices(
         checkStatusSchema.options,
       ),
     )
-    .action((filter: Record<string, string>) =>
-      printAllPages("/checks", "checks", filter),
-    );
-
-  onCheck("show", "show a check with its requests and files").action(
-    async (id: string) =>
-      printJson(await connect().json("GET", `/checks/${id}`)),
-  );
-
-  onCheck("update", "correct the address, tender, deadline or dates")
-    .argument("<fields.json>")
-    .addHelpText("after", CORRECTION_HELP)
-    .action(async (id: string, file: string) =>
-      printJson(
-        await connect().json(
-          "PATCH",
-          `/checks/${id}`,
-          await readJsonFile(file),
-        ),
-      ),
-    );
-
-  onCheck("attach", "attach the files that came with the order")
-    .argument("<files...>", "PDF, DOCX, XLSX, JPG or PNG, up to 100 MB each")
-    .action(async (id: string, paths: string[]) => {
+    .option("--all", "show every passed and refunded check in the table")
+    .option(...JSON_OPTION)
+    .action(async ({ json, all = false, ...filter }) => {
       const client = connect();
+      const checks = await allPages<ProviderCheck>(client, "checks", filter);
+      await printAnswer(checks, () => listTable(client, checks, all), json);
+    });
+
+  checkCommand(program, "show", "show a check with its requests and files")
+    .option(...JSON_OPTION)
+    .action(async (check: string, { json }) =>
+      show(await reachCheck(check), json),
+    );
+
+  checkCommand(
+    program,
+    "update",
+    "correct the address, tender, deadline or dates",
+  )
+    .argument("<fields.json>")
+    .addHelpText("after", UPDATE_HELP)
+    .action(async (check: string, file: string) => {
+      const { client, path } = await reachCheck(check);
+      printJson(await client.json("PATCH", path, await readJsonFile(file)));
+    });
+}
+
+function addDocumentCommands(program: Command): void {
+  checkCommand(program, "attach", "attach the files that came with the order")
+    .argument("<files...>", "PDF, DOCX, XLSX, JPG or PNG, up to 100 MB each")
+    .action(async (check: string, names: string[]) => {
+      const { client, path } = await reachCheck(check);
       const files = await Promise.all(
-        paths.map(async (path) => ({ path, blob: await openFile(path) })),
+        names.map(async (name) => ({ name, blob: await openFile(name) })),
       );
       await sendEach(
         files,
-        ({ path }) => path,
-        ({ path, blob }) =>
-          client.upload(
-            "POST",
-            `/checks/${id}/documents`,
-            blob,
-            basename(path),
-          ),
+        ({ name }) => name,
+        ({ name, blob }) =>
+          client.upload("POST", `${path}/documents`, blob, basename(name)),
       );
     });
 
@@ -166,54 +126,42 @@ export function addProviderCommands(program: Command): void {
       saveNewFile(path, await connect().download(`/documents/${id}`)),
     );
 
-  onCheck("request", "ask the bidder for documents")
+  checkCommand(program, "request", "ask the bidder for documents")
     .argument("<requests.json>")
     .addHelpText("after", REQUEST_HELP)
-    .action(async (id: string, file: string) => {
-      const client = connect();
+    .action(async (check: string, file: string) => {
+      const { client, path } = await reachCheck(check);
       await sendEach(
         await readJsonFile(file),
         (request, number) => recordName("Request", number, request, "label"),
-        (request) => client.json("POST", `/checks/${id}/requests`, request),
+        (request) => client.json("POST", `${path}/requests`, request),
       );
     });
 
-  onCheck("start", "start checking").action(async (id: string) =>
-    printJson(await connect().json("POST", `/checks/${id}/start`)),
-  );
+  checkCommand(program, "close", "close a request that is no longer needed")
+    .argument("<request>", "its label or id")
+    .action(closeRequest);
+}
 
-  onCheck("publish", "check the quotes and publish the report")
-    .argument("<report.json>")
-    .option("--dry-run", "only check")
-    .addHelpText("after", REPORT_HELP)
-    .action(publish);
-
-  program
-    .command("replace-pdf")
-    .description("replace a report's generated PDF with your own")
-    .argument("<report>", "the report's id", asId)
-    .argument("<file.pdf>")
-    .action(async (id: string, path: string) => {
-      printJson(
-        await connect().upload(
-          "PUT",
-          `/reports/${id}/pdf`,
-          await openFile(path),
-          basename(path),
-        ),
-      );
+export function addProviderCommands(program: Command): void {
+  program.commandsGroup("Provider:").addHelpText("after", CONNECTION_HELP);
+  const addMove = (name: string, description: string): Command =>
+    checkCommand(program, name, description).action(async (check: string) => {
+      const { client, path } = await reachCheck(check);
+      printJson(await client.json("POST", `${path}/${name}`));
     });
 
-  onCheck("refund", "refund the order and withdraw its report").action(
-    async (id: string) =>
-      printJson(await connect().json("POST", `/checks/${id}/refund`)),
-  );
+  addOrderCommands(program);
+  addDocumentCommands(program);
+  addMove("start", "start checking");
+  addReportCommands(program);
+  addMove("refund", "refund the order and withdraw its report");
 
   program
     .command("deletions")
     .description("list the checks and files that their owners deleted")
     .option("--after <id>", "only those after this entry", asId)
-    .action((filter: Record<string, string>) =>
-      printAllPages("/deletions", "deletions", filter),
+    .action(async (filter: Record<string, string>) =>
+      printJson(await allPages(connect(), "deletions", filter)),
     );
 }

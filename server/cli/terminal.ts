@@ -11,12 +11,59 @@ function asText(text: string): string {
   );
 }
 
+/** For users' text inside a line of ours, where a line break could pass for our next line. */
+export function oneLine(
+  text: string,
+  longest = Number.POSITIVE_INFINITY,
+): string {
+  const signs = [...text.normalize().replace(/\s+/g, " ").trim()];
+  return asText(
+    signs.length > longest
+      ? `${signs.slice(0, longest - 1).join("")}…`
+      : signs.join(""),
+  );
+}
+
+export function table(rows: string[][]): string {
+  const lines = rows.map((row) => row.map((cell) => oneLine(cell)));
+  const widths = (lines[0] ?? []).map((_, column) =>
+    lines.reduce((most, line) => Math.max(most, line[column]?.length ?? 0), 0),
+  );
+  return lines
+    .map((line) =>
+      line
+        .map((cell, column) => cell.padEnd(widths[column] ?? 0))
+        .join("  ")
+        .trimEnd(),
+    )
+    .join("\n");
+}
+
+export function printText(text: string): void {
+  console.log(asText(text));
+}
+
 export function printJson(value: unknown): void {
-  console.log(asText(JSON.stringify(value, null, 2)));
+  printText(JSON.stringify(value, null, 2));
+}
+
+/** A person at a terminal gets the summary, and a program the JSON. */
+export async function printAnswer(
+  answer: unknown,
+  summary: () => string | Promise<string>,
+  json = false,
+): Promise<void> {
+  if (process.stdout.isTTY && !json) printText(await summary());
+  else printJson(answer);
+}
+
+/** Beside the answer, so that a program which reads that is not disturbed. */
+export function printNote(message: string): void {
+  console.error(asText(message));
 }
 
 export function printProblem(message: string): void {
-  console.error(asText(message));
+  printNote(message);
   process.exitCode = 1;
 }
 

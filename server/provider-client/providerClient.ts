@@ -1,7 +1,12 @@
 import { errorBodySchema } from "@bidcheck/contract";
 import { ApiError, OperatorError } from "../infra/errors";
 
-type Method = "GET" | "POST" | "PUT" | "PATCH";
+type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+
+interface Answer {
+  status: number;
+  bytes: Buffer;
+}
 
 /** Paths are relative to `/provider`. A refusal is thrown as an ApiError. */
 export interface ProviderClient {
@@ -13,39 +18,60 @@ export interface ProviderClient {
     fileName: string,
   ): Promise<T>;
   download(path: string): Promise<Uint8Array>;
+  remove(path: string): Promise<void>;
 }
 
 export function createProviderClient(
   baseUrl: string,
   token: string,
 ): ProviderClient {
-  async function send(
+  const stranger = (status: number): OperatorError =>
+    new OperatorError(
+      `${baseUrl} answered ${status}, and not as a Bid Checker server does. Check BIDCHECK_URL.`,
+    );
+
+  async function exchange(
     method: Method,
     path: string,
     body?: Blob | FormData,
-  ): Promise<Response> {
-    const response = await fetch(
-      `${baseUrl.replace(/\/$/, "")}/provider${path}`,
-      {
-        method,
-        body,
-        headers: { authorization: `Bearer ${token}` },
-      },
-    ).catch(() => {
-      throw new OperatorError(
-        `No answer from ${baseUrl}. Is the server running there?`,
+  ): Promise<Answer> {
+    try {
+      const response = await fetch(
+        `${baseUrl.replace(/\/$/, "")}/provider${path}`,
+        {
+          method,
+          body,
+          headers: { authorization: `Bearer ${token}` },
+        },
       );
-    });
-    if (response.ok) return response;
-
-    const refusal = errorBodySchema.safeParse(
-      await response.json().catch(() => null),
-    );
-    if (!refusal.success) {
+      return {
+        status: response.status,
+        bytes: Buffer.from(await response.arrayBuffer()),
+      };
+    } catch {
+      const doubt =
+        method === "GET"
+          ? ""
+          : " The call may have arrived: look with `bidcheck show`.";
       throw new OperatorError(
-        `${baseUrl} answered ${response.status}, and not as a Bid Checker server does.`,
+        `No answer from ${baseUrl}. Start the server there, or set BIDCHECK_URL to its address.${doubt}`,
       );
     }
+  }
+
+  function jsonOf<T>({ status, bytes }: Answer): T {
+    try {
+      return JSON.parse(bytes.toString());
+    } catch {
+      throw stranger(status);
+    }
+  }
+
+  async function send(...call: Parameters<typeof exchange>): Promise<Answer> {
+    const answer = await exchange(...call);
+    if (answer.status < 300) return answer;
+    const refusal = errorBodySchema.safeParse(jsonOf(answer));
+    if (!refusal.success) throw stranger(answer.status);
     const { code, message, ...details } = refusal.data;
     throw new ApiError(code, message, details);
   }
@@ -56,7 +82,7 @@ export function createProviderClient(
         body === undefined
           ? undefined
           : new Blob([JSON.stringify(body)], { type: "application/json" });
-      return (await (await send(method, path, payload)).json()) as T;
+      return jsonOf<T>(await send(method, path, payload));
     },
     async upload<T>(
       method: Method,
@@ -67,10 +93,9 @@ export function createProviderClient(
       const form = new FormData();
       form.set("fileName", fileName);
       form.set("file", file, "file");
-      return (await (await send(method, path, form)).json()) as T;
+      return jsonOf<T>(await send(method, path, form));
     },
-    async download(path) {
-      return new Uint8Array(await (await send("GET", path)).arrayBuffer());
-    },
+    download: async (path) => (await send("GET", path)).bytes,
+    remove: async (path) => void (await send("DELETE", path)),
   };
 }

@@ -1,0 +1,139 @@
+import {
+  type Check,
+  type CheckDetail,
+  type CheckStatus,
+  type DocumentRequest,
+  removalReasonOf,
+  sortByDeadline,
+  TENDER_ZONES,
+  timeLeft,
+  type UploadedDocument,
+} from "@bidcheck/contract";
+import type { ProviderCheck } from "@bidcheck/contract/provider";
+import pLimit from "p-limit";
+import type { ProviderClient } from "../provider-client/providerClient";
+import { oneLine, table } from "./terminal";
+
+const ENDED_SHOWN = 10;
+const CALLS_AT_ONCE = 8;
+
+const STATUSES: Record<CheckStatus, string> = {
+  waiting_for_documents: "Waiting",
+  being_checked: "Being checked",
+  report_ready: "Report ready",
+  refunded: "Refunded",
+};
+
+const REMOVALS = {
+  request: "Removed by the bidder",
+  retention: "Removed after 90 days",
+  other: "Removed",
+};
+const FILE_PROBLEMS = { locked: "Locked", damaged: "Damaged" };
+
+const wallTime = (written: string): string =>
+  written.slice(0, 16).replace("T", " ");
+
+function isRemoved(file: UploadedDocument): boolean {
+  return removalReasonOf(file, Date.now()) !== null;
+}
+
+function hasEnded(check: Check): boolean {
+  return (
+    check.status === "refunded" || timeLeft(check, Date.now()).kind === "passed"
+  );
+}
+
+function attention({ documentRequests, documents }: CheckDetail): string {
+  const open = documentRequests.filter((request) => request.open).length;
+  const removed = documents.filter(isRemoved).length;
+  return [
+    open > 0 && `${open} open request${open === 1 ? "" : "s"}`,
+    removed > 0 && `${removed} removed file${removed === 1 ? "" : "s"}`,
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
+/** Nearest deadline first. Of the passed and refunded checks only the latest, unless `all`. */
+export async function listTable(
+  client: ProviderClient,
+  checks: Check[],
+  all: boolean,
+): Promise<string> {
+  if (checks.length === 0) return "No checks.";
+  const running = checks.filter((check) => !hasEnded(check)).length;
+  const shown = sortByDeadline(checks, Date.now()).slice(
+    0,
+    all ? undefined : running + ENDED_SHOWN,
+  );
+  const details = await pLimit(CALLS_AT_ONCE).map(shown, ({ id }) =>
+    client.json<CheckDetail>("GET", `/checks/${id}`),
+  );
+  const rows = details.map((check) => [
+    check.orderRef,
+    `${wallTime(check.submissionDeadline)} ${check.country}`,
+    STATUSES[check.status] +
+      (hasEnded(check) && check.status !== "refunded" ? ", passed" : ""),
+    oneLine(check.tenderTitle, 28),
+    attention(check),
+  ]);
+  const left = checks.length - shown.length;
+  return [
+    table([["ORDER", "DEADLINE", "STATUS", "TENDER", "NOTE"], ...rows]),
+    ...(left > 0 ? [`Passed or refunded: ${left} more. Add --all.`] : []),
+  ].join("\n");
+}
+
+function requestState(
+  request: DocumentRequest,
+  documents: UploadedDocument[],
+): string {
+  const files = documents.filter(({ requestId }) => requestId === request.id);
+  if (request.open) return "Open";
+  if (files.length > 0 && files.every(isRemoved)) return "File removed";
+  return request.fulfilled ? "Fulfilled" : "Closed";
+}
+
+function fileState(file: UploadedDocument): string {
+  const removal = removalReasonOf(file, Date.now());
+  if (removal) return REMOVALS[removal];
+  return file.problem ? FILE_PROBLEMS[file.problem] : "Stored";
+}
+
+export function checkTable(check: CheckDetail & ProviderCheck): string {
+  const { report, previousDeadline, documentRequests, documents } = check;
+  const zone = `${TENDER_ZONES[check.country].city} time`;
+  const facts = [
+    ["Order", check.orderRef],
+    ["Id", check.id],
+    ["Bidder", check.email ?? "Deleted their data"],
+    ["Tender", `${check.tenderTitle} (${check.tenderRef})`],
+    ["Authority", check.authority],
+    ["Deadline", `${wallTime(check.submissionDeadline)} ${zone}`],
+    ["Earlier", previousDeadline && `${wallTime(previousDeadline)} ${zone}`],
+    ["Status", STATUSES[check.status]],
+    [
+      "Findings",
+      report &&
+        `Rejection risks ${report.countRejection} (${report.openRejection} open), to check ${report.countToCheck}, in order ${report.countInOrder}`,
+    ],
+  ].filter((fact): fact is string[] => fact[1] !== null);
+  const requests = documentRequests.map((request) => [
+    oneLine(request.label, 40),
+    requestState(request, documents),
+    request.id,
+  ]);
+  const files = documents.map((file) => [
+    file.fileName,
+    fileState(file),
+    file.id,
+  ]);
+  return [
+    table(facts),
+    requests.length > 0 && table([["REQUEST", "STATE", "ID"], ...requests]),
+    files.length > 0 && table([["FILE", "STATE", "ID"], ...files]),
+  ]
+    .filter(Boolean)
+    .join("\n\n");
+}

@@ -1,0 +1,49 @@
+import { plainName } from "./draft";
+
+/** In the order written. `width` is in characters. */
+export const COLUMNS = [
+  { field: "number", header: "Number", width: 9 },
+  { field: "category", header: "Category", width: 15, required: true },
+  { field: "title", header: "Title", width: 34, required: true },
+  { field: "documentName", header: "Document name", width: 22, required: true },
+  { field: "page", header: "Page", width: 7, required: true },
+  { field: "quote", header: "Quote", width: 48, required: true },
+  {
+    field: "recommendation",
+    header: "Recommendation",
+    width: 48,
+    required: true,
+  },
+  { field: "keepTick", header: "Keep tick", width: 10 },
+  { field: "unverified", header: "Unverified", width: 12 },
+  { field: "documentId", header: "Document id", width: 14 },
+  { field: "orderRef", header: "Order reference", width: 16 },
+  { field: "revision", header: "Revision", width: 10 },
+] as const;
+
+export type Column = (typeof COLUMNS)[number];
+export type Field = Column["field"];
+
+/** What a cell is written from. */
+export type Value = string | number | null;
+
+/** `number` is the one that a spreadsheet program shows. */
+export interface Row {
+  number: number;
+  cells: string[];
+}
+
+const BY_HEADER = new Map<string, Column>(
+  COLUMNS.map((column) => [plainName(column.header), column]),
+);
+BY_HEADER.set("document", BY_HEADER.get("documentname") as Column);
+
+export function columnNamed(header: string): Column | undefined {
+  return BY_HEADER.get(plainName(header));
+}
+
+const HEADERS_THAT_TELL = 3;
+
+export function isHeader({ cells }: Pick<Row, "cells">): boolean {
+  return cells.filter(columnNamed).length >= HEADERS_THAT_TELL;
+}

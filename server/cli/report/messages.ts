@@ -1,0 +1,89 @@
+import type { QuoteProblem } from "@bidcheck/contract";
+import type {
+  correctionAnswerSchema,
+  UnverifiedQuote,
+} from "@bidcheck/contract/provider";
+import type * as z from "zod";
+import type { ApiError } from "../../infra/errors";
+import type { Problem } from "./draft";
+
+const QUOTE_PROBLEMS: Record<
+  QuoteProblem["reason"],
+  [field: string, message: string]
+> = {
+  unknown_document: [
+    "documentName",
+    "matches none of the check's files, which `bidcheck show` lists",
+  ],
+  ambiguous_document: [
+    "documentName",
+    "several files have this name, so add the document's id from `bidcheck show`",
+  ],
+  page_missing: ["page", "a quote from a PDF needs its page"],
+  page_out_of_range: ["page", "lies past the end of the document"],
+  wrong_page: ["page", "the quote is not on this page"],
+  not_found: ["quote", "is nowhere in the document"],
+};
+
+const UNVERIFIED: Record<UnverifiedQuote["reason"], string> = {
+  marked_unverified: "it is marked as unverified",
+  no_document: "the check has no such file",
+  file_removed: "its file was removed",
+  locked: "its file has a password",
+  damaged: "its file is damaged",
+  dynamic_form: "its file is a dynamic form, which cannot be read",
+  page_missing: "it names no page",
+  carried_over: "it was unverified before, and has not changed",
+  not_recognised:
+    "character recognition did not find it, so compare it with the page yourself",
+};
+
+export function unverifiedNote({ index, reason }: UnverifiedQuote): Problem {
+  return {
+    path: ["findings", index, "quote"],
+    message: `Not verified: ${UNVERIFIED[reason] ?? reason}`,
+  };
+}
+
+/** The findings that a refusal names. `indexes` are the places in the file of those that were sent. */
+export function refusedFindings(
+  { body }: ApiError,
+  indexes: number[],
+): Problem[] {
+  const pathTo = (index: number, field: string): Problem["path"] => [
+    "findings",
+    indexes[index] ?? index,
+    field,
+  ];
+  const [, index, field] =
+    /^findings\.(\d+)\.(\w+)$/.exec(body.field ?? "") ?? [];
+  if (field)
+    return [
+      {
+        path: pathTo(Number(index), field),
+        message: body.message.replace(`${body.field}: `, ""),
+      },
+    ];
+  return (body.problems ?? []).map(({ index, reason, foundOnPages }) => {
+    const [field, message] = QUOTE_PROBLEMS[reason];
+    const elsewhere =
+      foundOnPages.length > 0
+        ? `; found on page ${foundOnPages.join(", ")}`
+        : "";
+    return { path: pathTo(index, field), message: message + elsewhere };
+  });
+}
+
+export type Changes = z.infer<typeof correctionAnswerSchema>["changes"];
+
+export function describeChanges(changes: Changes): string[] {
+  const lines = Object.entries({
+    New: changes.added,
+    Changed: changes.changed,
+    "Tick cleared": changes.ticksCleared,
+    Withdrawn: changes.withdrawn,
+  });
+  return lines
+    .filter(([, numbers]) => numbers.length > 0)
+    .map(([name, numbers]) => `${name}: number ${numbers.join(", ")}`);
+}
