@@ -23,12 +23,13 @@ beforeAll(async () => {
 });
 
 /** The route's path with the ids of this account's records. */
-function pathInto({ finished, waiting }, path) {
+function pathInto({ finished, waiting, otherDevice }, path) {
   const ids = {
     checks: waiting.check.id,
     reports: finished.report.id,
     findings: finished.report.findings[0].id,
     documents: finished.document.id,
+    sessions: otherDevice?.id,
   };
   return path
     .replace(/(\w+)\/\{id\}/, (_, kind) => `${kind}/${ids[kind]}`)
@@ -76,6 +77,8 @@ test("every bidder route with an id answers another user's id exactly like an un
     await fillAccount(server),
     await fillAccount(server),
   ];
+  const { call } = await server.signIn(owner.bidder.email);
+  [owner.otherDevice] = (await ok(call("GET", "/me/sessions"))).sessions;
   const unknown = await stranger.bidder.call(
     "GET",
     `/checks/${crypto.randomUUID()}`,
