@@ -101,7 +101,7 @@ test("the address names the finding through a reload, Back, the whole page and a
   await row(page, "Tema C0").click();
   await expectOpen(page, 3);
   await button(page, "Show the page in the whole window").click();
-  await heading(page, "Document").waitFor();
+  await heading(page, "Page").waitFor();
   await page.goBack();
   await expectOpen(page, 3);
   await page.goBack();
@@ -125,6 +125,15 @@ test("the address names the finding through a reload, Back, the whole page and a
   await expectOpen(page, 37);
   await button(page, "Back").click();
   await button(page, "Open report").waitFor();
+});
+
+test("a laptop's address opens the same finding on a phone", async () => {
+  const { atReport } = await publish();
+  const path = `${atReport.path}/to-check?finding=41`;
+  const page = await suite.open({ ...atReport, path });
+  await heading(page, "41. Tema A4").waitFor();
+  await button(page, "Back").click();
+  await expect.poll(() => rowTitles(page)).toEqual(["Tema A4"]);
 });
 
 test("Tab goes along the top, then through the list, the finding and the page", async () => {

@@ -87,6 +87,43 @@ test("a tick survives a kill during its call and an offline restart, and arrives
   expect(body.findings[0].tick).toMatchObject({ fixed: true, source: "app" });
 });
 
+test("a pinch and the zoom buttons share the scroll view's zoom, and the page keeps its size", async () => {
+  const web = await server.otherDevice(SAMPLE);
+  const { checks } = (await web("GET", "/checks")).body;
+  const check = checks.find(({ orderRef }) => orderRef === "BC-10482");
+  await signInAs(SAMPLE);
+  const { screen, fireEvent } = await openAt("DocumentPage", {
+    checkId: check.id,
+    finding: "1",
+  });
+  const { ScrollView, StyleSheet } = require("react-native");
+  const zoomTo = ScrollView.prototype.scrollResponderZoomTo;
+  const zoom = () => 390 / zoomTo.mock.lastCall[0].width;
+  const sheetWidth = () =>
+    StyleSheet.flatten(screen.getByLabelText(/quote highlighted/).props.style)
+      .width;
+
+  fireEvent(await screen.findByTestId("page-frame"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+  const surface = await screen.findByTestId("page-surface");
+  fireEvent(surface, "contentSizeChange", 390, 551);
+  expect(zoom()).toBeGreaterThan(1);
+
+  fireEvent.scroll(surface, {
+    nativeEvent: { zoomScale: 4, contentOffset: { x: 390, y: 1_600 } },
+  });
+  fireEvent.press(screen.getByLabelText("Zoom in"));
+  expect(zoom()).toBeCloseTo(6);
+  const { x, y, width, height } = zoomTo.mock.lastCall[0];
+  expect(x + width / 2).toBeCloseTo((390 + 195) / 4);
+  expect(y + height / 2).toBeCloseTo((1_600 + 300) / 4);
+
+  fireEvent.press(screen.getByLabelText("Back to the quote"));
+  expect(zoom()).toBeCloseTo(6);
+  expect(sheetWidth()).toBe(390);
+});
+
 test("a page is kept as a file, opens offline, and goes with the file's removal or the wipe", async () => {
   const web = await server.otherDevice(SAMPLE);
   const { checks } = (await web("GET", "/checks")).body;

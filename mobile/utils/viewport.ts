@@ -1,8 +1,8 @@
 import type { Box } from "@bidcheck/contract";
 
-/** The height of a line of the quote, in points: at least, and where the whole quote fits. */
-export const LINE = { least: 11, easy: 16 };
-/** At the greatest zoom, 6 pt print on an A0 sheet is as high as `LINE.least`. */
+/** The height of a line's highlight, in points: at least, and where the whole quote fits. */
+export const LINE = { least: 14, easy: 22 };
+/** At the greatest zoom, 6 pt print on an A0 sheet can be read. */
 const LONGEST_SIDE = 6_200;
 /** Kept beside a quote, in points. */
 const MARGIN = 14;

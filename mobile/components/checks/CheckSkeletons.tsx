@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { Card, Divider } from "@/components/common/Card";
 import { Bone, GroupOutline, Skeleton } from "@/components/common/Skeleton";
 
-/** Flag and status, the title, then the children above the deadline. */
+/** Status and flag, the title, then the children above the deadline. */
 function TenderOutline({ children }: { children: ReactNode }): ReactElement {
   return (
     <Card className="gap-3">
       <View className="flex-row justify-between">
-        <Bone className="h-6 w-16" />
         <Bone className="h-6 w-28" />
+        <Bone className="h-6 w-12" />
       </View>
       <Bone className="h-4 w-full" />
       <Bone className="h-4 w-3/4" />

@@ -7,6 +7,7 @@ import { Scroll } from "@/components/common/Screen";
 import { strings } from "@/constants/strings";
 import { useSharperImage } from "@/hooks/queries/usePageImage";
 import type { PageView } from "@/hooks/usePageView";
+import { whyNotDrawn } from "@/services/reports/place";
 import { pageSize } from "@/utils/viewport";
 import { PageSheet } from "./PageSheet";
 import { PageSkeleton } from "./PageSkeleton";
@@ -14,7 +15,12 @@ import { ZoomSurface } from "./ZoomSurface";
 
 function NoPage({ view }: { view: PageView }): ReactElement {
   const { error, retry } = view;
-  if (!error) return <PageSkeleton />;
+  if (!error)
+    return (
+      <View className="p-4">
+        <PageSkeleton />
+      </View>
+    );
   return (
     <Scroll>
       {hasCode(error, "not_found") ? (
@@ -22,6 +28,7 @@ function NoPage({ view }: { view: PageView }): ReactElement {
           icon="slash"
           tone="neutral"
           title={strings.finding.pageUndrawable}
+          message={whyNotDrawn(error)}
         />
       ) : (
         <ErrorState error={error} onRetry={retry} />

@@ -9,6 +9,7 @@ import { ChangeBanner } from "@/components/correction/ChangeMark";
 import { CATEGORY_LOOKS } from "@/components/report/categoryLooks";
 import { strings } from "@/constants/strings";
 import { colors, TONES } from "@/constants/theme";
+import { placeOf } from "@/services/reports/place";
 
 // iOS has no such role.
 const BLOCK_QUOTE = Platform.select({ web: "blockquote" as Role });
@@ -47,7 +48,7 @@ export function FindingText({ finding, action }: Props): ReactElement {
               {finding.documentName}
             </Text>
             <Text variant="small" tone="muted">
-              {report.page(finding.page)}
+              {placeOf(finding)}
             </Text>
           </View>
         </View>

@@ -46,11 +46,15 @@ function Rows({
   const first = rows[0]?.number;
   useEffect(() => {
     if (!focused) return;
-    if (wide && !named && first) open(first);
-    if (!wide && named) {
-      navigation.setParams({ finding: undefined });
-      open(named);
-    }
+    // After the navigator's own effects, which on a page load would overwrite the change.
+    const timer = setTimeout(() => {
+      if (wide && !named && first) open(first);
+      if (!wide && named) {
+        navigation.setParams({ finding: undefined });
+        open(named);
+      }
+    });
+    return () => clearTimeout(timer);
   }, [focused, wide, named, first, open, navigation]);
 
   const place = rows.findIndex(({ number }) => String(number) === named);

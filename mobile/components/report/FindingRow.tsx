@@ -16,6 +16,7 @@ import { ChangeMark } from "@/components/correction/ChangeMark";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { type TickState, useTick } from "@/hooks/useTick";
+import { placeOf } from "@/services/reports/place";
 import { openRowRef } from "./rowFocus";
 import { TickBox } from "./TickBox";
 
@@ -59,7 +60,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
         variant={dense ? "caption" : "small"}
         tone="muted"
         numberOfLines={dense ? 1 : 2}
-      >{`${strings.report.page(row.finding.page)} · ${row.finding.documentName}`}</Text>
+      >{`${placeOf(row.finding)} · ${row.finding.documentName}`}</Text>
     </>
   );
 }
@@ -98,7 +99,7 @@ export const FindingRow = memo(function FindingRow({
           aria-current={current || undefined}
           tabIndex={tabStop ? 0 : -1}
           onPress={() => onOpen(shownNumber.current)}
-          className={`flex-1 justify-center active:opacity-60 ${dense ? "gap-0.5 py-2.5 pr-3 web:-outline-offset-2" : "gap-1 py-3.5 pr-8"}`}
+          className={`flex-1 justify-center active:opacity-60 ${dense ? "gap-0.5 py-2.5 pr-3 pl-1.5 web:-outline-offset-2" : "gap-1 py-3.5 pr-8"}`}
         >
           <RowText dense={dense} />
           {!dense && (

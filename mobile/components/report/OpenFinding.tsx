@@ -1,13 +1,15 @@
-import type { Finding } from "@bidcheck/contract";
+import { type Finding, hasExcerpt } from "@bidcheck/contract";
 import { useIsFocused } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { LIFT } from "@/components/common/Card";
+import { Divider, LIFT } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Scroll } from "@/components/common/Screen";
+import { Text } from "@/components/common/Text";
 import { AbsentFinding } from "@/components/correction/AbsentFinding";
 import { citationOf } from "@/components/document-page/DocumentPages";
 import { PagePane } from "@/components/document-page/PagePane";
+import { ExcerptView } from "@/components/excerpt/ExcerptView";
 import { EvidenceCard } from "@/components/finding/EvidenceCard";
 import { FixedSwitch } from "@/components/finding/FindingFooter";
 import { FindingText } from "@/components/finding/FindingText";
@@ -54,7 +56,9 @@ function FindingPane({ checkId, finding }: Props): ReactElement {
           )}
         </View>
       </Scroll>
-      <FixedSwitch checkId={checkId} finding={finding} />
+      <View className="px-1">
+        <FixedSwitch checkId={checkId} finding={finding} />
+      </View>
       <TickOnSpace checkId={checkId} finding={finding} />
     </View>
   );
@@ -64,6 +68,21 @@ function Source({ checkId, finding }: Props): ReactElement {
   const { evidence } = finding;
   if (evidence?.pageCount) {
     return <PagePane checkId={checkId} finding={finding} evidence={evidence} />;
+  }
+  if (hasExcerpt(evidence)) {
+    return (
+      <>
+        <Text variant="smallStrong" numberOfLines={1} className="p-4">
+          {finding.documentName}
+        </Text>
+        <Divider />
+        <Scroll>
+          <View className="p-4">
+            <ExcerptView checkId={checkId} finding={finding} />
+          </View>
+        </Scroll>
+      </>
+    );
   }
   return (
     <EmptyState
@@ -107,7 +126,7 @@ export const OpenFinding = memo(function OpenFinding({
       <FindingPane checkId={checkId} finding={finding} />
       <View
         role="region"
-        aria-label={strings.finding.pageTitle}
+        aria-label={text.sourcePane}
         className={`${PANE} flex-[4.5]`}
         style={LIFT}
       >

@@ -59,7 +59,9 @@ export function ReportLayout({
         <View
           role={wide ? "region" : undefined}
           aria-label={wide ? strings.report.listPane : undefined}
-          className={wide ? `${PANE} max-w-[460px] flex-[3]` : "flex-1"}
+          className={
+            wide ? `${PANE} min-w-[300px] max-w-[460px] flex-[3]` : "flex-1"
+          }
           style={wide ? LIFT : undefined}
         >
           {children}

@@ -38,7 +38,7 @@ export function TickBox({ label, tick, dense, tabStop }: Props): ReactElement {
       accessibilityHint={waiting ? strings.report.waiting : undefined}
       onPress={toggle}
       tabIndex={tabStop ? 0 : -1}
-      className={`items-center active:opacity-60 web:-outline-offset-2 ${dense ? "w-12 pt-2" : "w-14 gap-1.5 rounded-2xl pt-3.5"}`}
+      className={`items-center active:opacity-60 web:-outline-offset-2 ${dense ? "w-11 pt-2 pl-1" : "w-14 gap-1.5 rounded-2xl pt-3.5"}`}
       {...pressOnSpace(toggle)}
     >
       {fixed ? TICKED : UNTICKED}

@@ -28,7 +28,7 @@ export const finding = {
   removedHint: "The quote can no longer be shown in its place.",
   previewOffline: "The preview needs a connection the first time.",
   previewFailed: "Couldn't load the preview.",
-  pageTitle: "Document",
+  pageTitle: "Page",
   pageOf: (page: number, total: number): string => `Page ${page} of ${total}`,
   pagePicture: (page: number, highlighted: boolean): string =>
     `Page ${page}${highlighted ? ", with the quote highlighted" : ""}`,

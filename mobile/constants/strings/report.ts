@@ -61,6 +61,7 @@ export const report = {
   findingCount: (count: number): string => counted(count, "finding"),
   copyScope: (scope: string): string => `Copy: ${scope}`,
   shareScope: (scope: string): string => `Share: ${scope}`,
+  sourcePane: "Document",
   listPane: "Findings",
   choose: "Choose a finding",
   chooseHint: "It opens here, beside its page.",

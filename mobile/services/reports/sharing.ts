@@ -1,4 +1,4 @@
-import { changeOf, type Finding } from "@bidcheck/contract";
+import { changeOf, type Finding, isQuoteUnchecked } from "@bidcheck/contract";
 import { setStringAsync } from "expo-clipboard";
 import { Platform, Share } from "react-native";
 import { strings } from "@/constants/strings";
@@ -6,6 +6,7 @@ import { cachedCheck } from "@/services/checkQueries";
 import { tickQueue } from "@/services/ticks";
 import { isFixed } from "@/services/ticks/overlay";
 import { showToast } from "@/services/toast";
+import { placeOf } from "./place";
 
 /** Most desktop browsers have no share sheet. */
 export const CAN_SHARE = Platform.OS !== "web" || "share" in navigator;
@@ -15,13 +16,13 @@ const joined = (parts: unknown[], between: string): string =>
 
 function describe(finding: Finding): string {
   const { report, finding: text } = strings;
-  const { number, category, title, documentName, quote, evidence } = finding;
+  const { number, category, title, documentName, quote } = finding;
   const fixed = isFixed(finding, tickQueue.changes.getState());
   const change = changeOf(finding);
   const facts = [
     report.categories[category].one,
     documentName,
-    report.page(finding.page),
+    placeOf(finding),
     change && strings.correction.marks[change],
     fixed && text.fixed,
   ];
@@ -29,7 +30,7 @@ function describe(finding: Finding): string {
     report.numbered(number, title),
     joined(facts, " · "),
     quote && `“${quote}”`,
-    quote && evidence?.verified === false && text.notVerified,
+    isQuoteUnchecked(finding) && text.notVerified,
     `${text.recommendation}: ${finding.recommendation}`,
   ];
   return joined(lines, "\n");
