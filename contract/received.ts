@@ -11,6 +11,7 @@ import {
 import { errorBodySchema, removalReasonSchema } from "./errors";
 import { notificationTypeSchema } from "./notifications";
 import {
+  evidenceSchema,
   findingSchema,
   reportSchema,
   tickSchema,
@@ -49,6 +50,12 @@ const receivedFindingSchema = findingSchema
     revision: z.int().default(1),
     addedIn: z.int().default(1),
     tick: receivedTickSchema.nullable(),
+    evidence: evidenceSchema
+      .extend({
+        sheet: evidenceSchema.shape.sheet.default(null),
+        cell: evidenceSchema.shape.cell.default(null),
+      })
+      .nullable(),
   })
   .transform((finding) => ({
     ...finding,

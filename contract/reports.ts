@@ -47,8 +47,8 @@ export const evidenceSchema = z.object({
   /** The boxes of each further place where the quote stands on the cited page, if there is one. */
   otherPlaces: z.array(z.array(boxSchema)).optional(),
   /** In an XLSX, where the quote starts. */
-  sheet: z.string().optional(),
-  cell: z.string().optional(),
+  sheet: z.string().nullable(),
+  cell: z.string().nullable(),
   /** 0 where no page can be drawn: DOCX, XLSX, a locked or damaged PDF. */
   pageCount: z.int(),
 });

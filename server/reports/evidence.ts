@@ -78,6 +78,8 @@ export async function gatherEvidence(
       verified: false,
       boxes: [],
       nextPageBoxes: [],
+      sheet: null,
+      cell: null,
       pageCount: file.pageCount,
     };
     const isPastTheEnd = file.pageCount > 0 && (page ?? 0) > file.pageCount;

@@ -19,6 +19,10 @@ type Upgrade = (earlier: StoredFinding) => StoredFinding;
 const UPGRADES: Upgrade[] = [
   (earlier) => ({ ...earlier, number: earlier.order + 1, revision: 1 }),
   (earlier) => ({ ...earlier, addedIn: 1 }),
+  ({ evidence, ...earlier }) => ({
+    ...earlier,
+    evidence: evidence && { ...evidence, sheet: null, cell: null },
+  }),
 ];
 const FORMAT = UPGRADES.length + 1;
 
