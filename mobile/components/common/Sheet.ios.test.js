@@ -1,4 +1,4 @@
-const { fireEvent, render, screen } = require("@testing-library/react-native");
+const { fireEvent, render } = require("@testing-library/react-native/pure");
 const { createElement } = require("react");
 const { Modal, PanResponder } = require("react-native");
 const { Sheet } = require("./Sheet");
@@ -11,7 +11,7 @@ test.each([
   (busy, times) => {
     const create = jest.spyOn(PanResponder, "create");
     const onClose = jest.fn();
-    render(
+    const screen = render(
       createElement(Sheet, { visible: true, title: "Delete", busy, onClose }),
     );
 
