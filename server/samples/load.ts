@@ -8,6 +8,7 @@ import { kindergartenFood } from "./orders/kindergartenFood";
 import { schoolRenovation } from "./orders/schoolRenovation";
 import { streetLighting } from "./orders/streetLighting";
 import { ordersWithoutReport } from "./orders/withoutReport";
+import { writeXlsx } from "./workbook";
 
 export const SAMPLE_EMAIL = "bidder@example.com";
 
@@ -51,6 +52,10 @@ async function loadOrder(
   for (const [fileName, pages] of Object.entries(order.documents ?? {})) {
     const pdf = new Blob([await writeBidPdf(pages, order.letterhead)]);
     await provider.upload("POST", `/checks/${id}/documents`, pdf, fileName);
+  }
+  for (const [fileName, sheets] of Object.entries(order.workbooks ?? {})) {
+    const xlsx = new Blob([writeXlsx(sheets)]);
+    await provider.upload("POST", `/checks/${id}/documents`, xlsx, fileName);
   }
   for (const request of order.requests ?? []) await post("requests", request);
   if (status === "being_checked" || status === "report_ready")

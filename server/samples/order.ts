@@ -5,6 +5,7 @@ import type {
   NewRequest,
 } from "@bidcheck/contract/provider";
 import type { Letterhead } from "./bidPdf";
+import type { SampleSheet } from "./workbook";
 
 /** Every company, authority, place and number in the samples is invented. */
 export interface SampleOrder {
@@ -18,6 +19,8 @@ export interface SampleOrder {
   letterhead?: Letterhead;
   /** The pages of each PDF, by file name. */
   documents?: Record<string, string[]>;
+  /** The sheets of each XLSX, by file name. */
+  workbooks?: Record<string, SampleSheet[]>;
   requests?: NewRequest[];
   findings?: NewFinding[];
 }

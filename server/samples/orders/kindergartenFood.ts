@@ -1,6 +1,8 @@
 import type { SampleOrder } from "../order";
+import type { SampleCell } from "../workbook";
 
 const BID = "Понуда бр. 41.pdf";
+const PRICE_LIST = "Структура цене.xlsx";
 
 const pages = [
   `# ОБРАЗАЦ ПОНУДЕ
@@ -51,6 +53,26 @@ const pages = [
 потписано квалификованим електронским потписом`,
 ];
 
+function priceRow(name: string, amount: number, price: number): SampleCell[] {
+  return [
+    name,
+    [amount, "#,##0"],
+    [price, "#,##0.00"],
+    [amount * price, "#,##0.00"],
+  ];
+}
+
+const priceRows = [
+  ["Структура понуђене цене, партија 2"],
+  [],
+  ["Назив добра", "Количина", "Јед. цена", "Укупно без ПДВ-а"],
+  priceRow("Пастеризовано млеко", 14_000, 124),
+  priceRow("Јогурт", 9_000, 138),
+  priceRow("Кисела павлака", 1_200, 390),
+  priceRow("Полутврди сир", 600, 890),
+  priceRow("Маслац прве класе", 220, 1_600),
+];
+
 export const kindergartenFood: SampleOrder = {
   tender: {
     orderRef: "BC-10467",
@@ -67,6 +89,7 @@ export const kindergartenFood: SampleOrder = {
     subject: "Понуда бр. 41 · ЈН 12/27, партија 2",
   },
   documents: { [BID]: pages },
+  workbooks: { [PRICE_LIST]: [{ name: "Партија 2", rows: priceRows }] },
   findings: [
     {
       category: "rejection_risk",
@@ -113,6 +136,15 @@ export const kindergartenFood: SampleOrder = {
       quote: "Јединичне цене су фиксне током првих шест месеци важења уговора.",
       recommendation:
         "Модел уговора дозвољава промену цене само уз сагласност наручиоца. Изоставите ову реченицу или затражите појашњење.",
+    },
+    {
+      category: "to_check",
+      title: "Цена сира у табели се разликује од цене у понуди",
+      documentName: PRICE_LIST,
+      page: null,
+      quote: "Полутврди сир | 600 | 890,00",
+      recommendation:
+        "У обрасцу на страни 2 понуде стоји 980,00 динара. Исправите јединичну цену у табели, да се укупни износи сложе.",
     },
     {
       category: "in_order",
