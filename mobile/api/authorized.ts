@@ -14,6 +14,14 @@ export function setCredentials(credentials: Credentials | undefined): void {
   current = credentials;
 }
 
+/** Returns a guard that throws `signed_out` once the present session is no longer the current one. */
+export function guardSession(): () => void {
+  const session = current;
+  return () => {
+    if (current !== session) throw new ApiError("signed_out");
+  };
+}
+
 /**
  * Runs a transfer with the bearer header, and once more after a silent refresh if it throws
  * `ApiError("unauthorized")`. An answer that outlives its session becomes `signed_out`.
@@ -25,9 +33,7 @@ export async function authorized<T>(
   const session = current;
   if (!session) throw new ApiError("signed_out");
 
-  const assertSameSession = (): void => {
-    if (current !== session) throw new ApiError("signed_out");
-  };
+  const assertSameSession = guardSession();
   const attempt = (token: string): Promise<T> => {
     assertSameSession();
     return send({ Authorization: `Bearer ${token}` }).finally(

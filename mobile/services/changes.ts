@@ -1,8 +1,9 @@
 import { ACT_BEFORE_HEADER } from "@bidcheck/contract";
+import { guardSession } from "@/api/authorized";
 import { ping } from "@/api/client";
 import { ApiError, hasCode, isTransient, leavesUnknown } from "@/api/errors";
 import { latestServerTime, serverNow, serverOffset } from "@/lib/serverClock";
-import { onForeground, onReconnect } from "./signals";
+import { isOnline, onForeground, onReconnect } from "./signals";
 
 /** How long a change may be on its way. The server refuses one that arrives later. */
 const ARRIVAL_MS = 15_000;
@@ -74,8 +75,11 @@ export function settle<T>(
   read: ReadResult<T>,
   signal?: AbortSignal,
 ): Promise<Outcome<T>> {
+  // The next user's answers say nothing of this change.
+  const assertSameSession = guardSession();
   const isTooLate = (): boolean => latestServerTime() > actBefore + MARGIN_MS;
   const ask = async (): Promise<Outcome<T> | undefined> => {
+    assertSameSession();
     const final = isTooLate();
     const value = await read();
     if (value !== undefined) return { kind: "done", value };
@@ -106,7 +110,8 @@ export async function makeChange<T>({
 }: Change<T>): Promise<Outcome<T>> {
   let actBefore: number;
   try {
-    if (serverOffset() === undefined) await ping();
+    // Where no answer is likely, fail before anything is in doubt.
+    if (!isOnline() || serverOffset() === undefined) await ping();
     actBefore = Math.round(serverNow()) + ARRIVAL_MS;
     await beforeSending?.(actBefore);
   } catch (error) {

@@ -96,6 +96,22 @@ const network = () =>
         body: await response.text(),
       };
     },
+
+    async download(url, file, { headers, signal, onProgress, idempotent }) {
+      if (signal?.aborted) throw new Error("The operation was aborted.");
+      const response = await Promise.race([
+        send(url, { headers }),
+        new Promise((_, reject) => signal?.addEventListener("abort", reject)),
+      ]);
+      // Unlike an upload, it does not give a refusal's body.
+      if (!response.ok)
+        throw new Error(`response has status ${response.status}`);
+      const bytes = Buffer.from(await response.arrayBuffer());
+      onProgress?.({ bytesWritten: bytes.length, totalBytes: -1 });
+      if (file.exists && !idempotent) throw new Error("it already exists");
+      file.write(bytes);
+      return new File(file.uri);
+    },
   });
 
 class File extends Entry {
@@ -129,6 +145,19 @@ class File extends Entry {
     phone.files.get(target.uri).at = this.lastModified;
     this.delete();
     this.uri = target.uri;
+  }
+  open() {
+    const bytes = this.bytesSync();
+    return {
+      offset: 0,
+      readBytes(length) {
+        return bytes.subarray(this.offset, this.offset + length);
+      },
+      close() {},
+    };
+  }
+  static downloadFileAsync(url, file, options = {}) {
+    return network().download(url, file, options);
   }
   upload(url, options) {
     return network().upload(this, url, options);
