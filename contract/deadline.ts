@@ -5,7 +5,8 @@ export const TENDER_ZONES: Record<Country, { zone: string; city: string }> = {
   RS: { zone: "Europe/Belgrade", city: "Belgrade" },
 };
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
+const DAY_MS = 24 * HOUR_MS;
 const URGENT_DAYS = 3;
 
 export type TimeLeft =
@@ -26,6 +27,42 @@ export function timeLeft(
   return { kind: "days", days, urgent: days <= URGENT_DAYS };
 }
 
+/** The whole hours left, during the last 48 only. The days are rounded up, so alone they flatter. */
+export function hoursLeft(
+  check: Pick<Check, "submissionDeadline">,
+  now: number,
+): number | undefined {
+  const remaining = Date.parse(check.submissionDeadline) - now;
+  if (remaining <= 0 || remaining > 2 * DAY_MS) return;
+  return Math.floor(remaining / HOUR_MS);
+}
+
+/** Both countries change their clocks on the last Sundays of March and October. */
+function hoursInDay(day: Date): number {
+  if (day.getUTCDay() !== 0 || day.getUTCDate() < 25) return 24;
+  return { 2: 23, 9: 25 }[day.getUTCMonth()] ?? 24;
+}
+
+/** Whether the deadline is tomorrow by the tender country's calendar. */
+export function isDayBefore(
+  { deadlineDayStartsAt }: Pick<Check, "deadlineDayStartsAt">,
+  now: number,
+): boolean {
+  const eve = new Date(Date.parse(deadlineDayStartsAt.slice(0, 10)) - DAY_MS);
+  const untilMidnight = Date.parse(deadlineDayStartsAt) - now;
+  return untilMidnight > 0 && untilMidnight <= hoursInDay(eve) * HOUR_MS;
+}
+
+/** Passed or refunded: nothing about it is urgent any more. */
+export function isOver(
+  check: Pick<Check, "status" | "submissionDeadline">,
+  now: number,
+): boolean {
+  return (
+    check.status === "refunded" || Date.parse(check.submissionDeadline) <= now
+  );
+}
+
 /** Upcoming deadlines ascending, then passed and refunded checks, latest first. */
 export function sortByDeadline<
   T extends Pick<Check, "id" | "status" | "submissionDeadline">,
@@ -33,7 +70,7 @@ export function sortByDeadline<
   return checks
     .map((check) => {
       const at = Date.parse(check.submissionDeadline);
-      return { check, at, over: at <= now || check.status === "refunded" };
+      return { check, at, over: isOver(check, now) };
     })
     .sort(
       (a, b) =>

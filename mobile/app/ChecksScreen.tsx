@@ -1,14 +1,16 @@
-import { type Check, sortByDeadline } from "@bidcheck/contract";
+import { hoursLeft } from "@bidcheck/contract";
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { CheckCard } from "@/components/checks/CheckCard";
 import { ChecksSkeleton } from "@/components/checks/CheckSkeletons";
+import { PastChecksHeading } from "@/components/checks/PastChecksHeading";
 import { EmptyState } from "@/components/common/EmptyState";
 import { IconButton } from "@/components/common/IconButton";
 import { Notice } from "@/components/common/Notice";
 import { QueryState, StaleNotice } from "@/components/common/QueryState";
 import { Screen, usePullToRefresh } from "@/components/common/Screen";
+import { SearchField } from "@/components/common/SearchField";
 import { Text } from "@/components/common/Text";
 import { WhileVisible } from "@/components/common/WhileVisible";
 import { BlockedBanner } from "@/components/notifications/BlockedBanner";
@@ -19,10 +21,19 @@ import { useNotifications } from "@/hooks/useNotifications";
 import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
 import { useSteadyList } from "@/hooks/useSteadyList";
+import { type CheckRow, checkRows, SHORT_LIST } from "@/utils/checkRows";
 
 /** What sets a card's place and height. */
-const shapeOf = (check: Check): string =>
-  [check.id, check.status, check.tenderTitle, check.authority].join();
+const shapeOf = (row: CheckRow, now: number): string =>
+  "count" in row
+    ? row.id
+    : [
+        row.id,
+        row.status,
+        row.tenderTitle,
+        row.authority,
+        hoursLeft(row, now) !== undefined,
+      ].join();
 
 export function ChecksScreen({
   navigation,
@@ -32,10 +43,14 @@ export function ChecksScreen({
   const checks = useChecks();
   const { blocked } = useNotifications(Boolean(checks.data?.length));
   const now = useNow();
-  const sorted = sortByDeadline(checks.data ?? [], now);
+  const [search, setSearch] = useState("");
+  const [unfolded, setUnfolded] = useState(false);
+  const long = (checks.data?.length ?? 0) > SHORT_LIST;
+  const rows = checkRows(checks.data ?? [], now, { search, unfolded });
   const list = useSteadyList(
-    { sorted, blocked },
-    sorted.map((check) => shapeOf(check) + blocked).join(),
+    { rows, blocked, long },
+    rows.map((row) => shapeOf(row, now) + blocked + long).join(),
+    `${unfolded} ${search}`,
   );
   const pull = usePullToRefresh(() => checks.refetch().finally(list.catchUp));
 
@@ -66,11 +81,22 @@ export function ChecksScreen({
         />
       }
     >
+      {list.shown.long && (
+        <View className="px-4 pb-1">
+          <SearchField
+            label={text.search}
+            placeholder={text.searchHint}
+            value={search}
+            onChangeText={setSearch}
+          />
+        </View>
+      )}
       <WhileVisible>
         <View {...list.surface}>
           <FlashList
-            data={list.shown.sorted}
-            keyExtractor={(check) => check.id}
+            data={list.shown.rows}
+            keyExtractor={(row) => row.id}
+            keyboardShouldPersistTaps="handled"
             // Otherwise a new check, with the nearest deadline, would arrive out of sight above the first.
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{
@@ -84,30 +110,47 @@ export function ChecksScreen({
               </>
             }
             ListEmptyComponent={
-              checks.data && (
+              long ? (
                 <EmptyState
-                  icon="inbox"
-                  title={text.emptyTitle}
-                  message={text.emptyHint}
-                >
-                  <Text
-                    variant="captionStrong"
-                    tone="muted"
-                    className="text-center"
+                  icon="search"
+                  tone="neutral"
+                  title={text.noMatch}
+                  message={text.noMatchHint}
+                />
+              ) : (
+                checks.data && (
+                  <EmptyState
+                    icon="inbox"
+                    title={text.emptyTitle}
+                    message={text.emptyHint}
                   >
-                    {text.emptyAddress(email)}
-                  </Text>
-                </EmptyState>
+                    <Text
+                      variant="captionStrong"
+                      tone="muted"
+                      className="text-center"
+                    >
+                      {text.emptyAddress(email)}
+                    </Text>
+                  </EmptyState>
+                )
               )
             }
             renderItem={({ item }) => (
               <View className="pt-3">
-                <CheckCard
-                  check={item}
-                  onPress={() =>
-                    navigation.navigate("CheckDetail", { checkId: item.id })
-                  }
-                />
+                {"count" in item ? (
+                  <PastChecksHeading
+                    count={item.count}
+                    unfolded={unfolded}
+                    onPress={() => setUnfolded(!unfolded)}
+                  />
+                ) : (
+                  <CheckCard
+                    check={item}
+                    onPress={() =>
+                      navigation.navigate("CheckDetail", { checkId: item.id })
+                    }
+                  />
+                )}
               </View>
             )}
             {...pull}

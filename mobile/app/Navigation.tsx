@@ -20,6 +20,7 @@ import { LegalScreen } from "./LegalScreen";
 import { linking, openedPath, stackAt } from "./linking";
 import { ReportPdfScreen } from "./ReportPdfScreen";
 import { ReportScreen } from "./ReportScreen";
+import { SentFileScreen } from "./SentFileScreen";
 import { SettingsScreen } from "./SettingsScreen";
 import { SignInScreen } from "./SignInScreen";
 import { UploadScreen } from "./UploadScreen";
@@ -75,6 +76,7 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="DocumentPage" component={DocumentPageScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Upload" component={UploadScreen} />
+            <Stack.Screen name="SentFile" component={SentFileScreen} />
             <Stack.Screen name="ReportPdf" component={ReportPdfScreen} />
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
             <Stack.Screen name="Legal" component={LegalScreen} />

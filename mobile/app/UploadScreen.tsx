@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 import { ApiError } from "@/api/errors";
 import { Documents } from "@/components/check-detail/Documents";
-import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { ErrorState } from "@/components/common/ErrorState";
 import { QueryState, StaleNotice } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
+import { MissingFiles } from "@/components/upload/MissingFiles";
 import { OutgoingFiles } from "@/components/upload/OutgoingFiles";
+import { RequestEnd } from "@/components/upload/RequestEnd";
 import { SendControls } from "@/components/upload/SendControls";
 import { Sources } from "@/components/upload/Sources";
 import { UploadSkeleton } from "@/components/upload/UploadSkeleton";
@@ -16,7 +17,7 @@ import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
 import { useOutbox } from "@/hooks/useOutbox";
-import { filesOfRequest } from "@/utils/filesOfRequest";
+import { filesOfRequest, isAmong } from "@/utils/requestFiles";
 
 export function UploadScreen({
   navigation,
@@ -44,16 +45,12 @@ export function UploadScreen({
     );
   }
 
-  const open = check.status === "waiting_for_documents" && !request.fulfilled;
+  const { open } = request;
   const received = filesOfRequest(check, requestId);
   const sending = Boolean(outbox?.transfer);
-  // Once nothing can be sent again, a file whose reply was lost must not be called unsent.
+  // A file whose reply was lost is listed once, as received.
   const outgoing = (outbox?.files ?? []).filter(
-    ({ name, sizeBytes }) =>
-      open ||
-      !received.some(
-        (one) => one.fileName === name && one.sizeBytes === sizeBytes,
-      ),
+    (file) => !file.key || !isAmong(received, file),
   );
 
   return (
@@ -63,7 +60,7 @@ export function UploadScreen({
       notice={<StaleNotice query={query} />}
       footer={
         open ? (
-          <SendControls to={to} received={received.length > 0} />
+          <SendControls to={to} received={received} />
         ) : (
           <Button label={text.backToCheck} onPress={navigation.goBack} />
         )
@@ -79,27 +76,8 @@ export function UploadScreen({
           </Text>
         ) : null}
       </Card>
-      {!open &&
-        (request.fulfilled ? (
-          <Banner tone="done" icon="check" title={text.fulfilled} />
-        ) : (
-          <Banner
-            announce
-            tone="waiting"
-            title={strings.errors.codes.not_waiting}
-            message={text.arrived(received.length)}
-          />
-        ))}
-      {outbox?.notAdded.map(({ id, name, reason }) => (
-        <Banner
-          key={id}
-          announce
-          tone="accent"
-          icon="alert-circle"
-          title={text.notAdded(name)}
-          message={reason}
-        />
-      ))}
+      {!open && <RequestEnd check={check} request={request} />}
+      <MissingFiles requestId={requestId} />
       <OutgoingFiles
         title={open ? text.toSend : text.notSent}
         requestId={requestId}

@@ -20,6 +20,7 @@ const config: LinkingOptions<Routes>["config"] = {
     Checks: "checks",
     CheckDetail: "checks/:checkId",
     Upload: "checks/:checkId/requests/:requestId",
+    SentFile: "checks/:checkId/files/:documentId",
     Report: reportWithTabs,
     Finding: "checks/:checkId/findings/:finding",
     DocumentPage: "checks/:checkId/findings/:finding/page",
@@ -34,6 +35,7 @@ const config: LinkingOptions<Routes>["config"] = {
 const PARENTS: Partial<Record<RouteName, [RouteName, ...string[]]>> = {
   CheckDetail: ["Checks"],
   Upload: ["CheckDetail", "checkId"],
+  SentFile: ["CheckDetail", "checkId"],
   Report: ["CheckDetail", "checkId"],
   Finding: ["Report", "checkId"],
   DocumentPage: ["Finding", "checkId", "finding"],

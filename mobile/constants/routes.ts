@@ -15,6 +15,7 @@ export type Routes = {
   Checks: undefined;
   CheckDetail: { checkId: string };
   Upload: { checkId: string; requestId: string };
+  SentFile: { checkId: string; documentId: string };
   Report: { checkId: string };
   Finding: FindingAddress;
   DocumentPage: FindingAddress;

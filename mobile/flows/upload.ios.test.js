@@ -1,55 +1,13 @@
-const { signInAs, startApp, until } = require("@/testing/app");
+const { startApp, until } = require("@/testing/app");
 const { storedFiles } = require("@/testing/fakeFiles");
-const { nodeFetch } = require("@/testing/fakes");
 const { phone, setAppState, setOnline } = require("@/testing/phone");
 const { newEmail, standInSuite } = require("@/testing/standIn");
+const { atUpload, isUpload, pdf } = require("@/testing/uploadScreen");
 
 const server = standInSuite();
-const pdf = (name) => ({ name, bytes: Buffer.from(`%PDF-1.7 ${name}`) });
-const isUpload = ({ url }) => url.endsWith("/documents");
-
-async function atUpload() {
-  const email = newEmail();
-  const { id, tenderTitle } = await server.createCheck(email);
-  const path = `/provider/checks/${id}`;
-  await server.provider("POST", `${path}/requests`, {
-    label: "DUAE",
-    note: "Semnat",
-  });
-  await signInAs(email);
-  const app = await startApp();
-  const press = async (name) =>
-    app.fireEvent.press(await app.screen.findByRole("button", { name }));
-  await press(new RegExp(tenderTitle));
-  await press("Upload: DUAE");
-  return {
-    ...app,
-    path,
-    press,
-    pick(files, row = /Choose file/) {
-      phone.toPick = files;
-      return press(row);
-    },
-    /** As `[name, content]`. */
-    async received() {
-      const { documents } = (await server.provider("GET", path)).body;
-      return Promise.all(
-        documents.map(async ({ id, fileName }) => {
-          const response = await nodeFetch(
-            `${server.url}/provider/documents/${id}`,
-            {
-              headers: { authorization: "Bearer stand-in" },
-            },
-          );
-          return [fileName, await response.text()];
-        }),
-      );
-    },
-  };
-}
 
 test("the upload task sends the real name and bytes, shows progress, and leaves no copy", async () => {
-  const { screen, press, pick, received } = await atUpload();
+  const { screen, press, pick, received } = await atUpload(server);
   const files = [pdf("Понуда бр. 1.pdf"), pdf("../a/garanție 100%.PDF")];
   await pick([...files]);
   let release;
@@ -60,17 +18,19 @@ test("the upload task sends the real name and bytes, shows progress, and leaves 
     isUpload(request) ? held.then(forward) : forward();
   await press("Send 2 files");
   await screen.findByText("50% of 1 kB");
+  expect(phone.awake.size).toBe(1);
   release();
 
   await screen.findByText("Your bid is being checked");
   expect(await received()).toEqual(
     files.map(({ name, bytes }) => [name, String(bytes)]),
   );
+  expect(phone.awake.size).toBe(0);
   expect(storedFiles()).toEqual([]);
 });
 
 test("offline, an expired token, a refusal and a lost reply each end in one copy on the server", async () => {
-  const { screen, act, press, pick, received } = await atUpload();
+  const { screen, act, press, pick, received } = await atUpload(server);
   await pick([pdf("DUAE.pdf")]);
   act(() => setOnline(false));
   await press("Send 1 file");
@@ -99,7 +59,7 @@ test("offline, an expired token, a refusal and a lost reply each end in one copy
 });
 
 test("the camera's retaken picture, HEIC named .jpg and a library photo all go as JPEG at 85%", async () => {
-  const { screen, press, pick, received } = await atUpload();
+  const { screen, press, pick, received } = await atUpload(server);
   await press(/Take photo/);
   await press("Take picture");
   await press("Retake");
@@ -124,7 +84,7 @@ test("the camera's retaken picture, HEIC named .jpg and a library photo all go a
 });
 
 test("a denied camera leads to the system settings, and a file with no stated size is measured", async () => {
-  const { screen, press, pick, received } = await atUpload();
+  const { screen, press, pick, received } = await atUpload(server);
   phone.cameraAllowed = false;
   await press(/Take photo/);
   await screen.findByText("Camera access is off");
@@ -146,7 +106,7 @@ test.each([
   ["a new launch", () => startApp()],
   ["deleting my data", () => require("@/services/session").deleteMyData()],
 ])("%s takes the unsent files off the phone", async (_, happen) => {
-  const app = await atUpload();
+  const app = await atUpload(server);
   await app.pick([pdf("a.pdf"), { name: "b.heic", bytes: "photo" }]);
   await app.screen.findByText("Send 2 files");
   expect(storedFiles()).toHaveLength(2);
@@ -158,7 +118,7 @@ test.each([
 });
 
 test("signing out stops an upload under way", async () => {
-  const { screen, press, pick, received } = await atUpload();
+  const { screen, press, pick, received } = await atUpload(server);
   await pick([pdf("a.pdf"), pdf("b.pdf")]);
   phone.intercept = (request, forward) =>
     isUpload(request) ? new Promise(() => {}) : forward();
@@ -170,3 +130,120 @@ test("signing out stops an upload under way", async () => {
   expect(require("@/services/uploads/outbox").outboxes.getState()).toEqual({});
   expect(await received()).toEqual([]);
 });
+
+test("Send waits for a photo that iCloud is still delivering, also after a double tap", async () => {
+  const { screen, press, pick, received } = await atUpload(server);
+  await pick([pdf("a.pdf")]);
+  let deliver;
+  phone.photosDelivered = new Promise((resolve) => {
+    deliver = resolve;
+  });
+  phone.toPick = [{ name: "IMG_1.HEIC", bytes: "far away" }];
+  await press(/Photo library/);
+  await press(/Photo library/);
+  await until(() => phone.toPick.length === 0);
+  await press("Preparing…");
+  expect(phone.requests.join()).not.toContain("/documents");
+  deliver();
+  await screen.findByLabelText("Preview of IMG_1.jpg");
+  await press("Send 2 files");
+  await screen.findByText("Your bid is being checked");
+  expect(await received()).toHaveLength(2);
+});
+
+test("a PNG from the library stays a PNG, since iOS cannot lay it on white", async () => {
+  const { screen, press, pick, received } = await atUpload(server);
+  const bytes = Buffer.from("89504e470d0a1a0a", "hex");
+  await pick([{ name: "Semnătură.PNG", bytes }], /Photo library/);
+  await press("Send 1 file");
+  await screen.findByText("Your bid is being checked");
+  expect(await received()).toEqual([
+    ["Semnătură.png", expect.stringContaining("png 0.85 of")],
+  ]);
+});
+
+test("a file picked twice is listed once, and content decides what a file is", async () => {
+  const { screen, press, pick, received } = await atUpload(server);
+  await pick([pdf("Anexa 1.2", "a"), pdf("Anexa.final"), pdf("scan.jpg")]);
+  await pick([pdf("Anexa 1.2", "a")]);
+  await screen.findByText("Anexa 1.2 is already in the list.");
+  await pick([pdf("Anexa 1.2", "b")]);
+  await press("Send 4 files");
+  await screen.findByText("Your bid is being checked");
+  expect((await received()).map(([name]) => name)).toEqual([
+    "Anexa 1.2",
+    "Anexa.final",
+    "scan.jpg",
+    "Anexa 1.2",
+  ]);
+  expect(storedFiles()).toEqual([]);
+});
+
+test("the warning about a file that is too large stays until that file is replaced or dismissed", async () => {
+  const { screen, press, pick } = await atUpload(server);
+  const bytes = Buffer.alloc(30 * 1024 * 1024);
+  await pick([
+    { name: "a.pdf", bytes },
+    { name: "b.pdf", bytes },
+  ]);
+  await pick([pdf("c.pdf")]);
+  await screen.findByText("2 files were left out. See why above.");
+  await pick([pdf("a.pdf")]);
+  expect(screen.queryByText("a.pdf was not added")).toBeNull();
+  screen.getByText("b.pdf was not added");
+  await press("Leave it out");
+  await until(() => !screen.queryByText(/left out/));
+});
+
+test("a cut-off PDF holds the request open until it is sent anyway", async () => {
+  const { screen, press, pick, onServer } = await atUpload(server);
+  await pick([{ name: "a.pdf", bytes: pdf("a").bytes.subarray(0, 60) }]);
+  await press("Send 1 file");
+  await screen.findByText("This file is damaged or cut off.");
+  await screen.findByText("Send anyway");
+  expect((await onServer()).status).toBe("waiting_for_documents");
+  await press("Send anyway");
+  await screen.findByText("Your bid is being checked");
+});
+
+test("a sent file opens, and its copy goes when the viewer closes", async () => {
+  const { screen, press, pick } = await atUpload(server);
+  const file = pdf("Anexa 1.2");
+  await pick([file]);
+  await press("Send 1 file");
+  await screen.findByText("Your bid is being checked");
+  await press(/^Anexa 1.2/);
+  const { uri } = (await screen.findByLabelText("Anexa 1.2")).props.source;
+  expect(uri).toMatch(/Caches\/Opened\/.*\.pdf$/);
+  expect(phone.files.get(uri).bytes).toEqual(file.bytes);
+  await press("Back");
+  await until(() => storedFiles().length === 0);
+});
+
+test.each([
+  [
+    ["DUAE", "Cazier"],
+    /the request opens again/,
+    (screen) => screen.findByRole("button", { name: "Upload: DUAE" }),
+  ],
+  [
+    ["DUAE"],
+    /The check goes on without it/,
+    (screen) => screen.findByText("Its file was removed"),
+  ],
+])(
+  "with the requests %j, deleting the only file is explained and ends Fulfilled",
+  async (labels, warning, result) => {
+    const { screen, press, pick } = await atUpload(server, labels);
+    await pick([pdf("greșit.pdf")]);
+    await press("Send 1 file");
+    await screen.findByText("Fulfilled");
+    if (labels.length === 1)
+      await screen.findByText("Your bid is being checked");
+    await press("Delete greșit.pdf");
+    await screen.findByText(warning);
+    await press("Delete file");
+    await result(screen);
+    expect(screen.queryByText("Fulfilled")).toBeNull();
+  },
+);

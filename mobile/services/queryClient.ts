@@ -15,6 +15,10 @@ declare module "@tanstack/react-query" {
 
 const RECOVERY_MS = 15_000;
 
+/** No event announces that a server is back, or that a Wi-Fi login was completed. */
+export const recoveryInterval = (error: unknown): number | false =>
+  isTransient(error) && RECOVERY_MS;
+
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     onSuccess: (data, { meta }) => meta?.onLoaded?.(data),
@@ -34,9 +38,7 @@ export const queryClient = new QueryClient({
       networkMode: "always",
       retry: false,
       refetchOnReconnect: true,
-      // No event announces that a server is back, or that a Wi-Fi login was completed.
-      refetchInterval: ({ state }) =>
-        isTransient(state.error) ? RECOVERY_MS : false,
+      refetchInterval: ({ state }) => recoveryInterval(state.error),
     },
     // A change is never queued behind the user's back.
     mutations: { networkMode: "always", gcTime: 0 },

@@ -1,4 +1,5 @@
 // expo-file-system over `phone.files`, behaving as its Swift source does.
+const { createHash } = require("node:crypto");
 const { nodeFetch } = require("./fakes");
 const { phone, whileAlive } = require("./phone");
 
@@ -84,11 +85,17 @@ const network = () =>
       const type = asForm && {
         "Content-Type": "multipart/form-data; boundary=edge",
       };
-      onProgress?.({ bytesSent: body.length / 2, totalBytes: body.length });
+      phone.uploadMoves = (part) =>
+        onProgress?.({
+          bytesSent: body.length * part,
+          totalBytes: body.length,
+        });
+      phone.uploadMoves(0.5);
       const response = await Promise.race([
         send(url, { method: "POST", headers: { ...headers, ...type }, body }),
         new Promise((_, reject) => signal?.addEventListener("abort", reject)),
       ]);
+      onProgress?.({ bytesSent: file.size, totalBytes: file.size });
       // A refusal resolves too.
       return {
         status: response.status,
@@ -127,6 +134,19 @@ class File extends Entry {
   }
   get lastModified() {
     return phone.files.get(this.uri)?.at ?? null;
+  }
+  get md5() {
+    return this.exists
+      ? createHash("md5").update(this.bytesSync()).digest("hex")
+      : null;
+  }
+  open() {
+    if (!this.exists) throw new Error("path does not exist");
+    return {
+      readBytes: (length) =>
+        new Uint8Array(this.bytesSync().subarray(0, length)),
+      close() {},
+    };
   }
   bytesSync() {
     return phone.files.get(this.uri).bytes;
@@ -184,6 +204,15 @@ const storedFiles = () =>
     .filter((path) => !path.endsWith("/"))
     .map((path) => decodeURIComponent(path.slice(HOME.length)));
 
+const FileMode = { ReadOnly: "r" };
 const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
-module.exports = { Directory, File, Paths, UploadType, putFile, storedFiles };
+module.exports = {
+  Directory,
+  File,
+  FileMode,
+  Paths,
+  UploadType,
+  putFile,
+  storedFiles,
+};

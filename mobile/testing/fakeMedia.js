@@ -5,46 +5,83 @@ const { phone } = require("./phone");
 
 const cached = (folder, bytes) =>
   putFile(`Library/Caches/${folder}`, randomUUID(), bytes);
-const picked = (toAsset) => {
-  const assets = phone.toPick.splice(0).map(toAsset);
-  return assets.length > 0 ? { assets } : { canceled: true, assets: null };
+/** No native module answers within the tap that called it. */
+const aMoment = () => new Promise((resolve) => setTimeout(resolve, 30));
+const answer = (assets) =>
+  assets.length > 0 ? { assets } : { canceled: true, assets: null };
+
+exports.documentPicker = () => {
+  let picking = false;
+  return {
+    async getDocumentAsync() {
+      if (picking) throw new Error("Different document picking in progress");
+      picking = true;
+      const chosen = phone.toPick.splice(0);
+      await aMoment();
+      picking = false;
+      return answer(
+        chosen.map(({ name, bytes }) => {
+          putFile("tmp/com.example.bidchecker-Inbox", name, bytes);
+          return { name, uri: cached("DocumentPicker", bytes) };
+        }),
+      );
+    },
+  };
 };
 
-exports.documentPicker = () => ({
-  getDocumentAsync: async () =>
-    picked(({ name, bytes }) => {
-      putFile("tmp/com.example.bidchecker-Inbox", name, bytes);
-      return { name, uri: cached("DocumentPicker", bytes) };
-    }),
-});
+exports.imagePicker = () => {
+  let latest;
+  return {
+    async launchImageLibraryAsync() {
+      const call = {};
+      latest = call;
+      await aMoment();
+      // A call made while the picker is up takes the first one's place.
+      if (latest !== call) return new Promise(() => {});
+      const chosen = phone.toPick.splice(0);
+      await phone.photosDelivered;
+      return answer(
+        chosen.map(({ name, bytes }) => ({
+          fileName: name,
+          uri: cached("ImagePicker", bytes),
+        })),
+      );
+    },
+  };
+};
 
-exports.imagePicker = () => ({
-  launchImageLibraryAsync: async () =>
-    picked(({ name, bytes }) => ({
-      fileName: name,
-      uri: cached("ImagePicker", bytes),
-    })),
-});
+const FIRST_BYTES = {
+  jpeg: "ffd8ffe0",
+  png: "89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000049444154",
+};
 
-/** Its result is a JPEG's first bytes, then a note of what it was asked to do. */
+/** Its result is a picture's first bytes, then a note of what it was asked to do. As on iOS, it has no `extent`. */
 exports.imageManipulator = () => ({
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
   ImageManipulator: {
     manipulate: (uri) => ({
       release() {},
       async renderAsync() {
+        await aMoment();
         const source = new File(uri).bytesSync().subarray(0, 40);
         return {
           release() {},
           async saveAsync({ format, compress }) {
-            const note = Buffer.from(`${format} ${compress} of ${source}`);
-            const jpeg = Buffer.concat([Buffer.from("ffd8ffe0", "hex"), note]);
-            return { uri: cached("ImageManipulator", jpeg) };
+            const bytes = Buffer.concat([
+              Buffer.from(FIRST_BYTES[format], "hex"),
+              Buffer.from(`${format} ${compress} of ${source}`),
+            ]);
+            return { uri: cached("ImageManipulator", bytes) };
           },
         };
       },
     }),
   },
+});
+
+exports.keepAwake = () => ({
+  activateKeepAwakeAsync: async (tag) => void phone.awake.add(tag),
+  deactivateKeepAwake: async (tag) => void phone.awake.delete(tag),
 });
 
 exports.camera = () => {

@@ -18,6 +18,12 @@ function newPhone() {
     files: new Map(),
     /** What the user chooses in the next picker, as `{name, bytes}`. */
     toPick: [],
+    /** Set to a promise to hold the photo picker's answer back, as iCloud does. */
+    photosDelivered: undefined,
+    /** The tags that keep the screen from locking. */
+    awake: new Set(),
+    /** Makes the latest upload report that this part of it, from 0 to 1, has been sent. */
+    uploadMoves: undefined,
     cameraAllowed: true,
     /** What went to the share sheet, as `{name, bytes}`. */
     shared: [],

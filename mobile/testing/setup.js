@@ -14,6 +14,7 @@ jest.mock("expo-image-picker", () => require("./fakeMedia").imagePicker());
 jest.mock("expo-image-manipulator", () =>
   require("./fakeMedia").imageManipulator(),
 );
+jest.mock("expo-keep-awake", () => require("./fakeMedia").keepAwake());
 jest.mock("expo-camera", () => require("./fakeMedia").camera());
 jest.mock("expo-sharing", () => require("./fakeMedia").sharing());
 jest.mock("expo-linking", () => require("./fakeMedia").linking());

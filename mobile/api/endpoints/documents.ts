@@ -8,8 +8,8 @@ import {
 import { authorized } from "@/api/authorized";
 import { call, json, nothing, serverUrl } from "@/api/client";
 import { ApiError, errorFromAnswer } from "@/api/errors";
-import { postFile } from "@/lib/postFile";
 import type { FilePost } from "@/lib/postFileTypes";
+import { postWhileMoving } from "@/lib/postWhileMoving";
 import { parseStored } from "@/utils/parseStored";
 
 export interface RequestAddress {
@@ -21,17 +21,17 @@ const pathOf = ({ checkId, requestId }: RequestAddress): string =>
   `checks/${encodeURIComponent(checkId)}/requests/${encodeURIComponent(requestId)}`;
 
 export const documentsApi = {
-  /** Leaves the request open. The file's id is its idempotency key, so sending it again adds nothing. */
+  /** Leaves the request open. Sending it again under the same key adds nothing. */
   upload: (
     to: RequestAddress,
-    file: { id: string; name: string; uri: string },
+    file: { key: string; name: string; uri: string },
     watch: Pick<FilePost, "onProgress" | "signal">,
   ): Promise<UploadedDocument> =>
     authorized(async (bearer) => {
-      const { status, body, hasHeader } = await postFile({
+      const { status, body, hasHeader } = await postWhileMoving({
         url: serverUrl(`${pathOf(to)}/documents`),
         uri: file.uri,
-        headers: { ...bearer, "Idempotency-Key": file.id },
+        headers: { ...bearer, "Idempotency-Key": file.key },
         fields: { fileName: file.name, more: "true" },
         ...watch,
       }).catch(() => {
@@ -46,6 +46,12 @@ export const documentsApi = {
   complete: (to: RequestAddress): Promise<DocumentRequest> =>
     call(`${pathOf(to)}/complete`, json(receivedRequestSchema), {
       method: "post",
+    }),
+
+  download: (documentId: string): Promise<Uint8Array<ArrayBuffer>> =>
+    call(`documents/${encodeURIComponent(documentId)}`, async (response) => {
+      await nothing(response);
+      return new Uint8Array(await response.arrayBuffer());
     }),
 
   remove: (documentId: string): Promise<void> =>

@@ -1,4 +1,5 @@
 import type { UploadedDocument } from "@bidcheck/contract";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { describeError } from "@/api/errors";
 import { Banner } from "@/components/common/Banner";
@@ -9,8 +10,10 @@ import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { useDeleteDocument } from "@/hooks/queries/useDeleteDocument";
+import { cachedDetail } from "@/services/checkQueries";
 import { formatDate } from "@/utils/dates";
 import { formatSize } from "@/utils/formatSize";
+import { effectOfDeleting } from "@/utils/requestFiles";
 import { FileRow } from "./FileRow";
 
 interface Props {
@@ -19,13 +22,14 @@ interface Props {
   documents: UploadedDocument[];
 }
 
-/** Files that the server holds or held, each with a way to delete it. */
+/** Files that the server holds or held, each with a way to open and to delete it. */
 export function Documents({
   title,
   checkId,
   documents,
 }: Props): ReactElement | null {
   const text = strings.checks;
+  const navigation = useNavigation();
   const deletion = useDeleteDocument(checkId);
   // The file stays chosen while its sheet fades out.
   const [chosen, choose] = useState<UploadedDocument>();
@@ -37,12 +41,14 @@ export function Documents({
     setAsking(true);
   };
 
+  const effect = chosen && effectOfDeleting(cachedDetail(checkId), chosen);
+
   if (documents.length === 0) return null;
   return (
     <>
       <Group title={title}>
         {documents.map((document) => {
-          const { id, fileName, sizeBytes, deleteAfter } = document;
+          const { id, fileName, sizeBytes, deleteAfter, problem } = document;
           return document.deletedAt ? (
             <FileRow
               key={id}
@@ -60,6 +66,10 @@ export function Documents({
                 formatSize(sizeBytes),
                 formatDate(deleteAfter),
               )}
+              tone={problem ? "accent" : undefined}
+              onOpen={() =>
+                navigation.navigate("SentFile", { checkId, documentId: id })
+              }
               action={
                 <IconButton
                   icon="trash-2"
@@ -68,13 +78,26 @@ export function Documents({
                   onPress={() => ask(document)}
                 />
               }
-            />
+            >
+              {problem && (
+                <Text variant="small" tone="accent">
+                  {strings.upload.problems[problem]}
+                </Text>
+              )}
+            </FileRow>
           );
         })}
       </Group>
       {chosen && (
         <Sheet visible={asking} title={text.deleteFileTitle} onClose={close}>
           <Text variant="label">{chosen.fileName}</Text>
+          {effect && (
+            <Banner
+              tone="waiting"
+              icon="alert-triangle"
+              title={text.deleteFileEffect[effect]}
+            />
+          )}
           <Text tone="muted" className="mb-1">
             {text.deleteFileHint}
           </Text>

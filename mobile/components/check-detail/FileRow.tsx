@@ -1,14 +1,26 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Image, Pressable, View } from "react-native";
 import { type IconName, IconTile } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import type { Tone } from "@/constants/theme";
+import { strings } from "@/constants/strings";
+import { colors, type Tone } from "@/constants/theme";
+
+const THUMBNAIL = {
+  width: 64,
+  height: 64,
+  borderRadius: 12,
+  borderWidth: 1,
+  borderColor: colors.hairline,
+};
 
 interface Props {
   name: string;
   hint: string;
   icon?: IconName;
   tone?: Tone;
+  /** The address of a picture to show in the icon's place. */
+  picture?: string;
+  onOpen?: () => void;
   action?: ReactNode;
   /** Under the hint. */
   children?: ReactNode;
@@ -20,14 +32,25 @@ export function FileRow({
   hint,
   icon = /\.(jpe?g|png)$/i.test(name) ? "image" : "file-text",
   tone,
+  picture,
+  onOpen,
   action,
   children,
 }: Props): ReactElement {
-  return (
-    <View
-      className={`min-h-16 flex-row items-center gap-3 py-2.5 pl-4 ${action ? "pr-1.5" : "pr-4"}`}
-    >
-      <IconTile name={icon} tone={tone} />
+  const layout = "min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pl-4";
+  const content = (
+    <>
+      {picture ? (
+        <Image
+          accessible
+          accessibilityLabel={strings.upload.previewOf(name)}
+          source={{ uri: picture }}
+          resizeMode="contain"
+          style={THUMBNAIL}
+        />
+      ) : (
+        <IconTile name={icon} tone={tone} />
+      )}
       <View className="flex-1 gap-0.5">
         <Text variant="smallStrong">{name}</Text>
         <Text variant="caption" tone="muted">
@@ -35,6 +58,24 @@ export function FileRow({
         </Text>
         {children}
       </View>
+    </>
+  );
+  return (
+    <View
+      className={`flex-row items-center gap-3 ${action ? "pr-1.5" : "pr-4"}`}
+    >
+      {onOpen ? (
+        <Pressable
+          role="button"
+          accessibilityHint={strings.upload.openHint}
+          onPress={onOpen}
+          className={`${layout} active:opacity-60`}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
       {action}
     </View>
   );

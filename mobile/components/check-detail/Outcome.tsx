@@ -7,8 +7,10 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Group } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
+import { CheckCorrectionNote } from "@/components/correction/CorrectionNote";
 import { strings } from "@/constants/strings";
 import { TONES } from "@/constants/theme";
+import { useNow } from "@/hooks/useNow";
 import { formatDateTime } from "@/utils/dates";
 
 const text = strings.checks;
@@ -32,6 +34,7 @@ function Summary({
   return (
     <Group title={text.summary}>
       <View className="gap-3 p-4">
+        <CheckCorrectionNote check={check} />
         <View className="flex-row flex-wrap gap-2">
           {COUNTS.map(([count, tone]) => (
             <View
@@ -64,9 +67,17 @@ function Summary({
   );
 }
 
+function estimateOf({ estimatedReadyAt }: Check, now: number): string {
+  if (!estimatedReadyAt) return text.noEstimate;
+  return Date.parse(estimatedReadyAt) > now
+    ? text.estimate(formatDateTime(estimatedReadyAt, now))
+    : text.estimatePassed;
+}
+
 /** Where the check stands once it no longer waits for documents. */
 export function Outcome({ check }: Props): ReactElement | null {
-  const { status, report, estimatedReadyAt } = check;
+  const { status, report } = check;
+  const now = useNow();
   if (report) return <Summary check={check} report={report} />;
   if (status === "refunded") {
     return (
@@ -83,11 +94,7 @@ export function Outcome({ check }: Props): ReactElement | null {
       icon="search"
       tone="progress"
       title={text.beingChecked}
-      message={
-        estimatedReadyAt
-          ? text.estimate(formatDateTime(estimatedReadyAt))
-          : text.noEstimate
-      }
+      message={estimateOf(check, now)}
     />
   );
 }

@@ -8,17 +8,28 @@ import { Group, Row } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { useOutbox } from "@/hooks/useOutbox";
+import { endOfRequest, filesOfRequest, isAmong } from "@/utils/requestFiles";
+
+const END_LOOKS = {
+  fulfilled: { icon: "check", tone: "done" },
+  removed: { icon: "slash", tone: "waiting" },
+  closed: { icon: "minus", tone: "neutral" },
+} as const;
 
 const text = strings.checks;
 
 interface Props {
-  checkId: string;
+  check: CheckDetail;
   request: DocumentRequest;
 }
 
-function OpenRequest({ checkId, request }: Props): ReactElement {
+function OpenRequest({ check, request }: Props): ReactElement {
   const navigation = useNavigation();
-  const unsent = useOutbox(request.id)?.files.length ?? 0;
+  const { files = [], missing = [], transfer } = useOutbox(request.id) ?? {};
+  const received = filesOfRequest(check, request.id);
+  const unsent = [...files, ...missing].filter(
+    (file) => !isAmong(received, file),
+  ).length;
   return (
     <View className="gap-3 p-4">
       <View className="gap-1">
@@ -32,51 +43,60 @@ function OpenRequest({ checkId, request }: Props): ReactElement {
       {unsent > 0 && (
         <Chip tone="waiting" icon="paperclip" label={text.unsent(unsent)} />
       )}
+      {unsent === 0 && received.length > 0 && !transfer && (
+        <Chip tone="waiting" icon="alert-circle" label={text.lastTapMissing} />
+      )}
       <Button
         icon="upload"
         label={text.upload}
         spokenLabel={text.uploadFor(request.label)}
         onPress={() =>
-          navigation.navigate("Upload", { checkId, requestId: request.id })
+          navigation.navigate("Upload", {
+            checkId: check.id,
+            requestId: request.id,
+          })
         }
       />
     </View>
   );
 }
 
-/** Open requests while the check waits for them, then those that were fulfilled. */
+/** Open requests, then how the others ended, for as long as the check is under way. */
 export function Requests({
   check,
 }: {
   check: CheckDetail;
 }): ReactElement | null {
-  const waiting = check.status === "waiting_for_documents";
-  const fulfilled = check.documentRequests.filter((one) => one.fulfilled);
-  const open = check.documentRequests.filter((one) => !one.fulfilled);
-  const inHand = check.status === "being_checked" && fulfilled.length > 0;
-  if (!waiting && !inHand) return null;
+  const { status, documentRequests: requests } = check;
+  const inHand = status === "being_checked" && requests.length > 0;
+  if (status !== "waiting_for_documents" && !inHand) return null;
   return (
     <Group title={text.requests}>
-      {check.documentRequests.length === 0 && (
+      {requests.length === 0 && (
         <Row
           icon="inbox"
           label={text.nothingRequested}
           hint={text.nothingRequestedHint}
         />
       )}
-      {waiting &&
-        open.map((request) => (
-          <OpenRequest key={request.id} checkId={check.id} request={request} />
+      {requests
+        .filter(({ open }) => open)
+        .map((request) => (
+          <OpenRequest key={request.id} check={check} request={request} />
         ))}
-      {fulfilled.map(({ id, label }) => (
-        <Row
-          key={id}
-          icon="check"
-          tone="done"
-          label={label}
-          hint={text.requestFulfilled}
-        />
-      ))}
+      {requests
+        .filter(({ open }) => !open)
+        .map((request) => {
+          const end = endOfRequest(check, request);
+          return (
+            <Row
+              key={request.id}
+              label={request.label}
+              hint={text.requestEnd[end]}
+              {...END_LOOKS[end]}
+            />
+          );
+        })}
     </Group>
   );
 }

@@ -1,4 +1,4 @@
-import type { Check } from "@bidcheck/contract";
+import { type Check, TENDER_ZONES } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { CheckBadges } from "@/components/checks/CheckBadges";
@@ -6,6 +6,7 @@ import { Card, Divider } from "@/components/common/Card";
 import { Deadline } from "@/components/common/Deadline";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
+import { formatWallTime } from "@/utils/dates";
 
 /** Past this, a title in heading type would fill the screen. */
 const LONG_TITLE = 120;
@@ -36,6 +37,14 @@ export function TenderCard({ check }: { check: Check }): ReactElement {
       <Fact label={text.tenderRef} value={check.tenderRef} />
       <Divider />
       <Deadline check={check} />
+      {check.previousDeadline && (
+        <Text variant="captionStrong" tone="waiting">
+          {text.previousDeadline(
+            formatWallTime(check.previousDeadline),
+            TENDER_ZONES[check.country].city,
+          )}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { CheckBadges } from "./CheckBadges";
 import { OpenRisks } from "./OpenRisks";
+import { UploadMark } from "./UploadMark";
 
 interface Props {
   check: Check;
@@ -24,9 +25,14 @@ export function CheckCard({ check, onPress }: Props): ReactElement {
         <Text variant="small" tone="muted" numberOfLines={2}>
           {check.authority}
         </Text>
-        <Text variant="caption" tone="muted">
-          {strings.checks.order(check.orderRef)}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="caption" tone="muted" className="max-w-full">
+            {strings.checks.order(check.orderRef)}
+          </Text>
+          {check.status === "waiting_for_documents" && (
+            <UploadMark checkId={check.id} />
+          )}
+        </View>
       </View>
       {check.report && <OpenRisks check={check} />}
       <Divider />

@@ -1,4 +1,11 @@
-import { type Check, TENDER_ZONES, timeLeft } from "@bidcheck/contract";
+import {
+  type Check,
+  hoursLeft,
+  isDayBefore,
+  isOver,
+  TENDER_ZONES,
+  timeLeft,
+} from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { strings } from "@/constants/strings";
@@ -9,7 +16,10 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 interface Props {
-  check: Pick<Check, "country" | "submissionDeadline" | "deadlineDayStartsAt">;
+  check: Pick<
+    Check,
+    "country" | "status" | "submissionDeadline" | "deadlineDayStartsAt"
+  >;
 }
 
 /** The days left, with the exact time in the tender country beside them. */
@@ -18,30 +28,32 @@ export function Deadline({ check }: Props): ReactElement {
   const now = useNow();
   const left = timeLeft(check, now);
   const passed = left.kind === "passed";
-  const calm = passed ? "muted" : "ink";
+  const over = isOver(check, now);
+  const tone = over ? "muted" : left.urgent ? "accent" : "ink";
+  const hours = over ? undefined : hoursLeft(check, now);
+  const { submissionDeadline: at } = check;
+  const { city } = TENDER_ZONES[check.country];
   const final = passed ? common.deadlinePassed : common.dueToday;
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
+    <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-0.5">
       <View className="max-w-full flex-row items-center gap-1.5">
-        <Icon
-          name="clock"
-          size={14}
-          color={colors[left.urgent ? "accent" : calm]}
-        />
-        <Text
-          variant="smallStrong"
-          tone={left.urgent ? "accent" : calm}
-          className="shrink"
-        >
+        <Icon name="clock" size={14} color={colors[tone]} />
+        <Text variant="smallStrong" tone={tone} className="shrink">
           {left.kind === "days" ? common.daysLeft(left.days) : final}
         </Text>
       </View>
-      <Text variant="caption" tone="muted" className="max-w-full">
-        {common.deadlineAt(
-          formatWallTime(check.submissionDeadline, now),
-          TENDER_ZONES[check.country].city,
+      <View className="max-w-full pt-0.5">
+        <Text variant="caption" tone="muted">
+          {isDayBefore(check, now)
+            ? common.deadlineTomorrow(at.slice(11, 16), city)
+            : common.deadlineAt(formatWallTime(at, now), city)}
+        </Text>
+        {hours !== undefined && (
+          <Text variant="captionStrong" tone="accent" className="text-right">
+            {common.hoursLeft(hours)}
+          </Text>
         )}
-      </Text>
+      </View>
     </View>
   );
 }

@@ -34,6 +34,7 @@ export function OutgoingFiles({
           <FileRow
             key={id}
             name={name}
+            picture={file.isPicture ? file.uri : undefined}
             hint={
               underWay ? text.percentOf(Math.round(progress * 100), size) : size
             }

@@ -1,3 +1,4 @@
+import type { UploadedDocument } from "@bidcheck/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -7,14 +8,15 @@ import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useOutbox } from "@/hooks/useOutbox";
+import { showToast } from "@/services/toast";
 import { sendOutbox } from "@/services/uploads/send";
 
 const text = strings.upload;
 
 interface Props {
   to: RequestAddress;
-  /** Whether the server already holds a file for the request. */
-  received: boolean;
+  /** The files that the server already holds for the request. */
+  received: UploadedDocument[];
 }
 
 /** Send, with how it went beside it, where a long list cannot scroll that out of sight. */
@@ -22,43 +24,56 @@ export function SendControls({ to, received }: Props): ReactElement {
   const navigation = useNavigation();
   const {
     files = [],
-    notAdded = [],
+    missing = [],
     transfer,
     preparing,
     failure,
   } = useOutbox(to.requestId) ?? {};
-  useAnnouncement(failure);
+  const busy = Boolean(transfer || preparing);
+  const finishing = !busy && files.length === 0 && received.length > 0;
+  const anyway = finishing && received.some(({ problem }) => problem);
+  const without = finishing && missing.length > 0;
+  const warning = failure ?? (anyway ? text.problemHint : undefined);
+  useAnnouncement(warning);
 
   async function send(): Promise<void> {
-    const fulfilled = await sendOutbox(to);
-    if (fulfilled && navigation.isFocused()) navigation.goBack();
+    const { kind } = await sendOutbox(to, { anyway });
+    if (navigation.isFocused()) {
+      if (kind === "fulfilled") navigation.goBack();
+    } else if (kind === "failed" || kind === "problem") {
+      showToast(text.unfinished);
+    }
   }
 
   function label(): string {
     if (transfer) return text.sending;
     if (preparing) return text.preparing;
+    if (anyway) return text.sendAnyway;
     if (failure) return strings.common.retry;
-    return files.length === 0 && received
-      ? text.finish
-      : text.send(files.length);
+    if (without) return text.finishWithout;
+    return finishing ? text.finish : text.send(files.length);
   }
 
-  const busy = Boolean(transfer || preparing);
   return (
     <>
-      {failure && (
+      {warning && (
         <Text
           role="alert"
           variant="smallStrong"
           tone="accent"
           maxFontSizeMultiplier={1.5}
         >
-          {failure}
+          {warning}
         </Text>
       )}
-      {notAdded.length > 0 && files.length > 0 && (
+      {missing.length > 0 && files.length > 0 && (
         <Text variant="smallStrong" tone="accent" maxFontSizeMultiplier={1.5}>
-          {text.leftOut(notAdded.length)}
+          {text.leftOut(missing.length)}
+        </Text>
+      )}
+      {finishing && !warning && !without && (
+        <Text variant="smallStrong" tone="waiting" maxFontSizeMultiplier={1.5}>
+          {text.lastTap}
         </Text>
       )}
       {/* Not in the place of Send, where a double tap would hit it. */}
@@ -80,9 +95,10 @@ export function SendControls({ to, received }: Props): ReactElement {
         </View>
       )}
       <Button
+        variant={anyway || without ? "secondary" : "primary"}
         label={label()}
         busy={busy}
-        disabled={!busy && files.length === 0 && !received}
+        disabled={!busy && files.length === 0 && !finishing}
         onPress={send}
       />
     </>

@@ -3,6 +3,8 @@ export const checkKeys = {
   /** Whatever is cached under this prefix goes when the check leaves the list or is refunded. */
   of: (checkId: string) => ["check", checkId] as const,
   detail: (checkId: string) => ["check", checkId, "detail"] as const,
+  sentFile: (checkId: string, documentId: string) =>
+    ["check", checkId, "file", documentId] as const,
 };
 
 /** The check that a cached query belongs to, if any. */

@@ -19,15 +19,29 @@ export const checks = {
   openRisks: (count: number): string => counted(count, "open rejection risk"),
   noOpenRisks: "No open rejection risks",
 
+  uploadState: { sending: "Sending…", unfinished: "Upload not finished" },
+  search: "Search checks",
+  searchHint: "Tender, authority or reference",
+  noMatch: "No check matches this search",
+  noMatchHint: "Try fewer words, or part of a reference.",
+  past: (count: number): string => `Passed and refunded (${count})`,
+
   detailTitle: "Check",
   partlyLoaded: "Requests, files and the status history are not loaded yet.",
   authority: "Contracting authority",
   tenderRef: "Tender reference",
+  previousDeadline: (when: string, city: string): string =>
+    `The deadline has changed. It was ${when} ${city} time.`,
   timeline: "Status",
   stepAhead: "Not yet",
 
   requests: "Requested documents",
-  requestFulfilled: "Fulfilled",
+  requestEnd: {
+    fulfilled: "Fulfilled",
+    removed: "Its file was removed",
+    closed: "No longer needed",
+  },
+  lastTapMissing: "Files received, but one tap is left",
   upload: "Upload",
   uploadFor: (label: string): string => `Upload: ${label}`,
   unsent: (count: number): string => `${counted(count, "file")} not sent yet`,
@@ -36,7 +50,10 @@ export const checks = {
     "If the reviewer needs a document, the request appears here.",
 
   beingChecked: "Your bid is being checked",
-  estimate: (when: string): string => `Estimated ready: ${when}`,
+  estimate: (when: string): string =>
+    `Estimated ready: ${when}, your local time`,
+  estimatePassed:
+    "This is taking longer than estimated. The report appears here as soon as it is ready.",
   noEstimate: "The report appears here as soon as it is ready.",
 
   summary: "Report",
@@ -58,5 +75,10 @@ export const checks = {
   deleteFileTitle: "Delete this file?",
   deleteFileHint:
     "It is removed for you and the reviewer, and cannot be brought back. Passages that a report quotes stay in the report.",
+  deleteFileEffect: {
+    reopens: "This is the request's only file, so the request opens again.",
+    leavesNothing:
+      "This is the request's only file. The check goes on without it, and you cannot send another unless the reviewer asks again.",
+  },
   keepFile: "Keep file",
 };

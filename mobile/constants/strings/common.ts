@@ -27,6 +27,10 @@ export const common = {
   dueToday: "Due today",
   daysLeft: (days: number): string => `${counted(days, "day")} left`,
   deadlineAt: (when: string, city: string): string => `${when} ${city} time`,
+  deadlineTomorrow: (time: string, city: string): string =>
+    `Tomorrow, ${time} ${city} time`,
+  hoursLeft: (hours: number): string =>
+    hours > 0 ? `${counted(hours, "hour")} left` : "Less than an hour left",
   crashed: "Something went wrong",
   crashedHint: "Your ticks are safe. No details were sent anywhere.",
 };

@@ -21,6 +21,12 @@ export const upload = {
     `${counted(count, "file was", "files were")} left out. See why above.`,
   tooLarge: (bytes: number): string =>
     `This file is larger than ${LIMIT}${formatSize(bytes) === LIMIT ? "" : ` (${formatSize(bytes)})`}. Compress it, or split it into parts.`,
+  lost: (name: string): string => `${name} did not arrive`,
+  lostHint: "The app was closed before it was sent. Choose it again.",
+  dismiss: "Leave it out",
+  alreadyAdded: (name: string): string => `${name} is already in the list.`,
+  alreadyReceived: (name: string): string =>
+    `${name} has already been received. To replace it, delete it first.`,
   unreadable: "This file could not be read. Choose it again.",
   unreadablePhoto: "This picture could not be read. Save the photo as JPG.",
   pickerFailed: "That could not be opened. Try again.",
@@ -34,6 +40,20 @@ export const upload = {
   send: (count: number): string =>
     count > 0 ? `Send ${counted(count, "file")}` : "Send",
   finish: "That's everything",
+  finishWithout: "Finish without the missing files",
+  sendAnyway: "Send anyway",
+  lastTap:
+    "One tap is left: the reviewer waits until you say that this is everything.",
+  problems: {
+    locked: "This PDF is locked with a password.",
+    damaged: "This file is damaged or cut off.",
+  },
+  problemHint:
+    "The reviewer may not be able to open a file. Delete it and add a good copy, or send it anyway.",
+  notConfirmed:
+    "Your files arrived, but the server has not confirmed the last step. Try again.",
+  unfinished: "An upload did not finish. Open the check to complete it.",
+  previewOf: (name: string): string => `Preview of ${name}`,
   sending: "Sending…",
   sendingHint: "Keep the app open.",
   refusedHint: "A file was refused. Remove it, then send again.",
@@ -44,8 +64,16 @@ export const upload = {
     count > 0
       ? `${counted(count, "file")} arrived before that.`
       : "No file arrived for this request.",
+  fileRemoved: "The file for this request was removed.",
+  closed: "The reviewer no longer needs this document.",
   notSent: "Not sent",
   backToCheck: "Back to the check",
+
+  sentFile: "File",
+  openHint: "Opens the file",
+  noViewer: "This browser cannot show this file",
+  noViewerHint: "Download it to open it in another program.",
+  download: "Download",
 
   cameraDenied: "Camera access is off",
   cameraDeniedHint:

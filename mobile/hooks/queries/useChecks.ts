@@ -3,10 +3,16 @@ import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { hasCode } from "@/api/errors";
 import { detailQuery, listQuery } from "@/services/checkQueries";
-import { queryClient } from "@/services/queryClient";
+import { queryClient, recoveryInterval } from "@/services/queryClient";
 
+const REFRESH_MS = 60_000;
+
+/** Loads the list, and again each minute while the app is in front. */
 export function useChecks(): UseQueryResult<Check[]> {
-  return useQuery(listQuery);
+  return useQuery({
+    ...listQuery,
+    refetchInterval: ({ state }) => recoveryInterval(state.error) || REFRESH_MS,
+  });
 }
 
 /** Reads the list without loading it. */

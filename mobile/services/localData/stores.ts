@@ -2,7 +2,7 @@ import { deliveredNotifications } from "@/services/push";
 import { offlineReports } from "@/services/reports/offlineReports";
 import { savedFiles } from "@/services/savedFiles";
 import { queuedTicks } from "@/services/ticks";
-import { unsentFiles } from "@/services/uploads/outbox";
+import { unsentFiles } from "@/services/uploads/unsentFiles";
 import { cachedQueries } from "./cachedQueries";
 import type { LocalData } from "./types";
 

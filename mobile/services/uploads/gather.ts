@@ -1,41 +1,57 @@
-import { type CheckDetail, MAX_FILES_PER_REQUEST } from "@bidcheck/contract";
+import { MAX_FILES_PER_REQUEST } from "@bidcheck/contract";
 import type { RequestAddress } from "@/api/endpoints/documents";
-import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { strings } from "@/constants/strings";
-import { queryClient } from "@/services/queryClient";
+import { cachedDetail } from "@/services/checkQueries";
 import { showToast } from "@/services/toast";
-import { filesOfRequest } from "@/utils/filesOfRequest";
+import { filesOfRequest, isAmong } from "@/utils/requestFiles";
 import { uniqueName } from "@/utils/uniqueName";
 import { openOutbox, outboxOf, updateOutbox } from "./outbox";
 import { pickedFiles } from "./pickedFiles";
-import { type Picked, prepare, Refusal } from "./prepare";
+import { type Picked, type Prepared, prepare, Refusal } from "./prepare";
 
-function hasRoom({ checkId, requestId }: RequestAddress): boolean {
-  const check = queryClient.getQueryData<CheckDetail>(
-    checkKeys.detail(checkId),
-  );
-  const gathered = outboxOf(requestId)?.files.length ?? 0;
-  const received = filesOfRequest(check, requestId).length;
-  return gathered + received < MAX_FILES_PER_REQUEST;
+/** False for a file that is there already. */
+async function admit(to: RequestAddress, file: Prepared): Promise<boolean> {
+  const gathered = outboxOf(to.requestId)?.files ?? [];
+  const received = filesOfRequest(cachedDetail(to.checkId), to.requestId);
+  for (const { name, uri } of gathered) {
+    if (name === file.name && (await pickedFiles.areEqual(uri, file.uri))) {
+      showToast(strings.upload.alreadyAdded(name));
+      return false;
+    }
+  }
+  if (isAmong(received, file)) {
+    showToast(strings.upload.alreadyReceived(file.name));
+    return false;
+  }
+  if (gathered.length + received.length >= MAX_FILES_PER_REQUEST) {
+    throw new Refusal(strings.errors.codes.too_many_files);
+  }
+  return outboxOf(to.requestId) !== undefined;
 }
 
 async function add(to: RequestAddress, picked: Picked): Promise<void> {
   const id = uniqueName();
+  let file: Prepared | undefined;
+  let added = false;
+  let reason: string | undefined;
   try {
-    if (!hasRoom(to)) {
-      pickedFiles.discard(picked.uri);
-      throw new Refusal(strings.errors.codes.too_many_files);
-    }
-    const file = { ...(await prepare(picked)), id };
-    if (!outboxOf(to.requestId)) pickedFiles.discard(file.uri);
-    updateOutbox(to.requestId, ({ files }) => ({ files: [...files, file] }));
+    file = await prepare(picked);
+    added = await admit(to, file);
   } catch (error) {
-    const reason =
+    reason =
       error instanceof Refusal ? error.message : strings.upload.unreadable;
-    updateOutbox(to.requestId, ({ notAdded }) => ({
-      notAdded: [...notAdded, { id, name: picked.name, reason }],
-    }));
   }
+  if (!added) pickedFiles.discard((file ?? picked).uri);
+
+  const name = picked.name.normalize();
+  updateOutbox(to.requestId, ({ files, missing }) => ({
+    files: file && added ? [...files, { ...file, id }] : files,
+    missing: [
+      ...missing.filter((one) => one.name !== name && one.name !== file?.name),
+      ...(reason ? [{ id, name, reason }] : []),
+    ],
+    failure: undefined,
+  }));
 }
 
 /** Adds what `pick` gives to the request's outbox, leaving out what the limits refuse. */
@@ -44,17 +60,15 @@ export async function gather(
   pick: () => Promise<Picked[]>,
 ): Promise<void> {
   openOutbox(to);
+  // Counted from the start: the photo picker closes at once, and answers when iCloud has delivered.
+  updateOutbox(to.requestId, ({ preparing }) => ({ preparing: preparing + 1 }));
   const picked = await pick().catch(() => {
     showToast(strings.upload.pickerFailed);
     return [];
   });
-  if (picked.length === 0) return;
-  updateOutbox(to.requestId, ({ preparing }) => ({
-    notAdded: [],
-    preparing: preparing + 1,
-    failure: undefined,
-  }));
   // One at a time: a decoded photo takes up to 200 MB.
   for (const file of picked) await add(to, file);
-  updateOutbox(to.requestId, ({ preparing }) => ({ preparing: preparing - 1 }));
+  updateOutbox(to.requestId, ({ preparing }) => ({
+    preparing: Math.max(preparing - 1, 0),
+  }));
 }

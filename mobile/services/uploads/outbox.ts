@@ -1,25 +1,38 @@
 import { createStore } from "zustand/vanilla";
 import type { RequestAddress } from "@/api/endpoints/documents";
-import type { LocalData } from "@/services/localData/types";
 import { pickedFiles } from "./pickedFiles";
 import type { Prepared } from "./prepare";
 
 export interface OutgoingFile extends Prepared {
   id: string;
+  /** Its idempotency key, once sending it has been tried. */
+  key?: string;
   /** From 0 to 1, while it is being sent. */
   progress?: number;
   /** The server's reason for not taking it. */
   refusal?: string;
 }
 
-/** What is gathered for one request. It outlives the Upload screen, but not the app. */
+/** A file that was chosen and will not be sent. It stays listed until it is dismissed or chosen again. */
+export interface MissingFile {
+  id: string;
+  name: string;
+  sizeBytes?: number;
+  /** Why it was not added. None for a file that was lost when the app was closed. */
+  reason?: string;
+}
+
+/** What is gathered for one request. It outlives the Upload screen; of its files only the names outlive the app. */
 export interface Outbox {
   checkId: string;
   files: OutgoingFile[];
-  /** What the last pick left out, and why. */
-  notAdded: { id: string; name: string; reason: string }[];
-  /** How many picks are still being measured or re-encoded. */
+  missing: MissingFile[];
+  /** How many picks are still being delivered, measured or re-encoded. */
   preparing: number;
+  /** Send was tapped. */
+  begun?: boolean;
+  /** The check no longer waits for this request. */
+  over?: boolean;
   /** Set while sending. */
   transfer?: AbortController;
   failure?: string;
@@ -35,7 +48,7 @@ export function outboxOf(requestId: string): Outbox | undefined {
 export function openOutbox({ checkId, requestId }: RequestAddress): void {
   if (outboxOf(requestId)) return;
   outboxes.setState({
-    [requestId]: { checkId, files: [], notAdded: [], preparing: 0 },
+    [requestId]: { checkId, files: [], missing: [], preparing: 0 },
   });
 }
 
@@ -57,6 +70,12 @@ export function removeFile(requestId: string, file: OutgoingFile): void {
   pickedFiles.discard(file.uri);
 }
 
+export function dismissMissing(requestId: string, file: MissingFile): void {
+  updateOutbox(requestId, ({ missing }) => ({
+    missing: missing.filter(({ id }) => id !== file.id),
+  }));
+}
+
 export function closeOutbox(requestId: string): void {
   const { [requestId]: closed, ...others } = outboxes.getState();
   if (!closed) return;
@@ -65,20 +84,12 @@ export function closeOutbox(requestId: string): void {
   for (const { uri } of closed.files) pickedFiles.discard(uri);
 }
 
-export const unsentFiles: LocalData = {
-  // Copies from an earlier launch belong to no outbox.
-  load: () => pickedFiles.discardAll(),
+/** The bidder has started on this request, and the check still waits for it. */
+export function isUnfinished({ files, missing, begun, over }: Outbox): boolean {
+  return !over && Boolean(begun || files.length || missing.length);
+}
 
-  wipe() {
-    Object.keys(outboxes.getState()).forEach(closeOutbox);
-    pickedFiles.discardAll();
-  },
-
-  dropChecks(whyGone) {
-    for (const [requestId, { checkId }] of Object.entries(
-      outboxes.getState(),
-    )) {
-      if (whyGone(checkId)) closeOutbox(requestId);
-    }
-  },
-};
+export function countUnsentFiles(): number {
+  return Object.values(outboxes.getState()).flatMap(({ files }) => files)
+    .length;
+}

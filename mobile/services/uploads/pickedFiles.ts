@@ -1,4 +1,8 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { ACCEPTED_TYPES } from "@bidcheck/contract";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { uniqueName } from "@/utils/uniqueName";
+
+const OPENED = "Opened";
 
 // Where the pickers, the camera, the re-encoder and the upload task leave copies.
 const CACHE_FOLDERS = [
@@ -7,6 +11,7 @@ const CACHE_FOLDERS = [
   "Camera",
   "ImageManipulator",
   "uploads",
+  OPENED,
 ];
 
 function remove(entry: File | Directory): void {
@@ -36,6 +41,32 @@ export const pickedFiles = {
     const file = new File(uri);
     if (!file.exists) throw new Error("The picked file is gone");
     return file.size;
+  },
+
+  async headOf(uri: string, length: number): Promise<Uint8Array> {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async areEqual(one: string, other: string): Promise<boolean> {
+    const { md5 } = new File(one);
+    return md5 !== null && md5 === new File(other).md5;
+  },
+
+  /** A copy of a sent file for as long as it is shown. The viewer goes by the extension. */
+  copyToShow(bytes: Uint8Array<ArrayBuffer>, mimeType: string): string {
+    const [extension] =
+      Object.entries(ACCEPTED_TYPES).find(([, type]) => type === mimeType) ??
+      [];
+    const folder = new Directory(Paths.cache, OPENED);
+    folder.create({ idempotent: true });
+    const file = new File(folder, `${uniqueName()}.${extension}`);
+    file.write(bytes);
+    return file.uri;
   },
 
   discard: (uri: string): void => remove(new File(uri)),

@@ -17,12 +17,19 @@ export async function pickDocuments(): Promise<Picked[]> {
   return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
 }
 
+let choosingPhotos = false;
+
 /** The system's picker shows the library itself, so this needs no permission. */
 export async function pickPhotos(): Promise<Picked[]> {
+  // A second call would take the first one's place, which is then never answered.
+  if (choosingPhotos) return [];
+  choosingPhotos = true;
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: "images",
     allowsMultipleSelection: true,
     orderedSelection: true,
+  }).finally(() => {
+    choosingPhotos = false;
   });
   return (assets ?? []).map(({ uri, fileName }) => asPhoto(uri, fileName));
 }

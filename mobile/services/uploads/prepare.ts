@@ -6,6 +6,8 @@ import {
 } from "@bidcheck/contract";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { strings } from "@/constants/strings";
+import { type FileKind, kindOf } from "./fileKind";
+import { onWhite } from "./onWhite";
 import { pickedFiles } from "./pickedFiles";
 
 const JPEG_QUALITY = 0.85;
@@ -22,20 +24,31 @@ export interface Prepared {
   uri: string;
   name: string;
   sizeBytes: number;
+  isPicture: boolean;
 }
 
 /** Its message is a sentence for the user. */
 export class Refusal extends Error {}
 
-/** Drawing the pixels anew turns them upright and leaves the location behind. */
-async function toJpeg({ uri, name }: Picked): Promise<Picked> {
+/** Writing the pixels anew turns them upright and leaves the location behind. */
+async function reencode(
+  { uri, name }: Picked,
+  kind?: FileKind,
+): Promise<Picked> {
   const context = ImageManipulator.manipulate(uri);
   try {
+    // JPEG has no transparency, so a PNG that cannot be laid on white stays a PNG.
+    const flat = kind === "jpeg" || (await onWhite(context));
+    const asPng = kind === "png" && !flat;
     const image = await context.renderAsync();
     const saved = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .saveAsync({
+        format: asPng ? SaveFormat.PNG : SaveFormat.JPEG,
+        compress: JPEG_QUALITY,
+      })
       .finally(() => image.release());
-    return { uri: saved.uri, name: `${name.replace(/\.[a-z]+$/i, "")}.jpg` };
+    const stem = name.replace(/\.[a-z]+$/i, "");
+    return { uri: saved.uri, name: `${stem}.${asPng ? "png" : "jpg"}` };
   } catch {
     throw new Refusal(strings.upload.unreadablePhoto);
   } finally {
@@ -44,14 +57,19 @@ async function toJpeg({ uri, name }: Picked): Promise<Picked> {
   }
 }
 
-async function measure({ uri, name }: Picked): Promise<number> {
-  // A name without an extension is left to the server, which judges by content.
+/** The name counts only where the content leaves a doubt. What is still in doubt is left to the server. */
+function refuseOtherTypes(name: string, kind?: FileKind): void {
   const extension = extensionOf(name);
-  if (/^[a-z\d]+$/.test(extension) && !ACCEPTED_TYPES[extension]) {
+  const isOther = kind
+    ? kind === "zip" && refusalOfExtension(extension) !== "other_type"
+    : /^(?!\d+$)[a-z\d]+$/.test(extension) && !ACCEPTED_TYPES[extension];
+  if (isOther)
     throw new Refusal(
       strings.errors.fileRefusals[refusalOfExtension(extension)],
     );
-  }
+}
+
+async function measure(uri: string): Promise<number> {
   const size = await pickedFiles.sizeOf(uri);
   if (size === 0) throw new Refusal(strings.errors.codes.empty_file);
   if (size > MAX_UPLOAD_BYTES) throw new Refusal(strings.upload.tooLarge(size));
@@ -60,13 +78,20 @@ async function measure({ uri, name }: Picked): Promise<number> {
 
 /** The file as it will be sent. A picker's word on size and type is not taken. A refused file is discarded. */
 export async function prepare(picked: Picked): Promise<Prepared> {
-  const isPhoto = picked.photo || PHOTO_EXTENSION.test(picked.name);
-  const file = isPhoto ? await toJpeg(picked) : picked;
+  const kind = await kindOf(picked.uri);
+  const isPhoto =
+    picked.photo ||
+    (kind
+      ? kind === "jpeg" || kind === "heic"
+      : PHOTO_EXTENSION.test(picked.name));
+  const { uri, name } = isPhoto ? await reencode(picked, kind) : picked;
   try {
-    const sizeBytes = await measure(file);
-    return { uri: file.uri, name: file.name.normalize(), sizeBytes };
+    if (!isPhoto) refuseOtherTypes(name, kind);
+    const sizeBytes = await measure(uri);
+    const isPicture = isPhoto || kind === "png";
+    return { uri, name: name.normalize(), sizeBytes, isPicture };
   } catch (error) {
-    pickedFiles.discard(file.uri);
+    pickedFiles.discard(uri);
     throw error;
   }
 }

@@ -1,9 +1,15 @@
+import type { UploadedDocument } from "@bidcheck/contract";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { documentsApi, type RequestAddress } from "@/api/endpoints/documents";
 import { describeError, hasCode } from "@/api/errors";
 import { strings } from "@/constants/strings";
+import { askUntilKnown, attempt, type Outcome } from "@/services/changes";
+import { cachedDetail } from "@/services/checkQueries";
 import { amendCheck, reloadCheck } from "@/services/checkUpdates";
 import { showToast } from "@/services/toast";
 import { haptics } from "@/utils/haptics";
+import { filesOfRequest } from "@/utils/requestFiles";
+import { uniqueName } from "@/utils/uniqueName";
 import {
   closeOutbox,
   type OutgoingFile,
@@ -13,54 +19,77 @@ import {
   updateOutbox,
 } from "./outbox";
 
-/** False when the server refuses this file, which says nothing of the others. */
+/** How long `complete` is repeated before the bidder is told. */
+const CONFIRMING_MS = 8_000;
+
+const text = strings.upload;
+
+function mark(
+  { requestId }: RequestAddress,
+  { id }: OutgoingFile,
+  state: Partial<OutgoingFile>,
+): void {
+  updateOutbox(requestId, ({ files }) => ({
+    files: files.map((one) => (one.id === id ? { ...one, ...state } : one)),
+  }));
+}
+
+/** Tried once: repeating 25 MB on a poor signal is for the bidder to decide, and its key makes that safe. */
 async function sendFile(
   to: RequestAddress,
   file: OutgoingFile,
   signal: AbortSignal,
-): Promise<boolean> {
-  const mark = (state: Partial<OutgoingFile>): void =>
-    updateOutbox(to.requestId, ({ files }) => ({
-      files: files.map((one) =>
-        one.id === file.id ? { ...one, ...state } : one,
-      ),
-    }));
+): Promise<Outcome<UploadedDocument>> {
+  const key = file.key ?? uniqueName();
+  mark(to, file, { key, progress: 0, refusal: undefined });
+  const outcome = await attempt(() =>
+    documentsApi.upload(
+      to,
+      { ...file, key },
+      { signal, onProgress: (progress) => mark(to, file, { progress }) },
+    ),
+  );
+  mark(to, file, { progress: undefined });
 
-  mark({ progress: 0, refusal: undefined });
-  try {
-    const received = await documentsApi.upload(to, file, {
-      signal,
-      onProgress: (progress) => mark({ progress }),
-    });
+  // The copy from an earlier try has been deleted. A 1.0 server answers with what is left of it.
+  const deleted =
+    outcome.kind === "done"
+      ? outcome.value.deletedAt
+      : hasCode(outcome.error, "removed");
+  if (deleted && file.key) {
+    return sendFile(to, { ...file, key: undefined }, signal);
+  }
+  if (outcome.kind === "done") {
+    const received = outcome.value;
+    removeFile(to.requestId, file);
     amendCheck(to.checkId, ({ documents }) => ({
       documents: [
         ...documents.filter(({ id }) => id !== received.id),
         received,
       ],
     }));
-    removeFile(to.requestId, file);
-    return true;
-  } catch (error) {
-    mark({ progress: undefined });
-    if (
-      !hasCode(
-        error,
-        "unsupported_type",
-        "file_too_large",
-        "empty_file",
-        "too_many_files",
-      )
-    ) {
-      throw error;
-    }
-    // Only the server has seen the content, so its sentence is the precise one.
-    mark({ refusal: error.details.message });
-    return false;
   }
+  return outcome;
 }
 
-async function fulfil(to: RequestAddress): Promise<void> {
-  const fulfilled = await documentsApi.complete(to);
+/** Undefined once the request is fulfilled, and otherwise why not. */
+async function fulfil(
+  to: RequestAddress,
+  signal: AbortSignal,
+): Promise<string | undefined> {
+  const patience = new AbortController();
+  const giveUp = (): void => patience.abort();
+  const timer = setTimeout(giveUp, CONFIRMING_MS);
+  signal.addEventListener("abort", giveUp);
+  const outcome = await askUntilKnown(
+    () => attempt(() => documentsApi.complete(to)),
+    patience.signal,
+  );
+  clearTimeout(timer);
+  if (outcome.kind === "unknown") return text.notConfirmed;
+  if (outcome.kind === "refused") return describeError(outcome.error);
+
+  const fulfilled = outcome.value;
   closeOutbox(to.requestId);
   amendCheck(to.checkId, ({ documentRequests }) => ({
     documentRequests: documentRequests.map((request) =>
@@ -68,39 +97,83 @@ async function fulfil(to: RequestAddress): Promise<void> {
     ),
   }));
   haptics.success();
-  showToast(strings.upload.sent);
+  showToast(text.sent);
 }
 
-/** Sends what is gathered, and fulfils the request only once all of it has arrived. True if it did. */
-export async function sendOutbox(to: RequestAddress): Promise<boolean> {
+/** A refusal of this kind says nothing of the other files. */
+const isAboutFile = (error: unknown): boolean =>
+  hasCode(
+    error,
+    "unsupported_type",
+    "file_too_large",
+    "empty_file",
+    "too_many_files",
+  );
+
+export type SendResult =
+  | { kind: "fulfilled" | "cancelled" | "problem" }
+  | { kind: "failed"; failure: string };
+
+async function send(
+  to: RequestAddress,
+  files: OutgoingFile[],
+  anyway: boolean,
+  signal: AbortSignal,
+): Promise<SendResult> {
+  const held = filesOfRequest(cachedDetail(to.checkId), to.requestId);
+  let failure: string | undefined;
+  for (const file of files) {
+    const outcome = await sendFile(to, file, signal);
+    if (signal.aborted) return { kind: "cancelled" };
+    if (outcome.kind === "done") {
+      held.push(outcome.value);
+    } else if (hasCode(outcome.error, "signed_out", "session_expired")) {
+      return { kind: "cancelled" };
+    } else if (isAboutFile(outcome.error)) {
+      mark(to, file, { refusal: describeError(outcome.error) });
+      failure = text.refusedHint;
+    } else {
+      return { kind: "failed", failure: describeError(outcome.error) };
+    }
+  }
+  if (failure) return { kind: "failed", failure };
+  if (!anyway && held.some(({ problem }) => problem))
+    return { kind: "problem" };
+
+  failure = await fulfil(to, signal);
+  return failure ? { kind: "failed", failure } : { kind: "fulfilled" };
+}
+
+/**
+ * Sends what is gathered, and fulfils the request only once all of it has arrived. It stops short of
+ * that at a locked or damaged file, unless the bidder has said to send `anyway`.
+ */
+export async function sendOutbox(
+  to: RequestAddress,
+  { anyway = false } = {},
+): Promise<SendResult> {
   const { checkId, requestId } = to;
   openOutbox(to);
   const outbox = outboxOf(requestId);
-  if (!outbox || outbox.transfer) return false;
+  if (!outbox || outbox.transfer || outbox.preparing)
+    return { kind: "cancelled" };
 
   const transfer = new AbortController();
   updateOutbox(requestId, () => ({
     transfer,
-    notAdded: [],
+    begun: true,
     failure: undefined,
   }));
-  let failure: string | undefined;
-  try {
-    for (const file of outbox.files) {
-      const taken = await sendFile(to, file, transfer.signal);
-      if (!taken) failure = strings.upload.refusedHint;
-    }
-    if (!failure && !transfer.signal.aborted) {
-      await fulfil(to);
-      return true;
-    }
-  } catch (error) {
-    if (!transfer.signal.aborted) failure = describeError(error);
-  } finally {
-    // Also after a failure: the status may have moved, or a file arrived whose reply did not.
-    void reloadCheck(checkId);
-  }
-  if (failure) haptics.failure();
+  // A locked phone drops the upload. A browser may refuse, and then there is nothing to undo.
+  const awake = activateKeepAwakeAsync(requestId);
+  awake.catch(() => {});
+  const result = await send(to, outbox.files, anyway, transfer.signal);
+  awake.then(() => deactivateKeepAwake(requestId)).catch(() => {});
+
+  const failure = result.kind === "failed" ? result.failure : undefined;
   updateOutbox(requestId, () => ({ transfer: undefined, failure }));
-  return false;
+  if (failure || result.kind === "problem") haptics.failure();
+  // Also after a failure: the status may have moved, or a file arrived whose reply did not.
+  void reloadCheck(checkId);
+  return result;
 }

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { EmptyState } from "@/components/common/EmptyState";
+import { QueryState } from "@/components/common/QueryState";
+import { Screen } from "@/components/common/Screen";
+import { PageSkeleton } from "@/components/document-page/PageSkeleton";
+import { SentFile } from "@/components/sent-file/SentFile";
+import type { ScreenProps } from "@/constants/routes";
+import { strings } from "@/constants/strings";
+import { useCheckDetail } from "@/hooks/queries/useChecks";
+
+export function SentFileScreen({
+  route: {
+    params: { checkId, documentId },
+  },
+}: ScreenProps<"SentFile">): ReactElement {
+  const query = useCheckDetail(checkId);
+  const file = query.data?.documents.find(({ id }) => id === documentId);
+  return (
+    <Screen
+      title={strings.upload.sentFile}
+      subtitle={file?.fileName}
+      scroll={false}
+    >
+      <QueryState query={query} skeleton={<PageSkeleton />} />
+      {file && !file.deletedAt ? (
+        <SentFile checkId={checkId} file={file} />
+      ) : (
+        query.data && (
+          <EmptyState
+            icon="slash"
+            tone="neutral"
+            title={strings.errors.removed[file?.removalReason ?? "other"]}
+          />
+        )
+      )}
+    </Screen>
+  );
+}

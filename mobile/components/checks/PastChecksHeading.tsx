@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+import { Icon } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { colors } from "@/constants/theme";
+
+interface Props {
+  count: number;
+  unfolded: boolean;
+  onPress: () => void;
+}
+
+export function PastChecksHeading({
+  count,
+  unfolded,
+  onPress,
+}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={unfolded}
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-2 px-1 active:opacity-60"
+    >
+      <Text variant="smallStrong" tone="muted" className="flex-1">
+        {strings.checks.past(count)}
+      </Text>
+      <Icon
+        name={unfolded ? "chevron-up" : "chevron-down"}
+        color={colors.muted}
+      />
+    </Pressable>
+  );
+}

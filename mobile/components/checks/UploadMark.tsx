@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { useUploadState } from "@/hooks/useOutbox";
+
+/** Shares a line with other text, so that the card keeps its height when it appears. */
+export function UploadMark({
+  checkId,
+}: {
+  checkId: string;
+}): ReactElement | null {
+  const state = useUploadState(checkId);
+  if (!state) return null;
+  return (
+    <Text
+      variant="captionStrong"
+      tone={state === "sending" ? "progress" : "waiting"}
+      className="max-w-full"
+    >
+      {strings.checks.uploadState[state]}
+    </Text>
+  );
+}

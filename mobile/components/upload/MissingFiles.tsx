@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { Banner } from "@/components/common/Banner";
+import { strings } from "@/constants/strings";
+import { useOutbox } from "@/hooks/useOutbox";
+import { dismissMissing } from "@/services/uploads/outbox";
+
+export function MissingFiles({
+  requestId,
+}: {
+  requestId: string;
+}): ReactElement {
+  const text = strings.upload;
+  const { missing = [] } = useOutbox(requestId) ?? {};
+  return (
+    <>
+      {missing.map((file) => (
+        <Banner
+          key={file.id}
+          announce
+          tone="accent"
+          icon="alert-circle"
+          title={file.reason ? text.notAdded(file.name) : text.lost(file.name)}
+          message={file.reason ?? text.lostHint}
+          action={{
+            label: text.dismiss,
+            onPress: () => dismissMissing(requestId, file),
+          }}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { CheckDetail, DocumentRequest } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/common/Banner";
+import { strings } from "@/constants/strings";
+import { endOfRequest, filesOfRequest } from "@/utils/requestFiles";
+
+interface Props {
+  check: CheckDetail;
+  request: DocumentRequest;
+}
+
+/** Why nothing more can be sent for a request. */
+export function RequestEnd({ check, request }: Props): ReactElement {
+  const text = strings.upload;
+  const end = endOfRequest(check, request);
+  if (end === "fulfilled")
+    return <Banner tone="done" icon="check" title={text.fulfilled} />;
+  return (
+    <Banner
+      announce
+      tone="waiting"
+      title={
+        check.status === "waiting_for_documents"
+          ? text.closed
+          : strings.errors.codes.not_waiting
+      }
+      message={
+        end === "removed"
+          ? text.fileRemoved
+          : text.arrived(filesOfRequest(check, request.id).length)
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { CheckDetail, UploadedDocument } from "@bidcheck/contract";
+
+/** The files that the server holds for a request. */
+export function filesOfRequest(
+  check: CheckDetail | undefined,
+  requestId: string,
+): UploadedDocument[] {
+  return (check?.documents ?? []).filter(
+    (document) => document.requestId === requestId && !document.deletedAt,
+  );
+}
+
+/** By name and size, which is all that the server tells of a file. */
+export function isAmong(
+  documents: UploadedDocument[],
+  file: { name: string; sizeBytes?: number },
+): boolean {
+  return documents.some(
+    ({ fileName, sizeBytes }) =>
+      fileName === file.name && sizeBytes === file.sizeBytes,
+  );
+}
+
+/** How a request that is no longer open ended. A 1.0 server calls it fulfilled even without a file. */
+export function endOfRequest(
+  check: CheckDetail,
+  { id, fulfilled }: { id: string; fulfilled: boolean },
+): "fulfilled" | "removed" | "closed" {
+  if (filesOfRequest(check, id).length > 0)
+    return fulfilled ? "fulfilled" : "closed";
+  const hadFile = check.documents.some(({ requestId }) => requestId === id);
+  return hadFile ? "removed" : "closed";
+}
+
+/** What deleting this file does to its request, if it is the last one of a fulfilled request. */
+export function effectOfDeleting(
+  check: CheckDetail | undefined,
+  { requestId }: UploadedDocument,
+): "reopens" | "leavesNothing" | undefined {
+  const request = check?.documentRequests.find(({ id }) => id === requestId);
+  if (!request?.fulfilled || filesOfRequest(check, request.id).length > 1)
+    return;
+  return check?.status === "waiting_for_documents"
+    ? "reopens"
+    : "leavesNothing";
+}
