@@ -126,7 +126,7 @@ test("Check detail follows the order through every status", async () => {
   };
   await server.start(id);
   await foreground(page);
-  await see(page, "Estimated ready: 5 Mar 2099, 12:30");
+  await see(page, "Estimated ready: 5 Mar 2099, 12:30, your local time");
   expect(await button(page, /^Upload/).count()).toBe(0);
   await inspect(page, "check-being-checked");
 

@@ -1,7 +1,6 @@
 import { expect, test } from "vitest";
 import { writeBidPdf } from "../server/samples/bidPdf";
-import { pdfOfSize } from "../server/testing/files";
-import { choose } from "./support/files";
+import { choose, wholePdf } from "./support/files";
 import { button, emailField, heading, see, signIn } from "./support/page";
 import { publishReport, row, switchNamed } from "./support/report";
 import { browserSuite } from "./support/suite";
@@ -40,7 +39,7 @@ test("through every screen, the app contacts no origin but its own", async () =>
     () => document.querySelector("video")?.readyState === 4,
   );
   await press("Take picture", "Use photo");
-  await choose(page, { "Cazier.pdf": pdfOfSize(900) });
+  await choose(page, { "Cazier.pdf": wholePdf(900) });
   await press("Send 2 files");
   await heading(page, "Check").waitFor();
 

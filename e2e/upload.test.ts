@@ -1,9 +1,10 @@
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { MAX_UPLOAD_BYTES } from "../contract";
+import { drawPdf, write } from "../server/reading/testing/fixtures";
 import { ok } from "../server/testing/client";
-import { pdfOfSize, picture } from "../server/testing/files";
-import { choose } from "./support/files";
+import { picture } from "../server/testing/files";
+import { choose, wholePdf } from "./support/files";
 import { button, heading, inspect, newEmail, see, shown } from "./support/page";
 import { browserSuite } from "./support/suite";
 
@@ -50,8 +51,8 @@ async function sendAll(page, label = /^Send \d/) {
 test("acceptance 5: a 2 MB PDF is sent with progress and fulfils the request, and a 30 MB one is refused", async () => {
   const { page, contents } = await atUpload();
   await inspect(page, "upload-empty");
-  const pdf = pdfOfSize(2 * MEGABYTE);
-  await choose(page, { "Planșe.pdf": pdfOfSize(30 * MEGABYTE) });
+  const pdf = wholePdf(2 * MEGABYTE);
+  await choose(page, { "Planșe.pdf": wholePdf(30 * MEGABYTE) });
   await see(page, "This file is larger than 25 MB (30 MB).");
   expect(await button(page, "Send").isDisabled()).toBe(true);
   await inspect(page, "upload-too-large");
@@ -138,14 +139,14 @@ test("photos arrive upright as JPEG with no location, whatever they were named",
 test("exactly 25 MB is sent and one byte more is not; names and bytes arrive intact", async () => {
   const { page, names, contents } = await atUpload();
   const files = {
-    "Понуда бр. 1.pdf": pdfOfSize(MAX_UPLOAD_BYTES),
-    "garanție 100%.PDF": pdfOfSize(500),
-    ["Declarație.pdf".normalize("NFD")]: pdfOfSize(600),
-    "fără extensie": pdfOfSize(700),
+    "Понуда бр. 1.pdf": wholePdf(MAX_UPLOAD_BYTES),
+    "garanție 100%.PDF": wholePdf(800),
+    ["Declarație.pdf".normalize("NFD")]: wholePdf(600),
+    "fără extensie": wholePdf(700),
   };
   await choose(page, {
     ...files,
-    "peste.pdf": pdfOfSize(MAX_UPLOAD_BYTES + 1),
+    "peste.pdf": wholePdf(MAX_UPLOAD_BYTES + 1),
   });
   await see(page, "peste.pdf was not added");
   await sendAll(page, "Send 4 files");
@@ -177,11 +178,11 @@ test("other types, an empty file and a 21st file are refused before sending, wit
 
   const pages = [...Array(21).keys()].map((n) => [
     `${n + 1}.pdf`,
-    pdfOfSize(99),
+    wholePdf(600),
   ]);
   await choose(page, Object.fromEntries(pages));
   expect(await alertOn("21.pdf").textContent()).toContain("at most 20 files");
-  await see(page, "1 file was left out.");
+  await see(page, "8 files were left out.");
   await button(page, "Send 20 files").waitFor();
 });
 
@@ -189,7 +190,7 @@ test("a file that only the server can tell is wrong shows its reason, and holds 
   const { page, names, onServer } = await atUpload();
   await choose(page, {
     "Pagina 1.pdf": Buffer.from("{\\rtf1 text}"),
-    "Pagina 2.pdf": pdfOfSize(900),
+    "Pagina 2.pdf": wholePdf(900),
   });
   await button(page, "Send 2 files").click();
   await see(page, "Save it as DOCX.");
@@ -205,7 +206,7 @@ test("a file that only the server can tell is wrong shows its reason, and holds 
 
 test("a dropped connection, a cancel and a lost reply leave the request open, and the retry adds each file once", async () => {
   const { page, names, onServer } = await atUpload();
-  await choose(page, { "1.pdf": pdfOfSize(900), "2.pdf": pdfOfSize(900) });
+  await choose(page, { "1.pdf": wholePdf(900), "2.pdf": wholePdf(900) });
   await page.route(UPLOADS, (route) => route.abort(), { times: 1 });
   await button(page, "Send 2 files").click();
   await see(page, "Couldn't reach the server.");
@@ -243,8 +244,8 @@ test("a dropped connection, a cancel and a lost reply leave the request open, an
 test("when the status changes midway, the screen says which files arrived", async () => {
   const { id, page } = await atUpload();
   await choose(page, {
-    "Prima.pdf": pdfOfSize(900),
-    "A doua.pdf": pdfOfSize(900),
+    "Prima.pdf": wholePdf(900),
+    "A doua.pdf": wholePdf(900),
   });
   let count = 0;
   await page.route(UPLOADS, async (route) => {
@@ -259,4 +260,94 @@ test("when the status changes midway, the screen says which files arrived", asyn
   expect(await under("Not sent")).toContain("A doua.pdf");
   expect(await shown(page, "Choose file").count()).toBe(0);
   await inspect(page, "upload-closed");
+});
+
+test("a transparent signature has a thumbnail, arrives on white, and opens once sent", async () => {
+  const { page, contents } = await atUpload();
+  const stroke =
+    '<path d="M40 110q50-120 80 0t90-30t60 10" fill="none" stroke="navy" stroke-width="8"/>';
+  const signature = await sharp(
+    Buffer.from(`<svg width="300" height="200">${stroke}</svg>`),
+  )
+    .png()
+    .toBuffer();
+  for (const _ of [1, 2])
+    await choose(
+      page,
+      { "Потпис овлашћеног лица.png": signature },
+      /Photo library/,
+    );
+  await see(page, "is already in the list.");
+  await choose(page, {
+    "Anexa 1.2": wholePdf(900),
+    "Planșe.pdf": wholePdf(30 * MEGABYTE),
+  });
+  await see(page, "Planșe.pdf was not added");
+  await page.getByRole("img", { name: /^Preview of Потпис/ }).waitFor();
+  await inspect(page, "upload-thumbnail");
+  await sendAll(page, "Send 2 files");
+
+  const [photo] = await contents();
+  const { format } = await sharp(photo).metadata();
+  const corner = (await sharp(photo).raw().toBuffer()).subarray(0, 3);
+  expect([format, ...corner]).toEqual(["jpeg", 255, 255, 255]);
+  await button(page, /^Потпис/).click();
+  await page.getByRole("img", { name: /^Потпис/ }).waitFor();
+  await inspect(page, "sent-file");
+});
+
+test("a locked PDF can be replaced before the request closes, and deleting that one afterwards shows", async () => {
+  const { page, onServer } = await atUpload();
+  const { bytes } = await drawPdf((pdf) => write(pdf, "Cazier", 50, 50), {
+    userPassword: "secret",
+  });
+  await choose(page, { "Cazier fiscal, protejat cu parolă.pdf": bytes });
+  await button(page, "Send 1 file").click();
+  await see(page, "This PDF is locked with a password.");
+  await button(page, "Send anyway").waitFor();
+  expect((await onServer()).status).toBe("waiting_for_documents");
+  await inspect(page, "upload-locked");
+
+  await button(page, /^Delete Cazier/).click();
+  await button(page, "Delete file").click();
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await choose(page, { "Bun.pdf": wholePdf(900) });
+  await sendAll(page);
+  await see(page, "Your bid is being checked");
+
+  await button(page, "Delete Bun.pdf").click();
+  await see(page, "The check goes on without it");
+  await inspect(page, "check-delete-last-file");
+  await button(page, "Delete file").click();
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await shown(page, "Its file was removed").scrollIntoViewIfNeeded();
+  await inspect(page, "check-file-removed");
+});
+
+test("a stalled upload fails, and after a reload the file that did not arrive is named", async () => {
+  const { page, names } = await atUpload();
+  await page.clock.install();
+  await choose(page, {
+    "1.pdf": wholePdf(900),
+    "Изјава подизвођача.pdf": wholePdf(900),
+  });
+  let count = 0;
+  await page.route(UPLOADS, (route) => ++count === 1 && route.continue());
+  await button(page, "Send 2 files").click();
+  await expect.poll(() => count).toBe(2);
+  await page.clock.fastForward(61_000);
+  await button(page, "Try again").waitFor();
+
+  await page.reload();
+  await see(page, "Изјава подизвођача.pdf did not arrive");
+  await inspect(page, "upload-lost");
+  await button(page, "Leave it out").click();
+  await see(page, "One tap is left");
+  await inspect(page, "upload-last-tap");
+  await button(page, "Back").click();
+  await see(page, "Files received, but one tap is left");
+  await button(page, "Back").click();
+  await see(page, "Upload not finished");
+  await inspect(page, "checks-unfinished-upload");
+  expect(await names()).toEqual(["1.pdf"]);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -23,3 +24,23 @@ export const savedPdfs = async (page: Page) =>
   (await storedFileKeys(page))
     .filter((key) => key.endsWith(".pdf"))
     .map((key) => key.split("_")[0]);
+
+/** A whole PDF of exactly this size, from 600 bytes up: one empty page, and a comment as filling. */
+export function wholePdf(size) {
+  let head = "%PDF-1.7\n";
+  let index = "xref\n0 4\n0000000000 65535 f \n";
+  const padded = (number) => String(number).padStart(10, "0");
+  [
+    "/Type/Catalog/Pages 2 0 R",
+    "/Type/Pages/Kids[3 0 R]/Count 1",
+    "/Type/Page/Parent 2 0 R/MediaBox[0 0 595 842]",
+  ].forEach((entries, n) => {
+    index += `${padded(head.length)} 00000 n \n`;
+    head += `${n + 1} 0 obj\n<<${entries}>>\nendobj\n`;
+  });
+  const tail = (at) =>
+    `${index}trailer\n<</Size 4/Root 1 0 R>>\nstartxref\n${padded(at)}\n%%EOF\n`;
+  const indexAt = size - tail(0).length;
+  const filled = `${head}%`.padEnd(indexAt - 1, randomUUID());
+  return Buffer.from(`${filled}\n${tail(indexAt)}`);
+}

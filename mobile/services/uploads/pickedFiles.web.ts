@@ -6,8 +6,11 @@ const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
 export const pickedFiles = {
   sizeOf: async (uri: string): Promise<number> => (await blobAt(uri)).size,
 
-  headOf: async (uri: string, length: number): Promise<Uint8Array> =>
-    bytesOf((await blobAt(uri)).slice(0, length)),
+  async headOf(uri: string, length: number): Promise<Uint8Array> {
+    // The camera gives a data address, which the page may draw but not fetch.
+    if (uri.startsWith("data:")) return new Uint8Array();
+    return bytesOf((await blobAt(uri)).slice(0, length));
+  },
 
   async areEqual(one: string, other: string): Promise<boolean> {
     const a = await bytesOf(await blobAt(one));
