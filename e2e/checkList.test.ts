@@ -154,3 +154,21 @@ test("an estimate that has passed is no longer shown", async () => {
   await see(page, "This is taking longer than estimated.");
   expect(await shown(page, "Estimated ready").count()).toBe(0);
 });
+
+test("a check that stays open shows that a request was closed", async () => {
+  const { server } = suite;
+  const email = newEmail();
+  const { id } = await server.createCheck({ email });
+  const request = await server.requestDocument(id);
+  await server.requestDocument(id, { label: "DUAE" });
+  const page = await suite.open({ as: email, path: `checks/${id}` });
+  await page.clock.install();
+  await page.reload();
+  await button(page, "Upload: Cazier fiscal").waitFor();
+  await ok(
+    server.provider("DELETE", `/provider/checks/${id}/requests/${request.id}`),
+  );
+  await page.clock.fastForward(61_000);
+  await see(page, "No longer needed");
+  expect(await button(page, /^Upload: /).count()).toBe(1);
+});

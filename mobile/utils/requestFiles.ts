@@ -40,7 +40,6 @@ export function effectOfDeleting(
   const request = check?.documentRequests.find(({ id }) => id === requestId);
   if (!request?.fulfilled || filesOfRequest(check, request.id).length > 1)
     return;
-  return check?.status === "waiting_for_documents"
-    ? "reopens"
-    : "leavesNothing";
+  if (check?.status === "waiting_for_documents") return "reopens";
+  if (check?.status === "being_checked") return "leavesNothing";
 }

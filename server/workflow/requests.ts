@@ -120,7 +120,12 @@ export function closeRequest(
 ): Promise<void> {
   return context.database.transaction(async (tx) => {
     const check = requireLinked(await lockCheck(tx, "provider", checkId));
-    await findRequest(tx, check, id);
+    if ((await findRequest(tx, check, id)).closed) return;
+    // No notification tells of this, so an open app goes by the list's time.
+    await tx
+      .update(checks)
+      .set({ updatedAt: context.now() })
+      .where(eq(checks.id, checkId));
     await endRequest(context, tx, check, id, "closed");
   });
 }

@@ -40,9 +40,13 @@ export function useCheck(checkId: string): {
   useEffect(() => {
     if (listBehind) void queryClient.prefetchQuery(listQuery);
   }, [listBehind]);
+  const detailBehind =
+    detail.data && listed && listed.updatedAt > detail.data.updatedAt;
+  useEffect(() => {
+    if (detailBehind) void queryClient.prefetchQuery(detailQuery(checkId));
+  }, [detailBehind, checkId]);
 
   if (hasCode(detail.error, "not_found")) return { detail };
-  const outdated =
-    !detail.data || (listed && listed.updatedAt > detail.data.updatedAt);
+  const outdated = !detail.data || detailBehind;
   return { check: outdated ? listed : detail.data, detail };
 }
