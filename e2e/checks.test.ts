@@ -10,6 +10,7 @@ import {
   shown,
 } from "./support/page";
 import { browserSuite } from "./support/suite";
+import { trouble } from "./support/trouble";
 
 const suite = browserSuite();
 const DAY = 86_400_000;
@@ -163,13 +164,15 @@ test("a file shows its deletion date, can be deleted, and says why it is gone", 
   await see(page, /^3 kB · Kept until \d+ \w+ \d{4}$/);
 
   await button(page, "Delete Garanție.pdf").click();
-  await server.setFaults([
-    { method: "DELETE", error: "unavailable", times: 1 },
-  ]);
-  await button(page, "Delete file").click();
-  await see(page, "The service is unavailable right now.");
+  await see(page, "Delete this file?");
   await inspect(page, "check-delete-file");
+  const network = await trouble(page, "reply lost", /^DELETE/, {
+    staysDown: true,
+  });
   await button(page, "Delete file").click();
+  await shown(page, "Deletion not confirmed yet").scrollIntoViewIfNeeded();
+  await inspect(page, "check-file-unconfirmed");
+  network.release();
   await see(page, "Removed at your request");
   await page.getByRole("dialog").waitFor({ state: "detached" });
   await shown(page, "Removed at your request").scrollIntoViewIfNeeded();

@@ -16,6 +16,7 @@ import {
 } from "react-native-safe-area-context";
 import { CrashGuard } from "@/components/common/CrashGuard";
 import { Toast } from "@/components/common/Toast";
+import { DeletionNews } from "@/components/deletion/DeletionNews";
 import { NotificationBanners } from "@/components/notifications/NotificationBanners";
 import { LockedNotice } from "@/components/sign-in/LockedNotice";
 import { useSession } from "@/hooks/useSession";
@@ -46,7 +47,9 @@ export function App(): ReactElement | null {
           <StatusBar style="dark" />
           <View className="flex-1 bg-canvas">
             <CrashGuard>
-              {phase === "locked" ? <LockedNotice /> : <Navigation />}
+              <DeletionNews>
+                {phase === "locked" ? <LockedNotice /> : <Navigation />}
+              </DeletionNews>
             </CrashGuard>
             <NotificationBanners />
             <Toast />

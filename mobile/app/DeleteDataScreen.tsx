@@ -1,35 +1,72 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
 import { QueryState, StaleNotice } from "@/components/common/QueryState";
+import { Group } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { GroupSkeleton } from "@/components/common/Skeleton";
-import { DeletionForm } from "@/components/settings/DeletionForm";
-import { HoldingsSummary } from "@/components/settings/HoldingsSummary";
+import { DeletionForm } from "@/components/deletion/DeletionForm";
+import { HoldingsSummary } from "@/components/deletion/HoldingsSummary";
+import { ExportRow } from "@/components/settings/ExportRow";
+import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
-import { useHoldings } from "@/hooks/queries/useAccount";
+import { useServerHas } from "@/hooks/queries/useAccount";
+import { useDeletion } from "@/hooks/useDeletion";
 import { useSession } from "@/hooks/useSession";
+import { deleteAsSeen } from "@/services/deletion";
+import { isUnderWay } from "@/services/deletion/pending";
+import { type Summary, summaryQuery } from "@/services/deletion/summary";
+import { summaryTarget } from "@/services/deletion/targets";
 
-export function DeleteDataScreen(): ReactElement {
+/** Deletes the whole account, or the one check that the route names. */
+export function DeleteDataScreen({
+  route,
+  navigation,
+}: ScreenProps<"DeleteData" | "DeleteCheck">): ReactElement {
   const text = strings.deletion;
+  const checkId = route.params?.checkId;
+  const target = summaryTarget(checkId);
   const { email } = useSession();
-  const holdings = useHoldings();
+  const canExport = useServerHas("export");
+  const summary = useQuery(summaryQuery(checkId));
+  const seen = summary.data;
+  const underWay = isUnderWay(useDeletion(target));
+  const only = checkId ? seen?.checks[0] : undefined;
+
+  async function confirm(confirmed: Summary): Promise<void> {
+    const outcome = await deleteAsSeen(confirmed, checkId);
+    if (checkId && outcome === "done" && navigation.isFocused())
+      navigation.goBack();
+  }
+
   return (
     <Screen
-      title={text.title}
-      subtitle={email}
-      notice={<StaleNotice query={holdings} />}
+      title={text.title[target.kind]}
+      subtitle={only ? strings.checks.order(only.orderRef) : email}
+      notice={!underWay && <StaleNotice query={summary} />}
     >
-      <Banner
-        icon="alert-triangle"
-        tone="accent"
-        title={text.warning}
-        message={text.warningHint}
-      />
-      <QueryState query={holdings} skeleton={<GroupSkeleton rows={4} />} />
-      {holdings.data && (
+      <QueryState query={summary} skeleton={<GroupSkeleton rows={4} />} />
+      {seen && (
         <>
-          <HoldingsSummary holdings={holdings.data} />
-          <DeletionForm />
+          <Banner
+            icon="alert-triangle"
+            tone="accent"
+            title={text.warning}
+            message={
+              canExport ? text.warningHint : text.warningHintWithoutExport
+            }
+          />
+          {canExport && (
+            <Group>
+              <ExportRow />
+            </Group>
+          )}
+          <HoldingsSummary summary={seen} wholeAccount={!checkId} />
+          <DeletionForm
+            target={target}
+            stamp={seen.stamp}
+            onConfirm={() => void confirm(seen)}
+          />
         </>
       )}
     </Screen>

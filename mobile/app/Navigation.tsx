@@ -12,6 +12,7 @@ import { useSession } from "@/hooks/useSession";
 import { navigationRef } from "@/lib/navigation";
 import { CheckDetailScreen } from "./CheckDetailScreen";
 import { ChecksScreen } from "./ChecksScreen";
+import { ChooseCheckScreen } from "./ChooseCheckScreen";
 import { CodeEntryScreen } from "./CodeEntryScreen";
 import { DeleteDataScreen } from "./DeleteDataScreen";
 import { DocumentPageScreen } from "./DocumentPageScreen";
@@ -79,6 +80,8 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="SentFile" component={SentFileScreen} />
             <Stack.Screen name="ReportPdf" component={ReportPdfScreen} />
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+            <Stack.Screen name="ChooseCheck" component={ChooseCheckScreen} />
+            <Stack.Screen name="DeleteCheck" component={DeleteDataScreen} />
             <Stack.Screen name="Legal" component={LegalScreen} />
           </>
         ) : (

@@ -6,10 +6,11 @@ import { Group, Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { NotificationsRow } from "@/components/notifications/NotificationsRow";
+import { ExportRow } from "@/components/settings/ExportRow";
 import { SignOutSheet } from "@/components/settings/SignOutSheet";
 import type { LegalTopic, ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
-import { useService } from "@/hooks/queries/useAccount";
+import { useServerHas, useService } from "@/hooks/queries/useAccount";
 import { useSession } from "@/hooks/useSession";
 
 const LEGAL_ROWS: [LegalTopic, IconName][] = [
@@ -24,6 +25,8 @@ export function SettingsScreen({
   const text = strings.settings;
   const { email } = useSession();
   const service = useService();
+  const canExport = useServerHas("export");
+  const canDeleteCheck = useServerHas("check_deletion");
   const [signingOut, setSigningOut] = useState(false);
 
   return (
@@ -44,6 +47,15 @@ export function SettingsScreen({
           label={text.retention}
           hint={text.retentionHint(service.data?.storageCountry)}
         />
+        {canExport && <ExportRow />}
+        {canDeleteCheck && (
+          <Row
+            icon="file-minus"
+            label={text.deleteCheck}
+            hint={text.deleteCheckHint}
+            onPress={() => navigation.navigate("ChooseCheck")}
+          />
+        )}
         <Row
           icon="trash-2"
           tone="accent"

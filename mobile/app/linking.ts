@@ -27,6 +27,8 @@ const config: LinkingOptions<Routes>["config"] = {
     ReportPdf: "checks/:checkId/pdf",
     Settings: "settings",
     DeleteData: "settings/delete",
+    ChooseCheck: "settings/checks",
+    DeleteCheck: "settings/checks/:checkId/delete",
     Legal: "legal/:topic",
   },
 };
@@ -42,6 +44,8 @@ const PARENTS: Partial<Record<RouteName, [RouteName, ...string[]]>> = {
   ReportPdf: ["CheckDetail", "checkId"],
   Settings: ["Checks"],
   DeleteData: ["Settings"],
+  ChooseCheck: ["Settings"],
+  DeleteCheck: ["ChooseCheck"],
   Legal: ["Settings"],
 };
 

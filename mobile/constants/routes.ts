@@ -22,6 +22,8 @@ export type Routes = {
   ReportPdf: { checkId: string };
   Settings: undefined;
   DeleteData: undefined;
+  ChooseCheck: undefined;
+  DeleteCheck: { checkId: string };
   Legal: { topic: LegalTopic };
 };
 

@@ -10,16 +10,37 @@ import {
 } from "@bidcheck/contract";
 import { call, callPublic, json } from "@/api/client";
 
+/** One check, or the whole account. */
+const pathOf = (checkId?: string): string =>
+  checkId ? `checks/${encodeURIComponent(checkId)}` : "me";
+
 export const accountApi = {
   me: (): Promise<Me> => call("me", json(receivedMeSchema)),
 
-  setPushEnabled: (pushEnabled: boolean): Promise<Me> =>
+  setPushEnabled: (
+    pushEnabled: boolean,
+    headers?: Record<string, string>,
+  ): Promise<Me> =>
     call("me", json(receivedMeSchema), {
       method: "patch",
       json: { pushEnabled },
+      headers,
     }),
 
-  holdings: (): Promise<Holdings> => call("me/holdings", json(holdingsSchema)),
+  holdings: (checkId?: string): Promise<Holdings> =>
+    call(`${pathOf(checkId)}/holdings`, json(holdingsSchema)),
+
+  /** `seen` is the version of the holdings that the bidder confirmed. */
+  remove: (
+    checkId: string | undefined,
+    seen: string | undefined,
+    headers: Record<string, string>,
+  ): Promise<DeletionReceipt> =>
+    call(pathOf(checkId), json(deletionReceiptSchema), {
+      method: "delete",
+      searchParams: seen ? { seen } : undefined,
+      headers,
+    }),
 
   deleteEverything: (): Promise<DeletionReceipt> =>
     call("me", json(deletionReceiptSchema), { method: "delete" }),

@@ -54,6 +54,9 @@ export const documentsApi = {
       return new Uint8Array(await response.arrayBuffer());
     }),
 
-  remove: (documentId: string): Promise<void> =>
-    call(`documents/${documentId}`, nothing, { method: "delete" }),
+  remove: (
+    documentId: string,
+    headers: Record<string, string>,
+  ): Promise<void> =>
+    call(`documents/${documentId}`, nothing, { method: "delete", headers }),
 };

@@ -1,20 +1,79 @@
-import type { UploadedDocument } from "@bidcheck/contract";
+import { removalReasonOf, type UploadedDocument } from "@bidcheck/contract";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { describeError } from "@/api/errors";
-import { Banner } from "@/components/common/Banner";
-import { Button } from "@/components/common/Button";
 import { IconButton } from "@/components/common/IconButton";
 import { Group } from "@/components/common/Row";
-import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
+import { DeleteFileSheet } from "@/components/deletion/DeleteFileSheet";
 import { strings } from "@/constants/strings";
-import { useDeleteDocument } from "@/hooks/queries/useDeleteDocument";
-import { cachedDetail } from "@/services/checkQueries";
+import { useDeletion } from "@/hooks/useDeletion";
+import { useNow } from "@/hooks/useNow";
 import { formatDate } from "@/utils/dates";
 import { formatSize } from "@/utils/formatSize";
-import { effectOfDeleting } from "@/utils/requestFiles";
 import { FileRow } from "./FileRow";
+
+interface RowProps {
+  checkId: string;
+  document: UploadedDocument;
+  now: number;
+  onDelete: () => void;
+}
+
+function DocumentRow({
+  checkId,
+  document,
+  now,
+  onDelete,
+}: RowProps): ReactElement {
+  const text = strings.checks;
+  const navigation = useNavigation();
+  const {
+    id: documentId,
+    fileName,
+    sizeBytes,
+    deleteAfter,
+    problem,
+  } = document;
+  const phase = useDeletion({ kind: "file", checkId, documentId })?.phase;
+  const removal = removalReasonOf(document, now);
+
+  if (removal) {
+    return (
+      <FileRow
+        icon="slash"
+        name={fileName}
+        hint={strings.errors.removed[removal]}
+      />
+    );
+  }
+  if (phase === "sending" || phase === "unknown") {
+    const { deleting, fileUnconfirmed } = strings.deletion;
+    const hint = phase === "sending" ? deleting : fileUnconfirmed;
+    return <FileRow icon="clock" tone="waiting" name={fileName} hint={hint} />;
+  }
+  return (
+    <FileRow
+      name={fileName}
+      hint={text.keptUntil(formatSize(sizeBytes), formatDate(deleteAfter))}
+      tone={problem ? "accent" : undefined}
+      onOpen={() => navigation.navigate("SentFile", { checkId, documentId })}
+      action={
+        <IconButton
+          icon="trash-2"
+          variant="bare"
+          label={text.deleteNamed(fileName)}
+          onPress={onDelete}
+        />
+      }
+    >
+      {problem && (
+        <Text variant="small" tone="accent">
+          {strings.upload.problems[problem]}
+        </Text>
+      )}
+    </FileRow>
+  );
+}
 
 interface Props {
   title: string;
@@ -28,94 +87,33 @@ export function Documents({
   checkId,
   documents,
 }: Props): ReactElement | null {
-  const text = strings.checks;
-  const navigation = useNavigation();
-  const deletion = useDeleteDocument(checkId);
+  const now = useNow();
   // The file stays chosen while its sheet fades out.
-  const [chosen, choose] = useState<UploadedDocument>();
-  const [asking, setAsking] = useState(false);
-  const close = (): void => setAsking(false);
-  const ask = (document: UploadedDocument): void => {
-    deletion.reset();
-    choose(document);
-    setAsking(true);
-  };
-
-  const effect = chosen && effectOfDeleting(cachedDetail(checkId), chosen);
+  const [sheet, setSheet] = useState<{
+    file: UploadedDocument;
+    visible: boolean;
+  }>();
 
   if (documents.length === 0) return null;
   return (
     <>
       <Group title={title}>
-        {documents.map((document) => {
-          const { id, fileName, sizeBytes, deleteAfter, problem } = document;
-          return document.deletedAt ? (
-            <FileRow
-              key={id}
-              icon="slash"
-              name={fileName}
-              hint={
-                strings.errors.removed[document.removalReason ?? "retention"]
-              }
-            />
-          ) : (
-            <FileRow
-              key={id}
-              name={fileName}
-              hint={text.keptUntil(
-                formatSize(sizeBytes),
-                formatDate(deleteAfter),
-              )}
-              tone={problem ? "accent" : undefined}
-              onOpen={() =>
-                navigation.navigate("SentFile", { checkId, documentId: id })
-              }
-              action={
-                <IconButton
-                  icon="trash-2"
-                  variant="bare"
-                  label={text.deleteNamed(fileName)}
-                  onPress={() => ask(document)}
-                />
-              }
-            >
-              {problem && (
-                <Text variant="small" tone="accent">
-                  {strings.upload.problems[problem]}
-                </Text>
-              )}
-            </FileRow>
-          );
-        })}
-      </Group>
-      {chosen && (
-        <Sheet visible={asking} title={text.deleteFileTitle} onClose={close}>
-          <Text variant="label">{chosen.fileName}</Text>
-          {effect && (
-            <Banner
-              tone="waiting"
-              icon="alert-triangle"
-              title={text.deleteFileEffect[effect]}
-            />
-          )}
-          <Text tone="muted" className="mb-1">
-            {text.deleteFileHint}
-          </Text>
-          {deletion.error && (
-            <Banner
-              announce
-              tone="accent"
-              icon="alert-circle"
-              title={describeError(deletion.error)}
-            />
-          )}
-          <Button
-            label={text.deleteFile}
-            busy={deletion.isPending}
-            onPress={() => deletion.mutate(chosen.id, { onSuccess: close })}
+        {documents.map((file) => (
+          <DocumentRow
+            key={file.id}
+            checkId={checkId}
+            document={file}
+            now={now}
+            onDelete={() => setSheet({ file, visible: true })}
           />
-          <Button variant="secondary" label={text.keepFile} onPress={close} />
-        </Sheet>
+        ))}
+      </Group>
+      {sheet && (
+        <DeleteFileSheet
+          {...sheet}
+          checkId={checkId}
+          onClose={() => setSheet({ ...sheet, visible: false })}
+        />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/common/Sheet";
@@ -6,6 +7,7 @@ import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { useUnsentTickCount } from "@/hooks/useUnsentTicks";
 import { signOut } from "@/services/session";
+import { countUnsentFiles, outboxes } from "@/services/uploads/outbox";
 
 interface Props {
   visible: boolean;
@@ -15,6 +17,7 @@ interface Props {
 export function SignOutSheet({ visible, onClose }: Props): ReactElement {
   const text = strings.settings;
   const unsent = useUnsentTickCount();
+  const files = useStore(outboxes, countUnsentFiles);
   return (
     <Sheet visible={visible} title={text.signOutTitle} onClose={onClose}>
       {unsent > 0 && (
@@ -26,11 +29,20 @@ export function SignOutSheet({ visible, onClose }: Props): ReactElement {
           message={text.unsentTicksHint}
         />
       )}
+      {files > 0 && (
+        <Banner
+          announce
+          icon="file-text"
+          tone="waiting"
+          title={text.unsentFiles(files)}
+          message={text.unsentFilesHint}
+        />
+      )}
       <Text tone="muted" className="mb-1">
         {text.signOutHint}
       </Text>
       <Button
-        label={unsent > 0 ? text.signOutAnyway : text.signOut}
+        label={unsent + files > 0 ? text.signOutAnyway : text.signOut}
         onPress={() => {
           onClose();
           void signOut();

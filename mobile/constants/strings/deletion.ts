@@ -3,9 +3,11 @@ import { counted } from "@/utils/counted";
 const WORD = "DELETE";
 
 export const deletion = {
-  title: "Delete my data",
+  title: { account: "Delete my data", check: "Delete this check" },
   warning: "This cannot be undone",
-  warningHint: "Save the PDF of any report that you still need first.",
+  warningHint: "Download your data first if you may need any of it.",
+  warningHintWithoutExport:
+    "PDFs saved in this app go too. First use Share to keep any that you need somewhere else.",
 
   goes: "What will be deleted",
   checks: (count: number): string => counted(count, "check"),
@@ -17,9 +19,11 @@ export const deletion = {
   access: "Your sign-in",
   accessHint: "Access ends here, on the web and on every other device",
 
+  open: "You may still need",
+  standing: (orderRef: string, status: string): string =>
+    `Order ${orderRef} · ${status}`,
   unfinished: (count: number): string =>
-    `${counted(count, "check is", "checks are")} not finished`,
-  unfinishedHint: "Deleting stops the work, and you will get no report.",
+    `${counted(count, "check is", "checks are")} not finished. Deleting stops the work, and you will get no report.`,
 
   kept: "Kept by law",
   keptOrder: (orderRef: string): string => `Order ${orderRef}`,
@@ -31,10 +35,38 @@ export const deletion = {
   word: WORD,
   confirmLabel: `Type ${WORD} to confirm`,
   needsCapitals: `Type it in capital letters: ${WORD}`,
-  confirm: "Delete everything",
+  confirm: { account: "Delete everything", check: "Delete this check" },
   deleting: "Deleting…",
+  checking: "Asking the server…",
   offlineHint:
     "Deleting needs a connection. Nothing is deleted later by itself.",
-  failed: "The deletion was not confirmed",
-  retry: "Try deleting again",
+  waitForExport: "You can delete once your download has finished.",
+  changed: "The summary has changed",
+  changedHint: `Read it again above, then type ${WORD} if you still want to go on.`,
+
+  done: { check: "The check was deleted", file: "The file was deleted" },
+  unconfirmed: {
+    account: "Not confirmed: your data may already be gone",
+    check: "Not confirmed: the check may already be gone",
+    file: "Not confirmed: the file may already be gone",
+  },
+  asking: "We keep asking the server, and will tell you here.",
+  signInToSee: "Sign in again to see what is left.",
+  refused: {
+    account: "Nothing was deleted",
+    check: "The check was not deleted",
+    file: "The file was not deleted",
+  },
+  notCarriedOut: "The server did not carry it out. You can try again.",
+  outdated: "Something changed after you read the summary.",
+  signInToRepeat: "Sign in again if you still want to delete it.",
+  acknowledge: "OK",
+
+  chooseTitle: "Delete one check",
+  chooseHint: "Your other checks and your sign-in stay",
+  search: "Search your checks",
+  noMatch: "No check matches",
+  noChecks: "You have no checks to delete",
+
+  fileUnconfirmed: "Deletion not confirmed yet",
 };

@@ -1,6 +1,7 @@
 import { checks } from "./checks";
 import { common } from "./common";
 import { correction } from "./correction";
+import { dataExport } from "./dataExport";
 import { deletion } from "./deletion";
 import { errors } from "./errors";
 import { excerpt } from "./excerpt";
@@ -18,6 +19,7 @@ export const strings = {
   checks,
   common,
   correction,
+  dataExport,
   deletion,
   errors,
   excerpt,

@@ -44,8 +44,16 @@ export const settings = {
     `${counted(count, "tick has", "ticks have")} not been sent yet`,
   unsentTicksHint:
     "Unsent ticks are lost when you sign out. Go online first and they will be sent.",
+  unsentFiles: (count: number): string =>
+    `${counted(count, "file has", "files have")} not been sent yet`,
+  unsentFilesHint:
+    "Unsent files are discarded when you sign out, and the reviewer will not get them. Send them from their check first.",
   signOutAnyway: "Sign out anyway",
   staySignedIn: "Stay signed in",
+
+  pushUnconfirmed: "Not confirmed yet. We keep asking the server.",
+  pushNotChanged:
+    "Notifications were not changed. Check your connection and try again.",
 
   yourData: "Your data",
   retention: `Files are kept for ${RETENTION_DAYS} days`,
@@ -55,6 +63,8 @@ export const settings = {
     const where = country ? ` in ${country} (EU)` : "";
     return `Documents are stored encrypted${where} and deleted ${RETENTION_DAYS} days after upload, or earlier if you ask.`;
   },
+  deleteCheck: "Delete one check",
+  deleteCheckHint: "With its report, files and ticks",
   deleteData: "Delete my data",
   deleteDataHint: "Checks, reports, files and ticks",
 

@@ -1,20 +1,16 @@
-import type { Holdings, Service } from "@bidcheck/contract";
+import type { ServerFeature, Service } from "@bidcheck/contract";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { accountApi } from "@/api/endpoints/account";
 import { accountKeys } from "@/constants/queryKeys/accountKeys";
-
-/** Never cached: what a deletion takes must be told as it is now. */
-export function useHoldings(): UseQueryResult<Holdings> {
-  return useQuery({
-    queryKey: accountKeys.holdings,
-    queryFn: accountApi.holdings,
-    gcTime: 0,
-  });
-}
 
 export function useService(): UseQueryResult<Service> {
   return useQuery({
     queryKey: accountKeys.service,
     queryFn: accountApi.service,
   });
+}
+
+/** False until known, and on a server of an earlier release. */
+export function useServerHas(feature: ServerFeature): boolean {
+  return useService().data?.features.includes(feature) ?? false;
 }

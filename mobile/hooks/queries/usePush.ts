@@ -1,13 +1,10 @@
-import type { Me } from "@bidcheck/contract";
-import {
-  type UseMutationResult,
-  useMutation,
-  useQuery,
-} from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import { createStore, useStore } from "zustand";
 import { accountApi } from "@/api/endpoints/account";
-import { describeError, hasCode } from "@/api/errors";
 import { accountKeys } from "@/constants/queryKeys/accountKeys";
 import { pushKeys } from "@/constants/queryKeys/pushKeys";
+import { strings } from "@/constants/strings";
+import { makeChange } from "@/services/changes";
 import { gatewayFor } from "@/services/push";
 import type { PushGateway, PushPermission } from "@/services/push/types";
 import { queryClient } from "@/services/queryClient";
@@ -43,12 +40,38 @@ export async function askPermission(gateway: PushGateway): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: pushKeys.permission });
 }
 
-export function useSetPushWanted(): UseMutationResult<Me, Error, boolean> {
-  return useMutation({
-    mutationFn: accountApi.setPushEnabled,
-    onSuccess: (me) => queryClient.setQueryData(accountKeys.me, me),
-    onError(error) {
-      if (!hasCode(error, "signed_out")) showToast(describeError(error));
+interface PushChange {
+  isPending: boolean;
+  /** The choice that is on its way. */
+  variables?: boolean;
+  /** Its answer was lost, and the server is being asked. */
+  unconfirmed?: boolean;
+}
+
+// Outside the screen, since the asking goes on when that is left.
+const pushChange = createStore<PushChange>(() => ({ isPending: false }));
+
+async function setPushWanted(wanted: boolean): Promise<void> {
+  pushChange.setState({ isPending: true, variables: wanted });
+  const outcome = await makeChange({
+    send: (headers) => accountApi.setPushEnabled(wanted, headers),
+    async read() {
+      const me = await accountApi.me();
+      return me.pushEnabled === wanted ? me : undefined;
     },
+    onUnknown: () => pushChange.setState({ unconfirmed: true }),
   });
+  if (outcome.kind === "done") {
+    // An answer from before the change would undo it on the screen.
+    await queryClient.cancelQueries({ queryKey: accountKeys.me });
+    queryClient.setQueryData(accountKeys.me, outcome.value);
+  }
+  pushChange.setState({ isPending: false }, true);
+  if (outcome.kind === "refused") showToast(strings.settings.pushNotChanged);
+}
+
+export function useSetPushWanted(): PushChange & {
+  mutate(wanted: boolean): void;
+} {
+  return { ...useStore(pushChange), mutate: setPushWanted };
 }

@@ -1,3 +1,5 @@
+import { exportedData } from "@/services/dataExport";
+import { pendingDeletions } from "@/services/deletion/pending";
 import { deliveredNotifications } from "@/services/push";
 import { offlineReports } from "@/services/reports/offlineReports";
 import { savedFiles } from "@/services/savedFiles";
@@ -10,7 +12,9 @@ import type { LocalData } from "./types";
 export const LOCAL_STORES: readonly LocalData[] = [
   cachedQueries,
   deliveredNotifications,
+  exportedData,
   offlineReports,
+  pendingDeletions,
   queuedTicks,
   savedFiles,
   unsentFiles,

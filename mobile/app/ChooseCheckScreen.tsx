@@ -1,0 +1,91 @@
+import { sortByDeadline } from "@bidcheck/contract";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { Card } from "@/components/common/Card";
+import { EmptyState } from "@/components/common/EmptyState";
+import { QueryState, StaleNotice } from "@/components/common/QueryState";
+import { Row } from "@/components/common/Row";
+import { Screen } from "@/components/common/Screen";
+import { SearchField } from "@/components/common/SearchField";
+import { GroupSkeleton } from "@/components/common/Skeleton";
+import type { ScreenProps } from "@/constants/routes";
+import { strings } from "@/constants/strings";
+import { useChecks } from "@/hooks/queries/useChecks";
+import { useNow } from "@/hooks/useNow";
+import { holdsAll, searchable, searchWords } from "@/utils/search";
+
+/** A list that fits on the screen needs no search. */
+const SEARCH_FROM = 7;
+
+export function ChooseCheckScreen({
+  navigation,
+}: ScreenProps<"ChooseCheck">): ReactElement {
+  const text = strings.deletion;
+  const checks = useChecks();
+  const [typed, setTyped] = useState("");
+  const all = sortByDeadline(checks.data ?? [], useNow());
+  const words = searchWords(typed);
+  const listed = all.filter(
+    ({ tenderTitle, authority, orderRef, tenderRef }) =>
+      words.length === 0 ||
+      holdsAll(searchable(tenderTitle, authority, orderRef, tenderRef), words),
+  );
+
+  return (
+    <Screen
+      title={text.chooseTitle}
+      subtitle={text.chooseHint}
+      scroll={false}
+      notice={<StaleNotice query={checks} />}
+    >
+      {(all.length >= SEARCH_FROM || typed !== "") && (
+        <View className="px-4 pb-2">
+          <SearchField
+            label={text.search}
+            placeholder={text.search}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </View>
+      )}
+      <FlashList
+        data={listed}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+        ListHeaderComponent={
+          <QueryState query={checks} skeleton={<GroupSkeleton rows={3} />} />
+        }
+        ListEmptyComponent={
+          checks.data && (
+            <EmptyState
+              icon="inbox"
+              tone="neutral"
+              title={all.length > 0 ? text.noMatch : text.noChecks}
+            />
+          )
+        }
+        renderItem={({ item }) => (
+          <View className="py-1">
+            <Card flush>
+              <Row
+                icon="clipboard"
+                label={item.tenderTitle}
+                labelLines={2}
+                hint={text.standing(
+                  item.orderRef,
+                  strings.checks.status[item.status],
+                )}
+                onPress={() =>
+                  navigation.navigate("DeleteCheck", { checkId: item.id })
+                }
+              />
+            </Card>
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}

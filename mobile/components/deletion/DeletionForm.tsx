@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from "react";
+import { Keyboard } from "react-native";
+import { useStore } from "zustand";
+import { Banner } from "@/components/common/Banner";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { TextField } from "@/components/common/TextField";
+import { strings } from "@/constants/strings";
+import { useDeletion } from "@/hooks/useDeletion";
+import { useOnline } from "@/hooks/useOnline";
+import { exportStore } from "@/services/dataExport";
+import { isUnderWay } from "@/services/deletion/pending";
+import type { TargetOf } from "@/services/deletion/targets";
+
+interface Props {
+  target: TargetOf<"account" | "check">;
+  /** Of the summary above. The typed word counts only for the summary that it was typed under. */
+  stamp: string;
+  onConfirm: () => void;
+}
+
+export function DeletionForm({
+  target,
+  stamp,
+  onConfirm,
+}: Props): ReactElement {
+  const text = strings.deletion;
+  const online = useOnline();
+  const deletion = useDeletion(target);
+  const exporting = useStore(exportStore).phase === "downloading";
+  const [entry, setEntry] = useState({ stamp, typed: "" });
+
+  const busy = isUnderWay(deletion);
+  const changed = entry.stamp !== stamp;
+  const typed = changed ? "" : entry.typed;
+  const word = typed.trim();
+  const confirmed = word === text.word;
+  const wrongCase = !confirmed && word.toUpperCase() === text.word;
+  const busyLabel =
+    deletion?.phase === "unknown" ? text.checking : text.deleting;
+
+  return (
+    <Card className="gap-4">
+      {changed && !busy && (
+        <Banner
+          announce
+          icon="refresh-cw"
+          tone="waiting"
+          title={text.changed}
+          message={text.changedHint}
+        />
+      )}
+      {/* Return only closes the keyboard: this step takes a press of its own. */}
+      <TextField
+        label={text.confirmLabel}
+        error={wrongCase ? text.needsCapitals : undefined}
+        value={typed}
+        onChangeText={(next) => setEntry({ stamp, typed: next })}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      {!online && !busy && (
+        <Banner
+          announce
+          icon="wifi-off"
+          title={strings.common.noConnection}
+          message={text.offlineHint}
+        />
+      )}
+      {exporting && <Banner icon="download" title={text.waitForExport} />}
+      <Button
+        icon="trash-2"
+        label={busy ? busyLabel : text.confirm[target.kind]}
+        disabled={!busy && (!confirmed || !online || exporting)}
+        busy={busy}
+        onPress={() => {
+          // It would cover the news of the outcome.
+          Keyboard.dismiss();
+          onConfirm();
+        }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { describeError, hasCode } from "@/api/errors";
+import { Notice } from "@/components/common/Notice";
+import { COLUMN } from "@/components/common/Screen";
+import { strings } from "@/constants/strings";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useSession } from "@/hooks/useSession";
+import { cachedCheck, cachedDetail } from "@/services/checkQueries";
+import { type Deletion, deletions, forget } from "@/services/deletion/pending";
+import type { Target } from "@/services/deletion/targets";
+
+function nameOf(target: Target): string | undefined {
+  if (target.kind === "account") return undefined;
+  if (target.kind === "file") {
+    const files = cachedDetail(target.checkId)?.documents;
+    return files?.find(({ id }) => id === target.documentId)?.fileName;
+  }
+  const check = cachedCheck(target.checkId);
+  return check && strings.checks.order(check.orderRef);
+}
+
+function explain({ phase, error }: Deletion, signedIn: boolean): string {
+  const text = strings.deletion;
+  if (phase === "unknown") return signedIn ? text.asking : text.signInToSee;
+  if (!signedIn) return text.signInToRepeat;
+  if (!error || hasCode(error, "too_late")) return text.notCarriedOut;
+  return hasCode(error, "summary_changed")
+    ? text.outdated
+    : describeError(error);
+}
+
+function DeletionNotice({ deletion }: { deletion: Deletion }): ReactElement {
+  const text = strings.deletion;
+  const signedIn = useSession().phase === "signedIn";
+  const { target, phase } = deletion;
+  const refused = phase === "refused";
+  const title = (refused ? text.refused : text.unconfirmed)[target.kind];
+  const name = signedIn ? nameOf(target) : undefined;
+  const message = [name, explain(deletion, signedIn)]
+    .filter(Boolean)
+    .join("\n");
+  useAnnouncement(`${title}. ${message}`);
+  const dismiss = {
+    label: text.acknowledge,
+    onPress: () => void forget(target),
+  };
+  return (
+    <Notice
+      icon={refused ? "alert-circle" : "help-circle"}
+      tone={refused ? "accent" : "waiting"}
+      title={title}
+      message={message}
+      action={refused || !signedIn ? dismiss : undefined}
+    />
+  );
+}
+
+/** Under every screen, until it is settled or acknowledged: a deletion that failed or is unconfirmed. */
+export function DeletionNews({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const insets = useSafeAreaInsets();
+  const all = Object.values(useStore(deletions));
+  // One at a time, and first the one that can be acknowledged.
+  const news =
+    all.find(({ phase }) => phase === "refused") ??
+    all.find(({ phase }) => phase === "unknown");
+  return (
+    <>
+      <SafeAreaInsetsContext value={news ? { ...insets, bottom: 0 } : insets}>
+        <View className="flex-1">{children}</View>
+      </SafeAreaInsetsContext>
+      {news && (
+        <View className={COLUMN} style={{ paddingBottom: insets.bottom }}>
+          <DeletionNotice deletion={news} />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { Group, Row } from "@/components/common/Row";
+import { strings } from "@/constants/strings";
+import type { Summary } from "@/services/deletion/summary";
+import { formatRetention } from "@/utils/formatRetention";
+import { OpenChecks } from "./OpenChecks";
+
+interface Props {
+  summary: Summary;
+  wholeAccount: boolean;
+}
+
+/** What a deletion takes, stops and leaves, as the server counts it. */
+export function HoldingsSummary({
+  summary,
+  wholeAccount,
+}: Props): ReactElement {
+  const text = strings.deletion;
+  const { checks, documents, ticks, retained } = summary.holdings;
+  const only = wholeAccount ? undefined : summary.checks[0];
+  return (
+    <>
+      <OpenChecks checks={summary.checks} />
+      <Group
+        title={text.goes}
+        footnote={retained.length === 0 ? text.nothingKept : undefined}
+      >
+        <Row
+          icon="clipboard"
+          label={only?.tenderTitle ?? text.checks(checks)}
+          labelLines={3}
+          hint={text.checksHint}
+        />
+        <Row
+          icon="file-text"
+          label={text.documents(documents)}
+          hint={text.documentsHint}
+        />
+        <Row
+          icon="check-square"
+          label={text.ticks(ticks)}
+          hint={text.ticksHint}
+        />
+        {wholeAccount && (
+          <Row icon="key" label={text.access} hint={text.accessHint} />
+        )}
+      </Group>
+
+      {retained.length > 0 && (
+        <Group title={text.kept} footnote={text.keptHint}>
+          {retained.map((order) => (
+            <Row
+              key={order.orderRef}
+              icon="archive"
+              label={text.keptOrder(order.orderRef)}
+              hint={text.keptUntil(formatRetention(order))}
+            />
+          ))}
+        </Group>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { type Check, isUnfinished, sortByDeadline } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { OpenRisks } from "@/components/checks/OpenRisks";
+import { Deadline } from "@/components/common/Deadline";
+import { Group } from "@/components/common/Row";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { useNow } from "@/hooks/useNow";
+
+/** The checks that the bidder may still need: the deadline is ahead, or the work goes on. */
+export function OpenChecks({
+  checks,
+}: {
+  checks: Check[];
+}): ReactElement | null {
+  const text = strings.deletion;
+  const now = useNow();
+  const open = sortByDeadline(checks, now).filter(
+    ({ status, submissionDeadline }) =>
+      isUnfinished(status) || Date.parse(submissionDeadline) > now,
+  );
+  const unfinished = open.filter(({ status }) => isUnfinished(status)).length;
+  if (open.length === 0) return null;
+  return (
+    <Group
+      title={text.open}
+      footnote={unfinished > 0 ? text.unfinished(unfinished) : undefined}
+    >
+      {open.map((check) => (
+        <View key={check.id} className="gap-2 px-4 py-3">
+          <View className="gap-0.5">
+            <Text variant="label" numberOfLines={2}>
+              {check.tenderTitle}
+            </Text>
+            <Text variant="small" tone="muted">
+              {text.standing(
+                check.orderRef,
+                strings.checks.status[check.status],
+              )}
+            </Text>
+          </View>
+          {check.report && <OpenRisks check={check} />}
+          <Deadline check={check} />
+        </View>
+      ))}
+    </Group>
+  );
+}

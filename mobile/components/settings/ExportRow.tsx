@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { IconButton } from "@/components/common/IconButton";
+import { ProgressBar } from "@/components/common/ProgressBar";
+import { Row } from "@/components/common/Row";
+import { strings } from "@/constants/strings";
+import { cancelExport, exportStore, startExport } from "@/services/dataExport";
+import { formatSize } from "@/utils/formatSize";
+
+/** The expected size is an estimate, so the bar is never full before the end. */
+const NEARLY_FULL = 0.95;
+
+export function ExportRow(): ReactElement {
+  const text = strings.dataExport;
+  const state = useStore(exportStore);
+  if (state.phase !== "downloading") {
+    const failed = state.phase === "failed";
+    return (
+      <Row
+        icon={failed ? "alert-circle" : "download"}
+        tone={failed ? "waiting" : undefined}
+        label={text.title}
+        hint={failed ? text.failedHint : text.hint}
+        onPress={() => void startExport()}
+      />
+    );
+  }
+  const { bytes, expectedBytes } = state;
+  return (
+    <View>
+      <Row
+        icon="download"
+        tone="progress"
+        label={text.downloading}
+        hint={bytes > 0 ? text.progress(formatSize(bytes)) : text.preparing}
+        trailing={
+          <IconButton
+            icon="x"
+            variant="bare"
+            label={text.cancel}
+            onPress={cancelExport}
+          />
+        }
+      />
+      <View className="px-4 pb-4">
+        <ProgressBar
+          tone="progress"
+          label={text.downloading}
+          value={
+            expectedBytes ? Math.min(NEARLY_FULL, bytes / expectedBytes) : 0
+          }
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,363 @@
+const { killApp, signInAs, startApp, until } = require("@/testing/app");
+const { storedFiles } = require("@/testing/fakeFiles");
+const { nodeFetch } = require("@/testing/fakes");
+const { phone, setAppState, setOnline } = require("@/testing/phone");
+const { newEmail, standInSuite } = require("@/testing/standIn");
+const { LOST_ANSWERS, trouble } = require("@/testing/trouble");
+
+const server = standInSuite();
+const QUOTE = "valabilă 60 de zile";
+const LEAVING = "Pod peste Olt";
+const STAYING = "Водовод у селу";
+const onPhone = () => JSON.stringify([...phone.storage, ...storedFiles()]);
+
+async function attach(checkId, name) {
+  const body = `--edge\r\nContent-Disposition: form-data; name="file"; filename="${name}"\r\n\r\n%PDF-1.7 a\r\n--edge--\r\n`;
+  const response = await nodeFetch(
+    `${server.url}/provider/checks/${checkId}/documents`,
+    {
+      method: "POST",
+      headers: {
+        authorization: "Bearer stand-in",
+        "content-type": "multipart/form-data; boundary=edge",
+      },
+      body,
+    },
+  );
+  return response.json();
+}
+
+async function launch() {
+  const app = await startApp();
+  const press = async (name) =>
+    app.fireEvent.press(await app.screen.findByRole("button", { name }));
+  const see = (text) => app.screen.findAllByText(text);
+  const type = async () =>
+    app.fireEvent.changeText(
+      await app.screen.findByLabelText("Type DELETE to confirm"),
+      "DELETE",
+    );
+  return { ...app, press, see, type };
+}
+
+/** Signed in, with a ready check that has a file, and one other check. */
+async function start() {
+  const email = newEmail();
+  const check = await server.createCheck(email, { tenderTitle: LEAVING });
+  await server.createCheck(email, { tenderTitle: STAYING });
+  await server.publish(check.id);
+  const file = await attach(check.id, "Anexa.pdf");
+  const web = await server.otherDevice(email);
+  await signInAs(email);
+  const app = await launch();
+  await until(() => onPhone().includes(QUOTE));
+  return { ...app, email, check, file, web };
+}
+
+const TARGETS = {
+  account: {
+    call: "DELETE /me",
+    async open({ press, type }) {
+      await press("Settings");
+      await press(/^Delete my data/);
+      await type();
+    },
+    button: "Delete everything",
+    done: "Your data was deleted",
+    unconfirmed: "Not confirmed: your data may already be gone",
+    refused: "Nothing was deleted",
+    path: () => "/me",
+  },
+  check: {
+    call: /^DELETE \/checks/,
+    async open({ press, type }) {
+      await press("Settings");
+      await press(/^Delete one check/);
+      await press(new RegExp(LEAVING));
+      await type();
+    },
+    button: "Delete this check",
+    done: "The check was deleted",
+    unconfirmed: "Not confirmed: the check may already be gone",
+    refused: "The check was not deleted",
+    path: ({ check }) => `/checks/${check.id}`,
+  },
+  file: {
+    call: /^DELETE \/documents/,
+    async open({ press }) {
+      await press(new RegExp(LEAVING));
+      await press("Delete Anexa.pdf");
+    },
+    button: "Delete file",
+    done: "The file was deleted",
+    unconfirmed: "Not confirmed: the file may already be gone",
+    refused: "The file was not deleted",
+    path: ({ file }) => `/documents/${file.id}`,
+  },
+};
+
+describe.each(Object.entries(TARGETS))("deleting the %s", (_, target) => {
+  async function deleteWith(kind, prepare = (network) => network) {
+    const app = await start();
+    await target.open(app);
+    const network = prepare(trouble(kind, target.call));
+    await app.press(target.button);
+    await network.struck;
+    const isThere = async () =>
+      (await app.web("GET", target.path(app))).status === 200;
+    return { ...app, network, isThere };
+  }
+  const down = (network) => network.staysDown();
+
+  test.each(LOST_ANSWERS)("%s: unconfirmed, then done", async (kind) => {
+    const { see, screen, network, isThere } = await deleteWith(kind, down);
+    await see(target.unconfirmed);
+    expect(
+      screen.queryByText(/Nothing (of yours )?is (lost|deleted)|Kept until/),
+    ).toBeNull();
+    network.reconnect();
+    setOnline(true);
+    await see(target.done);
+    await until(() => !screen.queryByText(target.unconfirmed));
+    expect([await isThere(), network.sent]).toEqual([false, 1]);
+  });
+
+  test("request lost: not called a failure until it can no longer arrive, and never sent again", async () => {
+    const { see, press, screen, network, isThere } =
+      await deleteWith("request lost");
+    await see(target.unconfirmed);
+    const asked = phone.requests.length;
+    await until(() => phone.requests.length > asked);
+    expect(screen.queryByText(target.refused)).toBeNull();
+    network.outwait();
+    await see(target.refused);
+    expect([await isThere(), network.sent]).toEqual([true, 1]);
+    await press("OK");
+    await until(() => !onPhone().includes("deletion:"));
+  });
+
+  test("slow answer: says so, and offers no way to take it back", async () => {
+    const { see, screen, network } = await deleteWith("slow answer");
+    await see("Deleting…");
+    expect(screen.queryByText("Keep file")).toBeNull();
+    network.release();
+    await see(target.done);
+  });
+
+  test("a restart before the answer finds out by reading", async () => {
+    const { network } = await deleteWith("slow answer", down);
+    killApp();
+    const { see } = await launch();
+    await see(target.unconfirmed);
+    network.reconnect();
+    setOnline(true);
+    await see(target.done);
+    await until(() => !onPhone().includes("deletion:"));
+    expect(network.sent).toBe(1);
+  });
+});
+
+test("a failure is told after the bidder has gone back, and again after a restart", async () => {
+  const app = await start();
+  await TARGETS.account.open(app);
+  const network = trouble("request lost", "DELETE /me");
+  await app.press("Delete everything");
+  await network.struck;
+  await app.press("Back");
+  network.outwait();
+  await app.see("Nothing was deleted");
+  await until(() => onPhone().includes('actBefore\\":null'));
+  phone.online = false;
+  await (await launch()).see("Nothing was deleted");
+});
+
+test("a session that has ended lands on Sign-in, saying that nothing was deleted", async () => {
+  const app = await start();
+  await TARGETS.account.open(app);
+  const { refreshToken } = JSON.parse(phone.keychain.get("session")).tokens;
+  await server.call("POST", "/auth/sign-out", { refreshToken });
+  await app.press("Delete everything");
+  await app.screen.findByLabelText("E-mail");
+  await app.see("Nothing was deleted");
+  expect((await app.web("GET", "/checks")).body.checks).toHaveLength(2);
+});
+
+/** Leaves out what 1.0 does not send. */
+function asFirstRelease() {
+  phone.intercept = async (request, forward) => {
+    const response = await forward();
+    if (!/\/(service|holdings)$/.test(request.url) || !response.ok)
+      return response;
+    const { features, version, exportBytes, ...body } = await response.json();
+    const old = features ? { ...body, version } : body;
+    const headers = { "x-server-time": response.headers.get("x-server-time") };
+    return new Response(JSON.stringify(old), { headers });
+  };
+}
+
+test.each([
+  ["today's server", () => {}, true],
+  ["a 1.0 server", asFirstRelease, false],
+])(
+  "with %s, an order that arrives meanwhile is shown before anything is deleted",
+  async (_, setUp, offersMore) => {
+    setUp();
+    const app = await start();
+    await app.press("Settings");
+    await app.press(/^Delete my data/);
+    await app.type();
+    expect(Boolean(app.screen.queryByText("Download my data"))).toBe(
+      offersMore,
+    );
+    await server.createCheck(app.email, { tenderTitle: "Comandă nouă" });
+    await app.press("Delete everything");
+    await app.see("The summary has changed");
+    await app.see("Comandă nouă");
+    await app.see("3 checks");
+    expect(
+      app.screen.getByLabelText("Type DELETE to confirm").props.value,
+    ).toBe("");
+    expect((await app.web("GET", "/checks")).body.checks).toHaveLength(3);
+
+    await app.type();
+    await app.press("Delete everything");
+    await app.see("Your data was deleted");
+    await until(() => phone.storage.size + storedFiles().length === 0);
+  },
+);
+
+test.each([
+  [
+    "here",
+    async (app) => {
+      await TARGETS.check.open(app);
+      await app.press("Delete this check");
+      await app.see("Your other checks and your sign-in stay");
+    },
+  ],
+  [
+    "on another device",
+    async ({ web, check }) => {
+      await web("DELETE", `/checks/${check.id}`);
+      setAppState("background");
+      setAppState("active");
+    },
+  ],
+])(
+  "nothing of a check that is deleted %s stays on the phone",
+  async (_, remove) => {
+    const app = await start();
+    await app.press(new RegExp(LEAVING));
+    await app.press("Download PDF");
+    await until(
+      () => storedFiles().length > 0 && onPhone().includes("Anexa.pdf"),
+    );
+    await app.press("Back");
+    await app.press("Back");
+    await remove(app);
+    const traces = [
+      app.check.id,
+      app.check.orderRef,
+      LEAVING,
+      QUOTE,
+      "Anexa.pdf",
+    ];
+    await until(() => traces.every((trace) => !onPhone().includes(trace)));
+    expect(onPhone()).toContain(STAYING);
+  },
+);
+
+describe("the notifications switch", () => {
+  async function turnOff(kind, prepare = (network) => network) {
+    phone.notifications.permission = "granted";
+    await signInAs(newEmail());
+    const app = await launch();
+    await app.press("Settings");
+    const state = () =>
+      app.screen.getByRole("switch", { name: "Notifications" }).props;
+    await until(() => state().value && !state().disabled);
+    const network = prepare(trouble(kind, "PATCH /me"));
+    app.fireEvent(
+      app.screen.getByRole("switch", { name: "Notifications" }),
+      "valueChange",
+      false,
+    );
+    await network.struck;
+    const settled = async () => {
+      await until(() => !state().disabled);
+      return [state().value, network.sent];
+    };
+    return { ...app, network, state, settled };
+  }
+
+  test.each(LOST_ANSWERS)("%s: unconfirmed, then off", async (kind) => {
+    const { state, network, settled } = await turnOff(kind, (one) =>
+      one.staysDown(),
+    );
+    await until(() => state().disabled);
+    network.reconnect();
+    setOnline(true);
+    expect(await settled()).toEqual([false, 1]);
+  });
+
+  test("request lost: goes back on, and says so", async () => {
+    const { see, network, settled } = await turnOff("request lost");
+    network.outwait();
+    await see(/Notifications were not changed/);
+    expect(await settled()).toEqual([true, 1]);
+  });
+
+  test("slow answer: shows the choice at once", async () => {
+    const { network, state, settled } = await turnOff("slow answer");
+    await until(() => state().disabled && !state().value);
+    network.release();
+    expect(await settled()).toEqual([false, 1]);
+  });
+});
+
+describe("Download my data", () => {
+  async function download(intercept) {
+    const app = await start();
+    await app.press("Settings");
+    phone.intercept = (request, forward) =>
+      request.url.endsWith("/export") ? intercept(forward) : forward();
+    await app.press(/^Download my data/);
+    return app;
+  }
+
+  test("goes whole to the share sheet, and no copy stays", async () => {
+    await download((forward) => forward());
+    await until(() => phone.shared.length > 0 && storedFiles().length === 0);
+    const [{ name, bytes }] = phone.shared;
+    expect(name).toMatch(/^Bid Checker data .+\.zip$/);
+    expect(bytes.includes(`${LEAVING}/files/Anexa.pdf`)).toBe(true);
+  });
+
+  test.each([
+    [
+      "cut off cleanly",
+      async (forward) =>
+        new Response((await (await forward()).arrayBuffer()).slice(0, -200)),
+    ],
+    ["a Wi-Fi login page", async () => new Response("<html>Welcome</html>")],
+    ["a 504", async () => new Response("", { status: 504 })],
+    ["a lost connection", () => Promise.reject(new Error("Lost"))],
+  ])("%s is never offered", async (_, intercept) => {
+    const { see } = await download(intercept);
+    await see(/Not finished/);
+    expect([phone.shared, storedFiles()]).toEqual([[], []]);
+  });
+
+  test("holds back a deletion while it runs, and can be cancelled", async () => {
+    const app = await download(() => new Promise(() => {}));
+    await app.press(/^Delete my data/);
+    await app.type();
+    await app.see("You can delete once your download has finished.");
+    expect(
+      app.screen.getByRole("button", { name: "Delete everything" }),
+    ).toBeDisabled();
+    await app.press("Cancel the download");
+    await until(() => !app.screen.queryByText(/You can delete once/));
+    expect([phone.shared, storedFiles()]).toEqual([[], []]);
+  });
+});

@@ -1,0 +1,8 @@
+import type { RetainedOrder } from "@bidcheck/contract";
+import { formatDate } from "./dates";
+
+/** The date that the confirmation mail gives too, wherever the phone is. */
+export function formatRetention({ until, untilDay }: RetainedOrder): string {
+  // Without an offset it is read in the phone's zone, and so keeps its date.
+  return formatDate(untilDay ? `${untilDay}T12:00:00` : until);
+}
