@@ -15,6 +15,7 @@ import type { ProviderClient } from "../provider-client/providerClient";
 import { oneLine, table } from "./terminal";
 
 const ENDED_SHOWN = 10;
+const LEAST_TITLE_WIDTH = 12;
 const CALLS_AT_ONCE = 8;
 
 const STATUSES: Record<CheckStatus, string> = {
@@ -70,17 +71,27 @@ export async function listTable(
   const details = await pLimit(CALLS_AT_ONCE).map(shown, ({ id }) =>
     client.json<CheckDetail>("GET", `/checks/${id}`),
   );
-  const rows = details.map((check) => [
-    check.orderRef,
-    `${wallTime(check.submissionDeadline)} ${check.country}`,
-    STATUSES[check.status] +
-      (hasEnded(check) && check.status !== "refunded" ? ", passed" : ""),
-    oneLine(check.tenderTitle, 28),
-    attention(check),
-  ]);
+  const tableWith = (titleWidth: number): string =>
+    table([
+      ["ORDER", "DEADLINE", "STATUS", "TENDER", "NOTE"],
+      ...details.map((check) => [
+        check.orderRef,
+        `${wallTime(check.submissionDeadline)} ${check.country}`,
+        hasEnded(check) && check.status !== "refunded"
+          ? "Passed"
+          : STATUSES[check.status],
+        oneLine(check.tenderTitle, titleWidth),
+        attention(check),
+      ]),
+    ]);
+  // Titles take the room that the other columns leave.
+  const narrowest = tableWith(LEAST_TITLE_WIDTH)
+    .split("\n")
+    .reduce((most, line) => Math.max(most, line.length), 0);
+  const spare = Math.max(0, (process.stdout.columns || 80) - narrowest);
   const left = checks.length - shown.length;
   return [
-    table([["ORDER", "DEADLINE", "STATUS", "TENDER", "NOTE"], ...rows]),
+    tableWith(LEAST_TITLE_WIDTH + spare),
     ...(left > 0 ? [`Passed or refunded: ${left} more. Add --all.`] : []),
   ].join("\n");
 }

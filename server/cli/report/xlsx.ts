@@ -43,6 +43,7 @@ export function writeXlsx([header = [], ...rows]: Value[][]): Promise<Buffer> {
       columns: COLUMNS.map(({ width }) => ({ width })),
       stickyRowsCount: 1,
     },
+    { fontFamily: "Calibri", fontSize: 11 },
   ).toBuffer();
 }
 
