@@ -71,6 +71,12 @@ test("no run of zooms loses the quote's beginning", () => {
   );
 });
 
+test("a page that can be read at its width opens uncut", () => {
+  const layout = { frame: { width: 700, height: 700 }, ratio: 0.7 };
+  const quote = [{ x: 0.2, y: 0.5, width: 0.1, height: 0.015 }];
+  expect(readableZoom(quote, layout)).toBe(1);
+});
+
 test("with the quote out of view, a zoom keeps the middle", () => {
   const layout = { frame: { width: 400, height: 400 }, ratio: 1 };
   const quote = [{ x: 0, y: 0, width: 0.1, height: 0.02 }];

@@ -1,7 +1,7 @@
 import type { Box } from "@bidcheck/contract";
 
 /** The height of a line's highlight, in points: at least, and where the whole quote fits. */
-export const LINE = { least: 14, easy: 22 };
+export const LINE = { least: 13, easy: 19 };
 /** At the greatest zoom, 6 pt print on an A0 sheet can be read. */
 const LONGEST_SIDE = 6_200;
 /** Kept beside a quote, in points. */
@@ -47,7 +47,7 @@ function surround(boxes: readonly Box[]): Box {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-/** Shows the whole quote if it can be read that way, and otherwise as much as can. */
+/** The page's width if the quote can be read there. Otherwise the whole quote, or as much as can be read. */
 export function readableZoom(quote: readonly Box[], layout: Layout): number {
   const page = pageSize(layout, 1);
   const lines = quote
@@ -58,7 +58,7 @@ export function readableZoom(quote: readonly Box[], layout: Layout): number {
     })
     .sort((a, b) => a - b);
   const line = lines[Math.floor(lines.length / 2)];
-  if (!line) return 1;
+  if (!line || line >= LINE.least) return 1;
   const whole = surround(quote);
   const fits = Math.min(
     (layout.frame.width - 2 * MARGIN) / (whole.width * page.width),

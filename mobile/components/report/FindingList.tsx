@@ -135,9 +135,14 @@ export function FindingList({
         />
       ) : (
         <View
-          className={`flex-row items-center ${wide ? "border-b border-b-hairline bg-canvas pr-1 pl-4" : "-mb-2 pt-2 pl-1"}`}
+          className={`flex-row items-center ${wide ? "border-b border-b-hairline pt-2 pr-1 pl-4" : "-mb-2 pt-2 pl-1"}`}
         >
-          <Text variant="smallStrong" level={2} className="flex-1 py-1">
+          <Text
+            variant="smallStrong"
+            tone={wide ? "muted" : "ink"}
+            level={2}
+            className="flex-1 py-1"
+          >
             {item.firstOfDocument.documentName}
           </Text>
           <SendList

@@ -107,7 +107,7 @@ export const OpenFinding = memo(function OpenFinding({
   const finding = report?.findings.find((one) => String(one.number) === named);
   if (!finding) {
     return (
-      <View className="flex-[7.7]">
+      <View className="flex-[8]">
         {report && named ? (
           <AbsentFinding report={report} finding={named} />
         ) : (
@@ -127,7 +127,7 @@ export const OpenFinding = memo(function OpenFinding({
       <View
         role="region"
         aria-label={text.sourcePane}
-        className={`${PANE} flex-[4.5]`}
+        className={`${PANE} flex-[4.8]`}
         style={LIFT}
       >
         <Source key={citationOf(finding)} checkId={checkId} finding={finding} />
