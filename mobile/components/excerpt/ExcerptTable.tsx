@@ -10,32 +10,8 @@ import {
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
+import { layOutColumns, sum } from "@/utils/columnWidths";
 import { isMarked, MarkedText, plainText } from "./MarkedText";
-
-// In points at the usual text size.
-const CHARACTER_WIDTH = 8.6;
-const PADDING = 18;
-const NARROWEST = 48;
-const WIDEST = 200;
-
-/** Wide enough for the longest word, so that no number is broken, and for short texts whole. */
-function widthOf(texts: string[]): number {
-  const longest = (all: string[]): number =>
-    all.reduce((most, { length }) => Math.max(most, length), 0) *
-      CHARACTER_WIDTH +
-    PADDING;
-  const words = texts.flatMap((text) => text.split(/\s/));
-  const wanted = Math.max(
-    NARROWEST,
-    Math.min(longest(texts), WIDEST),
-    Math.min(longest(words), 1.5 * WIDEST),
-  );
-  return wanted * PixelRatio.getFontScale();
-}
-
-function sum(numbers: number[]): number {
-  return numbers.reduce((total, one) => total + one, 0);
-}
 
 interface Props {
   rows: ExcerptRow[];
@@ -50,16 +26,11 @@ export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
   const [scrolled] = useState(() => new Animated.Value(0));
   const [room, setRoom] = useState(0);
 
-  const count = Math.max(...rows.map(({ cells }) => cells.length));
-  const wanted = [...Array(count).keys()].map((column) =>
-    widthOf(rows.map(({ cells }) => plainText(cells[column] ?? []))),
+  const { gutter, widths, overflows } = layOutColumns(
+    rows,
+    room,
+    PixelRatio.getFontScale(),
   );
-  const gutter =
-    columns.length > 0
-      ? widthOf(rows.map(({ number }) => String(number))) - 6
-      : 0;
-  const stretch = Math.max(1, (room - gutter) / sum(wanted));
-  const widths = wanted.map((width) => width * stretch);
 
   const marked =
     rows
@@ -165,6 +136,15 @@ export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
           )}
         </View>
       </Animated.ScrollView>
+      {overflows && (
+        <Text
+          variant="caption"
+          tone="muted"
+          className="border-t border-hairline px-2 py-1.5 text-center"
+        >
+          {text.moreColumns}
+        </Text>
+      )}
     </View>
   );
 }

@@ -19,6 +19,7 @@ export const excerpt = {
   spokenCell: (address: string, text: string): string =>
     `Cell ${address}: ${text}`,
   spokenQuote: (text: string): string => `Holds the quote: ${text}`,
+  moreColumns: "Scroll sideways for more columns",
   leftOut: "Some lines are left out",
   offline: "The excerpt needs a connection the first time.",
   failed: "Couldn't load the excerpt.",

@@ -1,5 +1,6 @@
 // Quotes in text that has no pages. Folding and matching are those of a PDF.
 import type { Excerpt } from "@bidcheck/contract";
+import { LRUCache } from "lru-cache";
 import { foldCharacters, quoteParts, toComparable } from "../quotes/comparable";
 import { findRanges } from "../quotes/match";
 import { indexOpenings } from "../quotes/openings";
@@ -36,7 +37,7 @@ interface FoldedText {
   offsets: number[];
 }
 
-function fold(texts: string[]): FoldedText {
+function fold(texts: string[], foldWord: (word: string) => string): FoldedText {
   const spend = allowance(MAX_PASSAGE_CHARACTERS);
   const words: Mark[] = [];
   const offsets: number[] = [];
@@ -49,7 +50,7 @@ function fold(texts: string[]): FoldedText {
       offsets.push(folded.length);
       // Anything but one space parts two numbers, as the gap between cells does on a page.
       const gap = ONE_SPACE.test(content.slice(end, end + 2)) ? " " : "\t";
-      folded += foldCharacters(word) + gap;
+      folded += foldWord(word) + gap;
     }
   });
   return { folded, words, offsets };
@@ -76,10 +77,17 @@ export async function findInPassages(
     parts: quoteParts(quote.replaceAll("|", " ")),
   }));
   const candidatesIn = indexOpenings(searches);
+  // Most words recur, and folding them is a third of the work.
+  const recent = new LRUCache<string, string>({
+    max: 20_000,
+    memoMethod: (word) => foldCharacters(word),
+  });
   const places = new Map<string, QuotePlace>();
   for await (const batch of passages) {
     for (const { texts, describe } of batch) {
-      const { folded, words, offsets } = fold(texts);
+      const { folded, words, offsets } = fold(texts, (word) =>
+        recent.memo(word),
+      );
       const text = toComparable(folded);
       const wordAt = (offset: number): number =>
         offsets.findLastIndex((start) => start <= offset);

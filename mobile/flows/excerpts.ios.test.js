@@ -1,0 +1,51 @@
+const { signInAs, startApp } = require("@/testing/app");
+const { storedFiles } = require("@/testing/fakeFiles");
+const { phone } = require("@/testing/phone");
+const { standInSuite } = require("@/testing/standIn");
+
+const server = standInSuite();
+
+// The server answers in its own time, outside any act().
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+const SAMPLE = "bidder@example.com";
+const MARKED_CELL = "Holds the quote: Cell C7: 890,00";
+
+test("the sample's excerpt is spoken, copied by its cell and kept offline, until the check no longer lists its file", async () => {
+  const web = await server.otherDevice(SAMPLE);
+  const { checks } = (await web("GET", "/checks")).body;
+  const check = checks.find(({ orderRef }) => orderRef === "BC-10467");
+  const { findings } = (await web("GET", `/reports/${check.report.id}`)).body;
+  const { number, evidence } = findings.find((one) => one.evidence?.cell);
+  async function open() {
+    const app = await startApp();
+    const { navigationRef } = require("@/lib/navigation");
+    app.act(() =>
+      navigationRef.navigate("Finding", {
+        checkId: check.id,
+        finding: String(number),
+      }),
+    );
+    await app.screen.findByLabelText(MARKED_CELL);
+    return app;
+  }
+  await signInAs(SAMPLE);
+  await open();
+  await require("@/services/localData/cachedQueries").saveCachedQueries();
+  expect(storedFiles()).toEqual([expect.stringContaining(evidence.documentId)]);
+
+  phone.online = false;
+  const { screen, fireEvent, act, waitFor } = await open();
+  fireEvent.press(screen.getByLabelText("Copy as text"));
+  await waitFor(() =>
+    expect(phone.clipboard).toContain("Sheet Партија 2, cell A7"),
+  );
+
+  const { amendCheck } = require("@/services/checkUpdates");
+  act(() =>
+    amendCheck(check.id, ({ documents }) => ({
+      documents: documents.filter(({ id }) => id !== evidence.documentId),
+    })),
+  );
+  await waitFor(() => expect(storedFiles()).toEqual([]));
+});

@@ -1,0 +1,57 @@
+import type { ExcerptRow } from "@bidcheck/contract";
+
+// In points at the usual text size.
+const CHARACTER_WIDTH = 8.6;
+const PADDING = 18;
+const NARROWEST = 40;
+/** A longer text wraps. */
+const WIDEST_TEXT = 200;
+const WIDEST_WORD = 300;
+
+export function sum(numbers: number[]): number {
+  return numbers.reduce((total, one) => total + one, 0);
+}
+
+function widthOf(texts: string[], limit: number): number {
+  const longest = texts.reduce((most, { length }) => Math.max(most, length), 0);
+  return Math.max(
+    NARROWEST,
+    Math.min(longest * CHARACTER_WIDTH + PADDING, limit),
+  );
+}
+
+/** Fills `room` where that breaks no word or number. `gutter` is for a sheet's row numbers. */
+export function layOutColumns(
+  rows: ExcerptRow[],
+  room: number,
+  fontScale: number,
+): { gutter: number; widths: number[]; overflows: boolean } {
+  const numbers = rows.flatMap(({ number }) => number?.toString() ?? []);
+  const gutter =
+    numbers.length > 0 ? widthOf(numbers, WIDEST_TEXT) * fontScale : 0;
+  const count = Math.max(...rows.map(({ cells }) => cells.length));
+  const columns = [...Array(count).keys()].map((column) => {
+    const texts = rows.map(({ cells }) =>
+      (cells[column] ?? []).map(({ text }) => text).join(""),
+    );
+    const least = widthOf(
+      texts.flatMap((text) => text.split(/\s/)),
+      WIDEST_WORD,
+    );
+    const wanted = Math.max(least, widthOf(texts, WIDEST_TEXT));
+    return { least: least * fontScale, wanted: wanted * fontScale };
+  });
+  const space = room - gutter;
+  const allLeast = sum(columns.map(({ least }) => least));
+  const allWanted = sum(columns.map(({ wanted }) => wanted));
+  const share = (space - allLeast) / (allWanted - allLeast);
+  // Squeezed further, a description would be a tower of single words.
+  const overflows = space < allWanted && share < 0.5;
+  const widths = columns.map(({ least, wanted }) => {
+    if (overflows) return wanted;
+    return space >= allWanted
+      ? (wanted * space) / allWanted
+      : least + (wanted - least) * share;
+  });
+  return { gutter, widths, overflows: overflows && room > 0 };
+}
