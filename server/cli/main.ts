@@ -61,4 +61,11 @@ program
     (await import("./exampleBid")).saveExampleBid(folder),
   );
 
+program
+  .command("samples <email>")
+  .description("add the sample checks for an address, as App Review needs")
+  .action(async (email: string) =>
+    (await import("./samples")).runSamples(email),
+  );
+
 await runCommand(() => program.parseAsync());

@@ -33,15 +33,22 @@ function closingTime(days: number, country: Country): string {
   ).toISOString();
 }
 
+interface Recipient {
+  email: string;
+  refPrefix: string;
+}
+
 async function loadOrder(
   provider: ProviderClient,
   order: SampleOrder,
+  { email, refPrefix }: Recipient,
 ): Promise<void> {
   const { tender, status } = order;
   const { id } = await provider.json<Check>("POST", "/checks", {
     ...tender,
     sample: true,
-    email: SAMPLE_EMAIL,
+    email,
+    orderRef: refPrefix + tender.orderRef,
     submissionDeadline: closingTime(order.daysLeft, tender.country),
     estimatedReadyAt:
       status === "being_checked" ? closingTime(2, tender.country) : null,
@@ -65,7 +72,10 @@ async function loadOrder(
   if (status === "refunded") await post("refund");
 }
 
-/** Places the sample orders as a provider would, for `SAMPLE_EMAIL`, on a server without them. */
-export async function loadSamples(provider: ProviderClient): Promise<void> {
-  for (const order of ORDERS) await loadOrder(provider, order);
+/** Places the sample orders as a provider would. Their references must be new to the server. */
+export async function loadSamples(
+  provider: ProviderClient,
+  recipient: Recipient = { email: SAMPLE_EMAIL, refPrefix: "" },
+): Promise<void> {
+  for (const order of ORDERS) await loadOrder(provider, order, recipient);
 }
