@@ -115,13 +115,20 @@ test("signing out ends the session on the server, empties storage and takes the 
   expect(await everythingStored(page)).not.toContain(TITLE);
 });
 
-test("signing out with no server still wipes the device", async () => {
+test("signing out with no server wipes the device, and ends the session at the next launch", async () => {
   const { page } = await withSavedList();
-  await cutOffApi(page);
+  const { tokens } = JSON.parse((await storage(page)).session);
+  const reconnect = await cutOffApi(page);
   await signOut(page);
-  await expect.poll(() => storage(page)).toEqual({});
+  await expect
+    .poll(async () => Object.keys(await storage(page)))
+    .toEqual([expect.stringMatching(/^sign-out:/)]);
+  await reconnect();
   await page.goto(`${suite.server.url}/app/checks`);
   await emailField(page).waitFor();
+  await expect.poll(() => storage(page)).toEqual({});
+  const headers = { authorization: `Bearer ${tokens.accessToken}` };
+  expect((await fetch(`${suite.server.url}/me`, { headers })).status).toBe(401);
 });
 
 test("an expired session returns to Sign-in with the address filled in and the cache gone", async () => {

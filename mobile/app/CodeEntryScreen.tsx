@@ -8,6 +8,7 @@ import { CodeForm } from "@/components/sign-in/CodeForm";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useSession } from "@/hooks/useSession";
+import { abandonCode } from "@/services/session";
 
 export function CodeEntryScreen({
   navigation,
@@ -20,6 +21,12 @@ export function CodeEntryScreen({
   useEffect(() => {
     if (phase === "signedOut" && !code) navigation.popTo("SignIn");
   }, [phase, code, navigation]);
+
+  // However the user leaves: a button, the swipe or the browser's Back.
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => void abandonCode()),
+    [navigation],
+  );
 
   if (!code) return null;
   return (

@@ -20,7 +20,7 @@ export function SignInScreen({
         <Welcome />
         {ended && (
           <View className="rounded-2xl bg-paper">
-            <SessionEndBanner ended={ended} />
+            <SessionEndBanner email={email} ended={ended} />
           </View>
         )}
         <EmailForm

@@ -1,6 +1,8 @@
 const { signInAs, startApp, startServices, until } = require("@/testing/app");
+const { storedFiles } = require("@/testing/fakeFiles");
 const { phone } = require("@/testing/phone");
 const { newEmail, standInSuite } = require("@/testing/standIn");
+const { atUpload, pdf } = require("@/testing/uploadScreen");
 
 const server = standInSuite();
 
@@ -87,4 +89,79 @@ test("after an expiry another address finds nothing of the tick", async () => {
   await signInAs(newEmail());
   expect(isStored()).toBe(false);
   expect(phone.requests.join()).not.toContain("/tick");
+});
+
+test("the expiry banner names the waiting tick, to its own address alone", async () => {
+  const { email } = await withUnsentTick();
+  await expire();
+  const { screen, fireEvent } = await startApp();
+  screen.getByText(new RegExp(`^1 tick is waiting.* as ${email} `));
+
+  fireEvent.changeText(screen.getByLabelText("E-mail"), newEmail());
+  fireEvent.press(screen.getByRole("button", { name: "Send code" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Change e-mail" }));
+  await until(() => !JSON.parse(phone.keychain.get("session")).code);
+  const restarted = (await startApp()).screen;
+  restarted.getByLabelText("E-mail");
+  expect(restarted.queryByText(/tick|session has ended/)).toBeNull();
+});
+
+test("with nothing unsent, the expiry banner speaks of no ticks", async () => {
+  await signInAs(newEmail());
+  const { tokens } = JSON.parse(phone.keychain.get("session"));
+  await server.call("POST", "/auth/sign-out", {
+    refreshToken: tokens.refreshToken,
+  });
+  const { screen } = await startApp();
+  await screen.findByText("Your session has ended");
+  expect(screen.queryByText(/tick|file/)).toBeNull();
+});
+
+describe("a session that ends with a picked file unsent", () => {
+  async function expireAtUpload() {
+    const app = await atUpload(server);
+    await app.pick([pdf("Понуда.pdf")]);
+    const { tokens } = JSON.parse(phone.keychain.get("session"));
+    await server.call("POST", "/auth/sign-out", {
+      refreshToken: tokens.refreshToken,
+    });
+    await app.press("Send 1 file");
+    await app.screen.findByText(/^1 file waits while the app stays open/);
+    return app;
+  }
+
+  async function signInOnScreen({ screen, fireEvent, press }) {
+    await press("Send code");
+    fireEvent.changeText(
+      await screen.findByLabelText("6-digit code"),
+      "123456",
+    );
+    await screen.findByText("Your checks");
+  }
+
+  test("keeps it for the same address", async () => {
+    const app = await expireAtUpload();
+    await signInOnScreen(app);
+    await app.press(/Reabilitarea/);
+    await app.press(/: DUAE$/);
+    await app.press(/^(Send 1 file|Try again)$/);
+    await app.screen.findByText("Your bid is being checked");
+    expect(await app.received()).toMatchObject([
+      ["Понуда.pdf", expect.any(String)],
+    ]);
+  });
+
+  test("leaves nothing of it to another address", async () => {
+    const app = await expireAtUpload();
+    app.fireEvent.changeText(app.screen.getByLabelText("E-mail"), newEmail());
+    await signInOnScreen(app);
+    expect(storedFiles()).toEqual([]);
+    expect(JSON.stringify([...phone.storage])).not.toContain("Понуда");
+  });
+
+  test("says so, once closing the app has lost it", async () => {
+    await expireAtUpload();
+    const { screen } = await startApp();
+    screen.getByText(/1 file was not sent, and must be added again/);
+  });
 });

@@ -2,11 +2,16 @@ import { CODE_LENGTH } from "@bidcheck/contract";
 import { useMutation } from "@tanstack/react-query";
 import { getStringAsync } from "expo-clipboard";
 import { useEffect, useRef, useState } from "react";
-import { describeError, hasCode, isTransient } from "@/api/errors";
+import {
+  describeError,
+  hasCode,
+  isTransient,
+  leavesUnknown,
+} from "@/api/errors";
 import { strings } from "@/constants/strings";
 import { sendCode, verifyCode } from "@/services/session";
 import { hasLapsed, resendWaitSeconds } from "@/services/session/codeTiming";
-import type { PendingCode } from "@/services/session/state";
+import type { PendingCode } from "@/services/session/stored";
 import { onReconnect } from "@/services/signals";
 import { findCode, nextEntry } from "@/utils/codeText";
 import { haptics } from "@/utils/haptics";
@@ -21,7 +26,13 @@ export interface CodeEntry {
   /** This code cannot work any more, whatever is typed. */
   spent: boolean;
   wrong: boolean;
-  problem?: { title: string; hint?: string; retry?: () => void };
+  problem?: {
+    title: string;
+    hint?: string;
+    /** Nothing has failed: the app does not know what happened. */
+    unknown?: boolean;
+    retry?: () => void;
+  };
   resendWait: number;
   change(text: string): void;
   paste(): void;
@@ -55,6 +66,8 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
     mutationFn: () => sendCode(email),
     onMutate: () => setPasteFailed(false),
     onSuccess() {
+      // The mail can arrive before the answer does, and its code may be on its way already.
+      if (inFlight.current) return;
       put("");
       verifying.reset();
     },
@@ -68,7 +81,6 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
   };
   useEffect(() => onReconnect(submit));
 
-  const spent = hasCode(verifying.error, "too_many_failures", "code_expired");
   const enter = (digits: string): void => {
     if (inFlight.current || digits === latest.current) return;
     haptics.press();
@@ -78,21 +90,29 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
     submit();
   };
 
-  const lapsed = hasLapsed(code, now);
-  const wrong = hasCode(verifying.error, "code_incorrect");
+  const text = strings.signIn;
+  const { error } = verifying;
+  const wrong = hasCode(error, "code_incorrect");
+  const lapsed = hasLapsed(code, now) && !verifying.isPending;
+  // A wrong try shows that a code is alive, which a colleague may have asked for.
+  const spent = lapsed ? "code_expired" : wrong ? undefined : code.spent;
   const problem = (): CodeEntry["problem"] => {
-    if (pasteFailed) return { title: strings.signIn.nothingToPaste };
+    if (pasteFailed) return { title: text.nothingToPaste };
     if (resending.error) return { title: describeError(resending.error) };
-    if (lapsed && !verifying.isPending && !spent) {
-      return { title: strings.errors.codes.code_expired };
+    if (resending.isPending) return undefined;
+    if (spent) return { title: strings.errors.codes[spent] };
+    if (!error) {
+      return code.unconfirmed
+        ? { title: text.sendUnknown, hint: text.sendUnknownHint, unknown: true }
+        : undefined;
     }
-    if (!verifying.error) return undefined;
-    const unjudged = entry.length === CODE_LENGTH;
-    return {
-      title: describeError(verifying.error),
-      hint: wrong && code.resent ? strings.signIn.useNewest : undefined,
-      retry: unjudged ? submit : undefined,
-    };
+    const retry = entry.length === CODE_LENGTH ? submit : undefined;
+    if (leavesUnknown(error)) {
+      const hint = describeError(error);
+      return { title: text.verifyUnknown, hint, unknown: true, retry };
+    }
+    const hint = wrong && code.resent ? text.useNewest : undefined;
+    return { title: describeError(error), hint, retry };
   };
 
   return {
@@ -100,7 +120,7 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
     verifying: verifying.isPending || verifying.isSuccess,
     resending: resending.isPending,
     resent: resending.isSuccess,
-    spent: spent || lapsed,
+    spent: spent !== undefined,
     wrong: wrong && entry === "",
     problem: problem(),
     resendWait: resendWaitSeconds(code, now),

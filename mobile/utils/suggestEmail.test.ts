@@ -16,6 +16,9 @@ test.each([
   "bids@gmail.com",
   "bids@ymail.com",
   "bids@example.ro",
+  "bids@hotmail.es",
+  "bids@hotmail.ru",
+  "bids@yahoo.no",
   "bids@",
   "gmial.com",
 ])("%j gets no suggestion", (typed) =>

@@ -30,11 +30,22 @@ function isOneSlipFrom(typed: string, meant: string): boolean {
   );
 }
 
+/** hotmail.es is Spain's, and no slip from hotmail.rs. */
+function isAnotherCountry(typed: string, meant: string): boolean {
+  return (
+    /\.[a-z]{2}$/.test(typed) &&
+    /\.[a-z]{2}$/.test(meant) &&
+    typed.slice(0, -2) === meant.slice(0, -2)
+  );
+}
+
 /** The address that was probably meant, when its domain is one slip from a common one. */
 export function suggestEmail(typed: string): string | undefined {
   const [name, domain, ...more] = cleanEmail(typed).split("@");
   if (!name || !domain || more.length > 0) return undefined;
   if (COMMON_DOMAINS.includes(domain)) return undefined;
-  const meant = COMMON_DOMAINS.find((known) => isOneSlipFrom(domain, known));
+  const meant = COMMON_DOMAINS.find(
+    (known) => isOneSlipFrom(domain, known) && !isAnotherCountry(domain, known),
+  );
   return meant && `${name}@${meant}`;
 }

@@ -1,13 +1,29 @@
-import { type Tokens, tokensSchema } from "@bidcheck/contract";
-import { callPublic, json, nothing } from "@/api/client";
+import {
+  receivedDeviceListSchema,
+  type SignedInDevice,
+  type SignOutRequest,
+  type Tokens,
+  tokensSchema,
+} from "@bidcheck/contract";
+import { call, callPublic, json, nothing } from "@/api/client";
 
 export const authApi = {
-  sendCode: (email: string): Promise<void> =>
-    callPublic("auth/code", nothing, { method: "post", json: { email } }),
+  /** `intercepted`: a Wi-Fi login page answered, so the server was never asked. */
+  sendCode: (email: string): Promise<"sent" | "intercepted"> =>
+    callPublic(
+      "auth/code",
+      (response) =>
+        nothing(response).then(
+          () => "sent" as const,
+          () => "intercepted" as const,
+        ),
+      { method: "post", json: { email } },
+    ),
 
-  verify: (email: string, code: string): Promise<Tokens> =>
+  verify: (email: string, code: string, repeatKey: string): Promise<Tokens> =>
     callPublic("auth/verify", json(tokensSchema), {
       method: "post",
+      headers: { "Idempotency-Key": repeatKey },
       json: { email, code },
     }),
 
@@ -17,9 +33,12 @@ export const authApi = {
       json: { refreshToken },
     }),
 
-  signOut: (refreshToken: string): Promise<void> =>
-    callPublic("auth/sign-out", nothing, {
-      method: "post",
-      json: { refreshToken },
-    }),
+  signOut: (token: SignOutRequest): Promise<void> =>
+    callPublic("auth/sign-out", nothing, { method: "post", json: token }),
+
+  devices: async (): Promise<SignedInDevice[]> =>
+    (await call("me/sessions", json(receivedDeviceListSchema))).sessions,
+
+  signOutDevice: (id: string): Promise<void> =>
+    call(`me/sessions/${id}`, nothing, { method: "delete" }),
 };

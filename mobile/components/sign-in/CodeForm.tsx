@@ -6,7 +6,7 @@ import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { useCodeEntry } from "@/hooks/useCodeEntry";
 import { useOnline } from "@/hooks/useOnline";
-import type { PendingCode } from "@/services/session/state";
+import type { PendingCode } from "@/services/session/stored";
 import { FormCard } from "./Backdrop";
 import { CodeBoxes } from "./CodeBoxes";
 import { OfflineBanner } from "./OfflineBanner";
@@ -21,7 +21,8 @@ export function CodeForm({ email, code }: Props): ReactElement {
   const online = useOnline();
   const form = useCodeEntry(email, code);
   const field = useRef<TextInput>(null);
-  const { problem, spent, resendWait } = form;
+  const { problem, spent } = form;
+  const resendWait = form.resending ? 0 : form.resendWait;
   const resendLabel = spent ? text.sendNew : text.resend;
 
   return (
@@ -37,8 +38,8 @@ export function CodeForm({ email, code }: Props): ReactElement {
         {online && problem && (
           <Banner
             announce
-            icon="alert-circle"
-            tone="accent"
+            icon={problem.unknown ? "help-circle" : "alert-circle"}
+            tone={problem.unknown ? "waiting" : "accent"}
             title={problem.title}
             message={problem.hint}
             action={

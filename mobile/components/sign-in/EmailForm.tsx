@@ -1,8 +1,9 @@
-import { codeRequestSchema } from "@bidcheck/contract";
+import { emailSchemaSaying } from "@bidcheck/contract";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
+import * as z from "zod";
 import { describeError, hasCode } from "@/api/errors";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
@@ -14,6 +15,10 @@ import { haptics } from "@/utils/haptics";
 import { suggestEmail } from "@/utils/suggestEmail";
 import { FormCard } from "./Backdrop";
 import { OfflineBanner } from "./OfflineBanner";
+
+const formSchema = z.object({
+  email: emailSchemaSaying(strings.signIn.emailProblems),
+});
 
 interface Props {
   initialEmail: string;
@@ -27,7 +32,7 @@ export function EmailForm({
   const text = strings.signIn;
   const online = useOnline();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(codeRequestSchema),
+    resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
   });
   const { field, fieldState } = useController({ control, name: "email" });
@@ -44,6 +49,11 @@ export function EmailForm({
     if (sending.isError) sending.reset();
     field.onChange(email);
   };
+  const { error } = sending;
+  const refusedAddress = hasCode(error, "address_refused");
+  // After too many wrong tries, no code is taken either.
+  const mayHoldCode =
+    hasCode(error, "rate_limited") && error.details.detail !== "wrong_tries";
   const suggestion = suggestEmail(field.value);
 
   return (
@@ -53,7 +63,9 @@ export function EmailForm({
         label={text.emailLabel}
         icon="mail"
         hint={text.emailHint}
-        error={fieldState.error?.message}
+        error={
+          refusedAddress ? describeError(error) : fieldState.error?.message
+        }
         placeholder={text.emailPlaceholder}
         value={field.value}
         onChangeText={change}
@@ -66,14 +78,14 @@ export function EmailForm({
         autoCorrect={false}
         enterKeyHint="send"
       />
-      {online && sending.isError && (
+      {online && sending.isError && !refusedAddress && (
         <Banner
           announce
           icon="alert-circle"
           tone="accent"
-          title={describeError(sending.error)}
+          title={describeError(error)}
           action={
-            hasCode(sending.error, "rate_limited")
+            mayHoldCode
               ? {
                   label: text.haveCode,
                   onPress: () =>

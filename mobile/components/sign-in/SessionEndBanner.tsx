@@ -2,21 +2,18 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
 import { strings } from "@/constants/strings";
 import type { SessionEnd } from "@/services/session/state";
+import { ExpiryBanner } from "./ExpiryBanner";
 
 export function SessionEndBanner({
+  email,
   ended,
 }: {
+  email: string;
   ended: SessionEnd;
 }): ReactElement {
   const text = strings.signIn;
   return ended.reason === "expiry" ? (
-    <Banner
-      announce
-      icon="lock"
-      tone="progress"
-      title={text.expired}
-      message={text.expiredHint}
-    />
+    <ExpiryBanner email={email} unsent={ended.unsent} />
   ) : (
     <Banner
       announce

@@ -14,6 +14,7 @@ export const errors = {
     unreachable:
       "Couldn't reach the server. Check your connection and try again.",
     app_outdated: `${common.appOutdated}. ${HOW_TO_UPDATE}`,
+    address_refused: "No mailbox has this name. Check the address.",
     code_incorrect: "Code incorrect",
     code_expired: "Code expired, send a new one",
     too_many_failures: "Too many wrong tries. A new code is required.",

@@ -2,6 +2,7 @@ import {
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
   type DeletionReceipt,
+  type EmailProblem,
 } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
 import { formatDate } from "@/utils/dates";
@@ -14,6 +15,14 @@ export const signIn = {
   emailLabel: "E-mail",
   emailHint: "Use the address on your order.",
   emailPlaceholder: "name@company.com",
+  emailProblems: {
+    empty: "Enter an e-mail address",
+    tooLong: "This e-mail address is too long",
+    space: "An e-mail address has no spaces",
+    lettersBeforeAt: "Before the @, use Latin letters without diacritics",
+    mixedAlphabets: "After the @, Latin and Cyrillic letters are mixed",
+    malformed: "Enter an address like name@company.com",
+  } satisfies Record<EmailProblem, string>,
   suggestion: (email: string): string => `Did you mean ${email}?`,
   sendCode: "Send code",
   haveCode: "I already have a code",
@@ -27,6 +36,9 @@ export const signIn = {
   nothingToPaste: `There is no ${CODE_LENGTH}-digit code to paste. Copy it from the e-mail first.`,
   verifying: "Checking the code…",
   codeHint: `A code works for ${CODE_LIFETIME_MINUTES} minutes. If it hasn't arrived, look in your spam folder.`,
+  sendUnknown: "We couldn't confirm that the e-mail was sent",
+  sendUnknownHint: "If it arrives, enter its code here. If not, send another.",
+  verifyUnknown: "We couldn't confirm the code",
   verifyAgain: "Check the code again",
   useNewest: "Use the code in the newest e-mail.",
   resend: "Resend code",
@@ -35,8 +47,15 @@ export const signIn = {
   resent: "New code sent. Earlier ones no longer work.",
 
   expired: "Your session has ended",
-  expiredHint:
-    "Sign in again with the same e-mail. Unsent ticks will be sent then.",
+  signInAgain: "Sign in again to go on.",
+  ticksWaiting: (count: number): string =>
+    `${counted(count, "tick is", "ticks are")} waiting to be sent.`,
+  filesWaiting: (count: number): string =>
+    `${counted(count, "file waits", "files wait")} while the app stays open.`,
+  signInAs: (email: string): string =>
+    `Sign in as ${email} to keep this work. Another address discards it.`,
+  filesLost: (count: number): string =>
+    `${counted(count, "file was", "files were")} not sent, and must be added again.`,
   deleted: "Your data was deleted",
   deletedUnseen: "It was removed from our server and from this device.",
   deletedSummary: ({ deleted, retained }: DeletionReceipt): string => {

@@ -4,6 +4,7 @@ import {
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
 import { ApiError } from "@/api/errors";
+import { accountKeys } from "@/constants/queryKeys/accountKeys";
 import { checkIdOf, checkKeys } from "@/constants/queryKeys/checkKeys";
 import { createQueryPersister } from "@/lib/storage/queryPersister";
 import { queryClient } from "@/services/queryClient";
@@ -57,7 +58,11 @@ export const cachedQueries: LocalData = {
   async wipe() {
     for (const stop of subscriptions.splice(0)) stop();
     cancelSave();
-    queryClient.clear();
+    // Who runs the service is public, and a signed-out screen may be asking for it.
+    queryClient.removeQueries({
+      predicate: ({ queryHash }) => queryHash !== hashKey(accountKeys.service),
+    });
+    queryClient.getMutationCache().clear();
     await persister.removeClient();
   },
 

@@ -18,3 +18,9 @@ test("a code lapses after ten minutes, and one of unknown age is left to the ser
   expect(hasLapsed(code, code.sentAt + 600_000)).toBe(true);
   expect(hasLapsed({ ...code, sentAt: null }, code.sentAt)).toBe(false);
 });
+
+test("a request that got no answer can be repeated after 20 s", () => {
+  const unconfirmed = { ...code, unconfirmed: true };
+  expect(resendWaitSeconds(unconfirmed, code.sentAt + 19_000)).toBe(1);
+  expect(resendWaitSeconds(unconfirmed, code.sentAt + 20_000)).toBe(0);
+});

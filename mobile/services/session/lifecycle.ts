@@ -1,4 +1,4 @@
-import type { Tokens } from "@bidcheck/contract";
+import { readableEmail, type Tokens } from "@bidcheck/contract";
 import pLimit from "p-limit";
 import { type Credentials, setCredentials } from "@/api/authorized";
 import { authApi } from "@/api/endpoints/auth";
@@ -7,11 +7,15 @@ import { vault } from "@/lib/storage/vault";
 import { loadLocalData, wipeLocalData } from "@/services/localData";
 import type { WipeReason } from "@/services/localData/types";
 import { onForeground } from "@/services/signals";
+import { tickQueue } from "@/services/ticks";
+import { pendingIn } from "@/services/ticks/change";
+import { countUnsentFiles } from "@/services/uploads/outbox";
 import { type SessionEnd, sessionStore } from "./state";
 import {
   NO_SESSION,
   readSession,
   type StoredSession,
+  type UnsentWork,
   writeSession,
 } from "./stored";
 
@@ -35,9 +39,23 @@ async function save(next: StoredSession): Promise<void> {
 }
 
 function show(ended?: SessionEnd): void {
-  const { email, code, tokens } = session;
-  const phase = tokens ? "signedIn" : "signedOut";
-  sessionStore.setState({ phase, email, code, ended }, true);
+  const { email, code, tokens, expiredEmail, unsent } = session;
+  sessionStore.setState(
+    {
+      phase: tokens ? "signedIn" : "signedOut",
+      email: readableEmail(email),
+      code,
+      // An expiry is no news for another address.
+      ended: expiredEmail === email ? { reason: "expiry", unsent } : ended,
+    },
+    true,
+  );
+}
+
+function unsentWork(): UnsentWork | undefined {
+  const ticks = pendingIn(tickQueue.changes.getState()).length;
+  const files = countUnsentFiles();
+  return ticks + files > 0 ? { ticks, files } : undefined;
 }
 
 function disconnect(): void {
@@ -60,7 +78,7 @@ async function open(email: string, first: Tokens): Promise<void> {
     } catch (error) {
       // Only our server's own refusal ends a session, never a failure to reach it.
       if (credentials === own && hasCode(error, "session_expired")) {
-        void endSession("expiry", { reason: "expiry" });
+        void endSession("expiry");
       }
       throw error;
     }
@@ -112,10 +130,11 @@ export function followVault(): Promise<void> {
     }
     // A tab that is already at Sign-in keeps the address that it is working on.
     if (!launching && !before.tokens) {
-      session = { ...before, expiredEmail: stored.expiredEmail };
+      const { expiredEmail, unsent } = stored;
+      session = { ...before, expiredEmail, unsent };
       return;
     }
-    show(stored.expiredEmail ? { reason: "expiry" } : ended);
+    show(ended);
     await wipeLocalData(stored.expiredEmail ? "expiry" : "sign-out");
   });
 }
@@ -126,24 +145,25 @@ export function restoreSession(): Promise<void> {
   return followVault();
 }
 
-/** Remembers the address and its code, so that Code entry survives a restart. */
-export function rememberCode(
-  email: string,
-  code: StoredSession["code"],
+/** Changes and stores what Sign-in is working on, so that it survives a restart. */
+export function changeSignedOut(
+  change: (session: StoredSession) => StoredSession,
 ): Promise<void> {
   return oneAtATime(async () => {
     if (session.tokens) return;
-    await save({ email, code, expiredEmail: session.expiredEmail });
+    await save(change(session));
     show();
   });
 }
 
-export function beginSession(email: string, tokens: Tokens): Promise<void> {
+/** False if Code entry is no longer open for this address. */
+export function beginSession(email: string, tokens: Tokens): Promise<boolean> {
   return oneAtATime(async () => {
-    if (session.tokens) return;
+    if (!session.code || session.email !== email) return false;
     if (session.expiredEmail !== email) await wipeLocalData("sign-out");
     await save({ email, tokens });
     await open(email, tokens);
+    return true;
   });
 }
 
@@ -157,7 +177,9 @@ export function endSession(
     disconnect();
     const { email } = session;
     await save(
-      reason === "expiry" ? { email, expiredEmail: email } : NO_SESSION,
+      reason === "expiry"
+        ? { email, expiredEmail: email, unsent: unsentWork() }
+        : NO_SESSION,
     );
     show(ended);
     await wipeLocalData(reason);

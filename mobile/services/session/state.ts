@@ -1,21 +1,17 @@
 import type { DeletionReceipt } from "@bidcheck/contract";
 import { createStore } from "zustand/vanilla";
-
-export interface PendingCode {
-  /** By the phone's clock. Null when the user brings a code that was sent elsewhere or earlier. */
-  sentAt: number | null;
-  /** Whether an older mail may still be on its way. */
-  resent: boolean;
-}
+import type { PendingCode, UnsentWork } from "./stored";
 
 /** Why the user is looking at Sign-in, when it was not their own Sign out. */
 export type SessionEnd =
-  { reason: "expiry" } | { reason: "deletion"; receipt?: DeletionReceipt };
+  | { reason: "expiry"; unsent?: UnsentWork }
+  | { reason: "deletion"; receipt?: DeletionReceipt };
 
 export interface SessionState {
   phase: "starting" | "locked" | "signedOut" | "signedIn";
-  /** The signed-in address, or the one to fill in. */
+  /** The signed-in address, or the one to fill in, as its owner writes it. */
   email: string;
+  /** Set while Code entry is open for that address. */
   code?: PendingCode;
   ended?: SessionEnd;
 }

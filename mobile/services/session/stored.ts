@@ -4,19 +4,41 @@ import { withRoom } from "@/lib/storage/localStore";
 import { vault } from "@/lib/storage/vault";
 import { parseStored } from "@/utils/parseStored";
 
+const pendingCodeSchema = z.object({
+  /** By the phone's clock. Null when the user brings a code that was sent elsewhere or earlier. */
+  sentAt: z.number().nullable(),
+  /** Whether an older mail may still be on its way. */
+  resent: z.boolean(),
+  /** The request got no answer, so its mail may or may not come. */
+  unconfirmed: z.boolean().optional(),
+  /** Why it cannot work any more. */
+  spent: z.enum(["too_many_failures", "code_expired"]).optional(),
+  /** The Idempotency-Key of its tries. */
+  repeatKey: z.string().optional(),
+});
+export type PendingCode = z.infer<typeof pendingCodeSchema>;
+
+const unsentWorkSchema = z.object({ ticks: z.int(), files: z.int() });
+export type UnsentWork = z.infer<typeof unsentWorkSchema>;
+
 const storedSessionSchema = z.object({
   email: z.string(),
   tokens: tokensSchema.optional(),
-  code: z
-    .object({ sentAt: z.number().nullable(), resent: z.boolean() })
+  /** Set while Code entry is open for `email`. */
+  code: pendingCodeSchema.optional(),
+  /** Recent codes whose Code entry the user has left. */
+  setAside: z
+    .array(z.object({ email: z.string(), code: pendingCodeSchema }))
     .optional(),
+  /** What the expired session had not sent, if anything. */
+  unsent: unsentWorkSchema.optional(),
   /** The stored name of `expiredEmail`. */
   awaited: z.string().optional(),
 });
 
 export interface StoredSession
   extends Omit<z.infer<typeof storedSessionSchema>, "awaited"> {
-  /** The address whose session expired here. Its unsent ticks wait for it and for no other. */
+  /** The address whose session expired here. Its unsent work waits for it and for no other. */
   expiredEmail?: string;
 }
 

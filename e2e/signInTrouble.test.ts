@@ -1,0 +1,161 @@
+import { expect, test } from "vitest";
+import { smtpReply } from "../server/testing/smtp";
+import {
+  button,
+  codeField,
+  emailField,
+  heading,
+  inspect,
+  isApi,
+  newEmail,
+  requestCode,
+  see,
+  shown,
+  storage,
+} from "./support/page";
+import { browserSuite } from "./support/suite";
+import { trouble } from "./support/trouble";
+
+const suite = browserSuite({ smtp: true });
+
+const wrongCode = (code) => (code === "000000" ? "111111" : "000000");
+const mailsTo = (email) => suite.server.mails.filter(({ to }) => to === email);
+const restart = (page) => page.goto(`${suite.server.url}/app/`);
+
+async function atCodeEntry() {
+  const email = newEmail();
+  const page = await suite.open();
+  await requestCode(page, email);
+  return { page, email, code: suite.server.lastCode(email) };
+}
+
+test("after five wrong codes, neither Back nor a restart hides that a new one is required", async () => {
+  const { page, email, code } = await atCodeEntry();
+  await page.clock.setFixedTime(Date.now());
+  for (const said of [
+    "4 tries",
+    "3 tries",
+    "2 tries",
+    "1 try",
+    "is required",
+  ]) {
+    await page.keyboard.type(wrongCode(code));
+    await see(page, said);
+  }
+  for (const leave of [
+    () => restart(page),
+    () =>
+      button(page, "Back")
+        .click()
+        .then(() => requestCode(page, email)),
+  ]) {
+    await leave();
+    await see(page, "A new code is required");
+    expect(await button(page, /^Resend code in \d+ s$/).isDisabled()).toBe(
+      true,
+    );
+  }
+  expect(mailsTo(email)).toHaveLength(1);
+});
+
+test("a reply to Send code that takes over 20 s leads to Code entry, where the code works", async () => {
+  const email = newEmail();
+  const page = await suite.open();
+  await page.clock.install();
+  const network = await trouble(page, "slow answer", "POST /auth/code");
+  await emailField(page).fill(email);
+  await button(page, "Send code").click();
+  await network.struck;
+  await page.clock.fastForward(21_000);
+  await see(page, "We couldn't confirm that the e-mail was sent");
+  await inspect(page, "code-unconfirmed");
+  await codeField(page).fill(suite.server.lastCode(email));
+  await heading(page, "Your checks").waitFor();
+});
+
+test("after a lost reply to Resend, the earlier code gets the hint to use the newest", async () => {
+  const { page, code } = await atCodeEntry();
+  await page.clock.setFixedTime(Date.now() + 61_000);
+  await trouble(page, "reply lost", "POST /auth/code");
+  await button(page, "Resend code").click();
+  await see(page, "We couldn't confirm that the e-mail was sent");
+  await codeField(page).fill(code);
+  await see(page, "Use the code in the newest e-mail.");
+});
+
+test("the right code whose reply was lost signs in when checked again", async () => {
+  const { page, code } = await atCodeEntry();
+  await trouble(page, "reply lost", "POST /auth/verify");
+  await page.keyboard.type(code);
+  await see(page, "We couldn't confirm the code");
+  await inspect(page, "code-unknown");
+  await button(page, "Check the code again").click();
+  await heading(page, "Your checks").waitFor();
+});
+
+test.each([
+  ["Change e-mail", (page) => button(page, "Change e-mail").click()],
+  ["the browser's Back", (page) => page.goBack()],
+])(
+  "%s during a slow check abandons the address, after a restart too",
+  async (_, leave) => {
+    const { page, code } = await atCodeEntry();
+    const network = await trouble(page, "slow answer", "POST /auth/verify");
+    await page.keyboard.type(code);
+    await network.struck;
+    await leave(page);
+    await emailField(page).waitFor();
+    const ended = page.waitForResponse("**/auth/sign-out");
+    network.release();
+    await ended;
+    await restart(page);
+    await emailField(page).waitFor();
+    expect(await codeField(page).count()).toBe(0);
+  },
+);
+
+test("a mailbox that does not exist is blamed on the address", async () => {
+  const email = newEmail();
+  suite.server.smtp.state.onRecipient = (to) =>
+    to === email && Promise.reject(smtpReply("550 5.1.1 No such user"));
+  const page = await suite.open();
+  await emailField(page).fill(email);
+  await button(page, "Send code").click();
+  await see(page, "Check the address");
+  await inspect(page, "sign-in-refused");
+  await emailField(page).fill("ana pop@example.com");
+  await see(page, "An e-mail address has no spaces");
+});
+
+test("after 30 wrong tries, Send code gives the wait and offers no code entry", async () => {
+  const { server } = suite;
+  const email = newEmail();
+  for (let round = 0; round < 6; round++) {
+    await server.call("POST", "/auth/code", { email });
+    const code = wrongCode(server.lastCode(email));
+    for (let i = 0; i < 5; i++)
+      await server.call("POST", "/auth/verify", { email, code });
+    server.clock.advance(13 * 60_000);
+  }
+  const page = await suite.open();
+  await emailField(page).fill(email);
+  await button(page, "Send code").click();
+  await see(page, "Try again in 23 hours");
+  expect(await shown(page, "I already have a code").count()).toBe(0);
+  expect(mailsTo(email)).toHaveLength(6);
+});
+
+test("a saved list shows its age within 3 s while the server hangs", async () => {
+  const email = newEmail();
+  const { tenderTitle } = await suite.server.createCheck({ email });
+  const page = await suite.open({ as: email });
+  await expect
+    .poll(async () => JSON.stringify(await storage(page)))
+    .toContain(tenderTitle);
+  await page.route(isApi, () => {});
+  await page.clock.install();
+  await page.reload();
+  await see(page, tenderTitle);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2_500));
+  await see(page, /Last updated/);
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { Banner } from "@/components/common/Banner";
+import { strings } from "@/constants/strings";
+import type { UnsentWork } from "@/services/session/stored";
+import { countUnsentFiles } from "@/services/uploads/outbox";
+
+interface Props {
+  email: string;
+  unsent?: UnsentWork;
+}
+
+export function ExpiryBanner({ email, unsent }: Props): ReactElement {
+  const text = strings.signIn;
+  const { ticks = 0, files = 0 } = unsent ?? {};
+  // Picked files wait only while the app stays open.
+  const filesWaiting = countUnsentFiles();
+  const sentences = [
+    ticks > 0 && text.ticksWaiting(ticks),
+    filesWaiting > 0 && text.filesWaiting(filesWaiting),
+    ticks + filesWaiting > 0 ? text.signInAs(email) : text.signInAgain,
+    files > filesWaiting && text.filesLost(files - filesWaiting),
+  ];
+  return (
+    <Banner
+      announce
+      icon="lock"
+      tone="progress"
+      title={text.expired}
+      message={sentences.filter(Boolean).join(" ")}
+    />
+  );
+}
