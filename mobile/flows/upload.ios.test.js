@@ -104,7 +104,13 @@ test.each([
     ({ path }) => server.provider("PATCH", path, { email: newEmail() }),
   ],
   ["a new launch", () => startApp()],
-  ["deleting my data", () => require("@/services/session").deleteMyData()],
+  [
+    "deleting my data",
+    async () =>
+      require("@/services/deletion").deleteAsSeen(
+        await require("@/services/deletion/summary").loadSummary(),
+      ),
+  ],
 ])("%s takes the unsent files off the phone", async (_, happen) => {
   const app = await atUpload(server);
   await app.pick([pdf("a.pdf"), { name: "b.heic", bytes: "photo" }]);

@@ -42,9 +42,6 @@ export const accountApi = {
       headers,
     }),
 
-  deleteEverything: (): Promise<DeletionReceipt> =>
-    call("me", json(deletionReceiptSchema), { method: "delete" }),
-
   service: (): Promise<Service> =>
     callPublic("service", json(receivedServiceSchema)),
 };

@@ -5,7 +5,7 @@ import {
   type EmailProblem,
 } from "@bidcheck/contract";
 import { counted } from "@/utils/counted";
-import { formatDate } from "@/utils/dates";
+import { formatRetention } from "@/utils/formatRetention";
 
 const ORDERS_NAMED = 3;
 
@@ -63,7 +63,7 @@ export const signIn = {
     if (retained.length === 0) return gone;
     const named = retained
       .slice(0, ORDERS_NAMED)
-      .map(({ orderRef, until }) => `${orderRef} until ${formatDate(until)}`);
+      .map((order) => `${order.orderRef} until ${formatRetention(order)}`);
     const rest = retained.length - named.length;
     return `${gone} Of ${counted(retained.length, "other check")} only the order record remains, kept by law without your address: ${named.join(", ")}${rest > 0 ? ` and ${rest} more` : ""}.`;
   },

@@ -179,8 +179,10 @@ test("a wipe that was cut short is finished at the next launch", async () => {
 });
 
 test("deletion leaves storage and the Keychain empty, and keeps the receipt in memory only", async () => {
-  const { deleteMyData, sessionStore } = await startStale();
-  await deleteMyData();
+  const { sessionStore } = await startStale();
+  await require("@/services/deletion").deleteAsSeen(
+    await require("@/services/deletion/summary").loadSummary(),
+  );
   expect([phone.keychain.size, phone.storage.size]).toEqual([0, 0]);
   expect(sessionStore.getState()).toMatchObject({
     phase: "signedOut",
