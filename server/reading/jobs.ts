@@ -1,11 +1,13 @@
 // What the worker processes run. The server calls it through reading.ts.
-import type { Excerpt } from "@bidcheck/contract";
+import type { Country, Excerpt } from "@bidcheck/contract";
 import {
   readScratchFile,
   type ScratchFile,
 } from "../infra/workers/scratchFile";
 import { readerFor } from "./formats";
 import type { Container, ContainerFormat } from "./office/identify";
+import { locateQuotes as locateOnPages } from "./quotes/locate";
+import type { PageText } from "./quotes/page";
 import type {
   CitedQuote,
   DocumentFile,
@@ -13,7 +15,9 @@ import type {
   FileProblem,
   LocatedQuotes,
   PictureSize,
+  QuoteLocation,
 } from "./reader";
+import type { Pass } from "./recognition/passes";
 
 export async function identify(
   file: ScratchFile,
@@ -64,4 +68,28 @@ export async function drawPage(
 ): Promise<DocumentFile | FileProblem> {
   const document = await (await readerFor(mimeType))(bytes, stepMs);
   return (await document.drawPage(page, size)) ?? document.problem ?? "damaged";
+}
+
+export async function recognise(
+  { bytes }: DocumentFile,
+  country: Country,
+  pass: Pass,
+  limitMs: number,
+): Promise<PageText> {
+  return (await import("./recognition/recognise")).recognise(
+    bytes,
+    country,
+    pass,
+    limitMs,
+  );
+}
+
+export function locateAmong(
+  words: PageText,
+  quotes: string[],
+): Promise<QuoteLocation[]> {
+  return locateOnPages(
+    { pageCount: 1, readPage: async () => words },
+    quotes.map((quote) => ({ page: 1, quote })),
+  );
 }

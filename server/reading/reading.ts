@@ -1,8 +1,9 @@
 import type { Readable } from "node:stream";
-import type { Excerpt } from "@bidcheck/contract";
+import type { Country, Excerpt } from "@bidcheck/contract";
 import { jobsOf, type WorkerPool } from "../infra/workers/pool";
 import { withScratchFile } from "../infra/workers/scratchFile";
 import type { Container, ContainerFormat } from "./office/identify";
+import type { PageText } from "./quotes/page";
 import type {
   CitedQuote,
   DocumentFile,
@@ -10,7 +11,9 @@ import type {
   FileProblem,
   LocatedQuotes,
   PictureSize,
+  QuoteLocation,
 } from "./reader";
+import type { Pass } from "./recognition/passes";
 
 /** A file that cannot be read ends as `unreadable` or with a `FileProblem`, and never as an error. */
 export interface Reading {
@@ -30,13 +33,21 @@ export interface Reading {
     file: DocumentFile,
     quotes: CitedQuote[],
   ): Promise<LocatedQuotes>;
+  /** Takes what `drawPage` gave. The tender's country tells which language to try first. */
+  recognise(
+    picture: DocumentFile,
+    country: Country,
+    pass: Pass,
+  ): Promise<PageText>;
+  /** Takes what `recognise` gave. */
+  locateAmong(words: PageText, quotes: string[]): Promise<QuoteLocation[]>;
 }
 
 const JOBS = new URL("jobs.ts", import.meta.url);
 
 export function readingIn(workers: WorkerPool): Reading {
   const run = jobsOf<typeof import("./jobs")>(workers, JOBS);
-  const { stepMs } = workers.limits;
+  const { stepMs, recognitionMs } = workers.limits;
   return {
     inspect: (content, mimeType) =>
       withScratchFile(content, (file) =>
@@ -48,5 +59,8 @@ export function readingIn(workers: WorkerPool): Reading {
     drawPage: (file, page, size = "normal") =>
       run("drawPage", file, page, size, stepMs),
     locateQuotes: (file, quotes) => run("locateQuotes", file, quotes, stepMs),
+    recognise: (picture, country, pass) =>
+      run("recognise", picture, country, pass, recognitionMs),
+    locateAmong: (words, quotes) => run("locateAmong", words, quotes),
   };
 }

@@ -9,13 +9,16 @@ import type {
   UnverifiedReason,
 } from "@bidcheck/contract/provider";
 import { asc, eq } from "drizzle-orm";
+import { findCheck } from "../checks/access";
 import { nameOf } from "../documents/records";
 import { withWholeFile } from "../documents/storedFile";
 import { type DocumentRow, documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
+import type { QuoteLocation } from "../reading/reader";
 import { readingIn } from "../reading/reading";
 import { citationsAmong } from "./citations";
+import { type LocatedQuote, lookAtPictures } from "./recognised";
 
 interface Quoted {
   index: number;
@@ -34,13 +37,35 @@ export interface GatheredEvidence {
   unverified: UnverifiedQuote[];
 }
 
+async function locateInText(
+  context: Context,
+  quotesByFile: Map<DocumentRow, Quoted[]>,
+): Promise<(Quoted & LocatedQuote)[]> {
+  const located = [];
+  for (const [file, quotes] of quotesByFile) {
+    const { locations } = await withWholeFile(context, file, (whole) =>
+      readingIn(context.workers).locateQuotes(
+        whole,
+        quotes.map(({ page, quote }) => ({ page, quote })),
+      ),
+    );
+    for (const [place, quote] of quotes.entries())
+      located.push({
+        ...quote,
+        file,
+        location: locations[place] as QuoteLocation,
+      });
+  }
+  return located;
+}
+
 /** Each finding's evidence, or a refusal that lists every quote that is not where it is said to be. */
 export async function gatherEvidence(
   context: Context,
   checkId: string,
   findings: NewFinding[],
 ): Promise<GatheredEvidence> {
-  const { db, checkKeys, workers, now } = context;
+  const { db, checkKeys, now } = context;
   const key = await checkKeys.get(checkId);
   const rows = await db
     .select()
@@ -96,37 +121,30 @@ export async function gatherEvidence(
     return evidence;
   });
 
-  for (const [file, quotes] of quotesByFile) {
-    const { locations } = await withWholeFile(context, file, (whole) =>
-      readingIn(workers).locateQuotes(
-        whole,
-        quotes.map(({ page, quote }) => ({ page, quote })),
-      ),
+  const located = await locateInText(context, quotesByFile);
+  for (const { index, location } of located) {
+    if (location.outcome !== "problem") continue;
+    const { reason, foundOnPages } = location;
+    problems.push({ index, reason, foundOnPages });
+  }
+  // Before recognition, which is slow and refuses nothing.
+  if (problems.length > 0) {
+    throw new ApiError(
+      "quote_mismatch",
+      "Nothing was published: some findings do not match their documents. Correct each, or mark it unverified.",
+      { problems: problems.sort(byIndex) },
     );
-    quotes.forEach(({ index, evidence }, position) => {
-      const location = locations[position];
-      if (location?.outcome === "found") {
-        const { outcome: _, ...place } = location;
-        Object.assign(evidence, { verified: true, ...place });
-      } else if (location?.outcome === "unreadable") {
-        unverified.push({ index, reason: location.reason });
-      } else if (location?.outcome === "problem") {
-        problems.push({
-          index,
-          reason: location.reason,
-          foundOnPages: location.foundOnPages,
-        });
-      }
-    });
   }
 
-  if (problems.length === 0)
-    return { evidence: allEvidence, unverified: unverified.sort(byIndex) };
-  throw new ApiError(
-    "quote_mismatch",
-    "Nothing was published: some findings do not match their documents. Correct each, or mark it unverified.",
-    {
-      problems: problems.sort(byIndex),
-    },
-  );
+  const { country } = await findCheck(db, "provider", checkId);
+  await lookAtPictures(context, country, located);
+  for (const { index, location, evidence } of located) {
+    if (location.outcome === "found") {
+      const { outcome: _, ...place } = location;
+      Object.assign(evidence, { verified: true, ...place });
+    } else if (location.outcome === "unreadable") {
+      unverified.push({ index, reason: location.reason });
+    }
+  }
+  return { evidence: allEvidence, unverified: unverified.sort(byIndex) };
 }

@@ -11,6 +11,10 @@ export interface PoolLimits {
   jobMs: number;
   /** For opening a file, or reading or drawing one page. */
   stepMs: number;
+  /** For one pass of character recognition over one page. */
+  recognitionMs: number;
+  /** After this a request starts to recognise no further page, so that no proxy gives up on it. */
+  recognitionRequestMs: number;
   idleMs: number;
   /** For WebAssembly, and as much again for JavaScript. */
   memoryMegabytes: number;
@@ -21,6 +25,8 @@ const DEFAULT_LIMITS: PoolLimits = {
   waitingJobs: 64,
   jobMs: 120_000,
   stepMs: 10_000,
+  recognitionMs: 60_000,
+  recognitionRequestMs: 40_000,
   idleMs: 30_000,
   memoryMegabytes: 768,
 };

@@ -1,0 +1,142 @@
+import sharp from "sharp";
+import { afterAll, expect, test } from "vitest";
+import { photoOf, SCAN, scanOf } from "../testing/scans";
+import { startReading } from "../testing/startReading";
+import { PASSES } from "./passes";
+
+const reading = startReading();
+afterAll(() => reading.close());
+
+async function locate(bytes, country, quotes, pass = PASSES[0]) {
+  const words = await reading.recognise(
+    { bytes, mimeType: "image/jpeg" },
+    country,
+    pass,
+  );
+  return reading.locateAmong(words, quotes);
+}
+
+const outcomes = (locations) => locations.map(({ outcome }) => outcome);
+
+test.each([
+  [
+    "RO",
+    4,
+    [
+      "Garanția nu este valabilă după 60 de zile",
+      "de la data depunerii ofertei în sistem.",
+    ],
+  ],
+  [
+    "RO",
+    93,
+    [
+      "Понуда не важи после 60 дана од отварања,",
+      "а понуђач је дужан да достави меницу.",
+    ],
+  ],
+  [
+    "RS",
+    178,
+    [
+      "Ponuda ne važi posle 60 dana od otvaranja,",
+      "a ponuđač je dužan da dostavi menicu.",
+    ],
+  ],
+  [
+    "RS",
+    268,
+    [
+      "Понуда не важи после 60 дана од отварања,",
+      "а понуђач је дужан да достави меницу.",
+    ],
+  ],
+])(
+  "a shadowed photo for %s, turned by %d°, is read and highlighted in place",
+  async (country, degrees, lines) => {
+    const photo = await photoOf(await scanOf(lines), degrees);
+    const whole = lines.join(" ");
+    const [first, ...others] = await locate(photo, country, [
+      whole.split(" ")[0],
+      whole,
+      whole.replace("60", "80"),
+      whole.replace(/ (nu|ne|не) /, " "),
+    ]);
+    expect(outcomes(others)).toEqual(["found", "unreadable", "unreadable"]);
+
+    const { width, height } = await sharp(photo).metadata();
+    const [x, y] = [50 - SCAN.width / 2, 37 - SCAN.height / 2].map(
+      (points) => (points * 1200) / SCAN.width,
+    );
+    const angle = (degrees * Math.PI) / 180;
+    const [box] = first.boxes;
+    const inWord = [
+      (0.5 + (x * Math.cos(angle) - y * Math.sin(angle)) / width - box.x) /
+        box.width,
+      (0.5 + (x * Math.sin(angle) + y * Math.cos(angle)) / height - box.y) /
+        box.height,
+    ];
+    for (const share of inWord)
+      expect(Math.abs(share - 0.5)).toBeLessThan(0.35);
+    expect(box.width * box.height).toBeLessThan(0.02);
+  },
+);
+
+test.each(PASSES)(
+  "$name: a blotted word and a tick box are never passed over, and a table's rules are",
+  async (pass) => {
+    const scan = await scanOf(
+      [
+        "Ofertantul      se află în insolvență",
+        "Subcontractare: ☐ Da ☒ Nu",
+        "Prețul                  este ferm",
+        "Toner negru     buc     99     255,88",
+      ],
+      (document) => {
+        document.rect(68, 76, 58, 10).fill("black");
+        document.ellipse(102, 38, 8, 6).fill("black");
+        for (const left of [24, 114, 156])
+          document.rect(left, 92, 260 - left, 22).stroke();
+      },
+    );
+    const locations = await locate(
+      scan,
+      "RO",
+      [
+        "se află în insolvență",
+        "Toner negru buc 99 255,88",
+        "Ofertantul se află",
+        "Subcontractare: Da",
+        "Da Nu",
+        "Prețul este ferm",
+      ],
+      pass,
+    );
+    expect(outcomes(locations)).toEqual([
+      "found",
+      "found",
+      ...Array(4).fill("unreadable"),
+    ]);
+  },
+);
+
+test.each([
+  ["an empty page", { width: 600, height: 800, background: "white" }],
+  ["one pixel", { width: 1, height: 1, background: "black" }],
+  ["a thin strip", { width: 2200, height: 2, background: "grey" }],
+  [
+    "noise",
+    {
+      width: 200,
+      height: 200,
+      noise: { type: "gaussian", mean: 150, sigma: 60 },
+    },
+  ],
+])("%s has no words", async (_, create) => {
+  const bytes = await sharp({ create: { channels: 3, ...create } })
+    .jpeg()
+    .toBuffer();
+  expect(outcomes(await locate(bytes, "RO", ["oferta"]))).toEqual([
+    "unreadable",
+  ]);
+});

@@ -1,0 +1,184 @@
+// Quotes on pages that only character recognition can read. Each page is read once, and its words are kept with its file.
+import type { Country } from "@bidcheck/contract";
+import pLimit, { type LimitFunction } from "p-limit";
+import { keepExtract, readExtract } from "../documents/extracts";
+import { withWholeFile } from "../documents/storedFile";
+import type { DocumentRow } from "../documents/tables";
+import type { Context } from "../infra/context";
+import { ApiError } from "../infra/errors";
+import type { WorkerPool } from "../infra/workers/pool";
+import type { PageText } from "../reading/quotes/page";
+import type { FileProblem, QuoteLocation } from "../reading/reader";
+import { readingIn } from "../reading/reading";
+import { PASSES, type Pass } from "../reading/recognition/passes";
+
+/** `location` is what its file's text gave, and is replaced by what the picture gives. */
+export interface LocatedQuote {
+  index: number;
+  file: DocumentRow;
+  page: number | null;
+  quote: string;
+  location: QuoteLocation;
+}
+
+interface CitedPage {
+  file: DocumentRow;
+  page: number;
+  quotes: LocatedQuote[];
+}
+
+interface Queue {
+  turn: LimitFunction;
+  underWay: Map<string, Promise<PageText | FileProblem>>;
+}
+
+const queues = new WeakMap<WorkerPool, Queue>();
+
+/** One worker is always left for the bidders' page pictures. */
+function queueOf(workers: WorkerPool): Queue {
+  const queue = queues.get(workers) ?? {
+    turn: pLimit(Math.max(1, workers.limits.workers - 1)),
+    underWay: new Map(),
+  };
+  queues.set(workers, queue);
+  return queue;
+}
+
+function isUnrecognised({ location }: LocatedQuote): boolean {
+  return (
+    location.outcome === "unreadable" && location.reason === "not_recognised"
+  );
+}
+
+function pagesOf(quotes: LocatedQuote[]): CitedPage[] {
+  const pages = new Map<string, CitedPage>();
+  for (const quote of quotes) {
+    const { file } = quote;
+    const page = quote.page ?? 1;
+    const cited = pages.get(`${file.id}/${page}`) ?? { file, page, quotes: [] };
+    cited.quotes.push(quote);
+    pages.set(`${file.id}/${page}`, cited);
+  }
+  return [...pages.values()];
+}
+
+function extractName(page: number, pass: Pass): string {
+  return `words/${page}/${pass.name}`;
+}
+
+async function keptWords(
+  context: Context,
+  { file, page }: CitedPage,
+  pass: Pass,
+): Promise<PageText | null> {
+  const kept = await readExtract(context, file, extractName(page, pass));
+  return kept && JSON.parse(kept.toString());
+}
+
+/** A request that is sent again while its first try still runs waits for the same work. */
+function recognisedWords(
+  context: Context,
+  country: Country,
+  cited: CitedPage,
+  pass: Pass,
+): Promise<PageText | FileProblem> {
+  const { file, page } = cited;
+  const { turn, underWay } = queueOf(context.workers);
+  const reading = readingIn(context.workers);
+  const name = extractName(page, pass);
+  const key = `${file.id}/${name}`;
+  const work =
+    underWay.get(key) ??
+    turn(async () => {
+      const picture = await withWholeFile(context, file, (whole) =>
+        reading.drawPage(whole, page, pass.size),
+      );
+      if (typeof picture === "string") return picture;
+      const text = await reading.recognise(picture, country, pass);
+      await keepExtract(context, file, name, JSON.stringify(text));
+      return text;
+    }).finally(() => underWay.delete(key));
+  underWay.set(key, work);
+  return work;
+}
+
+/** False if the page needs recognition and `mayStart` says that it is too late for that. */
+async function lookAtPage(
+  context: Context,
+  country: Country,
+  cited: CitedPage,
+  mayStart: () => boolean,
+): Promise<boolean> {
+  let hasStarted = false;
+  for (const pass of PASSES) {
+    const quotes = cited.quotes.filter(isUnrecognised);
+    if (quotes.length === 0) break;
+    let text: PageText | FileProblem | null = await keptWords(
+      context,
+      cited,
+      pass,
+    );
+    if (!text) {
+      hasStarted ||= mayStart();
+      if (!hasStarted) return false;
+      text = await recognisedWords(context, country, cited, pass);
+    }
+    if (typeof text === "string") {
+      for (const quote of quotes)
+        quote.location = { outcome: "unreadable", reason: text };
+      break;
+    }
+    const locations = await readingIn(context.workers).locateAmong(
+      text,
+      quotes.map(({ quote }) => quote),
+    );
+    quotes.forEach((quote, place) => {
+      quote.location = locations[place] ?? quote.location;
+    });
+  }
+  return true;
+}
+
+/** Looks on the page's picture for each quote that is `not_recognised`. Throws `unavailable` with its progress when time runs out. */
+export async function lookAtPictures(
+  context: Context,
+  country: Country,
+  quotes: LocatedQuote[],
+): Promise<void> {
+  const pages = pagesOf(quotes.filter(isUnrecognised));
+  const { workers } = context;
+  const until = performance.now() + workers.limits.recognitionRequestMs;
+  let started = 0;
+  const mayStart = (): boolean => started++ === 0 || performance.now() < until;
+  // No request has more pages in the shared queue than can be read at once, so requests take turns.
+  const turn = pLimit(queueOf(workers).turn.concurrency);
+  const outcomes = await Promise.allSettled(
+    pages.map((page) =>
+      turn(() => lookAtPage(context, country, page, mayStart)),
+    ),
+  );
+
+  const failures = outcomes.flatMap((outcome, place) =>
+    outcome.status === "rejected"
+      ? { cause: outcome.reason, index: pages[place]?.quotes[0]?.index }
+      : [],
+  );
+  for (const { cause } of failures) {
+    if (!(cause instanceof ApiError && cause.body.code === "unavailable"))
+      throw cause;
+  }
+  const pagesRead = outcomes.filter(
+    (outcome) => outcome.status === "fulfilled" && outcome.value,
+  ).length;
+  if (pagesRead === pages.length) return;
+  const [failure] = failures;
+  const advice = failure
+    ? ` If the page of the finding with index ${failure.index} keeps failing, mark that page's findings unverified.`
+    : "";
+  throw new ApiError(
+    "unavailable",
+    `${pagesRead} of ${pages.length} scanned pages are read. Send the request again to carry on.${advice}`,
+    { progress: { pagesRead, pagesToRead: pages.length } },
+    failure?.cause,
+  );
+}
