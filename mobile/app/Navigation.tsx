@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import type { Routes } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
@@ -18,13 +18,14 @@ import { DeleteDataScreen } from "./DeleteDataScreen";
 import { DocumentPageScreen } from "./DocumentPageScreen";
 import { FindingScreen } from "./FindingScreen";
 import { LegalScreen } from "./LegalScreen";
-import { linking, openedPath, stackAt } from "./linking";
+import { linking } from "./linking";
 import { ReportPdfScreen } from "./ReportPdfScreen";
 import { ReportScreen } from "./ReportScreen";
 import { SentFileScreen } from "./SentFileScreen";
 import { SettingsScreen } from "./SettingsScreen";
 import { SignInScreen } from "./SignInScreen";
 import { UploadScreen } from "./UploadScreen";
+import { useOpenedLink } from "./useOpenedLink";
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -49,14 +50,7 @@ export function Navigation(): ReactElement {
     return { routes: names.map((name) => ({ name })) };
   });
 
-  // A link opened while signed out is followed after sign-in, once.
-  const postponed = useRef(signedIn ? undefined : stackAt(openedPath));
-  useEffect(() => {
-    const stack = postponed.current;
-    if (!signedIn || !stack) return;
-    postponed.current = undefined;
-    if (stack.routes.length > 1) navigationRef.resetRoot(stack);
-  }, [signedIn]);
+  useOpenedLink(signedIn);
 
   return (
     <NavigationContainer

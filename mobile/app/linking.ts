@@ -75,7 +75,3 @@ export const linking: LinkingOptions<Routes> = {
   // No action: the browser's Back and Forward then restore the whole stack for the address.
   getActionFromState: () => undefined,
 };
-
-/** The address that the browser was opened at. */
-export const openedPath: string =
-  Platform.OS === "web" ? window.location.pathname : "";

@@ -69,19 +69,32 @@ test("a denied permission shows the list banner until it is allowed in the syste
   expect(screen.queryByText("Notifications are off")).toBeNull();
 });
 
-test("the Settings toggle prompts when needed, and leads to the system settings after a denial", async () => {
-  await signInAs(newEmail());
+test("the Settings switch is the account's choice, prompts when needed, and has a denial as a hint", async () => {
+  const email = newEmail();
+  const other = await server.otherDevice(email);
+  const wanted = async () => (await other("GET", "/me")).body.pushEnabled;
+  await other("PATCH", "/me", { pushEnabled: false });
+  await signInAs(email);
   phone.notifications.answer = "denied";
   const { screen, fireEvent } = await startApp();
   fireEvent.press(await screen.findByLabelText("Settings"));
   const toggle = () => screen.getByRole("switch", { name: "Notifications" });
-  await until(() => !toggle().props.disabled);
-  expect(toggle().props.value).toBe(false);
+  const settledAt = (value) =>
+    until(() => !toggle().props.disabled && toggle().props.value === value);
+  await settledAt(false);
 
   fireEvent(toggle(), "valueChange", true);
-  await screen.findByText("Turned off in the system settings");
-  fireEvent(toggle(), "valueChange", true);
+  const hint = await screen.findByText("Turned off in the system settings");
+  await settledAt(true);
+  expect(await wanted()).toBe(true);
+  fireEvent.press(hint);
   expect([phone.notifications.prompts, phone.settingsOpened]).toEqual([1, 1]);
+
+  // Mail can be stopped from a phone that shows no alerts.
+  fireEvent(toggle(), "valueChange", false);
+  await settledAt(false);
+  expect(await wanted()).toBe(false);
+  expect(screen.queryByText("Turned off in the system settings")).toBeNull();
 });
 
 test("without an APNs key, the server's events show as the system's banners, with nothing of the tender", async () => {

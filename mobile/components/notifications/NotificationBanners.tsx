@@ -2,7 +2,7 @@ import {
   NOTIFICATION_SENTENCES,
   type NotificationEvent,
 } from "@bidcheck/contract";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 import { IconTile } from "@/components/common/Icon";
@@ -12,10 +12,19 @@ import { strings } from "@/constants/strings";
 import { useListedCheck } from "@/hooks/queries/useChecks";
 import { banners, hideBanners, tapBanner } from "@/services/push/banners";
 
+const SHOWN_MS = 12_000;
+const MOST_SHOWN = 3;
 const FLOAT = { boxShadow: "0 6px 24px rgba(32, 34, 44, 0.22)" };
 
 function Notice({ event }: { event: NotificationEvent }): ReactElement {
   const check = useListedCheck(event.checkId);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => hideBanners((shown) => shown === event),
+      SHOWN_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [event]);
   return (
     <View
       className="w-full max-w-form flex-row items-center rounded-2xl bg-paper pr-1"
@@ -48,6 +57,29 @@ function Notice({ event }: { event: NotificationEvent }): ReactElement {
   );
 }
 
+function Waiting({ count }: { count: number }): ReactElement {
+  const text = strings.notifications;
+  return (
+    <View
+      className="flex-row items-center rounded-full bg-paper pl-4"
+      style={FLOAT}
+    >
+      <Text variant="small" tone="muted">
+        {text.waiting(count)}
+      </Text>
+      <Pressable
+        role="button"
+        onPress={() => hideBanners(() => true)}
+        className="min-h-11 justify-center px-4 active:opacity-60"
+      >
+        <Text variant="smallStrong" tone="accent">
+          {text.dismissAll}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
 /** The web version's notifications. On a phone the system draws them, and this stays empty. */
 export function NotificationBanners(): ReactElement {
   const { events } = useStore(banners);
@@ -57,9 +89,12 @@ export function NotificationBanners(): ReactElement {
       pointerEvents="box-none"
       className="absolute inset-x-3 top-2 items-center gap-2"
     >
-      {events.map((event) => (
+      {events.slice(0, MOST_SHOWN).map((event) => (
         <Notice key={event.id} event={event} />
       ))}
+      {events.length > MOST_SHOWN && (
+        <Waiting count={events.length - MOST_SHOWN} />
+      )}
     </View>
   );
 }

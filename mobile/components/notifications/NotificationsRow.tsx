@@ -9,7 +9,7 @@ import {
 } from "@/hooks/queries/usePush";
 import { openSystemSettings } from "@/services/systemSettings";
 
-/** On only when the account wants notifications and the system allows them. */
+/** The account's choice alone: it also covers mail, which needs no permission from this phone. */
 export function NotificationsRow(): ReactElement {
   const text = strings.notifications;
   const { gateway, wanted, permission } = usePush();
@@ -19,23 +19,32 @@ export function NotificationsRow(): ReactElement {
   function toggle(on: boolean): void {
     if (on !== wanted) change.mutate(on);
     if (on && permission === "undetermined") void askPermission(gateway);
-    // iOS prompts only once.
-    if (on && permission === "denied") void openSystemSettings();
   }
 
   return (
-    <Row
-      icon="bell"
-      label={text.title}
-      hint={permission === "denied" ? text.deniedRowHint : text.hint}
-      trailing={
-        <Toggle
-          label={text.title}
-          value={Boolean(chosen) && permission === "granted"}
-          disabled={wanted === undefined || change.isPending}
-          onChange={toggle}
+    <>
+      <Row
+        icon="bell"
+        label={text.title}
+        hint={change.unconfirmed ? strings.settings.pushUnconfirmed : text.hint}
+        trailing={
+          <Toggle
+            label={text.title}
+            value={Boolean(chosen)}
+            disabled={wanted === undefined || change.isPending}
+            onChange={toggle}
+          />
+        }
+      />
+      {chosen && permission === "denied" && (
+        <Row
+          icon="bell-off"
+          tone="waiting"
+          label={text.deniedRow}
+          hint={text.deniedRowHint}
+          onPress={openSystemSettings}
         />
-      }
-    />
+      )}
+    </>
   );
 }

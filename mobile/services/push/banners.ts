@@ -1,10 +1,8 @@
 import type { NotificationEvent, PushPayload } from "@bidcheck/contract";
 import { createStore } from "zustand/vanilla";
+import { topicOf } from "./topic";
 
-const SHOWN_MS = 12_000;
-const MOST_SHOWN = 3;
-
-/** The notifications that the page draws itself, where there is no system to do it. */
+/** The notifications that the page draws itself, where there is no system to do it. Oldest first. */
 export const banners = createStore<{ events: NotificationEvent[] }>(() => ({
   events: [],
 }));
@@ -20,11 +18,8 @@ export function hideBanners(
 }
 
 export function showBanner(event: NotificationEvent): void {
-  hideBanners(({ checkId }) => checkId === event.checkId);
-  banners.setState(({ events }) => ({
-    events: [event, ...events].slice(0, MOST_SHOWN),
-  }));
-  setTimeout(() => hideBanners((shown) => shown === event), SHOWN_MS);
+  hideBanners((earlier) => topicOf(earlier) === topicOf(event));
+  banners.setState(({ events }) => ({ events: [...events, event] }));
 }
 
 export function tapBanner(event: NotificationEvent): void {

@@ -5,6 +5,7 @@ import { localStore } from "@/lib/storage/localStore";
 import { isForeground, onForeground, onReconnect } from "@/services/signals";
 import { uniqueName } from "@/utils/uniqueName";
 import { deviceGateway } from "./deviceGateway";
+import { topicOf } from "./topic";
 import type { PushGateway } from "./types";
 
 const POLL_MS = 10_000;
@@ -27,7 +28,7 @@ async function poll(handler: (payload: ReceivedPush) => void): Promise<void> {
   for (const { id, checkId, type } of events) {
     if (!checkId) continue;
     changed.set(checkId, { checkId, type });
-    if (type) toShow.set(checkId, { id, checkId, type });
+    if (type) toShow.set(topicOf({ checkId, type }), { id, checkId, type });
   }
   for (const push of changed.values()) handler(push);
   for (const event of toShow.values()) {

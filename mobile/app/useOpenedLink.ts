@@ -1,0 +1,2 @@
+/** Only the web version is opened by a link. */
+export function useOpenedLink(_signedIn: boolean): void {}
