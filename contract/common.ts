@@ -16,7 +16,11 @@ export const DISCLAIMER =
   "Bid Checker helps you check a bid and is not legal advice. You decide what to submit.";
 
 /** What release 1.0 could not do. Its server answers these calls with 404, as if the record were gone. */
-export const SERVER_FEATURES = ["export", "check_deletion"] as const;
+export const SERVER_FEATURES = [
+  "export",
+  "check_deletion",
+  "sessions",
+] as const;
 export type ServerFeature = (typeof SERVER_FEATURES)[number];
 
 export const serviceSchema = z.object({

@@ -14,6 +14,7 @@ import { SearchField } from "@/components/common/SearchField";
 import { Text } from "@/components/common/Text";
 import { WhileVisible } from "@/components/common/WhileVisible";
 import { BlockedBanner } from "@/components/notifications/BlockedBanner";
+import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useChecks } from "@/hooks/queries/useChecks";
@@ -131,6 +132,9 @@ export function ChecksScreen({
                     >
                       {text.emptyAddress(email)}
                     </Text>
+                    <View className="pt-4">
+                      <SupportLine question={strings.support.missingOrder} />
+                    </View>
                   </EmptyState>
                 )
               )

@@ -5,6 +5,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { Backdrop } from "@/components/sign-in/Backdrop";
 import { CodeForm } from "@/components/sign-in/CodeForm";
+import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useSession } from "@/hooks/useSession";
@@ -54,6 +55,7 @@ export function CodeEntryScreen({
         <Button variant="quiet" label={text.changeEmail} onPress={back} />
       </View>
       <CodeForm email={email} code={code} />
+      <SupportLine question={strings.support.noCode} />
     </Backdrop>
   );
 }

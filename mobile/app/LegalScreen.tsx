@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
+import { SupportGroup } from "@/components/support/SupportGroup";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 
@@ -26,6 +27,7 @@ export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
           </View>
         ))}
       </Card>
+      <SupportGroup title={strings.support.legalHeading} />
     </Screen>
   );
 }

@@ -15,10 +15,11 @@ import { ChecksScreen } from "./ChecksScreen";
 import { ChooseCheckScreen } from "./ChooseCheckScreen";
 import { CodeEntryScreen } from "./CodeEntryScreen";
 import { DeleteDataScreen } from "./DeleteDataScreen";
+import { DevicesScreen } from "./DevicesScreen";
 import { DocumentPageScreen } from "./DocumentPageScreen";
 import { FindingScreen } from "./FindingScreen";
 import { LegalScreen } from "./LegalScreen";
-import { linking } from "./linking";
+import { linking, openedPublicly } from "./linking";
 import { ReportPdfScreen } from "./ReportPdfScreen";
 import { ReportScreen } from "./ReportScreen";
 import { SentFileScreen } from "./SentFileScreen";
@@ -47,7 +48,7 @@ export function Navigation(): ReactElement {
   const [initialState] = useState((): InitialState | undefined => {
     if (signedIn) return undefined;
     const names = code ? ["SignIn", "CodeEntry"] : ["SignIn"];
-    return { routes: names.map((name) => ({ name })) };
+    return openedPublicly() ?? { routes: names.map((name) => ({ name })) };
   });
 
   useOpenedLink(signedIn);
@@ -76,7 +77,7 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
             <Stack.Screen name="ChooseCheck" component={ChooseCheckScreen} />
             <Stack.Screen name="DeleteCheck" component={DeleteDataScreen} />
-            <Stack.Screen name="Legal" component={LegalScreen} />
+            <Stack.Screen name="Devices" component={DevicesScreen} />
           </>
         ) : (
           <>
@@ -84,6 +85,12 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
           </>
         )}
+        {/* The key closes it when the session begins or ends. */}
+        <Stack.Screen
+          name="Legal"
+          component={LegalScreen}
+          navigationKey={phase}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ import { Text } from "@/components/common/Text";
 import { NotificationsRow } from "@/components/notifications/NotificationsRow";
 import { ExportRow } from "@/components/settings/ExportRow";
 import { SignOutSheet } from "@/components/settings/SignOutSheet";
+import { SupportGroup } from "@/components/support/SupportGroup";
 import type { LegalTopic, ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useServerHas, useService } from "@/hooks/queries/useAccount";
@@ -25,6 +26,7 @@ export function SettingsScreen({
   const text = strings.settings;
   const { email } = useSession();
   const service = useService();
+  const canListDevices = useServerHas("sessions");
   const canExport = useServerHas("export");
   const canDeleteCheck = useServerHas("check_deletion");
   const [signingOut, setSigningOut] = useState(false);
@@ -34,6 +36,14 @@ export function SettingsScreen({
       <Group title={text.account}>
         <Row icon="mail" label={text.signedInAs} hint={email} />
         <NotificationsRow />
+        {canListDevices && (
+          <Row
+            icon="smartphone"
+            label={strings.devices.title}
+            hint={strings.devices.rowHint}
+            onPress={() => navigation.navigate("Devices")}
+          />
+        )}
         <Row
           icon="log-out"
           label={text.signOut}
@@ -64,6 +74,8 @@ export function SettingsScreen({
           onPress={() => navigation.navigate("DeleteData")}
         />
       </Group>
+
+      <SupportGroup title={strings.support.title} />
 
       <Group title={text.about}>
         {LEGAL_ROWS.map(([topic, icon]) => (

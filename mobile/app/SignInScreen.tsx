@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { Backdrop } from "@/components/sign-in/Backdrop";
 import { EmailForm } from "@/components/sign-in/EmailForm";
@@ -28,9 +29,21 @@ export function SignInScreen({
           onCodeExpected={() => navigation.navigate("CodeEntry")}
         />
       </View>
-      <Text variant="caption" tone="muted" className="px-4 text-center">
-        {strings.common.disclaimer}
-      </Text>
+      <View>
+        <Text variant="caption" tone="muted" className="px-4 text-center">
+          {strings.common.disclaimer}
+        </Text>
+        <View className="flex-row flex-wrap justify-center">
+          {(["terms", "privacy"] as const).map((topic) => (
+            <Button
+              key={topic}
+              variant="quiet"
+              label={strings.legal[topic].title}
+              onPress={() => navigation.navigate("Legal", { topic })}
+            />
+          ))}
+        </View>
+      </View>
     </Backdrop>
   );
 }

@@ -4,6 +4,7 @@ import {
 } from "@react-navigation/native";
 import { Platform } from "react-native";
 import type { Routes } from "@/constants/routes";
+import { sessionStore } from "@/services/session/state";
 
 type RouteName = keyof Routes;
 
@@ -26,6 +27,7 @@ const config: LinkingOptions<Routes>["config"] = {
     DocumentPage: "checks/:checkId/findings/:finding/page",
     ReportPdf: "checks/:checkId/pdf",
     Settings: "settings",
+    Devices: "settings/devices",
     DeleteData: "settings/delete",
     ChooseCheck: "settings/checks",
     DeleteCheck: "settings/checks/:checkId/delete",
@@ -43,6 +45,7 @@ const PARENTS: Partial<Record<RouteName, [RouteName, ...string[]]>> = {
   DocumentPage: ["Finding", "checkId", "finding"],
   ReportPdf: ["CheckDetail", "checkId"],
   Settings: ["Checks"],
+  Devices: ["Settings"],
   DeleteData: ["Settings"],
   ChooseCheck: ["Settings"],
   DeleteCheck: ["ChooseCheck"],
@@ -64,6 +67,10 @@ function withParents(route: Stop): Stop[] {
 /** The screen that an address names, on top of the screens that lead to it. */
 export function stackAt(path: string): { routes: Stop[] } | undefined {
   const route = getStateFromPath(path, config)?.routes.at(-1);
+  // The legal texts are public.
+  if (route?.name === "Legal" && sessionStore.getState().phase !== "signedIn") {
+    return { routes: [{ name: "SignIn" }, route] };
+  }
   return route && { routes: withParents(route) };
 }
 
@@ -75,3 +82,9 @@ export const linking: LinkingOptions<Routes> = {
   // No action: the browser's Back and Forward then restore the whole stack for the address.
   getActionFromState: () => undefined,
 };
+
+/** The legal text that the browser was opened at, for a visitor who is not signed in. */
+export function openedPublicly(): { routes: Stop[] } | undefined {
+  const stack = linking.enabled ? stackAt(window.location.pathname) : undefined;
+  return stack?.routes.at(-1)?.name === "Legal" ? stack : undefined;
+}

@@ -10,7 +10,8 @@ const openedPath = window.location.pathname;
 let isUsed = false;
 
 function postpone(): void {
-  const isLink = (stackAt(openedPath)?.routes.length ?? 0) > 1;
+  const [first, second] = stackAt(openedPath)?.routes ?? [];
+  const isLink = first?.name === "Checks" && second !== undefined;
   if (isLink && !isUsed) sessionStorage.setItem(KEY, openedPath);
   isUsed = true;
 }

@@ -21,6 +21,7 @@ export type Routes = {
   DocumentPage: FindingAddress;
   ReportPdf: { checkId: string };
   Settings: undefined;
+  Devices: undefined;
   DeleteData: undefined;
   ChooseCheck: undefined;
   DeleteCheck: { checkId: string };

@@ -3,6 +3,7 @@ import { common } from "./common";
 import { correction } from "./correction";
 import { dataExport } from "./dataExport";
 import { deletion } from "./deletion";
+import { devices } from "./devices";
 import { errors } from "./errors";
 import { excerpt } from "./excerpt";
 import { finding } from "./finding";
@@ -12,6 +13,7 @@ import { report } from "./report";
 import { reportPdf } from "./reportPdf";
 import { settings } from "./settings";
 import { signIn } from "./signIn";
+import { support } from "./support";
 import { upload } from "./upload";
 
 /** Every word of the interface. A translation is another object of this shape. */
@@ -21,6 +23,7 @@ export const strings = {
   correction,
   dataExport,
   deletion,
+  devices,
   errors,
   excerpt,
   finding,
@@ -30,5 +33,6 @@ export const strings = {
   reportPdf,
   settings,
   signIn,
+  support,
   upload,
 };

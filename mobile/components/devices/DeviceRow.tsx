@@ -1,0 +1,71 @@
+import type { SignedInDevice } from "@bidcheck/contract";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Banner } from "@/components/common/Banner";
+import { Button } from "@/components/common/Button";
+import { type IconName, IconTile } from "@/components/common/Icon";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { useDeviceSignOut } from "@/hooks/queries/useSignedInDevices";
+import { useOnline } from "@/hooks/useOnline";
+import { formatDateTime, formatMoment } from "@/utils/dates";
+
+const ICONS: Record<keyof typeof strings.devices.clients, IconName> = {
+  app: "smartphone",
+  web: "monitor",
+  unknown: "help-circle",
+};
+
+interface Props {
+  device: SignedInDevice;
+  /** This device signs out like anywhere else, with a warning of unsent work. */
+  onSignOutHere: () => void;
+}
+
+export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
+  const text = strings.devices;
+  const online = useOnline();
+  const signOut = useDeviceSignOut(device.id);
+  const client = device.client ?? "unknown";
+  const since = formatDateTime(device.createdAt);
+  return (
+    <View className="gap-1 px-4 pt-3 pb-1">
+      <View className="flex-row items-center gap-3">
+        <IconTile name={ICONS[client]} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="label">{text.clients[client]}</Text>
+          <Text variant="small" tone="muted">
+            {text.since(since)}
+          </Text>
+          {!device.current && (
+            <Text variant="small" tone="muted">
+              {text.lastUsed(formatMoment(device.lastUsedAt))}
+            </Text>
+          )}
+        </View>
+      </View>
+      {signOut.unconfirmed && (
+        <View className="pt-1">
+          <Banner
+            announce
+            icon="clock"
+            tone="waiting"
+            title={text.unconfirmed}
+            message={text.unconfirmedHint}
+          />
+        </View>
+      )}
+      <View className="items-start pl-8">
+        <Button
+          variant="quiet"
+          icon="log-out"
+          label={text.signOut}
+          spokenLabel={text.signOutSpoken(text.clients[client], since)}
+          disabled={!online && !device.current && !signOut.busy}
+          busy={signOut.busy}
+          onPress={device.current ? onSignOutHere : signOut.start}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { Text } from "@/components/common/Text";
+import { strings } from "@/constants/strings";
+import { useProvider } from "@/hooks/useProvider";
+
+/** Someone to turn to, under the `question` that would bring the bidder to ask. */
+export function SupportLine({
+  question,
+}: {
+  question?: string;
+}): ReactElement | null {
+  const provider = useProvider();
+  if (!provider) return null;
+  const { name, support } = provider;
+  return (
+    <View className="items-center">
+      {support && question && (
+        <Text variant="smallStrong" className="max-w-full text-center">
+          {question}
+        </Text>
+      )}
+      {support && (
+        <Button
+          variant="quiet"
+          label={strings.support.writeTo(support.address)}
+          onPress={support.write}
+        />
+      )}
+      {name && (
+        <Text variant="caption" tone="muted" className="max-w-full text-center">
+          {strings.support.providedBy(name)}
+        </Text>
+      )}
+    </View>
+  );
+}

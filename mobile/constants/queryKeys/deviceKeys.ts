@@ -1,0 +1,3 @@
+export const deviceKeys = {
+  list: ["signed-in-devices"],
+} as const;

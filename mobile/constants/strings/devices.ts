@@ -1,0 +1,19 @@
+export const devices = {
+  title: "Signed-in devices",
+  rowHint: "Sign out a phone or computer from here",
+  thisDevice: "This device",
+  others: "Other devices",
+  clients: { app: "iPhone app", web: "Web browser", unknown: "App or browser" },
+  since: (when: string): string => `Signed in ${when}`,
+  lastUsed: (when: string): string => `Last used around ${when}`,
+  signOut: "Sign out",
+  signOutSpoken: (client: string, since: string): string =>
+    `Sign out: ${client}, signed in ${since}`,
+  unconfirmed: "Not confirmed yet",
+  unconfirmedHint:
+    "It may still be signed in. We keep trying while the app is open.",
+  signedOut: "That device was signed out.",
+  noOthers: "No other device is signed in",
+  footnote:
+    "A device loses access at once, and erases its offline copies when it next connects. Anyone who can read your mailbox can sign in again.",
+};
