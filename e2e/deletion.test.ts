@@ -21,6 +21,7 @@ const suite = browserSuite();
 const DUE_SOON = "Reabilitarea și modernizarea rețelei de alimentare cu apă";
 const OTHER =
   "Набавка рачунарске опреме и лиценци за потребе основних и средњих школа на територији општине, обликована по партијама";
+const CONTENT = pdfOfSize(300_000);
 const FILE = "Garanție de participare.pdf";
 
 const confirmField = (page: Page) =>
@@ -38,7 +39,7 @@ async function anAccount() {
   });
   await server.createCheck({ email, tenderTitle: OTHER, country: "RS" });
   const report = await server.publish(check.id);
-  await server.attach(check.id, pdfOfSize(300_000), FILE);
+  await server.attach(check.id, CONTENT, FILE);
   return { email, check, quote: report.findings[0].quote };
 }
 
@@ -114,9 +115,9 @@ test("the download shows progress and unpacks, and a broken one is not saved", a
     /^Bid Checker data .+\.zip$/,
   );
   const files = await unzip(await readFile(await downloads[0].path()));
-  expect(files[`${check.orderRef} ${DUE_SOON}/files/${FILE}`]).toEqual(
-    pdfOfSize(300_000),
-  );
+  expect(
+    files[`${check.orderRef} ${DUE_SOON}/files/${FILE}`].equals(CONTENT),
+  ).toBe(true);
   expect(await storedFileKeys(page)).toEqual([]);
 });
 

@@ -24,7 +24,7 @@ async function attach(checkId, name) {
       body,
     },
   );
-  return response.json();
+  expect(response.status).toBe(201);
 }
 
 async function launch() {
@@ -46,12 +46,12 @@ async function start() {
   const check = await server.createCheck(email, { tenderTitle: LEAVING });
   await server.createCheck(email, { tenderTitle: STAYING });
   await server.publish(check.id);
-  const file = await attach(check.id, "Anexa.pdf");
+  await attach(check.id, "Anexa.pdf");
   const web = await server.otherDevice(email);
   await signInAs(email);
   const app = await launch();
   await until(() => onPhone().includes(QUOTE));
-  return { ...app, email, check, file, web };
+  return { ...app, email, check, web };
 }
 
 const TARGETS = {
@@ -66,7 +66,7 @@ const TARGETS = {
     done: "Your data was deleted",
     unconfirmed: "Not confirmed: your data may already be gone",
     refused: "Nothing was deleted",
-    path: () => "/me",
+    isThere: async ({ web }) => (await web("GET", "/me")).status === 200,
   },
   check: {
     call: /^DELETE \/checks/,
@@ -80,7 +80,8 @@ const TARGETS = {
     done: "The check was deleted",
     unconfirmed: "Not confirmed: the check may already be gone",
     refused: "The check was not deleted",
-    path: ({ check }) => `/checks/${check.id}`,
+    isThere: async ({ web, check }) =>
+      (await web("GET", `/checks/${check.id}`)).status === 200,
   },
   file: {
     call: /^DELETE \/documents/,
@@ -92,7 +93,8 @@ const TARGETS = {
     done: "The file was deleted",
     unconfirmed: "Not confirmed: the file may already be gone",
     refused: "The file was not deleted",
-    path: ({ file }) => `/documents/${file.id}`,
+    isThere: async ({ web, check }) =>
+      !(await web("GET", `/checks/${check.id}`)).body.documents[0].deletedAt,
   },
 };
 
@@ -103,8 +105,7 @@ describe.each(Object.entries(TARGETS))("deleting the %s", (_, target) => {
     const network = prepare(trouble(kind, target.call));
     await app.press(target.button);
     await network.struck;
-    const isThere = async () =>
-      (await app.web("GET", target.path(app))).status === 200;
+    const isThere = () => target.isThere(app);
     return { ...app, network, isThere };
   }
   const down = (network) => network.staysDown();
@@ -354,8 +355,9 @@ describe("Download my data", () => {
     await app.type();
     await app.see("You can delete once your download has finished.");
     expect(
-      app.screen.getByRole("button", { name: "Delete everything" }),
-    ).toBeDisabled();
+      app.screen.getByRole("button", { name: "Delete everything" }).props
+        .accessibilityState.disabled,
+    ).toBe(true);
     await app.press("Cancel the download");
     await until(() => !app.screen.queryByText(/You can delete once/));
     expect([phone.shared, storedFiles()]).toEqual([[], []]);
