@@ -59,7 +59,12 @@ test("a denied permission shows the list banner until it is allowed in the syste
   await aUserWithCheck("undetermined");
   phone.notifications.answer = "denied";
   const { screen, fireEvent } = await startApp();
-  fireEvent.press(await screen.findByText("Open system settings"));
+  await screen.findByText("Open system settings");
+  // The list takes no tap for a moment after the banner has moved its rows.
+  await until(() => {
+    fireEvent.press(screen.getByText("Open system settings"));
+    return phone.settingsOpened > 0;
+  });
   expect(phone.settingsOpened).toBe(1);
   expect(phone.requests).not.toContain("POST /devices");
 
