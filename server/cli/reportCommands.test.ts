@@ -1,6 +1,8 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { drawPdf } from "../reading/testing/fixtures";
+import { scanOf } from "../reading/testing/scans";
 import { writeBidPdf } from "../samples/bidPdf";
 import { commandSuite } from "../testing/command";
 import { aFinding, ok } from "../testing/harness";
@@ -165,4 +167,40 @@ test("wrong fields and wrong quotes are named together, and nothing is published
     1,
   );
   expect((await answerOf("show", orderRef)).status).toBe("being_checked");
+});
+
+test("scans that take several requests show progress, and a quote that is not recognised is named", async () => {
+  const scan = await scanOf([`${aFinding().quote} de la data depunerii.`]);
+  const { bytes } = await drawPdf(
+    (document) =>
+      document
+        .image(scan, 0, 0, { width: 420 })
+        .addPage()
+        .image(scan, 0, 0, { width: 420 }),
+    { size: [420, 160] },
+  );
+  const { id, orderRef } = await server.createCheck();
+  await server.attach(id, bytes, "Oferta.pdf");
+  await server.start(id);
+  const report = file("scans.json", [
+    aFinding(),
+    aFinding({ title: "Alta", page: 2, quote: "Nu scrie nicăieri" }),
+  ]);
+  const { limits } = server.context.workers;
+  const usual = { ...limits };
+  onTestFinished(() => void Object.assign(limits, usual));
+
+  Object.assign(limits, { recognitionRequestMs: 0, recognitionMs: 0 });
+  const stuck = await run("publish", orderRef, report);
+  expect(stuck.code).toBe(1);
+  expect(stuck.stderr).toMatch(
+    /Finding 1 .*page: reading this scan keeps failing/,
+  );
+
+  Object.assign(limits, usual, { recognitionRequestMs: 0 });
+  const { code, stdout, stderr } = await run("publish", orderRef, report);
+  expect([code, JSON.parse(stdout).revision]).toEqual([0, 1]);
+  expect(stderr).toMatch(
+    /^Reading scans: 1 of 2 pages\nFinding 2 \(Alta\): quote: Not verified: character recognition/,
+  );
 });

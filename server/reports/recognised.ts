@@ -178,7 +178,10 @@ export async function lookAtPictures(
   throw new ApiError(
     "unavailable",
     `${pagesRead} of ${pages.length} scanned pages are read. Send the request again to carry on.${advice}`,
-    { progress: { pagesRead, pagesToRead: pages.length } },
+    {
+      progress: { pagesRead, pagesToRead: pages.length },
+      field: failure && `findings.${failure.index}.page`,
+    },
     failure?.cause,
   );
 }

@@ -38,6 +38,9 @@ const UNVERIFIED: Record<UnverifiedQuote["reason"], string> = {
     "character recognition did not find it, so compare it with the page yourself",
 };
 
+const UNREADABLE_PAGE =
+  "reading this scan keeps failing. Try again later, or mark the findings on this page as unverified";
+
 export function unverifiedNote({ index, reason }: UnverifiedQuote): Problem {
   return {
     path: ["findings", index, "quote"],
@@ -61,7 +64,9 @@ export function refusedFindings(
     return [
       {
         path: pathTo(Number(index), field),
-        message: body.message.replace(`${body.field}: `, ""),
+        message: body.progress
+          ? UNREADABLE_PAGE
+          : body.message.replace(`${body.field}: `, ""),
       },
     ];
   return (body.problems ?? []).map(({ index, reason, foundOnPages }) => {
