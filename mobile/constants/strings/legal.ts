@@ -44,27 +44,31 @@ export const legal: Record<LegalTopic, LegalText> = {
     sections: [
       [
         "What is stored",
-        "Your e-mail address, each order's reference and tender, your documents, the reports with their quotes, your ticks, your sign-ins and, with notifications on, a token for this phone. To stop code guessing, attempts are counted by e-mail and network address, in a scrambled form, for at most a day.",
+        "Your e-mail address, each order's reference and tender, your documents and the text read from them to check quotes, the reports with their quotes and corrections, your ticks and, with notifications on, a token for this phone. Of each sign-in we keep whether it is the app or the web, when it began and when it was last used, but no network address or device name. To stop code guessing, attempts are counted by e-mail and network address, in a scrambled form, for at most a day.",
       ],
       [
         "Who can see it",
-        "You, and the provider's staff who check your bid. Your address, documents, file names and findings are stored encrypted, and every check has its own key.",
+        "You, and the provider's staff who check your bid. Your address, documents, file names and findings are stored encrypted, and every check has its own key. Scans are read on the provider's own server.",
       ],
       [
         "No tracking",
-        "There are no ads, no analytics and no crash reports. The app talks only to the provider's server. A notification may pass through Apple, and holds only the check's id and the kind of news, never anything from your tender.",
+        "There are no ads, no analytics and no crash reports. The app talks only to the provider's server. A notification may pass through Apple or come by e-mail, and holds only the check's id and the kind of news, never anything from your tender.",
       ],
       [
         "On this device",
-        "Your sign-in, and copies of your checks, reports and the pages and PDFs that you opened, so that they work offline. Signing out removes them. A PDF that you shared or saved elsewhere stays where you put it.",
+        "Your sign-in, and copies of your checks, reports and the pages, excerpts and PDFs that you opened, so that they work offline. Also ticks and files that wait to be sent. Signing out removes them; without a connection, one value stays that can only end that sign-in. A PDF or download that you shared or saved elsewhere stays where you put it.",
       ],
       [
         "For how long",
-        `A file is deleted ${RETENTION_DAYS} days after upload, or earlier when you delete it from its check. Reports, with the passages they quote, stay until you delete your data.`,
+        `A file is deleted ${RETENTION_DAYS} days after upload, or earlier when you delete it from its check. The text read from it goes with it. Reports, with the passages they quote, stay until you delete their check or all your data.`,
+      ],
+      [
+        "Taking your data with you",
+        "Download my data, in Settings, gives one ZIP with your reports, findings, ticks and files. It is not encrypted, and no copy stays in the app.",
       ],
       [
         "When you delete your data",
-        "Access ends at once on every device, and the keys to your documents and findings are destroyed. Where the law requires it, an order's bare record stays until the date shown, with no link to your e-mail. A list of deleted ids, without your address, tells the provider to remove its own copies. The provider's backups can hold earlier data until they expire.",
+        "You can delete one check or everything. Access to it ends at once, and the keys to its documents and findings are destroyed. Your other devices remove their copies when they next connect. Where the law requires it, an order's bare record stays until the date shown, with no link to your e-mail. A list of deleted ids, without your address, tells the provider to remove its own copies. The provider's backups can hold earlier data until they expire.",
       ],
     ],
   },

@@ -6,7 +6,7 @@ import { accountApi } from "@/api/endpoints/account";
 import { strings } from "@/constants/strings";
 import { serverNow } from "@/lib/serverClock";
 import type { LocalData } from "@/services/localData/types";
-import { showToast } from "@/services/toast";
+import { hideToast, showToast } from "@/services/toast";
 import { formatDate } from "@/utils/dates";
 import { archiveStore } from "./archiveStore";
 import type { Archive } from "./types";
@@ -60,6 +60,8 @@ export async function startExport(): Promise<void> {
   if (running) return;
   const transfer = new AbortController();
   running = transfer;
+  // It may still speak of the last try.
+  hideToast();
   show({ phase: "downloading", bytes: 0 });
   let phase: "idle" | "failed" = "idle";
   try {
