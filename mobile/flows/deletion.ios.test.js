@@ -7,6 +7,8 @@ const { LOST_ANSWERS, trouble } = require("@/testing/trouble");
 
 const server = standInSuite();
 const QUOTE = "valabilă 60 de zile";
+const NOTE = "Am retras constatarea";
+const WITHDRAWN = "Garanția expiră prea devreme";
 const LEAVING = "Pod peste Olt";
 const STAYING = "Водовод у селу";
 const onPhone = () => JSON.stringify([...phone.storage, ...storedFiles()]);
@@ -248,6 +250,26 @@ test.each([
   "nothing of a check that is deleted %s stays on the phone",
   async (_, remove) => {
     const app = await start();
+    const path = `/provider/checks/${app.check.id}/report`;
+    await server.provider("PUT", path, {
+      revision: 1,
+      note: NOTE,
+      findings: [
+        {
+          category: "in_order",
+          title: "Anexa",
+          documentName: "Anexa.pdf",
+          page: 1,
+          quote: QUOTE,
+          recommendation: "Nimic.",
+        },
+      ],
+    });
+    setAppState("background");
+    setAppState("active");
+    await until(
+      () => onPhone().includes(NOTE) && onPhone().includes(WITHDRAWN),
+    );
     await app.press(new RegExp(LEAVING));
     await app.press("Download PDF");
     await until(
@@ -261,6 +283,8 @@ test.each([
       app.check.orderRef,
       LEAVING,
       QUOTE,
+      NOTE,
+      WITHDRAWN,
       "Anexa.pdf",
     ];
     await until(() => traces.every((trace) => !onPhone().includes(trace)));

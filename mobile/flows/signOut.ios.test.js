@@ -165,3 +165,14 @@ describe("a session that ends with a picked file unsent", () => {
     screen.getByText(/1 file was not sent, and must be added again/);
   });
 });
+
+test("Sign out warns about files that were not sent", async () => {
+  const { screen, press, pick } = await atUpload(server);
+  await pick([pdf("a.pdf"), pdf("b.pdf")]);
+  require("@/lib/navigation").navigationRef.navigate("Settings");
+  await press("Sign out");
+  await screen.findByText("2 files have not been sent yet");
+  expect(storedFiles()).toHaveLength(2);
+  await press("Sign out anyway");
+  await until(() => storedFiles().length === 0);
+});
