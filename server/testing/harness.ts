@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from "node:async_hooks";
 import { randomBytes } from "node:crypto";
 import { startServer } from "../assemble";
 import { randomCode } from "../auth/codes";
@@ -14,6 +15,9 @@ import { newBucket, newDatabase } from "./services";
 import { lastCodeIn, mailerInto, startSmtp } from "./smtp";
 
 export { aFinding, anOrder, caller, fileForm, newEmail, ok } from "./client";
+
+/** True in the work for an HTTP call, to tell it from a background job's. */
+export const inCall = new AsyncLocalStorage();
 
 /**
  * The real server in this process, on a free loopback port, with a clock that tests can move.
@@ -68,6 +72,9 @@ export async function startTestServer({
   let setFaults: ReturnType<typeof addFaultSwitch>;
   const server = await startServer(allParts, (router) => {
     setFaults = addFaultSwitch(router);
+    router.addHook("preHandler", (_request, _reply, done) =>
+      inCall.run(true, done),
+    );
   });
   return {
     ...clientFor(server.url, allParts.providerToken, (email) =>

@@ -1,4 +1,5 @@
 import { expect } from "vitest";
+import { inCall } from "./harness";
 
 async function isWaitingForLock({ db }) {
   const { rows } = await db.execute(
@@ -17,6 +18,7 @@ export async function overlap({ context }, first, second) {
   const { transaction } = database;
   let secondAnswer: Promise<unknown>;
   database.transaction = (work) => {
+    if (!inCall.getStore()) return transaction(work);
     database.transaction = transaction;
     return transaction(async (tx) => {
       const result = await work(tx);
