@@ -63,7 +63,8 @@ export function CodeBoxes({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         // iOS ignores taps on a view without opacity, and Safari zooms in on text under 16 px.
-        className="absolute inset-0 text-[1px] text-transparent web:text-[16px] web:opacity-0"
+        // The indent puts the digits out of reach, so that a click leaves the caret after them.
+        className="absolute inset-0 text-[1px] text-transparent web:-indent-24 web:text-[16px] web:opacity-0"
       />
     </View>
   );
