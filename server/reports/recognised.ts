@@ -44,9 +44,11 @@ function queueOf(workers: WorkerPool): Queue {
   return queue;
 }
 
-function isUnrecognised({ location }: LocatedQuote): boolean {
+function isUnrecognised({ file, location }: LocatedQuote): boolean {
   return (
-    location.outcome === "unreadable" && location.reason === "not_recognised"
+    file.pageCount > 0 &&
+    location.outcome === "unreadable" &&
+    location.reason === "not_recognised"
   );
 }
 

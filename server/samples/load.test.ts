@@ -54,6 +54,10 @@ test("every sample quote is verified on a page that can be shown", async () => {
   expect(quoted.length).toBeLessThan(findings.length);
   expect(quoted.filter(({ evidence }) => !evidence.verified)).toEqual([]);
   expect(quoted.flatMap(({ evidence }) => evidence.cell ?? [])).toEqual(["A7"]);
+  expect(
+    quoted.find(({ documentName }) => documentName.endsWith(".jpg")).evidence
+      .boxes,
+  ).not.toEqual([]);
   const { evidence, page } = quoted.find(
     (finding) => finding.evidence.nextPageBoxes.length > 0,
   );

@@ -8,6 +8,7 @@ import { kindergartenFood } from "./orders/kindergartenFood";
 import { schoolRenovation } from "./orders/schoolRenovation";
 import { streetLighting } from "./orders/streetLighting";
 import { ordersWithoutReport } from "./orders/withoutReport";
+import { writeScan } from "./scan";
 import { writeXlsx } from "./workbook";
 
 export const SAMPLE_EMAIL = "bidder@example.com";
@@ -18,6 +19,8 @@ const ORDERS = [
   streetLighting,
   ...ordersWithoutReport,
 ];
+/** Of a page. A slip is recognised sooner. */
+const SCAN_HEIGHT = 0.27;
 const CLOSING_HOURS = [15, 12, 10];
 
 /** The last usual closing hour within so many days, so that the app shows exactly that many. */
@@ -64,6 +67,12 @@ async function loadOrder(
     const xlsx = new Blob([writeXlsx(sheets)]);
     await provider.upload("POST", `/checks/${id}/documents`, xlsx, fileName);
   }
+  for (const [fileName, text] of Object.entries(order.scans ?? {})) {
+    const scan = new Blob([
+      await writeScan(text, SCAN_HEIGHT, order.letterhead),
+    ]);
+    await provider.upload("POST", `/checks/${id}/documents`, scan, fileName);
+  }
   for (const request of order.requests ?? []) await post("requests", request);
   if (status === "being_checked" || status === "report_ready")
     await post("start");
@@ -77,5 +86,8 @@ export async function loadSamples(
   provider: ProviderClient,
   recipient: Recipient = { email: SAMPLE_EMAIL, refPrefix: "" },
 ): Promise<void> {
-  for (const order of ORDERS) await loadOrder(provider, order, recipient);
+  // Side by side, so that the others do not wait while a scan is recognised.
+  await Promise.all(
+    ORDERS.map((order) => loadOrder(provider, order, recipient)),
+  );
 }

@@ -21,6 +21,8 @@ export interface SampleOrder {
   documents?: Record<string, string[]>;
   /** The sheets of each XLSX, by file name. */
   workbooks?: Record<string, SampleSheet[]>;
+  /** The few lines of each scanned JPG, by file name. */
+  scans?: Record<string, string>;
   requests?: NewRequest[];
   findings?: NewFinding[];
 }

@@ -3,6 +3,7 @@ import type { SampleCell } from "../workbook";
 
 const BID = "Понуда бр. 41.pdf";
 const PRICE_LIST = "Структура цене.xlsx";
+const STATEMENT = "Изјава о ликвидности.jpg";
 
 const pages = [
   `# ОБРАЗАЦ ПОНУДЕ
@@ -90,6 +91,11 @@ export const kindergartenFood: SampleOrder = {
   },
   documents: { [BID]: pages },
   workbooks: { [PRICE_LIST]: [{ name: "Партија 2", rows: priceRows }] },
+  scans: {
+    [STATEMENT]: `# ИЗЈАВА
+
+Рачун понуђача био је у блокади два дана током последњих шест месеци.`,
+  },
   findings: [
     {
       category: "rejection_risk",
@@ -145,6 +151,15 @@ export const kindergartenFood: SampleOrder = {
       quote: "Полутврди сир | 600 | 890,00",
       recommendation:
         "У обрасцу на страни 2 понуде стоји 980,00 динара. Исправите јединичну цену у табели, да се укупни износи сложе.",
+    },
+    {
+      category: "to_check",
+      title: "Рачун је био у блокади",
+      documentName: STATEMENT,
+      page: 1,
+      quote: "био је у блокади два дана током последњих шест месеци",
+      recommendation:
+        "Наручилац тражи да рачун није био у блокади. Проверите на који се период услов односи и приложите потврду банке.",
     },
     {
       category: "in_order",
