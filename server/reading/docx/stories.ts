@@ -92,8 +92,14 @@ export async function readWordText(office: OfficePackage): Promise<WordText> {
 
   function startStory(place: ExcerptPlace): XmlHandlers {
     const blocks: Block[] = [];
+    spendBlocks(1);
     text.stories.push({ place, blocks });
     return collectInto(blocks);
+  }
+
+  function addSection(section: XmlNode): void {
+    spendBlocks(1 + section.children.length);
+    sections.push(section);
   }
 
   function addAll(container: XmlNode, handlers: XmlHandlers): void {
@@ -149,14 +155,14 @@ export async function readWordText(office: OfficePackage): Promise<WordText> {
         if (!unfinished) add(block);
         unfinished = runsOn && blocks.at(-1) === block ? block : undefined;
         const section = child(properties, "sectPr");
-        if (section) sections.push(section);
+        if (section) addSection(section);
       },
       tr(row) {
         unfinished = undefined;
         if (child(row, "trPr", "del")) return;
         add({ isRow: true, cells: descendants(row, "tc").map(cellText) });
       },
-      sectPr: (section) => void sections.push(section),
+      sectPr: addSection,
       altChunk: context.onUnreadable,
     };
   }

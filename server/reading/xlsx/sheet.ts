@@ -149,11 +149,14 @@ export async function readGrid(
         if (typeof value === "string") book.spendCharacters(value.length);
         if (value !== "") cells.push({ column, value, style });
       }
-      book.spendCells(cells.length);
       const hidden = isTrue(attribute(node, "hidden"));
+      book.spendCells(cells.length || Number(hidden));
       if (cells.length > 0 || hidden) rows.push({ number, hidden, cells });
     },
-    mergeCell: (node) => void merges.push(attribute(node, "ref") ?? ""),
+    mergeCell(node) {
+      book.spendCells(1);
+      merges.push(attribute(node, "ref") ?? "");
+    },
   });
   const stored = inOrder(rows);
   dropCovered(stored, merges, book);
