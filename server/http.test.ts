@@ -1,6 +1,7 @@
 import { errorBodySchema, MAX_JSON_BYTES } from "@bidcheck/contract";
 import fc from "fast-check";
 import { beforeAll, describe, expect, test } from "vitest";
+import { paragraph, writeDocx } from "./reading/testing/wordFiles";
 import { fillAccount } from "./testing/fullAccount";
 import { aFinding, anOrder, fileForm, newEmail, ok } from "./testing/harness";
 import { allRows } from "./testing/inventory";
@@ -23,16 +24,18 @@ beforeAll(async () => {
 });
 
 /** The route's path with the ids of this account's records. */
-function pathInto({ finished, waiting, otherDevice }, path) {
+function pathInto({ finished, waiting, otherDevice, excerpted }, path) {
+  const report = (path.endsWith("/excerpt") && excerpted) || finished.report;
   const ids = {
     checks: waiting.check.id,
-    reports: finished.report.id,
+    reports: report.id,
     findings: finished.report.findings[0].id,
     documents: finished.document.id,
     sessions: otherDevice?.id,
   };
   return path
     .replace(/(\w+)\/\{id\}/, (_, kind) => `${kind}/${ids[kind]}`)
+    .replace("{findingId}", report.findings[0].id)
     .replace("{rid}", waiting.request.id)
     .replace("{n}", "1");
 }
@@ -79,6 +82,11 @@ test("every bidder route with an id answers another user's id exactly like an un
   ];
   const { call } = await server.signIn(owner.bidder.email);
   [owner.otherDevice] = (await ok(call("GET", "/me/sessions"))).sessions;
+  const { id } = await server.createCheck({ email: owner.bidder.email });
+  await server.attach(id, writeDocx(paragraph("Anexă")), "a.docx");
+  owner.excerpted = await server.publish(id, [
+    { documentName: "a.docx", quote: "Anexă" },
+  ]);
   const unknown = await stranger.bidder.call(
     "GET",
     `/checks/${crypto.randomUUID()}`,
