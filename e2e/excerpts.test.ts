@@ -150,3 +150,15 @@ test("an excerpt that was seen opens offline, and leaves the device with its fil
   expect(await shown(page, "Наручилац задржава право").count()).toBe(0);
   await expect.poll(() => storedFileKeys(page)).toEqual([]);
 });
+
+test("an excerpt leaves the device with its check", async () => {
+  const { atFinding, call } = await publish();
+  const page = await suite.open(atFinding(1));
+  await see(page, "Наручилац задржава право");
+  await expect.poll(() => storedFileKeys(page)).not.toEqual([]);
+  const { checks } = await ok(call("GET", "/checks"));
+  await ok(call("DELETE", `/checks/${checks[0].id}`));
+  await foreground(page);
+  await expect.poll(() => storedFileKeys(page)).toEqual([]);
+  expect(await shown(page, "Наручилац задржава право").count()).toBe(0);
+});

@@ -9,6 +9,7 @@ import { Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
 import { GroupSkeleton } from "@/components/common/Skeleton";
+import { WhileVisible } from "@/components/common/WhileVisible";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useChecks } from "@/hooks/queries/useChecks";
@@ -49,43 +50,45 @@ export function ChooseCheckScreen({
           />
         </View>
       )}
-      <FlashList
-        data={listed}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
-        ListHeaderComponent={
-          <QueryState query={checks} skeleton={<GroupSkeleton rows={3} />} />
-        }
-        ListEmptyComponent={
-          checks.data && (
-            <EmptyState
-              icon="inbox"
-              tone="neutral"
-              title={all.length > 0 ? text.noMatch : text.noChecks}
-            />
-          )
-        }
-        renderItem={({ item }) => (
-          <View className="py-1">
-            <Card flush>
-              <Row
-                icon="clipboard"
-                label={item.tenderTitle}
-                labelLines={2}
-                hint={text.standing(
-                  item.orderRef,
-                  strings.checks.status[item.status],
-                )}
-                onPress={() =>
-                  navigation.navigate("DeleteCheck", { checkId: item.id })
-                }
+      <WhileVisible>
+        <FlashList
+          data={listed}
+          keyExtractor={({ id }) => id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+          ListHeaderComponent={
+            <QueryState query={checks} skeleton={<GroupSkeleton rows={3} />} />
+          }
+          ListEmptyComponent={
+            checks.data && (
+              <EmptyState
+                icon="inbox"
+                tone="neutral"
+                title={all.length > 0 ? text.noMatch : text.noChecks}
               />
-            </Card>
-          </View>
-        )}
-      />
+            )
+          }
+          renderItem={({ item }) => (
+            <View className="py-1">
+              <Card flush>
+                <Row
+                  icon="clipboard"
+                  label={item.tenderTitle}
+                  labelLines={2}
+                  hint={text.standing(
+                    item.orderRef,
+                    strings.checks.status[item.status],
+                  )}
+                  onPress={() =>
+                    navigation.navigate("DeleteCheck", { checkId: item.id })
+                  }
+                />
+              </Card>
+            </View>
+          )}
+        />
+      </WhileVisible>
     </Screen>
   );
 }
