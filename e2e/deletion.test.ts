@@ -75,6 +75,11 @@ test("one check is chosen, summed up and deleted, and leaves both devices", asyn
   await see(page, "The check was deleted");
   await heading(page, "Delete one check").waitFor();
   await inspect(page, "delete-check-done");
+  await button(page, "Back").click();
+  await button(page, "Back").click();
+  await heading(page, "Your checks").waitFor();
+  await see(page, OTHER);
+  expect(await shown(page, DUE_SOON).count()).toBe(0);
 
   await foreground(other);
   for (const device of [page, other]) {

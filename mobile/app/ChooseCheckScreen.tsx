@@ -1,7 +1,6 @@
 import { sortByDeadline } from "@bidcheck/contract";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
 import { QueryState, StaleNotice } from "@/components/common/QueryState";
@@ -9,7 +8,6 @@ import { Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
 import { GroupSkeleton } from "@/components/common/Skeleton";
-import { WhileVisible } from "@/components/common/WhileVisible";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useChecks } from "@/hooks/queries/useChecks";
@@ -50,45 +48,43 @@ export function ChooseCheckScreen({
           />
         </View>
       )}
-      <WhileVisible>
-        <FlashList
-          data={listed}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
-          ListHeaderComponent={
-            <QueryState query={checks} skeleton={<GroupSkeleton rows={3} />} />
-          }
-          ListEmptyComponent={
-            checks.data && (
-              <EmptyState
-                icon="inbox"
-                tone="neutral"
-                title={all.length > 0 ? text.noMatch : text.noChecks}
+      {/* In a browser, FlashList throws when it loses a row while another screen covers it. */}
+      <FlatList
+        data={listed}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+        ListHeaderComponent={
+          <QueryState query={checks} skeleton={<GroupSkeleton rows={3} />} />
+        }
+        ListEmptyComponent={
+          checks.data && (
+            <EmptyState
+              icon="inbox"
+              tone="neutral"
+              title={all.length > 0 ? text.noMatch : text.noChecks}
+            />
+          )
+        }
+        renderItem={({ item }) => (
+          <View className="py-1">
+            <Card flush>
+              <Row
+                icon="clipboard"
+                label={item.tenderTitle}
+                labelLines={2}
+                hint={text.standing(
+                  item.orderRef,
+                  strings.checks.status[item.status],
+                )}
+                onPress={() =>
+                  navigation.navigate("DeleteCheck", { checkId: item.id })
+                }
               />
-            )
-          }
-          renderItem={({ item }) => (
-            <View className="py-1">
-              <Card flush>
-                <Row
-                  icon="clipboard"
-                  label={item.tenderTitle}
-                  labelLines={2}
-                  hint={text.standing(
-                    item.orderRef,
-                    strings.checks.status[item.status],
-                  )}
-                  onPress={() =>
-                    navigation.navigate("DeleteCheck", { checkId: item.id })
-                  }
-                />
-              </Card>
-            </View>
-          )}
-        />
-      </WhileVisible>
+            </Card>
+          </View>
+        )}
+      />
     </Screen>
   );
 }

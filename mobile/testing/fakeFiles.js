@@ -140,14 +140,6 @@ class File extends Entry {
       ? createHash("md5").update(this.bytesSync()).digest("hex")
       : null;
   }
-  open() {
-    if (!this.exists) throw new Error("path does not exist");
-    return {
-      readBytes: (length) =>
-        new Uint8Array(this.bytesSync().subarray(0, length)),
-      close() {},
-    };
-  }
   bytesSync() {
     return phone.files.get(this.uri).bytes;
   }
@@ -167,11 +159,14 @@ class File extends Entry {
     this.uri = target.uri;
   }
   open() {
+    if (!this.exists) throw new Error("path does not exist");
     const bytes = this.bytesSync();
     return {
       offset: 0,
       readBytes(length) {
-        return bytes.subarray(this.offset, this.offset + length);
+        return new Uint8Array(
+          bytes.subarray(this.offset, this.offset + length),
+        );
       },
       close() {},
     };

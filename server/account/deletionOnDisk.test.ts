@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { expect, onTestFinished, test } from "vitest";
+import { paragraph, writeDocx } from "../reading/testing/wordFiles";
 import { caller, clientFor, ok } from "../testing/client";
 import { fillAccount } from "../testing/fullAccount";
 import { launch, whenServing } from "../testing/process";
@@ -62,6 +63,17 @@ test("neither the data folder's bytes nor the output hold an address, quote, fil
   const { start, filesIn, cleanedUp } = await newInstallation();
   const server = await start();
   const { bidder, secrets, finished } = await fillAccount(server);
+  const contract = await server.createCheck({ email: bidder.email });
+  const text = paragraph(`${secrets.quote} ${secrets.content}`);
+  await server.attach(contract.id, await writeDocx(text), "Contract.docx");
+  const report = await server.publish(contract.id, [
+    { documentName: "Contract.docx", page: null, quote: secrets.quote },
+  ]);
+  const excerpt = `/reports/${report.id}/findings/${report.findings[0].id}/excerpt`;
+  expect(JSON.stringify(await ok(bidder.call("GET", excerpt)))).toContain(
+    secrets.content,
+  );
+  expect(filesIn("objects/extracts")).toHaveLength(1);
   const findAll = (texts) => {
     const haystacks = [
       ...filesIn(".").map((path) => readFileSync(path)),
@@ -82,10 +94,10 @@ test("neither the data folder's bytes nor the output hold an address, quote, fil
   ]);
 
   await ok(bidder.call("GET", "/me/export"));
-  await ok(bidder.call("DELETE", `/checks/${finished.check.id}`));
+  await ok(bidder.call("DELETE", `/checks/${contract.id}`));
   await expect
     .poll(() => filesIn("objects").join(), { timeout: 30_000 })
-    .not.toContain(finished.check.id);
+    .not.toMatch(new RegExp(`${contract.id}|extracts`));
   expect(findAll(privateTexts)).toEqual([]);
 
   await ok(bidder.call("DELETE", "/me"));

@@ -83,6 +83,11 @@ describe.runIf(HAS_SERVICES)("overlapping calls", () => {
       () => bidder.call("GET", `/checks/${id}/holdings`),
     );
     expect(summary).toMatchObject(refusal(404, "not_found"));
+    await expect
+      .poll(async () => (await objectKeys(server.context)).join(), {
+        timeout: 30_000,
+      })
+      .not.toContain(id);
   });
 
   test("the deletion's lock on its checks: a file that is being stored goes too", async () => {

@@ -61,12 +61,14 @@ export async function fillAccount(server, email = newEmail()) {
       }),
     );
     await ok(bidder.call("GET", `/documents/${document.id}/pages/1`));
-    await keepExtract(
-      server.context,
-      { id: document.id, checkId: check.id },
-      secrets.quote,
-      secrets.content,
-    );
+    // A server in a process of its own has no context here.
+    if (server.context)
+      await keepExtract(
+        server.context,
+        { id: document.id, checkId: check.id },
+        secrets.quote,
+        secrets.content,
+      );
     return { check, request, document, report };
   }
 

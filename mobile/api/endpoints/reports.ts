@@ -8,7 +8,7 @@ import {
   type Tick,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { call, callPublic, json, nothing } from "@/api/client";
+import { call, json, nothing } from "@/api/client";
 import { SYNC_TIMEOUT_MS } from "@/constants/syncTimes";
 
 export interface LoadedReport extends Report {
@@ -63,8 +63,4 @@ export const reportsApi = {
       `reports/${encodeURIComponent(reportId)}/findings/${encodeURIComponent(id)}/excerpt?revision=${revision}`,
       json(excerptSchema),
     ),
-
-  /** The cheapest call there is, made for the server's time on its answer. */
-  ping: (): Promise<void> =>
-    callPublic("health", nothing, { timeout: SYNC_TIMEOUT_MS }),
 };

@@ -1,5 +1,6 @@
 import type { Finding, TickSource } from "@bidcheck/contract";
 import { Platform } from "react-native";
+import { ping } from "@/api/client";
 import { reportsApi } from "@/api/endpoints/reports";
 import { hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
@@ -19,7 +20,7 @@ export const tickQueue: TickQueue = createTickQueue({
   storage: localStore,
   transport: {
     async serverTime() {
-      await reportsApi.ping();
+      await ping();
       return { now: serverNow(), offset: serverOffset() ?? 0 };
     },
     send: (findingId, tick) =>
