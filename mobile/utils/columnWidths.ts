@@ -46,7 +46,7 @@ export function layOutColumns(
   const allWanted = sum(columns.map(({ wanted }) => wanted));
   const share = (space - allLeast) / (allWanted - allLeast);
   // Squeezed further, a description would be a tower of single words.
-  const overflows = space < allWanted && share < 0.5;
+  const overflows = space < allWanted && share < 0.25;
   const widths = columns.map(({ least, wanted }) => {
     if (overflows) return wanted;
     return space >= allWanted
