@@ -15,6 +15,7 @@ import {
   SafeAreaProvider,
 } from "react-native-safe-area-context";
 import { CrashGuard } from "@/components/common/CrashGuard";
+import { PrivacyCover } from "@/components/common/PrivacyCover";
 import { Toast } from "@/components/common/Toast";
 import { DeletionNews } from "@/components/deletion/DeletionNews";
 import { NotificationBanners } from "@/components/notifications/NotificationBanners";
@@ -42,7 +43,8 @@ export function App(): ReactElement | null {
   if (!ready) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
+      {/* Preloading opens the keyboard for an instant, which can show at launch. */}
+      <KeyboardProvider preload={false}>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="dark" />
           <View className="flex-1 bg-canvas">
@@ -53,6 +55,7 @@ export function App(): ReactElement | null {
             </CrashGuard>
             <NotificationBanners />
             <Toast />
+            <PrivacyCover />
           </View>
         </QueryClientProvider>
       </KeyboardProvider>

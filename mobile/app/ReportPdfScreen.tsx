@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorState } from "@/components/common/ErrorState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
+import { Spinner } from "@/components/common/Spinner";
 import { Text } from "@/components/common/Text";
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
 import { PdfNotice } from "@/components/report-pdf/PdfNotice";
 import { PdfView } from "@/components/report-pdf/PdfView";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
-import { colors } from "@/constants/theme";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReportPdf } from "@/hooks/queries/useReportPdf";
 import { sharePdf } from "@/services/reportPdf";
@@ -57,7 +57,7 @@ export function ReportPdfScreen({
     if (error) return <ErrorState error={error} onRetry={retry} />;
     return (
       <View role="status" className="grow items-center justify-center gap-3">
-        <ActivityIndicator color={colors.muted} aria-hidden />
+        <Spinner />
         <Text variant="small" tone="muted">
           {text.downloading}
         </Text>

@@ -1,4 +1,4 @@
-const { phone } = require("./phone");
+const { newProcess, phone } = require("./phone");
 
 // Timers die with the app, as they do with a process.
 globalThis.appTimers ??= new Set();
@@ -22,7 +22,7 @@ function killApp() {
   process.unmount?.();
   for (const timer of globalThis.appTimers) clearTimeout(timer);
   globalThis.appTimers.clear();
-  phone.process = { alive: true, onNetwork: new Set(), onAppState: new Set() };
+  phone.process = newProcess();
 }
 
 /** Resolves once the condition holds. */

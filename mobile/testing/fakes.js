@@ -50,7 +50,9 @@ exports.network = () => ({
 exports.appState = () => ({
   __esModule: true,
   default: {
-    currentState: "active",
+    get currentState() {
+      return phone.process.appState;
+    },
     addEventListener: (type, listener) =>
       listen(
         type === "change" ? phone.process.onAppState : new Set(),

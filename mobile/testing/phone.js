@@ -14,6 +14,7 @@ function newPhone() {
     haptics: [],
     announcements: [],
     splashHidden: false,
+    keyboardFlashed: false,
     /** By address, as `{bytes, at}`. */
     files: new Map(),
     /** What the user chooses in the next picker, as `{name, bytes}`. */
@@ -41,7 +42,17 @@ function newPhone() {
     /** Set to `(request, forward) => Response` to stand between the app and the server. */
     intercept: undefined,
     /** The running app. A killed one is never answered again. */
-    process: { alive: true, onNetwork: new Set(), onAppState: new Set() },
+    process: newProcess(),
+  };
+}
+
+function newProcess() {
+  return {
+    alive: true,
+    appState: "active",
+    onNetwork: new Set(),
+    onAppState: new Set(),
+    onWebProcessEnd: new Set(),
   };
 }
 
@@ -79,9 +90,23 @@ function setOnline(online) {
   }
 }
 
-/** "active" or "background". */
+/** Ends the process behind every web view, as iOS does when memory is short. */
+function endWebProcess() {
+  for (const listener of [...phone.process.onWebProcessEnd]) listener();
+}
+
+/** "active", "inactive" or "background". */
 function setAppState(state) {
+  phone.process.appState = state;
   for (const listener of phone.process.onAppState) listener(state);
 }
 
-module.exports = { phone, resetPhone, setAppState, setOnline, whileAlive };
+module.exports = {
+  endWebProcess,
+  newProcess,
+  phone,
+  resetPhone,
+  setAppState,
+  setOnline,
+  whileAlive,
+};

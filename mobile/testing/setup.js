@@ -19,9 +19,14 @@ jest.mock("expo-camera", () => require("./fakeMedia").camera());
 jest.mock("expo-sharing", () => require("./fakeMedia").sharing());
 jest.mock("expo-linking", () => require("./fakeMedia").linking());
 jest.mock("expo-notifications", () => require("./fakeNotifications").library());
-jest.mock("react-native-webview", () => ({
-  WebView: require("react-native").View,
-}));
+jest.mock("react-native-webview", () => require("./fakeViews").webView());
+jest.mock("react-native/Libraries/Components/Switch/Switch", () =>
+  require("./fakeViews").switchModule(),
+);
+jest.mock(
+  "react-native/Libraries/Components/ActivityIndicator/ActivityIndicator",
+  () => require("./fakeViews").activityIndicatorModule(),
+);
 jest.mock("react-native/Libraries/AppState/AppState", () =>
   require("./fakes").appState(),
 );
@@ -32,7 +37,7 @@ jest.mock("react-native-reanimated", () =>
   require("react-native-reanimated/mock"),
 );
 jest.mock("react-native-keyboard-controller", () =>
-  require("react-native-keyboard-controller/jest"),
+  require("./fakeViews").keyboardController(),
 );
 jest.mock(
   "react-native-safe-area-context",

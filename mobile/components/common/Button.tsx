@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, Pressable } from "react-native";
+import { Pressable } from "react-native";
 import { colors } from "@/constants/theme";
 import { haptics } from "@/utils/haptics";
 import { Icon, type IconName } from "./Icon";
+import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 
 const LOOKS = {
@@ -56,7 +57,7 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-2xl px-4 py-2 active:opacity-70 ${box}`}
     >
       {busy ? (
-        <ActivityIndicator color={color} aria-hidden />
+        <Spinner color={color} />
       ) : (
         icon && <Icon name={icon} color={color} />
       )}

@@ -23,7 +23,9 @@ export function Toggle({
 }: Props): ReactElement {
   return (
     <Switch
-      aria-label={label}
+      // On iOS a switch ignores `aria-label`, and aligns itself to the top.
+      accessibilityLabel={label}
+      style={{ alignSelf: "center" }}
       value={value}
       disabled={disabled}
       hitSlop={8}

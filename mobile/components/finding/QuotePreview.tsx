@@ -1,15 +1,11 @@
 import type { Evidence } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
-import {
-  ActivityIndicator,
-  Pressable,
-  useWindowDimensions,
-} from "react-native";
+import { Pressable, useWindowDimensions } from "react-native";
 import { hasCode } from "@/api/errors";
+import { Spinner } from "@/components/common/Spinner";
 import { Text } from "@/components/common/Text";
 import { PageSheet } from "@/components/document-page/PageSheet";
 import { strings } from "@/constants/strings";
-import { colors } from "@/constants/theme";
 import { usePageImage, useSharperImage } from "@/hooks/queries/usePageImage";
 import { whyNotDrawn } from "@/services/reports/place";
 import { pageSize, readableZoom, viewOn } from "@/utils/viewport";
@@ -76,10 +72,7 @@ export function QuotePreview({
             }}
           />
         ) : (
-          <ActivityIndicator
-            color={colors.muted}
-            aria-label={strings.common.loading}
-          />
+          <Spinner label={strings.common.loading} />
         )}
       </Pressable>
       {otherPlaces.length > 0 && (

@@ -31,6 +31,8 @@ export const common = {
     `Tomorrow, ${time} ${city} time`,
   hoursLeft: (hours: number): string =>
     hours > 0 ? `${counted(hours, "hour")} left` : "Less than an hour left",
+  viewerStopped: "This file could not be shown",
+  viewerStoppedHint: "The phone may be short of memory. The file is not lost.",
   crashed: "Something went wrong",
   crashedHint: "Your ticks are safe. No details were sent anywhere.",
 };

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from "react";
+import { WebView } from "react-native-webview";
+import { strings } from "@/constants/strings";
+import { colors } from "@/constants/theme";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+/** A process that ends again this soon was ended by the file, and reopening it would never stop. */
+const SOON_MS = 10_000;
+
+interface Props {
+  uri: string;
+  label: string;
+}
+
+/** The system's web view shows PDFs, pictures and office files. It has no web version. */
+export function LocalFileView({ uri, label }: Props): ReactElement {
+  const [reopenedAt, setReopenedAt] = useState(0);
+  const [failed, setFailed] = useState(false);
+
+  if (failed) {
+    return (
+      <EmptyState
+        icon="alert-triangle"
+        tone="neutral"
+        title={strings.common.viewerStopped}
+        message={strings.common.viewerStoppedHint}
+      >
+        <Button
+          variant="secondary"
+          icon="refresh-cw"
+          label={strings.common.retry}
+          onPress={() => setFailed(false)}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <WebView
+      // iOS ends the view's process when memory is short, which leaves the view blank.
+      key={reopenedAt}
+      onContentProcessDidTerminate={() => {
+        setFailed(Date.now() - reopenedAt < SOON_MS);
+        setReopenedAt(Date.now());
+      }}
+      accessibilityLabel={label}
+      source={{ uri }}
+      // Local files are not allowed by default. Any other link in the file goes to the browser.
+      originWhitelist={["file://*"]}
+      allowsLinkPreview={false}
+      incognito
+      style={{ backgroundColor: colors.canvas }}
+    />
+  );
+}
