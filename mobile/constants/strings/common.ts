@@ -18,7 +18,7 @@ export const common = {
   updating: "Updating…",
   noConnection: "No connection",
   loadFailed: "Couldn't load, try again",
-  loadFailedHint: "The fault is on our side. Nothing of yours is lost.",
+  loadFailedHint: "The fault is on our side. Try again in a moment.",
   offlineHint: "This will load as soon as you are back online.",
   appOutdated: "This app needs updating",
   appOutdatedHint: `${HOW_TO_UPDATE} Your ticks are kept.`,
