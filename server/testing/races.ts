@@ -35,6 +35,6 @@ export async function overlap({ context }, first, second) {
       return result;
     });
   };
-  const firstAnswer = await first();
+  const firstAnswer = await inCall.run(true, first);
   return [firstAnswer, await secondAnswer];
 }
