@@ -1,9 +1,12 @@
 import * as z from "zod";
 import { instantSchema } from "./common";
+import { languageSchema } from "./language";
 
 export const meSchema = z.object({
   email: z.string(),
   pushEnabled: z.boolean(),
+  /** Of mail and push. Null leaves it to the tender's country. */
+  language: languageSchema.nullable(),
 });
 export type Me = z.infer<typeof meSchema>;
 

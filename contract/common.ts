@@ -15,11 +15,12 @@ export const ACT_BEFORE_HEADER = "x-act-before";
 export const DISCLAIMER =
   "Bid Checker helps you check a bid and is not legal advice. You decide what to submit.";
 
-/** What release 1.0 could not do. Its server answers these calls with 404, as if the record were gone. */
+/** What release 1.0 could not do. Its server refuses these calls, most with 404, as if the record were gone. */
 export const SERVER_FEATURES = [
   "export",
   "check_deletion",
   "sessions",
+  "language",
 ] as const;
 export type ServerFeature = (typeof SERVER_FEATURES)[number];
 

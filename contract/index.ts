@@ -11,6 +11,7 @@ export * from "./errors";
 export * from "./excerpts";
 export * from "./findings";
 export * from "./fold";
+export * from "./language";
 export * from "./limits";
 export * from "./notifications";
 export * from "./received";

@@ -113,7 +113,9 @@ export const receivedCheckDetailSchema = checkDetailSchema
     })),
   }));
 
-export const receivedMeSchema = meSchema.extend({});
+export const receivedMeSchema = meSchema.extend({
+  language: meSchema.shape.language.catch(null),
+});
 
 export const receivedServiceSchema = serviceSchema.extend({
   providerName: z.string().nullable().default(null),

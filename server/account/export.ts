@@ -50,6 +50,7 @@ async function* entriesOf(
   yield asJson("account.json", {
     email: email.toString(),
     pushEnabled: bidder.pushEnabled,
+    language: bidder.language,
     exportedAt: now(),
   });
 

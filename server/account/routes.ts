@@ -1,19 +1,15 @@
 import {
   deletionReceiptSchema,
   holdingsSchema,
-  type Me,
   meSchema,
   ZIP_TYPE,
 } from "@bidcheck/contract";
 import { deletionListSchema } from "@bidcheck/contract/provider";
-import { and, eq, ne } from "drizzle-orm";
 import * as z from "zod";
-import { users } from "../auth/tables";
 import { listDeletions } from "../checks/deletionRecord";
 import { sendDownload } from "../documents/storedFile";
 import {
   afterQuery,
-  type Bidder,
   fileAnswer,
   idParams,
   type Routes,
@@ -21,6 +17,11 @@ import {
 import { deleteAccount, deleteCheck } from "./deletion";
 import { exportAccount } from "./export";
 import { readHoldings } from "./holdings";
+import {
+  changePreferences,
+  preferencesSchema,
+  presentAccount,
+} from "./preferences";
 
 const deletionSchema = {
   querystring: z.object({
@@ -34,12 +35,6 @@ const deletionSchema = {
 
 export const accountRoutes: Routes = {
   bidder(router, context) {
-    const { db, keyring, now } = context;
-    const present = ({ sealedEmail, pushEnabled }: Bidder): Me => ({
-      email: keyring.unseal("address", sealedEmail).toString(),
-      pushEnabled,
-    });
-
     router.get(
       "/me",
       {
@@ -48,30 +43,19 @@ export const accountRoutes: Routes = {
           response: { 200: meSchema },
         },
       },
-      ({ bidder }) => present(bidder),
+      ({ bidder }) => presentAccount(context, bidder),
     );
 
     router.patch(
       "/me",
       {
         schema: {
-          summary: "Turn notifications on or off",
-          body: meSchema.pick({ pushEnabled: true }),
+          summary: "Turn notifications on or off, or set their language",
+          body: preferencesSchema,
           response: { 200: meSchema },
         },
       },
-      async ({ bidder, body: { pushEnabled } }) => {
-        await db
-          .update(users)
-          .set({ pushEnabled, pushResumedAt: pushEnabled ? now() : null })
-          .where(
-            and(
-              eq(users.id, bidder.userId),
-              ne(users.pushEnabled, pushEnabled),
-            ),
-          );
-        return present({ ...bidder, pushEnabled });
-      },
+      ({ bidder, body }) => changePreferences(context, bidder, body),
     );
 
     router.get(

@@ -26,7 +26,7 @@ const FIND_BIDDER: Statement = {
   name: "find-bidder",
   text: `
     select sessions.id as "sessionId", users.id as "userId", users.email_hash as "emailHash",
-      users.sealed_email as "sealedEmail", users.push_enabled as "pushEnabled"
+      users.sealed_email as "sealedEmail", users.push_enabled as "pushEnabled", users.language
     from tokens
     join sessions on sessions.id = tokens.session_id
     left join users on users.id = sessions.user_id

@@ -15,6 +15,7 @@ test("access lasts 15 minutes and a refresh renews it", async () => {
   expect(await ok(me(session))).toEqual({
     email: session.email,
     pushEnabled: true,
+    language: null,
   });
   server.clock.advance(MINUTE_MS);
   expect(await me(session)).toMatchObject(refusal(401, "unauthorized"));

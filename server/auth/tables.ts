@@ -1,4 +1,4 @@
-import type { SessionClient } from "@bidcheck/contract";
+import type { Language, SessionClient } from "@bidcheck/contract";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -17,6 +17,7 @@ export const users = pgTable("users", {
   pushEnabled: boolean().notNull().default(true),
   /** Events from while notifications were off are not shown later. */
   pushResumedAt: instant(),
+  language: text().$type<Language>(),
   createdAt: instant().notNull(),
 });
 

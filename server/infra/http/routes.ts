@@ -1,5 +1,5 @@
 import type { IncomingMessage, Server, ServerResponse } from "node:http";
-import { idSchema } from "@bidcheck/contract";
+import { idSchema, type Language } from "@bidcheck/contract";
 import type { FastifyBaseLogger, FastifyInstance } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import * as z from "zod";
@@ -27,6 +27,7 @@ export interface Bidder {
   emailHash: string;
   sealedEmail: Uint8Array;
   pushEnabled: boolean;
+  language: Language | null;
 }
 
 declare module "fastify" {
