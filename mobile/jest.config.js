@@ -11,7 +11,7 @@ module.exports = {
   transformIgnorePatterns: [
     untransformed.replace(
       "(?!(",
-      "(?!(ky|p-limit|yocto-queue|nativewind|@shopify/flash-list|",
+      "(?!(ky|make-plural|p-limit|yocto-queue|nativewind|@shopify/flash-list|",
     ),
     ...alsoIgnored,
   ],

@@ -2,6 +2,7 @@ import { run, sourceFiles, whenChanged } from "./steps.js";
 
 const inputs = [
   "package-lock.json",
+  ...sourceFiles("catalogue"),
   ...sourceFiles("contract"),
   ...sourceFiles("mobile"),
 ];

@@ -1,0 +1,40 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/terms";
+
+export const terms: Translation<typeof en.terms> = {
+  disclaimer:
+    "Bid Checker вам помаже да проверите понуду и не представља правни савет. Ви одлучујете шта ћете поднети.",
+  categories: {
+    rejection_risk: {
+      name: "Ризици од одбијања",
+      nameOfOne: "Ризик од одбијања",
+    },
+    to_check: { name: "За проверу", nameOfOne: "За проверу" },
+    in_order: { name: "У реду", nameOfOne: "У реду" },
+  },
+  marks: { new: "Ново", changed: "Измењено" },
+  fixed: "Отклоњено",
+  recommendation: "Препорука",
+  authority: "Наручилац",
+  tenderRef: "Референтни број набавке",
+  quoteNotChecked: "Цитат није било могуће проверити у овој датотеци.",
+  countries: { RO: "Румунија", RS: "Србија" },
+  tenderTime: {
+    RO: "{when} по времену у Румунији",
+    RS: "{when} по времену у Србији",
+  },
+  news: {
+    report_ready: "Ваш извештај је спреман.",
+    documents_needed: "За вашу проверу су потребни документи.",
+    refunded: "Новац за вашу поруџбину је враћен.",
+    report_corrected: "Ваш извештај је исправљен.",
+    deadline_changed: "Рок за подношење понуда је промењен.",
+    deadline_near: "Рок се ближи, а у вашој провери још има нерешених ставки.",
+  },
+  dates: {
+    day: "d. MMM",
+    dayInYear: "d. MMM yyyy.",
+    weekday: "EEE, d. MMM",
+    weekdayInYear: "EEE, d. MMM yyyy.",
+  },
+};

@@ -1,0 +1,25 @@
+import type { Language } from "@bidcheck/contract";
+import type { Locale } from "date-fns";
+import { type Compiled, compile, type Translation } from "./compile";
+import type * as english from "./en/appTopics";
+import { GRAMMARS } from "./grammars";
+
+type AppTopics = typeof english;
+
+/** Everything that the app says, in one language. */
+export type Words = Compiled<AppTopics> & {
+  language: Language;
+  dateLocale: Locale;
+};
+
+export function appWords(
+  language: Language,
+  topics: AppTopics | Translation<AppTopics>,
+  dateLocale: Locale,
+): Words {
+  return {
+    ...compile<AppTopics>(topics, GRAMMARS[language]),
+    language,
+    dateLocale,
+  };
+}
