@@ -1,22 +1,5 @@
 import * as z from "zod";
 import { idSchema, instantSchema } from "./common";
-import { emailSchema } from "./email";
-import { CODE_LENGTH } from "./limits";
-
-export const codeRequestSchema = z.object({ email: emailSchema });
-
-export const verifyRequestSchema = z.object({
-  email: emailSchema,
-  code: z
-    .string()
-    .overwrite((typed) => typed.replace(/[\s-]/g, ""))
-    .regex(
-      new RegExp(`^\\d{${CODE_LENGTH}}$`),
-      `Must be ${CODE_LENGTH} digits`,
-    ),
-});
-
-export const refreshRequestSchema = z.object({ refreshToken: z.string() });
 
 export const tokensSchema = z.object({
   accessToken: z.string(),
@@ -24,16 +7,10 @@ export const tokensSchema = z.object({
 });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const signOutRequestSchema = z
-  .object({
-    refreshToken: z.string().optional(),
-    signOutToken: z.string().optional(),
-  })
-  .refine((given) => (given.refreshToken ?? given.signOutToken) !== undefined, {
-    path: ["refreshToken"],
-    error: "Give this or signOutToken",
-  });
-export type SignOutRequest = z.infer<typeof signOutRequestSchema>;
+export interface SignOutRequest {
+  refreshToken?: string;
+  signOutToken?: string;
+}
 
 /**
  * What a device keeps after signing out offline: the end of its refresh token, after the first dot.

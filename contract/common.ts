@@ -1,10 +1,7 @@
 import * as z from "zod";
 
-export const idSchema = z.guid("Must be a UUID");
-export const instantSchema = z.iso.datetime({
-  offset: true,
-  error: "Must be an ISO 8601 instant, like 2027-03-15T13:00:00Z",
-});
+export const idSchema = z.guid();
+export const instantSchema = z.iso.datetime({ offset: true });
 
 /** On every answer: the server's clock in epoch milliseconds, for stamping ticks. */
 export const SERVER_TIME_HEADER = "x-server-time";

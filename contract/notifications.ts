@@ -35,10 +35,3 @@ export type NotificationEvent = z.infer<typeof notificationEventSchema>;
 export const notificationListSchema = z.object({
   events: z.array(notificationEventSchema),
 });
-
-export const deviceRequestSchema = z.object({
-  pushToken: z
-    .string()
-    .regex(/^[\w:.-]{1,400}$/, "Must be the token that the device was given"),
-  platform: z.literal("ios"),
-});

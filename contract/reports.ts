@@ -22,10 +22,6 @@ export const tickSchema = z.object({
 });
 export type Tick = z.infer<typeof tickSchema>;
 
-export const tickRequestSchema = tickSchema.extend({
-  source: tickSourceSchema.default("app"),
-});
-
 export const tickAnswerSchema = tickSchema.extend({ findingId: idSchema });
 export type TickAnswer = z.infer<typeof tickAnswerSchema>;
 

@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import {
   canMove,
   checkStatusSchema,
-  emailSchema,
+  emailSchemaSaying,
   foldText,
   readableEmail,
   refusalOfExtension,
@@ -15,6 +15,10 @@ const HOUR = 3_600_000;
 const seeded = { seed: 2027, numRuns: 300 };
 
 describe("addresses", () => {
+  const emailSchema = emailSchemaSaying(
+    new Proxy({}, { get: (_, problem) => problem }),
+  );
+
   test.each([
     "  Ana.Pop@Example.COM ",
     "\u200bana.pop@example.com\ufeff",
@@ -50,16 +54,14 @@ describe("addresses", () => {
   });
 
   test.each([
-    ["ana pop@example.com", /no spaces/],
-    ["ana@exam\u00a0ple.com", /no spaces/],
-    ["ană@example.com", /without diacritics/],
-    ["ана@фирма.срб", /Latin letters/],
-    ["ana@gm\u0430il.com", /mixed/],
-    ["ana@example", /like name@company.com$/],
+    ["ana pop@example.com", "space"],
+    ["ana@exam\u00a0ple.com", "space"],
+    ["ană@example.com", "lettersBeforeAt"],
+    ["ана@фирма.срб", "lettersBeforeAt"],
+    ["ana@gm\u0430il.com", "mixedAlphabets"],
+    ["ana@example", "malformed"],
   ])("%j is refused for its own reason", (typed, reason) => {
-    expect(emailSchema.safeParse(typed).error.issues[0].message).toMatch(
-      reason,
-    );
+    expect(emailSchema.safeParse(typed).error.issues[0].message).toBe(reason);
   });
 
   test("dots, plus tags and apostrophes stay", () => {

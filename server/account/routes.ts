@@ -4,7 +4,6 @@ import {
   meSchema,
   ZIP_TYPE,
 } from "@bidcheck/contract";
-import { deletionListSchema } from "@bidcheck/contract/provider";
 import * as z from "zod";
 import { listDeletions } from "../checks/deletionRecord";
 import { sendDownload } from "../documents/storedFile";
@@ -14,6 +13,7 @@ import {
   idParams,
   type Routes,
 } from "../infra/http/routes";
+import { deletionListSchema } from "../infra/providerSchemas";
 import { deleteAccount, deleteCheck } from "./deletion";
 import { exportAccount } from "./export";
 import { readHoldings } from "./holdings";

@@ -1,16 +1,18 @@
 import {
   CODE_LIFETIME_MINUTES,
-  codeRequestSchema,
-  refreshRequestSchema,
   type SessionClient,
   signedInDeviceSchema,
-  signOutRequestSchema,
   tokensSchema,
-  verifyRequestSchema,
 } from "@bidcheck/contract";
 import * as z from "zod";
 import { idParams, noContent, type Routes } from "../infra/http/routes";
 import { sendCode } from "./codes";
+import {
+  codeRequestSchema,
+  refreshRequestSchema,
+  signOutRequestSchema,
+  verifyRequestSchema,
+} from "./requestSchemas";
 import { refreshSession } from "./sessions";
 import { listDevices, signOutDevice } from "./signedInDevices";
 import { signOut } from "./signOut";

@@ -1,10 +1,10 @@
-import type { DeletionList } from "@bidcheck/contract/provider";
 import { asc, eq, gt } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Keyring } from "../infra/crypto/keyring";
 import type { Queries } from "../infra/database/database";
 import { lockUntilCommit } from "../infra/database/sql";
 import { invalidField } from "../infra/errors";
+import type { DeletionList } from "../infra/providerSchemas";
 import { deletions } from "./tables";
 
 const PAGE = 500;

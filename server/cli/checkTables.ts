@@ -9,8 +9,8 @@ import {
   timeLeft,
   type UploadedDocument,
 } from "@bidcheck/contract";
-import type { ProviderCheck } from "@bidcheck/contract/provider";
 import pLimit from "p-limit";
+import type { ProviderCheck } from "../infra/providerSchemas";
 import type { ProviderClient } from "../provider-client/providerClient";
 import { oneLine, table } from "./terminal";
 

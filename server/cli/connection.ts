@@ -1,8 +1,8 @@
 import { idSchema } from "@bidcheck/contract";
-import type { ProviderCheck } from "@bidcheck/contract/provider";
 import { type Command, InvalidArgumentError } from "commander";
 import { readSecret } from "../infra/dataFolder";
 import { OperatorError } from "../infra/errors";
+import type { ProviderCheck } from "../infra/providerSchemas";
 import { readSettings } from "../infra/settings";
 import {
   createProviderClient,

@@ -4,9 +4,9 @@ import {
   checkStatusSchema,
   foldText,
 } from "@bidcheck/contract";
-import type { ProviderCheck } from "@bidcheck/contract/provider";
 import { type Command, Option } from "commander";
 import { OperatorError } from "../infra/errors";
+import type { ProviderCheck } from "../infra/providerSchemas";
 import { checkTable, listTable } from "./checkTables";
 import {
   allPages,

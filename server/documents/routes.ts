@@ -4,9 +4,9 @@ import * as z from "zod";
 import type { Actor } from "../checks/access";
 import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
+import { idField } from "../infra/fields";
 import {
   fileAnswer,
-  idParameter,
   idParams,
   noContent,
   type Routes,
@@ -18,7 +18,7 @@ import { openDocument, sendDownload, withWholeFile } from "./storedFile";
 import { UPLOAD_DESCRIPTION } from "./uploadForm";
 import { addDocument, completeRequest } from "./uploads";
 
-const requestParams = idParams.extend({ rid: idParameter });
+const requestParams = idParams.extend({ rid: idField });
 
 const uploadSchema = {
   description: UPLOAD_DESCRIPTION,

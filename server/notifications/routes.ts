@@ -1,11 +1,15 @@
-import {
-  deviceRequestSchema,
-  notificationListSchema,
-} from "@bidcheck/contract";
+import { notificationListSchema } from "@bidcheck/contract";
 import * as z from "zod";
 import { afterQuery, type Routes } from "../infra/http/routes";
 import { registerDevice } from "./devices";
 import { listEvents } from "./events";
+
+const deviceRequestSchema = z.object({
+  pushToken: z
+    .string()
+    .regex(/^[\w:.-]{1,400}$/, "Must be the token that the device was given"),
+  platform: z.literal("ios"),
+});
 
 export const notificationRoutes: Routes = {
   bidder(router, context) {

@@ -1,5 +1,4 @@
 import type { Country } from "@bidcheck/contract";
-import type { CheckCorrection, NewCheck } from "@bidcheck/contract/provider";
 import { eq } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { found, lockCheck, requireLinked } from "../checks/access";
@@ -11,6 +10,7 @@ import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Keyring } from "../infra/crypto/keyring";
 import { ApiError, invalidField } from "../infra/errors";
 import { withNewObject } from "../infra/objects/removals";
+import type { CheckCorrection, NewCheck } from "../infra/providerSchemas";
 import { announceChange } from "./changeNews";
 
 function ownerColumns(

@@ -4,6 +4,14 @@ import {
   checkStatusSchema,
   documentRequestSchema,
 } from "@bidcheck/contract";
+import { lockCheck } from "../checks/access";
+import { idField } from "../infra/fields";
+import {
+  afterQuery,
+  idParams,
+  noContent,
+  type Routes,
+} from "../infra/http/routes";
 import {
   checkCorrectionSchema,
   newCheckSchema,
@@ -11,15 +19,7 @@ import {
   providerCheckDetailSchema,
   providerCheckListSchema,
   providerCheckSchema,
-} from "@bidcheck/contract/provider";
-import { lockCheck } from "../checks/access";
-import {
-  afterQuery,
-  idParameter,
-  idParams,
-  noContent,
-  type Routes,
-} from "../infra/http/routes";
+} from "../infra/providerSchemas";
 import { moveCheck } from "../workflow/moves";
 import { closeRequest, requestDocument } from "../workflow/requests";
 import { correctCheck, createCheck } from "./orders";
@@ -145,7 +145,7 @@ export const orderRoutes: Routes = {
       {
         schema: {
           summary: "Close a request that is no longer needed",
-          params: idParams.extend({ rid: idParameter }),
+          params: idParams.extend({ rid: idField }),
           response: { 204: noContent },
         },
       },

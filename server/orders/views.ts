@@ -4,7 +4,6 @@ import type {
   CheckStatus,
   ReportSummary,
 } from "@bidcheck/contract";
-import type { ProviderCheck } from "@bidcheck/contract/provider";
 import { and, asc, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { PgSelect } from "drizzle-orm/pg-core";
 import { type Actor, found, visibleTo } from "../checks/access";
@@ -19,6 +18,7 @@ import { presentDocument } from "../documents/records";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import type { Bidder } from "../infra/http/routes";
+import type { ProviderCheck } from "../infra/providerSchemas";
 import { reports } from "../reports/tables";
 import { presentRequest } from "../workflow/requests";
 

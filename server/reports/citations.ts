@@ -1,5 +1,5 @@
 import type { QuoteProblem } from "@bidcheck/contract";
-import type { NewFinding } from "@bidcheck/contract/provider";
+import type { NewFinding } from "../infra/providerSchemas";
 
 export interface CitableFile {
   id: string;

@@ -1,11 +1,6 @@
 import { createHash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Report } from "@bidcheck/contract";
-import type {
-  CorrectionOutcome,
-  ReportCorrection,
-  UnverifiedQuote,
-} from "@bidcheck/contract/provider";
 import { and, count, eq } from "drizzle-orm";
 import { findCheck, found, lockCheck, requireLinked } from "../checks/access";
 import { type CheckRow, checks } from "../checks/tables";
@@ -13,6 +8,11 @@ import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { queueRemoval } from "../infra/objects/removals";
+import type {
+  CorrectionOutcome,
+  ReportCorrection,
+  UnverifiedQuote,
+} from "../infra/providerSchemas";
 import { recordEvent } from "../notifications/events";
 import { type GatheredEvidence, gatherEvidence } from "./evidence";
 import { countsOf, nextTickVersion, writeFindingRows } from "./findingRows";

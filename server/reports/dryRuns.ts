@@ -1,13 +1,14 @@
 // Publishing and correcting with nothing written, and the PDF that either would lead to.
+
+import type { CheckRow } from "../checks/tables";
+import { presentTender } from "../checks/tender";
+import type { Context } from "../infra/context";
 import type {
   CorrectionDryRun,
   DryRunAnswer,
   NewFinding,
   ReportCorrection,
-} from "@bidcheck/contract/provider";
-import type { CheckRow } from "../checks/tables";
-import { presentTender } from "../checks/tender";
-import type { Context } from "../infra/context";
+} from "../infra/providerSchemas";
 import { checkCorrection } from "./correct";
 import type { PrintedReport } from "./print/printed";
 import { printReport } from "./print/printReport";

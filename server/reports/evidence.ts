@@ -3,11 +3,6 @@ import {
   type QuoteProblem,
   removalReasonOf,
 } from "@bidcheck/contract";
-import type {
-  NewFinding,
-  UnverifiedQuote,
-  UnverifiedReason,
-} from "@bidcheck/contract/provider";
 import { asc, eq } from "drizzle-orm";
 import { findCheck } from "../checks/access";
 import { nameOf } from "../documents/records";
@@ -15,6 +10,11 @@ import { withWholeFile } from "../documents/storedFile";
 import { type DocumentRow, documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
+import type {
+  NewFinding,
+  UnverifiedQuote,
+  UnverifiedReason,
+} from "../infra/providerSchemas";
 import type { QuoteLocation } from "../reading/reader";
 import { readingIn } from "../reading/reading";
 import { citationsAmong } from "./citations";

@@ -13,12 +13,8 @@ import { withWholeFile } from "../documents/storedFile";
 import type { DocumentRow } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { notFound } from "../infra/errors";
-import {
-  type Bidder,
-  idParameter,
-  idParams,
-  type Routes,
-} from "../infra/http/routes";
+import { idField } from "../infra/fields";
+import { type Bidder, idParams, type Routes } from "../infra/http/routes";
 import { readingIn } from "../reading/reading";
 import { readReport } from "./read";
 
@@ -94,7 +90,7 @@ export const excerptRoutes: Routes = {
         schema: {
           summary:
             "What stands around a quote that was found in a DOCX or XLSX",
-          params: idParams.extend({ findingId: idParameter }),
+          params: idParams.extend({ findingId: idField }),
           querystring: z.object({
             revision: z.coerce
               .number()

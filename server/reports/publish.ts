@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { Report } from "@bidcheck/contract";
-import type { NewFinding, UnverifiedQuote } from "@bidcheck/contract/provider";
 import { findCheck, lockCheck } from "../checks/access";
 import type { CheckRow } from "../checks/tables";
 import type { Context } from "../infra/context";
+import type { NewFinding, UnverifiedQuote } from "../infra/providerSchemas";
 import { moveCheck, requireMove } from "../workflow/moves";
 import { gatherEvidence } from "./evidence";
 import { countsOf, writeFindingRows } from "./findingRows";

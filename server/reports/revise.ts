@@ -1,11 +1,11 @@
 // The rules of a correction: what becomes of each finding, its number and its tick.
 import { randomUUID } from "node:crypto";
 import type { Evidence, WithdrawnFinding } from "@bidcheck/contract";
+import { invalidField } from "../infra/errors";
 import type {
   CorrectedFinding,
   FindingChanges,
-} from "@bidcheck/contract/provider";
-import { invalidField } from "../infra/errors";
+} from "../infra/providerSchemas";
 import { isSameName } from "./citations";
 import type { StoredFinding } from "./storedFindings";
 

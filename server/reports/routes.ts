@@ -3,8 +3,16 @@ import {
   PDF_TYPE,
   reportSchema,
   tickAnswerSchema,
-  tickRequestSchema,
+  tickSchema,
+  tickSourceSchema,
 } from "@bidcheck/contract";
+import type { FastifyReply } from "fastify";
+import * as z from "zod";
+import { findCheck } from "../checks/access";
+import { sendDownload } from "../documents/storedFile";
+import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
+import { instantField } from "../infra/fields";
+import { fileAnswer, idParams, type Routes } from "../infra/http/routes";
 import {
   correctionAnswerSchema,
   correctionDryRunSchema,
@@ -12,13 +20,7 @@ import {
   newReportSchema,
   publishedReportSchema,
   reportCorrectionSchema,
-} from "@bidcheck/contract/provider";
-import type { FastifyReply } from "fastify";
-import * as z from "zod";
-import { findCheck } from "../checks/access";
-import { sendDownload } from "../documents/storedFile";
-import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
-import { fileAnswer, idParams, type Routes } from "../infra/http/routes";
+} from "../infra/providerSchemas";
 import { correctReport } from "./correct";
 import { tryCorrecting, tryPublishing } from "./dryRuns";
 import { readReportPdf, replaceReportPdf } from "./pdf";
@@ -41,6 +43,11 @@ function versionIn(ifNoneMatch = ""): number | undefined {
   const digits = /"(\d{1,15})"/.exec(ifNoneMatch)?.[1];
   return digits ? Number(digits) : undefined;
 }
+
+const tickRequestSchema = tickSchema.extend({
+  updatedAt: instantField,
+  source: tickSourceSchema.default("app"),
+});
 
 export const reportRoutes: Routes = {
   bidder(router, context) {

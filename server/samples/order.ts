@@ -3,7 +3,7 @@ import type {
   NewCheck,
   NewFinding,
   NewRequest,
-} from "@bidcheck/contract/provider";
+} from "../infra/providerSchemas";
 import type { Letterhead } from "./bidPdf";
 import type { SampleSheet } from "./workbook";
 

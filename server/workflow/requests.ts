@@ -1,5 +1,4 @@
 import type { DocumentRequest } from "@bidcheck/contract";
-import type { NewRequest } from "@bidcheck/contract/provider";
 import { and, eq, ne, not, type SQL, sql } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { findCheck, found, lockCheck, requireLinked } from "../checks/access";
@@ -13,6 +12,7 @@ import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
+import type { NewRequest } from "../infra/providerSchemas";
 import { moveCheck } from "./moves";
 
 /** Only a waiting check has such requests: `moveCheck` closes them. */

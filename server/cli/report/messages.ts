@@ -1,10 +1,10 @@
 import type { QuoteProblem } from "@bidcheck/contract";
+import type * as z from "zod";
+import type { ApiError } from "../../infra/errors";
 import type {
   correctionAnswerSchema,
   UnverifiedQuote,
-} from "@bidcheck/contract/provider";
-import type * as z from "zod";
-import type { ApiError } from "../../infra/errors";
+} from "../../infra/providerSchemas";
 import type { Problem } from "./draft";
 
 const QUOTE_PROBLEMS: Record<

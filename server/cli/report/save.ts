@@ -5,8 +5,8 @@ import {
   type Report,
   removalReasonOf,
 } from "@bidcheck/contract";
-import type { NewFinding } from "@bidcheck/contract/provider";
 import { OperatorError } from "../../infra/errors";
+import type { NewFinding } from "../../infra/providerSchemas";
 import { citationsAmong } from "../../reports/citations";
 import type { CheckCall } from "../connection";
 import { saveNewFile } from "../files";

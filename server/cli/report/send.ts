@@ -1,10 +1,10 @@
 import type { Check, Report } from "@bidcheck/contract";
+import { ApiError, OperatorError } from "../../infra/errors";
 import {
   newReportSchema,
   reportCorrectionSchema,
   type UnverifiedQuote,
-} from "@bidcheck/contract/provider";
-import { ApiError, OperatorError } from "../../infra/errors";
+} from "../../infra/providerSchemas";
 import { carryingOn } from "../../provider-client/carryingOn";
 import type { CheckCall } from "../connection";
 import { requireNewPath, saveNewFile } from "../files";

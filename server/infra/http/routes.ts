@@ -1,9 +1,10 @@
 import type { IncomingMessage, Server, ServerResponse } from "node:http";
-import { idSchema, type Language } from "@bidcheck/contract";
+import type { Language } from "@bidcheck/contract";
 import type { FastifyBaseLogger, FastifyInstance } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import * as z from "zod";
 import type { Context } from "../context";
+import { idField } from "../fields";
 
 export type Router = FastifyInstance<
   Server,
@@ -37,10 +38,8 @@ declare module "fastify" {
   }
 }
 
-// Lower case, as ids are also part of object names and of what is sealed.
-export const idParameter = idSchema.toLowerCase();
-export const idParams = z.object({ id: idParameter });
-export const afterQuery = z.object({ after: idParameter.optional() });
+export const idParams = z.object({ id: idField });
+export const afterQuery = z.object({ after: idField.optional() });
 
 export const noContent = z.undefined().describe("Done");
 

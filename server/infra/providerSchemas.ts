@@ -1,9 +1,18 @@
+// What the provider sends and gets. The server and the command use it, and the app does not.
+import {
+  categorySchema,
+  checkDetailSchema,
+  checkSchema,
+  countrySchema,
+  idSchema,
+  instantSchema,
+  MAX_FINDINGS,
+  MAX_PASSAGE_LENGTH,
+  MAX_TITLE_LENGTH,
+  reportSchema,
+} from "@bidcheck/contract";
 import * as z from "zod";
-import { checkDetailSchema, checkSchema, countrySchema } from "./checks";
-import { idSchema, instantSchema } from "./common";
-import { emailSchema } from "./email";
-import { MAX_FINDINGS, MAX_PASSAGE_LENGTH, MAX_TITLE_LENGTH } from "./limits";
-import { categorySchema, reportSchema } from "./reports";
+import { emailField, idField } from "./fields";
 
 const MAX_REFERENCE_LENGTH = 200;
 
@@ -25,7 +34,7 @@ const wallTimeSchema = filledText(64).describe(
 );
 
 const tenderFields = {
-  email: emailSchema,
+  email: emailField,
   country: z.string().trim().toUpperCase().pipe(countrySchema),
   tenderTitle: filledText(MAX_TITLE_LENGTH),
   authority: filledText(MAX_TITLE_LENGTH),
@@ -59,7 +68,7 @@ export const newFindingSchema = z.strictObject({
   page: z.int32().min(1, "Pages count from 1").nullable(),
   quote: filledText(MAX_PASSAGE_LENGTH).nullable(),
   recommendation: filledText(MAX_PASSAGE_LENGTH),
-  documentId: idSchema.toLowerCase().nullish(),
+  documentId: idField.nullish(),
   unverified: z.boolean().optional(),
 });
 export type NewFinding = z.infer<typeof newFindingSchema>;
