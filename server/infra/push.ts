@@ -1,3 +1,5 @@
+import { isIP } from "node:net";
+import { connect, type TLSSocket } from "node:tls";
 import {
   NOTIFICATION_SENTENCES,
   type NotificationEvent,
@@ -17,18 +19,40 @@ export interface PushChannel {
 const LIFETIME_SECONDS = 24 * 60 * 60;
 const TOKEN_FAULTS = ["BadDeviceToken", "DeviceTokenNotForTopic"];
 
-/** `connection` points the channel at a server other than Apple's. */
+/** `address`, `port` and `ca` point the channel at a server other than Apple's. */
 export function createApnsChannel(
   { key, keyId, teamId, topic, production }: ApnsSettings,
-  connection: { address?: string; port?: number; ca?: Buffer[] } = {},
+  {
+    address,
+    port = 443,
+    ca,
+    answerMs = 5_000,
+  }: { address?: string; port?: number; ca?: Buffer[]; answerMs?: number } = {},
 ): PushChannel {
-  const provider = new apn.Provider({
+  // The library keeps a connection that has died silently, and waits for it when closing.
+  // It does replace one whose socket is gone, so the socket is ours.
+  let socket: TLSSocket | undefined;
+  const options = {
     token: { key, keyId, teamId },
     production,
+    address,
     // The job queue retries.
     connectionRetryLimit: 0,
-    ...connection,
-  });
+    requestTimeout: answerMs,
+    createConnection({ hostname: host }: URL): TLSSocket {
+      const servername = isIP(host) ? undefined : host;
+      socket = connect({ host, port, servername, ca, ALPNProtocols: ["h2"] });
+      return socket;
+    },
+  };
+  const provider = new apn.Provider(options);
+
+  async function hangUp(): Promise<void> {
+    const dying = socket;
+    if (dying && !dying.destroyed)
+      await new Promise((closed) => dying.destroy().once("close", closed));
+  }
+
   return {
     async send(deviceToken, { id, checkId, type }) {
       const notification = new apn.Notification({
@@ -47,6 +71,7 @@ export function createApnsChannel(
       if (Number(failure.status) === 410) return "unregistered";
       const reason = failure.response?.reason;
       if (reason && TOKEN_FAULTS.includes(reason)) return "refused";
+      if (!Number(failure.status)) await hangUp();
       throw Object.assign(
         new Error("APNs did not take the notification", {
           cause: failure.error,
@@ -54,6 +79,10 @@ export function createApnsChannel(
         { code: reason },
       );
     },
-    close: () => provider.shutdown(),
+    async close() {
+      await hangUp();
+      // Not awaited: it never ends after a connection that failed.
+      void provider.shutdown();
+    },
   };
 }
