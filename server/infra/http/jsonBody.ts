@@ -1,3 +1,4 @@
+import { MAX_FINDINGS } from "@bidcheck/contract";
 import { invalidField } from "../errors";
 import type { Router } from "./routes";
 
@@ -8,12 +9,45 @@ export function parseJson(bytes: Uint8Array): unknown {
   return JSON.parse(utf8.decode(bytes));
 }
 
+/** The largest body is a correction, whose findings have ten fields each. The rest is slack. */
+const MAX_VALUES = MAX_FINDINGS * 12;
+
+const QUOTE = 0x22;
+const BACKSLASH = 0x5c;
+const COMMA = 0x2c;
+const OPEN_LIST = 0x5b;
+const OPEN_OBJECT = 0x7b;
+
+/** Parsing and checking take time by the value, and a few megabytes can hold millions. */
+function holdsTooManyValues(json: Uint8Array): boolean {
+  let values = 0;
+  let inText = false;
+  for (let at = 0; at < json.length && values <= MAX_VALUES; at++) {
+    const byte = json[at];
+    if (byte === QUOTE) inText = !inText;
+    else if (byte === BACKSLASH) at++;
+    else if (
+      !inText &&
+      (byte === COMMA || byte === OPEN_LIST || byte === OPEN_OBJECT)
+    )
+      values++;
+  }
+  return values > MAX_VALUES;
+}
+
 export function acceptJsonBodies(router: Router): void {
   router.removeAllContentTypeParsers();
   router.addContentTypeParser<Buffer>(
     "application/json",
     { parseAs: "buffer" },
     (_request, body, done) => {
+      if (holdsTooManyValues(body))
+        return done(
+          invalidField(
+            "body",
+            `Holds more than ${MAX_VALUES} values. A report holds at most ${MAX_FINDINGS} findings`,
+          ),
+        );
       let parsed: unknown;
       try {
         parsed = body.length === 0 ? undefined : parseJson(body);
