@@ -106,12 +106,12 @@ export async function backUp(
   path: string,
 ): Promise<BackupSummary> {
   if (existsSync(path)) throw new OperatorError(`${path} exists already.`);
-  const objects = await openObjectStore(settings);
+  const objects = await openObjectStore(settings, "backup");
   const installation = await markerInStore(objects);
   if (!installation) throw noInstallation();
   const keyring = requireMasterKey(installation, readKeyring(settings));
 
-  const storage = { objects, database: await openDatabase(settings) };
+  const storage = { objects, database: await openDatabase(settings, "backup") };
   try {
     const { db } = storage.database;
     await identifyInstallation(storage, keyring);

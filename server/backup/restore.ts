@@ -177,11 +177,14 @@ export async function restore(
   try {
     const archive = await openArchive(file, readKeyring(settings));
     const inBackup = await verify(archive);
-    const objects = await openObjectStore(settings);
+    const objects = await openObjectStore(settings, "restore");
     // Already here, because opening the embedded database may create it.
     belongsToBackup(await markerInStore(objects), archive);
 
-    const storage = { objects, database: await openDatabase(settings) };
+    const storage = {
+      objects,
+      database: await openDatabase(settings, "restore"),
+    };
     const context = createContext({
       ...partsOn(settings, storage, ""),
       now,

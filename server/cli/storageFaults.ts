@@ -1,15 +1,21 @@
 import { isDatabaseOutage } from "../infra/database/outage";
 import { ApiError, OperatorError } from "../infra/errors";
+import { isDiskFull } from "../infra/objects/fullDisk";
 
 // SQLSTATEs of a wrong password, a wrong database name and a missing privilege.
 const NO_ACCESS = /^(28...|3D000|42501)$/;
 
 function explain(error: unknown): string | undefined {
   if (!(error instanceof Error) || error instanceof OperatorError) return;
-  const { code = "", path } = (error.cause ?? error) as NodeJS.ErrnoException;
+  const {
+    code = "",
+    path,
+    name,
+  } = (error.cause ?? error) as NodeJS.ErrnoException;
+  if (isDiskFull(error)) return "The disk is full. Make room, and try again.";
   if (path) return `Cannot use ${path} (${code}).`;
   if (error instanceof ApiError)
-    return `The object store does not answer (${code || "refused"}). Check the S3_ settings.`;
+    return `The object store cannot be used (${code || name}). Check the S3_ settings.`;
   if (
     isDatabaseOutage(error) ||
     NO_ACCESS.test(code) ||

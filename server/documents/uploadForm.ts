@@ -2,7 +2,7 @@ import type { Readable } from "node:stream";
 import type { MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import * as z from "zod";
-import { ApiError, invalidField } from "../infra/errors";
+import { ApiError, invalidField, unavailable } from "../infra/errors";
 
 export interface UploadForm {
   fileName: string;
@@ -59,18 +59,10 @@ async function storePart(
     await store(file);
   } catch (error) {
     if (file.truncated) throw tooLarge(maxBytes);
-    // The sender's fault comes first: it is also what made the store fail.
-    throw (
-      file.errored ??
-      (error instanceof ApiError
-        ? error
-        : new ApiError(
-            "unavailable",
-            "The file could not be stored. Try again shortly.",
-            {},
-            error,
-          ))
-    );
+    // A failing store breaks off the file too, so the file is at fault only if the store says so.
+    if (file.errored && [error, (error as Error).cause].includes(file.errored))
+      throw file.errored;
+    throw error instanceof ApiError ? error : unavailable(error);
   }
   if (file.truncated) throw tooLarge(maxBytes);
   return file.bytesRead;

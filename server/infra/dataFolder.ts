@@ -1,19 +1,14 @@
 import { randomBytes } from "node:crypto";
 import {
   chmodSync,
-  closeSync,
   existsSync,
   mkdirSync,
-  openSync,
   readdirSync,
   readFileSync,
   renameSync,
   writeFileSync,
 } from "node:fs";
 import { join } from "node:path";
-// Pinned, because 1.6 crashes Node 20.
-import locks from "fs-native-extensions";
-import { OperatorError } from "./errors";
 import type { Settings } from "./settings";
 
 const SECRET_FILES = {
@@ -22,21 +17,10 @@ const SECRET_FILES = {
 } as const;
 type SecretName = keyof typeof SECRET_FILES;
 
-function createFolder(dataDir: string): void {
+export function createFolder(dataDir: string): void {
   mkdirSync(dataDir, { recursive: true });
   // A folder that holds other things, such as /tmp, is not ours to close.
   if (readdirSync(dataDir).length === 0) chmodSync(dataDir, 0o700);
-}
-
-/** The operating system holds the lock, so it ends with the process, however that ends. */
-export function lockDataFolder(dataDir: string): () => void {
-  createFolder(dataDir);
-  const file = openSync(join(dataDir, "lock"), "a");
-  if (locks.tryLock(file)) return () => closeSync(file);
-  closeSync(file);
-  throw new OperatorError(
-    `Another process is using ${dataDir}. Stop it, or set another DATA_DIR.`,
-  );
 }
 
 export function readSecret(

@@ -4,6 +4,11 @@ import ipaddr from "ipaddr.js";
 import * as z from "zod";
 import { OperatorError } from "./errors";
 import { isLoopback } from "./network";
+import {
+  databaseUrlSchema,
+  lacksSslMode,
+  smtpUrlSchema,
+} from "./serviceAddresses";
 
 type Environment = Record<string, string | undefined>;
 
@@ -64,16 +69,8 @@ const environmentSchema = z.object({
     .max(65_535)
     .default(8787),
   DATA_DIR: z.string().default(".data"),
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
-    .optional(),
-  SMTP_URL: z
-    .url({
-      protocol: /^smtps?$/,
-      error: "must be an smtp:// or smtps:// address",
-    })
-    .optional(),
+  DATABASE_URL: databaseUrlSchema.optional(),
+  SMTP_URL: smtpUrlSchema.optional(),
   MAIL_FROM: z
     .string()
     .includes("@", "must hold an e-mail address")
@@ -128,6 +125,10 @@ const environmentSchema = z.object({
       error: "must be an http:// or https:// address",
     })
     .optional(),
+  S3_UNVERSIONED: z
+    .string()
+    .regex(/^confirmed$/i, "must be `confirmed`, or not set")
+    .optional(),
   APNS_ENVIRONMENT: z.enum(["production", "development"]).default("production"),
 });
 
@@ -139,6 +140,8 @@ export interface S3Settings {
   bucket: string;
   accessKeyId: string;
   secretAccessKey: string;
+  /** The operator's word, for a bucket that does not say whether it has versioning. */
+  unversioned: boolean;
 }
 
 export interface ApnsSettings {
@@ -205,6 +208,11 @@ export function readSettings(environment: Environment): Settings {
         .join("\n"),
     );
   }
+  if (data.DATABASE_URL && lacksSslMode(data.DATABASE_URL, given.PGHOST)) {
+    throw new OperatorError(
+      "DATABASE_URL: a database beyond this machine needs an sslmode. Add ?sslmode=verify-full, or ?sslmode=disable for no TLS on a network that you trust.",
+    );
+  }
   const s3 = readGroup(given, S3_NAMES);
   const apns = readGroup(given, APNS_NAMES);
   return {
@@ -218,6 +226,7 @@ export function readSettings(environment: Environment): Settings {
       bucket: s3.S3_BUCKET,
       accessKeyId: s3.S3_ACCESS_KEY_ID,
       secretAccessKey: s3.S3_SECRET_ACCESS_KEY,
+      unversioned: data.S3_UNVERSIONED !== undefined,
     },
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,

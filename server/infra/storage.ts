@@ -1,9 +1,10 @@
 import { join } from "node:path";
 import type { Database } from "./database/database";
-import { lockDataFolder } from "./dataFolder";
+import { lockDataFolder } from "./folderLock";
 import { createDiskStore } from "./objects/disk";
 import type { ObjectStore } from "./objects/store";
 import type { Settings } from "./settings";
+import { MINUTE_MS } from "./time";
 
 export interface Storage {
   database: Database;
@@ -12,25 +13,46 @@ export interface Storage {
 
 // Only the drivers in use are loaded.
 
+/** Nobody waits for these commands, and a short outage would waste hours of their work. */
+const COMMAND_PATIENCE_MS = 2 * MINUTE_MS;
+
+type Purpose = "serve" | "backup" | "restore";
+
 /** Writes nothing. */
-export async function openObjectStore({
-  s3,
-  dataDir,
-}: Settings): Promise<ObjectStore> {
-  return s3
-    ? (await import("./objects/s3")).openS3Store(s3)
-    : createDiskStore(join(dataDir, "objects"));
+export async function openObjectStore(
+  { s3, dataDir }: Settings,
+  purpose: Purpose = "serve",
+): Promise<ObjectStore> {
+  if (!s3) return createDiskStore(join(dataDir, "objects"));
+  const { openS3Store } = await import("./objects/s3");
+  const store = openS3Store(
+    s3,
+    purpose === "serve"
+      ? {}
+      : {
+          answerMs: COMMAND_PATIENCE_MS,
+          longestSilenceMs: COMMAND_PATIENCE_MS,
+        },
+  );
+  // A backup is the way out of a bucket with versioning.
+  if (purpose !== "backup") await store.refuseVersioning();
+  return store;
 }
 
 /** Creates the embedded database where there is none. */
-export async function openDatabase({
-  databaseUrl,
-  dataDir,
-}: Settings): Promise<Database> {
-  if (databaseUrl)
-    return (await import("./database/postgres")).openPostgres(databaseUrl);
+export async function openDatabase(
+  { databaseUrl, dataDir }: Settings,
+  purpose: Purpose = "serve",
+): Promise<Database> {
+  if (databaseUrl) {
+    const { openPostgres } = await import("./database/postgres");
+    return openPostgres(
+      databaseUrl,
+      purpose === "serve" ? {} : { answerMs: COMMAND_PATIENCE_MS },
+    );
+  }
   // Two processes on one embedded database lose commits without a word.
-  const unlock = lockDataFolder(dataDir);
+  const unlock = await lockDataFolder(dataDir);
   const { openEmbeddedDatabase } = await import("./database/embedded");
   const database = await openEmbeddedDatabase(join(dataDir, "database"));
   return { ...database, close: () => database.close().finally(unlock) };

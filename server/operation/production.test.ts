@@ -1,12 +1,15 @@
-import { existsSync } from "node:fs";
+import { existsSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { PutBucketVersioningCommand } from "@aws-sdk/client-s3";
 import { describe, expect, test, vi } from "vitest";
 import { listTables } from "../infra/database/catalog";
+import { backupOf, newPlace, restoreAt } from "../testing/backups";
 import { ok } from "../testing/client";
 import {
   expectRefusal,
   launchServer,
   newDataDir,
+  newFolder,
   newSecrets,
   serve,
   storedKeys,
@@ -73,14 +76,41 @@ describe.runIf(HAS_SERVICES)("on PostgreSQL and S3", () => {
     expect(existsSync(production.DATA_DIR)).toBe(false);
   });
 
-  test("a bucket with versioning is refused", async () => {
-    const env = { ...newDataDir(), ...(await newBucket()) };
+  test("a bucket with versioning is refused, and a backup is the way out of it", async () => {
+    const env = await newPlace();
+    const server = await serve(env);
+    await server.createCheck();
+    await server.stop();
     await s3Client(env.S3_ENDPOINT).send(
       new PutBucketVersioningCommand({
         Bucket: env.S3_BUCKET,
         VersioningConfiguration: { Status: "Enabled" },
       }),
     );
-    await expectRefusal(env, /versioning/);
+    await expectRefusal({ ...env, S3_UNVERSIONED: "confirmed" }, /versioning/);
+
+    const path = await backupOf(env);
+    await expect(restoreAt(env, path, { overwrite: true })).rejects.toThrow(
+      /versioning/,
+    );
+    expect(await restoreAt(await newPlace(), path)).toMatchObject({
+      checks: 1,
+    });
+  });
+
+  test("where the folder lock has no build, as on Alpine, only the embedded database is refused", async () => {
+    const preload = join(newFolder(), "noLock.cjs");
+    writeFileSync(
+      preload,
+      `const { dlopen } = process;
+      process.dlopen = (...args) => {
+        if (args[1].includes("fs-native-extensions")) throw new Error("No build");
+        return dlopen(...args);
+      };`,
+    );
+    const env = { ...newDataDir(), NODE_OPTIONS: `--require ${preload}` };
+    await expectRefusal(env, /Alpine.*DATABASE_URL/);
+    const server = await serve({ ...env, ...(await newDatabase()) });
+    expect((await server.call("GET", "/health")).status).toBe(200);
   });
 });

@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import {
@@ -43,7 +43,7 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-/** `halt` keeps the data and the address for `resume`; `stop` removes the data. */
+/** `halt` keeps the data and the address for `resume`; `pause` keeps the connections too; `stop` removes the data. */
 async function startService({ leftovers, start, probe, haltSignal }) {
   let running: ReturnType<typeof launch>;
   const halt = (signal = haltSignal) => running.stop(signal);
@@ -63,11 +63,26 @@ async function startService({ leftovers, start, probe, haltSignal }) {
       }
     }
   }
+  let paused = [];
+  function pause() {
+    const { pid } = running.child;
+    // The parent first, so that it starts no more children.
+    process.kill(pid, "SIGSTOP");
+    const children = spawnSync("pgrep", ["-P", pid], { encoding: "utf8" });
+    paused = [...(children.stdout.match(/\d+/g) ?? []).map(Number), pid];
+    for (const id of paused) process.kill(id, "SIGSTOP");
+  }
+  function unpause() {
+    for (const id of paused.splice(0)) process.kill(id, "SIGCONT");
+  }
   await resume();
   return {
     halt,
     resume,
+    pause,
+    unpause,
     async stop() {
+      unpause();
       await halt();
       for (const path of leftovers)
         rmSync(path, { recursive: true, force: true });

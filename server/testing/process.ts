@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
-const BIDCHECK = fileURLToPath(
+export const BIDCHECK = fileURLToPath(
   new URL("../../bin/bidcheck.js", import.meta.url),
 );
 

@@ -2,23 +2,38 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { CASING, type Database, MIGRATIONS, type Statement } from "./database";
+import { watchedClient } from "./watchedClient";
 
-const CONNECT_TIMEOUT_MS = 5_000;
+// A call may wait for a connection, or for a query's verdict, and once more as it cleans up.
+// Together that stays under 15 s. The app gives up after 20.
+const LIMITS = {
+  quietMs: 2_000,
+  answerMs: 5_000,
+  /** Instead of `answerMs` during a migration or a restore, which may keep the database busy. */
+  exclusiveAnswerMs: 60_000,
+};
 
-export function openPostgres(connectionString: string): Database {
+export function openPostgres(
+  connectionString: string,
+  limits: Partial<typeof LIMITS> = {},
+): Database {
+  const limit = { ...LIMITS, ...limits };
+  let exclusive = false;
   const connection = {
     connectionString,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: limit.answerMs,
+    Client: watchedClient(connectionString, {
+      quietMs: limit.quietMs,
+      get answerMs() {
+        return exclusive ? limit.exclusiveAnswerMs : limit.answerMs;
+      },
+    }),
     keepAlive: true,
-    // The system would wait two hours to notice a database that has vanished.
+    // The system would wait two hours to notice that an idle connection is gone.
     keepAliveInitialDelayMillis: 10_000,
   };
-  const pool = new pg.Pool(connection);
-  // A lost connection also fails its query, which is where it is handled. Unheard, it ends the process.
-  const ignore = (): void => {};
-  pool
-    .on("error", ignore)
-    .on("connect", (client) => client.on("error", ignore));
+  // The pool drops an idle connection that fails. Unheard, the failure ends the process.
+  const pool = new pg.Pool(connection).on("error", () => {});
   const db = drizzle({ client: pool, casing: CASING });
 
   async function withClient<T>(
@@ -46,9 +61,11 @@ export function openPostgres(connectionString: string): Database {
         await client.query(
           "select pg_advisory_lock(hashtextextended('start', 0))",
         );
+        exclusive = true;
         try {
           return await work();
         } finally {
+          exclusive = false;
           await client.query("select pg_advisory_unlock_all()");
         }
       }),

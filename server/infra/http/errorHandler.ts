@@ -3,6 +3,9 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { isDatabaseOutage } from "../database/outage";
 import { ApiError, invalidField, notFound, unavailable } from "../errors";
 import { type Logger, logError } from "../log";
+import { isDiskFull } from "../objects/fullDisk";
+
+const MAX_ECHOED_LENGTH = 100;
 
 function fromValidation({
   validation = [],
@@ -13,7 +16,7 @@ function fromValidation({
   const [unknownKey] = (issue?.params.keys ?? []) as string[];
   if (unknownKey)
     return invalidField(
-      [...path, unknownKey].join("."),
+      [...path, unknownKey.slice(0, MAX_ECHOED_LENGTH)].join("."),
       "Is not a known field",
     );
   return invalidField(
@@ -45,7 +48,7 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   }
   if (error.statusCode && error.statusCode < 500)
     return invalidField("request", "Is malformed");
-  if (isDatabaseOutage(error)) return unavailable(error);
+  if (isDatabaseOutage(error) || isDiskFull(error)) return unavailable(error);
   return new ApiError(
     "internal",
     "Something went wrong on our side.",

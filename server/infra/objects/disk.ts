@@ -14,8 +14,14 @@ export function createDiskStore(folder: string): ObjectStore {
     async put(key, body) {
       const path = join(folder, key);
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(path + UNFINISHED, body, { mode: 0o600, flush: true });
-      await rename(path + UNFINISHED, path);
+      try {
+        await writeFile(path + UNFINISHED, body, { mode: 0o600, flush: true });
+        await rename(path + UNFINISHED, path);
+      } catch (error) {
+        // At once: on a full disk, the database needs this room to record the failure.
+        await rm(path + UNFINISHED, { force: true });
+        throw error;
+      }
     },
     async get(key) {
       const file = await open(join(folder, key)).catch(orNothing);

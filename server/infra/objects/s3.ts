@@ -4,15 +4,32 @@ import {
   DeleteObjectCommand,
   GetBucketVersioningCommand,
   GetObjectCommand,
+  HeadBucketCommand,
+  ListObjectsV2Command,
   NoSuchKey,
   PutObjectCommand,
-  paginateListObjectsV2,
   S3Client,
+  type S3ServiceException,
 } from "@aws-sdk/client-s3";
 import { OperatorError, unavailable } from "../errors";
 import type { S3Settings } from "../settings";
 import { temporaryPath } from "../temporary";
+import { MINUTE_MS } from "../time";
+import { createPatience, type PatienceLimits } from "./patience";
 import type { ObjectStore } from "./store";
+
+// With the store away, a call waits for one probe and one recheck, which stays under 15 s.
+// The app gives up after 20.
+const LIMITS: PatienceLimits = {
+  quietMs: 3_000,
+  answerMs: 5_000,
+  longestSilenceMs: MINUTE_MS,
+  recheckMs: 1_000,
+  unreadMs: 5 * MINUTE_MS,
+};
+
+/** What a store answers to a key that may not ask about versioning, or where it knows no such call. */
+const WILL_NOT_TELL = [403, 405, 501];
 
 const ignore = (): void => {};
 
@@ -43,7 +60,10 @@ async function spool(
   }
 }
 
-export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
+export function openS3Store(
+  settings: S3Settings,
+  limits: Partial<PatienceLimits> = {},
+): ObjectStore & { refuseVersioning(): Promise<void> } {
   const {
     bucket: Bucket,
     endpoint,
@@ -63,31 +83,34 @@ export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
     responseChecksumValidation: "WHEN_REQUIRED",
     // Or it would print a line of its own into the JSON log when a stream fails.
     logger: { debug: ignore, info: ignore, warn: ignore, error: ignore },
-    requestHandler: { connectionTimeout: 5_000, socketTimeout: 60_000 },
+    // The SDK would wait up to 6 s for the go-ahead, even for a call that has been given up.
+    expectContinueHeader: false,
+    requestHandler: {
+      // Each download holds a socket for as long as its reader takes, so any cap lets them block the rest.
+      httpAgent: { maxSockets: Number.POSITIVE_INFINITY },
+      httpsAgent: { maxSockets: Number.POSITIVE_INFINITY },
+      // The SDK's would also count the time that a slow reader takes.
+      socketTimeout: 0,
+    },
   });
-
-  const versioning = await client
-    .send(new GetBucketVersioningCommand({ Bucket }))
-    .catch((error: NodeJS.ErrnoException) => {
-      throw new OperatorError(
-        `The bucket cannot be read (${error.code ?? error.name}). Check the S3_ settings.`,
-      );
-    });
-  // A suspended bucket still holds its earlier versions.
-  if (versioning.Status) {
-    throw new OperatorError(
-      "S3_BUCKET has versioning, which would keep deleted documents and keys. Use a bucket that never had it.",
-    );
-  }
+  const { call, read } = createPatience(
+    { ...LIMITS, ...limits },
+    (abortSignal) =>
+      client.send(new HeadBucketCommand({ Bucket }), { abortSignal }),
+  );
 
   async function send(
     Key: string,
     Body: Readable | Uint8Array,
     ContentLength: number,
   ): Promise<void> {
-    await client.send(
-      new PutObjectCommand({ Bucket, Key, Body, ContentLength }),
-    );
+    await call((abortSignal, moved) => {
+      if (Body instanceof Readable) Body.pause().on("data", moved);
+      return client.send(
+        new PutObjectCommand({ Bucket, Key, Body, ContentLength }),
+        { abortSignal },
+      );
+    });
   }
 
   return {
@@ -97,19 +120,49 @@ export async function openS3Store(settings: S3Settings): Promise<ObjectStore> {
         : send(key, body, body.length)
       ).catch(outage),
     get: (Key) =>
-      client.send(new GetObjectCommand({ Bucket, Key })).then(
-        ({ Body }) => Body as Readable,
+      call((abortSignal) =>
+        client.send(new GetObjectCommand({ Bucket, Key }), { abortSignal }),
+      ).then(
+        ({ Body }) => read(Body as Readable),
         (error: unknown) => (error instanceof NoSuchKey ? null : outage(error)),
       ),
     async remove(Key) {
-      await client.send(new DeleteObjectCommand({ Bucket, Key })).catch(outage);
+      await call((abortSignal) =>
+        client.send(new DeleteObjectCommand({ Bucket, Key }), { abortSignal }),
+      ).catch(outage);
     },
     async *keys() {
-      try {
-        for await (const page of paginateListObjectsV2({ client }, { Bucket }))
-          yield* (page.Contents ?? []).flatMap(({ Key }) => Key ?? []);
-      } catch (error) {
-        outage(error);
+      let ContinuationToken: string | undefined;
+      do {
+        const list = new ListObjectsV2Command({ Bucket, ContinuationToken });
+        const page = await call((abortSignal) =>
+          client.send(list, { abortSignal }),
+        ).catch(outage);
+        yield* (page.Contents ?? []).flatMap(({ Key }) => Key ?? []);
+        ContinuationToken = page.NextContinuationToken;
+      } while (ContinuationToken);
+    },
+    async refuseVersioning() {
+      const versioning = await call((abortSignal) =>
+        client.send(new GetBucketVersioningCommand({ Bucket }), {
+          abortSignal,
+        }),
+      ).catch((error: S3ServiceException & NodeJS.ErrnoException) => {
+        const reason = error.code ?? error.name;
+        if (!WILL_NOT_TELL.includes(error.$metadata?.httpStatusCode ?? 0))
+          throw new OperatorError(
+            `The bucket cannot be read (${reason}). Check the S3_ settings.`,
+          );
+        if (settings.unversioned) return null;
+        throw new OperatorError(
+          `The bucket does not say whether it has versioning (${reason}), which would keep deleted documents. Check the S3_ settings. If this key may not ask, make sure that the bucket never had versioning, and set S3_UNVERSIONED=confirmed.`,
+        );
+      });
+      // A suspended bucket still holds its earlier versions.
+      if (versioning?.Status) {
+        throw new OperatorError(
+          "S3_BUCKET has versioning, which would keep deleted documents and keys. Use a bucket that never had it: `bidcheck backup` and `restore` move the data there.",
+        );
       }
     },
     close: () => client.destroy(),
