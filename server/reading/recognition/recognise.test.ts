@@ -140,3 +140,22 @@ test.each([
     "unreadable",
   ]);
 });
+
+test("a Roman II is no eleven, and an eleven no II", async () => {
+  const scan = await scanOf([
+    "II.2.10) Podaci o varijantama",
+    "11.2.12) Podaci o katalozima",
+  ]);
+  const quotes = [
+    "II.2.10) Podaci",
+    "11.2.12) Podaci",
+    "11.2.10) Podaci",
+    "II.2.12) Podaci",
+  ];
+  expect(outcomes(await locate(scan, "RS", quotes))).toEqual([
+    "found",
+    "found",
+    "unreadable",
+    "unreadable",
+  ]);
+});

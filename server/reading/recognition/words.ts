@@ -5,6 +5,7 @@ import { linesOf } from "../quotes/layout";
 import type { Rect, Word } from "../quotes/page";
 import { UNREAD } from "../quotes/symbols";
 import type { Grey } from "./grey";
+import { spellingOf } from "./spelling";
 import { median, middleOf } from "./straighten";
 import { hasInk, writingOutside } from "./unread";
 
@@ -44,16 +45,10 @@ function lengthOf(text: string): number {
   return text.length - 0.45 * count(NARROW) + 0.35 * count(WIDE);
 }
 
-/** Two letters that no picture tells from a sign and a digit: a lone I, and the З of ЗЈН. */
-function spellingOf({ text }: ReadWord): string {
-  return text
-    .replace(/^[|!]{1,2}$/, "I")
-    .replace(/(?<!\d)3(?=[АЕИОУЈ][А-ШЂ-Џ])/, "З");
-}
-
 /** All get the line's height and its place, which makes a line that slants or bends level. */
 function wordsOf(
   { words, baseline, rowAttributes }: Line,
+  picture: Grey,
   letterHeight: number,
   pageLetterWidth: number,
 ): LevelWord[] {
@@ -73,12 +68,14 @@ function wordsOf(
   return words.map((word, index) => {
     const { confidence, bbox } = word;
     const { x0: left, x1: right } = bbox;
-    const text = spellingOf(word);
+    const text = spellingOf(word, picture);
     const expected = lengthOf(text) * letterWidth;
     const isTooWide =
       right - left > expected * WIDTH_TOLERANCE + MAX_SPARE_WIDTH * letterWidth;
     const isUnread =
-      (/\d/.test(text) && confidence < MIN_NUMBER_CONFIDENCE) ||
+      (/\d/.test(text) &&
+        text === word.text &&
+        confidence < MIN_NUMBER_CONFIDENCE) ||
       // An I that touches a word is read as its exclamation mark.
       (confidence < CONFIDENT &&
         (text.includes("!") || (isTooWide && READABLE.test(text))));
@@ -142,7 +139,7 @@ export function trustedWords(
   const letterWidth = letterWidthOf(lines.flatMap((line) => line.words));
   // Tesseract sees dashes on blank paper.
   const words = lines
-    .flatMap((line) => wordsOf(line, letterHeight, letterWidth))
+    .flatMap((line) => wordsOf(line, picture, letterHeight, letterWidth))
     .filter(({ shown }) => hasInk(picture, shown));
   const unread = writingOutside(
     picture,
