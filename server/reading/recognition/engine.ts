@@ -71,6 +71,8 @@ function readerOf(tesseract: Tesseract): ReadLines {
     await thread.setParameters({
       tessedit_pageseg_mode: layout,
       user_defined_dpi: "300",
+      // Evening out the light leaves no white on black to try.
+      tessedit_do_invert: "0",
     });
     const { data } = await thread.recognize(
       asFile(picture),

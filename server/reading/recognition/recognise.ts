@@ -12,7 +12,7 @@ import { type Point, type Straightened, straighten } from "./straighten";
 import { trustedWords } from "./words";
 
 // Tesseract's own layout analysis drops a table's narrow columns, so neither uses it.
-const QUICK = { letterHeight: 20, layout: PSM.SPARSE_TEXT, convincing: 80 };
+const QUICK = { letterHeight: 17, layout: PSM.SPARSE_TEXT, convincing: 80 };
 const THOROUGH = { letterHeight: 25, layout: PSM.SINGLE_BLOCK, convincing: 92 };
 
 const LIKELIEST_FIRST: Record<Country, Language[]> = {

@@ -31,12 +31,15 @@ const MIN_LETTER_PIXELS = 5;
 /** Of the picture's long side. */
 const MAX_LETTER_SHARE = 0.2;
 const MAX_LETTERS = 6000;
+const LEVELLING_SAMPLES = 1000;
 const NEIGHBOUR_SAMPLES = 200;
 const MAX_SKEW_DEGREES = 25;
 const MAX_TAPER = 0.3;
 const ROWS = 4096;
 /** In letter heights. */
 const MARGIN = 4;
+/** Beyond this, taking each pixel from its four neighbours would blur or skip strokes. */
+const MAX_PLAIN_SCALING = 1.25;
 const MAX_SMOOTH_ENLARGEMENT = 1.5;
 /** Bounds the time and memory of a pass. */
 const MAX_PIXELS = 14_000_000;
@@ -190,7 +193,7 @@ export async function straighten(
     blots.map((blot) => (isSideways ? blot.right - blot.left : heightOf(blot))),
   );
   const { angle, taper } = levellingView(
-    middles,
+    sampleOf(middles, LEVELLING_SAMPLES),
     isSideways ? Math.PI / 2 : 0,
     Math.max(page.width, page.height),
     found,
@@ -222,11 +225,14 @@ export async function straighten(
     };
   };
 
-  const source = await toGrey(
-    imageOf(page).resize(
-      Math.ceil(page.width * Math.min(scale, MAX_SMOOTH_ENLARGEMENT)),
-    ),
-  );
+  const source =
+    Math.max(scale, 1 / scale) <= MAX_PLAIN_SCALING
+      ? page
+      : await toGrey(
+          imageOf(page).resize(
+            Math.ceil(page.width * Math.min(scale, MAX_SMOOTH_ENLARGEMENT)),
+          ),
+        );
   return {
     picture: resampled(
       source,
