@@ -1,1 +1,3 @@
-export {};
+export { archive } from "./archive";
+export { mail } from "./mail";
+export { print } from "./print";

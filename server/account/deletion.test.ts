@@ -141,7 +141,7 @@ describe("after a deletion", () => {
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 401]);
     expect(
       server.mails.filter(
-        ({ to, subject }) => to === bidder.email && subject.includes("deleted"),
+        ({ to, subject }) => to === bidder.email && !/^\d{6} /.test(subject),
       ),
     ).toHaveLength(1);
     expect(

@@ -8,8 +8,9 @@ import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { assertInTime, type Call } from "../infra/http/actBefore";
 import type { Bidder } from "../infra/http/routes";
-import { mailTexts } from "../infra/mail/texts";
+import type { Mail } from "../infra/mail";
 import { devices } from "../notifications/tables";
+import { accountDeletedMail, checkDeletedMail } from "./deletionMail";
 import { eraseChecks } from "./erasure";
 import { countHoldings, lockAccount, ownChecks } from "./holdings";
 
@@ -59,24 +60,11 @@ async function eraseConfirmed(
 function finish(
   { jobs, keyring, mailer }: Context,
   bidder: Bidder,
-  { retained }: DeletionReceipt,
-  subject: string,
-  summary: string,
+  mail: Omit<Mail, "to">,
 ): void {
-  const text = mailTexts.deletion;
-  const kept = retained.map(({ orderRef, until, untilDay = until }) =>
-    text.keptUntil(orderRef, untilDay),
-  );
   jobs.wake("remove-objects");
-  void mailer.send({
-    to: keyring.unseal("address", bidder.sealedEmail).toString(),
-    subject,
-    paragraphs: [
-      summary,
-      ...(kept.length > 0 ? [text.keptByLaw, ...kept] : []),
-      text.final,
-    ],
-  });
+  const to = keyring.unseal("address", bidder.sealedEmail).toString();
+  void mailer.send({ ...mail, to });
 }
 
 /** One transaction ends access and queues the clean-up, so a kill leaves the whole account or none. */
@@ -85,26 +73,20 @@ export async function deleteAccount(
   call: DeletionCall,
 ): Promise<DeletionReceipt> {
   const { bidder } = call;
-  const receipt = await context.database.transaction(async (tx) => {
+  const { owned, receipt } = await context.database.transaction(async (tx) => {
     // The code goes and the limits stay. First, because signing in locks in this order too.
     await tx
       .update(signInStates)
       .set({ codeHash: null })
       .where(eq(signInStates.emailHash, bidder.emailHash));
-    const { receipt } = await eraseConfirmed(context, tx, call);
+    const { owned, receipt } = await eraseConfirmed(context, tx, call);
     const phones = await tx.$count(devices, eq(devices.userId, bidder.userId));
     // Takes the devices with it, and leaves each session without an account.
     await tx.delete(users).where(eq(users.id, bidder.userId));
-    return { ...receipt, deleted: { ...receipt.deleted, devices: phones } };
+    const deleted = { ...receipt.deleted, devices: phones };
+    return { owned, receipt: { ...receipt, deleted } };
   });
-  const { accountSubject, accountDeleted } = mailTexts.deletion;
-  finish(
-    context,
-    bidder,
-    receipt,
-    accountSubject,
-    accountDeleted(receipt.deleted),
-  );
+  finish(context, bidder, accountDeletedMail(bidder, owned, receipt));
   return receipt;
 }
 
@@ -116,8 +98,10 @@ export async function deleteCheck(
   const { owned, receipt } = await context.database.transaction((tx) =>
     eraseConfirmed(context, tx, call, checkId),
   );
-  const { checkSubject, checkDeleted } = mailTexts.deletion;
-  const summary = checkDeleted(found(owned).orderRef, receipt.deleted);
-  finish(context, call.bidder, receipt, checkSubject, summary);
+  finish(
+    context,
+    call.bidder,
+    checkDeletedMail(call.bidder, found(owned), receipt),
+  );
   return receipt;
 }

@@ -1,7 +1,12 @@
 import { addAbortSignal, PassThrough, Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { promisify } from "node:util";
-import { checkDetailSchema, EXPORT_ENDING } from "@bidcheck/contract";
+import { WORDS } from "@bidcheck/catalogue/server";
+import {
+  checkDetailSchema,
+  EXPORT_ENDING,
+  type Language,
+} from "@bidcheck/contract";
 import { asc } from "drizzle-orm";
 import ZipStream from "zip-stream";
 import { visibleTo } from "../checks/access";
@@ -39,15 +44,17 @@ function asJson(name: string, value: unknown): Entry {
 async function* entriesOf(
   context: Context,
   bidder: Bidder,
+  language: Language,
 ): AsyncGenerator<Entry> {
   const { db, now } = context;
+  const names = WORDS[language].archive;
   const owned = await db
     .select({ id: checks.id })
     .from(checks)
     .where(visibleTo(bidder))
     .orderBy(asc(checks.orderRef));
   const email = context.keyring.unseal("address", bidder.sealedEmail);
-  yield asJson("account.json", {
+  yield asJson(names.account, {
     email: email.toString(),
     pushEnabled: bidder.pushEnabled,
     language: bidder.language,
@@ -61,16 +68,21 @@ async function* entriesOf(
       await readCheckDetail(context, bidder, id),
     );
     const folder = nameFolder(`${check.orderRef} ${check.tenderTitle}`);
-    yield asJson(`${folder}/check.json`, check);
+    yield asJson(`${folder}/${names.check}`, check);
     if (check.report) {
       const { json } = await readReport(
         context,
         bidder.emailHash,
         check.report.id,
       );
-      yield asJson(`${folder}/findings.json`, JSON.parse(String(json)));
-      const { body } = await readReportPdf(context, bidder, check.report.id);
-      yield { name: `${folder}/report.pdf`, content: body };
+      yield asJson(`${folder}/${names.findings}`, JSON.parse(String(json)));
+      const { body } = await readReportPdf(
+        context,
+        bidder,
+        check.report.id,
+        language,
+      );
+      yield { name: `${folder}/${names.report}`, content: body };
     }
     const nameFile = folderNamer();
     for (const file of check.documents) {
@@ -80,7 +92,7 @@ async function* entriesOf(
         now(),
       );
       yield {
-        name: `${folder}/files/${nameFile(file.fileName)}`,
+        name: `${folder}/${names.files}/${nameFile(file.fileName)}`,
         content: await openDocument(context, row),
         date: file.uploadedAt,
       };
@@ -92,7 +104,11 @@ async function* entriesOf(
  * All of the bidder's data as a ZIP, made one entry at a time and only as fast as it is read.
  * If any part fails the stream fails, before the ZIP's directory and ending are written.
  */
-export function exportAccount(context: Context, bidder: Bidder): Readable {
+export function exportAccount(
+  context: Context,
+  bidder: Bidder,
+  language: Language,
+): Readable {
   const zip = new ZipStream({ comment: EXPORT_ENDING });
   const add = promisify(zip.entry.bind(zip));
   const output = new PassThrough();
@@ -100,7 +116,7 @@ export function exportAccount(context: Context, bidder: Bidder): Readable {
   void pipeline(zip, output).catch(() => stopped.abort());
 
   async function write(): Promise<void> {
-    for await (const entry of entriesOf(context, bidder)) {
+    for await (const entry of entriesOf(context, bidder, language)) {
       const { name, content, compress, date = context.now() } = entry;
       const source =
         content instanceof Readable ? content : Readable.from([content]);

@@ -17,7 +17,7 @@ const cleanedUp = () =>
     .toEqual([]);
 const mailsTo = (email) =>
   server.mails.filter(
-    ({ to, subject }) => to === email && /deleted/.test(subject),
+    ({ to, subject }) => to === email && /deleted|șterse|ștearsă/.test(subject),
   );
 
 test("deleting checks one by one leaves only the listed traces, and the account's other check as it was", async () => {
@@ -190,7 +190,7 @@ test("the summary and the mail give a retention date as the tender's country has
   expect((await ok(call("DELETE", "/me"))).retained).toMatchObject([
     { until: "2032-12-31T22:00:00.000Z", untilDay: "2033-01-01" },
   ]);
-  expect(mailsTo(email)[0].paragraphs.join()).toContain("until 1 Jan 2033");
+  expect(mailsTo(email)[0].paragraphs.join()).toContain("până la 1 ian 2033");
 });
 
 test("a deletion that comes after its sender's time is refused", async () => {

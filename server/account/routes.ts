@@ -1,3 +1,4 @@
+import { WORDS } from "@bidcheck/catalogue/server";
 import {
   deletionReceiptSchema,
   holdingsSchema,
@@ -13,6 +14,7 @@ import {
   idParams,
   type Routes,
 } from "../infra/http/routes";
+import { askedLanguage } from "../infra/language";
 import { deletionListSchema } from "../infra/providerSchemas";
 import { deleteAccount, deleteCheck } from "./deletion";
 import { exportAccount } from "./export";
@@ -114,13 +116,15 @@ export const accountRoutes: Routes = {
           response: { 200: fileAnswer(ZIP_TYPE) },
         },
       },
-      ({ bidder }, reply) =>
-        sendDownload(
+      ({ bidder, headers }, reply) => {
+        const language = askedLanguage(headers);
+        return sendDownload(
           reply,
-          exportAccount(context, bidder),
+          exportAccount(context, bidder, language),
           ZIP_TYPE,
-          "Bid Checker data.zip",
-        ),
+          WORDS[language].archive.fileName,
+        );
+      },
     );
   },
 

@@ -1,10 +1,15 @@
 import { randomInt } from "node:crypto";
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@bidcheck/contract";
+import { WORDS } from "@bidcheck/catalogue/server";
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  type Language,
+} from "@bidcheck/contract";
 import type { Context } from "../infra/context";
 import type { Keyring } from "../infra/crypto/keyring";
 import type { Statement } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
-import { type Mail, mailTexts } from "../infra/mail";
+import type { Mail } from "../infra/mail";
 import { networkOf } from "../infra/network";
 import { later, MINUTE_MS } from "../infra/time";
 import { type Caller, reserveCode } from "./allowance";
@@ -32,14 +37,18 @@ export function hashCode(
   return keyring.hash("code", `${code}:${email}`);
 }
 
-export function codeMail(to: string, code: string): Mail {
-  const texts = mailTexts.code;
+export function codeMail(to: string, code: string, language: Language): Mail {
+  const texts = WORDS[language].mail.code;
   return {
     to,
-    subject: texts.subject(code),
+    language,
+    subject: texts.subject({ code }),
     title: texts.title,
     code,
-    paragraphs: [texts.enterWithin(CODE_LIFETIME_MINUTES), texts.keepSecret],
+    paragraphs: [
+      texts.enterWithin({ count: CODE_LIFETIME_MINUTES }),
+      texts.keepSecret,
+    ],
   };
 }
 
@@ -55,12 +64,13 @@ export async function sendCode(
   context: Context,
   email: string,
   ip: string,
+  language: Language,
 ): Promise<void> {
   const { database, keyring, mailer, now, generateCode } = context;
   const caller = identifyCaller(keyring, email, ip);
   const reservation = await reserveCode(context, caller);
   const code = generateCode();
-  const delivery = await mailer.send(codeMail(email, code));
+  const delivery = await mailer.send(codeMail(email, code, language));
   if (delivery === "mailbox_refused") {
     // The network's allowance stays spent, or mailboxes could be probed without limit.
     await reservation.returnToAddress();

@@ -17,7 +17,12 @@ const ask = (email = newEmail()) =>
 const times = (count, call) => Promise.all(Array.from({ length: count }, call));
 const never = () => new Promise(() => {});
 const refuse = (line) => () => Promise.reject(smtpReply(line));
-const notice = (to) => ({ to, subject: "News", paragraphs: ["Open the app."] });
+const notice = (to) => ({
+  to,
+  language: "en",
+  subject: "News",
+  paragraphs: ["Open the app."],
+});
 
 /** Gives the server a mail server of this test's own, which behaves as `state` says. */
 async function mailServer(state, limits = {}) {
@@ -164,7 +169,7 @@ test("a code passes 50 notices that are stuck", async () => {
   await mailServer({ onMail: ({ subject }) => subject === "News" && released });
   const { mailer } = server.context;
   const notices = times(50, () => mailer.send(notice(newEmail())));
-  expect(await mailer.send(codeMail(newEmail(), "123456"))).toBe("sent");
+  expect(await mailer.send(codeMail(newEmail(), "123456", "en"))).toBe("sent");
   release();
   expect(await notices).toEqual(Array(50).fill("sent"));
 });

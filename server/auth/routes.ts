@@ -6,6 +6,7 @@ import {
 } from "@bidcheck/contract";
 import * as z from "zod";
 import { idParams, noContent, type Routes } from "../infra/http/routes";
+import { askedLanguage } from "../infra/language";
 import { sendCode } from "./codes";
 import {
   codeRequestSchema,
@@ -34,8 +35,8 @@ export const authRoutes: Routes = {
           response: { 200: z.object({ expiresInSeconds: z.int() }) },
         },
       },
-      async ({ body, ip }) => {
-        await sendCode(context, body.email, ip);
+      async ({ body, ip, headers }) => {
+        await sendCode(context, body.email, ip, askedLanguage(headers));
         return { expiresInSeconds: CODE_LIFETIME_MINUTES * 60 };
       },
     );

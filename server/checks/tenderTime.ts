@@ -4,6 +4,11 @@ import { invalidField } from "../infra/errors";
 import { DAY_MS, MINUTE_MS } from "../infra/time";
 import { parseWrittenTime } from "./writtenTime";
 
+/** For the provider's messages, which are English. */
+export function cityOf(country: Country): string {
+  return TENDER_ZONES[country].zone.replace("Europe/", "");
+}
+
 function offsetAt(country: Country, instant: number): number {
   return tzOffset(TENDER_ZONES[country].zone, new Date(instant));
 }
@@ -39,7 +44,7 @@ export function readTenderTime(
       field,
       "Has no time of day. Add it, as in 2027-03-15 15:00",
     );
-  const { city } = TENDER_ZONES[country];
+  const city = cityOf(country);
   if (offsetMinutes !== null) {
     const stated = wall - offsetMinutes * MINUTE_MS;
     const inWinter = offsetAt(country, new Date(stated).setUTCMonth(0));

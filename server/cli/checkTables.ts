@@ -5,11 +5,11 @@ import {
   type DocumentRequest,
   removalReasonOf,
   sortByDeadline,
-  TENDER_ZONES,
   timeLeft,
   type UploadedDocument,
 } from "@bidcheck/contract";
 import pLimit from "p-limit";
+import { cityOf } from "../checks/tenderTime";
 import type { ProviderCheck } from "../infra/providerSchemas";
 import type { ProviderClient } from "../provider-client/providerClient";
 import { oneLine, table } from "./terminal";
@@ -114,7 +114,7 @@ function fileState(file: UploadedDocument): string {
 
 export function checkTable(check: CheckDetail & ProviderCheck): string {
   const { report, previousDeadline, documentRequests, documents } = check;
-  const zone = `${TENDER_ZONES[check.country].city} time`;
+  const zone = `${cityOf(check.country)} time`;
   const facts = [
     ["Order", check.orderRef],
     ["Id", check.id],

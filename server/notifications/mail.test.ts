@@ -1,3 +1,4 @@
+import { WORDS } from "@bidcheck/catalogue/server";
 import { expect, onTestFinished, test } from "vitest";
 import { createProviderClient } from "../provider-client/providerClient";
 import { loadSamples } from "../samples/load";
@@ -6,6 +7,8 @@ import { flushMail, newsTo } from "../testing/news";
 import { smtpReply } from "../testing/smtp";
 import { serverSuite } from "../testing/suite";
 
+// The orders here are Romanian, and no account sets a language.
+const { news } = WORDS.ro.terms;
 const PUBLIC_URL = "https://bids.example.com";
 const server = serverSuite({ smtp: true, env: { PUBLIC_URL } });
 const update = (id, fields) =>
@@ -41,12 +44,10 @@ test("an address that never signed in gets one mail for three requests, with a l
     .poll(() => newsTo(server, check.email), { timeout: 60_000 })
     .not.toEqual([]);
 
-  expect(await subjectsTo(check.email)).toEqual([
-    "Your check needs documents.",
-  ]);
+  expect(await subjectsTo(check.email)).toEqual([news.documents_needed]);
   const [{ text, html }] = newsTo(server, check.email);
   expect(text).toContain(`${PUBLIC_URL}/app/checks/${check.id}`);
-  expect(text).toContain("turn off Notifications");
+  expect(text).toContain(WORDS.ro.mail.news.turnOff);
   const { rows } = await server.context.db.execute(
     "select data from pgboss.job where name = 'mail'",
   );
@@ -61,17 +62,13 @@ test("one mail tells each kind of news that still holds, and later news gets its
   await server.requestDocument(id);
   await server.publish(id);
   await update(id, { submissionDeadline: "15.03.2090 15:00" });
-  expect(await subjectsTo(email)).toEqual([
-    "Your submission deadline has changed.",
-  ]);
+  expect(await subjectsTo(email)).toEqual([news.deadline_changed]);
   const [{ text }] = newsTo(server, email);
-  expect(text).toContain("Your report is ready.");
-  expect(text).not.toContain("needs documents");
+  expect(text).toContain(news.report_ready);
+  expect(text).not.toContain(news.documents_needed);
 
   await server.refund(id);
-  expect((await subjectsTo(email)).slice(1)).toEqual([
-    "Your order was refunded.",
-  ]);
+  expect((await subjectsTo(email)).slice(1)).toEqual([news.refunded]);
 });
 
 test("the switch stops mail that is waiting, and what it stopped is not made up for", async () => {
@@ -86,7 +83,7 @@ test("the switch stops mail that is waiting, and what it stopped is not made up 
   await turn(true);
   expect(await subjectsTo(email)).toEqual([]);
   await server.refund(id);
-  expect(await subjectsTo(email)).toEqual(["Your order was refunded."]);
+  expect(await subjectsTo(email)).toEqual([news.refunded]);
 });
 
 test("a deletion ends the mail of its checks, and a new order starts afresh", async () => {
@@ -99,7 +96,7 @@ test("a deletion ends the mail of its checks, and a new order starts afresh", as
   expect(await subjectsTo(email)).toEqual([]);
 
   await server.requestDocument((await server.createCheck({ email })).id);
-  expect(await subjectsTo(email)).toEqual(["Your check needs documents."]);
+  expect(await subjectsTo(email)).toEqual([news.documents_needed]);
 });
 
 test("a corrected address gets what is waiting, and the wrong one nothing more", async () => {
@@ -107,7 +104,7 @@ test("a corrected address gets what is waiting, and the wrong one nothing more",
   const { id } = await server.createCheck({ email: wrong });
   await server.requestDocument(id);
   await update(id, { email: right });
-  expect(await subjectsTo(right)).toEqual(["Your check needs documents."]);
+  expect(await subjectsTo(right)).toEqual([news.documents_needed]);
   expect(await subjectsTo(wrong)).toEqual([]);
 });
 
@@ -140,7 +137,7 @@ test("an outage is made up for, once", async () => {
   await flushMail(server, 1);
   await expect.poll(() => outage.tries, { timeout: 30_000 }).toBeGreaterThan(0);
   outage.end();
-  expect(await subjectsTo(email)).toEqual(["Your check needs documents."]);
+  expect(await subjectsTo(email)).toEqual([news.documents_needed]);
 });
 
 test("a mailbox that does not exist is tried once", async () => {

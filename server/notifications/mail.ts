@@ -1,13 +1,14 @@
-import {
-  type CheckStatus,
-  NOTIFICATION_SENTENCES,
-  type NotificationType,
+import { WORDS } from "@bidcheck/catalogue/server";
+import type {
+  CheckStatus,
+  Language,
+  NotificationType,
 } from "@bidcheck/contract";
 import { and, eq, or } from "drizzle-orm";
 import { users } from "../auth/tables";
 import { type CheckRow, checks } from "../checks/tables";
 import type { Context } from "../infra/context";
-import { mailTexts } from "../infra/mail/texts";
+import { bidderLanguage } from "../infra/language";
 import type { Mail } from "../infra/mail/types";
 import { notificationEvents as events } from "./tables";
 
@@ -24,12 +25,19 @@ const TRUE_WHILE: Record<NotificationType, (status: CheckStatus) => boolean> = {
   deadline_near: (status) => status !== "refunded",
 };
 
-function mailOf(to: string, checkId: string, news: string[]): Mail | null {
-  const [subject, ...further] = news;
+function mailOf(
+  to: string,
+  language: Language,
+  checkId: string,
+  news: NotificationType[],
+): Mail | null {
+  const { terms, mail } = WORDS[language];
+  const [subject, ...further] = news.map((type) => terms.news[type]);
   if (!subject) return null;
-  const text = mailTexts.news;
+  const text = mail.news;
   return {
     to,
+    language,
     subject,
     paragraphs: [...further, text.signIn, text.turnOff],
     link: { label: text.open, path: `/app/checks/${checkId}` },
@@ -81,10 +89,10 @@ function takeNews(
     );
     const news = (Object.keys(TRUE_WHILE) as NotificationType[])
       .filter((type) => wanted.some((event) => event.type === type))
-      .filter((type) => TRUE_WHILE[type](check.status))
-      .map((type) => NOTIFICATION_SENTENCES[type]);
+      .filter((type) => TRUE_WHILE[type](check.status));
     const to = context.keyring.unseal("address", check.sealedEmail).toString();
-    return mailOf(to, checkId, news);
+    const language = bidderLanguage(user?.language, check.country);
+    return mailOf(to, language, checkId, news);
   });
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { WORDS } from "@bidcheck/catalogue/server";
 import { expect, onTestFinished, test } from "vitest";
 import { checks } from "../checks/tables";
 import { openEmbeddedDatabase } from "../infra/database/embedded";
@@ -29,7 +30,10 @@ test("an upgrade from 1.0 mails no old event, also not along with a new one", {
   await flushMail(server);
   expect(owned.length).toBeGreaterThan(0);
   expect(server.mails).toHaveLength(owned.length);
-  expect(server.mails.map(({ text }) => text).join()).not.toContain("ready");
+  for (const { terms } of Object.values(WORDS))
+    expect(server.mails.map(({ text }) => text).join()).not.toContain(
+      terms.news.report_ready,
+    );
 });
 
 test("the samples in a data folder of 1.0 are known as samples", {

@@ -1,5 +1,6 @@
 // Publishing and correcting with nothing written, and the PDF that either would lead to.
 
+import type { Language } from "@bidcheck/contract";
 import type { CheckRow } from "../checks/tables";
 import { presentTender } from "../checks/tender";
 import type { Context } from "../infra/context";
@@ -18,19 +19,20 @@ import { UNCORRECTED } from "./storedCorrection";
 async function describeDraft(
   { workers, now }: Context,
   check: CheckRow,
-  draft: Omit<PrintedReport, "madeAt" | "isDraft">,
-  withPdf: boolean,
+  draft: Omit<PrintedReport, "madeAt" | "isDraft" | "language">,
+  pdfLanguage: Language | null,
 ): Promise<Omit<DryRunAnswer, "unverified">> {
   const counts = {
     findings: draft.findings.length,
     verified: draft.findings.filter(({ evidence }) => evidence?.verified)
       .length,
   };
-  if (!withPdf) return counts;
+  if (!pdfLanguage) return counts;
   const pdf = await printReport(workers, presentTender(check), {
     ...draft,
     madeAt: now().toISOString(),
     isDraft: true,
+    language: pdfLanguage,
   });
   return { ...counts, draftPdf: Buffer.from(pdf).toString("base64") };
 }
@@ -39,7 +41,7 @@ export async function tryPublishing(
   context: Context,
   checkId: string,
   drafts: NewFinding[],
-  withPdf: boolean,
+  pdfLanguage: Language | null,
 ): Promise<DryRunAnswer> {
   const { check, findings, unverified } = await checkFindings(
     context,
@@ -52,7 +54,7 @@ export async function tryPublishing(
     findings: findings.map((finding) => ({ ...finding, tick: null })),
   };
   return {
-    ...(await describeDraft(context, check, draft, withPdf)),
+    ...(await describeDraft(context, check, draft, pdfLanguage)),
     unverified,
   };
 }
@@ -61,7 +63,7 @@ export async function tryCorrecting(
   context: Context,
   checkId: string,
   request: ReportCorrection,
-  withPdf: boolean,
+  pdfLanguage: Language | null,
 ): Promise<CorrectionDryRun> {
   const { check, current, next, outcome } = await checkCorrection(
     context,
@@ -82,7 +84,7 @@ export async function tryCorrecting(
       }
     : current;
   return {
-    ...(await describeDraft(context, check, draft, withPdf)),
+    ...(await describeDraft(context, check, draft, pdfLanguage)),
     ...outcome,
   };
 }

@@ -1,5 +1,10 @@
 import type { Readable } from "node:stream";
-import { MAX_ATTACHMENT_BYTES, PDF_TYPE } from "@bidcheck/contract";
+import { WORDS } from "@bidcheck/catalogue/server";
+import {
+  type Language,
+  MAX_ATTACHMENT_BYTES,
+  PDF_TYPE,
+} from "@bidcheck/contract";
 import { and, eq } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import {
@@ -53,11 +58,12 @@ export async function readReportPdf(
   context: Context,
   bidder: Bidder,
   reportId: string,
+  language: Language,
 ): Promise<{ body: Readable | Uint8Array; fileName: string }> {
   const find = (): Promise<PdfRecord> =>
     findPdfRecord(context.db, bidder, reportId);
   const { check, storageKey, cipherHeader } = await find();
-  const fileName = `Bid check ${check.tenderRef}.pdf`;
+  const fileName = WORDS[language].print.fileName(check);
   if (storageKey && cipherHeader) {
     const file = { checkId: check.id, storageKey, cipherHeader };
     return { body: await openStoredFile(context, file, find), fileName };
@@ -67,6 +73,7 @@ export async function readReportPdf(
     ...(await readReportOf(context, check)),
     madeAt,
     isDraft: false,
+    language,
   };
   return {
     body: await printReport(context.workers, presentTender(check), report),

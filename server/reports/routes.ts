@@ -13,6 +13,7 @@ import { sendDownload } from "../documents/storedFile";
 import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
 import { instantField } from "../infra/fields";
 import { fileAnswer, idParams, type Routes } from "../infra/http/routes";
+import { askedLanguage } from "../infra/language";
 import {
   correctionAnswerSchema,
   correctionDryRunSchema,
@@ -85,11 +86,12 @@ export const reportRoutes: Routes = {
           response: { 200: fileAnswer(PDF_TYPE) },
         },
       },
-      async ({ bidder, params }, reply) => {
+      async ({ bidder, params, headers }, reply) => {
         const { body, fileName } = await readReportPdf(
           context,
           bidder,
           params.id,
+          askedLanguage(headers),
         );
         return sendDownload(reply, body, PDF_TYPE, fileName);
       },
@@ -122,9 +124,14 @@ export const reportRoutes: Routes = {
           response: { 200: dryRunAnswerSchema, 201: publishedReportSchema },
         },
       },
-      async ({ params, query: { dryRun, pdf }, body }, reply) => {
+      async ({ params, query: { dryRun, pdf }, body, headers }, reply) => {
         if (dryRun)
-          return tryPublishing(context, params.id, body.findings, pdf);
+          return tryPublishing(
+            context,
+            params.id,
+            body.findings,
+            pdf ? askedLanguage(headers) : null,
+          );
         const { findings, unverified } = await checkFindings(
           context,
           params.id,
@@ -165,9 +172,14 @@ export const reportRoutes: Routes = {
           },
         },
       },
-      ({ params, query: { dryRun, pdf }, body }) =>
+      ({ params, query: { dryRun, pdf }, body, headers }) =>
         dryRun
-          ? tryCorrecting(context, params.id, body, pdf)
+          ? tryCorrecting(
+              context,
+              params.id,
+              body,
+              pdf ? askedLanguage(headers) : null,
+            )
           : correctReport(context, params.id, body),
     );
 

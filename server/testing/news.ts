@@ -1,3 +1,4 @@
+import { WORDS } from "@bidcheck/catalogue/server";
 import { expect } from "vitest";
 
 /** Has the queue send its waiting mail now, and waits until `left` jobs remain. */
@@ -12,7 +13,9 @@ export function flushMail({ context }, left = 0) {
   return expect.poll(unfinished, { timeout: 30_000 }).toBe(left);
 }
 
+const NEWS = Object.values(WORDS).flatMap(({ terms }) =>
+  Object.values(terms.news),
+);
+
 export const newsTo = ({ mails }, email) =>
-  mails.filter(
-    ({ to, subject }) => to === email && /^Your (?!Bid)/.test(subject),
-  );
+  mails.filter(({ to, subject }) => to === email && NEWS.includes(subject));

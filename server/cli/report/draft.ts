@@ -1,4 +1,5 @@
-import { CATEGORIES, categorySchema, foldText } from "@bidcheck/contract";
+import { english } from "@bidcheck/catalogue/en";
+import { categorySchema, foldText } from "@bidcheck/contract";
 import type * as z from "zod";
 import type { Path } from "../json";
 
@@ -25,7 +26,7 @@ export function plainName(name: string): string {
 
 const CATEGORY_BY_NAME = new Map(
   categorySchema.options.flatMap((category) => {
-    const { name, nameOfOne } = CATEGORIES[category];
+    const { name, nameOfOne } = english.terms.categories[category];
     return [category, name, nameOfOne].map(
       (known) => [plainName(known), category] as const,
     );
@@ -86,7 +87,7 @@ function plainMessage(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.code === "invalid_format")
     return "Must be an id from `bidcheck show`";
   if (issue.code === "invalid_value")
-    return `Must be one of: ${Object.values(CATEGORIES)
+    return `Must be one of: ${Object.values(english.terms.categories)
       .map(({ nameOfOne }) => nameOfOne)
       .join(", ")}`;
 }

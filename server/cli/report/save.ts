@@ -1,5 +1,5 @@
+import { english } from "@bidcheck/catalogue/en";
 import {
-  CATEGORIES,
   type CheckDetail,
   extensionOf,
   type Report,
@@ -69,7 +69,7 @@ function editable(check: CheckDetail, report: Report | null): Editable {
 function rowsOf({ orderRef, revision, findings }: Editable): Value[][] {
   const records: Partial<Record<Field, Value>>[] = findings.map((finding) => ({
     ...finding,
-    category: CATEGORIES[finding.category].nameOfOne,
+    category: english.terms.categories[finding.category].nameOfOne,
     unverified: finding.unverified ? "yes" : null,
   }));
   if (revision && records.length === 0) records.push({});

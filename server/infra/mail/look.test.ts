@@ -15,6 +15,7 @@ const server = serverSuite({
 });
 const news = {
   to: "ana@example.com",
+  language: "en",
   subject: "News",
   paragraphs: ['Order <img src="x"> is ready.'],
   link: { label: "Open", path: "/app/checks/1" },

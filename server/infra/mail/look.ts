@@ -1,13 +1,15 @@
+import { WORDS } from "@bidcheck/catalogue/server";
 import { colors } from "@bidcheck/contract";
-import { mailTexts } from "./texts";
 import type { Mail, Sender } from "./types";
 
-const { frame } = mailTexts;
-
-function footerOf({ providerName, supportEmail }: Sender): string[] {
+function footerOf(
+  { language }: Mail,
+  { providerName, supportEmail }: Sender,
+): string[] {
+  const { providedBy, writeTo } = WORDS[language].mail;
   return [
-    ...(providerName ? [frame.providedBy(providerName)] : []),
-    ...(supportEmail ? [frame.writeTo(supportEmail)] : []),
+    ...(providerName ? [providedBy({ name: providerName })] : []),
+    ...(supportEmail ? [writeTo({ address: supportEmail })] : []),
   ];
 }
 
@@ -22,7 +24,7 @@ function buttonOf(
 
 export function textOf(mail: Mail, sender: Sender): string {
   const button = buttonOf(mail, sender);
-  const footer = footerOf(sender);
+  const footer = footerOf(mail, sender);
   const blocks = [
     mail.title,
     mail.code,
@@ -37,8 +39,8 @@ function escaped(text: string): string {
   return text.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 }
 
-// Styles are inline, since mail programs drop style sheets. Lines stay under 77
-// characters, so that a code mail needs no transfer encoding.
+// Styles are inline and `lang` is repeated, since mail programs drop all but the body.
+// Lines stay under 77 characters, so that an English code mail needs no transfer encoding.
 export function htmlOf(mail: Mail, sender: Sender): string {
   const button = buttonOf(mail, sender);
   const card = [
@@ -59,17 +61,20 @@ background:${colors.accent};color:${colors.paper};font-weight:700;
 text-align:center;text-decoration:none">${escaped(button.label)}</a>`,
   ];
   return `<!doctype html>
+<html lang="${mail.language}">
 <meta name="viewport" content="width=device-width">
 <body style="margin:0;background:${colors.canvas}">
-<div style="max-width:480px;margin:auto;padding:24px 16px;color:${colors.ink};
+<div lang="${mail.language}"
+style="max-width:480px;margin:auto;padding:24px 16px;color:${colors.ink};
 font:16px/1.5 Inter,-apple-system,Arial,sans-serif;word-break:break-word">
 <p style="margin:0 8px 16px;font-size:18px;font-weight:700;color:${colors.accent}">
-${frame.product}</p>
+Bid Checker</p>
 <div style="padding:24px;border-radius:24px;background:${colors.paper}">
 ${card.filter(Boolean).join("\n")}
 </div>
 <p style="margin:16px 8px 0;font-size:14px;color:${colors.muted}">
-${footerOf(sender).map(escaped).join("<br>\n")}</p>
+${footerOf(mail, sender).map(escaped).join("<br>\n")}</p>
 </div>
-</body>`;
+</body>
+</html>`;
 }

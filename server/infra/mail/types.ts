@@ -1,7 +1,9 @@
+import type { Language } from "@bidcheck/contract";
 import type { Settings } from "../settings";
 
 export interface Mail {
   to: string;
+  language: Language;
   subject: string;
   /** The heading. Without one, the subject is. */
   title?: string;

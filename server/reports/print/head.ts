@@ -1,70 +1,103 @@
 // The top of the first page: the tender, the correction and the counts.
+
+import type { ServerWords } from "@bidcheck/catalogue/server";
 import { colors, TENDER_ZONES } from "@bidcheck/contract";
+import { tz } from "@date-fns/tz";
+import { format } from "date-fns/format";
 import type { Tender } from "../../checks/tender";
 import { banded, beside, type Row, space, textRows } from "./column";
 import { FRAME, lookOf, PADDING, STYLES, tintOf } from "./look";
 import type { Group, PrintedReport } from "./printed";
-import { sentences } from "./sentences";
-import { type Document, drawLine, widthOf } from "./typesetting";
+import {
+  type Document,
+  drawLine,
+  type TextStyle,
+  widthOf,
+} from "./typesetting";
 
-const FACT_LABEL_WIDTH = 120;
+const LABEL_GAP = 18;
 
-function wallTime(instant: string, { country }: Tender): string {
-  const { zone, city } = TENDER_ZONES[country];
-  const format = (options: Intl.DateTimeFormatOptions): string =>
-    new Date(instant).toLocaleString("en-GB", { ...options, timeZone: zone });
-  return sentences.wallTime(
-    format({ weekday: "long" }),
-    format({ dateStyle: "long" }),
-    format({ timeStyle: "short" }),
-    city,
+function wallTime(
+  { terms, print, dateLocale }: ServerWords,
+  instant: string,
+  { country }: Tender,
+): string {
+  const when = format(instant, print.fullTime, {
+    in: tz(TENDER_ZONES[country].zone),
+    locale: dateLocale,
+  });
+  return terms.tenderTime[country]({ when });
+}
+
+interface Fact {
+  label: string;
+  value: string | null;
+  style?: TextStyle;
+}
+
+/** Two columns, the first as wide as this language's longest label. */
+function factRows(document: Document, facts: Fact[]): Row[] {
+  const indent =
+    LABEL_GAP +
+    Math.max(
+      ...facts.map(({ label }) => widthOf(document, label, STYLES.hint)),
+    );
+  return facts.flatMap(({ label, value, style = STYLES.body }) =>
+    value === null
+      ? []
+      : [
+          ...beside(textRows(document, value, style, indent), (y) =>
+            drawLine(document, label, STYLES.hint, FRAME.left, y + 2),
+          ),
+          space(4),
+        ],
   );
 }
 
 export function tenderRows(
   document: Document,
+  words: ServerWords,
   tender: Tender,
   { publishedAt, madeAt, isDraft }: PrintedReport,
 ): Row[] {
-  const fact = (label: string, value: string, style = STYLES.body): Row[] => [
-    ...beside(textRows(document, value, style, FACT_LABEL_WIDTH), (y) =>
-      drawLine(document, label, STYLES.hint, FRAME.left, y + 2),
-    ),
-    space(4),
-  ];
+  const { terms, print } = words;
+  const time = (instant: string): string => wallTime(words, instant, tender);
   return [
     ...textRows(
       document,
-      isDraft ? sentences.draftBrand : sentences.brand,
+      isDraft ? print.draftBrand : print.brand,
       STYLES.brand,
     ),
     space(8),
     ...textRows(document, tender.tenderTitle, STYLES.tender),
     space(14),
-    ...fact(
-      sentences.deadline,
-      wallTime(tender.submissionDeadline, tender),
-      STYLES.strong,
-    ),
-    ...fact(sentences.authority, tender.authority),
-    ...fact(sentences.tenderRef, tender.tenderRef),
-    ...fact(sentences.order, tender.orderRef),
-    ...(publishedAt
-      ? fact(sentences.published, wallTime(publishedAt, tender))
-      : []),
-    ...fact(sentences.made, wallTime(madeAt, tender)),
+    ...factRows(document, [
+      {
+        label: print.deadline,
+        value: time(tender.submissionDeadline),
+        style: STYLES.strong,
+      },
+      { label: terms.authority, value: tender.authority },
+      { label: terms.tenderRef, value: tender.tenderRef },
+      { label: print.order, value: tender.orderRef },
+      { label: print.published, value: publishedAt && time(publishedAt) },
+      { label: print.made, value: time(madeAt) },
+    ]),
     space(12),
   ];
 }
 
 export function correctionRows(
   document: Document,
+  words: ServerWords,
   tender: Tender,
   { revisedAt, note }: PrintedReport,
 ): Row[] {
   if (!revisedAt) return [];
   const colour = colors.progress;
-  const heading = sentences.corrected(wallTime(revisedAt, tender));
+  const heading = words.print.corrected({
+    when: wallTime(words, revisedAt, tender),
+  });
   const rows = [
     space(8),
     ...textRows(
@@ -87,14 +120,19 @@ export function correctionRows(
   ];
 }
 
-export function countsRow(document: Document, groups: Group[]): Row {
+export function countsRow(
+  document: Document,
+  { terms, print }: ServerWords,
+  groups: Group[],
+): Row {
   const width = (FRAME.width - 2 * PADDING) / groups.length;
   const height = 60;
   return {
     height,
     draw(y) {
       groups.forEach(({ category, findings }, index) => {
-        const { name, colour, tint } = lookOf(category);
+        const { name } = terms.categories[category];
+        const { colour, tint } = lookOf(category);
         const x = FRAME.left + index * (width + PADDING);
         const total = String(findings.length);
         const fixed = findings.filter(({ tick }) => tick?.fixed).length;
@@ -104,7 +142,7 @@ export function countsRow(document: Document, groups: Group[]): Row {
           const afterTotal = x + 22 + widthOf(document, total, STYLES.count);
           drawLine(
             document,
-            sentences.fixedCount(fixed),
+            print.fixedCount({ count: fixed }),
             STYLES.hint,
             afterTotal,
             y + 21,

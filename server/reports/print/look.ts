@@ -11,13 +11,11 @@ export function tintOf(colour: string): string {
 }
 
 export function lookOf(category: Category): {
-  name: string;
   colour: string;
   tint: string;
 } {
-  const { name, color } = CATEGORIES[category];
-  const colour = colors[color];
-  return { name, colour, tint: tintOf(colour) };
+  const colour = colors[CATEGORIES[category].color];
+  return { colour, tint: tintOf(colour) };
 }
 
 export const PADDING = 10;

@@ -1,4 +1,4 @@
-import type { Category, Finding, Report } from "@bidcheck/contract";
+import type { Category, Finding, Language, Report } from "@bidcheck/contract";
 
 export interface PrintedReport
   extends Pick<Report, "revisedAt" | "note" | "withdrawn" | "findings"> {
@@ -7,6 +7,7 @@ export interface PrintedReport
   /** The ticks are those of this moment. */
   madeAt: string;
   isDraft: boolean;
+  language: Language;
 }
 
 export interface Group {

@@ -1,4 +1,6 @@
 // The body of the PDF: a section for each category, and one for what was withdrawn.
+
+import type { ServerWords } from "@bidcheck/catalogue/server";
 import {
   changeOf,
   colors,
@@ -9,7 +11,6 @@ import {
 import { banded, beside, type Row, rule, space, textRows } from "./column";
 import { FRAME, lookOf, PADDING, STYLES, tintOf } from "./look";
 import type { Group } from "./printed";
-import { sentences } from "./sentences";
 import {
   type Document,
   drawLine,
@@ -28,10 +29,12 @@ interface Mark {
 
 function headingRows(
   document: Document,
-  heading: string,
+  name: string,
+  count: number,
   hint: string,
   colour: string,
 ): Row[] {
+  const heading = `${name} (${count})`;
   return [
     space(24),
     ...beside(textRows(document, heading, { ...STYLES.section, colour }), () =>
@@ -41,14 +44,12 @@ function headingRows(
   ];
 }
 
-function marksOf(finding: Finding): Mark[] {
+function marksOf({ terms }: ServerWords, finding: Finding): Mark[] {
   const change = changeOf(finding);
   return [
-    ...(change
-      ? [{ text: sentences.changeMarks[change], colour: colors.progress }]
-      : []),
+    ...(change ? [{ text: terms.marks[change], colour: colors.progress }] : []),
     ...(finding.tick?.fixed
-      ? [{ text: sentences.fixed, colour: colors.done }]
+      ? [{ text: terms.fixed, colour: colors.done }]
       : []),
   ];
 }
@@ -60,35 +61,40 @@ function titleRows(
   colour: string,
 ): Row[] {
   return beside(textRows(document, title, style, NUMBER_WIDTH), (y) =>
-    drawLine(
-      document,
-      sentences.numbered(number),
-      { ...style, colour },
-      FRAME.left,
-      y + 1,
-    ),
+    drawLine(document, `${number}.`, { ...style, colour }, FRAME.left, y + 1),
   );
 }
 
-function placeOf({ documentName, page, evidence }: Finding): string {
+function placeOf(
+  { print }: ServerWords,
+  { documentName: document, page, evidence }: Finding,
+): string {
   if (evidence?.sheet && evidence.cell)
-    return sentences.inCell(documentName, evidence.sheet, evidence.cell);
+    return print.inCell({
+      document,
+      sheet: evidence.sheet,
+      cell: evidence.cell,
+    });
   return page === null
-    ? sentences.withoutPage(documentName)
-    : sentences.onPage(documentName, page);
+    ? print.withoutPage({ document })
+    : print.onPage({ document, page });
 }
 
 /** Under the title: the finding's marks, then where its quote stands. */
-function placeRows(document: Document, finding: Finding): Row[] {
+function placeRows(
+  document: Document,
+  words: ServerWords,
+  finding: Finding,
+): Row[] {
   let indent = NUMBER_WIDTH;
-  const marks = marksOf(finding).map((mark) => {
+  const marks = marksOf(words, finding).map((mark) => {
     const x = FRAME.left + indent;
     const width = widthOf(document, mark.text, STYLES.mark) + 2 * MARK.padding;
     indent += width + MARK.gap;
     return { ...mark, x, width };
   });
   return beside(
-    textRows(document, placeOf(finding), STYLES.hint, indent),
+    textRows(document, placeOf(words, finding), STYLES.hint, indent),
     (y) => {
       for (const { text, colour, x, width } of marks) {
         document
@@ -106,24 +112,29 @@ function placeRows(document: Document, finding: Finding): Row[] {
   );
 }
 
-function findingRows(document: Document, finding: Finding): Row[] {
+function findingRows(
+  document: Document,
+  words: ServerWords,
+  finding: Finding,
+): Row[] {
+  const { terms, print } = words;
   const { colour, tint } = lookOf(finding.category);
   const inset = NUMBER_WIDTH + PADDING;
   const quote =
     finding.quote === null
-      ? textRows(document, sentences.noQuote, STYLES.hint, inset)
+      ? textRows(document, print.noQuote, STYLES.hint, inset)
       : textRows(document, finding.quote, STYLES.body, inset);
   const warning = isQuoteUnchecked(finding)
     ? [
         space(4),
-        ...textRows(document, sentences.quoteNotChecked, STYLES.warning, inset),
+        ...textRows(document, terms.quoteNotChecked, STYLES.warning, inset),
       ]
     : [];
   const recommendation = [
     space(7),
     ...textRows(
       document,
-      sentences.recommendation,
+      terms.recommendation.toUpperCase(),
       { ...STYLES.label, colour },
       inset,
     ),
@@ -136,7 +147,7 @@ function findingRows(document: Document, finding: Finding): Row[] {
     { height: 12, draw: (y) => rule(document, y) },
     ...titleRows(document, finding, STYLES.title, colour),
     space(3),
-    ...placeRows(document, finding),
+    ...placeRows(document, words, finding),
     space(7),
     ...banded(document, [...quote, ...warning], {
       indent: NUMBER_WIDTH,
@@ -159,30 +170,33 @@ function section(heading: Row[], [first = [], ...rest]: Row[][]): Row[][] {
 
 export function groupBlocks(
   document: Document,
+  words: ServerWords,
   { category, findings }: Group,
 ): Row[][] {
-  const { name, colour } = lookOf(category);
-  const hint =
-    findings.length > 0 ? sentences.meanings[category] : sentences.none;
+  const { terms, print } = words;
+  const { name } = terms.categories[category];
+  const { colour } = lookOf(category);
+  const hint = findings.length > 0 ? print.meanings[category] : print.none;
   return section(
-    headingRows(
-      document,
-      sentences.section(name, findings.length),
-      hint,
-      colour,
-    ),
-    findings.map((finding) => findingRows(document, finding)),
+    headingRows(document, name, findings.length, hint, colour),
+    findings.map((finding) => findingRows(document, words, finding)),
   );
 }
 
 export function withdrawnBlocks(
   document: Document,
+  { print }: ServerWords,
   withdrawn: WithdrawnFinding[],
 ): Row[][] {
   if (withdrawn.length === 0) return [];
-  const heading = sentences.section(sentences.withdrawn, withdrawn.length);
   return section(
-    headingRows(document, heading, sentences.withdrawnHint, colors.muted),
+    headingRows(
+      document,
+      print.withdrawn,
+      withdrawn.length,
+      print.withdrawnHint,
+      colors.muted,
+    ),
     withdrawn.map((finding) => [
       space(6),
       ...titleRows(document, finding, STYLES.body, colors.muted),

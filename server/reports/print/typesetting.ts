@@ -32,11 +32,12 @@ function fontOf({ font }: TextStyle): Font {
 }
 
 /** A document with no page yet. */
-export function createDocument(title: string): Document {
+export function createDocument(title: string, lang?: string): Document {
   return new PDFDocument({
     size: [A4.width, A4.height],
     margin: 0,
     autoFirstPage: false,
+    lang,
     displayTitle: true,
     info: { Title: title, Creator: "Bid Checker" },
   });

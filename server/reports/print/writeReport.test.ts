@@ -1,4 +1,4 @@
-import { DISCLAIMER, QUOTE_NOT_CHECKED } from "@bidcheck/contract";
+import { WORDS } from "@bidcheck/catalogue/server";
 import { afterAll, expect, test } from "vitest";
 import { readPageText } from "../../reading/pdf/pageText";
 import { openPdf } from "../../reading/pdf/pdfium";
@@ -37,6 +37,7 @@ async function readReport(findings, fields = {}) {
       publishedAt: "2027-01-05T23:30:00Z",
       madeAt: "2027-01-07T09:05:00Z",
       withdrawn: [],
+      language: "en",
       findings,
       ...fields,
     }),
@@ -83,7 +84,7 @@ test("a finding has its number in the report, its tick, and the warning about it
     "18. Bifat Fixed Ofertă.pdf · page 12 citat RECOMMENDATION",
   );
   expect(text).toContain(
-    `4999. Debifat Ofertă.pdf · page 12 citat ${QUOTE_NOT_CHECKED}`,
+    `4999. Debifat Ofertă.pdf · page 12 citat ${WORDS.en.terms.quoteNotChecked}`,
   );
 });
 
@@ -151,7 +152,7 @@ test("the longest texts stay whole and inside the margins, on numbered pages", a
   ]);
   pages.forEach(({ text, words }, index) => {
     expect(text).toContain(
-      `${DISCLAIMER} Page ${index + 1} of ${pages.length}`,
+      `${WORDS.en.terms.disclaimer} Page ${index + 1} of ${pages.length}`,
     );
     expect(Math.max(...words.map((word) => word.right))).toBeLessThan(550);
     expect(words.filter((word) => word.bottom > 776 && word.top < 800)).toEqual(
@@ -159,3 +160,42 @@ test("the longest texts stay whole and inside the margins, on numbered pages", a
     );
   });
 });
+
+test.each([
+  ["ro", "21 21 remediate"],
+  ["sr-Cyrl", "21 21 отклоњен "],
+  ["sr-Latn", "21 21 otklonjen "],
+])(
+  "in %s no words overlap or leave the page, and none is English",
+  async (language, fixed) => {
+    const findings = Array.from({ length: 21 }, (_, index) =>
+      finding({
+        number: index + 1,
+        revision: 2,
+        tick: { fixed: true },
+        evidence: { verified: false },
+        ...(index === 0 && { page: null, quote: null }),
+      }),
+    );
+    const pages = await readReport(findings, {
+      language,
+      revisedAt: "2027-09-29T12:00:00Z",
+      withdrawn: [{ number: 22, title: "Retras" }],
+    });
+    expect(pages[0].text).toContain(fixed);
+    for (const { text, words } of pages) {
+      expect(text).not.toMatch(/\b(?:the|of|page|time|fixed|report)\b/i);
+      expect(Math.max(...words.map((word) => word.right))).toBeLessThan(550);
+      const overlapping = words.filter((a) =>
+        words.some(
+          (b) =>
+            a !== b &&
+            Math.abs(a.top - b.top) < 5 &&
+            a.left < b.left &&
+            a.right > b.left + 1,
+        ),
+      );
+      expect(overlapping).toEqual([]);
+    }
+  },
+);

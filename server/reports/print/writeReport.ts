@@ -1,11 +1,11 @@
+import { WORDS } from "@bidcheck/catalogue/server";
 import { categorySchema } from "@bidcheck/contract";
 import type { Tender } from "../../checks/tender";
-import { paginate, rule } from "./column";
+import { paginate, rule, textRows } from "./column";
 import { correctionRows, countsRow, tenderRows } from "./head";
-import { FRAME, STYLES } from "./look";
+import { FRAME, PADDING, STYLES } from "./look";
 import type { PrintedReport } from "./printed";
 import { groupBlocks, withdrawnBlocks } from "./sections";
-import { sentences } from "./sentences";
 import {
   createDocument,
   type Document,
@@ -17,19 +17,34 @@ import {
 
 const PAGES_BETWEEN_CLEANUPS = 100;
 
-function drawFooter(document: Document, number: string): void {
+function drawFooter(
+  document: Document,
+  disclaimer: string,
+  number: string,
+): void {
   const y = FRAME.bottom + 30;
-  const x = FRAME.left + FRAME.width - widthOf(document, number, STYLES.footer);
-  rule(document, y - 8);
-  drawLine(document, sentences.disclaimer, STYLES.footer, FRAME.left, y);
-  drawLine(document, number, STYLES.footer, x, y);
+  const numberWidth = widthOf(document, number, STYLES.footer);
+  const x = FRAME.left + FRAME.width - numberWidth;
+  const lines = textRows(
+    document,
+    disclaimer,
+    STYLES.footer,
+    0,
+    numberWidth + PADDING,
+  );
+  rule(document, y - 7);
+  for (const [index, { height, draw }] of lines.entries())
+    draw?.(y + index * height);
+  drawLine(document, number, STYLES.footer, x, y + 1);
 }
 
 export function writeReport(
   tender: Tender,
   report: PrintedReport,
 ): Promise<Uint8Array> {
-  const document = createDocument(sentences.documentTitle(tender.tenderRef));
+  const words = WORDS[report.language];
+  const { terms, print } = words;
+  const document = createDocument(print.documentTitle(tender), report.language);
   const groups = categorySchema.options.map((category) => ({
     category,
     findings: report.findings.filter(
@@ -38,17 +53,21 @@ export function writeReport(
   }));
 
   const pages = paginate([
-    tenderRows(document, tender, report),
-    correctionRows(document, tender, report),
-    [countsRow(document, groups)],
+    tenderRows(document, words, tender, report),
+    correctionRows(document, words, tender, report),
+    [countsRow(document, words, groups)],
     // Before the findings, so that nobody goes on working from an earlier copy's advice.
-    ...withdrawnBlocks(document, report.withdrawn),
-    ...groups.flatMap((group) => groupBlocks(document, group)),
+    ...withdrawnBlocks(document, words, report.withdrawn),
+    ...groups.flatMap((group) => groupBlocks(document, words, group)),
   ]);
   for (const [index, rows] of pages.entries()) {
     document.addPage();
     for (const { row, y } of rows) row.draw?.(y);
-    drawFooter(document, sentences.pageOf(index + 1, pages.length));
+    drawFooter(
+      document,
+      terms.disclaimer,
+      print.pageOf({ page: index + 1, total: pages.length }),
+    );
     if ((index + 1) % PAGES_BETWEEN_CLEANUPS === 0) forgetShapedWords(document);
   }
   return finish(document);

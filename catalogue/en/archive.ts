@@ -1,0 +1,9 @@
+/** The names of the export and of what it holds. */
+export const archive = {
+  fileName: "Bid Checker data.zip",
+  account: "account.json",
+  check: "check.json",
+  findings: "findings.json",
+  report: "report.pdf",
+  files: "files",
+} as const;

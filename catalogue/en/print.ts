@@ -1,0 +1,28 @@
+/** The report as a PDF. */
+export const print = {
+  fileName: "Bid check {tenderRef}.pdf",
+  documentTitle: "Bid check report: {tenderRef}",
+  brand: "BID CHECKER  ·  COMPLIANCE REPORT",
+  draftBrand: "BID CHECKER  ·  DRAFT, NOT PUBLISHED",
+  deadline: "Submission deadline",
+  order: "Order",
+  published: "Report published",
+  made: "This PDF was made",
+  /** A pattern of date-fns. */
+  fullTime: "EEEE d MMMM yyyy, HH:mm",
+  corrected: "Corrected on {when}",
+  meanings: {
+    rejection_risk: "These can get the bid rejected.",
+    to_check: "Look at these before you submit.",
+    in_order: "Checked, with nothing to correct.",
+  },
+  none: "None.",
+  fixedCount: { one: "{count} fixed", other: "{count} fixed" },
+  onPage: "{document}  ·  page {page}",
+  inCell: "{document}  ·  sheet {sheet}, cell {cell}",
+  withoutPage: "{document}  ·  no page",
+  noQuote: "There is no passage to quote.",
+  withdrawn: "Withdrawn by the reviewer",
+  withdrawnHint: "These no longer apply. Stop any work on them.",
+  pageOf: "Page {page} of {total}",
+} as const;

@@ -1,0 +1,33 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/print";
+
+export const print: Translation<typeof en.print> = {
+  fileName: "Verificare ofertă {tenderRef}.pdf",
+  documentTitle: "Raport de verificare a ofertei: {tenderRef}",
+  brand: "BID CHECKER  ·  RAPORT DE CONFORMITATE",
+  draftBrand: "BID CHECKER  ·  PROIECT DE RAPORT, NEPUBLICAT",
+  deadline: "Termen-limită de depunere",
+  order: "Comandă",
+  published: "Raport publicat",
+  made: "PDF generat",
+  fullTime: "EEEE, d MMMM yyyy, HH:mm",
+  corrected: "Raport corectat {when}",
+  meanings: {
+    rejection_risk: "Aceste aspecte pot duce la respingerea ofertei.",
+    to_check: "Analizați aceste aspecte înainte de a depune oferta.",
+    in_order: "Aspecte verificate, care nu necesită corecturi.",
+  },
+  none: "Nicio constatare.",
+  fixedCount: {
+    one: "{count} remediată",
+    few: "{count} remediate",
+    other: "{count} remediate",
+  },
+  onPage: "{document}  ·  pagina {page}",
+  inCell: "{document}  ·  foaia {sheet}, celula {cell}",
+  withoutPage: "{document}  ·  fără pagină",
+  noQuote: "Nu există un pasaj de citat.",
+  withdrawn: "Constatări retrase de verificator",
+  withdrawnHint: "Acestea nu mai sunt valabile. Nu mai lucrați la ele.",
+  pageOf: "Pagina {page} din {total}",
+};

@@ -1,0 +1,33 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/print";
+
+export const print: Translation<typeof en.print> = {
+  fileName: "Провера понуде {tenderRef}.pdf",
+  documentTitle: "Извештај о провери понуде: {tenderRef}",
+  brand: "BID CHECKER  ·  ИЗВЕШТАЈ О УСКЛАЂЕНОСТИ",
+  draftBrand: "BID CHECKER  ·  НАЦРТ, НИЈЕ ОБЈАВЉЕН",
+  deadline: "Рок за подношење понуда",
+  order: "Поруџбина",
+  published: "Извештај објављен",
+  made: "PDF направљен",
+  fullTime: "EEEE, d. MMMM yyyy. 'у' HH:mm",
+  corrected: "Исправљено: {when}",
+  meanings: {
+    rejection_risk: "Због ових налаза понуда може бити одбијена.",
+    to_check: "Прегледајте ове налазе пре подношења понуде.",
+    in_order: "Проверено, нема шта да се исправља.",
+  },
+  none: "Нема налаза.",
+  fixedCount: {
+    one: "{count} отклоњен",
+    few: "{count} отклоњена",
+    other: "{count} отклоњених",
+  },
+  onPage: "{document}  ·  страна {page}",
+  inCell: "{document}  ·  лист {sheet}, ћелија {cell}",
+  withoutPage: "{document}  ·  без броја стране",
+  noQuote: "Нема одломка који би се цитирао.",
+  withdrawn: "Налази које је стручњак повукао",
+  withdrawnHint: "Ови налази више не важе. Прекините рад на њима.",
+  pageOf: "Страна {page} од {total}",
+};
