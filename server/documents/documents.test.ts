@@ -85,7 +85,8 @@ describe("size", () => {
     });
   });
 
-  test("a connection dropped halfway stores nothing", async () => {
+  test("a connection dropped halfway stores nothing, and is not logged as our fault", async () => {
+    const logged = server.logs.length;
     const check = await waitingCheck();
     const staged = async () =>
       (await server.context.db.execute("select from object_removals")).rows
@@ -108,6 +109,7 @@ describe("size", () => {
       upload.destroy();
       await expect.poll(staged, { timeout: 10_000 }).toBe(0);
     });
+    expect(server.logs.slice(logged)).toEqual([]);
   });
 });
 
