@@ -8,11 +8,15 @@ const apns = await startLocalApns();
 afterAll(apns.close);
 
 const send = (channel) =>
-  channel.send("ab12", {
-    id: randomUUID(),
-    checkId: randomUUID(),
-    type: "report_ready",
-  });
+  channel.send(
+    "ab12",
+    {
+      id: randomUUID(),
+      checkId: randomUUID(),
+      type: "report_ready",
+    },
+    "en",
+  );
 
 async function openRelayed() {
   const relay = await startRelay(apns.port);

@@ -1,9 +1,7 @@
 import { isIP } from "node:net";
 import { connect, type TLSSocket } from "node:tls";
-import {
-  NOTIFICATION_SENTENCES,
-  type NotificationEvent,
-} from "@bidcheck/contract";
+import { WORDS } from "@bidcheck/catalogue/server";
+import type { Language, NotificationEvent } from "@bidcheck/contract";
 import apn from "@parse/node-apn";
 import type { ApnsSettings } from "./settings";
 
@@ -12,6 +10,7 @@ export interface PushChannel {
   send(
     deviceToken: string,
     event: NotificationEvent,
+    language: Language,
   ): Promise<"sent" | "refused" | "unregistered">;
   close(): Promise<void>;
 }
@@ -54,11 +53,12 @@ export function createApnsChannel(
   }
 
   return {
-    async send(deviceToken, { id, checkId, type }) {
+    async send(deviceToken, { id, checkId, type }, language) {
       const notification = new apn.Notification({
         topic,
         pushType: "alert",
-        alert: NOTIFICATION_SENTENCES[type],
+        // The sentence itself and not a `loc-key`, which the 1.0 app has no words for.
+        alert: WORDS[language].terms.news[type],
         sound: "default",
         // A retry after a lost answer replaces the first banner instead of adding one.
         collapseId: id,

@@ -5,6 +5,7 @@ import { sessions, users } from "../auth/tables";
 import { checks } from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Bidder } from "../infra/http/routes";
+import { bidderLanguage } from "../infra/language";
 import { devices, notificationEvents as events } from "./tables";
 
 /** A token has one owner and a session one token: registering takes it from whoever had it. */
@@ -53,7 +54,12 @@ export async function deliverPush(
   deviceId: string,
 ): Promise<void> {
   const [target] = await db
-    .select({ event: events, sealedToken: devices.sealedToken })
+    .select({
+      event: events,
+      sealedToken: devices.sealedToken,
+      language: users.language,
+      country: checks.country,
+    })
     .from(events)
     .innerJoin(checks, eq(checks.id, events.checkId))
     .innerJoin(users, eq(users.emailHash, checks.emailHash))
@@ -72,6 +78,7 @@ export async function deliverPush(
   const outcome = await push.send(
     keyring.unseal("device", target.sealedToken).toString(),
     target.event,
+    bidderLanguage(target.language, target.country),
   );
   if (outcome === "unregistered")
     await db.delete(devices).where(eq(devices.id, deviceId));

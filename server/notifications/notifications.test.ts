@@ -89,7 +89,7 @@ describe("APNs", () => {
     await settled();
     const [{ body, headers }] = apns.sentTo(pushToken);
     expect(body).toEqual({
-      aps: { alert: "Your report is ready.", sound: "default" },
+      aps: { alert: "Raportul dumneavoastră este gata.", sound: "default" },
       body: { checkId, type: "report_ready" },
     });
     expect(headers).toMatchObject({
@@ -101,6 +101,25 @@ describe("APNs", () => {
       push: "apns",
     });
   });
+
+  test.each([
+    [null, "Vaš izveštaj je spreman."],
+    ["sr-Cyrl", "Ваш извештај је спреман."],
+    ["en", "Your report is ready."],
+  ])(
+    "says it about a Serbian tender, to an account with language %s, as %j",
+    async (language, alert) => {
+      const { call, email, pushToken } = await bidderWithCheck();
+      await ok(call("PATCH", "/me", { language }));
+      await server.publish(
+        (await server.createCheck({ email, country: "RS" })).id,
+      );
+      await settled();
+      expect(apns.sentTo(pushToken)).toMatchObject([
+        { body: { aps: { alert } } },
+      ]);
+    },
+  );
 
   test.each([
     [503, "ServiceUnavailable", 3],
