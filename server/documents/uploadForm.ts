@@ -24,6 +24,7 @@ function tooLarge(maxBytes: number): ApiError {
   return new ApiError(
     "file_too_large",
     `The file is larger than ${maxBytes / 1024 / 1024} MB.`,
+    { detail: "too_many_bytes" },
   );
 }
 

@@ -84,10 +84,12 @@ export async function findRequest(
 }
 
 export function requireWaiting(check: CheckRow, request: RequestRow): void {
-  if (check.status !== "waiting_for_documents" || request.closed) {
+  const movedOn = check.status !== "waiting_for_documents";
+  if (movedOn || request.closed) {
     throw new ApiError(
       "not_waiting",
       "This check is no longer waiting for this document.",
+      { detail: movedOn ? "check_moved_on" : "request_closed" },
     );
   }
 }
