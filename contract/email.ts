@@ -80,12 +80,3 @@ export function emailSchemaSaying(
       }
     });
 }
-
-export const emailSchema = emailSchemaSaying({
-  empty: "Enter an e-mail address",
-  tooLong: "This e-mail address is too long",
-  space: "An e-mail address has no spaces",
-  lettersBeforeAt: "Before the @, use Latin letters without diacritics",
-  mixedAlphabets: "After the @, Latin and Cyrillic letters are mixed",
-  malformed: "Enter an address like name@company.com",
-});

@@ -1,8 +1,8 @@
 import { resolve } from "node:path";
-import { emailSchema } from "@bidcheck/contract";
 import ipaddr from "ipaddr.js";
 import * as z from "zod";
 import { OperatorError } from "./errors";
+import { emailField } from "./fields";
 import { isLoopback } from "./network";
 import {
   databaseUrlSchema,
@@ -79,7 +79,7 @@ const environmentSchema = z.object({
     .string()
     .regex(/^.{1,120}$/u, "must be one line of at most 120 characters")
     .optional(),
-  SUPPORT_EMAIL: emailSchema.optional(),
+  SUPPORT_EMAIL: emailField.optional(),
   PUBLIC_URL: z
     .url({
       protocol: /^https?$/,
