@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     projects: [
+      "catalogue",
       "contract",
       "server/vitest.config.js",
       "mobile/vitest.config.mjs",

@@ -6,12 +6,15 @@ export const CODES_PER_HOUR = 5;
 export const TRIES_PER_CODE = 5;
 export const RESEND_COOLDOWN_SECONDS = 60;
 
-export const MAX_UPLOAD_BYTES = 25 * MEGABYTE;
+export const MAX_UPLOAD_MB = 25;
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MB * MEGABYTE;
 export const MAX_ATTACHMENT_BYTES = 100 * MEGABYTE;
 /** The XML inside a DOCX or XLSX. Its pictures do not count. */
 export const MAX_UNZIPPED_BYTES = 100 * MEGABYTE;
 export const MAX_FILES_PER_REQUEST = 20;
 export const RETENTION_DAYS = 90;
+/** Typed to confirm a deletion, in every language. */
+export const DELETION_WORD = "DELETE";
 
 export const MAX_FINDINGS = 5_000;
 export const MAX_TITLE_LENGTH = 1_000;

@@ -1,5 +1,6 @@
 import colors from "@bidcheck/contract/colors.json";
 import type { ExpoConfig } from "expo/config";
+import { require as requireTs } from "tsx/cjs/api";
 import { version } from "./package.json";
 
 const NAME = "Bid Checker";
@@ -27,8 +28,25 @@ if (release && !/^https:\/\/\S+$/.test(EXPO_PUBLIC_API_URL ?? "")) {
   );
 }
 
-const cameraPermission = `${NAME} uses the camera to photograph a signed form for your check.`;
-const photosPermission = `${NAME} sends the photos that you choose to the reviewer of your check.`;
+// Expo compiles this file alone, and not the TypeScript that it imports.
+const { WORDS }: typeof import("@bidcheck/catalogue/server") = requireTs(
+  "@bidcheck/catalogue/server",
+  __filename,
+);
+const { camera: cameraPermission, photos: photosPermission } =
+  WORDS.en.permissions;
+/** iOS tells the app only of languages that it declares, and calls Cyrillic Serbian "sr". */
+const locales = Object.fromEntries(
+  Object.values(WORDS).map(({ language, permissions }) => [
+    language.replace("-Cyrl", ""),
+    {
+      ios: {
+        NSCameraUsageDescription: permissions.camera,
+        NSPhotoLibraryUsageDescription: permissions.photos,
+      },
+    },
+  ]),
+);
 
 const COLLECTED = [
   "EmailAddress",
@@ -53,11 +71,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
   updates: { enabled: false },
+  locales,
   ios: {
     bundleIdentifier: (IOS_BUNDLE_ID || "com.example.bidchecker") + suffix,
     buildNumber: IOS_BUILD_NUMBER || "1",
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      CFBundleLocalizations: Object.keys(locales),
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: !release,

@@ -63,6 +63,7 @@ export function browserSuite(options?: Parameters<typeof startTestServer>[0]) {
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         reducedMotion: "reduce",
+        locale: "en-GB",
         storageState: as ? await storageOf(as) : undefined,
         ...contextOptions,
       });

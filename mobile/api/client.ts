@@ -2,6 +2,7 @@ import { SERVER_TIME_HEADER } from "@bidcheck/contract";
 import ky, { type Options } from "ky";
 import * as z from "zod";
 import { SERVER_URL } from "@/constants/server";
+import { strings } from "@/constants/strings";
 import { noteServerTime } from "@/lib/serverClock";
 import { parseStored } from "@/utils/parseStored";
 import { authorized } from "./authorized";
@@ -45,6 +46,11 @@ export function serverUrl(path: string): string {
   return `${SERVER_URL}/${path}`;
 }
 
+/** The code mail, the PDF and the export follow it. */
+export function acceptLanguage(): Record<string, string> {
+  return { "Accept-Language": strings.language };
+}
+
 /** A call that needs no sign-in. It rejects with an ApiError and nothing else. */
 export async function callPublic<T>(
   path: string,
@@ -62,6 +68,7 @@ export async function callPublic<T>(
       throwHttpErrors: false,
       signal: stall.signal,
       ...options,
+      headers: { ...acceptLanguage(), ...options.headers },
     });
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (serverTime) noteServerTime(serverTime, sentAt, Date.now());

@@ -5,7 +5,7 @@ import {
   receivedErrorSchema,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { strings } from "@/constants/strings";
+import { CLIENT, strings } from "@/constants/strings";
 import { parseStored } from "@/utils/parseStored";
 
 /**
@@ -85,28 +85,39 @@ export function describeFailedLoad(error: unknown): {
     return { title: common.noConnection, hint: common.offlineHint };
   }
   if (hasCode(error, "app_outdated")) {
-    return { title: common.appOutdated, hint: common.appOutdatedHint };
+    return { title: common.appOutdated, hint: common.appOutdatedHint[CLIENT] };
   }
   return { title: common.loadFailed, hint: common.loadFailedHint };
 }
 
+function describeWait(seconds: number): string {
+  const minutes = Math.max(1, Math.ceil(seconds / 60));
+  return minutes > 90
+    ? strings.errors.waitHours({ count: Math.ceil(minutes / 60) })
+    : strings.errors.waitMinutes({ count: minutes });
+}
+
 /** Our own sentence for any failure. Raw error text is never shown. */
 export function describeError(error: unknown): string {
-  const { errors } = strings;
+  const { errors, fileRefusals } = strings;
   if (!(error instanceof ApiError)) return errors.other;
   const { triesLeft, retryAfterSeconds, reason = "other" } = error.details;
+  if (error.code === "app_outdated") return errors.appOutdated[CLIENT];
   if (error.code === "removed") return errors.removed[reason];
   if (error.code === "code_incorrect" && triesLeft !== undefined) {
-    return errors.codeIncorrect(triesLeft);
+    return errors.codeIncorrect({ count: triesLeft });
   }
   if (error.code === "rate_limited" && retryAfterSeconds !== undefined) {
-    return errors.rateLimited(retryAfterSeconds);
+    return describeWait(retryAfterSeconds);
   }
   if (error.code === "unsupported_type" || error.code === "file_too_large") {
-    const causes: Partial<Record<string, string>> = errors.fileRefusals;
+    const causes: Partial<Record<string, string>> = fileRefusals;
     const sentence = causes[error.details.detail ?? ""];
     if (sentence) return sentence;
   }
-  const sentences: Partial<Record<FailureCode, string>> = errors.codes;
+  const sentences: Partial<Record<FailureCode, string>> = {
+    ...errors.codes,
+    unsupported_type: fileRefusals.other_type,
+  };
   return sentences[error.code] ?? errors.other;
 }

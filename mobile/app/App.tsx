@@ -20,6 +20,7 @@ import { Toast } from "@/components/common/Toast";
 import { DeletionNews } from "@/components/deletion/DeletionNews";
 import { NotificationBanners } from "@/components/notifications/NotificationBanners";
 import { LockedNotice } from "@/components/sign-in/LockedNotice";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
 import { queryClient } from "@/services/queryClient";
 import { Navigation } from "./Navigation";
@@ -33,6 +34,7 @@ const FONTS = {
 
 /** The splash stays until the session and its cache are read, so the first screen is the right one. */
 export function App(): ReactElement | null {
+  useLanguage();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const { phase } = useSession();
   const ready = phase !== "starting" && (fontsLoaded || fontError !== null);

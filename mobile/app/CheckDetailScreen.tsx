@@ -13,11 +13,13 @@ import { GroupSkeleton } from "@/components/common/Skeleton";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
+import { useLanguage } from "@/hooks/useLanguage";
 import { reloadCheck } from "@/services/checkUpdates";
 
 export function CheckDetailScreen({
   route,
 }: ScreenProps<"CheckDetail">): ReactElement {
+  useLanguage();
   const { checks: text, common } = strings;
   const { checkId } = route.params;
   const { check, detail } = useCheck(checkId);
@@ -28,7 +30,7 @@ export function CheckDetailScreen({
   return (
     <Screen
       title={text.detailTitle}
-      subtitle={check && text.order(check.orderRef)}
+      subtitle={check && text.order({ orderRef: check.orderRef })}
       onRefresh={() => reloadCheck(checkId)}
       notice={
         partial && detail.error ? (

@@ -17,7 +17,9 @@ import { BlockedBanner } from "@/components/notifications/BlockedBanner";
 import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
+import { useAccountLanguage } from "@/hooks/queries/useAccountLanguage";
 import { useChecks } from "@/hooks/queries/useChecks";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useNotifications } from "@/hooks/useNotifications";
 import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
@@ -39,6 +41,9 @@ const shapeOf = (row: CheckRow, now: number): string =>
 export function ChecksScreen({
   navigation,
 }: ScreenProps<"Checks">): ReactElement {
+  useLanguage();
+  // This screen lies under all others for as long as someone is signed in.
+  useAccountLanguage();
   const text = strings.checks;
   const { email } = useSession();
   const checks = useChecks();
@@ -130,7 +135,7 @@ export function ChecksScreen({
                       tone="muted"
                       className="text-center"
                     >
-                      {text.emptyAddress(email)}
+                      {text.emptyAddress({ email })}
                     </Text>
                     <View className="pt-4">
                       <SupportLine question={strings.support.missingOrder} />

@@ -11,6 +11,7 @@ import { GroupSkeleton } from "@/components/common/Skeleton";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useChecks } from "@/hooks/queries/useChecks";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useNow } from "@/hooks/useNow";
 import { holdsAll, searchable, searchWords } from "@/utils/search";
 
@@ -20,6 +21,7 @@ const SEARCH_FROM = 7;
 export function ChooseCheckScreen({
   navigation,
 }: ScreenProps<"ChooseCheck">): ReactElement {
+  useLanguage();
   const text = strings.deletion;
   const checks = useChecks();
   const [typed, setTyped] = useState("");
@@ -73,10 +75,10 @@ export function ChooseCheckScreen({
                 icon="clipboard"
                 label={item.tenderTitle}
                 labelLines={2}
-                hint={text.standing(
-                  item.orderRef,
-                  strings.checks.status[item.status],
-                )}
+                hint={text.standing({
+                  orderRef: item.orderRef,
+                  status: strings.checks.status[item.status],
+                })}
                 onPress={() =>
                   navigation.navigate("DeleteCheck", { checkId: item.id })
                 }

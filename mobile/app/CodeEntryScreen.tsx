@@ -8,12 +8,14 @@ import { CodeForm } from "@/components/sign-in/CodeForm";
 import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
 import { abandonCode } from "@/services/session";
 
 export function CodeEntryScreen({
   navigation,
 }: ScreenProps<"CodeEntry">): ReactElement | null {
+  useLanguage();
   const text = strings.signIn;
   const { phase, email, code } = useSession();
   const back = (): void => navigation.popTo("SignIn");

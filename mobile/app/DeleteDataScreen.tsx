@@ -12,6 +12,7 @@ import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useServerHas } from "@/hooks/queries/useAccount";
 import { useDeletion } from "@/hooks/useDeletion";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
 import { deleteAsSeen } from "@/services/deletion";
 import { isUnderWay } from "@/services/deletion/pending";
@@ -23,6 +24,7 @@ export function DeleteDataScreen({
   route,
   navigation,
 }: ScreenProps<"DeleteData" | "DeleteCheck">): ReactElement {
+  useLanguage();
   const text = strings.deletion;
   const checkId = route.params?.checkId;
   const target = summaryTarget(checkId);
@@ -42,7 +44,9 @@ export function DeleteDataScreen({
   return (
     <Screen
       title={text.title[target.kind]}
-      subtitle={only ? strings.checks.order(only.orderRef) : email}
+      subtitle={
+        only ? strings.checks.order({ orderRef: only.orderRef }) : email
+      }
       notice={!underWay && <StaleNotice query={summary} />}
     >
       <QueryState query={summary} skeleton={<GroupSkeleton rows={4} />} />

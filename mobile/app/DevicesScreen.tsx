@@ -8,9 +8,11 @@ import { DeviceRow } from "@/components/devices/DeviceRow";
 import { SignOutSheet } from "@/components/settings/SignOutSheet";
 import { strings } from "@/constants/strings";
 import { useSignedInDevices } from "@/hooks/queries/useSignedInDevices";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
 
 export function DevicesScreen(): ReactElement {
+  useLanguage();
   const text = strings.devices;
   const { email } = useSession();
   const devices = useSignedInDevices();

@@ -10,10 +10,12 @@ import { NoFinding } from "@/components/finding/NoFinding";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useFinding } from "@/hooks/queries/useReport";
+import { useLanguage } from "@/hooks/useLanguage";
 
 export function DocumentPageScreen({
   route,
 }: ScreenProps<"DocumentPage">): ReactElement {
+  useLanguage();
   const text = strings.finding;
   const { checkId } = route.params;
   const { query, finding } = useFinding(route.params);

@@ -14,12 +14,14 @@ import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useFinding } from "@/hooks/queries/useReport";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useOpenBesideList } from "@/hooks/useOpenBesideList";
 
 export function FindingScreen({
   navigation,
   route,
 }: ScreenProps<"Finding">): ReactElement {
+  useLanguage();
   const text = strings.finding;
   const { checkId } = route.params;
   const { query, finding } = useFinding(route.params);

@@ -6,8 +6,10 @@ import { Text } from "@/components/common/Text";
 import { SupportGroup } from "@/components/support/SupportGroup";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
+import { useLanguage } from "@/hooks/useLanguage";
 
 export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
+  useLanguage();
   const { legal } = strings;
   const { topic } = route.params;
   // On the web the topic comes from the address bar, where anything can be typed.
@@ -16,7 +18,7 @@ export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
   return (
     <Screen title={title}>
       <Card flush className="gap-5 p-5">
-        {sections.map(([heading, body]) => (
+        {Object.values(sections).map(({ heading, body }) => (
           <View key={heading} className="gap-1">
             <Text variant="label" level={2}>
               {heading}

@@ -14,11 +14,13 @@ import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReportPdf } from "@/hooks/queries/useReportPdf";
+import { useLanguage } from "@/hooks/useLanguage";
 import { sharePdf } from "@/services/reportPdf";
 
 export function ReportPdfScreen({
   route,
 }: ScreenProps<"ReportPdf">): ReactElement {
+  useLanguage();
   const text = strings.reportPdf;
   const { checkId } = route.params;
   const { check, detail } = useCheck(checkId);

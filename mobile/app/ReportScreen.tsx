@@ -11,11 +11,13 @@ import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReport } from "@/hooks/queries/useReport";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useSettledReport } from "@/hooks/useSettledReport";
 import { useWide } from "@/hooks/useWide";
 import { forgetView } from "@/services/reports/view";
 
 export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
+  useLanguage();
   const text = strings.report;
   const { checkId } = route.params;
   const query = useReport(checkId);

@@ -7,12 +7,14 @@ import { SentFile } from "@/components/sent-file/SentFile";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
+import { useLanguage } from "@/hooks/useLanguage";
 
 export function SentFileScreen({
   route: {
     params: { checkId, documentId },
   },
 }: ScreenProps<"SentFile">): ReactElement {
+  useLanguage();
   const query = useCheckDetail(checkId);
   const file = query.data?.documents.find(({ id }) => id === documentId);
   return (

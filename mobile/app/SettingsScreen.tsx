@@ -5,6 +5,7 @@ import type { IconName } from "@/components/common/Icon";
 import { Group, Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
+import { LanguageSwitch } from "@/components/language/LanguageSwitch";
 import { NotificationsRow } from "@/components/notifications/NotificationsRow";
 import { ExportRow } from "@/components/settings/ExportRow";
 import { SignOutSheet } from "@/components/settings/SignOutSheet";
@@ -12,6 +13,7 @@ import { SupportGroup } from "@/components/support/SupportGroup";
 import type { LegalTopic, ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useServerHas, useService } from "@/hooks/queries/useAccount";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
 
 const LEGAL_ROWS: [LegalTopic, IconName][] = [
@@ -23,9 +25,12 @@ const LEGAL_ROWS: [LegalTopic, IconName][] = [
 export function SettingsScreen({
   navigation,
 }: ScreenProps<"Settings">): ReactElement {
+  useLanguage();
   const text = strings.settings;
   const { email } = useSession();
-  const service = useService();
+  const countries: Partial<Record<string, string>> = text.euCountries;
+  // A place is named only when the server states one.
+  const country = countries[useService().data?.storageCountry ?? ""];
   const canListDevices = useServerHas("sessions");
   const canExport = useServerHas("export");
   const canDeleteCheck = useServerHas("check_deletion");
@@ -35,6 +40,7 @@ export function SettingsScreen({
     <Screen title={text.title}>
       <Group title={text.account}>
         <Row icon="mail" label={text.signedInAs} hint={email} />
+        <LanguageSwitch as="row" />
         <NotificationsRow />
         {canListDevices && (
           <Row
@@ -55,7 +61,9 @@ export function SettingsScreen({
         <Row
           icon="lock"
           label={text.retention}
-          hint={text.retentionHint(service.data?.storageCountry)}
+          hint={
+            country ? text.retentionHintIn({ country }) : text.retentionHint
+          }
         />
         {canExport && <ExportRow />}
         {canDeleteCheck && (
@@ -90,10 +98,10 @@ export function SettingsScreen({
 
       <View className="gap-1 px-4">
         <Text variant="caption" tone="muted" className="text-center">
-          {strings.common.disclaimer}
+          {strings.terms.disclaimer}
         </Text>
         <Text variant="captionStrong" tone="muted" className="text-center">
-          {text.version(Constants.expoConfig?.version ?? "")}
+          {text.version({ version: Constants.expoConfig?.version ?? "" })}
         </Text>
       </View>
       <SignOutSheet visible={signingOut} onClose={() => setSigningOut(false)} />

@@ -2,22 +2,28 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
+import { LanguageSwitch } from "@/components/language/LanguageSwitch";
 import { Backdrop } from "@/components/sign-in/Backdrop";
 import { EmailForm } from "@/components/sign-in/EmailForm";
 import { SessionEndBanner } from "@/components/sign-in/SessionEndBanner";
 import { Welcome } from "@/components/sign-in/Welcome";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
 
 export function SignInScreen({
   navigation,
 }: ScreenProps<"SignIn">): ReactElement {
+  useLanguage();
   const { email, ended } = useSession();
   return (
     <Backdrop keyboardGap={220}>
       {/* Not centred: the field would move under the finger as messages come and go. */}
-      <View className="grow gap-4 pt-8 pb-4">
+      <View className="grow gap-4 pb-4">
+        <View className="-mr-2 -mb-4 items-end">
+          <LanguageSwitch as="button" />
+        </View>
         <Welcome />
         {ended && (
           <View className="rounded-2xl bg-paper">
@@ -31,7 +37,7 @@ export function SignInScreen({
       </View>
       <View>
         <Text variant="caption" tone="muted" className="px-4 text-center">
-          {strings.common.disclaimer}
+          {strings.terms.disclaimer}
         </Text>
         <View className="flex-row flex-wrap justify-center">
           {(["terms", "privacy"] as const).map((topic) => (

@@ -16,6 +16,7 @@ import { UploadSkeleton } from "@/components/upload/UploadSkeleton";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useOutbox } from "@/hooks/useOutbox";
 import { filesOfRequest, isAmong } from "@/utils/requestFiles";
 
@@ -23,6 +24,7 @@ export function UploadScreen({
   navigation,
   route: { params: to },
 }: ScreenProps<"Upload">): ReactElement {
+  useLanguage();
   const text = strings.upload;
   const { checkId, requestId } = to;
   const query = useCheckDetail(checkId);

@@ -63,7 +63,7 @@ test("a saved PDF follows a correction and a new tender reference without being 
   setAppState("active");
   await until(() => !storedFiles().includes(first));
   expect(storedFiles()).toEqual([
-    expect.stringMatching(/_2\.[\d.]+\/Bid check ЈН 13\.pdf$/),
+    expect.stringMatching(/_2\.[\d.]+en\/Bid check ЈН 13\.pdf$/),
   ]);
 });
 

@@ -89,6 +89,19 @@ describe.each([
     );
   });
 
+  test("declares its languages, and asks for the camera in each", () => {
+    expect(info.CFBundleLocalizations).toEqual(["en", "ro", "sr", "sr-Latn"]);
+    for (const [folder, words] of [
+      ["ro", "folosește camera"],
+      ["sr", "користи камеру"],
+      ["sr-Latn", "koristi kameru"],
+    ]) {
+      expect(project.read(`/${folder}.lproj/InfoPlist.strings`)).toContain(
+        `NSCameraUsageDescription = "Bid Checker ${words}`,
+      );
+    }
+  });
+
   test("explains the camera and photos, and asks for nothing else", () => {
     const asked = Object.keys(info).filter((key) =>
       /UsageDescription|Bonjour|BackgroundModes|FileSharing/.test(key),

@@ -1,4 +1,5 @@
 import { watchDevice } from "./deviceSignals";
+import { restoreLanguage } from "./language";
 import { followChecks } from "./localData";
 import { restoreSession } from "./session/lifecycle";
 import { resumeSignOuts } from "./session/signOuts";
@@ -7,6 +8,7 @@ import { resumeSignOuts } from "./session/signOuts";
 export function launch(): void {
   watchDevice();
   followChecks();
-  void restoreSession();
+  // No screen is drawn before the session is known, and so none in the wrong language.
+  void restoreLanguage().then(restoreSession);
   resumeSignOuts().catch(() => {});
 }

@@ -53,7 +53,9 @@ export async function downloadPdf(
     await call(`reports/${reportId}/pdf`, (response) => response.arrayBuffer()),
   );
   if (!isWholePdf(bytes)) throw new ApiError("unreachable");
-  const name = pdfFileName(strings.reportPdf.fileName(check.tenderRef));
+  const name = pdfFileName(
+    strings.reportPdf.fileName({ tenderRef: check.tenderRef }),
+  );
   const saved = await saveFile(
     { checkId, kind: "report", id: reportId, edition },
     name,

@@ -77,6 +77,10 @@ exports.clipboard = () =>
     },
   });
 
+exports.localization = () => ({
+  getLocales: () => phone.languages.map((languageTag) => ({ languageTag })),
+});
+
 exports.splashScreen = () => ({
   preventAutoHideAsync: async () => true,
   hide() {

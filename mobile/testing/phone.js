@@ -10,6 +10,8 @@ function newPhone() {
     keychain: new Map(),
     keychainLocked: false,
     online: true,
+    /** Best first. */
+    languages: ["en-GB"],
     clipboard: "",
     haptics: [],
     announcements: [],

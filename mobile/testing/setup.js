@@ -3,6 +3,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("expo-secure-store", () => require("./fakes").secureStore());
 jest.mock("expo-network", () => require("./fakes").network());
+jest.mock("expo-localization", () => require("./fakes").localization());
 jest.mock("expo-haptics", () => require("./fakes").haptics());
 jest.mock("expo-clipboard", () => require("./fakes").clipboard());
 jest.mock("expo-splash-screen", () => require("./fakes").splashScreen());

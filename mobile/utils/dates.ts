@@ -1,19 +1,26 @@
 // By path: the index of date-fns would bring all of it into the bundle.
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
+import { strings } from "@/constants/strings";
 
 type Instant = string | number;
 
+function write(date: Date, pattern: keyof typeof strings.terms.dates): string {
+  return format(date, strings.terms.dates[pattern], {
+    locale: strings.dateLocale,
+  });
+}
+
 /** "7 Jan 2027", in the phone's zone. */
 export function formatDate(at: Instant): string {
-  return format(new Date(at), "d MMM yyyy");
+  return write(new Date(at), "dayInYear");
 }
 
 /** "7 Jan, 15:00" in the phone's zone, with the year when it is not the current one. */
 export function formatDateTime(at: Instant, now = Date.now()): string {
   const date = new Date(at);
   const thisYear = date.getFullYear() === new Date(now).getFullYear();
-  return format(date, thisYear ? "d MMM, HH:mm" : "d MMM yyyy, HH:mm");
+  return `${write(date, thisYear ? "day" : "dayInYear")}, ${format(date, "HH:mm")}`;
 }
 
 /** "15:00" for today, otherwise with the date. */
@@ -30,5 +37,5 @@ export function formatWallTime(iso: string, now = Date.now()): string {
   const [year = 0, month = 1, day] = iso.slice(0, 10).split("-").map(Number);
   const noon = new Date(year, month - 1, day, 12);
   const thisYear = year === new Date(now).getFullYear();
-  return `${format(noon, thisYear ? "EEE d MMM" : "EEE d MMM yyyy")}, ${iso.slice(11, 16)}`;
+  return `${write(noon, thisYear ? "weekday" : "weekdayInYear")}, ${iso.slice(11, 16)}`;
 }

@@ -1,7 +1,9 @@
+import { strings } from "@/constants/strings";
+
 /** "840 kB", "2.4 MB", in the binary units that the upload limit uses. */
 export function formatSize(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   return kilobytes < 1000
     ? `${kilobytes} kB`
-    : `${Number((kilobytes / 1024).toFixed(1))} MB`;
+    : `${(kilobytes / 1024).toLocaleString(strings.language, { maximumFractionDigits: 1 })} MB`;
 }

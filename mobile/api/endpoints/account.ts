@@ -3,6 +3,7 @@ import {
   deletionReceiptSchema,
   type Holdings,
   holdingsSchema,
+  type Language,
   type Me,
   receivedMeSchema,
   receivedServiceSchema,
@@ -26,6 +27,9 @@ export const accountApi = {
       json: { pushEnabled },
       headers,
     }),
+
+  setLanguage: (language: Language): Promise<Me> =>
+    call("me", json(receivedMeSchema), { method: "patch", json: { language } }),
 
   holdings: (checkId?: string): Promise<Holdings> =>
     call(`${pathOf(checkId)}/holdings`, json(holdingsSchema)),

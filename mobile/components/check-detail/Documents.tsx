@@ -54,14 +54,17 @@ function DocumentRow({
   return (
     <FileRow
       name={fileName}
-      hint={text.keptUntil(formatSize(sizeBytes), formatDate(deleteAfter))}
+      hint={text.keptUntil({
+        size: formatSize(sizeBytes),
+        date: formatDate(deleteAfter),
+      })}
       tone={problem ? "accent" : undefined}
       onOpen={() => navigation.navigate("SentFile", { checkId, documentId })}
       action={
         <IconButton
           icon="trash-2"
           variant="bare"
-          label={text.deleteNamed(fileName)}
+          label={text.deleteNamed({ name: fileName })}
           onPress={onDelete}
         />
       }

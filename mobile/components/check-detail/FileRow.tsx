@@ -43,7 +43,7 @@ export function FileRow({
       {picture ? (
         <Image
           accessible
-          accessibilityLabel={strings.upload.previewOf(name)}
+          accessibilityLabel={strings.upload.previewOf({ name })}
           source={{ uri: picture }}
           resizeMode="contain"
           style={THUMBNAIL}

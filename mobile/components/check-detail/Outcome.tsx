@@ -13,12 +13,10 @@ import { TONES } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
 import { formatDateTime } from "@/utils/dates";
 
-const text = strings.checks;
-
 const COUNTS = [
-  ["countRejection", "accent"],
-  ["countToCheck", "waiting"],
-  ["countInOrder", "done"],
+  ["rejection_risk", "countRejection", "accent"],
+  ["to_check", "countToCheck", "waiting"],
+  ["in_order", "countInOrder", "done"],
 ] as const;
 
 interface Props {
@@ -29,6 +27,7 @@ function Summary({
   check,
   report,
 }: Props & { report: ReportSummary }): ReactElement {
+  const text = strings.checks;
   const navigation = useNavigation();
   const params = { checkId: check.id };
   return (
@@ -36,7 +35,7 @@ function Summary({
       <View className="gap-3 p-4">
         <CheckCorrectionNote check={check} />
         <View className="flex-row flex-wrap gap-2">
-          {COUNTS.map(([count, tone]) => (
+          {COUNTS.map(([category, count, tone]) => (
             <View
               key={count}
               accessible
@@ -46,7 +45,7 @@ function Summary({
                 {report[count]}
               </Text>
               <Text variant="captionStrong" tone={tone}>
-                {text.counts[count]}
+                {strings.terms.categories[category].name}
               </Text>
             </View>
           ))}
@@ -68,14 +67,16 @@ function Summary({
 }
 
 function estimateOf({ estimatedReadyAt }: Check, now: number): string {
+  const text = strings.checks;
   if (!estimatedReadyAt) return text.noEstimate;
   return Date.parse(estimatedReadyAt) > now
-    ? text.estimate(formatDateTime(estimatedReadyAt, now))
+    ? text.estimate({ when: formatDateTime(estimatedReadyAt, now) })
     : text.estimatePassed;
 }
 
 /** Where the check stands once it no longer waits for documents. */
 export function Outcome({ check }: Props): ReactElement | null {
+  const text = strings.checks;
   const { status, report } = check;
   const now = useNow();
   if (report) return <Summary check={check} report={report} />;

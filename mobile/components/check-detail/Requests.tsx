@@ -16,14 +16,13 @@ const END_LOOKS = {
   closed: { icon: "minus", tone: "neutral" },
 } as const;
 
-const text = strings.checks;
-
 interface Props {
   check: CheckDetail;
   request: DocumentRequest;
 }
 
 function OpenRequest({ check, request }: Props): ReactElement {
+  const text = strings.checks;
   const navigation = useNavigation();
   const { files = [], missing = [], transfer } = useOutbox(request.id) ?? {};
   const received = filesOfRequest(check, request.id);
@@ -41,7 +40,11 @@ function OpenRequest({ check, request }: Props): ReactElement {
         ) : null}
       </View>
       {unsent > 0 && (
-        <Chip tone="waiting" icon="paperclip" label={text.unsent(unsent)} />
+        <Chip
+          tone="waiting"
+          icon="paperclip"
+          label={text.unsent({ count: unsent })}
+        />
       )}
       {unsent === 0 && received.length > 0 && !transfer && (
         <Chip tone="waiting" icon="alert-circle" label={text.lastTapMissing} />
@@ -49,7 +52,7 @@ function OpenRequest({ check, request }: Props): ReactElement {
       <Button
         icon="upload"
         label={text.upload}
-        spokenLabel={text.uploadFor(request.label)}
+        spokenLabel={text.uploadFor({ label: request.label })}
         onPress={() =>
           navigation.navigate("Upload", {
             checkId: check.id,
@@ -67,6 +70,7 @@ export function Requests({
 }: {
   check: CheckDetail;
 }): ReactElement | null {
+  const text = strings.checks;
   const { status, documentRequests: requests } = check;
   const inHand = status === "being_checked" && requests.length > 0;
   if (status !== "waiting_for_documents" && !inHand) return null;

@@ -1,4 +1,4 @@
-import { type Check, TENDER_ZONES } from "@bidcheck/contract";
+import type { Check } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { CheckBadges } from "@/components/checks/CheckBadges";
@@ -33,16 +33,17 @@ export function TenderCard({ check }: { check: Check }): ReactElement {
       <Text variant={long ? "label" : "heading"} level={2} selectable>
         {check.tenderTitle}
       </Text>
-      <Fact label={text.authority} value={check.authority} />
-      <Fact label={text.tenderRef} value={check.tenderRef} />
+      <Fact label={strings.terms.authority} value={check.authority} />
+      <Fact label={strings.terms.tenderRef} value={check.tenderRef} />
       <Divider />
       <Deadline check={check} />
       {check.previousDeadline && (
         <Text variant="captionStrong" tone="waiting">
-          {text.previousDeadline(
-            formatWallTime(check.previousDeadline),
-            TENDER_ZONES[check.country].city,
-          )}
+          {text.previousDeadline({
+            when: strings.terms.tenderTime[check.country]({
+              when: formatWallTime(check.previousDeadline),
+            }),
+          })}
         </Text>
       )}
     </Card>

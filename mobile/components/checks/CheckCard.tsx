@@ -27,7 +27,7 @@ export function CheckCard({ check, onPress }: Props): ReactElement {
         </Text>
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="caption" tone="muted" className="max-w-full">
-            {strings.checks.order(check.orderRef)}
+            {strings.checks.order({ orderRef: check.orderRef })}
           </Text>
           {check.status === "waiting_for_documents" && (
             <UploadMark checkId={check.id} />

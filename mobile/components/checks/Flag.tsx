@@ -16,7 +16,7 @@ export function Flag({ country }: { country: Country }): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={strings.checks.countries[country]}
+      aria-label={strings.terms.countries[country]}
       className="flex-row items-center gap-1.5"
     >
       <View

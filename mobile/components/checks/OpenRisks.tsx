@@ -13,7 +13,7 @@ export function OpenRisks({ check }: { check: Check }): ReactElement {
     <Chip
       tone={over ? "neutral" : "accent"}
       icon="alert-octagon"
-      label={openRisks(open)}
+      label={openRisks({ count: open })}
     />
   ) : (
     <Chip label={noOpenRisks} />

@@ -24,7 +24,7 @@ export function PastChecksHeading({
       className="min-h-11 flex-row items-center gap-2 px-1 active:opacity-60"
     >
       <Text variant="smallStrong" tone="muted" className="flex-1">
-        {strings.checks.past(count)}
+        {strings.checks.past({ count })}
       </Text>
       <Icon
         name={unfolded ? "chevron-up" : "chevron-down"}

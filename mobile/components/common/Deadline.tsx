@@ -3,7 +3,6 @@ import {
   hoursLeft,
   isDayBefore,
   isOver,
-  TENDER_ZONES,
   timeLeft,
 } from "@bidcheck/contract";
 import type { ReactElement } from "react";
@@ -32,25 +31,27 @@ export function Deadline({ check }: Props): ReactElement {
   const tone = over ? "muted" : left.urgent ? "accent" : "ink";
   const hours = over ? undefined : hoursLeft(check, now);
   const { submissionDeadline: at } = check;
-  const { city } = TENDER_ZONES[check.country];
+  const tenderTime = strings.terms.tenderTime[check.country];
   const final = passed ? common.deadlinePassed : common.dueToday;
   return (
     <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-0.5">
       <View className="max-w-full flex-row items-center gap-1.5">
         <Icon name="clock" size={14} color={colors[tone]} />
         <Text variant="smallStrong" tone={tone} className="shrink">
-          {left.kind === "days" ? common.daysLeft(left.days) : final}
+          {left.kind === "days" ? common.daysLeft({ count: left.days }) : final}
         </Text>
       </View>
       <View className="max-w-full pt-0.5">
         <Text variant="caption" tone="muted">
           {isDayBefore(check, now)
-            ? common.deadlineTomorrow(at.slice(11, 16), city)
-            : common.deadlineAt(formatWallTime(at, now), city)}
+            ? common.deadlineTomorrow({
+                time: tenderTime({ when: at.slice(11, 16) }),
+              })
+            : tenderTime({ when: formatWallTime(at, now) })}
         </Text>
         {hours !== undefined && (
           <Text variant="captionStrong" tone="accent" className="text-right">
-            {common.hoursLeft(hours)}
+            {hours > 0 ? common.hoursLeft({ count: hours }) : common.lastHour}
           </Text>
         )}
       </View>

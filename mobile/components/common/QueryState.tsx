@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { describeFailedLoad, hasCode } from "@/api/errors";
-import { strings } from "@/constants/strings";
+import { CLIENT, strings } from "@/constants/strings";
 import { useLasting } from "@/hooks/useLasting";
 import { useOnline } from "@/hooks/useOnline";
 import { formatMoment } from "@/utils/dates";
@@ -41,7 +41,9 @@ export function StaleNotice({ query }: { query: Query }): ReactElement | null {
   const failing = !online || error !== null;
   if (data === undefined || !(failing || slow)) return null;
 
-  const updated = common.lastUpdated(formatMoment(query.dataUpdatedAt));
+  const updated = common.lastUpdated({
+    when: formatMoment(query.dataUpdatedAt),
+  });
   if (!failing)
     return (
       <Notice icon="refresh-cw" title={common.updating} message={updated} />
@@ -54,7 +56,9 @@ export function StaleNotice({ query }: { query: Query }): ReactElement | null {
       icon={offline ? "wifi-off" : "alert-triangle"}
       tone={offline ? "neutral" : "waiting"}
       title={offline ? common.noConnection : describeFailedLoad(error).title}
-      message={outdated ? `${updated}. ${common.appOutdatedHint}` : updated}
+      message={
+        outdated ? `${updated}. ${common.appOutdatedHint[CLIENT]}` : updated
+      }
       action={online ? retry : undefined}
     />
   );

@@ -30,7 +30,10 @@ export function AbsentFinding({ report, finding }: Props): ReactElement {
           message={text.withdrawnHint}
         >
           <Text variant="smallStrong" className="text-center">
-            {strings.report.numbered(withdrawn.number, withdrawn.title)}
+            {strings.report.numbered({
+              number: withdrawn.number,
+              title: withdrawn.title,
+            })}
           </Text>
         </EmptyState>
       ) : (

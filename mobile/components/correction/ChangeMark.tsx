@@ -18,7 +18,7 @@ export function ChangeMark({ finding }: Props): ReactElement | null {
       <Chip
         tone="progress"
         icon={ICONS[change]}
-        label={strings.correction.marks[change]}
+        label={strings.terms.marks[change]}
       />
     )
   );
@@ -26,7 +26,8 @@ export function ChangeMark({ finding }: Props): ReactElement | null {
 
 /** The same on the finding's own screen, where it may appear while the bidder reads. */
 export function ChangeBanner({ finding }: Props): ReactElement | null {
-  const { marks, newHint, changedHint } = strings.correction;
+  const { marks } = strings.terms;
+  const { newHint, changedHint } = strings.correction;
   const change = changeOf(finding);
   return (
     change && (

@@ -22,7 +22,7 @@ export function CorrectionNote({
     <Banner
       tone="progress"
       icon="edit-2"
-      title={text.corrected(formatDateTime(revisedAt))}
+      title={text.corrected({ when: formatDateTime(revisedAt) })}
       message={
         isLong && !whole ? `${opening?.trimEnd()}…` : (note ?? undefined)
       }

@@ -7,6 +7,7 @@ import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
+import { useLanguage } from "@/hooks/useLanguage";
 import { CorrectionNote } from "./CorrectionNote";
 
 const SHOWN_AT_FIRST = 3;
@@ -14,6 +15,7 @@ const SHOWN_AT_FIRST = 3;
 const WithdrawnList = memo(function WithdrawnList({
   withdrawn,
 }: Pick<Report, "withdrawn">): ReactElement {
+  useLanguage();
   const text = strings.correction;
   const [all, setAll] = useState(false);
   return (
@@ -29,7 +31,7 @@ const WithdrawnList = memo(function WithdrawnList({
           {(all ? withdrawn : withdrawn.slice(0, SHOWN_AT_FIRST)).map(
             ({ number, title }) => (
               <Text key={number} variant="small" tone="muted" numberOfLines={2}>
-                {strings.report.numbered(number, title)}
+                {strings.report.numbered({ number, title })}
               </Text>
             ),
           )}
@@ -38,7 +40,9 @@ const WithdrawnList = memo(function WithdrawnList({
       {withdrawn.length > SHOWN_AT_FIRST && (
         <Button
           variant="quiet"
-          label={all ? text.readLess : text.allWithdrawn(withdrawn.length)}
+          label={
+            all ? text.readLess : text.allWithdrawn({ count: withdrawn.length })
+          }
           onPress={() => setAll(!all)}
         />
       )}

@@ -1,3 +1,4 @@
+import { DELETION_WORD } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 import { useStore } from "zustand";
@@ -34,8 +35,8 @@ export function DeletionForm({
   const changed = entry.stamp !== stamp;
   const typed = changed ? "" : entry.typed;
   const word = typed.trim();
-  const confirmed = word === text.word;
-  const wrongCase = !confirmed && word.toUpperCase() === text.word;
+  const confirmed = word === DELETION_WORD;
+  const wrongCase = !confirmed && word.toUpperCase() === DELETION_WORD;
   const busyLabel =
     deletion?.phase === "unknown" ? text.checking : text.deleting;
 

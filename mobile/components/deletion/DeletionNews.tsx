@@ -22,7 +22,7 @@ function nameOf(target: Target): string | undefined {
     return files?.find(({ id }) => id === target.documentId)?.fileName;
   }
   const check = cachedCheck(target.checkId);
-  return check && strings.checks.order(check.orderRef);
+  return check && strings.checks.order({ orderRef: check.orderRef });
 }
 
 function explain({ phase, error }: Deletion, signedIn: boolean): string {

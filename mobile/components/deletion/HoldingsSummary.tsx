@@ -27,18 +27,18 @@ export function HoldingsSummary({
       >
         <Row
           icon="clipboard"
-          label={only?.tenderTitle ?? text.checks(checks)}
+          label={only?.tenderTitle ?? text.checks({ count: checks })}
           labelLines={3}
           hint={text.checksHint}
         />
         <Row
           icon="file-text"
-          label={text.documents(documents)}
+          label={text.documents({ count: documents })}
           hint={text.documentsHint}
         />
         <Row
           icon="check-square"
-          label={text.ticks(ticks)}
+          label={text.ticks({ count: ticks })}
           hint={text.ticksHint}
         />
         {wholeAccount && (
@@ -52,8 +52,8 @@ export function HoldingsSummary({
             <Row
               key={order.orderRef}
               icon="archive"
-              label={text.keptOrder(order.orderRef)}
-              hint={text.keptUntil(formatRetention(order))}
+              label={text.keptOrder({ orderRef: order.orderRef })}
+              hint={text.keptUntil({ date: formatRetention(order) })}
             />
           ))}
         </Group>

@@ -25,7 +25,9 @@ export function OpenChecks({
   return (
     <Group
       title={text.open}
-      footnote={unfinished > 0 ? text.unfinished(unfinished) : undefined}
+      footnote={
+        unfinished > 0 ? text.unfinished({ count: unfinished }) : undefined
+      }
     >
       {open.map((check) => (
         <View key={check.id} className="gap-2 px-4 py-3">
@@ -34,10 +36,10 @@ export function OpenChecks({
               {check.tenderTitle}
             </Text>
             <Text variant="small" tone="muted">
-              {text.standing(
-                check.orderRef,
-                strings.checks.status[check.status],
-              )}
+              {text.standing({
+                orderRef: check.orderRef,
+                status: strings.checks.status[check.status],
+              })}
             </Text>
           </View>
           {check.report && <OpenRisks check={check} />}

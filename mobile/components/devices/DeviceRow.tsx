@@ -35,11 +35,11 @@ export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
         <View className="flex-1 gap-0.5">
           <Text variant="label">{text.clients[client]}</Text>
           <Text variant="small" tone="muted">
-            {text.since(since)}
+            {text.since({ when: since })}
           </Text>
           {!device.current && (
             <Text variant="small" tone="muted">
-              {text.lastUsed(formatMoment(device.lastUsedAt))}
+              {text.lastUsed({ when: formatMoment(device.lastUsedAt) })}
             </Text>
           )}
         </View>
@@ -60,7 +60,10 @@ export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
           variant="quiet"
           icon="log-out"
           label={text.signOut}
-          spokenLabel={text.signOutSpoken(text.clients[client], since)}
+          spokenLabel={text.signOutSpoken({
+            client: text.clients[client],
+            since,
+          })}
           disabled={!online && !device.current && !signOut.busy}
           busy={signOut.busy}
           onPress={device.current ? onSignOutHere : signOut.start}

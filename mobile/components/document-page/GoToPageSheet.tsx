@@ -28,8 +28,8 @@ function PageForm({ pageCount, onGo, onClose }: Props): ReactElement {
       <TextField
         autoFocus
         label={text.pageNumber}
-        hint={text.pageRange(pageCount)}
-        error={refused ? text.pageRange(pageCount) : undefined}
+        hint={text.pageRange({ total: pageCount })}
+        error={refused ? text.pageRange({ total: pageCount }) : undefined}
         inputMode="numeric"
         enterKeyHint="go"
         blurOnSubmit={false}

@@ -67,7 +67,11 @@ export function PageCanvas({ view }: { view: PageView }): ReactElement {
               turns={turns}
               places={places}
               place={view.place}
-              label={strings.finding.pagePicture(page, places.length > 0)}
+              label={
+                places.length > 0
+                  ? strings.finding.pagePictureMarked({ page })
+                  : strings.finding.pagePicture({ page })
+              }
             />
           )}
         </ZoomSurface>

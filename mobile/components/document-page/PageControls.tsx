@@ -52,7 +52,7 @@ export function QuotePlaces({ view }: Props): ReactElement | null {
     <Notice
       icon="layers"
       tone="waiting"
-      title={text.placeOf(place + 1, places.length)}
+      title={text.placeOf({ place: place + 1, total: places.length })}
       action={{
         label: text.nextPlace,
         onPress: () => view.toQuote((place + 1) % places.length),
@@ -73,7 +73,7 @@ export function PageControls({ view }: Props): ReactElement {
         total={pageCount}
         labels={{
           previous: text.previousPage,
-          current: text.pageOf(page, pageCount),
+          current: text.pageOf({ page, total: pageCount }),
           next: text.nextPage,
         }}
         onMove={view.goTo}

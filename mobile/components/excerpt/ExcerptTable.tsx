@@ -108,7 +108,10 @@ export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
                 {[...cells.entries()].map(([column, spans]) => {
                   const words = plainText(spans);
                   const named = columns[column]
-                    ? text.spokenCell(`${columns[column]}${number}`, words)
+                    ? text.spokenCell({
+                        address: `${columns[column]}${number}`,
+                        text: words,
+                      })
                     : words;
                   return (
                     <View

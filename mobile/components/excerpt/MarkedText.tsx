@@ -22,7 +22,9 @@ export function MarkedText({
   spoken = plainText(spans),
   ...look
 }: Props): ReactElement {
-  const label = isMarked(spans) ? strings.excerpt.spokenQuote(spoken) : spoken;
+  const label = isMarked(spans)
+    ? strings.excerpt.spokenQuote({ text: spoken })
+    : spoken;
   return (
     <Text
       variant="small"

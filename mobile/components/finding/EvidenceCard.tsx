@@ -54,7 +54,8 @@ function whereFound(
   evidence: Evidence,
 ): Pick<VerdictProps, "title" | "hint"> {
   const { excerpt, finding: text } = strings;
-  if (evidence.cell) return { title: excerpt.foundInCell(evidence.cell) };
+  if (evidence.cell)
+    return { title: excerpt.foundInCell({ cell: evidence.cell }) };
   if (hasExcerpt(evidence)) {
     return {
       title: excerpt.found,
@@ -64,8 +65,8 @@ function whereFound(
   const page = openingPage(finding);
   const runsOn = evidence.nextPageBoxes.length > 0;
   return {
-    title: text.found(page),
-    hint: runsOn ? text.foundAcross(page) : undefined,
+    title: text.found({ page }),
+    hint: runsOn ? text.foundAcross({ page: page + 1 }) : undefined,
   };
 }
 
@@ -103,7 +104,7 @@ export function EvidenceCard({
       {unchecked && (
         <Verdict
           icon="info"
-          title={text.notVerified}
+          title={strings.terms.quoteNotChecked}
           hint={text.notVerifiedHint}
         />
       )}

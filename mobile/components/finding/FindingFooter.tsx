@@ -14,10 +14,12 @@ import { Stepper } from "./Stepper";
 function lastChange({ waitingSince, saved }: TickState): string {
   const { finding, report } = strings;
   if (waitingSince !== undefined) {
-    return finding.waitingSince(formatMoment(waitingSince));
+    return finding.waitingSince({ when: formatMoment(waitingSince) });
   }
   return saved
-    ? report.changed(saved, formatMoment(saved.updatedAt))
+    ? report.changed[saved.fixed ? "fixed" : "notFixed"][saved.source]({
+        when: formatMoment(saved.updatedAt),
+      })
     : finding.neverChanged;
 }
 
@@ -28,7 +30,6 @@ export function FixedSwitch({
   checkId: string;
   finding: Finding;
 }): ReactElement {
-  const text = strings.finding;
   const tick = useTick(checkId, finding);
   return (
     <View
@@ -36,13 +37,17 @@ export function FixedSwitch({
     >
       <View className="flex-1">
         <PinnedText variant="label" tone={tick.fixed ? "done" : "ink"}>
-          {text.fixed}
+          {strings.terms.fixed}
         </PinnedText>
         <PinnedText variant="caption" tone="muted">
           {lastChange(tick)}
         </PinnedText>
       </View>
-      <Toggle label={text.fixed} value={tick.fixed} onChange={tick.set} />
+      <Toggle
+        label={strings.terms.fixed}
+        value={tick.fixed}
+        onChange={tick.set}
+      />
     </View>
   );
 }
@@ -78,7 +83,7 @@ export function FindingFooter({
   const siblings = useSiblings(report, finding);
   const place = siblings.indexOf(finding) + 1;
   const beyond = beyondTab(report, finding.category, 1);
-  const tab = beyond && strings.report.categories[beyond.category].tab;
+  const tab = beyond && strings.terms.categories[beyond.category].name;
   return (
     <>
       <FixedSwitch checkId={report.checkId} finding={finding} />
@@ -88,7 +93,7 @@ export function FindingFooter({
           total={siblings.length}
           labels={{
             previous: text.previous,
-            current: text.position(place, siblings.length),
+            current: text.position({ place, total: siblings.length }),
             next: text.next,
           }}
           onMove={(to) => onMove(siblings[to - 1] ?? finding)}
@@ -96,7 +101,7 @@ export function FindingFooter({
             tab
               ? {
                   label: tab,
-                  spokenLabel: text.nextTab(tab),
+                  spokenLabel: text.nextTab({ tab }),
                   onPress: () => onMove(beyond),
                 }
               : undefined

@@ -29,12 +29,15 @@ export function FindingText({ finding, action }: Props): ReactElement {
       <View className="gap-2 px-1">
         <View className="flex-row items-center justify-between gap-2">
           <View className="shrink">
-            <Chip label={report.categories[finding.category].one} {...look} />
+            <Chip
+              label={strings.terms.categories[finding.category].nameOfOne}
+              {...look}
+            />
           </View>
           {action}
         </View>
         <Text variant="heading" level={2} selectable>
-          {report.numbered(finding.number, finding.title)}
+          {report.numbered({ number: finding.number, title: finding.title })}
         </Text>
       </View>
 
@@ -76,7 +79,7 @@ export function FindingText({ finding, action }: Props): ReactElement {
             level={3}
             className="shrink"
           >
-            {text.recommendation}
+            {strings.terms.recommendation}
           </Text>
         </View>
         <Text selectable>{finding.recommendation}</Text>

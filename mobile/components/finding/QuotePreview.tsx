@@ -64,7 +64,7 @@ export function QuotePreview({
             sharper={sharper}
             size={size}
             places={[boxes, ...otherPlaces]}
-            label={text.pagePicture(page, true)}
+            label={text.pagePictureMarked({ page })}
             style={{
               position: "absolute",
               left: -view.x * size.width,
@@ -77,7 +77,7 @@ export function QuotePreview({
       </Pressable>
       {otherPlaces.length > 0 && (
         <Text variant="small" tone="muted">
-          {text.placeCount(otherPlaces.length + 1)}
+          {text.placeCount({ count: otherPlaces.length + 1 })}
         </Text>
       )}
     </>

@@ -30,14 +30,14 @@ export function SendButtons({
     <View className="flex-row gap-2">
       <IconButton
         icon="copy"
-        label={scope ? report.copyScope(scope) : text.copy}
+        label={scope ? report.copyScope({ scope }) : text.copy}
         disabled={disabled}
         onPress={() => copyFindings(checkId, findings).then(onSent)}
       />
       {CAN_SHARE && (
         <IconButton
           icon="share"
-          label={scope ? report.shareScope(scope) : text.share}
+          label={scope ? report.shareScope({ scope }) : text.share}
           disabled={disabled}
           onPress={() => shareFindings(checkId, findings).then(onSent)}
         />

@@ -1,7 +1,4 @@
-import {
-  NOTIFICATION_SENTENCES,
-  type NotificationEvent,
-} from "@bidcheck/contract";
+import type { NotificationEvent } from "@bidcheck/contract";
 import { type ReactElement, useEffect } from "react";
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
@@ -37,9 +34,7 @@ function Notice({ event }: { event: NotificationEvent }): ReactElement {
       >
         <IconTile name="bell" tone="accent" />
         <View className="flex-1">
-          <Text variant="smallStrong">
-            {NOTIFICATION_SENTENCES[event.type]}
-          </Text>
+          <Text variant="smallStrong">{strings.terms.news[event.type]}</Text>
           {check && (
             <Text variant="caption" tone="muted" numberOfLines={1}>
               {check.tenderTitle}
@@ -65,7 +60,7 @@ function Waiting({ count }: { count: number }): ReactElement {
       style={FLOAT}
     >
       <Text variant="small" tone="muted">
-        {text.waiting(count)}
+        {text.waiting({ count })}
       </Text>
       <Pressable
         role="button"

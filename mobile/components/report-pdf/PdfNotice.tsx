@@ -26,7 +26,9 @@ export function PdfNotice({
       />
     );
   }
-  const savedAt = strings.common.lastUpdated(formatMoment(pdf.savedAt));
+  const savedAt = strings.common.lastUpdated({
+    when: formatMoment(pdf.savedAt),
+  });
   if (error) {
     const title = isTransient(error) ? text.savedCopy : describeError(error);
     return <Notice icon="download" title={title} message={savedAt} />;

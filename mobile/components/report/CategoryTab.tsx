@@ -5,6 +5,7 @@ import { type ReactElement, useCallback, useEffect, useMemo } from "react";
 import { Notice } from "@/components/common/Notice";
 import { WhileVisible } from "@/components/common/WhileVisible";
 import { strings } from "@/constants/strings";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useReportView, useSteadyFindings } from "@/hooks/useReportView";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { useWide } from "@/hooks/useWide";
@@ -91,7 +92,7 @@ function Rows({
         <Notice
           icon="rotate-ccw"
           tone="progress"
-          title={strings.report.reopened(reopened)}
+          title={strings.report.reopened({ count: reopened })}
           action={{
             label: strings.common.show,
             onPress: () => setFilter(checkId, {}),
@@ -104,6 +105,7 @@ function Rows({
 
 /** One tab's list, and what opening a row does. */
 export function CategoryTab(props: Props): ReactElement {
+  useLanguage();
   // Noted out here, because a covered list is frozen and would not see that it was left.
   const focused = useIsFocused();
   const visit = useMemo(() => ({ focused }), [focused]);

@@ -7,6 +7,7 @@ import { SearchField } from "@/components/common/SearchField";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useReportView } from "@/hooks/useReportView";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { setFilter } from "@/services/reports/view";
@@ -27,6 +28,7 @@ const Pill = memo(function Pill({
   icon,
   on,
 }: PillProps): ReactElement {
+  useLanguage();
   const label = strings.report[filter];
   const toggle = (): void => {
     haptics.press();

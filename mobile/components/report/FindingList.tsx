@@ -18,6 +18,7 @@ import { Text } from "@/components/common/Text";
 import { CorrectionSummary } from "@/components/correction/CorrectionSummary";
 import { strings } from "@/constants/strings";
 import { useCachedReport } from "@/hooks/queries/useReport";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useReportView } from "@/hooks/useReportView";
 import { inSameDocument } from "@/services/reports/arrange";
 import { tickQueue } from "@/services/ticks";
@@ -51,7 +52,7 @@ function withHeadings(findings: Finding[]): Item[] {
 function Disclaimer(): ReactElement {
   return (
     <Text variant="caption" tone="muted" className="px-4 py-6 text-center">
-      {strings.common.disclaimer}
+      {strings.terms.disclaimer}
     </Text>
   );
 }
@@ -89,6 +90,7 @@ export function FindingList({
   onOpen,
   onRefreshed,
 }: Props): ReactElement {
+  const language = useLanguage();
   const { checkId, findings } = report;
   const { refetch } = useCachedReport(checkId);
   const view = useReportView(checkId);
@@ -160,6 +162,7 @@ export function FindingList({
       ref={list}
       data={items}
       renderItem={renderItem}
+      extraData={language}
       keyExtractor={keyOf}
       getItemType={typeOf}
       drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}

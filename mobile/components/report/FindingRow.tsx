@@ -15,6 +15,7 @@ import { Text } from "@/components/common/Text";
 import { ChangeMark } from "@/components/correction/ChangeMark";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
+import { useLanguage } from "@/hooks/useLanguage";
 import { type TickState, useTick } from "@/hooks/useTick";
 import { placeOf } from "@/services/reports/place";
 import { openRowRef } from "./rowFocus";
@@ -35,7 +36,7 @@ function RowTick(look: Look): ReactElement | null {
   return (
     row && (
       <TickBox
-        label={strings.report.tick(row.finding.title)}
+        label={strings.report.tick({ title: row.finding.title })}
         tick={row.tick}
         {...look}
       />
@@ -54,7 +55,10 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
         tone={row.tick.fixed ? "muted" : "ink"}
         numberOfLines={dense ? 2 : 3}
       >
-        {strings.report.numbered(row.finding.number, row.finding.title)}
+        {strings.report.numbered({
+          number: row.finding.number,
+          title: row.finding.title,
+        })}
       </Text>
       <Text
         variant={dense ? "caption" : "small"}
@@ -82,6 +86,7 @@ export const FindingRow = memo(function FindingRow({
   current,
   tabStop,
 }: Props): ReactElement {
+  useLanguage();
   const tick = useTick(checkId, finding);
   const shownNumber = useRef(finding.number);
   useLayoutEffect(() => {

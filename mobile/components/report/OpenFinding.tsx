@@ -16,6 +16,7 @@ import { FindingText } from "@/components/finding/FindingText";
 import { SendButtons } from "@/components/finding/SendButtons";
 import { strings } from "@/constants/strings";
 import { useCachedReport } from "@/hooks/queries/useReport";
+import { useLanguage } from "@/hooks/useLanguage";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { useTick } from "@/hooks/useTick";
 
@@ -102,6 +103,7 @@ export const OpenFinding = memo(function OpenFinding({
   checkId: string;
   named: string | undefined;
 }): ReactElement {
+  useLanguage();
   const text = strings.report;
   const { data: report } = useCachedReport(checkId);
   const finding = report?.findings.find((one) => String(one.number) === named);

@@ -42,12 +42,12 @@ export function TabProgress({
       </View>
       <View className="flex-row items-center gap-3">
         <PinnedText variant="smallStrong">
-          {text.progress(fixed, total)}
+          {text.progress({ fixed, total })}
         </PinnedText>
         <View className="flex-1">
           <ProgressBar
             value={fixed / total}
-            label={text.categories[category].tab}
+            label={strings.terms.categories[category].name}
           />
         </View>
       </View>
@@ -76,12 +76,15 @@ function Tab({
   });
   const { icon, tone } = CATEGORY_LOOKS[category];
   const { color } = TONES[tone];
-  const { tab } = text.categories[category];
+  const tab = strings.terms.categories[category].name;
   return (
     <Pressable
       role={TAB_ROLE}
       aria-selected={active}
-      aria-label={(searching ? text.tabMatches : text.tabCount)(tab, length)}
+      aria-label={(searching ? text.tabMatches : text.tabCount)({
+        tab,
+        count: length,
+      })}
       onPress={onPress}
       {...pressOnSpace(onPress)}
       className={`items-center justify-center rounded-2xl active:opacity-70 ${wide ? "min-h-12 flex-row gap-2.5 px-3.5" : "min-h-14 grow flex-col-reverse px-2 py-1"}`}

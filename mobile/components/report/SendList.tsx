@@ -10,6 +10,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
 import { SendButtons } from "@/components/finding/SendButtons";
 import { strings } from "@/constants/strings";
+import { useLanguage } from "@/hooks/useLanguage";
 import { inSameDocument } from "@/services/reports/arrange";
 import { cachedReport } from "@/services/reports/query";
 import { shownOn } from "@/services/reports/shown";
@@ -31,13 +32,14 @@ function scopesOf({ checkId, category, documentOf }: Props): Scope[] {
     .filter((one) => !documentOf || inSameDocument(one, documentOf));
   const onTab = all.filter((one) => one.category === category);
   return [
-    { name: text.categories[category].tab, findings: onTab },
+    { name: strings.terms.categories[category].name, findings: onTab },
     { name: text.allTabs, findings: all },
   ];
 }
 
 /** The button and the sheet for sending what the filter shows, of this tab or of all. */
 export const SendList = memo(function SendList(props: Props): ReactElement {
+  useLanguage();
   const text = strings.report;
   const document = props.documentOf?.documentName;
   const [scopes, setScopes] = useState<Scope[]>();
@@ -48,7 +50,7 @@ export const SendList = memo(function SendList(props: Props): ReactElement {
       <IconButton
         icon="send"
         variant={document ? "bare" : "tile"}
-        label={document ? text.sendDocument(document) : text.send}
+        label={document ? text.sendDocument({ name: document }) : text.send}
         onPress={() => {
           setScopes(scopesOf(props));
           setOpen(true);
@@ -68,7 +70,7 @@ export const SendList = memo(function SendList(props: Props): ReactElement {
               <View className="flex-1">
                 <Text variant="label">{name}</Text>
                 <Text variant="small" tone="muted">
-                  {text.findingCount(findings.length)}
+                  {text.findingCount({ count: findings.length })}
                 </Text>
               </View>
               <SendButtons

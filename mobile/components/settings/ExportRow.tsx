@@ -33,7 +33,11 @@ export function ExportRow(): ReactElement {
         icon="download"
         tone="progress"
         label={text.downloading}
-        hint={bytes > 0 ? text.progress(formatSize(bytes)) : text.preparing}
+        hint={
+          bytes > 0
+            ? text.progress({ received: formatSize(bytes) })
+            : text.preparing
+        }
         trailing={
           <IconButton
             icon="x"

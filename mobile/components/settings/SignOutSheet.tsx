@@ -25,7 +25,7 @@ export function SignOutSheet({ visible, onClose }: Props): ReactElement {
           announce
           icon="upload-cloud"
           tone="waiting"
-          title={text.unsentTicks(unsent)}
+          title={text.unsentTicks({ count: unsent })}
           message={text.unsentTicksHint}
         />
       )}
@@ -34,7 +34,7 @@ export function SignOutSheet({ visible, onClose }: Props): ReactElement {
           announce
           icon="file-text"
           tone="waiting"
-          title={text.unsentFiles(files)}
+          title={text.unsentFiles({ count: files })}
           message={text.unsentFilesHint}
         />
       )}

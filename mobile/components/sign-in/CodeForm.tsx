@@ -64,7 +64,11 @@ export function CodeForm({ email, code }: Props): ReactElement {
         )}
         <Button
           variant={spent ? "primary" : "secondary"}
-          label={resendWait > 0 ? text.resendIn(resendWait) : resendLabel}
+          label={
+            resendWait > 0
+              ? text.resendIn({ seconds: resendWait })
+              : resendLabel
+          }
           disabled={resendWait > 0 || !online || form.verifying}
           busy={form.resending}
           onPress={() => {

@@ -16,8 +16,16 @@ import { suggestEmail } from "@/utils/suggestEmail";
 import { FormCard } from "./Backdrop";
 import { OfflineBanner } from "./OfflineBanner";
 
+// The form keeps its error, so that is a code, which is worded when it is drawn.
 const formSchema = z.object({
-  email: emailSchemaSaying(strings.signIn.emailProblems),
+  email: emailSchemaSaying({
+    empty: "empty",
+    tooLong: "tooLong",
+    space: "space",
+    lettersBeforeAt: "lettersBeforeAt",
+    mixedAlphabets: "mixedAlphabets",
+    malformed: "malformed",
+  }),
 });
 
 interface Props {
@@ -54,6 +62,7 @@ export function EmailForm({
   // After too many wrong tries, no code is taken either.
   const mayHoldCode =
     hasCode(error, "rate_limited") && error.details.detail !== "wrong_tries";
+  const problems: Partial<Record<string, string>> = text.emailProblems;
   const suggestion = suggestEmail(field.value);
 
   return (
@@ -64,7 +73,9 @@ export function EmailForm({
         icon="mail"
         hint={text.emailHint}
         error={
-          refusedAddress ? describeError(error) : fieldState.error?.message
+          refusedAddress
+            ? describeError(error)
+            : problems[fieldState.error?.message ?? ""]
         }
         placeholder={text.emailPlaceholder}
         value={field.value}
@@ -99,7 +110,7 @@ export function EmailForm({
         <Button
           variant="quiet"
           icon="edit-3"
-          label={text.suggestion(suggestion)}
+          label={text.suggestion({ email: suggestion })}
           onPress={() => change(suggestion)}
         />
       )}

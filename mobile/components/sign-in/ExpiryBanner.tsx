@@ -15,10 +15,10 @@ export function ExpiryBanner({ email, unsent }: Props): ReactElement {
   // Picked files wait only while the app stays open.
   const filesWaiting = countUnsentFiles();
   const sentences = [
-    ticks > 0 && text.ticksWaiting(ticks),
-    filesWaiting > 0 && text.filesWaiting(filesWaiting),
-    ticks + filesWaiting > 0 ? text.signInAs(email) : text.signInAgain,
-    files > filesWaiting && text.filesLost(files - filesWaiting),
+    ticks > 0 && text.ticksWaiting({ count: ticks }),
+    filesWaiting > 0 && text.filesWaiting({ count: filesWaiting }),
+    ticks + filesWaiting > 0 ? text.signInAs({ email }) : text.signInAgain,
+    files > filesWaiting && text.filesLost({ count: files - filesWaiting }),
   ];
   return (
     <Banner

@@ -1,8 +1,38 @@
+import type { DeletionReceipt } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
 import { strings } from "@/constants/strings";
 import type { SessionEnd } from "@/services/session/state";
+import { formatRetention } from "@/utils/formatRetention";
 import { ExpiryBanner } from "./ExpiryBanner";
+
+const ORDERS_NAMED = 3;
+
+function summaryOf({ deleted, retained }: DeletionReceipt): string {
+  const { signIn: text, deletion } = strings;
+  const gone = text.deletedCounts({
+    checks: deletion.checks({ count: deleted.checks }),
+    files: deletion.documents({ count: deleted.documents }),
+    ticks: deletion.ticks({ count: deleted.ticks }),
+  });
+  const count = retained.length;
+  if (count === 0) return gone;
+  const orders = retained
+    .slice(0, ORDERS_NAMED)
+    .map((order) =>
+      text.orderUntil({
+        orderRef: order.orderRef,
+        date: formatRetention(order),
+      }),
+    )
+    .join(", ");
+  const more = count - ORDERS_NAMED;
+  const kept =
+    more > 0
+      ? text.retainedSome({ count, orders, more })
+      : text.retained({ count, orders });
+  return `${gone} ${kept}`;
+}
 
 export function SessionEndBanner({
   email,
@@ -20,9 +50,7 @@ export function SessionEndBanner({
       icon="check-circle"
       tone="done"
       title={text.deleted}
-      message={
-        ended.receipt ? text.deletedSummary(ended.receipt) : text.deletedUnseen
-      }
+      message={ended.receipt ? summaryOf(ended.receipt) : text.deletedUnseen}
     />
   );
 }

@@ -16,7 +16,7 @@ export function SupportGroup({
       <Row
         icon="life-buoy"
         label={name}
-        hint={support && strings.support.writeTo(support.address)}
+        hint={support && strings.support.writeTo({ address: support.address })}
         onPress={support?.write}
       />
     </Group>

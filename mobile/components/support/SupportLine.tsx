@@ -24,13 +24,13 @@ export function SupportLine({
       {support && (
         <Button
           variant="quiet"
-          label={strings.support.writeTo(support.address)}
+          label={strings.support.writeTo({ address: support.address })}
           onPress={support.write}
         />
       )}
       {name && (
         <Text variant="caption" tone="muted" className="max-w-full text-center">
-          {strings.support.providedBy(name)}
+          {strings.support.providedBy({ name })}
         </Text>
       )}
     </View>

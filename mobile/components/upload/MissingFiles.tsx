@@ -3,6 +3,7 @@ import { Banner } from "@/components/common/Banner";
 import { strings } from "@/constants/strings";
 import { useOutbox } from "@/hooks/useOutbox";
 import { dismissMissing } from "@/services/uploads/outbox";
+import { whyNotAdded } from "@/services/uploads/refusal";
 
 export function MissingFiles({
   requestId,
@@ -19,8 +20,12 @@ export function MissingFiles({
           announce
           tone="accent"
           icon="alert-circle"
-          title={file.reason ? text.notAdded(file.name) : text.lost(file.name)}
-          message={file.reason ?? text.lostHint}
+          title={
+            file.reason
+              ? text.notAdded({ name: file.name })
+              : text.lost({ name: file.name })
+          }
+          message={file.reason ? whyNotAdded(file) : text.lostHint}
           action={{
             label: text.dismiss,
             onPress: () => dismissMissing(requestId, file),

@@ -36,7 +36,9 @@ export function OutgoingFiles({
             name={name}
             picture={file.isPicture ? file.uri : undefined}
             hint={
-              underWay ? text.percentOf(Math.round(progress * 100), size) : size
+              underWay
+                ? text.percentOf({ percent: Math.round(progress * 100), size })
+                : size
             }
             tone={refusal ? "accent" : "progress"}
             action={
@@ -44,7 +46,7 @@ export function OutgoingFiles({
                 <IconButton
                   icon="x"
                   variant="bare"
-                  label={text.remove(name)}
+                  label={text.remove({ name })}
                   onPress={() => removeFile(requestId, file)}
                 />
               )
@@ -55,13 +57,13 @@ export function OutgoingFiles({
                 <ProgressBar
                   tone="progress"
                   value={progress}
-                  label={text.progressOf(name)}
+                  label={text.progressOf({ name })}
                 />
               </View>
             )}
             {refusal && (
               <Text variant="small" tone="accent">
-                {refusal}
+                {refusal()}
               </Text>
             )}
           </FileRow>

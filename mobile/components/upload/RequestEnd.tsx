@@ -12,6 +12,7 @@ interface Props {
 /** Why nothing more can be sent for a request. */
 export function RequestEnd({ check, request }: Props): ReactElement {
   const text = strings.upload;
+  const count = filesOfRequest(check, request.id).length;
   const end = endOfRequest(check, request);
   if (end === "fulfilled")
     return <Banner tone="done" icon="check" title={text.fulfilled} />;
@@ -27,7 +28,9 @@ export function RequestEnd({ check, request }: Props): ReactElement {
       message={
         end === "removed"
           ? text.fileRemoved
-          : text.arrived(filesOfRequest(check, request.id).length)
+          : count > 0
+            ? text.arrived({ count })
+            : text.noneArrived
       }
     />
   );

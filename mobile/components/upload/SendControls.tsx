@@ -11,8 +11,6 @@ import { useOutbox } from "@/hooks/useOutbox";
 import { showToast } from "@/services/toast";
 import { sendOutbox } from "@/services/uploads/send";
 
-const text = strings.upload;
-
 interface Props {
   to: RequestAddress;
   /** The files that the server already holds for the request. */
@@ -21,6 +19,7 @@ interface Props {
 
 /** Send, with how it went beside it, where a long list cannot scroll that out of sight. */
 export function SendControls({ to, received }: Props): ReactElement {
+  const text = strings.upload;
   const navigation = useNavigation();
   const {
     files = [],
@@ -33,7 +32,7 @@ export function SendControls({ to, received }: Props): ReactElement {
   const finishing = !busy && files.length === 0 && received.length > 0;
   const anyway = finishing && received.some(({ problem }) => problem);
   const without = finishing && missing.length > 0;
-  const warning = failure ?? (anyway ? text.problemHint : undefined);
+  const warning = failure?.() ?? (anyway ? text.problemHint : undefined);
   useAnnouncement(warning);
 
   async function send(): Promise<void> {
@@ -51,7 +50,10 @@ export function SendControls({ to, received }: Props): ReactElement {
     if (anyway) return text.sendAnyway;
     if (failure) return strings.common.retry;
     if (without) return text.finishWithout;
-    return finishing ? text.finish : text.send(files.length);
+    if (finishing) return text.finish;
+    return files.length > 0
+      ? text.sendFiles({ count: files.length })
+      : text.send;
   }
 
   return (
@@ -68,7 +70,7 @@ export function SendControls({ to, received }: Props): ReactElement {
       )}
       {missing.length > 0 && files.length > 0 && (
         <Text variant="smallStrong" tone="accent" maxFontSizeMultiplier={1.5}>
-          {text.leftOut(missing.length)}
+          {text.leftOut({ count: missing.length })}
         </Text>
       )}
       {finishing && !warning && !without && (

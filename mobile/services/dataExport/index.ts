@@ -1,7 +1,7 @@
 import { EXPORT_ENDING } from "@bidcheck/contract";
 import { createStore } from "zustand/vanilla";
 import { authorized } from "@/api/authorized";
-import { serverUrl } from "@/api/client";
+import { acceptLanguage, serverUrl } from "@/api/client";
 import { accountApi } from "@/api/endpoints/account";
 import { strings } from "@/constants/strings";
 import { serverNow } from "@/lib/serverClock";
@@ -35,9 +35,18 @@ async function downloadWhole(transfer: AbortController): Promise<Archive> {
   };
   onProgress(0);
   const url = serverUrl("me/export");
-  const name = strings.dataExport.fileName(formatDate(serverNow()));
-  const archive = await authorized((headers) =>
-    archiveStore.download({ url, name, headers, onProgress, signal }),
+  // A Serbian date ends in a full stop, which would double before ".zip".
+  const name = strings.dataExport.fileName({
+    date: formatDate(serverNow()).replace(/\.$/, ""),
+  });
+  const archive = await authorized((bearer) =>
+    archiveStore.download({
+      url,
+      name,
+      headers: { ...acceptLanguage(), ...bearer },
+      onProgress,
+      signal,
+    }),
   ).finally(() => clearTimeout(stall));
 
   // A proxy can end a broken answer cleanly, and a Wi-Fi login page answers 200.

@@ -1,9 +1,6 @@
-import {
-  NOTIFICATION_SENTENCES,
-  type ReceivedPush,
-  receivedPushSchema,
-} from "@bidcheck/contract";
+import { type ReceivedPush, receivedPushSchema } from "@bidcheck/contract";
 import * as Notifications from "expo-notifications";
+import { strings } from "@/constants/strings";
 import type { DeviceGateway } from "./types";
 
 function payloadOf(
@@ -64,7 +61,7 @@ export const deviceGateway: DeviceGateway = {
   async show({ id, checkId, type }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { body: NOTIFICATION_SENTENCES[type], data: { checkId, type } },
+      content: { body: strings.terms.news[type], data: { checkId, type } },
       trigger: null,
     });
   },

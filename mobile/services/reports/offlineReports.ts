@@ -1,5 +1,7 @@
 import type { Check } from "@bidcheck/contract";
+import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { serverNow } from "@/lib/serverClock";
+import { languageStore } from "@/services/language";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
 import { refreshSavedPdfs } from "@/services/reportPdf";
@@ -42,6 +44,11 @@ async function loadReports(checks: Check[]): Promise<void> {
     }
   }
 }
+
+languageStore.subscribe(() => {
+  const checks = queryClient.getQueryData<Check[]>(checkKeys.list);
+  if (checks) refreshSavedPdfs(checks).catch(() => {});
+});
 
 /** Keeps reports and saved PDFs current before they are opened, so that they open offline. */
 export const offlineReports: LocalData = {

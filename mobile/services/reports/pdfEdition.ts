@@ -1,8 +1,11 @@
 // Which state of a check a saved PDF shows, so that the app can tell offline that it is behind.
+
 import type { Check, Report } from "@bidcheck/contract";
+import { strings } from "@/constants/strings";
 
 /** Why a saved PDF is behind, the gravest reason first. A copy from 1.0 says nothing of itself. */
-export type PdfLag = "revision" | "unknown" | "deadline" | "ticks" | "details";
+export type PdfLag =
+  "revision" | "unknown" | "deadline" | "ticks" | "language" | "details";
 
 /** Fit for a folder's name. The summary or the report may be the one that was loaded last. */
 export function editionOf(
@@ -20,6 +23,7 @@ export function editionOf(
     Date.parse(submissionDeadline),
     newest.tickVersion,
     Date.parse(updatedAt),
+    strings.language,
   ].join(".");
 }
 
@@ -29,7 +33,8 @@ export function lagOf(
   current: string,
   hasQueuedTicks = false,
 ): PdfLag | null {
-  const [revision, providerPdf, deadline, tickVersion] = current.split(".");
+  const [revision, providerPdf, deadline, tickVersion, , language] =
+    current.split(".");
   const was = saved?.split(".") ?? ["1"];
   if (was[0] !== revision) return "revision";
   if (!saved) return "unknown";
@@ -38,5 +43,6 @@ export function lagOf(
   if (providerPdf === "1") return null;
   if (was[2] !== deadline) return "deadline";
   if (was[3] !== tickVersion || hasQueuedTicks) return "ticks";
+  if (was[5] !== language) return "language";
   return saved === current ? null : "details";
 }

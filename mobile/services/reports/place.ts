@@ -4,9 +4,11 @@ import { strings } from "@/constants/strings";
 
 /** Where in its file a finding stands. */
 export function placeOf({ page, evidence }: Finding): string {
-  return evidence?.sheet && evidence.cell
-    ? strings.excerpt.cell(evidence.sheet, evidence.cell)
-    : strings.report.page(page);
+  if (evidence?.sheet && evidence.cell)
+    return strings.excerpt.cell({ sheet: evidence.sheet, cell: evidence.cell });
+  return page === null
+    ? strings.report.pageless
+    : strings.report.page({ page });
 }
 
 /** Why the server has no picture of a page, where it has said so. */

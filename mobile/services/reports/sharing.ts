@@ -15,23 +15,23 @@ const joined = (parts: unknown[], between: string): string =>
   parts.filter(Boolean).join(between);
 
 function describe(finding: Finding): string {
-  const { report, finding: text } = strings;
+  const { report, terms, finding: text } = strings;
   const { number, category, title, documentName, quote } = finding;
   const fixed = isFixed(finding, tickQueue.changes.getState());
   const change = changeOf(finding);
   const facts = [
-    report.categories[category].one,
+    terms.categories[category].nameOfOne,
     documentName,
     placeOf(finding),
-    change && strings.correction.marks[change],
-    fixed && text.fixed,
+    change && terms.marks[change],
+    fixed && terms.fixed,
   ];
   const lines = [
-    report.numbered(number, title),
+    report.numbered({ number, title }),
     joined(facts, " · "),
-    quote && `“${quote}”`,
-    isQuoteUnchecked(finding) && text.notVerified,
-    `${text.recommendation}: ${finding.recommendation}`,
+    quote && text.quoted({ quote }),
+    isQuoteUnchecked(finding) && terms.quoteNotChecked,
+    text.recommends({ text: finding.recommendation }),
   ];
   return joined(lines, "\n");
 }
@@ -49,7 +49,7 @@ export async function copyFindings(
   const copied = await setStringAsync(asText(checkId, findings)).catch(
     () => false,
   );
-  showToast(copied ? text.copied(findings.length) : text.notCopied);
+  showToast(copied ? text.copied({ count: findings.length }) : text.notCopied);
 }
 
 export async function shareFindings(

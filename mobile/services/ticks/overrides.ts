@@ -7,6 +7,7 @@ import type { Change, Changes } from "./change";
 
 // Overrides that come this close together are told as one.
 const GATHER_MS = 200;
+const TITLE_LENGTH = 60;
 
 /** What this launch has changed and the server has accepted, by finding id. */
 const ownTicks = new Map<string, Tick>();
@@ -14,6 +15,11 @@ const ownTicks = new Map<string, Tick>();
 const dropped = new Map<string, Set<string>>();
 let untold: { title?: string; winner: Tick }[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
+
+const shortened = (title: string): string =>
+  title.length > TITLE_LENGTH
+    ? `${title.slice(0, TITLE_LENGTH).trimEnd()}…`
+    : title;
 
 function tell(finding: Finding | undefined, winner: Tick): void {
   untold.push({ title: finding?.title, winner });
@@ -23,8 +29,10 @@ function tell(finding: Finding | undefined, winner: Tick): void {
     const [first, ...others] = untold.splice(0);
     showToast(
       first?.title && others.length === 0
-        ? overridden(first.title, first.winner)
-        : overriddenMany(others.length + 1),
+        ? overridden[first.winner.fixed ? "fixed" : "notFixed"][
+            first.winner.source
+          ]({ title: shortened(first.title) })
+        : overriddenMany({ count: others.length + 1 }),
     );
   }, GATHER_MS);
 }
@@ -59,7 +67,8 @@ export function noteReport(
 ): void {
   const lost = dropped.get(checkId)?.size;
   dropped.delete(checkId);
-  if (lost && revision > 1) showToast(strings.correction.ticksDropped(lost));
+  if (lost && revision > 1)
+    showToast(strings.correction.ticksDropped({ count: lost }));
 
   for (const finding of findings) {
     const { id, tick } = finding;

@@ -7,7 +7,8 @@ import { filesOfRequest, isAmong } from "@/utils/requestFiles";
 import { uniqueName } from "@/utils/uniqueName";
 import { openOutbox, outboxOf, updateOutbox } from "./outbox";
 import { pickedFiles } from "./pickedFiles";
-import { type Picked, type Prepared, prepare, Refusal } from "./prepare";
+import { type Picked, type Prepared, prepare } from "./prepare";
+import { Refusal } from "./refusal";
 
 /** False for a file that is there already. */
 async function admit(to: RequestAddress, file: Prepared): Promise<boolean> {
@@ -15,16 +16,16 @@ async function admit(to: RequestAddress, file: Prepared): Promise<boolean> {
   const received = filesOfRequest(cachedDetail(to.checkId), to.requestId);
   for (const { name, uri } of gathered) {
     if (name === file.name && (await pickedFiles.areEqual(uri, file.uri))) {
-      showToast(strings.upload.alreadyAdded(name));
+      showToast(strings.upload.alreadyAdded({ name }));
       return false;
     }
   }
   if (isAmong(received, file)) {
-    showToast(strings.upload.alreadyReceived(file.name));
+    showToast(strings.upload.alreadyReceived({ name: file.name }));
     return false;
   }
   if (gathered.length + received.length >= MAX_FILES_PER_REQUEST) {
-    throw new Refusal(strings.errors.codes.too_many_files);
+    throw new Refusal("too_many");
   }
   return outboxOf(to.requestId) !== undefined;
 }
@@ -33,13 +34,12 @@ async function add(to: RequestAddress, picked: Picked): Promise<void> {
   const id = uniqueName();
   let file: Prepared | undefined;
   let added = false;
-  let reason: string | undefined;
+  let refusal: Refusal | undefined;
   try {
     file = await prepare(picked);
     added = await admit(to, file);
   } catch (error) {
-    reason =
-      error instanceof Refusal ? error.message : strings.upload.unreadable;
+    refusal = error instanceof Refusal ? error : new Refusal("unreadable");
   }
   if (!added) pickedFiles.discard((file ?? picked).uri);
 
@@ -48,7 +48,9 @@ async function add(to: RequestAddress, picked: Picked): Promise<void> {
     files: file && added ? [...files, { ...file, id }] : files,
     missing: [
       ...missing.filter((one) => one.name !== name && one.name !== file?.name),
-      ...(reason ? [{ id, name, reason }] : []),
+      ...(refusal
+        ? [{ id, name, reason: refusal.reason, refusedBytes: refusal.bytes }]
+        : []),
     ],
     failure: undefined,
   }));

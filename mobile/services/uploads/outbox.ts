@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { RequestAddress } from "@/api/endpoints/documents";
+import type { Sentence } from "@/constants/strings";
 import { pickedFiles } from "./pickedFiles";
 import type { Prepared } from "./prepare";
 
@@ -10,7 +11,7 @@ export interface OutgoingFile extends Prepared {
   /** From 0 to 1, while it is being sent. */
   progress?: number;
   /** The server's reason for not taking it. */
-  refusal?: string;
+  refusal?: Sentence;
 }
 
 /** A file that was chosen and will not be sent. It stays listed until it is dismissed or chosen again. */
@@ -18,8 +19,10 @@ export interface MissingFile {
   id: string;
   name: string;
   sizeBytes?: number;
-  /** Why it was not added. None for a file that was lost when the app was closed. */
+  /** Why it was not added, as a code. None for a file that was lost when the app was closed. */
   reason?: string;
+  /** The size of one that was too large. */
+  refusedBytes?: number;
 }
 
 /** What is gathered for one request. It outlives the Upload screen; of its files only the names outlive the app. */
@@ -35,7 +38,7 @@ export interface Outbox {
   over?: boolean;
   /** Set while sending. */
   transfer?: AbortController;
-  failure?: string;
+  failure?: Sentence;
 }
 
 /** By request id. */

@@ -7,7 +7,11 @@ import type { Picked } from "./prepare";
 
 export function asPhoto(uri: string, name?: string | null): Picked {
   const stamp = format(new Date(), "yyyy-MM-dd HH.mm.ss");
-  return { uri, name: name || strings.upload.photoName(stamp), photo: true };
+  return {
+    uri,
+    name: name || strings.upload.photoName({ stamp }),
+    photo: true,
+  };
 }
 
 /** Offers every type: a refusal can say what to do with a .p7s, where a greyed-out file cannot. */

@@ -5,10 +5,10 @@ import {
   refusalOfExtension,
 } from "@bidcheck/contract";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { strings } from "@/constants/strings";
 import { type FileKind, kindOf } from "./fileKind";
 import { onWhite } from "./onWhite";
 import { pickedFiles } from "./pickedFiles";
+import { Refusal } from "./refusal";
 
 const JPEG_QUALITY = 0.85;
 const PHOTO_EXTENSION = /\.(jpe?g|hei[cf])$/i;
@@ -26,9 +26,6 @@ export interface Prepared {
   sizeBytes: number;
   isPicture: boolean;
 }
-
-/** Its message is a sentence for the user. */
-export class Refusal extends Error {}
 
 /** Writing the pixels anew turns them upright and leaves the location behind. */
 async function reencode(
@@ -50,7 +47,7 @@ async function reencode(
     const stem = name.replace(/\.[a-z]+$/i, "");
     return { uri: saved.uri, name: `${stem}.${asPng ? "png" : "jpg"}` };
   } catch {
-    throw new Refusal(strings.upload.unreadablePhoto);
+    throw new Refusal("unreadable_photo");
   } finally {
     context.release();
     pickedFiles.discard(uri);
@@ -63,16 +60,13 @@ function refuseOtherTypes(name: string, kind?: FileKind): void {
   const isOther = kind
     ? kind === "zip" && refusalOfExtension(extension) !== "other_type"
     : /^(?!\d+$)[a-z\d]+$/.test(extension) && !ACCEPTED_TYPES[extension];
-  if (isOther)
-    throw new Refusal(
-      strings.errors.fileRefusals[refusalOfExtension(extension)],
-    );
+  if (isOther) throw new Refusal(refusalOfExtension(extension));
 }
 
 async function measure(uri: string): Promise<number> {
   const size = await pickedFiles.sizeOf(uri);
-  if (size === 0) throw new Refusal(strings.errors.codes.empty_file);
-  if (size > MAX_UPLOAD_BYTES) throw new Refusal(strings.upload.tooLarge(size));
+  if (size === 0) throw new Refusal("empty");
+  if (size > MAX_UPLOAD_BYTES) throw new Refusal("too_large", size);
   return size;
 }
 

@@ -2,7 +2,7 @@ import type { UploadedDocument } from "@bidcheck/contract";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { documentsApi, type RequestAddress } from "@/api/endpoints/documents";
 import { describeError, hasCode } from "@/api/errors";
-import { strings } from "@/constants/strings";
+import { type Sentence, strings } from "@/constants/strings";
 import { askUntilKnown, attempt, type Outcome } from "@/services/changes";
 import { cachedDetail } from "@/services/checkQueries";
 import { amendCheck, reloadCheck } from "@/services/checkUpdates";
@@ -21,8 +21,6 @@ import {
 
 /** How long `complete` is repeated before the bidder is told. */
 const CONFIRMING_MS = 8_000;
-
-const text = strings.upload;
 
 function mark(
   { requestId }: RequestAddress,
@@ -76,7 +74,7 @@ async function sendFile(
 async function fulfil(
   to: RequestAddress,
   signal: AbortSignal,
-): Promise<string | undefined> {
+): Promise<Sentence | undefined> {
   const patience = new AbortController();
   const giveUp = (): void => patience.abort();
   const timer = setTimeout(giveUp, CONFIRMING_MS);
@@ -86,8 +84,8 @@ async function fulfil(
     patience.signal,
   );
   clearTimeout(timer);
-  if (outcome.kind === "unknown") return text.notConfirmed;
-  if (outcome.kind === "refused") return describeError(outcome.error);
+  if (outcome.kind === "unknown") return () => strings.upload.notConfirmed;
+  if (outcome.kind === "refused") return () => describeError(outcome.error);
 
   const fulfilled = outcome.value;
   closeOutbox(to.requestId);
@@ -97,7 +95,7 @@ async function fulfil(
     ),
   }));
   haptics.success();
-  showToast(text.sent);
+  showToast(strings.upload.sent);
 }
 
 /** A refusal of this kind says nothing of the other files. */
@@ -112,7 +110,7 @@ const isAboutFile = (error: unknown): boolean =>
 
 export type SendResult =
   | { kind: "fulfilled" | "cancelled" | "problem" }
-  | { kind: "failed"; failure: string };
+  | { kind: "failed"; failure: Sentence };
 
 async function send(
   to: RequestAddress,
@@ -121,7 +119,7 @@ async function send(
   signal: AbortSignal,
 ): Promise<SendResult> {
   const held = filesOfRequest(cachedDetail(to.checkId), to.requestId);
-  let failure: string | undefined;
+  let failure: Sentence | undefined;
   for (const file of files) {
     const outcome = await sendFile(to, file, signal);
     if (signal.aborted) return { kind: "cancelled" };
@@ -130,10 +128,10 @@ async function send(
     } else if (hasCode(outcome.error, "signed_out", "session_expired")) {
       return { kind: "cancelled" };
     } else if (isAboutFile(outcome.error)) {
-      mark(to, file, { refusal: describeError(outcome.error) });
-      failure = text.refusedHint;
+      mark(to, file, { refusal: () => describeError(outcome.error) });
+      failure = () => strings.upload.refusedHint;
     } else {
-      return { kind: "failed", failure: describeError(outcome.error) };
+      return { kind: "failed", failure: () => describeError(outcome.error) };
     }
   }
   if (failure) return { kind: "failed", failure };

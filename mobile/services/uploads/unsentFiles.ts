@@ -30,6 +30,7 @@ const noteSchema = z.object({
       name: z.string(),
       sizeBytes: z.number().optional(),
       reason: z.string().optional(),
+      refusedBytes: z.number().optional(),
     }),
   ),
 });

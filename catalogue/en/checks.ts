@@ -1,0 +1,76 @@
+export const checks = {
+  title: "Your checks",
+  settings: "Settings",
+  changed: "Your checks have changed",
+  emptyTitle: "No checks for this e-mail yet.",
+  emptyHint: "Checks you order on the web appear here.",
+  emptyAddress: "Signed in as {email}",
+  status: {
+    waiting_for_documents: "Waiting for documents",
+    being_checked: "Being checked",
+    report_ready: "Report ready",
+    refunded: "Refunded",
+  },
+  order: "Order {orderRef}",
+  openRisks: {
+    one: "{count} open rejection risk",
+    other: "{count} open rejection risks",
+  },
+  noOpenRisks: "No open rejection risks",
+
+  uploadState: { sending: "Sending…", unfinished: "Upload not finished" },
+  search: "Search checks",
+  searchHint: "Tender, authority or reference",
+  noMatch: "No check matches this search",
+  noMatchHint: "Try fewer words, or part of a reference.",
+  past: "Passed and refunded ({count})",
+
+  detailTitle: "Check",
+  partlyLoaded: "Requests, files and the status history are not loaded yet.",
+  previousDeadline: "The deadline has changed. It was {when}.",
+  timeline: "Status",
+  stepAhead: "Not yet",
+
+  requests: "Requested documents",
+  requestEnd: {
+    fulfilled: "Fulfilled",
+    removed: "Its file was removed",
+    closed: "No longer needed",
+  },
+  lastTapMissing: "Files received, but one tap is left",
+  upload: "Upload",
+  uploadFor: "Upload: {label}",
+  unsent: {
+    one: "{count} file not sent yet",
+    other: "{count} files not sent yet",
+  },
+  nothingRequested: "Nothing is requested yet",
+  nothingRequestedHint:
+    "If the reviewer needs a document, the request appears here.",
+
+  beingChecked: "Your bid is being checked",
+  estimate: "Estimated ready: {when}, your local time",
+  estimatePassed:
+    "This is taking longer than estimated. The report appears here as soon as it is ready.",
+  noEstimate: "The report appears here as soon as it is ready.",
+
+  summary: "Report",
+  openReport: "Open report",
+
+  refunded: "This order was refunded",
+  refundedHint: "The check has ended, and no report is available for it.",
+
+  files: "Your files",
+  keptUntil: "{size} · Kept until {date}",
+  deleteFile: "Delete file",
+  deleteNamed: "Delete {name}",
+  deleteFileTitle: "Delete this file?",
+  deleteFileHint:
+    "It is removed for you and the reviewer, and cannot be brought back. Passages that a report quotes stay in the report.",
+  deleteFileEffect: {
+    reopens: "This is the request's only file, so the request opens again.",
+    leavesNothing:
+      "This is the request's only file. The check goes on without it, and you cannot send another unless the reviewer asks again.",
+  },
+  keepFile: "Keep file",
+} as const;

@@ -1,0 +1,17 @@
+export const correction = {
+  corrected: "Corrected by the reviewer on {when}",
+  arrived: "The reviewer has corrected this report",
+  show: "Show",
+  readAll: "Read the whole note",
+  readLess: "Show less",
+  withdrawn: "Withdrawn by the reviewer",
+  withdrawnHint: "It no longer applies. Stop any work on it.",
+  allWithdrawn: "Show all {count}",
+  changedHint: "The reviewer changed this finding after publishing the report.",
+  newHint: "The reviewer added this finding after publishing the report.",
+  ticksDropped: {
+    one: "Your tick was not kept, because the reviewer changed or withdrew that finding.",
+    other:
+      "{count} of your ticks were not kept, because the reviewer changed or withdrew those findings.",
+  },
+} as const;

@@ -1,0 +1,23 @@
+import { MAX_PDF_PAGES } from "@bidcheck/contract";
+
+export const fileRefusals = {
+  signed_envelope:
+    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Send the PDF inside the signed file.",
+  other_document:
+    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Save it as DOCX.",
+  other_spreadsheet:
+    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Save it as XLSX.",
+  archive:
+    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Unpack it and send the files inside.",
+  heic_photo:
+    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Save the photo as JPG.",
+  other_type:
+    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Save it as one of these.",
+  encrypted:
+    "This file is locked with a password. Save a copy without the password and send that.",
+  damaged:
+    "This file is damaged or incomplete. Open it, save it again and send the new copy.",
+  unzipped_too_large:
+    "This file holds too much text or too many cells. Split it into smaller files.",
+  too_many_pages: `This PDF has more than ${MAX_PDF_PAGES} pages. Split it into smaller files.`,
+} as const;

@@ -1,0 +1,87 @@
+export const report = {
+  title: "Report",
+  categories: {
+    rejection_risk: {
+      empty: "No rejection risks in this report",
+      emptyHint: `Go through “To check” before you submit.`,
+    },
+    to_check: {
+      empty: "Nothing to check",
+      emptyHint: "The reviewer left no open points for you to confirm.",
+    },
+    in_order: {
+      empty: "Nothing listed as in order",
+      emptyHint: "This report holds only what needs your attention.",
+    },
+  },
+  notReady: "The report is not ready yet",
+  notReadyHint: "It will appear here as soon as the reviewer publishes it.",
+  progress: "fixed {fixed}/{total}",
+  tabCount: { one: "{tab}, {count} finding", other: "{tab}, {count} findings" },
+  tabMatches: { one: "{tab}, {count} match", other: "{tab}, {count} matches" },
+  allRisksFixed: "Every rejection risk is marked fixed.",
+  search: "Search findings",
+  searchHint: "Search",
+  clearSearch: "Clear search",
+  hideFixed: "Hide fixed",
+  byDocument: "By document",
+  noMatches: "No matches on this tab",
+  noMatchesHint: "Each tab counts its own matches.",
+  allHidden: "Everything here is marked fixed",
+  showFixed: "Show fixed",
+  numbered: "{number}. {title}",
+  reopened: {
+    one: "{count} finding marked not fixed elsewhere",
+    other: "{count} findings marked not fixed elsewhere",
+  },
+  send: "Copy or share these findings",
+  sendDocument: "Copy or share the findings in {name}",
+  sendTitle: "Send to a colleague",
+  sendHint:
+    "As plain text, with each finding's number, quote and recommendation. Only what the search and Hide fixed leave is sent.",
+  allTabs: "All tabs",
+  findingCount: { one: "{count} finding", other: "{count} findings" },
+  copyScope: "Copy: {scope}",
+  shareScope: "Share: {scope}",
+  sourcePane: "Document",
+  listPane: "Findings",
+  choose: "Choose a finding",
+  chooseHint: "It opens here, beside its page.",
+  noPage: "No page to show",
+  noPageHint: "This finding cites no page that can be shown here.",
+  keys: { move: "Move", tick: "Tick", search: "Search", space: "Space" },
+  page: "Page {page}",
+  pageless: "No page",
+  tick: "Fixed: {title}",
+  waiting: "Waiting to sync",
+  changed: {
+    fixed: {
+      app: "Marked fixed in the app, {when}",
+      web: "Marked fixed on the web, {when}",
+      other: "Marked fixed elsewhere, {when}",
+    },
+    notFixed: {
+      app: "Marked not fixed in the app, {when}",
+      web: "Marked not fixed on the web, {when}",
+      other: "Marked not fixed elsewhere, {when}",
+    },
+  },
+  notStored:
+    "This device is out of storage. Keep the app open until your tick has synced.",
+  overridden: {
+    fixed: {
+      app: "A newer change in the app marked “{title}” fixed.",
+      web: "A newer change on the web marked “{title}” fixed.",
+      other: "A newer change elsewhere marked “{title}” fixed.",
+    },
+    notFixed: {
+      app: "A newer change in the app marked “{title}” not fixed.",
+      web: "A newer change on the web marked “{title}” not fixed.",
+      other: "A newer change elsewhere marked “{title}” not fixed.",
+    },
+  },
+  overriddenMany: {
+    one: "Newer changes made elsewhere replaced {count} of your ticks.",
+    other: "Newer changes made elsewhere replaced {count} of your ticks.",
+  },
+} as const;

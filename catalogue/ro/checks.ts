@@ -1,0 +1,83 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/checks";
+
+export const checks: Translation<typeof en.checks> = {
+  title: "Verificările dvs.",
+  settings: "Setări",
+  changed: "Lista verificărilor s-a schimbat",
+  emptyTitle: "Încă nu există verificări pentru această adresă.",
+  emptyHint: "Verificările comandate pe site apar aici.",
+  emptyAddress: "V-ați conectat ca {email}",
+  status: {
+    waiting_for_documents: "Se așteaptă documente",
+    being_checked: "În curs de verificare",
+    report_ready: "Raport disponibil",
+    refunded: "Rambursată",
+  },
+  order: "Comanda {orderRef}",
+  openRisks: {
+    one: "{count} risc de respingere neremediat",
+    few: "{count} riscuri de respingere neremediate",
+    other: "{count} de riscuri de respingere neremediate",
+  },
+  noOpenRisks: "Niciun risc de respingere neremediat",
+
+  uploadState: { sending: "Se trimite…", unfinished: "Încărcare nefinalizată" },
+  search: "Căutare în verificări",
+  searchHint: "Licitație, autoritate sau număr",
+  noMatch: "Nicio verificare nu corespunde căutării",
+  noMatchHint: "Încercați mai puține cuvinte sau o parte din număr.",
+  past: "Expirate și rambursate ({count})",
+
+  detailTitle: "Verificare",
+  partlyLoaded:
+    "Solicitările, fișierele și istoricul nu sunt încă disponibile.",
+  previousDeadline: "Termenul-limită s-a modificat. Cel anterior: {when}.",
+  timeline: "Stadiu",
+  stepAhead: "Urmează",
+
+  requests: "Documente solicitate",
+  requestEnd: {
+    fulfilled: "Îndeplinită",
+    removed: "Fișierul a fost șters",
+    closed: "Nu mai este necesar",
+  },
+  lastTapMissing: "Fișiere primite; mai trebuie să confirmați",
+  upload: "Încărcați",
+  uploadFor: "Încărcați: {label}",
+  unsent: {
+    one: "{count} fișier încă netrimis",
+    few: "{count} fișiere încă netrimise",
+    other: "{count} de fișiere încă netrimise",
+  },
+  nothingRequested: "Încă nu s-a solicitat nimic",
+  nothingRequestedHint:
+    "Dacă verificatorul are nevoie de un document, solicitarea apare aici.",
+
+  beingChecked: "Oferta dumneavoastră este în curs de verificare",
+  estimate: "Finalizare estimată: {when}, ora dumneavoastră locală",
+  estimatePassed:
+    "Durează mai mult decât s-a estimat. Raportul apare aici imediat ce este gata.",
+  noEstimate: "Raportul apare aici imediat ce este gata.",
+
+  summary: "Raport",
+  openReport: "Deschideți raportul",
+
+  refunded: "Această comandă a fost rambursată",
+  refundedHint: "Verificarea s-a încheiat și nu are un raport disponibil.",
+
+  files: "Fișierele dumneavoastră",
+  keptUntil: "{size} · Se păstrează până la {date}",
+  deleteFile: "Ștergeți fișierul",
+  deleteNamed: "Ștergeți {name}",
+  deleteFileTitle: "Ștergeți acest fișier?",
+  deleteFileHint:
+    "Se șterge atât pentru dumneavoastră, cât și pentru verificator și nu mai poate fi recuperat. Pasajele citate într-un raport rămân în raport.",
+  deleteFileEffect: {
+    reopens:
+      "Este singurul fișier al solicitării, așa că solicitarea se redeschide.",
+    leavesNothing:
+      "Este singurul fișier al solicitării. Verificarea continuă fără el și nu puteți trimite altul decât dacă verificatorul îl cere din nou.",
+  },
+  keepFile: "Păstrați fișierul",
+};

@@ -1,0 +1,23 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/correction";
+
+export const correction: Translation<typeof en.correction> = {
+  corrected: "Corectat de verificator la {when}",
+  arrived: "Verificatorul a corectat acest raport",
+  show: "Afișați",
+  readAll: "Citiți toată nota",
+  readLess: "Restrângeți",
+  withdrawn: "Retrasă de verificator",
+  withdrawnHint: "Nu se mai aplică. Nu mai lucrați la ea.",
+  allWithdrawn: "Afișați toate ({count})",
+  changedHint:
+    "Verificatorul a modificat această constatare după publicarea raportului.",
+  newHint:
+    "Verificatorul a adăugat această constatare după publicarea raportului.",
+  ticksDropped: {
+    one: "Bifa dumneavoastră nu s-a păstrat, deoarece verificatorul a modificat sau a retras constatarea.",
+    few: "{count} bife nu s-au păstrat, deoarece verificatorul a modificat sau a retras constatările respective.",
+    other:
+      "{count} de bife nu s-au păstrat, deoarece verificatorul a modificat sau a retras constatările respective.",
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/devices";
+
+export const devices: Translation<typeof en.devices> = {
+  title: "Dispozitive conectate",
+  rowHint: "Deconectați de aici un telefon sau un calculator",
+  thisDevice: "Acest dispozitiv",
+  others: "Alte dispozitive",
+  clients: {
+    app: "Aplicația pentru iPhone",
+    web: "Browser web",
+    unknown: "Aplicație sau browser",
+  },
+  since: "Conectare: {when}",
+  lastUsed: "Ultima utilizare: aprox. {when}",
+  signOut: "Deconectați",
+  signOutSpoken: "Deconectați: {client}, conectare: {since}",
+  unconfirmed: "Încă neconfirmat",
+  unconfirmedHint:
+    "Este posibil să fie încă conectat. Reîncercăm cât timp aplicația este deschisă.",
+  signedOut: "Dispozitivul a fost deconectat.",
+  noOthers: "Niciun alt dispozitiv nu este conectat",
+  footnote:
+    "Dispozitivul pierde accesul imediat și își șterge copiile offline când ajunge din nou online. Oricine vă poate citi e-mailurile se poate conecta din nou.",
+};

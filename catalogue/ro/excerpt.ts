@@ -1,0 +1,24 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/excerpt";
+
+export const excerpt: Translation<typeof en.excerpt> = {
+  found: "Citat găsit în document",
+  foundInCell: "Citat găsit în celula {cell}",
+  pageUnchecked:
+    "Fișierele Word nu au pagini fixe, așa că pagina este cea indicată de verificator.",
+  cell: "Foaia {sheet}, celula {cell}",
+  places: {
+    body: "În text",
+    header: "Într-un antet",
+    footer: "Într-un subsol",
+    note: "Într-o notă de subsol sau de final",
+    text_box: "Într-o casetă de text",
+    sheet: "În foaia de calcul",
+  },
+  spokenCell: "Celula {address}: {text}",
+  spokenQuote: "Conține citatul: {text}",
+  moreColumns: "Derulați lateral pentru celelalte coloane",
+  leftOut: "Unele rânduri sunt omise",
+  offline: "Prima afișare a fragmentului necesită conexiune.",
+  failed: "Fragmentul nu a putut fi încărcat.",
+};

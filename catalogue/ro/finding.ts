@@ -1,0 +1,66 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/finding";
+
+export const finding: Translation<typeof en.finding> = {
+  title: "Constatare",
+  missing: "Această constatare nu se află în raport",
+  quoted: "„{quote}”",
+  recommends: "Recomandare: {text}",
+  noQuote: "Pentru această constatare nu există un pasaj de citat.",
+  neverChanged: "Încă nemarcată",
+  waitingSince: "Modificată: {when} · Așteaptă sincronizarea",
+  position: "{place} din {total}",
+  previous: "Constatarea anterioară",
+  next: "Constatarea următoare",
+  nextTab: "Fila următoare: {tab}",
+  copy: "Copiați ca text",
+  share: "Partajați ca text",
+  copied: {
+    one: "Constatare copiată",
+    few: "{count} constatări copiate",
+    other: "{count} de constatări copiate",
+  },
+  notCopied: "Copierea nu a reușit. Selectați textul manual.",
+  notShared: "Partajarea nu s-a putut deschide. Copiați textul.",
+  found: "Citat găsit la pagina {page}",
+  foundAcross: "Continuă la pagina {page}.",
+  notVerifiedHint:
+    "Poate fi totuși corect. Comparați-l cu documentul dumneavoastră.",
+  seeOnPage: "Vedeți în pagină",
+  seeDocument: "Vedeți documentul",
+  removedHint: "Citatul nu mai poate fi afișat în context.",
+  previewOffline: "Prima previzualizare necesită conexiune.",
+  previewFailed: "Previzualizarea nu a putut fi încărcată.",
+  pageTitle: "Pagină",
+  pageOf: "Pagina {page} din {total}",
+  pagePicture: "Pagina {page}",
+  pagePictureMarked: "Pagina {page}, cu citatul evidențiat",
+  noPages: "Fișierul nu are pagini de afișat",
+  pageUndrawable: "Pagina nu poate fi afișată",
+  notDrawn: {
+    dynamic_form:
+      "Acesta este un formular dinamic, pe care doar Adobe Reader îl poate afișa. Deschideți acolo copia dumneavoastră.",
+    locked:
+      "Fișierul este protejat cu parolă, așa că paginile nu pot fi afișate.",
+    damaged:
+      "Pagina este deteriorată și nu poate fi afișată. Deschideți copia dumneavoastră a fișierului.",
+  },
+  previousPage: "Pagina anterioară",
+  nextPage: "Pagina următoare",
+  goToPage: "Salt la pagină",
+  pageNumber: "Numărul paginii",
+  pageRange: "Introduceți un număr de la 1 la {total}.",
+  showPage: "Afișați pagina",
+  turnPage: "Rotiți pagina",
+  fillWindow: "Afișați pagina în toată fereastra",
+  placeCount: {
+    one: "Citatul apare o dată pe această pagină.",
+    few: "Citatul apare de {count} ori pe această pagină.",
+    other: "Citatul apare de {count} de ori pe această pagină.",
+  },
+  placeOf: "Apariția {place} din {total} pe această pagină",
+  nextPlace: "Apariția următoare",
+  zoomIn: "Măriți",
+  zoomOut: "Micșorați",
+  backToQuote: "Înapoi la citat",
+};

@@ -1,0 +1,24 @@
+import type { Translation } from "../compile";
+import type * as en from "../en/excerpt";
+
+export const excerpt: Translation<typeof en.excerpt> = {
+  found: "Цитат је пронађен у документу",
+  foundInCell: "Цитат је пронађен у ћелији {cell}",
+  pageUnchecked:
+    "Word документи немају сталне стране, па је страну навео стручњак.",
+  cell: "Лист {sheet}, ћелија {cell}",
+  places: {
+    body: "У тексту",
+    header: "У заглављу стране",
+    footer: "У подножју стране",
+    note: "У фусноти или ендноти",
+    text_box: "У оквиру за текст",
+    sheet: "У радном листу",
+  },
+  spokenCell: "Ћелија {address}: {text}",
+  spokenQuote: "Садржи цитат: {text}",
+  moreColumns: "Померите у страну за остале колоне",
+  leftOut: "Неки редови су изостављени",
+  offline: "За први приказ одломка потребна је веза са интернетом.",
+  failed: "Учитавање одломка није успело.",
+};

@@ -1,9 +1,0 @@
-export const support = {
-  title: "Support",
-  noCode: "No code after a few minutes?",
-  missingOrder: "Ordered a check and don't see it?",
-  providedBy: (name: string): string => `Bid Checker is provided by ${name}.`,
-  writeTo: (address: string): string => `Write to ${address}`,
-  legalHeading: "Who provides this service",
-  addressCopied: "No mail app was found, so the address was copied.",
-};

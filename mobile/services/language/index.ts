@@ -1,0 +1,65 @@
+import { matchLanguage } from "@bidcheck/catalogue";
+import { type Language, languageSchema } from "@bidcheck/contract";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
+import { Platform } from "react-native";
+import { createStore } from "zustand/vanilla";
+import { strings } from "@/constants/strings";
+import { withRoom } from "@/lib/storage/localStore";
+import { hideToast, showToast } from "@/services/toast";
+import { loadWords } from "./loadWords";
+
+// A setting of the device and not of whoever is signed in, so no wipe takes it.
+const KEY = "language";
+
+interface LanguageState {
+  /** The one on screen. */
+  language: Language;
+  /** None while the app follows the device. */
+  choice?: Language;
+  /** The language that is meant could not be fetched, and English stands in. */
+  standingIn?: boolean;
+}
+
+export const languageStore = createStore<LanguageState>(() => ({
+  language: "en",
+}));
+
+function deviceLanguage(): Language {
+  const tags = getLocales().map(({ languageTag }) => languageTag);
+  return matchLanguage(tags) ?? "en";
+}
+
+let latest: Language | undefined;
+
+/** False if a later choice overtook this one. */
+async function speak(choice?: Language): Promise<boolean> {
+  latest = choice;
+  const words = await loadWords(choice ?? deviceLanguage());
+  if (latest !== choice) return false;
+  const { language } = Object.assign(strings, words);
+  if (Platform.OS === "web") document.documentElement.lang = language;
+  hideToast();
+  languageStore.setState({ language, choice }, true);
+  return true;
+}
+
+/** At launch. Never rejects. */
+export async function restoreLanguage(): Promise<void> {
+  const stored = await AsyncStorage.getItem(KEY).catch(() => null);
+  await speak(languageSchema.safeParse(stored).data).catch(() =>
+    languageStore.setState({ standingIn: true }),
+  );
+}
+
+/** Without a choice, the app follows the device again. */
+export async function chooseLanguage(choice?: Language): Promise<void> {
+  const changed = await speak(choice).catch(() =>
+    showToast(strings.languageSwitch.notLoaded),
+  );
+  if (!changed) return;
+  // On a full disk the choice still holds until the app is closed.
+  await withRoom(() =>
+    choice ? AsyncStorage.setItem(KEY, choice) : AsyncStorage.removeItem(KEY),
+  ).catch(() => {});
+}
