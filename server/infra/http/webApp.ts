@@ -35,6 +35,8 @@ export async function serveWebApp(router: Router): Promise<void> {
     root: WEB_BUILD,
     serve: false,
     cacheControl: false,
+    // The build leaves a Brotli copy beside each file that gains from one.
+    preCompressed: true,
   });
 
   const unlisted = { schema: { hide: true } };
