@@ -103,6 +103,7 @@ export function describeError(error: unknown): string {
   if (!(error instanceof ApiError)) return errors.other;
   const { triesLeft, retryAfterSeconds, reason = "other" } = error.details;
   if (error.code === "app_outdated") return errors.appOutdated[CLIENT];
+  if (error.details.detail === "request_closed") return strings.upload.closed;
   if (error.code === "removed") return errors.removed[reason];
   if (error.code === "code_incorrect" && triesLeft !== undefined) {
     return errors.codeIncorrect({ count: triesLeft });
