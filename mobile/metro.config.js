@@ -2,6 +2,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push("woff2");
 
 // These would talk to Expo's push service.
 const EXPO_PUSH =

@@ -13,6 +13,22 @@ const inPixels = (scale) =>
     ]),
   );
 
+const isWeb = (process.env.NATIVEWIND_OS ?? "web") === "web";
+
+// The phone has a font file for each weight. On the web one variable font holds all three.
+const PHONE_TYPE = {
+  fontFamily: {
+    regular: ["Inter_400Regular"],
+    strong: ["Inter_600SemiBold"],
+    heavy: ["Inter_700Bold"],
+  },
+};
+const INTER = ["Inter", "sans-serif"];
+const WEB_TYPE = {
+  fontFamily: { regular: INTER, strong: INTER, heavy: INTER },
+  fontWeight: { regular: "400", strong: "600", heavy: "700" },
+};
+
 /** @type {import("tailwindcss").Config} */
 module.exports = {
   content: ["./app/**/*.tsx", "./components/**/*.tsx", "./constants/*.ts"],
@@ -25,11 +41,7 @@ module.exports = {
     extend: {
       colors: require("@bidcheck/contract/colors.json"),
       maxWidth: { column: "680px", form: "440px" },
-      fontFamily: {
-        regular: ["Inter_400Regular"],
-        strong: ["Inter_600SemiBold"],
-        heavy: ["Inter_700Bold"],
-      },
+      ...(isWeb ? WEB_TYPE : PHONE_TYPE),
     },
   },
 };

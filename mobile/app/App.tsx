@@ -1,15 +1,8 @@
-import Feather from "@expo/vector-icons/Feather";
-// By path: the package's index would bundle all eighteen styles.
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -20,24 +13,19 @@ import { Toast } from "@/components/common/Toast";
 import { DeletionNews } from "@/components/deletion/DeletionNews";
 import { NotificationBanners } from "@/components/notifications/NotificationBanners";
 import { LockedNotice } from "@/components/sign-in/LockedNotice";
+import { useFontsSettled } from "@/hooks/useFontsSettled";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
+import { KeyboardProvider } from "@/lib/keyboard";
 import { queryClient } from "@/services/queryClient";
 import { Navigation } from "./Navigation";
-
-const FONTS = {
-  Inter_400Regular,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  ...Feather.font,
-};
 
 /** The splash stays until the session and its cache are read, so the first screen is the right one. */
 export function App(): ReactElement | null {
   useLanguage();
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const fontsSettled = useFontsSettled();
   const { phase } = useSession();
-  const ready = phase !== "starting" && (fontsLoaded || fontError !== null);
+  const ready = phase !== "starting" && fontsSettled;
   useEffect(() => {
     if (ready) hideSplash();
   }, [ready]);

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { RefreshControl, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "@/constants/theme";
+import { KeyboardAwareScrollView } from "@/lib/keyboard";
 import { Header, type HeaderProps } from "./Header";
 
 /** Keeps content readable on a wide screen. */

@@ -6,20 +6,15 @@ import {
   useRef,
 } from "react";
 import { Modal, PanResponder, Pressable, ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { strings } from "@/constants/strings";
+import { KeyboardAvoidingView } from "@/lib/keyboard";
+import { MovingView, useSlide } from "@/lib/motion";
 import { IconButton } from "./IconButton";
 import { COLUMN } from "./Screen";
 import { Text } from "./Text";
 
 const RISE = 160;
-const SLIDE = { duration: 220 };
 /** A drag closes the sheet when it goes this far, or is flicked this fast (points a millisecond). */
 const CLOSING = { distance: 90, speed: 0.7 };
 /** A busy sheet follows the finger this little. */
@@ -42,11 +37,13 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const offset = useSharedValue(RISE);
+  const [slide, slid] = useSlide(RISE);
   useEffect(() => {
-    if (visible) offset.set(RISE);
-    offset.set(withTiming(visible ? 0 : offset.get() + RISE, SLIDE));
-  }, [visible, offset]);
+    if (visible) {
+      slide.jumpTo(RISE);
+      slide.glideTo(0);
+    } else slide.glideBy(RISE);
+  }, [visible, slide]);
 
   const close = (): void => {
     if (!busy) onClose();
@@ -56,12 +53,12 @@ export function Sheet({
     latest.current = { busy, close };
   });
   const drag = useMemo(() => {
-    const settle = (): void => offset.set(withTiming(0, SLIDE));
+    const settle = (): void => slide.glideTo(0);
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_, { dy }) =>
-        offset.set(Math.max(dy, 0) * (latest.current.busy ? RESISTANCE : 1)),
+        slide.jumpTo(Math.max(dy, 0) * (latest.current.busy ? RESISTANCE : 1)),
       onPanResponderTerminate: settle,
       onPanResponderRelease(_, { dy, vy }) {
         settle();
@@ -69,12 +66,7 @@ export function Sheet({
         if (flicked || dy > CLOSING.distance) latest.current.close();
       },
     });
-  }, [offset]);
-
-  const rise = useAnimatedStyle(() => ({
-    flexShrink: 1,
-    transform: [{ translateY: offset.get() }],
-  }));
+  }, [slide]);
 
   return (
     <Modal
@@ -99,7 +91,7 @@ export function Sheet({
           pointerEvents: "box-none",
         }}
       >
-        <Animated.View style={rise}>
+        <MovingView style={[{ flexShrink: 1 }, slid]}>
           <View
             onAccessibilityEscape={close}
             className={`${COLUMN} shrink rounded-t-3xl bg-paper`}
@@ -131,7 +123,7 @@ export function Sheet({
               </View>
             </ScrollView>
           </View>
-        </Animated.View>
+        </MovingView>
       </KeyboardAvoidingView>
     </Modal>
   );
