@@ -10,6 +10,7 @@ import type { Router } from "./infra/http/routes";
 import { prepareInstallation } from "./infra/installation";
 import { createJobs } from "./infra/jobs";
 import { createWorkerPool } from "./infra/workers/pool";
+import { createWorkingCopies } from "./infra/workers/workingCopies";
 
 export interface RunningServer {
   /** Where this machine reaches it. */
@@ -32,12 +33,14 @@ export function createContext({ masterKey, ...parts }: Parts): Context {
     ),
     jobs: createJobs(parts.database, parts.log),
     workers: createWorkerPool(),
+    workingCopies: createWorkingCopies(),
   };
 }
 
 export async function closeContext({
   jobs,
   workers,
+  workingCopies,
   push,
   mailer,
   objects,
@@ -46,6 +49,7 @@ export async function closeContext({
   await jobs.stop();
   await Promise.all([
     workers.close(),
+    workingCopies.close(),
     push?.close(),
     mailer.close?.(),
     objects.close?.(),

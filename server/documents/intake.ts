@@ -5,6 +5,7 @@ import type { Context } from "../infra/context";
 import { createEncryptor } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { withNewObject } from "../infra/objects/removals";
+import { onBehalfOf } from "../infra/workers/callers";
 import { type JudgedFile, judgeFile } from "./judgeFile";
 import type { StoredFile } from "./storedFile";
 import {
@@ -30,6 +31,7 @@ export async function receiveFile<T>(
   ) => Promise<T>,
 ): Promise<T> {
   refuseDeclaredOversize(request, maxBytes);
+  const asCaller = onBehalfOf(context, request);
   const storageKey = `files/${randomUUID()}`;
   const { cipher, header } = createEncryptor(
     await context.checkKeys.get(checkId),
@@ -47,7 +49,7 @@ export async function receiveFile<T>(
     const stored = { ...form, checkId, storageKey, cipherHeader: header() };
     const file = {
       ...stored,
-      ...(await judgeFile(context, stored, form.fileName)),
+      ...(await judgeFile(asCaller, stored, form.fileName)),
     };
     return context.database.transaction((tx) =>
       commit(tx, file, () => keep(tx)),

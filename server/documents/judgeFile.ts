@@ -10,11 +10,11 @@ import {
   refusalOfExtension,
 } from "@bidcheck/contract";
 import { fileTypeFromBuffer } from "file-type";
-import pLimit from "p-limit";
 import type { Context } from "../infra/context";
-import { ApiError, unavailable } from "../infra/errors";
+import { unavailable } from "../infra/errors";
+import { type LentFile, lendOnce } from "../infra/workers/scratchFile";
 import type { Container } from "../reading/office/identify";
-import { type Reading, readingIn } from "../reading/reading";
+import { readingIn } from "../reading/reading";
 import { refuseFile } from "./refusals";
 import { openStoredFile, type StoredFile } from "./storedFile";
 
@@ -60,32 +60,19 @@ function hasPdfHeader(head: Buffer): boolean {
   return at >= 0 && at <= PDF_HEADER_WITHIN;
 }
 
-// One at a time, so that a rush of uploads starts one worker and leaves the others to readers.
-const readingTurn = pLimit(1);
-
-function inWorker<T>(
-  context: Context,
-  file: StoredFile,
-  job: (reading: Reading, content: Readable) => Promise<T>,
-): Promise<T> {
-  return readingTurn(async () =>
-    job(readingIn(context.workers), await openStoredFile(context, file)).catch(
-      (error: unknown) => {
-        throw error instanceof ApiError ? error : unavailable(error);
-      },
-    ),
-  );
+/** No working copy is kept, since the file has no row yet and may be refused. */
+function lent(context: Context, file: StoredFile): LentFile {
+  return lendOnce(() => openStoredFile(context, file));
 }
 
 async function judgePdf(
   context: Context,
   file: StoredFile,
 ): Promise<JudgedFile> {
-  const { pageCount, problem } = await inWorker(
-    context,
-    file,
-    (reading, content) => reading.inspect(content, PDF_TYPE),
-  );
+  const { pageCount, problem } = await readingIn(context.workers).inspect({
+    mimeType: PDF_TYPE,
+    lend: lent(context, file),
+  });
   if (pageCount > MAX_PDF_PAGES) throw refuseFile("too_many_pages");
   // A dynamic form cannot be drawn here, but the reviewer's reader opens it.
   return {
@@ -111,8 +98,9 @@ export async function judgeFile(
   if (picture) return { mimeType: picture, pageCount: 1, problem: null };
 
   if (seen === "zip" || seen === "cfb") {
-    const container = await inWorker(context, file, (reading, content) =>
-      reading.identify(content, seen),
+    const container = await readingIn(context.workers).identify(
+      lent(context, file),
+      seen,
     );
     const mimeType = ACCEPTED_TYPES[container];
     if (mimeType) return { mimeType, pageCount: 0, problem: null };

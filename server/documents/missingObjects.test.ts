@@ -50,13 +50,13 @@ test("a lost key is an outage with a log line, and never says that the check is 
 });
 
 test("so is a lost file or a lost PDF", async () => {
-  const { bidder, finished } = await fillAccount(server);
+  const { bidder, finished, waiting } = await fillAccount(server);
   for (const key of await objectKeys(server.context))
     if (key.startsWith("files/")) await lose(key);
   await expectUnavailable(bidder, [
     `/reports/${finished.report.id}/pdf`,
     `/documents/${finished.document.id}`,
-    `/documents/${finished.document.id}/pages/1`,
+    `/documents/${waiting.document.id}/pages/1`,
   ]);
 });
 

@@ -3,7 +3,6 @@ import type { FastifyReply } from "fastify";
 import * as z from "zod";
 import type { Actor } from "../checks/access";
 import type { Context } from "../infra/context";
-import { ApiError } from "../infra/errors";
 import { idField } from "../infra/fields";
 import {
   fileAnswer,
@@ -11,10 +10,11 @@ import {
   noContent,
   type Routes,
 } from "../infra/http/routes";
-import { readingIn } from "../reading/reading";
+import { onBehalfOf } from "../infra/workers/callers";
+import { pictureOfPage } from "./pages";
 import { findDocument, nameOf, requirePresent } from "./records";
 import { deleteOwnDocument } from "./removal";
-import { openDocument, sendDownload, withWholeFile } from "./storedFile";
+import { openDocument, sendDownload } from "./storedFile";
 import { UPLOAD_DESCRIPTION } from "./uploadForm";
 import { addDocument, completeRequest } from "./uploads";
 
@@ -107,21 +107,16 @@ export const documentRoutes: Routes = {
           response: { 200: fileAnswer("image/*") },
         },
       },
-      async ({ bidder, params, query }, reply) => {
+      async (request, reply) => {
+        const { bidder, params, query } = request;
+        const asBidder = onBehalfOf(context, request);
         const row = requirePresent(
           await findDocument(context.db, bidder, params.id),
           context.now(),
         );
-        if (params.n > row.pageCount)
-          throw new ApiError("not_found", "There is no such page to draw.");
-        const picture = await withWholeFile(context, row, (whole) =>
-          readingIn(context.workers).drawPage(whole, params.n, query.size),
-        );
-        if (typeof picture === "string")
-          throw new ApiError("not_found", "This page cannot be drawn.", {
-            detail: picture,
-          });
-        return reply.type(picture.mimeType).send(picture.bytes);
+        return reply
+          .type("image/jpeg")
+          .send(await pictureOfPage(asBidder, row, params.n, query.size));
       },
     );
 

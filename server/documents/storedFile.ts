@@ -1,14 +1,14 @@
 import { pipeline, type Readable } from "node:stream";
 import contentDisposition from "content-disposition";
+import { and, eq } from "drizzle-orm";
 import type { FastifyReply } from "fastify";
-import pLimit from "p-limit";
 import type { Context } from "../infra/context";
 import { createDecryptor } from "../infra/crypto/cipher";
-import { unavailable } from "../infra/errors";
 import { openObject } from "../infra/objects/openObject";
-import type { DocumentFile } from "../reading/reader";
-import { findDocument, requirePresent } from "./records";
-import type { DocumentRow } from "./tables";
+import type { LentFile } from "../infra/workers/scratchFile";
+import type { FileToRead } from "../reading/reading";
+import { findDocument, isStillHeld, requirePresent } from "./records";
+import { type DocumentRow, documents } from "./tables";
 
 /** An object encrypted under its check's key. */
 export interface StoredFile {
@@ -33,38 +33,40 @@ export async function openStoredFile(
   );
 }
 
+async function requireStillThere(
+  { db, now }: Context,
+  id: string,
+): Promise<void> {
+  requirePresent(await findDocument(db, "provider", id), now());
+}
+
 export function openDocument(
   context: Context,
   row: DocumentRow,
 ): Promise<Readable> {
-  return openStoredFile(context, row, async () =>
-    requirePresent(
-      await findDocument(context.db, "provider", row.id),
-      context.now(),
-    ),
-  );
+  return openStoredFile(context, row, () => requireStillThere(context, row.id));
 }
 
-// PDFium needs a whole file in memory, so only a few are held at once.
-const wholeFileTurn = pLimit(2);
-
-export function withWholeFile<T>(
-  context: Context,
-  file: DocumentRow,
-  use: (whole: DocumentFile) => Promise<T>,
-): Promise<T> {
-  return wholeFileTurn(async () => {
-    const stream = await openDocument(context, file);
-    const bytes = Buffer.alloc(file.sizeBytes);
-    let filled = 0;
-    try {
-      for await (const chunk of stream)
-        filled += (chunk as Buffer).copy(bytes, filled);
-    } catch (error) {
-      throw unavailable(error);
-    }
-    return use({ bytes, mimeType: file.mimeType });
-  });
+/** The file as workers read it. Nothing is fetched until a job's turn has come. */
+export function workingCopyOf(context: Context, row: DocumentRow): FileToRead {
+  const { db, now, checkKeys, workingCopies } = context;
+  const lend: LentFile = async (use) => {
+    // It may have been deleted while the job waited.
+    await requireStillThere(context, row.id);
+    const original = {
+      storageKey: row.storageKey,
+      sizeBytes: row.sizeBytes,
+      checkKey: await checkKeys.get(row.checkId),
+      open: () => openDocument(context, row),
+      isHeld: async () =>
+        (await db.$count(
+          documents,
+          and(eq(documents.id, row.id), isStillHeld(now())),
+        )) > 0,
+    };
+    return workingCopies.lend(original, use);
+  };
+  return { mimeType: row.mimeType, lend };
 }
 
 /** A stream goes without a length, so a failed integrity check at its end breaks the download visibly. */

@@ -8,6 +8,7 @@ import type { ObjectStore } from "./objects/store";
 import type { PushChannel } from "./push";
 import type { Settings } from "./settings";
 import type { WorkerPool } from "./workers/pool";
+import type { WorkingCopies } from "./workers/workingCopies";
 
 /** All that the real server, the stand-in and the tests differ in. */
 export interface Parts {
@@ -29,4 +30,5 @@ export interface Context extends Omit<Parts, "masterKey"> {
   checkKeys: CheckKeys;
   jobs: Jobs;
   workers: WorkerPool;
+  workingCopies: WorkingCopies;
 }

@@ -35,5 +35,12 @@ export function unavailable(cause: unknown): ApiError {
   );
 }
 
+/** Work was dropped because nobody waits for it. That is no fault, and nobody reads the answer. */
+export class CallerGone extends ApiError {
+  constructor() {
+    super("unavailable", "The call was given up.");
+  }
+}
+
 /** A fault in settings or files that the operator can mend. It is printed without a stack. */
 export class OperatorError extends Error {}

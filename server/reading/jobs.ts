@@ -14,6 +14,7 @@ import type {
   FileFacts,
   FileProblem,
   LocatedQuotes,
+  OpenDocument,
   PictureSize,
   QuoteLocation,
 } from "./reader";
@@ -27,47 +28,69 @@ export async function identify(
   return readScratchFile(file, (pieces) => identifyContainer(pieces, format));
 }
 
-export async function inspect(
+async function withDocument<T>(
+  file: ScratchFile,
+  mimeType: string,
+  stepMs: number,
+  use: (document: OpenDocument) => T | Promise<T>,
+): Promise<T> {
+  const read = await readerFor(mimeType);
+  return readScratchFile(file, async (pieces) =>
+    use(await read(pieces, stepMs)),
+  );
+}
+
+export function inspect(
   file: ScratchFile,
   mimeType: string,
   stepMs: number,
 ): Promise<FileFacts> {
-  const read = await readerFor(mimeType);
-  return readScratchFile(file, async (pieces) => {
-    const { pageCount, problem } = await read(pieces, stepMs);
-    return { pageCount, problem };
-  });
+  return withDocument(file, mimeType, stepMs, ({ pageCount, problem }) => ({
+    pageCount,
+    problem,
+  }));
 }
 
-export async function locateQuotes(
-  { bytes, mimeType }: DocumentFile,
+export function locateQuotes(
+  file: ScratchFile,
+  mimeType: string,
   quotes: CitedQuote[],
   stepMs: number,
 ): Promise<LocatedQuotes> {
-  const document = await (await readerFor(mimeType))(bytes, stepMs);
-  return {
+  return withDocument(file, mimeType, stepMs, async (document) => ({
     pageCount: document.pageCount,
     locations: await document.locateQuotes(quotes),
-  };
+  }));
 }
 
-export async function makeExcerpts(
-  { bytes, mimeType }: DocumentFile,
+export function makeExcerpts(
+  file: ScratchFile,
+  mimeType: string,
   quotes: string[],
   stepMs: number,
 ): Promise<(Excerpt | null)[]> {
-  const document = await (await readerFor(mimeType))(bytes, stepMs);
-  return (await document.makeExcerpts?.(quotes)) ?? [];
+  return withDocument(
+    file,
+    mimeType,
+    stepMs,
+    (document) => document.makeExcerpts?.(quotes) ?? [],
+  );
 }
 
-export async function drawPage(
-  { bytes, mimeType }: DocumentFile,
+export function drawPage(
+  file: ScratchFile,
+  mimeType: string,
   page: number,
   size: PictureSize,
   stepMs: number,
 ): Promise<DocumentFile | FileProblem> {
-  const document = await (await readerFor(mimeType))(bytes, stepMs);
-  return (await document.drawPage(page, size)) ?? document.problem ?? "damaged";
+  return withDocument(
+    file,
+    mimeType,
+    stepMs,
+    async (document) =>
+      (await document.drawPage(page, size)) ?? document.problem ?? "damaged",
+  );
 }
 
 export async function recognise(

@@ -1,4 +1,3 @@
-import { Readable } from "node:stream";
 import { ACCEPTED_TYPES } from "@bidcheck/contract";
 import fc from "fast-check";
 import sharp from "sharp";
@@ -64,8 +63,7 @@ describe("files without text to check", () => {
       bytes.subarray(9),
     ]);
     const locked = await drawPdf(writeOffer, { userPassword: "secret" });
-    const inspect = (content) =>
-      reading.inspect(Readable.from([content]), ACCEPTED_TYPES.pdf);
+    const inspect = (content) => reading.inspect(asPdf(content));
     const padded = Buffer.concat([bytes, Buffer.alloc(5000)]);
     for (const whole of [bytes, shifted, padded])
       expect(await inspect(whole)).toEqual({ pageCount: 300, problem: null });
@@ -182,6 +180,20 @@ describe("limits", async () => {
       "problem",
     ]);
     expect(await reading.drawPage(endless, 2)).toBe("damaged");
+  });
+
+  test("a picture that would not fit into a worker's memory is not drawn, unless it can be read row by row", async () => {
+    const reading = readingWith({ memoryMegabytes: 64 });
+    const draw = async (progressive) =>
+      reading.drawPage(
+        {
+          bytes: await picture(2000, 8000).png({ progressive }).toBuffer(),
+          mimeType: "image/png",
+        },
+        1,
+      );
+    expect(await draw(true)).toBe("damaged");
+    expect(await draw(false)).toMatchObject({ mimeType: "image/jpeg" });
   });
 
   test("a job that passes its deadline is unavailable, and the next one is served", async () => {

@@ -1,7 +1,6 @@
-import type { Readable } from "node:stream";
 import type { Country, Excerpt } from "@bidcheck/contract";
 import { jobsOf, type WorkerPool } from "../infra/workers/pool";
-import { withScratchFile } from "../infra/workers/scratchFile";
+import type { LentFile } from "../infra/workers/scratchFile";
 import type { Container, ContainerFormat } from "./office/identify";
 import type { PageText } from "./quotes/page";
 import type {
@@ -15,24 +14,22 @@ import type {
 } from "./reader";
 import type { Pass } from "./recognition/passes";
 
+export interface FileToRead {
+  mimeType: string;
+  lend: LentFile;
+}
+
 /** A file that cannot be read ends as `unreadable` or with a `FileProblem`, and never as an error. */
 export interface Reading {
-  /** The file is never held whole in the server's memory. */
-  inspect(content: Readable, mimeType: string): Promise<FileFacts>;
-  identify(content: Readable, format: ContainerFormat): Promise<Container>;
-  makeExcerpts(
-    file: DocumentFile,
-    quotes: string[],
-  ): Promise<(Excerpt | null)[]>;
+  inspect(file: FileToRead): Promise<FileFacts>;
+  identify(file: LentFile, format: ContainerFormat): Promise<Container>;
+  makeExcerpts(file: FileToRead, quotes: string[]): Promise<(Excerpt | null)[]>;
   drawPage(
-    file: DocumentFile,
+    file: FileToRead,
     page: number,
     size?: PictureSize,
   ): Promise<DocumentFile | FileProblem>;
-  locateQuotes(
-    file: DocumentFile,
-    quotes: CitedQuote[],
-  ): Promise<LocatedQuotes>;
+  locateQuotes(file: FileToRead, quotes: CitedQuote[]): Promise<LocatedQuotes>;
   /** Takes what `drawPage` gave. The tender's country tells which language to try first. */
   recognise(
     picture: DocumentFile,
@@ -45,22 +42,34 @@ export interface Reading {
 
 const JOBS = new URL("jobs.ts", import.meta.url);
 
+type Jobs = typeof import("./jobs");
+
+/** The jobs that read a file, without that first parameter, which the pool fills. */
+type JobsOnFile = {
+  [Name in Exclude<
+    keyof Jobs,
+    "recognise" | "locateAmong"
+  >]: Jobs[Name] extends (file: never, ...rest: infer Rest) => infer Result
+    ? (...rest: Rest) => Result
+    : never;
+};
+
 export function readingIn(workers: WorkerPool): Reading {
-  const run = jobsOf<typeof import("./jobs")>(workers, JOBS);
+  const on = (file: LentFile) => jobsOf<JobsOnFile>(workers, JOBS, { file });
+  const run = jobsOf<Jobs>(workers, JOBS);
+  const runToEnd = jobsOf<Jobs>(workers, JOBS, { isWorthFinishing: true });
   const { stepMs, recognitionMs } = workers.limits;
   return {
-    inspect: (content, mimeType) =>
-      withScratchFile(content, (file) =>
-        run("inspect", file, mimeType, stepMs),
-      ),
-    identify: (content, format) =>
-      withScratchFile(content, (file) => run("identify", file, format)),
-    makeExcerpts: (file, quotes) => run("makeExcerpts", file, quotes, stepMs),
-    drawPage: (file, page, size = "normal") =>
-      run("drawPage", file, page, size, stepMs),
-    locateQuotes: (file, quotes) => run("locateQuotes", file, quotes, stepMs),
+    inspect: ({ lend, mimeType }) => on(lend)("inspect", mimeType, stepMs),
+    identify: (lend, format) => on(lend)("identify", format),
+    makeExcerpts: ({ lend, mimeType }, quotes) =>
+      on(lend)("makeExcerpts", mimeType, quotes, stepMs),
+    drawPage: ({ lend, mimeType }, page, size = "normal") =>
+      on(lend)("drawPage", mimeType, page, size, stepMs),
+    locateQuotes: ({ lend, mimeType }, quotes) =>
+      on(lend)("locateQuotes", mimeType, quotes, stepMs),
     recognise: (picture, country, pass) =>
-      run("recognise", picture, country, pass, recognitionMs),
+      runToEnd("recognise", picture, country, pass, recognitionMs),
     locateAmong: (words, quotes) => run("locateAmong", words, quotes),
   };
 }

@@ -6,7 +6,7 @@ import {
 import { asc, eq } from "drizzle-orm";
 import { findCheck } from "../checks/access";
 import { nameOf } from "../documents/records";
-import { withWholeFile } from "../documents/storedFile";
+import { workingCopyOf } from "../documents/storedFile";
 import { type DocumentRow, documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
@@ -43,11 +43,9 @@ async function locateInText(
 ): Promise<(Quoted & LocatedQuote)[]> {
   const located = [];
   for (const [file, quotes] of quotesByFile) {
-    const { locations } = await withWholeFile(context, file, (whole) =>
-      readingIn(context.workers).locateQuotes(
-        whole,
-        quotes.map(({ page, quote }) => ({ page, quote })),
-      ),
+    const { locations } = await readingIn(context.workers).locateQuotes(
+      workingCopyOf(context, file),
+      quotes.map(({ page, quote }) => ({ page, quote })),
     );
     for (const [place, quote] of quotes.entries())
       located.push({

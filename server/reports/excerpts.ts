@@ -9,12 +9,13 @@ import * as z from "zod";
 import { found } from "../checks/access";
 import { keepExtract, readExtract } from "../documents/extracts";
 import { findDocument, requirePresent } from "../documents/records";
-import { withWholeFile } from "../documents/storedFile";
+import { workingCopyOf } from "../documents/storedFile";
 import type { DocumentRow } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { notFound } from "../infra/errors";
 import { idField } from "../infra/fields";
 import { type Bidder, idParams, type Routes } from "../infra/http/routes";
+import { onBehalfOf, shareWork } from "../infra/workers/callers";
 import { readingIn } from "../reading/reading";
 import { readReport } from "./read";
 
@@ -33,8 +34,9 @@ async function makeAll(
   file: DocumentRow,
   quotes: string[],
 ): Promise<ByQuote> {
-  const excerpts = await withWholeFile(context, file, (whole) =>
-    readingIn(context.workers).makeExcerpts(whole, quotes),
+  const excerpts = await readingIn(context.workers).makeExcerpts(
+    workingCopyOf(context, file),
+    quotes,
   );
   const made: ByQuote = quotes.map((quote, at) => [
     quote,
@@ -76,7 +78,13 @@ async function readExcerpt(
   const [, excerpt] =
     (await readKept(context, file)).find(isWanted) ??
     found(
-      (await makeAll(context, file, [...new Set(quotes)])).filter(isWanted),
+      (
+        await shareWork(
+          context,
+          `${file.id}/excerpts/${report.revision}`,
+          (shared) => makeAll(shared, file, [...new Set(quotes)]),
+        )
+      ).filter(isWanted),
     );
   if (!excerpt) throw notFound();
   return excerpt;
@@ -101,13 +109,13 @@ export const excerptRoutes: Routes = {
           response: { 200: excerptSchema },
         },
       },
-      ({ bidder, params, query }) =>
+      (request) =>
         readExcerpt(
-          context,
-          bidder,
-          params.id,
-          params.findingId,
-          query.revision,
+          onBehalfOf(context, request),
+          request.bidder,
+          request.params.id,
+          request.params.findingId,
+          request.query.revision,
         ),
     );
   },

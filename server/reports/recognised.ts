@@ -1,12 +1,12 @@
 // Quotes on pages that only character recognition can read. Each page is read once, and its words are kept with its file.
 import type { Country } from "@bidcheck/contract";
-import pLimit, { type LimitFunction } from "p-limit";
+import pLimit from "p-limit";
 import { keepExtract, readExtract } from "../documents/extracts";
-import { withWholeFile } from "../documents/storedFile";
+import { workingCopyOf } from "../documents/storedFile";
 import type { DocumentRow } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
-import type { WorkerPool } from "../infra/workers/pool";
+import { shareWork } from "../infra/workers/callers";
 import type { PageText } from "../reading/quotes/page";
 import type { FileProblem, QuoteLocation } from "../reading/reader";
 import { readingIn } from "../reading/reading";
@@ -25,23 +25,6 @@ interface CitedPage {
   file: DocumentRow;
   page: number;
   quotes: LocatedQuote[];
-}
-
-interface Queue {
-  turn: LimitFunction;
-  underWay: Map<string, Promise<PageText | FileProblem>>;
-}
-
-const queues = new WeakMap<WorkerPool, Queue>();
-
-/** One worker is always left for the bidders' page pictures. */
-function queueOf(workers: WorkerPool): Queue {
-  const queue = queues.get(workers) ?? {
-    turn: pLimit(Math.max(1, workers.limits.workers - 1)),
-    underWay: new Map(),
-  };
-  queues.set(workers, queue);
-  return queue;
 }
 
 function isUnrecognised({ file, location }: LocatedQuote): boolean {
@@ -85,23 +68,19 @@ function recognisedWords(
   pass: Pass,
 ): Promise<PageText | FileProblem> {
   const { file, page } = cited;
-  const { turn, underWay } = queueOf(context.workers);
-  const reading = readingIn(context.workers);
   const name = extractName(page, pass);
-  const key = `${file.id}/${name}`;
-  const work =
-    underWay.get(key) ??
-    turn(async () => {
-      const picture = await withWholeFile(context, file, (whole) =>
-        reading.drawPage(whole, page, pass.size),
-      );
-      if (typeof picture === "string") return picture;
-      const text = await reading.recognise(picture, country, pass);
-      await keepExtract(context, file, name, JSON.stringify(text));
-      return text;
-    }).finally(() => underWay.delete(key));
-  underWay.set(key, work);
-  return work;
+  return shareWork(context, `${file.id}/${name}`, async ({ workers }) => {
+    const reading = readingIn(workers);
+    const picture = await reading.drawPage(
+      workingCopyOf(context, file),
+      page,
+      pass.size,
+    );
+    if (typeof picture === "string") return picture;
+    const text = await reading.recognise(picture, country, pass);
+    await keepExtract(context, file, name, JSON.stringify(text));
+    return text;
+  });
 }
 
 /** False if the page needs recognition and `mayStart` says that it is too late for that. */
@@ -152,8 +131,8 @@ export async function lookAtPictures(
   const until = performance.now() + workers.limits.recognitionRequestMs;
   let started = 0;
   const mayStart = (): boolean => started++ === 0 || performance.now() < until;
-  // No request has more pages in the shared queue than can be read at once, so requests take turns.
-  const turn = pLimit(queueOf(workers).turn.concurrency);
+  // A report may cite more pages than the queue holds, so it offers only as many as can be read at once.
+  const turn = pLimit(Math.max(1, workers.limits.workers - 1));
   const outcomes = await Promise.allSettled(
     pages.map((page) =>
       turn(() => lookAtPage(context, country, page, mayStart)),

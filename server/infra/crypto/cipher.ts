@@ -9,7 +9,7 @@ import {
 export const KEY_BYTES = 32;
 const ALGORITHM = "aes-256-gcm";
 const NONCE_BYTES = 12;
-const HEADER_BYTES = NONCE_BYTES + 16;
+export const HEADER_BYTES = NONCE_BYTES + 16;
 
 /** `owner` is the id of the record, so that sealed bytes cannot be moved to another. */
 export function createEncryptor(

@@ -62,9 +62,10 @@ export async function queueRemoval(
 }
 
 async function removeRecorded(
-  { db, objects, checkKeys }: Context,
+  { db, objects, checkKeys, workingCopies }: Context,
   key: string,
 ): Promise<void> {
+  workingCopies.forget(key);
   await objects.remove(key);
   checkKeys.forget(key);
   await db.delete(objectRemovals).where(eq(objectRemovals.key, key));

@@ -1,29 +1,34 @@
-import { createRequire } from "node:module";
-import { availableParallelism, tmpdir } from "node:os";
-import { fileURLToPath, pathToFileURL } from "node:url";
-import workerpool, { type Pool } from "workerpool";
-import { ApiError } from "../errors";
+// All document work passes through here: one queue before a few worker processes.
+import { availableParallelism } from "node:os";
+import { ApiError, CallerGone } from "../errors";
+import {
+  createWorkerProcess,
+  type ProcessLimits,
+  type WorkerProcess,
+} from "./process";
+import { type Caller, createQueue } from "./queue";
+import type { LentFile } from "./scratchFile";
 
-export interface PoolLimits {
+export interface PoolLimits extends ProcessLimits {
   workers: number;
   waitingJobs: number;
   /** For a whole job, its wait in the queue included. */
   jobMs: number;
+  /** How often a running job is asked whether its caller has gone. Ending it sooner would not pay for the new process. */
+  graceMs: number;
   /** For opening a file, or reading or drawing one page. */
   stepMs: number;
   /** For one pass of character recognition over one page. */
   recognitionMs: number;
   /** After this a request starts to recognise no further page, so that no proxy gives up on it. */
   recognitionRequestMs: number;
-  idleMs: number;
-  /** For WebAssembly, and as much again for JavaScript. */
-  memoryMegabytes: number;
 }
 
 const DEFAULT_LIMITS: PoolLimits = {
   workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   waitingJobs: 64,
   jobMs: 120_000,
+  graceMs: 1_000,
   stepMs: 10_000,
   recognitionMs: 60_000,
   recognitionRequestMs: 40_000,
@@ -31,18 +36,31 @@ const DEFAULT_LIMITS: PoolLimits = {
   memoryMegabytes: 768,
 };
 
-const WASM_PAGES_PER_MEGABYTE = 16;
-/** Steady traffic never leaves the pool idle, so older workers end at its next pause. */
-const WORKER_LIFETIME_MS = 5 * 60_000;
+const SERVER: Caller = { owner: "", isWaiting: false, hasGone: () => false };
 
-/** workerpool would wait for ever for a worker that something else has already ended. */
-const EXIT_WAIT_MS = 3_000;
+export interface JobOptions {
+  /** It takes seconds. All work that no bidder waits for counts as long. */
+  isLong?: boolean;
+  /** Its result serves the next call, so once begun it is finished for a caller who has gone. */
+  isWorthFinishing?: boolean;
+  /** Fetched only when the job's turn has come, and given to it as its first argument. */
+  file?: LentFile;
+}
 
 /** Trouble that is not a file's fault, such as a full queue, throws an `unavailable` ApiError. */
 export interface WorkerPool {
   limits: PoolLimits;
+  /** For whom `jobsOf` and `shareWork` ask. `onBehalfOf` sets it. */
+  caller: Caller;
+  /** See `shareWork`. */
+  underWay: Map<string, { callers: Caller[]; result: Promise<unknown> }>;
   /** Calls a function that the module exports, in a worker process. */
-  run(module: URL, name: string, args: unknown[]): Promise<unknown>;
+  run(
+    module: URL,
+    name: string,
+    args: unknown[],
+    options?: JobOptions & { caller: Caller },
+  ): Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -50,90 +68,113 @@ type Job = (...args: never[]) => Promise<unknown>;
 
 /** `run`, typed by the module's exports. */
 export function jobsOf<Jobs extends Record<keyof Jobs, Job>>(
-  pool: WorkerPool,
+  { run, caller }: WorkerPool,
   module: URL,
+  options: JobOptions = {},
 ): <Name extends keyof Jobs & string>(
   name: Name,
   ...args: Parameters<Jobs[Name]>
 ) => ReturnType<Jobs[Name]> {
-  return (name, ...args) => pool.run(module, name, args) as never;
+  return (name, ...args) =>
+    run(module, name, args, { ...options, caller }) as never;
 }
 
-// Processes, not threads: only they can cap WebAssembly memory and contain a native crash.
-function startPool(limits: PoolLimits): Pool {
-  const tsx = pathToFileURL(createRequire(import.meta.url).resolve("tsx"));
-  return workerpool.pool(fileURLToPath(new URL("worker.ts", import.meta.url)), {
-    workerType: "process",
-    maxWorkers: limits.workers,
-    maxQueueSize: limits.waitingJobs,
-    // Piped and dropped, since a library's warning could quote a document.
-    emitStdStreams: true,
-    forkOpts: {
-      serialization: "advanced",
-      // Ctrl-C must not end a job that shutdown waits for. A worker still ends with the server.
-      detached: true,
-      // What parses strangers' files gets none of the server's keys.
-      env: { TMPDIR: tmpdir() },
-      execArgv: [
-        `--import=${tsx}`,
-        `--max-old-space-size=${limits.memoryMegabytes}`,
-        `--wasm-max-mem-pages=${limits.memoryMegabytes * WASM_PAGES_PER_MEGABYTE}`,
-      ],
-    },
-  });
+function cannotProcess(cause: unknown): ApiError {
+  return new ApiError(
+    "unavailable",
+    "Documents cannot be processed right now. Try again shortly.",
+    {},
+    cause,
+  );
 }
 
 export function createWorkerPool(given: Partial<PoolLimits> = {}): WorkerPool {
   const limits = { ...DEFAULT_LIMITS, ...given };
-  let current: { pool: Pool; startedAt: number } | undefined;
-  let unfinished = 0;
-  let closed = false;
-  let idleTimer: NodeJS.Timeout | undefined;
-  let ending: Promise<unknown> = Promise.resolve();
+  const queue = createQueue(limits.workers, limits.waitingJobs);
+  const processes = Array.from({ length: limits.workers }, () =>
+    createWorkerProcess(limits),
+  );
+  let isClosed = false;
 
-  function endWorkers(): void {
-    clearTimeout(idleTimer);
-    const ended = current?.pool.terminate(true, EXIT_WAIT_MS);
-    ending = Promise.allSettled([ending, ended]).then(() => undefined);
-    current = undefined;
+  function takeWorker(
+    caller: Caller,
+    isLong: boolean,
+  ): Promise<{ worker: WorkerProcess; leave(): void }> {
+    return new Promise((resolve, reject) =>
+      queue.add({
+        caller,
+        isLong,
+        start: (number, leave) =>
+          resolve({ worker: processes[number] as WorkerProcess, leave }),
+        drop: (reason) =>
+          reject(
+            reason === "full"
+              ? new Error("The queue is full")
+              : new CallerGone(),
+          ),
+      }),
+    );
   }
 
-  function rest(): void {
-    if (!current) return;
-    if (Date.now() - current.startedAt > WORKER_LIFETIME_MS) endWorkers();
-    else idleTimer = setTimeout(endWorkers, limits.idleMs);
-  }
+  const run: WorkerPool["run"] = async (module, name, args, options) => {
+    const { caller = SERVER, isLong, isWorthFinishing, file } = options ?? {};
+    let isLate = false;
+    let busy: WorkerProcess | undefined;
+    const hasGone = (): boolean => isLate || isClosed || caller.hasGone();
+    const deadline = setTimeout(() => {
+      isLate = true;
+      queue.review();
+      void busy?.end();
+    }, limits.jobMs);
+
+    async function runIn(
+      worker: WorkerProcess,
+      allArgs: unknown[],
+    ): Promise<unknown> {
+      if (hasGone()) throw new CallerGone();
+      let isDropped = false;
+      const watch = setInterval(() => {
+        isDropped = !isWorthFinishing && hasGone();
+        if (isDropped) void worker.end();
+      }, limits.graceMs);
+      busy = worker;
+      try {
+        return await worker.run(module, name, allArgs);
+      } catch (error) {
+        throw isDropped ? new CallerGone() : error;
+      } finally {
+        busy = undefined;
+        clearInterval(watch);
+      }
+    }
+
+    try {
+      const { worker, leave } = await takeWorker(
+        { ...caller, hasGone },
+        isLong || !caller.isWaiting,
+      );
+      return await (file
+        ? file((scratch) => runIn(worker, [scratch, ...args]))
+        : runIn(worker, args)
+      ).finally(leave);
+    } catch (error) {
+      if (isLate) throw cannotProcess(new Error("The job ran out of time"));
+      // A job answers for a bad file itself, so whatever else is thrown is our own trouble.
+      throw error instanceof ApiError ? error : cannotProcess(error);
+    } finally {
+      clearTimeout(deadline);
+    }
+  };
 
   return {
     limits,
-    async run(module, name, args) {
-      let deadline: NodeJS.Timeout | undefined;
-      clearTimeout(idleTimer);
-      unfinished += 1;
-      try {
-        if (closed) throw new Error("The workers are closed");
-        current ??= { pool: startPool(limits), startedAt: Date.now() };
-        const job = current.pool.exec("run", [module.href, name, args]);
-        deadline = setTimeout(() => job.cancel(), limits.jobMs);
-        return await job;
-      } catch (cause) {
-        // A job answers for a bad file itself, so whatever is thrown is our own trouble.
-        throw new ApiError(
-          "unavailable",
-          "Documents cannot be processed right now. Try again shortly.",
-          {},
-          cause,
-        );
-      } finally {
-        clearTimeout(deadline);
-        unfinished -= 1;
-        if (unfinished === 0) rest();
-      }
-    },
+    caller: SERVER,
+    underWay: new Map(),
+    run,
     async close() {
-      closed = true;
-      endWorkers();
-      await ending;
+      isClosed = true;
+      queue.review();
+      await Promise.all(processes.map((worker) => worker.end()));
     },
   };
 }

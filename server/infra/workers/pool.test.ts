@@ -1,0 +1,50 @@
+import { existsSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { CallerGone } from "../errors";
+import { createWorkerPool } from "./pool";
+
+const JOBS = new URL(
+  `data:text/javascript,${encodeURIComponent(`
+    import { existsSync, writeFileSync } from "node:fs";
+    export const pid = () => process.pid;
+    export function spin(begun, released) {
+      writeFileSync(begun, "");
+      while (!existsSync(released));
+      return "finished";
+    }`)}`,
+);
+
+/** A job that keeps its worker from hearing anything, and whose caller goes once it has begun. */
+async function abandonedJob(options) {
+  const pool = createWorkerPool({ workers: 1, graceMs: 1 });
+  const folder = mkdtempSync(join(tmpdir(), "bidcheck-"));
+  onTestFinished(async () => {
+    await pool.close();
+    rmSync(folder, { recursive: true });
+  });
+  const [begun, released] = ["begun", "released"].map((name) =>
+    join(folder, name),
+  );
+  const pid = await pool.run(JOBS, "pid", []);
+  const caller = { ...pool.caller, hasGone: () => existsSync(begun) };
+  const outcome = pool
+    .run(JOBS, "spin", [begun, released], { ...options, caller })
+    .catch((error) => error);
+  await vi.waitUntil(caller.hasGone, 20_000);
+  return { pool, pid, outcome, release: () => writeFileSync(released, "") };
+}
+
+test("running work whose caller has gone is ended with its process, and the next job is served", async () => {
+  const { pool, pid, outcome } = await abandonedJob({});
+  expect(await outcome).toBeInstanceOf(CallerGone);
+  expect(await pool.run(JOBS, "pid", [])).not.toBe(pid);
+  await vi.waitFor(() => expect(() => process.kill(pid, 0)).toThrow(), 20_000);
+});
+
+test("work that is worth finishing is finished", async () => {
+  const { outcome, release } = await abandonedJob({ isWorthFinishing: true });
+  release();
+  expect(await outcome).toBe("finished");
+});

@@ -1,0 +1,83 @@
+// One worker process. It starts with its first job, and ends when it is idle or old.
+import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
+import { fileURLToPath, pathToFileURL } from "node:url";
+import workerpool, { type Pool } from "workerpool";
+import { MINUTE_MS } from "../time";
+
+export interface ProcessLimits {
+  idleMs: number;
+  /** For WebAssembly, and as much again for JavaScript. */
+  memoryMegabytes: number;
+}
+
+export interface WorkerProcess {
+  /** One job at a time. */
+  run(module: URL, name: string, args: unknown[]): Promise<unknown>;
+  /** The running job fails, and the next one gets a new process. */
+  end(): Promise<unknown>;
+}
+
+const WASM_PAGES_PER_MEGABYTE = 16;
+/** Steady traffic never leaves a worker idle, so an older one ends after its job. */
+const LIFETIME_MS = 5 * MINUTE_MS;
+/** workerpool would wait for ever for a worker that something else has already ended. */
+const EXIT_WAIT_MS = 3_000;
+
+// A process, not a thread: only it can cap WebAssembly memory and contain a native crash.
+function start({ memoryMegabytes }: ProcessLimits): Pool {
+  const tsx = pathToFileURL(createRequire(import.meta.url).resolve("tsx"));
+  return workerpool.pool(fileURLToPath(new URL("worker.ts", import.meta.url)), {
+    workerType: "process",
+    maxWorkers: 1,
+    // A busy worker does not hear the request to end, and is killed after this.
+    workerTerminateTimeout: 1,
+    // Piped and dropped, since a library's warning could quote a document.
+    emitStdStreams: true,
+    forkOpts: {
+      serialization: "advanced",
+      // Ctrl-C must not end a job that shutdown waits for. A worker still ends with the server.
+      detached: true,
+      // What parses strangers' files gets none of the server's keys.
+      env: { TMPDIR: tmpdir(), WORKER_MEGABYTES: String(memoryMegabytes) },
+      execArgv: [
+        `--import=${tsx}`,
+        `--max-old-space-size=${memoryMegabytes}`,
+        `--wasm-max-mem-pages=${memoryMegabytes * WASM_PAGES_PER_MEGABYTE}`,
+      ],
+    },
+  });
+}
+
+export function createWorkerProcess(limits: ProcessLimits): WorkerProcess {
+  let current: { pool: Pool; startedAt: number } | undefined;
+  let idleTimer: NodeJS.Timeout | undefined;
+  let ending: Promise<unknown> = Promise.resolve();
+
+  function end(): Promise<unknown> {
+    clearTimeout(idleTimer);
+    const ended = current?.pool.terminate(true, EXIT_WAIT_MS);
+    current = undefined;
+    ending = Promise.allSettled([ending, ended]).then(() => undefined);
+    return ending;
+  }
+
+  function rest(): void {
+    if (!current) return;
+    if (Date.now() - current.startedAt > LIFETIME_MS) void end();
+    else idleTimer = setTimeout(end, limits.idleMs);
+  }
+
+  return {
+    async run(module, name, args) {
+      clearTimeout(idleTimer);
+      current ??= { pool: start(limits), startedAt: Date.now() };
+      try {
+        return await current.pool.exec("run", [module.href, name, args]);
+      } finally {
+        rest();
+      }
+    },
+    end,
+  };
+}
