@@ -16,6 +16,7 @@ import {
 } from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
 import { deletionListSchema } from "../infra/providerSchemas";
+import { onBehalfOf } from "../infra/workers/callers";
 import { deleteAccount, deleteCheck } from "./deletion";
 import { exportAccount } from "./export";
 import { readHoldings } from "./holdings";
@@ -116,11 +117,11 @@ export const accountRoutes: Routes = {
           response: { 200: fileAnswer(ZIP_TYPE) },
         },
       },
-      ({ bidder, headers }, reply) => {
-        const language = askedLanguage(headers);
+      (request, reply) => {
+        const language = askedLanguage(request.headers);
         return sendDownload(
           reply,
-          exportAccount(context, bidder, language),
+          exportAccount(onBehalfOf(context, request), request.bidder, language),
           ZIP_TYPE,
           WORDS[language].archive.fileName,
         );

@@ -22,6 +22,7 @@ import {
   publishedReportSchema,
   reportCorrectionSchema,
 } from "../infra/providerSchemas";
+import { onBehalfOf } from "../infra/workers/callers";
 import { correctReport } from "./correct";
 import { tryCorrecting, tryPublishing } from "./dryRuns";
 import { readReportPdf, replaceReportPdf } from "./pdf";
@@ -86,9 +87,10 @@ export const reportRoutes: Routes = {
           response: { 200: fileAnswer(PDF_TYPE) },
         },
       },
-      async ({ bidder, params, headers }, reply) => {
+      async (request, reply) => {
+        const { bidder, params, headers } = request;
         const { body, fileName } = await readReportPdf(
-          context,
+          onBehalfOf(context, request),
           bidder,
           params.id,
           askedLanguage(headers),
@@ -124,16 +126,18 @@ export const reportRoutes: Routes = {
           response: { 200: dryRunAnswerSchema, 201: publishedReportSchema },
         },
       },
-      async ({ params, query: { dryRun, pdf }, body, headers }, reply) => {
-        if (dryRun)
+      async (request, reply) => {
+        const { params, query, body, headers } = request;
+        const asCaller = onBehalfOf(context, request);
+        if (query.dryRun)
           return tryPublishing(
-            context,
+            asCaller,
             params.id,
             body.findings,
-            pdf ? askedLanguage(headers) : null,
+            query.pdf ? askedLanguage(headers) : null,
           );
         const { findings, unverified } = await checkFindings(
-          context,
+          asCaller,
           params.id,
           body.findings,
         );
@@ -172,15 +176,18 @@ export const reportRoutes: Routes = {
           },
         },
       },
-      ({ params, query: { dryRun, pdf }, body, headers }) =>
-        dryRun
+      (request) => {
+        const { params, query, body, headers } = request;
+        const asCaller = onBehalfOf(context, request);
+        return query.dryRun
           ? tryCorrecting(
-              context,
+              asCaller,
               params.id,
               body,
-              pdf ? askedLanguage(headers) : null,
+              query.pdf ? askedLanguage(headers) : null,
             )
-          : correctReport(context, params.id, body),
+          : correctReport(asCaller, params.id, body);
+      },
     );
 
     router.put(

@@ -1,7 +1,13 @@
 import { ERROR_STATUS } from "@bidcheck/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { isDatabaseOutage } from "../database/outage";
-import { ApiError, invalidField, notFound, unavailable } from "../errors";
+import {
+  ApiError,
+  CallerGone,
+  invalidField,
+  notFound,
+  unavailable,
+} from "../errors";
 import { type Logger, logError } from "../log";
 import { isDiskFull } from "../objects/fullDisk";
 
@@ -63,7 +69,7 @@ export function createErrorHandler(
   return (error, request, reply) => {
     const { body, cause } = toApiError(error, request);
     const status = ERROR_STATUS[body.code];
-    if (status >= 500) {
+    if (status >= 500 && !(error instanceof CallerGone)) {
       logError(log, "A call failed", cause ?? error, {
         route: `${request.method} ${request.routeOptions.url}`,
       });
