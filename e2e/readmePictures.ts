@@ -1,4 +1,5 @@
 import { fileURLToPath } from "node:url";
+import { romanian as words } from "@bidcheck/catalogue/ro";
 import { chromium } from "playwright-core";
 import sharp from "sharp";
 import { createProviderClient } from "../server/provider-client/providerClient";
@@ -15,6 +16,7 @@ const browser = await chromium.launch({ executablePath: findBrowser() });
 const page = await browser.newPage({
   viewport: SCREEN,
   reducedMotion: "reduce",
+  locale: "ro-RO",
 });
 const pictures: Buffer[] = [];
 
@@ -40,16 +42,16 @@ async function picture(): Promise<void> {
 
 await page.goto(`${server.url}/app/`);
 await page.getByRole("textbox").fill(SAMPLE_EMAIL);
-await press("Send code");
-const codeField = page.getByRole("textbox", { name: "6-digit code" });
+await press(words.signIn.sendCode);
+const codeField = page.getByRole("textbox", { name: words.signIn.codeLabel });
 await codeField.waitFor();
 await codeField.fill(server.lastCode(SAMPLE_EMAIL).slice(0, 4));
 await picture();
 await codeField.fill(server.lastCode(SAMPLE_EMAIL));
-await page.getByText("2 days left").waitFor();
+await page.getByText(words.common.daysLeft({ count: 2 })).waitFor();
 await picture();
 await press("Reabilitarea termică");
-await press("Open report");
+await press(words.checks.openReport);
 const tickAnswered = page.waitForResponse("**/tick");
 await page.getByRole("checkbox").nth(1).click();
 await tickAnswered;

@@ -5,7 +5,7 @@ import type * as en from "../en/signIn";
 export const signIn: Translation<typeof en.signIn> = {
   title: "Conectare",
   tagline:
-    "Urmăriți verificarea ofertei și remediați fiecare constatare înainte de termenul-limită.",
+    "Urmăriți verificarea ofertei și remediați fiecare constatare înainte de termen.",
   emailLabel: "E-mail",
   emailHint: "Folosiți adresa din comandă.",
   emailPlaceholder: "nume@firma.ro",

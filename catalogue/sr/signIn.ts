@@ -22,7 +22,7 @@ export const signIn: Translation<typeof en.signIn> = {
   haveCode: "Већ имам код",
   offlineHint: "Моћи ћете да се пријавите када поново будете на мрежи.",
 
-  codeTitle: "Проверите пошту",
+  codeTitle: "Отворите пошту",
   codeSentTo: `Унесите код од ${CODE_LENGTH} цифара послат на`,
   codeLabel: `Код од ${CODE_LENGTH} цифара`,
   changeEmail: "Промени адресу",

@@ -301,6 +301,8 @@ describe("the notifications switch", () => {
     const state = () =>
       app.screen.getByRole("switch", { name: "Notifications" }).props;
     await until(() => state().value && !state().disabled);
+    // The account's language goes by the same call, and is not what the trouble is for.
+    await until(() => phone.requests.includes("PATCH /me"));
     const network = prepare(trouble(kind, "PATCH /me"));
     app.fireEvent(
       app.screen.getByRole("switch", { name: "Notifications" }),

@@ -39,7 +39,7 @@ function Summary({
             <View
               key={count}
               accessible
-              className={`max-w-full grow rounded-xl px-3 py-2.5 ${TONES[tone].tint}`}
+              className={`max-w-full grow rounded-xl p-2.5 ${TONES[tone].tint}`}
             >
               <Text variant="title" tone={tone}>
                 {report[count]}

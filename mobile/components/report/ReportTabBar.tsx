@@ -76,6 +76,8 @@ function Tab({
   });
   const { icon, tone } = CATEGORY_LOOKS[category];
   const { color } = TONES[tone];
+  // Its name is by far the longest, so it is the one that wraps.
+  const shrink = category === "rejection_risk" ? "shrink" : "";
   const tab = strings.terms.categories[category].name;
   return (
     <Pressable
@@ -87,7 +89,7 @@ function Tab({
       })}
       onPress={onPress}
       {...pressOnSpace(onPress)}
-      className={`items-center justify-center rounded-2xl active:opacity-70 ${wide ? "min-h-12 flex-row gap-2.5 px-3.5" : "min-h-14 grow flex-col-reverse px-2 py-1"}`}
+      className={`items-center justify-center rounded-2xl active:opacity-70 ${wide ? "min-h-12 flex-row gap-2.5 px-3.5" : "min-h-14 grow flex-col-reverse px-2 py-1"} ${shrink}`}
       style={{
         backgroundColor: active ? color : colors[wide ? "paper" : "canvas"],
       }}
@@ -95,6 +97,7 @@ function Tab({
       <PinnedText
         variant={wide ? "smallStrong" : "captionStrong"}
         tone={active ? "paper" : "muted"}
+        className="text-center"
       >
         {tab}
       </PinnedText>
