@@ -22,7 +22,9 @@ export async function pictureOfPage(
   size: PictureSize,
 ): Promise<Uint8Array> {
   if (page > file.pageCount)
-    throw new ApiError("not_found", "There is no such page to draw.");
+    throw new ApiError("not_found", "There is no such page to draw.", {
+      detail: "no_such_page",
+    });
   const name = `pictures/${size}/${page % PLACES[size]}, format 1`;
   const kept = await readExtract(context, file, name);
   if (kept?.readUInt32BE() === page) return kept.subarray(NUMBER_BYTES);

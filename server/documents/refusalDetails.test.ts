@@ -27,4 +27,9 @@ test("a code with several causes names the one that it is", async () => {
   expect(await send(100)).toBe("not_waiting check_moved_on");
   await server.requestDocument(id);
   expect(await send(100)).toBe("not_waiting request_closed");
+
+  const file = await server.attach(id, pdfOfSize(100), "a.pdf");
+  expect(
+    (await call("GET", `/documents/${file.id}/pages/9`)).body,
+  ).toMatchObject({ code: "not_found", detail: "no_such_page" });
 });
