@@ -9,9 +9,6 @@ export const SERVER_TIME_HEADER = "x-server-time";
 /** On any call, optional: the server's time in epoch milliseconds after which it must not take effect. */
 export const ACT_BEFORE_HEADER = "x-act-before";
 
-export const DISCLAIMER =
-  "Bid Checker helps you check a bid and is not legal advice. You decide what to submit.";
-
 /** What release 1.0 could not do. Its server refuses these calls, most with 404, as if the record were gone. */
 export const SERVER_FEATURES = [
   "export",

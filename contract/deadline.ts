@@ -1,8 +1,8 @@
 import type { Check, Country } from "./checks";
 
-export const TENDER_ZONES: Record<Country, { zone: string; city: string }> = {
-  RO: { zone: "Europe/Bucharest", city: "Bucharest" },
-  RS: { zone: "Europe/Belgrade", city: "Belgrade" },
+export const TENDER_ZONES: Record<Country, string> = {
+  RO: "Europe/Bucharest",
+  RS: "Europe/Belgrade",
 };
 
 const HOUR_MS = 60 * 60 * 1000;

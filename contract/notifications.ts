@@ -11,16 +11,6 @@ export const notificationTypeSchema = z.enum([
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
-/** Fixed, because a lock screen is no place for anything from the tender. */
-export const NOTIFICATION_SENTENCES: Record<NotificationType, string> = {
-  report_ready: "Your report is ready.",
-  documents_needed: "Your check needs documents.",
-  refunded: "Your order was refunded.",
-  report_corrected: "Your report was corrected.",
-  deadline_changed: "Your submission deadline has changed.",
-  deadline_near: "Your deadline is near, and your check still has open items.",
-};
-
 export const pushPayloadSchema = z.object({
   checkId: idSchema,
   type: notificationTypeSchema,

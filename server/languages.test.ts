@@ -53,7 +53,7 @@ describe("the code mail", () => {
 
   test.each([
     ["en", "is your Bid Checker", "within 10 minutes", "is provided by"],
-    ["ro", "este codul", "în cel mult 10 minute", "este furnizat de"],
+    ["ro", "este codul", "în cel mult 10 minute", "este oferit de"],
     ["sr-Cyrl", "је ваш код", "Важи 10 минута", "Услугу Bid Checker пружа"],
     ["sr-Latn", "je vaš kod", "Važi 10 minuta", "Uslugu Bid Checker pruža"],
   ])(
@@ -119,8 +119,8 @@ describe("a deletion's mail", () => {
   test.each([
     ["en", "RO", "was deleted", "Order {ref}, until 1 Aug 2033.\n"],
     [null, "RO", "a fost ștearsă", "Comanda {ref}, până la 1 aug 2033.\n"],
-    [null, "RS", "je izbrisana", "Porudžbina {ref}, do 1. avg 2033.\n"],
-    ["sr-Cyrl", "RO", "је избрисана", "Поруџбина {ref}, до 1. авг 2033.\n"],
+    [null, "RS", "je obrisana", "Porudžbina {ref}, do 1. avg 2033.\n"],
+    ["sr-Cyrl", "RO", "је обрисана", "Поруџбина {ref}, до 1. авг 2033.\n"],
   ])(
     "of one check, with language %s in %s, keeps the order's reference as written",
     async (chosen, country, subject, kept) => {

@@ -1,6 +1,4 @@
 export const mail = {
-  // No full stop, since "S.R.L." and "d.o.o." bring their own.
-  providedBy: "Bid Checker is provided by {name}",
   writeTo: "Questions? Write to {address}",
   code: {
     // The digits come first in every language, where a locked screen shows them.

@@ -1,6 +1,5 @@
 /** The report as a PDF. */
 export const print = {
-  fileName: "Bid check {tenderRef}.pdf",
   documentTitle: "Bid check report: {tenderRef}",
   brand: "BID CHECKER  ·  COMPLIANCE REPORT",
   draftBrand: "BID CHECKER  ·  DRAFT, NOT PUBLISHED",
@@ -24,5 +23,4 @@ export const print = {
   noQuote: "There is no passage to quote.",
   withdrawn: "Withdrawn by the reviewer",
   withdrawnHint: "These no longer apply. Stop any work on them.",
-  pageOf: "Page {page} of {total}",
 } as const;

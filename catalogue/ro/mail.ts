@@ -2,7 +2,6 @@ import type { Translation } from "../compile";
 import type * as en from "../en/mail";
 
 export const mail: Translation<typeof en.mail> = {
-  providedBy: "Serviciul Bid Checker este furnizat de {name}",
   writeTo: "Aveți întrebări? Scrieți-ne la {address}",
   code: {
     subject: "{code} este codul de conectare la Bid Checker",

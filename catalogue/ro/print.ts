@@ -2,7 +2,6 @@ import type { Translation } from "../compile";
 import type * as en from "../en/print";
 
 export const print: Translation<typeof en.print> = {
-  fileName: "Verificare ofertă {tenderRef}.pdf",
   documentTitle: "Raport de verificare a ofertei: {tenderRef}",
   brand: "BID CHECKER  ·  RAPORT DE CONFORMITATE",
   draftBrand: "BID CHECKER  ·  PROIECT DE RAPORT, NEPUBLICAT",
@@ -29,5 +28,4 @@ export const print: Translation<typeof en.print> = {
   noQuote: "Nu există un pasaj de citat.",
   withdrawn: "Constatări retrase de verificator",
   withdrawnHint: "Acestea nu mai sunt valabile. Nu mai lucrați la ele.",
-  pageOf: "Pagina {page} din {total}",
 };

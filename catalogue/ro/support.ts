@@ -5,7 +5,7 @@ export const support: Translation<typeof en.support> = {
   title: "Asistență",
   noCode: "Codul nu a sosit în câteva minute?",
   missingOrder: "Ați comandat o verificare și nu o vedeți?",
-  providedBy: "Bid Checker este oferit de {name}.",
+  providedBy: "Bid Checker este oferit de {name}",
   writeTo: "Scrieți la {address}",
   legalHeading: "Cine furnizează acest serviciu",
   addressCopied:

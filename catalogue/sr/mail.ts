@@ -2,7 +2,6 @@ import type { Translation } from "../compile";
 import type * as en from "../en/mail";
 
 export const mail: Translation<typeof en.mail> = {
-  providedBy: "Услугу Bid Checker пружа {name}",
   writeTo: "Имате питања? Пишите нам на {address}",
   code: {
     subject: "{code} је ваш код за пријаву у Bid Checker",
@@ -23,16 +22,16 @@ export const mail: Translation<typeof en.mail> = {
       "Ако не желите да примате ове поруке, у апликацији Bid Checker отворите „Подешавања“ и искључите „Обавештења“.",
   },
   deletion: {
-    accountSubject: "Ваши подаци у апликацији Bid Checker су избрисани",
+    accountSubject: "Ваши подаци у апликацији Bid Checker су обрисани",
     accountDeleted:
-      "На ваш захтев избрисали смо ваш налог и извештаје у њему. Број избрисаних провера: {checks}; датотека: {documents}; ознака: {ticks}.",
-    checkSubject: "Једна од ваших провера је избрисана",
+      "На ваш захтев обрисали смо ваш налог и извештаје у њему. Број обрисаних провера: {checks}; датотека: {documents}; ознака: {ticks}.",
+    checkSubject: "Једна од ваших провера је обрисана",
     checkDeleted:
-      "На ваш захтев избрисали смо проверу из поруџбине {orderRef}, заједно са извештајем, ако је постојао. Број избрисаних датотека: {documents}; ознака: {ticks}. Остали подаци на вашем налогу остају сачувани.",
+      "На ваш захтев обрисали смо проверу из поруџбине {orderRef}, заједно са извештајем, ако је постојао. Број обрисаних датотека: {documents}; ознака: {ticks}. Остали подаци на вашем налогу остају сачувани.",
     keptByLaw:
       "По закону смо дужни да чувамо евиденцију о следећим поруџбинама, без ваше имејл адресе, датотека и налаза:",
     // The date brings its own full stop.
     keptUntil: "Поруџбина {orderRef}, до {day}",
-    final: "Брисање је трајно и не може се опозвати.",
+    final: "Брисање се не може опозвати.",
   },
 };

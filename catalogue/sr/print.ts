@@ -2,7 +2,6 @@ import type { Translation } from "../compile";
 import type * as en from "../en/print";
 
 export const print: Translation<typeof en.print> = {
-  fileName: "Провера понуде {tenderRef}.pdf",
   documentTitle: "Извештај о провери понуде: {tenderRef}",
   brand: "BID CHECKER  ·  ИЗВЕШТАЈ О УСКЛАЂЕНОСТИ",
   draftBrand: "BID CHECKER  ·  НАЦРТ, НИЈЕ ОБЈАВЉЕН",
@@ -25,9 +24,8 @@ export const print: Translation<typeof en.print> = {
   },
   onPage: "{document}  ·  страна {page}",
   inCell: "{document}  ·  лист {sheet}, ћелија {cell}",
-  withoutPage: "{document}  ·  без броја стране",
-  noQuote: "Нема одломка који би се цитирао.",
+  withoutPage: "{document}  ·  без стране",
+  noQuote: "Нема дела текста који би се цитирао.",
   withdrawn: "Налази које је стручњак повукао",
   withdrawnHint: "Ови налази више не важе. Прекините рад на њима.",
-  pageOf: "Страна {page} од {total}",
 };

@@ -8,7 +8,7 @@ test.each(["RO", "RS"])(
   "in %s, the app's Tomorrow agrees with the calendar on every day of two years",
   (country) => {
     const calendar = new Intl.DateTimeFormat("en-CA", {
-      timeZone: TENDER_ZONES[country].zone,
+      timeZone: TENDER_ZONES[country],
     });
     for (let day = 0; day < 730; day++) {
       const deadline = Date.UTC(2027, 0, 1 + day, 12);

@@ -85,7 +85,7 @@ test("the deadline and the start of its day agree with the zone database, around
     fc.property(instant, fc.constantFrom("RO", "RS"), (at, country) => {
       const wall = (ms) =>
         new Date(ms)
-          .toLocaleString("sv", { timeZone: TENDER_ZONES[country].zone })
+          .toLocaleString("sv", { timeZone: TENDER_ZONES[country] })
           .replace(" ", "T");
       const { submissionDeadline, deadlineDayStartsAt } = writeDeadline(
         new Date(at),

@@ -6,11 +6,11 @@ import { parseWrittenTime } from "./writtenTime";
 
 /** For the provider's messages, which are English. */
 export function cityOf(country: Country): string {
-  return TENDER_ZONES[country].zone.replace("Europe/", "");
+  return TENDER_ZONES[country].replace("Europe/", "");
 }
 
 function offsetAt(country: Country, instant: number): number {
-  return tzOffset(TENDER_ZONES[country].zone, new Date(instant));
+  return tzOffset(TENDER_ZONES[country], new Date(instant));
 }
 
 /** The instants at which the country's clocks show `wall`: none or two where they change. */

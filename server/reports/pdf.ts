@@ -63,7 +63,7 @@ export async function readReportPdf(
   const find = (): Promise<PdfRecord> =>
     findPdfRecord(context.db, bidder, reportId);
   const { check, storageKey, cipherHeader } = await find();
-  const fileName = WORDS[language].print.fileName(check);
+  const fileName = `${WORDS[language].reportPdf.fileName(check)}.pdf`;
   if (storageKey && cipherHeader) {
     const file = { checkId: check.id, storageKey, cipherHeader };
     return { body: await openStoredFile(context, file, find), fileName };

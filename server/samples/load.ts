@@ -25,7 +25,7 @@ const CLOSING_HOURS = [15, 12, 10];
 
 /** The last usual closing hour within so many days, so that the app shows exactly that many. */
 function closingTime(days: number, country: Country): string {
-  const limit = addHours(TZDate.tz(TENDER_ZONES[country].zone), days * 24);
+  const limit = addHours(TZDate.tz(TENDER_ZONES[country]), days * 24);
   const at = (day: Date, hours: number): Date =>
     set(day, { hours, minutes: 0, seconds: 0, milliseconds: 0 });
   const sameDay = CLOSING_HOURS.map((hours) => at(limit, hours)).find(

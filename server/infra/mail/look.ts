@@ -6,10 +6,10 @@ function footerOf(
   { language }: Mail,
   { providerName, supportEmail }: Sender,
 ): string[] {
-  const { providedBy, writeTo } = WORDS[language].mail;
+  const { support, mail } = WORDS[language];
   return [
-    ...(providerName ? [providedBy({ name: providerName })] : []),
-    ...(supportEmail ? [writeTo({ address: supportEmail })] : []),
+    ...(providerName ? [support.providedBy({ name: providerName })] : []),
+    ...(supportEmail ? [mail.writeTo({ address: supportEmail })] : []),
   ];
 }
 

@@ -23,7 +23,7 @@ function wallTime(
   { country }: Tender,
 ): string {
   const when = format(instant, print.fullTime, {
-    in: tz(TENDER_ZONES[country].zone),
+    in: tz(TENDER_ZONES[country]),
     locale: dateLocale,
   });
   return terms.tenderTime[country]({ when });

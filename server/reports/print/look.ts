@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category, colors } from "@bidcheck/contract";
+import { CATEGORY_COLORS, type Category, colors } from "@bidcheck/contract";
 import { A4, type TextStyle } from "./typesetting";
 
 const TINT = 0.07;
@@ -14,7 +14,7 @@ export function lookOf(category: Category): {
   colour: string;
   tint: string;
 } {
-  const colour = colors[CATEGORIES[category].color];
+  const colour = colors[CATEGORY_COLORS[category]];
   return { colour, tint: tintOf(colour) };
 }
 

@@ -66,7 +66,7 @@ export function writeReport(
     drawFooter(
       document,
       terms.disclaimer,
-      print.pageOf({ page: index + 1, total: pages.length }),
+      words.finding.pageOf({ page: index + 1, total: pages.length }),
     );
     if ((index + 1) % PAGES_BETWEEN_CLEANUPS === 0) forgetShapedWords(document);
   }
