@@ -295,14 +295,15 @@ test.each([
 describe("the notifications switch", () => {
   async function turnOff(kind, prepare = (network) => network) {
     phone.notifications.permission = "granted";
-    await signInAs(newEmail());
+    const email = newEmail();
+    // Otherwise the app would set it, by the same call that the trouble is meant for.
+    await (await server.otherDevice(email))("PATCH", "/me", { language: "en" });
+    await signInAs(email);
     const app = await launch();
     await app.press("Settings");
     const state = () =>
       app.screen.getByRole("switch", { name: "Notifications" }).props;
     await until(() => state().value && !state().disabled);
-    // The account's language goes by the same call, and is not what the trouble is for.
-    await until(() => phone.requests.includes("PATCH /me"));
     const network = prepare(trouble(kind, "PATCH /me"));
     app.fireEvent(
       app.screen.getByRole("switch", { name: "Notifications" }),
