@@ -35,7 +35,7 @@ export const legal: Translation<typeof en.legal> = {
     },
   },
   privacy: {
-    title: "Confidențialitate",
+    title: "Protecția datelor",
     sections: {
       stored: {
         heading: "Ce se stochează",

@@ -16,7 +16,7 @@ export const terms: Translation<typeof en.terms> = {
   fixed: "Remediată",
   recommendation: "Recomandare",
   authority: "Autoritate contractantă",
-  tenderRef: "Numărul procedurii",
+  tenderRef: "Numărul anunțului",
   quoteNotChecked: "Citatul nu a putut fi verificat în acest fișier.",
   countries: { RO: "România", RS: "Serbia" },
   tenderTime: { RO: "{when}, ora României", RS: "{when}, ora Serbiei" },
