@@ -50,7 +50,7 @@ export function Deadline({ check }: Props): ReactElement {
             : tenderTime({ when: formatWallTime(at, now) })}
         </Text>
         {hours !== undefined && (
-          <Text variant="captionStrong" tone="accent" className="text-right">
+          <Text variant="captionStrong" tone="accent">
             {hours > 0 ? common.hoursLeft({ count: hours }) : common.lastHour}
           </Text>
         )}
