@@ -128,7 +128,7 @@ test("a tap that launches the app opens the report once, with Back to the list",
   tap(deliver({ checkId: id, type: "report_ready" }));
 
   const { screen, act } = await startApp();
-  await screen.findByText("Garanția expiră prea devreme");
+  await screen.findByText("1. Garanția expiră prea devreme");
   expect(stack()).toEqual(["Checks", "CheckDetail", "Report"]);
 
   // Neither a new sign-in in this launch nor a later launch opens it again.
