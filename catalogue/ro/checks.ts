@@ -7,7 +7,7 @@ export const checks: Translation<typeof en.checks> = {
   changed: "Lista verificărilor s-a schimbat",
   emptyTitle: "Încă nu există verificări pentru această adresă.",
   emptyHint: "Verificările comandate pe site apar aici.",
-  emptyAddress: "V-ați conectat ca {email}",
+  emptyAddress: "V-ați conectat cu adresa {email}",
   status: {
     waiting_for_documents: "Se așteaptă documente",
     being_checked: "În curs de verificare",
@@ -27,7 +27,7 @@ export const checks: Translation<typeof en.checks> = {
   searchHint: "Licitație, autoritate sau număr",
   noMatch: "Nicio verificare nu corespunde căutării",
   noMatchHint: "Încercați mai puține cuvinte sau o parte din număr.",
-  past: "Expirate și rambursate ({count})",
+  past: "Expirate sau rambursate ({count})",
 
   detailTitle: "Verificare",
   partlyLoaded:
@@ -38,7 +38,7 @@ export const checks: Translation<typeof en.checks> = {
 
   requests: "Documente solicitate",
   requestEnd: {
-    fulfilled: "Îndeplinită",
+    fulfilled: "Solicitare îndeplinită",
     removed: "Fișierul a fost șters",
     closed: "Nu mai este necesar",
   },

@@ -11,7 +11,7 @@ export const common: Translation<typeof en.common> = {
   loading: "Se încarcă",
   updating: "Se actualizează…",
   noConnection: "Fără conexiune",
-  loadFailed: "Încărcarea nu a reușit, reîncercați",
+  loadFailed: "Nu am putut prelua datele, reîncercați",
   loadFailedHint: "Problema este la noi. Reîncercați în câteva clipe.",
   offlineHint: "Se va încărca imediat ce revine conexiunea.",
   appOutdated: "Aplicația trebuie actualizată",

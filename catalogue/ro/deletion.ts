@@ -4,7 +4,7 @@ import type * as en from "../en/deletion";
 
 export const deletion: Translation<typeof en.deletion> = {
   title: { account: "Ștergerea datelor mele", check: "Ștergerea verificării" },
-  warning: "Ștergerea este definitivă",
+  warning: "Ștergerea nu poate fi anulată",
   warningHint:
     "Descărcați-vă mai întâi datele, dacă ați putea avea nevoie de ele.",
   warningHintWithoutExport:
@@ -33,7 +33,7 @@ export const deletion: Translation<typeof en.deletion> = {
   accessHint:
     "Accesul încetează aici, pe web și pe toate celelalte dispozitive",
 
-  open: "Ați putea avea încă nevoie de",
+  open: "V-ar mai putea fi necesare",
   standing: "Comanda {orderRef} · {status}",
   unfinished: {
     one: "{count} verificare nu este finalizată. Ștergerea oprește lucrul la ea și nu veți primi raportul.",
@@ -46,7 +46,7 @@ export const deletion: Translation<typeof en.deletion> = {
   keptOrder: "Comanda {orderRef}",
   keptUntil: "Până la {date}",
   keptHint:
-    "Rămâne doar evidența comenzii: numărul, licitația, datele calendaristice, stadiul și totalurile. Ea nu este legată de adresa dumneavoastră, iar fișierele și constatările comenzii se șterg și ele.",
+    "Rămâne doar evidența comenzii: numărul ei, licitația, datele calendaristice, stadiul și numărul de constatări. Ea nu este legată de adresa dumneavoastră de e-mail, iar fișierele și constatările comenzii se șterg și ele.",
   nothingKept: "Legea nu impune păstrarea evidenței niciunei comenzi.",
 
   confirmLabel: `Scrieți ${DELETION_WORD} pentru a confirma`,
@@ -84,5 +84,5 @@ export const deletion: Translation<typeof en.deletion> = {
   noMatch: "Nicio verificare nu corespunde",
   noChecks: "Nu aveți verificări de șters",
 
-  fileUnconfirmed: "Ștergerea nu este încă confirmată",
+  fileUnconfirmed: "Ștergere încă neconfirmată",
 };

@@ -17,7 +17,7 @@ export const devices: Translation<typeof en.devices> = {
   signOutSpoken: "Deconectați: {client}, conectare: {since}",
   unconfirmed: "Încă neconfirmat",
   unconfirmedHint:
-    "Este posibil să fie încă conectat. Reîncercăm cât timp aplicația este deschisă.",
+    "Este posibil să fi rămas conectat. Reîncercăm cât timp aplicația este deschisă.",
   signedOut: "Dispozitivul a fost deconectat.",
   noOthers: "Niciun alt dispozitiv nu este conectat",
   footnote:

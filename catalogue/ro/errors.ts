@@ -7,7 +7,7 @@ import type { Translation } from "../compile";
 import type * as en from "../en/errors";
 
 export const errors: Translation<typeof en.errors> = {
-  other: "A apărut o eroare la noi. Reîncercați.",
+  other: "A apărut o eroare în sistemul nostru. Reîncercați.",
   codes: {
     unreachable:
       "Serverul nu a putut fi contactat. Verificați conexiunea și reîncercați.",

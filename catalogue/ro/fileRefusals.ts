@@ -6,15 +6,15 @@ export const fileRefusals: Translation<typeof en.fileRefusals> = {
   signed_envelope:
     "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Trimiteți PDF-ul din interiorul fișierului semnat.",
   other_document:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați-l ca DOCX.",
+    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați documentul ca DOCX.",
   other_spreadsheet:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați-l ca XLSX.",
+    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați tabelul ca XLSX.",
   archive:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Dezarhivați-l și trimiteți fișierele din el.",
+    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Extrageți fișierele din arhivă și trimiteți-le.",
   heic_photo:
     "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați fotografia ca JPG.",
   other_type:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați-l într-unul dintre aceste formate.",
+    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați fișierul într-unul dintre aceste formate.",
   encrypted:
     "Fișierul este protejat cu parolă. Salvați o copie fără parolă și trimiteți-o.",
   damaged:

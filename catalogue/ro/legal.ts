@@ -14,7 +14,7 @@ export const legal: Translation<typeof en.legal> = {
     sections: {
       purpose: {
         heading: "La ce servește aplicația",
-        body: "Urmărește verificările de oferte pe care le-ați comandat de la furnizor, pentru achiziții publice din România și Serbia. Nu preia comenzi sau plăți și nu depune niciodată o ofertă. Prețul, livrarea și rambursarea unei verificări sunt reglementate de condițiile comenzii dumneavoastră.",
+        body: "Aplicația urmărește verificările de oferte pe care le-ați comandat de la furnizor, pentru achiziții publice din România și Serbia. Nu preia comenzi sau plăți și nu depune niciodată o ofertă. Prețul, livrarea și rambursarea unei verificări sunt reglementate de condițiile comenzii dumneavoastră.",
       },
       access: {
         heading: "Cine se poate conecta",
@@ -22,7 +22,7 @@ export const legal: Translation<typeof en.legal> = {
       },
       documents: {
         heading: "Documentele dumneavoastră",
-        body: `Trimiteți numai documente pe care aveți dreptul să le transmiteți furnizorului. Cât timp se așteaptă documente pentru o verificare, fiecare solicitare acceptă până la ${MAX_FILES_PER_REQUEST} de fișiere de cel mult ${MAX_UPLOAD_MB} MB: PDF, DOCX, XLSX, JPG sau PNG. Păstrați originalele, deoarece copiile noastre se șterg după ${RETENTION_DAYS} de zile.`,
+        body: `Trimiteți numai documente pe care aveți dreptul să le transmiteți furnizorului. Cât timp se așteaptă documente pentru o verificare, fiecare solicitare acceptă până la ${MAX_FILES_PER_REQUEST} de fișiere, de cel mult ${MAX_UPLOAD_MB} MB fiecare: PDF, DOCX, XLSX, JPG sau PNG. Păstrați originalele, deoarece copiile noastre se șterg după ${RETENTION_DAYS} de zile.`,
       },
       report: {
         heading: "Raportul dumneavoastră",
@@ -30,7 +30,7 @@ export const legal: Translation<typeof en.legal> = {
       },
       leaving: {
         heading: "Încetarea utilizării",
-        body: "Vă puteți șterge oricând datele din Setări. Ștergerea pune capăt și verificărilor nefinalizate și nu duce, prin ea însăși, la rambursarea lor.",
+        body: "Din Setări, vă puteți șterge datele oricând. Ștergerea pune capăt și verificărilor nefinalizate și nu duce, prin ea însăși, la rambursarea lor.",
       },
     },
   },
@@ -39,23 +39,23 @@ export const legal: Translation<typeof en.legal> = {
     sections: {
       stored: {
         heading: "Ce se stochează",
-        body: "Adresa dumneavoastră de e-mail, numărul și licitația fiecărei comenzi, documentele dumneavoastră și textul extras din ele pentru verificarea citatelor, rapoartele cu citatele și corecturile lor, bifele, limba dumneavoastră și, dacă notificările sunt activate, un identificator al acestui telefon. Despre fiecare conectare reținem dacă este din aplicație sau de pe web, când a început și când a fost folosită ultima dată, dar nu și adresa de rețea sau numele dispozitivului. Pentru a împiedica ghicirea codurilor, încercările sunt numărate după adresa de e-mail și adresa de rețea, într-o formă codificată, timp de cel mult o zi.",
+        body: "Adresa dumneavoastră de e-mail, numărul și licitația fiecărei comenzi, documentele dumneavoastră și textul extras din ele pentru verificarea citatelor, rapoartele cu citatele și corecturile lor, bifele, limba dumneavoastră și, dacă notificările sunt activate, un token de notificare pentru acest telefon. Despre fiecare conectare reținem dacă este din aplicație sau de pe web, când a început și când a fost folosită ultima dată, dar nu și adresa de rețea sau numele dispozitivului. Pentru a împiedica ghicirea codurilor, încercările sunt numărate după adresa de e-mail și adresa de rețea, într-o formă codificată, timp de cel mult o zi.",
       },
       readers: {
         heading: "Cine are acces",
-        body: "Dumneavoastră și personalul furnizorului care vă verifică oferta. Adresa, documentele, numele fișierelor și constatările sunt stocate criptat, iar fiecare verificare are propria cheie. Documentele scanate sunt citite pe serverul propriu al furnizorului.",
+        body: "Dumneavoastră și acei membri ai personalului furnizorului care vă verifică oferta. Adresa, documentele, numele fișierelor și constatările sunt stocate criptat, iar fiecare verificare are propria cheie. Documentele scanate sunt citite pe serverul propriu al furnizorului.",
       },
       tracking: {
         heading: "Fără urmărire",
-        body: "Nu există reclame, analize de utilizare sau rapoarte de erori. Aplicația comunică numai cu serverul furnizorului. O notificare poate trece prin Apple sau poate sosi prin e-mail și conține doar identificatorul verificării și tipul noutății, niciodată ceva din licitația dumneavoastră.",
+        body: "Nu există reclame, analize de utilizare sau rapoarte de erori. Aplicația comunică numai cu serverul furnizorului. O notificare poate trece prin Apple sau poate sosi prin e-mail și conține doar identificatorul verificării și tipul evenimentului, niciodată informații din licitația dumneavoastră.",
       },
       device: {
         heading: "Pe acest dispozitiv",
-        body: "Sesiunea dumneavoastră și copii ale verificărilor, ale rapoartelor și ale paginilor, fragmentelor și PDF-urilor pe care le-ați deschis, ca să fie disponibile offline. De asemenea, bifele și fișierele care așteaptă să fie trimise. Deconectarea le șterge; fără conexiune, rămâne o singură valoare, care poate doar să încheie acea sesiune. Rămâne și limba aleasă. Un PDF sau o arhivă pe care le-ați partajat ori salvat în altă parte rămân acolo unde le-ați pus.",
+        body: "Sesiunea dumneavoastră și copii ale verificărilor, ale rapoartelor și ale paginilor, fragmentelor și PDF-urilor pe care le-ați deschis, ca să fie disponibile offline. De asemenea, bifele și fișierele care așteaptă să fie trimise. Deconectarea le șterge; fără conexiune, rămâne o singură valoare, care poate doar să încheie acea sesiune. Rămâne și limba aleasă. PDF-urile și arhivele pe care le-ați partajat sau salvat în altă parte rămân acolo unde le-ați pus.",
       },
       duration: {
         heading: "Cât timp",
-        body: `Un fișier se șterge la ${RETENTION_DAYS} de zile de la încărcare sau mai devreme, dacă îl ștergeți din verificarea respectivă. Textul extras din el se șterge odată cu el. Rapoartele, împreună cu pasajele citate, rămân până când ștergeți verificarea respectivă sau toate datele dumneavoastră.`,
+        body: `Un fișier se șterge la ${RETENTION_DAYS} de zile de la încărcare sau, dacă îl ștergeți din verificarea respectivă, mai devreme. Textul extras din el se șterge odată cu el. Rapoartele, împreună cu pasajele citate, rămân până când ștergeți verificarea respectivă sau toate datele dumneavoastră.`,
       },
       portability: {
         heading: "Cum vă preluați datele",
@@ -63,7 +63,7 @@ export const legal: Translation<typeof en.legal> = {
       },
       erasure: {
         heading: "Când vă ștergeți datele",
-        body: "Puteți șterge o singură verificare sau totul. Accesul la ce ați șters încetează imediat, iar cheile documentelor și constatărilor respective sunt distruse. Celelalte dispozitive ale dumneavoastră își șterg copiile când ajung din nou online. Acolo unde legea o cere, evidența minimă a comenzii rămâne până la data afișată, fără legătură cu adresa dumneavoastră de e-mail. O listă a identificatorilor șterși, fără adresa dumneavoastră, îi indică furnizorului să își șteargă propriile copii. Copiile de siguranță ale furnizorului pot conține date anterioare până când expiră.",
+        body: "Puteți șterge o singură verificare sau totul. Accesul la ce ați șters încetează imediat, iar cheile documentelor și constatărilor respective sunt distruse. Celelalte dispozitive ale dumneavoastră își șterg copiile când ajung din nou online. Acolo unde legea o cere, evidența minimă a comenzii rămâne până la data afișată, fără legătură cu adresa dumneavoastră de e-mail. O listă a identificatorilor șterși, fără adresa dumneavoastră, îi indică furnizorului să își șteargă propriile copii. Până la expirarea lor, copiile de siguranță ale furnizorului pot conține date anterioare ștergerii.",
       },
     },
   },

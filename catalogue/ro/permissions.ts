@@ -5,5 +5,5 @@ export const permissions: Translation<typeof en.permissions> = {
   camera:
     "Bid Checker folosește camera pentru a fotografia un formular semnat pentru verificarea dumneavoastră.",
   photos:
-    "Bid Checker trimite fotografiile pe care le alegeți verificatorului ofertei dumneavoastră.",
+    "Bid Checker îi trimite verificatorului ofertei dumneavoastră fotografiile pe care le alegeți.",
 };

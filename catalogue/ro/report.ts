@@ -14,7 +14,7 @@ export const report: Translation<typeof en.report> = {
     },
     in_order: {
       empty: "Nimic trecut la „În regulă”",
-      emptyHint: "Raportul conține doar ce vă necesită atenția.",
+      emptyHint: "Raportul conține doar ce necesită atenția dumneavoastră.",
     },
   },
   notReady: "Raportul nu este încă gata",
@@ -33,11 +33,11 @@ export const report: Translation<typeof en.report> = {
   allRisksFixed: "Toate riscurile de respingere sunt marcate ca remediate.",
   search: "Căutare în constatări",
   searchHint: "Căutare",
-  clearSearch: "Goliți căutarea",
-  hideFixed: "Fără remediate",
+  clearSearch: "Ștergeți textul căutat",
+  hideFixed: "Doar neremediate",
   byDocument: "Pe documente",
   noMatches: "Niciun rezultat în această filă",
-  noMatchesHint: "Fiecare filă își numără propriile rezultate.",
+  noMatchesHint: "Rezultatele se numără separat pentru fiecare filă.",
   allHidden: "Aici totul este marcat ca remediat",
   showFixed: "Afișați-le pe cele remediate",
   numbered: "{number}. {title}",
@@ -50,7 +50,7 @@ export const report: Translation<typeof en.report> = {
   sendDocument: "Copiați sau partajați constatările din {name}",
   sendTitle: "Trimiteți unui coleg",
   sendHint:
-    "Ca text simplu, cu numărul, citatul și recomandarea fiecărei constatări. Se trimite doar ce rămâne după căutare și după filtrul „Fără remediate”.",
+    "Ca text simplu, cu numărul, citatul și recomandarea fiecărei constatări. Se trimite doar ce rămâne după căutare și după filtrul „Doar neremediate”.",
   allTabs: "Toate filele",
   findingCount: {
     one: "{count} constatare",

@@ -11,7 +11,7 @@ export const reportPdf: Translation<typeof en.reportPdf> = {
   savedCopy: "Se afișează copia salvată",
   checking: "Se caută o copie mai nouă",
   outdated: "Această copie nu mai este actuală",
-  replacing: "Această copie nu mai este actuală. Se descarcă cea nouă",
+  replacing: "Această copie nu mai este actuală. O descărcăm pe cea nouă",
   lags: {
     revision: "Verificatorul a corectat raportul după salvarea ei.",
     deadline: "Termenul-limită s-a modificat după salvarea ei.",

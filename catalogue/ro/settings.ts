@@ -5,7 +5,7 @@ import type * as en from "../en/settings";
 export const settings: Translation<typeof en.settings> = {
   title: "Setări",
   account: "Cont",
-  signedInAs: "V-ați conectat ca",
+  signedInAs: "V-ați conectat cu adresa",
   signOut: "Deconectare",
   signOutTitle: "Vă deconectați?",
   signOutHint:
@@ -33,8 +33,8 @@ export const settings: Translation<typeof en.settings> = {
 
   yourData: "Datele dumneavoastră",
   retention: `Fișierele se păstrează ${RETENTION_DAYS} de zile`,
-  retentionHint: `Documentele sunt stocate criptat și se șterg la ${RETENTION_DAYS} de zile de la încărcare sau mai devreme, la cerere.`,
-  retentionHintIn: `Documentele sunt stocate criptat în {country} (UE) și se șterg la ${RETENTION_DAYS} de zile de la încărcare sau mai devreme, la cerere.`,
+  retentionHint: `Documentele sunt stocate criptat și se șterg la ${RETENTION_DAYS} de zile de la încărcare sau, la cerere, mai devreme.`,
+  retentionHintIn: `Documentele sunt stocate criptat în {country} (UE) și se șterg la ${RETENTION_DAYS} de zile de la încărcare sau, la cerere, mai devreme.`,
   euCountries: {
     AT: "Austria",
     BE: "Belgia",

@@ -28,7 +28,7 @@ export const signIn: Translation<typeof en.signIn> = {
   changeEmail: "Schimbați adresa",
   paste: "Lipiți codul",
   nothingToPaste: `Nu există un cod de ${CODE_LENGTH} cifre de lipit. Copiați-l mai întâi din e-mail.`,
-  verifying: "Se verifică codul…",
+  verifying: "Verificăm codul…",
   codeHint: `Codul este valabil ${CODE_LIFETIME_MINUTES} minute. Dacă nu a sosit, căutați în dosarul Spam.`,
   sendUnknown: "Nu am putut confirma trimiterea e-mailului",
   sendUnknownHint:
@@ -37,7 +37,7 @@ export const signIn: Translation<typeof en.signIn> = {
   verifyAgain: "Verificați din nou codul",
   useNewest: "Folosiți codul din cel mai recent e-mail.",
   resend: "Retrimiteți codul",
-  resendIn: "Retrimiteți codul în {seconds} s",
+  resendIn: "Retrimiteți codul peste {seconds} s",
   sendNew: "Trimiteți un cod nou",
   resent: "Am trimis un cod nou. Cele anterioare nu mai sunt valabile.",
 
@@ -54,7 +54,7 @@ export const signIn: Translation<typeof en.signIn> = {
     other: "{count} de fișiere așteaptă cât timp aplicația rămâne deschisă.",
   },
   signInAs:
-    "Conectați-vă ca {email} pentru a păstra ce ați lucrat. Cu altă adresă, se pierde.",
+    "Conectați-vă cu adresa {email} pentru a păstra ce ați lucrat. Dacă folosiți altă adresă, ce nu s-a trimis se pierde.",
   filesLost: {
     one: "{count} fișier nu a fost trimis și trebuie adăugat din nou.",
     few: "{count} fișiere nu au fost trimise și trebuie adăugate din nou.",
@@ -65,16 +65,16 @@ export const signIn: Translation<typeof en.signIn> = {
     "Au fost șterse de pe serverul nostru și de pe acest dispozitiv.",
   deletedCounts: "Am șters {checks}, {files} și {ticks}.",
   retained: {
-    one: "Din încă {count} verificare rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
-    few: "Din încă {count} verificări rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
+    one: "Pentru încă {count} verificare rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
+    few: "Pentru alte {count} verificări rămâne doar evidența comenzilor, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
     other:
-      "Din încă {count} de verificări rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
+      "Pentru alte {count} de verificări rămâne doar evidența comenzilor, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
   },
   retainedSome: {
-    one: "Din încă {count} verificare rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
-    few: "Din încă {count} verificări rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
+    one: "Pentru încă {count} verificare rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
+    few: "Pentru alte {count} verificări rămâne doar evidența comenzilor, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
     other:
-      "Din încă {count} de verificări rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
+      "Pentru alte {count} de verificări rămâne doar evidența comenzilor, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
   },
   orderUntil: "{orderRef} până la {date}",
 

@@ -9,7 +9,7 @@ export const upload: Translation<typeof en.upload> = {
   chooseFileHint: "PDF, DOCX, XLSX, JPG sau PNG",
   takePhoto: "Faceți o fotografie",
   takePhotoHint: "Pentru un formular semnat",
-  choosePhotos: "Galerie foto",
+  choosePhotos: "Biblioteca de poze",
   limits: `Cel mult ${MAX_FILES_PER_REQUEST} de fișiere, fiecare de până la ${MAX_UPLOAD_MB} MB. Adăugați toate paginile înainte de a trimite.`,
   photoName: "Fotografie {stamp}",
   preparing: "Se pregătește…",
@@ -23,7 +23,8 @@ export const upload: Translation<typeof en.upload> = {
   tooLarge: `Fișierul depășește ${MAX_UPLOAD_MB} MB. Comprimați-l sau împărțiți-l în mai multe părți.`,
   tooLargeAt: `Fișierul depășește ${MAX_UPLOAD_MB} MB (are {size}). Comprimați-l sau împărțiți-l în mai multe părți.`,
   lost: "Fișierul {name} nu a ajuns",
-  lostHint: "Aplicația a fost închisă înainte de trimitere. Alegeți-l din nou.",
+  lostHint:
+    "Aplicația a fost închisă înainte de trimitere. Alegeți din nou fișierul.",
   dismiss: "Renunțați la el",
   alreadyAdded: "Fișierul {name} este deja în listă.",
   alreadyReceived:
