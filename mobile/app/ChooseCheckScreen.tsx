@@ -8,6 +8,7 @@ import { Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
 import { GroupSkeleton } from "@/components/common/Skeleton";
+import { Text } from "@/components/common/Text";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useChecks } from "@/hooks/queries/useChecks";
@@ -36,7 +37,6 @@ export function ChooseCheckScreen({
   return (
     <Screen
       title={text.chooseTitle}
-      subtitle={text.chooseHint}
       scroll={false}
       notice={<StaleNotice query={checks} />}
     >
@@ -57,7 +57,12 @@ export function ChooseCheckScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
         ListHeaderComponent={
-          <QueryState query={checks} skeleton={<GroupSkeleton rows={3} />} />
+          <>
+            <Text variant="small" tone="muted" className="px-1 pb-2">
+              {text.chooseHint}
+            </Text>
+            <QueryState query={checks} skeleton={<GroupSkeleton rows={3} />} />
+          </>
         }
         ListEmptyComponent={
           checks.data && (

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { colors, TONES, type Tone } from "@/constants/theme";
+import { useLargeText } from "@/hooks/useLargeText";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -23,9 +24,10 @@ export function EmptyState({
   children,
 }: Props): ReactElement {
   const { color } = TONES[tone];
+  const margin = useLargeText() ? "" : "px-4";
   const sheet = { width: 64, height: 82, rx: 10, fill: colors.paper };
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-10">
+    <View className={`grow items-center justify-center gap-2 py-10 ${margin}`}>
       <View aria-hidden className="mb-3">
         <Svg width={160} height={140}>
           <Circle cx={80} cy={70} r={68} fill={color} opacity={0.07} />

@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { colors, type Tone } from "@/constants/theme";
+import { useLargeText } from "@/hooks/useLargeText";
 import { Card, Divider } from "./Card";
 import { Icon, type IconName, IconTile } from "./Icon";
 import { Text } from "./Text";
@@ -26,20 +27,33 @@ export function Row({
   onPress,
   trailing = onPress && <Icon name="chevron-right" color={colors.outline} />,
 }: RowProps): ReactElement {
-  const layout = "min-h-14 flex-row items-center gap-3 px-4 py-3";
-  const content = (
-    <>
-      {icon && <IconTile name={icon} tone={tone} />}
-      <View className="flex-1 gap-0.5">
-        <Text variant="label" numberOfLines={labelLines}>
-          {label}
+  const stacked = useLargeText() && icon;
+  const layout = `min-h-14 px-4 py-3 ${stacked ? "gap-1" : "flex-row items-center gap-3"}`;
+  const tile = icon && <IconTile name={icon} tone={tone} />;
+  const words = (
+    <View className={`gap-0.5 ${stacked ? "" : "flex-1"}`}>
+      <Text variant="label" numberOfLines={labelLines}>
+        {label}
+      </Text>
+      {hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
         </Text>
-        {hint ? (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        ) : null}
+      ) : null}
+    </View>
+  );
+  const content = stacked ? (
+    <>
+      <View className="flex-row items-center justify-between">
+        {tile}
+        {trailing}
       </View>
+      {words}
+    </>
+  ) : (
+    <>
+      {tile}
+      {words}
       {trailing}
     </>
   );

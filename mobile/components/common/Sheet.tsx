@@ -102,7 +102,12 @@ export function Sheet({
             >
               <View className="h-1 w-10 self-center rounded-full bg-hairline" />
               <View className="flex-row items-center gap-3">
-                <Text variant="heading" level={2} className="flex-1">
+                <Text
+                  variant="heading"
+                  level={2}
+                  maxFontSizeMultiplier={1.5}
+                  className="flex-1 web:text-[min(1.125rem,27px)] web:leading-[1.55]"
+                >
                   {title}
                 </Text>
                 <IconButton

@@ -7,6 +7,7 @@ import { type IconName, IconTile } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { useDeviceSignOut } from "@/hooks/queries/useSignedInDevices";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useOnline } from "@/hooks/useOnline";
 import { formatDateTime, formatMoment } from "@/utils/dates";
 
@@ -25,14 +26,15 @@ interface Props {
 export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
   const text = strings.devices;
   const online = useOnline();
+  const large = useLargeText();
   const signOut = useDeviceSignOut(device.id);
   const client = device.client ?? "unknown";
   const since = formatDateTime(device.createdAt);
   return (
     <View className="gap-1 px-4 pt-3 pb-1">
-      <View className="flex-row items-center gap-3">
+      <View className={large ? "gap-1" : "flex-row items-center gap-3"}>
         <IconTile name={ICONS[client]} />
-        <View className="flex-1 gap-0.5">
+        <View className={`gap-0.5 ${large ? "" : "flex-1"}`}>
           <Text variant="label">{text.clients[client]}</Text>
           <Text variant="small" tone="muted">
             {text.since({ when: since })}
@@ -55,7 +57,7 @@ export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
           />
         </View>
       )}
-      <View className="items-start pl-8">
+      <View className={`items-start ${large ? "-ml-4" : "pl-8"}`}>
         <Button
           variant="quiet"
           icon="log-out"
