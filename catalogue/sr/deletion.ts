@@ -29,10 +29,11 @@ export const deletion: Translation<typeof en.deletion> = {
     other: "{count} ознака",
   },
   ticksHint: "Оно што сте означили као отклоњено",
-  access: "Ваша пријава",
+  // Not "пријава", which in procurement law is a request to take part in a tender.
+  access: "Ваш налог",
   accessHint: "Приступ престаје овде, на вебу и на свим другим уређајима",
 
-  open: "Можда вам још треба",
+  open: "Можда ће вам још требати",
   standing: "Поруџбина {orderRef} · {status}",
   unfinished: {
     one: "{count} провера није завршена. Брисањем се рад прекида и нећете добити извештај.",
@@ -45,7 +46,7 @@ export const deletion: Translation<typeof en.deletion> = {
   keptOrder: "Поруџбина {orderRef}",
   keptUntil: "До {date}",
   keptHint:
-    "Остаје само евиденција о поруџбини: број, набавка, датуми, статус и бројчани подаци. Она није повезана са вашом адресом, а датотеке и налази те поруџбине такође се бришу.",
+    "Остаје само евиденција о поруџбини: број, набавка, датуми, статус и бројчани подаци. Она није повезана са вашом имејл адресом, а датотеке и налази те поруџбине такође се бришу.",
   nothingKept: "Закон не налаже чување евиденције ни за једну поруџбину.",
 
   confirmLabel: `Упишите ${DELETION_WORD} да потврдите`,
@@ -78,7 +79,7 @@ export const deletion: Translation<typeof en.deletion> = {
   acknowledge: "У реду",
 
   chooseTitle: "Брисање једне провере",
-  chooseHint: "Остале провере и ваша пријава остају",
+  chooseHint: "Остале провере и ваш налог остају",
   search: "Претрага ваших провера",
   noMatch: "Ниједна провера не одговара претрази",
   noChecks: "Немате провера за брисање",

@@ -9,7 +9,8 @@ import type * as en from "../en/errors";
 export const errors: Translation<typeof en.errors> = {
   other: "Дошло је до грешке на нашој страни. Покушајте поново.",
   codes: {
-    unreachable: "Сервер није доступан. Проверите везу и покушајте поново.",
+    unreachable:
+      "Повезивање са сервером није успело. Проверите везу и покушајте поново.",
     address_refused: "Ова имејл адреса не постоји. Проверите је.",
     code_incorrect: "Код није тачан",
     code_expired: "Код је истекао, затражите нови",

@@ -17,7 +17,7 @@ export const excerpt: Translation<typeof en.excerpt> = {
   },
   spokenCell: "Ћелија {address}: {text}",
   spokenQuote: "Садржи цитат: {text}",
-  moreColumns: "Померите у страну за остале колоне",
+  moreColumns: "Превуците бочно да видите остале колоне",
   leftOut: "Неки редови су изостављени",
   offline: "За први приказ одломка потребна је веза са интернетом.",
   failed: "Учитавање одломка није успело.",

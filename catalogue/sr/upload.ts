@@ -4,7 +4,7 @@ import type * as en from "../en/upload";
 
 export const upload: Translation<typeof en.upload> = {
   title: "Отпремање",
-  add: "Додајте",
+  add: "Додавање",
   chooseFile: "Изабери датотеку",
   chooseFileHint: "PDF, DOCX, XLSX, JPG или PNG",
   takePhoto: "Фотографиши",
