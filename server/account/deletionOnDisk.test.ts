@@ -1,4 +1,10 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
@@ -16,11 +22,15 @@ const DYING_SERVER = fileURLToPath(
 
 async function newInstallation(database = {}) {
   const folder = mkdtempSync(join(tmpdir(), "bidcheck-"));
+  const temporary = join(folder, "temporary");
+  mkdirSync(temporary);
   const smtp = await startSmtp();
   const env = {
     ...database,
     PORT: "0",
     DATA_DIR: folder,
+    // So that the working copies are searched too.
+    TMPDIR: temporary,
     SMTP_URL: smtp.url,
     PROVIDER_TOKEN: "provider",
   };
@@ -38,6 +48,8 @@ async function newInstallation(database = {}) {
       .map((entry) => join(entry.parentPath, entry.name));
   return {
     filesIn,
+    scratchFiles: () =>
+      filesIn(".").filter((path) => path.endsWith(".scratch")),
     cleanedUp: () =>
       expect
         .poll(() => filesIn("objects"), { timeout: 30_000 })
@@ -60,9 +72,10 @@ async function newInstallation(database = {}) {
 }
 
 test("neither the data folder's bytes nor the output hold an address, quote, file name or content", async () => {
-  const { start, filesIn, cleanedUp } = await newInstallation();
+  const { start, filesIn, scratchFiles, cleanedUp } = await newInstallation();
   const server = await start();
   const { bidder, secrets, finished } = await fillAccount(server);
+  const pictures = filesIn("objects/extracts");
   const contract = await server.createCheck({ email: bidder.email });
   const text = paragraph(`${secrets.quote} ${secrets.content}`);
   await server.attach(contract.id, await writeDocx(text), "Contract.docx");
@@ -73,7 +86,11 @@ test("neither the data folder's bytes nor the output hold an address, quote, fil
   expect(JSON.stringify(await ok(bidder.call("GET", excerpt)))).toContain(
     secrets.content,
   );
-  expect(filesIn("objects/extracts")).toHaveLength(1);
+  const [excerpts] = filesIn("objects/extracts").filter(
+    (path) => !pictures.includes(path),
+  );
+  expect([pictures.length, typeof excerpts]).toEqual([2, "string"]);
+  expect(scratchFiles()).toHaveLength(3);
   const findAll = (texts) => {
     const haystacks = [
       ...filesIn(".").map((path) => readFileSync(path)),
@@ -97,11 +114,12 @@ test("neither the data folder's bytes nor the output hold an address, quote, fil
   await ok(bidder.call("DELETE", `/checks/${contract.id}`));
   await expect
     .poll(() => filesIn("objects").join(), { timeout: 30_000 })
-    .not.toMatch(new RegExp(`${contract.id}|extracts`));
+    .not.toMatch(new RegExp(`${contract.id}|${excerpts}`));
   expect(findAll(privateTexts)).toEqual([]);
 
   await ok(bidder.call("DELETE", "/me"));
   await cleanedUp();
+  await expect.poll(scratchFiles).toEqual([]);
   await server.stop();
   expect(findAll(privateTexts)).toEqual([]);
 });

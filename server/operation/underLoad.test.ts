@@ -108,6 +108,7 @@ test("a bidder who fills the queue is the one refused, and nothing is drawn that
   );
   expect(outcomes.filter(({ status }) => status === "fulfilled")).toEqual([]);
   await ok(greedy.page(1));
+  expect(server.logs.join()).not.toContain("given up");
 });
 
 test("a page that two calls wait for is drawn once, also when the first of them goes", async () => {
@@ -139,4 +140,25 @@ test("a file that is deleted while its page waits in the queue is not drawn", as
   release();
   expect(await waiting).toMatchObject(refusal(410, "removed"));
   await Promise.all(running);
+});
+
+test("report PDFs and the export's are their bidder's work, and only a large report's is long", async () => {
+  const [{ bidder, check }, large] = [await aBid(), await aBid()];
+  const unquoted = { quote: null, documentName: "Other.pdf" };
+  const report = await server.publish(check.id, [unquoted]);
+  const longReport = await server.publish(
+    large.check.id,
+    Array(30).fill({ ...unquoted, recommendation: "Corectați. ".repeat(900) }),
+  );
+  const { mock } = vi.spyOn(server.context.workers, "run");
+  await ok(bidder.call("GET", `/reports/${report.id}/pdf`));
+  await ok(bidder.call("GET", "/me/export"));
+  await ok(large.bidder.call("GET", `/reports/${longReport.id}/pdf`));
+  const [pdf, exported, long] = mock.calls.map(([, , , options]) => options);
+  const brief = {
+    isLong: false,
+    caller: { owner: pdf.caller.owner, isWaiting: true },
+  };
+  expect([pdf, exported, long]).toMatchObject([brief, brief, { isLong: true }]);
+  expect(long.caller.owner).not.toBe(pdf.caller.owner);
 });

@@ -4,9 +4,9 @@ import type { DocumentFile, PictureSize, Reader } from "../reader";
 
 const MAX_PICTURE_PIXELS = 120_000_000;
 
-/** The worker's own limits do not reach the picture library. A third is left for the rest of the job. */
+/** The worker's own limits do not reach the picture library. Half is left for the rest of the process. */
 const MAX_DECODED_BYTES =
-  (Number(process.env.WORKER_MEGABYTES ?? Infinity) * 2 ** 20 * 2) / 3;
+  (Number(process.env.WORKER_MEGABYTES ?? Infinity) * 2 ** 20) / 2;
 /** About how many rows the library holds of a picture that it can read from top to bottom. */
 const ROWS_HELD = 2_000;
 
