@@ -99,6 +99,17 @@ test("a finding in a spreadsheet names its cell, and opens on it under the heade
   await screenshot(page, "excerpt-sheet");
   await expectAccessible(page);
 
+  const widthOfAmount = async () => (await marks(page).boundingBox()).width;
+  const usual = await widthOfAmount();
+  await page.evaluate(() => {
+    document.documentElement.style.fontSize = "200%";
+  });
+  // The columns grow with the text, so the amount stays on one line.
+  await expect.poll(widthOfAmount).toBeGreaterThan(1.9 * usual);
+  await page.evaluate(() => {
+    document.documentElement.style.fontSize = "";
+  });
+
   await page.setViewportSize({ width: 1440, height: 900 });
   await page
     .getByRole("region", { name: "Document" })

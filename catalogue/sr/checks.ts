@@ -24,7 +24,7 @@ export const checks: Translation<typeof en.checks> = {
 
   uploadState: { sending: "Слање…", unfinished: "Отпремање није завршено" },
   search: "Претрага провера",
-  searchHint: "Набавка, наручилац или број",
+  searchHint: "Назив, наручилац, број",
   noMatch: "Ниједна провера не одговара претрази",
   noMatchHint: "Покушајте са мање речи или са делом броја.",
   past: "Истекао рок или враћен новац ({count})",

@@ -79,8 +79,8 @@ export const deletion: Translation<typeof en.deletion> = {
   acknowledge: "У реду",
 
   chooseTitle: "Брисање једне провере",
-  chooseHint: "Остале провере и ваш налог остају",
-  search: "Претрага ваших провера",
+  chooseHint: "Друге провере и налог остају",
+  search: "Претрага провера",
   noMatch: "Ниједна провера не одговара претрази",
   noChecks: "Немате провера за брисање",
 

@@ -31,7 +31,7 @@ export const finding: Translation<typeof en.finding> = {
   previewOffline: "За први приказ потребна је веза са интернетом.",
   previewFailed: "Учитавање приказа није успело.",
   pageTitle: "Страна",
-  pageOf: "Страна {page} од {total}",
+  pageOf: "Страна {page}\u00a0од\u00a0{total}",
   pagePicture: "Страна {page}",
   pagePictureMarked: "Страна {page}, са истакнутим цитатом",
   noPages: "Ова датотека нема страна за приказ",

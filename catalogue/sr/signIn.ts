@@ -37,7 +37,7 @@ export const signIn: Translation<typeof en.signIn> = {
   verifyAgain: "Поново провери код",
   useNewest: "Унесите код из најновијег имејла.",
   resend: "Поново пошаљи код",
-  resendIn: "Поново пошаљи код за {seconds} сек.",
+  resendIn: "Пошаљи поново за {seconds} сек.",
   sendNew: "Пошаљи нови код",
   resent: "Нови код је послат. Претходни више не важе.",
 

@@ -32,9 +32,9 @@ export const terms: Translation<typeof en.terms> = {
     deadline_near: "Рок се ближи, а у вашој провери још има нерешених ставки.",
   },
   dates: {
-    day: "d. MMM",
+    day: "d.\u00a0MMM",
     dayInYear: "d. MMM yyyy.",
-    weekday: "EEE, d. MMM",
+    weekday: "EEE, d.\u00a0MMM",
     weekdayInYear: "EEE, d. MMM yyyy.",
   },
 };

@@ -25,3 +25,12 @@ test("with large text they scroll instead", () => {
   expect(widths[1]).toBeGreaterThan(240);
   expect(overflows).toBe(true);
 });
+
+// About what Inter needs at 14 points, with the cell's padding and border.
+test.each([
+  ["Млеко", 63],
+  ["УКУПНО", 76],
+])("%s, with its broad letters, stays whole", (text, needed) => {
+  const { widths } = layOutColumns([{ cells: [[{ text }]] }], 10, 1);
+  expect(widths[0]).toBeGreaterThan(needed);
+});

@@ -2,6 +2,8 @@ import type { ExcerptRow } from "@bidcheck/contract";
 
 // In points at the usual text size.
 const CHARACTER_WIDTH = 8.6;
+const BROAD_LETTER = /[A-ZЂ-Яmwжљмњфш]/g;
+const BROAD_LETTER_EXTRA = 3;
 const PADDING = 18;
 const NARROWEST = 40;
 /** A longer text wraps. */
@@ -12,12 +14,17 @@ export function sum(numbers: number[]): number {
   return numbers.reduce((total, one) => total + one, 0);
 }
 
+function textWidth(text: string): number {
+  const broad = text.match(BROAD_LETTER)?.length ?? 0;
+  return text.length * CHARACTER_WIDTH + broad * BROAD_LETTER_EXTRA;
+}
+
 function widthOf(texts: string[], limit: number): number {
-  const longest = texts.reduce((most, { length }) => Math.max(most, length), 0);
-  return Math.max(
-    NARROWEST,
-    Math.min(longest * CHARACTER_WIDTH + PADDING, limit),
+  const longest = texts.reduce(
+    (most, text) => Math.max(most, textWidth(text)),
+    0,
   );
+  return Math.max(NARROWEST, Math.min(longest + PADDING, limit));
 }
 
 /** Fills `room` where that breaks no word or number. `gutter` is for a sheet's row numbers. */

@@ -42,17 +42,14 @@ function Step({ status, at, current, last }: StepProps): ReactElement {
         </View>
         {!last && <View className="w-0.5 flex-1 bg-hairline" />}
       </View>
-      <View
-        className={`flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3 pt-0.5 ${last ? "" : "pb-5"}`}
-      >
+      <View className={`flex-1 pt-0.5 ${last ? "" : "pb-3"}`}>
         <Text
           variant={current ? "smallStrong" : "small"}
           tone={at ? "ink" : "muted"}
-          className="max-w-full"
         >
           {text.status[status]}
         </Text>
-        <Text variant="caption" tone="muted" className="max-w-full">
+        <Text variant="caption" tone="muted">
           {at ? formatDateTime(at) : text.stepAhead}
         </Text>
       </View>

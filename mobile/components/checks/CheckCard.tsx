@@ -5,6 +5,7 @@ import { Card, Divider } from "@/components/common/Card";
 import { Deadline } from "@/components/common/Deadline";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
+import { useLargeText } from "@/hooks/useLargeText";
 import { CheckBadges } from "./CheckBadges";
 import { OpenRisks } from "./OpenRisks";
 import { UploadMark } from "./UploadMark";
@@ -15,14 +16,15 @@ interface Props {
 }
 
 export function CheckCard({ check, onPress }: Props): ReactElement {
+  const large = useLargeText();
   return (
     <Card onPress={onPress} className="gap-3">
       <CheckBadges check={check} />
       <View className="gap-1">
-        <Text variant="label" numberOfLines={3}>
+        <Text variant="label" numberOfLines={large ? 6 : 3}>
           {check.tenderTitle}
         </Text>
-        <Text variant="small" tone="muted" numberOfLines={2}>
+        <Text variant="small" tone="muted" numberOfLines={large ? 4 : 2}>
           {check.authority}
         </Text>
         <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -1,15 +1,10 @@
 import type { ExcerptRow } from "@bidcheck/contract";
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import {
-  Animated,
-  PixelRatio,
-  Platform,
-  type ScrollView,
-  View,
-} from "react-native";
+import { Animated, Platform, type ScrollView, View } from "react-native";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
+import { useTextScale } from "@/hooks/useTextScale";
 import { layOutColumns, sum } from "@/utils/columnWidths";
 import { isMarked, MarkedText, plainText } from "./MarkedText";
 
@@ -29,7 +24,7 @@ export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
   const { gutter, widths, overflows } = layOutColumns(
     rows,
     room,
-    PixelRatio.getFontScale(),
+    useTextScale(),
   );
 
   const marked =

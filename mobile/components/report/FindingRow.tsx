@@ -16,6 +16,7 @@ import { ChangeMark } from "@/components/correction/ChangeMark";
 import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useLanguage";
+import { useLargeText } from "@/hooks/useLargeText";
 import { type TickState, useTick } from "@/hooks/useTick";
 import { placeOf } from "@/services/reports/place";
 import { openRowRef } from "./rowFocus";
@@ -46,6 +47,7 @@ function RowTick(look: Look): ReactElement | null {
 
 function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
   const row = use(RowContent);
+  const lines = useLargeText() ? 6 : 3;
   if (!row) return null;
   return (
     <>
@@ -53,7 +55,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
       <Text
         variant={dense ? "smallStrong" : "label"}
         tone={row.tick.fixed ? "muted" : "ink"}
-        numberOfLines={dense ? 2 : 3}
+        numberOfLines={dense ? 2 : lines}
       >
         {strings.report.numbered({
           number: row.finding.number,
@@ -63,7 +65,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
       <Text
         variant={dense ? "caption" : "small"}
         tone="muted"
-        numberOfLines={dense ? 1 : 2}
+        numberOfLines={dense ? 1 : lines - 1}
       >{`${placeOf(row.finding)} · ${row.finding.documentName}`}</Text>
     </>
   );

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { RequestAddress } from "@/api/endpoints/documents";
 import { Button } from "@/components/common/Button";
-import { Text } from "@/components/common/Text";
+import { PinnedText } from "@/components/common/PinnedText";
 import { strings } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useOutbox } from "@/hooks/useOutbox";
@@ -59,36 +59,26 @@ export function SendControls({ to, received }: Props): ReactElement {
   return (
     <>
       {warning && (
-        <Text
-          role="alert"
-          variant="smallStrong"
-          tone="accent"
-          maxFontSizeMultiplier={1.5}
-        >
+        <PinnedText role="alert" variant="smallStrong" tone="accent">
           {warning}
-        </Text>
+        </PinnedText>
       )}
       {missing.length > 0 && files.length > 0 && (
-        <Text variant="smallStrong" tone="accent" maxFontSizeMultiplier={1.5}>
+        <PinnedText variant="smallStrong" tone="accent">
           {text.leftOut({ count: missing.length })}
-        </Text>
+        </PinnedText>
       )}
       {finishing && !warning && !without && (
-        <Text variant="smallStrong" tone="waiting" maxFontSizeMultiplier={1.5}>
+        <PinnedText variant="smallStrong" tone="waiting">
           {text.lastTap}
-        </Text>
+        </PinnedText>
       )}
       {/* Not in the place of Send, where a double tap would hit it. */}
       {transfer && (
         <View className="-my-1 flex-row items-center">
-          <Text
-            variant="small"
-            tone="muted"
-            maxFontSizeMultiplier={1.5}
-            className="flex-1"
-          >
+          <PinnedText variant="caption" tone="muted" className="flex-1">
             {text.sendingHint}
-          </Text>
+          </PinnedText>
           <Button
             variant="quiet"
             label={strings.common.cancel}
