@@ -20,6 +20,8 @@ import { readingIn } from "../reading/reading";
 import { citationsAmong } from "./citations";
 import { type LocatedQuote, lookAtPictures } from "./recognised";
 
+type CitedFile = DocumentRow & { removed: boolean };
+
 interface Quoted {
   index: number;
   page: number | null;
@@ -57,6 +59,18 @@ async function locateInText(
   return located;
 }
 
+/** A dynamic form's page count is its placeholder's, so no page of it is known to be past the end. */
+async function hasKnownEnd(
+  context: Context,
+  file: CitedFile,
+): Promise<boolean> {
+  if (file.removed) return true;
+  const { problem } = await readingIn(context.workers).inspect(
+    workingCopyOf(context, file),
+  );
+  return problem !== "dynamic_form";
+}
+
 /** Each finding's evidence, or a refusal that lists every quote that is not where it is said to be. */
 export async function gatherEvidence(
   context: Context,
@@ -81,6 +95,7 @@ export async function gatherEvidence(
   const problems: QuoteProblem[] = [];
   const quotesByFile = new Map<DocumentRow, Quoted[]>();
   const unverified: UnverifiedQuote[] = [];
+  const pastTheEnd = new Map<CitedFile, number[]>();
   const allEvidence = findings.map((finding, index) => {
     const { page, quote } = finding;
     const leaveUnverified = (reason: UnverifiedReason): void => {
@@ -111,14 +126,19 @@ export async function gatherEvidence(
       const quotes = quotesByFile.get(file) ?? [];
       quotes.push({ index, page, quote, evidence });
       quotesByFile.set(file, quotes);
-    } else if (isPastTheEnd) {
-      problems.push({ index, reason: "page_out_of_range", foundOnPages: [] });
     } else {
+      if (isPastTheEnd)
+        pastTheEnd.set(file, [...(pastTheEnd.get(file) ?? []), index]);
       leaveUnverified(file.removed ? "file_removed" : "marked_unverified");
     }
     return evidence;
   });
 
+  for (const [file, indexes] of pastTheEnd) {
+    if (!(await hasKnownEnd(context, file))) continue;
+    for (const index of indexes)
+      problems.push({ index, reason: "page_out_of_range", foundOnPages: [] });
+  }
   const located = await locateInText(context, quotesByFile);
   for (const { index, location } of located) {
     if (location.outcome !== "problem") continue;
