@@ -1,6 +1,7 @@
 import { afterEach, expect, test, vi } from "vitest";
 import { isExtract } from "../documents/extracts";
 import { drawPdf, write } from "../reading/testing/fixtures";
+import { rawPdf, textAt } from "../reading/testing/rawPdf";
 import { scanOf } from "../reading/testing/scans";
 import { aFinding, newEmail, ok } from "../testing/harness";
 import { objectKeys } from "../testing/inventory";
@@ -100,6 +101,38 @@ test("a report with a mismatch is refused before any recognition, and so is a pa
     }),
   );
   expect(recognitions()).toBe(0);
+});
+
+test("a dynamic form has no known end, so a page past its placeholder is published unverified", async () => {
+  const form = rawPdf({
+    content: textAt(40, 700, "Please wait"),
+    form: "/XFA []",
+    catalog: "/NeedsRendering true",
+  });
+  const { publish } = await checkWith(form.bytes, "duae.pdf");
+  const findings = [
+    { page: 3 },
+    { page: 3, unverified: true },
+    { page: 3, quote: null },
+  ];
+  expect((await ok(publish(findings, ""))).unverified).toEqual([
+    { index: 0, reason: "dynamic_form" },
+    { index: 1, reason: "marked_unverified" },
+  ]);
+});
+
+test("a pass that runs out of time costs the page none of its earlier passes", async () => {
+  const { publish, recognitions } = await checkWith(scan, "poza.jpg");
+  await ok(publish([{ page: 1 }]));
+  const findings = [{ page: 1 }, { page: 1, quote: "Alt text" }];
+
+  const passLimit = limit("recognitionMs", 0);
+  expect(await publish(findings)).toMatchObject(refusal(503, "unavailable"));
+  expect(await ok(publish([{ page: 1 }]))).toMatchObject({ verified: 1 });
+  passLimit.mockRestore();
+  expect(await ok(publish(findings))).toMatchObject({ verified: 1 });
+  // The quick pass once, and the thorough one twice.
+  expect(recognitions()).toBe(3);
 });
 
 test("work that runs out of time is a 503 that keeps what it has read, and blames no page", async () => {

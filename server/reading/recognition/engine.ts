@@ -61,12 +61,15 @@ function asFile({ pixels, width, height }: Grey): Buffer {
   return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
 }
 
-function readerOf(tesseract: Tesseract): ReadLines {
+/** A call to a thread that has been ended would end the process, so none is made once `overtime` is set. */
+function readerOf(tesseract: Tesseract, overtime: AbortSignal): ReadLines {
   const { thread } = tesseract;
   return async (picture, languages, layout) => {
+    overtime.throwIfAborted();
     if (tesseract.languages !== languages.join("+")) {
       tesseract.languages = languages.join("+");
       await thread.reinitialize(tesseract.languages);
+      overtime.throwIfAborted();
     }
     await thread.setParameters({
       tessedit_pageseg_mode: layout,
@@ -74,6 +77,7 @@ function readerOf(tesseract: Tesseract): ReadLines {
       // Evening out the light leaves no white on black to try.
       tessedit_do_invert: "0",
     });
+    overtime.throwIfAborted();
     const { data } = await thread.recognize(
       asFile(picture),
       {},
@@ -93,6 +97,7 @@ export async function withTesseract<T>(
   const warm = idle;
   idle = undefined;
   const tesseract = warm ?? (await start());
+  const overtime = new AbortController();
   let deadline: NodeJS.Timeout | undefined;
   try {
     const result = await new Promise<T>((resolve, reject) => {
@@ -100,11 +105,12 @@ export async function withTesseract<T>(
         () => reject(new Error("Recognition ran out of time")),
         limitMs,
       );
-      use(readerOf(tesseract)).then(resolve, reject);
+      use(readerOf(tesseract, overtime.signal)).then(resolve, reject);
     });
     idle = tesseract;
     return result;
   } catch (error) {
+    overtime.abort();
     await tesseract.thread.terminate();
     throw error;
   } finally {
