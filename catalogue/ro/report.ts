@@ -34,7 +34,7 @@ export const report: Translation<typeof en.report> = {
   search: "Căutare în constatări",
   searchHint: "Căutare",
   clearSearch: "Ștergeți textul căutat",
-  hideFixed: "Doar neremediate",
+  hideFixed: "Neremediate",
   byDocument: "Pe documente",
   noMatches: "Niciun rezultat în această filă",
   noMatchesHint: "Rezultatele se numără separat pentru fiecare filă.",
@@ -50,7 +50,7 @@ export const report: Translation<typeof en.report> = {
   sendDocument: "Copiați sau partajați constatările din {name}",
   sendTitle: "Trimiteți unui coleg",
   sendHint:
-    "Ca text simplu, cu numărul, citatul și recomandarea fiecărei constatări. Se trimite doar ce rămâne după căutare și după filtrul „Doar neremediate”.",
+    "Ca text simplu, cu numărul, citatul și recomandarea fiecărei constatări. Se trimite doar ce rămâne după căutare și după filtrul „Neremediate”.",
   allTabs: "Toate filele",
   findingCount: {
     one: "{count} constatare",

@@ -7,9 +7,11 @@ import { SupportGroup } from "@/components/support/SupportGroup";
 import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useLanguage } from "@/hooks/useLanguage";
+import { useLargeText } from "@/hooks/useLargeText";
 
 export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
   useLanguage();
+  const padding = useLargeText() ? "px-2 py-4" : "p-5";
   const { legal } = strings;
   const { topic } = route.params;
   // On the web the topic comes from the address bar, where anything can be typed.
@@ -17,7 +19,7 @@ export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
     legal[Object.hasOwn(legal, topic) ? topic : "terms"];
   return (
     <Screen title={title}>
-      <Card flush className="gap-5 p-5">
+      <Card flush className={`gap-5 ${padding}`}>
         {Object.values(sections).map(({ heading, body }) => (
           <View key={heading} className="gap-1">
             <Text variant="label" level={2}>

@@ -42,7 +42,7 @@ export function Banner({
           <Pressable
             role="button"
             onPress={action.onPress}
-            className="-mb-3 -mt-1 min-h-11 max-w-full justify-center self-start pr-4 active:opacity-60"
+            className="-mb-3 -mt-1 min-h-11 max-w-full justify-center self-start py-2 pr-4 active:opacity-60"
           >
             <Text variant="smallStrong" className="underline">
               {action.label}

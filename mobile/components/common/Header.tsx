@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { strings } from "@/constants/strings";
 import { IconButton } from "./IconButton";
+import { PinnedText } from "./PinnedText";
 import { Text } from "./Text";
 
 export interface HeaderProps {
@@ -42,14 +43,9 @@ export function Header({
           {title}
         </Text>
         {subtitle ? (
-          <Text
-            variant="caption"
-            tone="muted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={2}
-          >
+          <PinnedText variant="caption" tone="muted" numberOfLines={1}>
             {subtitle}
-          </Text>
+          </PinnedText>
         ) : null}
       </View>
       {action}

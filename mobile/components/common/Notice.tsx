@@ -27,26 +27,31 @@ export function Notice({
       className={`mx-4 my-1.5 min-h-11 flex-row items-center gap-3 rounded-2xl pl-4 ${tint}`}
     >
       <Icon name={icon} size={16} color={color} />
-      <View className="flex-1 py-2 pr-1">
-        <PinnedText
-          variant="smallStrong"
-          tone={tone === "neutral" ? "ink" : tone}
-        >
-          {title}
-        </PinnedText>
-        {message ? <PinnedText variant="caption">{message}</PinnedText> : null}
-      </View>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={action.onPress}
-          className="min-h-11 justify-center pr-4 active:opacity-60"
-        >
-          <PinnedText variant="smallStrong" className="underline">
-            {action.label}
+      {/* The action goes under the text when it would leave the text too little room. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <View className="shrink grow basis-40 py-2 pr-1">
+          <PinnedText
+            variant="smallStrong"
+            tone={tone === "neutral" ? "ink" : tone}
+          >
+            {title}
           </PinnedText>
-        </Pressable>
-      )}
+          {message ? (
+            <PinnedText variant="caption">{message}</PinnedText>
+          ) : null}
+        </View>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={action.onPress}
+            className="min-h-11 justify-center pr-4 active:opacity-60"
+          >
+            <PinnedText variant="smallStrong" className="underline">
+              {action.label}
+            </PinnedText>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }

@@ -49,7 +49,7 @@ export function TextField({
           aria-describedby={note ? noteId : undefined}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
-          className="min-h-12 min-w-0 flex-1 py-3 pr-4 font-regular text-[1rem] text-ink web:outline-none"
+          className="min-h-12 min-w-0 flex-1 py-3 pr-4 font-regular text-[1rem] text-ink web:text-ellipsis web:outline-none"
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 import { IconTile } from "@/components/common/Icon";
 import { IconButton } from "@/components/common/IconButton";
-import { Text } from "@/components/common/Text";
+import { PinnedText } from "@/components/common/PinnedText";
 import { strings } from "@/constants/strings";
 import { useListedCheck } from "@/hooks/queries/useChecks";
 import { banners, hideBanners, tapBanner } from "@/services/push/banners";
@@ -34,11 +34,13 @@ function Notice({ event }: { event: NotificationEvent }): ReactElement {
       >
         <IconTile name="bell" tone="accent" />
         <View className="flex-1">
-          <Text variant="smallStrong">{strings.terms.news[event.type]}</Text>
+          <PinnedText variant="smallStrong">
+            {strings.terms.news[event.type]}
+          </PinnedText>
           {check && (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
+            <PinnedText variant="caption" tone="muted" numberOfLines={1}>
               {check.tenderTitle}
-            </Text>
+            </PinnedText>
           )}
         </View>
       </Pressable>
@@ -56,20 +58,20 @@ function Waiting({ count }: { count: number }): ReactElement {
   const text = strings.notifications;
   return (
     <View
-      className="flex-row items-center rounded-full bg-paper pl-4"
+      className="max-w-full flex-row items-center rounded-full bg-paper pl-4"
       style={FLOAT}
     >
-      <Text variant="small" tone="muted">
+      <PinnedText variant="caption" tone="muted" className="shrink">
         {text.waiting({ count })}
-      </Text>
+      </PinnedText>
       <Pressable
         role="button"
         onPress={() => hideBanners(() => true)}
         className="min-h-11 justify-center px-4 active:opacity-60"
       >
-        <Text variant="smallStrong" tone="accent">
+        <PinnedText variant="smallStrong" tone="accent">
           {text.dismissAll}
-        </Text>
+        </PinnedText>
       </Pressable>
     </View>
   );
