@@ -11,7 +11,8 @@ globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 const SAMPLE = "bidder@example.com";
 const MARKED_CELL = "Holds the quote: Cell C7: 890,00";
 
-test("the sample's excerpt is spoken, copied by its cell and kept offline, until the check no longer lists its file", async () => {
+/** Signs in. `open` launches the app at the sample's finding in a sheet, and waits for its excerpt. */
+async function aFindingInASheet() {
   const web = await server.otherDevice(SAMPLE);
   const { checks } = (await web("GET", "/checks")).body;
   const check = checks.find(({ orderRef }) => orderRef === "BC-10467");
@@ -30,6 +31,21 @@ test("the sample's excerpt is spoken, copied by its cell and kept offline, until
     return app;
   }
   await signInAs(SAMPLE);
+  return { check, evidence, open };
+}
+
+afterEach(() => Date.now.mockRestore?.());
+
+test("a phone whose clock is two months behind does not take a stored file for removed", async () => {
+  const { open } = await aFindingInASheet();
+  const now = Date.now;
+  jest.spyOn(Date, "now").mockImplementation(() => now() - 60 * 86_400_000);
+  const { screen } = await open();
+  expect(screen.queryByText(/removed/i)).toBeNull();
+});
+
+test("the sample's excerpt is spoken, copied by its cell and kept offline, until the check no longer lists its file", async () => {
+  const { check, evidence, open } = await aFindingInASheet();
   await open();
   await require("@/services/localData/cachedQueries").saveCachedQueries();
   expect(storedFiles()).toEqual([expect.stringContaining(evidence.documentId)]);

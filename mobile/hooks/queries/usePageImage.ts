@@ -3,7 +3,6 @@ import { useQuery } from "@tanstack/react-query";
 import { PixelRatio } from "react-native";
 import { ApiError } from "@/api/errors";
 import { useNow } from "@/hooks/useNow";
-import { serverOffset } from "@/lib/serverClock";
 import { detailQuery } from "@/services/checkQueries";
 import { type PageAddress, type PageImage, pageQuery } from "@/services/pages";
 import { removalOf } from "@/services/savedFiles/removal";
@@ -18,7 +17,7 @@ export function useRemoval(
   documentId: string,
 ): RemovalReason | undefined {
   const { data } = useQuery({ ...detailQuery(checkId), enabled: false });
-  return removalOf(data, documentId, useNow() + (serverOffset() ?? 0));
+  return removalOf(data, documentId, useNow());
 }
 
 export function usePageImage(
