@@ -4,8 +4,9 @@ import { Toggle } from "@/components/common/Toggle";
 import { strings } from "@/constants/strings";
 import {
   askPermission,
+  setPushWanted,
   usePush,
-  useSetPushWanted,
+  usePushChange,
 } from "@/hooks/queries/usePush";
 import { openSystemSettings } from "@/services/systemSettings";
 
@@ -13,11 +14,11 @@ import { openSystemSettings } from "@/services/systemSettings";
 export function NotificationsRow(): ReactElement {
   const text = strings.notifications;
   const { gateway, wanted, permission } = usePush();
-  const change = useSetPushWanted();
-  const chosen = change.isPending ? change.variables : wanted;
+  const { pending, unconfirmed } = usePushChange();
+  const chosen = pending ?? wanted;
 
   function toggle(on: boolean): void {
-    if (on !== wanted) change.mutate(on);
+    if (on !== wanted) void setPushWanted(on);
     if (on && permission === "undetermined") void askPermission(gateway);
   }
 
@@ -26,12 +27,12 @@ export function NotificationsRow(): ReactElement {
       <Row
         icon="bell"
         label={text.title}
-        hint={change.unconfirmed ? strings.settings.pushUnconfirmed : text.hint}
+        hint={unconfirmed ? strings.settings.pushUnconfirmed : text.hint}
         trailing={
           <Toggle
             label={text.title}
             value={Boolean(chosen)}
-            disabled={wanted === undefined || change.isPending}
+            disabled={wanted === undefined || pending !== undefined}
             onChange={toggle}
           />
         }

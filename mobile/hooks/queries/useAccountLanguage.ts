@@ -1,21 +1,18 @@
 import type { Language, Me } from "@bidcheck/contract";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 import { accountApi } from "@/api/endpoints/account";
 import { accountKeys } from "@/constants/queryKeys/accountKeys";
 import { languageStore } from "@/services/language";
 import { queryClient } from "@/services/queryClient";
-import { useServerHas } from "./useAccount";
+import { useMe, useServerHas } from "./useAccount";
 
 /** Keeps mail and push in the language of the device that was used last. */
 export function useAccountLanguage(): void {
   const { language, standingIn } = useStore(languageStore);
   const canKeep = useServerHas("language") && !standingIn;
-  const { data: me, dataUpdatedAt } = useQuery({
-    queryKey: accountKeys.me,
-    queryFn: accountApi.me,
-  });
+  const { data: me, dataUpdatedAt } = useMe();
   const { mutate } = useMutation({
     mutationFn: (chosen: Language) => accountApi.setLanguage(chosen),
     // In order, so that the last choice is the one that stays.

@@ -9,7 +9,7 @@ import { gatewayFor } from "@/services/push";
 import type { PushGateway, PushPermission } from "@/services/push/types";
 import { queryClient } from "@/services/queryClient";
 import { showToast } from "@/services/toast";
-import { useService } from "./useAccount";
+import { useMe, useService } from "./useAccount";
 
 export interface Push {
   gateway: PushGateway;
@@ -24,10 +24,7 @@ export interface Push {
 export function usePush(): Push {
   const channel = useService().data?.push;
   const gateway = gatewayFor(channel);
-  const me = useQuery({
-    queryKey: accountKeys.me,
-    queryFn: accountApi.me,
-  });
+  const me = useMe();
   const permission = useQuery({
     queryKey: pushKeys.permission,
     queryFn: gateway.getPermission,
@@ -41,18 +38,17 @@ export async function askPermission(gateway: PushGateway): Promise<void> {
 }
 
 interface PushChange {
-  isPending: boolean;
-  /** The choice that is on its way. */
-  variables?: boolean;
+  /** The choice that is on its way, if there is one. */
+  pending?: boolean;
   /** Its answer was lost, and the server is being asked. */
   unconfirmed?: boolean;
 }
 
 // Outside the screen, since the asking goes on when that is left.
-const pushChange = createStore<PushChange>(() => ({ isPending: false }));
+const pushChange = createStore<PushChange>(() => ({}));
 
-async function setPushWanted(wanted: boolean): Promise<void> {
-  pushChange.setState({ isPending: true, variables: wanted });
+export async function setPushWanted(wanted: boolean): Promise<void> {
+  pushChange.setState({ pending: wanted });
   const outcome = await makeChange({
     send: (headers) => accountApi.setPushEnabled(wanted, headers),
     async read() {
@@ -66,12 +62,10 @@ async function setPushWanted(wanted: boolean): Promise<void> {
     await queryClient.cancelQueries({ queryKey: accountKeys.me });
     queryClient.setQueryData(accountKeys.me, outcome.value);
   }
-  pushChange.setState({ isPending: false }, true);
+  pushChange.setState({}, true);
   if (outcome.kind === "refused") showToast(strings.settings.pushNotChanged);
 }
 
-export function useSetPushWanted(): PushChange & {
-  mutate(wanted: boolean): void;
-} {
-  return { ...useStore(pushChange), mutate: setPushWanted };
+export function usePushChange(): PushChange {
+  return useStore(pushChange);
 }
