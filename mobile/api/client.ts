@@ -41,6 +41,12 @@ export const nothing: Reader<void> = async (response) => {
   if (!isOurs(response)) throw new ApiError("unreachable");
 };
 
+/** For files. Refuses what a Wi-Fi login page sends in their place. */
+export const bytes: Reader<Uint8Array<ArrayBuffer>> = async (response) => {
+  await nothing(response);
+  return new Uint8Array(await response.arrayBuffer());
+};
+
 /** The full address of a path such as `checks/1`. */
 export function serverUrl(path: string): string {
   return `${SERVER_URL}/${path}`;

@@ -14,7 +14,8 @@ import { strings } from "@/constants/strings";
 import { useChecks } from "@/hooks/queries/useChecks";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useNow } from "@/hooks/useNow";
-import { holdsAll, searchable, searchWords } from "@/utils/search";
+import { matchingChecks } from "@/utils/checkRows";
+import { searchWords } from "@/utils/search";
 
 /** A list that fits on the screen needs no search. */
 const SEARCH_FROM = 7;
@@ -27,12 +28,7 @@ export function ChooseCheckScreen({
   const checks = useChecks();
   const [typed, setTyped] = useState("");
   const all = sortByDeadline(checks.data ?? [], useNow());
-  const words = searchWords(typed);
-  const listed = all.filter(
-    ({ tenderTitle, authority, orderRef, tenderRef }) =>
-      words.length === 0 ||
-      holdsAll(searchable(tenderTitle, authority, orderRef, tenderRef), words),
-  );
+  const listed = matchingChecks(all, searchWords(typed));
 
   return (
     <Screen

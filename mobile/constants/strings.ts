@@ -7,7 +7,7 @@ import { english } from "@bidcheck/catalogue/en";
  */
 export const strings: Words = { ...english };
 
-/** For the sentences that differ between the iPhone app and the web version. */
+/** The iPhone app or the web version, as sentences and ticks name them. */
 export const CLIENT = process.env.EXPO_OS === "web" ? "web" : "app";
 
 /** A sentence that is kept for later, and worded when it is shown. */

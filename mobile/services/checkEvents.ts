@@ -10,6 +10,11 @@ interface CheckListener {
   dropChecks(whyGone: WhyGone): void;
 }
 
+/** Tells a check's detail from its entry in the list. */
+export function isDetail(check: Check): check is CheckDetail {
+  return "documents" in check;
+}
+
 let listener: CheckListener | undefined;
 
 export function setCheckListener(next: CheckListener): void {

@@ -46,7 +46,7 @@ async function loadPage({
     source,
     reportsApi.page(documentId, page, large),
   );
-  return measure(await saveFile(source, name, new Uint8Array(bytes)));
+  return measure(await saveFile(source, name, bytes));
 }
 
 export function pageQuery(address: PageAddress): FetchQueryOptions<PageImage> {

@@ -15,6 +15,11 @@ const textOf = (check: Check): string =>
     check.orderRef,
   );
 
+export function matchingChecks(checks: Check[], words: string[]): Check[] {
+  if (words.length === 0) return checks;
+  return checks.filter((check) => holdsAll(textOf(check), words));
+}
+
 export function checkRows(
   checks: readonly Check[],
   now: number,
@@ -23,8 +28,7 @@ export function checkRows(
   const sorted = sortByDeadline(checks, now);
   if (checks.length <= SHORT_LIST) return sorted;
   const words = searchWords(search);
-  if (words.length > 0)
-    return sorted.filter((check) => holdsAll(textOf(check), words));
+  if (words.length > 0) return matchingChecks(sorted, words);
 
   const current = sorted.filter((check) => !isOver(check, now));
   const past = sorted.slice(current.length);

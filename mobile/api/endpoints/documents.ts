@@ -6,7 +6,7 @@ import {
   type UploadedDocument,
 } from "@bidcheck/contract";
 import { authorized } from "@/api/authorized";
-import { call, json, nothing, serverUrl } from "@/api/client";
+import { bytes, call, json, nothing, serverUrl } from "@/api/client";
 import { ApiError, errorFromAnswer } from "@/api/errors";
 import type { FilePost } from "@/lib/postFileTypes";
 import { postWhileMoving } from "@/lib/postWhileMoving";
@@ -49,10 +49,7 @@ export const documentsApi = {
     }),
 
   download: (documentId: string): Promise<Uint8Array<ArrayBuffer>> =>
-    call(`documents/${encodeURIComponent(documentId)}`, async (response) => {
-      await nothing(response);
-      return new Uint8Array(await response.arrayBuffer());
-    }),
+    call(`documents/${encodeURIComponent(documentId)}`, bytes),
 
   remove: (
     documentId: string,

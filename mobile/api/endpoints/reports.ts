@@ -8,7 +8,7 @@ import {
   type Tick,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { call, json, nothing } from "@/api/client";
+import { bytes, call, json } from "@/api/client";
 import { SYNC_TIMEOUT_MS } from "@/constants/syncTimes";
 
 export interface LoadedReport extends Report {
@@ -48,14 +48,10 @@ export const reportsApi = {
     documentId: string,
     page: number,
     large?: boolean,
-  ): Promise<ArrayBuffer> =>
+  ): Promise<Uint8Array<ArrayBuffer>> =>
     call(
       `documents/${encodeURIComponent(documentId)}/pages/${page}${large ? "?size=large" : ""}`,
-      async (response) => {
-        // Refuses what a Wi-Fi login page sends in the picture's place.
-        await nothing(response);
-        return response.arrayBuffer();
-      },
+      bytes,
     ),
 
   excerpt: (reportId: string, { id, revision }: Finding): Promise<Excerpt> =>

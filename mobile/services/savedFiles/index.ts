@@ -1,5 +1,6 @@
 import { ApiError } from "@/api/errors";
 import { serverNow } from "@/lib/serverClock";
+import { isDetail } from "@/services/checkEvents";
 import {
   cachedCheck,
   cachedDetail,
@@ -61,7 +62,7 @@ export const savedFiles: LocalData = {
 
   async checksChanged(checks) {
     await removeOutdated();
-    const summaries = checks.filter((check) => !("documents" in check));
+    const summaries = checks.filter((check) => !isDetail(check));
     await askAboutDocuments(new Set(summaries.map(({ id }) => id)));
   },
 

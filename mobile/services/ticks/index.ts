@@ -1,10 +1,9 @@
-import type { Finding, TickSource } from "@bidcheck/contract";
-import { Platform } from "react-native";
+import type { Finding } from "@bidcheck/contract";
 import { ping } from "@/api/client";
 import { reportsApi } from "@/api/endpoints/reports";
 import { hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
-import { strings } from "@/constants/strings";
+import { CLIENT, strings } from "@/constants/strings";
 import { serverNow, serverOffset } from "@/lib/serverClock";
 import { localStore } from "@/lib/storage/localStore";
 import type { LocalData } from "@/services/localData/types";
@@ -13,8 +12,6 @@ import { onForeground, onReconnect } from "@/services/signals";
 import { showToast } from "@/services/toast";
 import { forgetOwnTicks, noteAnswer, noteGone } from "./overrides";
 import { createTickQueue, type TickQueue } from "./queue";
-
-const TICK_SOURCE: TickSource = Platform.OS === "web" ? "web" : "app";
 
 export const tickQueue: TickQueue = createTickQueue({
   storage: localStore,
@@ -25,7 +22,7 @@ export const tickQueue: TickQueue = createTickQueue({
     },
     send: (findingId, tick) =>
       reportsApi
-        .putTick(findingId, { ...tick, source: TICK_SOURCE })
+        .putTick(findingId, { ...tick, source: CLIENT })
         .catch((error: unknown) => {
           if (!hasCode(error, "not_found", "refunded")) throw error;
           noteGone(tickQueue.changes.getState().get(findingId));

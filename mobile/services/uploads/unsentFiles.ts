@@ -1,6 +1,7 @@
-import type { Check, CheckDetail } from "@bidcheck/contract";
+import type { CheckDetail } from "@bidcheck/contract";
 import * as z from "zod";
 import { localStore } from "@/lib/storage/localStore";
+import { isDetail } from "@/services/checkEvents";
 import { detailQuery } from "@/services/checkQueries";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
@@ -77,7 +78,6 @@ function catchUp(requestId: string, outbox: Outbox, check: CheckDetail): void {
   }));
 }
 
-const isDetail = (check: Check): check is CheckDetail => "documents" in check;
 const everyOutbox = (): [string, Outbox][] =>
   Object.entries(outboxes.getState());
 
