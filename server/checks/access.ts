@@ -31,19 +31,33 @@ export async function findCheck(
   );
 }
 
+function selectLocked(
+  tx: Queries,
+  actor: Actor,
+  id: string,
+): Promise<CheckRow[]> {
+  return tx
+    .select()
+    .from(checks)
+    .where(and(eq(checks.id, id), visibleTo(actor)))
+    .for("update");
+}
+
 /** Every write to a check starts here, and so does deletion: one of the two waits and sees the other's result. */
 export async function lockCheck(
   tx: Queries,
   actor: Actor,
   id: string,
 ): Promise<CheckRow> {
-  return found(
-    await tx
-      .select()
-      .from(checks)
-      .where(and(eq(checks.id, id), visibleTo(actor)))
-      .for("update"),
-  );
+  return found(await selectLocked(tx, actor, id));
+}
+
+/** The same for the server's own work, to which a deleted check is no error. */
+export async function lockCheckIfThere(
+  tx: Queries,
+  id: string,
+): Promise<CheckRow | undefined> {
+  return (await selectLocked(tx, "provider", id))[0];
 }
 
 /** False once its owner has deleted it, also where a record is kept by law. */

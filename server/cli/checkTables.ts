@@ -3,9 +3,9 @@ import {
   type CheckDetail,
   type CheckStatus,
   type DocumentRequest,
+  isOver,
   removalReasonOf,
   sortByDeadline,
-  timeLeft,
   type UploadedDocument,
 } from "@bidcheck/contract";
 import pLimit from "p-limit";
@@ -39,12 +39,6 @@ function isRemoved(file: UploadedDocument): boolean {
   return removalReasonOf(file, Date.now()) !== null;
 }
 
-function hasEnded(check: Check): boolean {
-  return (
-    check.status === "refunded" || timeLeft(check, Date.now()).kind === "passed"
-  );
-}
-
 function attention({ documentRequests, documents }: CheckDetail): string {
   const open = documentRequests.filter((request) => request.open).length;
   const removed = documents.filter(isRemoved).length;
@@ -63,7 +57,7 @@ export async function listTable(
   all: boolean,
 ): Promise<string> {
   if (checks.length === 0) return "No checks.";
-  const running = checks.filter((check) => !hasEnded(check)).length;
+  const running = checks.filter((check) => !isOver(check, Date.now())).length;
   const shown = sortByDeadline(checks, Date.now()).slice(
     0,
     all ? undefined : running + ENDED_SHOWN,
@@ -77,7 +71,7 @@ export async function listTable(
       ...details.map((check) => [
         check.orderRef,
         `${wallTime(check.submissionDeadline)} ${check.country}`,
-        hasEnded(check) && check.status !== "refunded"
+        isOver(check, Date.now()) && check.status !== "refunded"
           ? "Passed"
           : STATUSES[check.status],
         oneLine(check.tenderTitle, titleWidth),

@@ -6,7 +6,8 @@ import type {
 } from "@bidcheck/contract";
 import { and, eq, or } from "drizzle-orm";
 import { users } from "../auth/tables";
-import { type CheckRow, checks } from "../checks/tables";
+import { lockCheckIfThere } from "../checks/access";
+import type { CheckRow } from "../checks/tables";
 import type { Context } from "../infra/context";
 import { bidderLanguage } from "../infra/language";
 import type { Mail } from "../infra/mail/types";
@@ -60,11 +61,7 @@ function takeNews(
   eventId: string,
 ): Promise<Mail | null> {
   return context.database.transaction(async (tx) => {
-    const [check] = await tx
-      .select()
-      .from(checks)
-      .where(eq(checks.id, checkId))
-      .for("update");
+    const check = await lockCheckIfThere(tx, checkId);
     if (!(check?.emailHash && check.sealedEmail)) return null;
     const taken = await tx
       .update(events)

@@ -1,10 +1,9 @@
 import type { NotificationType } from "@bidcheck/contract";
-import { and, eq } from "drizzle-orm";
-import { type CheckRow, documentRequests } from "../checks/tables";
+import type { CheckRow } from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { forgetEventsOf, recordEvent } from "../notifications/events";
-import { isOpen } from "../workflow/requests";
+import { hasOpenRequest } from "../workflow/requests";
 
 export interface Change {
   deadlineMoved: boolean;
@@ -16,11 +15,7 @@ async function whatIsWaiting(
   check: CheckRow,
 ): Promise<NotificationType[]> {
   if (check.status === "report_ready") return ["report_ready"];
-  const open = await tx.$count(
-    documentRequests,
-    and(eq(documentRequests.checkId, check.id), isOpen),
-  );
-  return open > 0 ? ["documents_needed"] : [];
+  return (await hasOpenRequest(tx, check.id)) ? ["documents_needed"] : [];
 }
 
 /** Tells the owner of a corrected check, which is locked in `tx`, what that means for them. */

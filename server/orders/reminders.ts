@@ -1,4 +1,5 @@
 import { and, eq, gt, isNotNull, lte, not, type SQL, sql } from "drizzle-orm";
+import { lockCheckIfThere } from "../checks/access";
 import { checks, documentRequests } from "../checks/tables";
 import type { Context } from "../infra/context";
 import { HOUR_MS, later } from "../infra/time";
@@ -33,7 +34,7 @@ export async function remindOfDeadlines(context: Context): Promise<void> {
   for (const { id } of due) {
     await database.transaction(async (tx) => {
       // Locked first, so that the next statement sees what another writer has just done.
-      await tx.select().from(checks).where(eq(checks.id, id)).for("update");
+      await lockCheckIfThere(tx, id);
       const [check] = await tx
         .update(checks)
         .set({ reminded: true })

@@ -22,7 +22,7 @@ export interface Pair {
 }
 
 /** A spreadsheet may change spacing and line ends by itself, and that must cost no tick. */
-export function isSameText(a: string | null, b: string | null): boolean {
+function isSameText(a: string | null, b: string | null): boolean {
   const plain = (text: string | null): string | undefined =>
     text?.normalize().replace(/\s+/g, " ").trim();
   return a === b || plain(a) === plain(b);

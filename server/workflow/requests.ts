@@ -21,6 +21,14 @@ export const isOpen = and(
   not(documentRequests.closed),
 );
 
+export async function hasOpenRequest(
+  db: Queries,
+  checkId: string,
+): Promise<boolean> {
+  const open = and(eq(documentRequests.checkId, checkId), isOpen);
+  return (await db.$count(documentRequests, open)) > 0;
+}
+
 export function presentRequest(
   key: Uint8Array,
   row: RequestRow,
@@ -107,11 +115,8 @@ export async function endRequest(
     .set({ [how]: true })
     .where(eq(documentRequests.id, id));
   if (check.status !== "waiting_for_documents") return;
-  const open = await tx.$count(
-    documentRequests,
-    and(eq(documentRequests.checkId, check.id), isOpen),
-  );
-  if (open === 0) await moveCheck(context, tx, check, "being_checked");
+  if (!(await hasOpenRequest(tx, check.id)))
+    await moveCheck(context, tx, check, "being_checked");
 }
 
 /** Safe to repeat, whatever the status is by then. */
