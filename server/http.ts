@@ -1,6 +1,7 @@
 import { constants as zlib } from "node:zlib";
 import {
   errorBodySchema,
+  MAX_FINDINGS,
   MAX_JSON_BYTES,
   SERVER_FEATURES,
   SERVER_TIME_HEADER,
@@ -151,7 +152,11 @@ export async function buildRouter(
     assertInTime(request, context.now());
     done();
   });
-  acceptJsonBodies(router);
+  acceptJsonBodies(router, {
+    // The largest body is a correction, whose findings have ten fields each. The rest is slack.
+    maxValues: MAX_FINDINGS * 12,
+    advice: `A report holds at most ${MAX_FINDINGS} findings`,
+  });
 
   await router.register(multipart, { throwFileSizeLimit: false });
   await router.register(compress, {

@@ -2,9 +2,9 @@ import { WORDS } from "@bidcheck/catalogue/server";
 import type { DeletionReceipt, Language } from "@bidcheck/contract";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { bidderLanguage } from "../checks/bidderLanguage";
 import type { CheckRow } from "../checks/tables";
 import type { Bidder } from "../infra/http/routes";
-import { bidderLanguage } from "../infra/language";
 import type { Mail } from "../infra/mail";
 
 type Confirmation = Omit<Mail, "to">;

@@ -15,7 +15,7 @@ const send = (channel) =>
       checkId: randomUUID(),
       type: "report_ready",
     },
-    "en",
+    "Your report is ready",
   );
 
 async function openRelayed() {

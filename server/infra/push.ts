@@ -1,7 +1,6 @@
 import { isIP } from "node:net";
 import { connect, type TLSSocket } from "node:tls";
-import { WORDS } from "@bidcheck/catalogue/server";
-import type { Language, NotificationEvent } from "@bidcheck/contract";
+import type { NotificationEvent } from "@bidcheck/contract";
 import apn from "@parse/node-apn";
 import type { ApnsSettings } from "./settings";
 
@@ -10,7 +9,7 @@ export interface PushChannel {
   send(
     deviceToken: string,
     event: NotificationEvent,
-    language: Language,
+    sentence: string,
   ): Promise<"sent" | "refused" | "unregistered">;
   close(): Promise<void>;
 }
@@ -53,12 +52,12 @@ export function createApnsChannel(
   }
 
   return {
-    async send(deviceToken, { id, checkId, type }, language) {
+    async send(deviceToken, { id, checkId, type }, sentence) {
       const notification = new apn.Notification({
         topic,
         pushType: "alert",
         // The sentence itself and not a `loc-key`, which the 1.0 app has no words for.
-        alert: WORDS[language].terms.news[type],
+        alert: sentence,
         sound: "default",
         // A retry after a lost answer replaces the first banner instead of adding one.
         collapseId: id,

@@ -1,11 +1,12 @@
+import { WORDS } from "@bidcheck/catalogue/server";
 import { and, eq, gt, ne } from "drizzle-orm";
 import { unauthorized } from "../auth/guards";
 import { accountDeleted } from "../auth/sessions";
 import { sessions, users } from "../auth/tables";
+import { bidderLanguage } from "../checks/bidderLanguage";
 import { checks } from "../checks/tables";
 import type { Context } from "../infra/context";
 import type { Bidder } from "../infra/http/routes";
-import { bidderLanguage } from "../infra/language";
 import { devices, notificationEvents as events } from "./tables";
 
 /** A token has one owner and a session one token: registering takes it from whoever had it. */
@@ -75,10 +76,11 @@ export async function deliverPush(
     );
   if (!target || !push) return;
 
+  const { terms } = WORDS[bidderLanguage(target.language, target.country)];
   const outcome = await push.send(
     keyring.unseal("device", target.sealedToken).toString(),
     target.event,
-    bidderLanguage(target.language, target.country),
+    terms.news[target.event.type],
   );
   if (outcome === "unregistered")
     await db.delete(devices).where(eq(devices.id, deviceId));

@@ -7,9 +7,9 @@ import type {
 import { and, eq, or } from "drizzle-orm";
 import { users } from "../auth/tables";
 import { lockCheckIfThere } from "../checks/access";
+import { bidderLanguage } from "../checks/bidderLanguage";
 import type { CheckRow } from "../checks/tables";
 import type { Context } from "../infra/context";
-import { bidderLanguage } from "../infra/language";
 import type { Mail } from "../infra/mail/types";
 import { notificationEvents as events } from "./tables";
 

@@ -1,16 +1,8 @@
-import { MAX_FINDINGS } from "@bidcheck/contract";
 import { invalidField } from "../errors";
 import type { Router } from "./routes";
 
 // Fatal, so that text in another encoding is refused instead of stored with its letters lost.
 const utf8 = new TextDecoder("utf-8", { fatal: true });
-
-export function parseJson(bytes: Uint8Array): unknown {
-  return JSON.parse(utf8.decode(bytes));
-}
-
-/** The largest body is a correction, whose findings have ten fields each. The rest is slack. */
-const MAX_VALUES = MAX_FINDINGS * 12;
 
 const QUOTE = 0x22;
 const BACKSLASH = 0x5c;
@@ -19,10 +11,10 @@ const OPEN_LIST = 0x5b;
 const OPEN_OBJECT = 0x7b;
 
 /** Parsing and checking take time by the value, and a few megabytes can hold millions. */
-function holdsTooManyValues(json: Uint8Array): boolean {
+function holdsTooManyValues(json: Uint8Array, most: number): boolean {
   let values = 0;
   let inText = false;
-  for (let at = 0; at < json.length && values <= MAX_VALUES; at++) {
+  for (let at = 0; at < json.length && values <= most; at++) {
     const byte = json[at];
     if (byte === QUOTE) inText = !inText;
     else if (byte === BACKSLASH) at++;
@@ -32,25 +24,29 @@ function holdsTooManyValues(json: Uint8Array): boolean {
     )
       values++;
   }
-  return values > MAX_VALUES;
+  return values > most;
 }
 
-export function acceptJsonBodies(router: Router): void {
+/** `advice` ends the refusal of a body with more than `maxValues`. */
+export function acceptJsonBodies(
+  router: Router,
+  { maxValues, advice }: { maxValues: number; advice: string },
+): void {
   router.removeAllContentTypeParsers();
   router.addContentTypeParser<Buffer>(
     "application/json",
     { parseAs: "buffer" },
     (_request, body, done) => {
-      if (holdsTooManyValues(body))
+      if (holdsTooManyValues(body, maxValues))
         return done(
           invalidField(
             "body",
-            `Holds more than ${MAX_VALUES} values. A report holds at most ${MAX_FINDINGS} findings`,
+            `Holds more than ${maxValues} values. ${advice}`,
           ),
         );
       let parsed: unknown;
       try {
-        parsed = body.length === 0 ? undefined : parseJson(body);
+        parsed = body.length === 0 ? undefined : JSON.parse(utf8.decode(body));
       } catch {
         return done(invalidField("body", "Must be JSON in UTF-8"));
       }
