@@ -1,11 +1,10 @@
 import { WORDS } from "@bidcheck/catalogue/server";
 import contentDisposition from "content-disposition";
 import { describe, expect, test } from "vitest";
-import { readPageText } from "./reading/pdf/pageText";
-import { openPdf } from "./reading/pdf/pdfium";
 import { pdfOfSize } from "./testing/files";
 import { aFinding, newEmail, ok } from "./testing/harness";
 import { flushMail, newsTo } from "./testing/news";
+import { firstPageOf } from "./testing/pdfText";
 import { serverSuite } from "./testing/suite";
 import { unzip } from "./testing/unzip";
 
@@ -37,12 +36,6 @@ async function mailAfter(email, call) {
   await ok(call());
   await expect.poll(mails, { timeout: 30_000 }).toHaveLength(before + 1);
   return mails().at(-1);
-}
-
-async function firstPageOf(bytes) {
-  const pdf = await openPdf(bytes, 60_000);
-  const { words } = await pdf.withPage(1, readPageText);
-  return words.map(({ text }) => text).join(" ");
 }
 
 describe("the code mail", () => {

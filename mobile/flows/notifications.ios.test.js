@@ -1,6 +1,6 @@
 const { killApp, signInAs, startApp, until } = require("@/testing/app");
 const { deliver, tap } = require("@/testing/fakeNotifications");
-const { phone, setAppState } = require("@/testing/phone");
+const { comeBack, phone } = require("@/testing/phone");
 const { newEmail, standInSuite } = require("@/testing/standIn");
 
 const server = standInSuite();
@@ -9,11 +9,6 @@ const stack = () =>
     .navigationRef.getRootState()
     .routes.map(({ name }) => name);
 const refund = (id) => server.provider("POST", `/provider/checks/${id}/refund`);
-
-function comeBack() {
-  setAppState("background");
-  setAppState("active");
-}
 
 /** The stand-in has no APNs key, so its answer is changed to that of a server with one. Returns the tokens sent. */
 function withApns() {

@@ -1,7 +1,7 @@
 const { randomUUID } = require("node:crypto");
 const { signInAs, startApp, startServices, until } = require("@/testing/app");
 const { deliver, tap } = require("@/testing/fakeNotifications");
-const { phone, setAppState } = require("@/testing/phone");
+const { comeBack, phone } = require("@/testing/phone");
 const { newEmail, standInSuite } = require("@/testing/standIn");
 
 const server = standInSuite();
@@ -26,11 +26,6 @@ const edited = (edit) => (text) => {
 };
 const refusal = (code, details) => () =>
   JSON.stringify({ code, message: "Refused.", ...details });
-
-function comeBack() {
-  setAppState("background");
-  setAppState("active");
-}
 
 async function aUserWithCheck() {
   const email = newEmail();

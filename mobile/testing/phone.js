@@ -103,7 +103,14 @@ function setAppState(state) {
   for (const listener of phone.process.onAppState) listener(state);
 }
 
+/** The user leaves the app and returns to it. */
+function comeBack() {
+  setAppState("background");
+  setAppState("active");
+}
+
 module.exports = {
+  comeBack,
   endWebProcess,
   newProcess,
   phone,

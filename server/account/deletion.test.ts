@@ -9,17 +9,15 @@ import {
   ok,
   startTestServer,
 } from "../testing/harness";
-import { allObjects, allRows, objectKeys } from "../testing/inventory";
+import {
+  allObjects,
+  allRows,
+  cleanedUp,
+  objectKeys,
+} from "../testing/inventory";
 import { refusal, serverSuite } from "../testing/suite";
 
 const server = serverSuite();
-const cleanedUp = ({ context } = server) =>
-  expect
-    .poll(
-      async () => (await allRows(context, "public"))["public.object_removals"],
-      { timeout: 30_000 },
-    )
-    .toEqual([]);
 const deleted = refusal(401, "account_deleted");
 
 /** The rows that `after` has and `before` lacks, by table. */
@@ -34,7 +32,7 @@ function addedRows(before, after) {
 }
 
 test("deletion leaves only the listed traces, and another account as it was", async () => {
-  await cleanedUp();
+  await cleanedUp(server.context);
   const neighbour = await fillAccount(server);
   const [rowsBefore, objectsBefore] = [
     await allRows(server.context),
@@ -70,7 +68,7 @@ test("deletion leaves only the listed traces, and another account as it was", as
     deleted: { checks: 2, documents: 3, ticks: 2, devices: 1 },
     retained: kept,
   });
-  await cleanedUp();
+  await cleanedUp(server.context);
 
   expect(await allObjects(server.context)).toEqual(objectsBefore);
   const rowsAfter = await allRows(server.context);
@@ -245,7 +243,7 @@ describe("after a deletion", () => {
 test.each([0, 1, 2, 4, 6])(
   "writes leave nothing when a deletion starts after %i of them have ended",
   async (ended) => {
-    await cleanedUp();
+    await cleanedUp(server.context);
     const objectsBefore = await objectKeys(server.context);
     const { bidder, bid, retained, waiting } = await fillAccount(server);
     const checking = await server.createCheck({ email: bidder.email });
@@ -287,7 +285,7 @@ test.each([0, 1, 2, 4, 6])(
     expect(
       (await Promise.all(writes)).filter(({ status }) => status >= 500),
     ).toEqual([]);
-    await cleanedUp();
+    await cleanedUp(server.context);
 
     expect(await objectKeys(server.context)).toEqual(objectsBefore);
     const mentions = Object.entries(
@@ -332,7 +330,7 @@ test("when storage fails, access has ended and the clean-up finishes by itself",
     ).status,
   ).toBe(404);
   objects.remove = remove;
-  await cleanedUp();
+  await cleanedUp(server.context);
   expect(await objectKeys(server.context)).toEqual(before);
 });
 
@@ -341,7 +339,7 @@ test("an earlier copy of the database, with the master key and today's store, op
   const neighbour = await fillAccount(server);
   const copy = await allRows(server.context, "public");
   await ok(bidder.call("DELETE", "/me"));
-  await cleanedUp();
+  await cleanedUp(server.context);
 
   const database = await openEmbeddedDatabase();
   await database.migrate();

@@ -3,18 +3,15 @@ import { keyObjectOf } from "../infra/crypto/checkKeys";
 import { DAY_MS } from "../infra/time";
 import { fillAccount } from "../testing/fullAccount";
 import { newEmail, ok } from "../testing/harness";
-import { allObjects, allRows, objectKeys } from "../testing/inventory";
+import {
+  allObjects,
+  allRows,
+  cleanedUp,
+  objectKeys,
+} from "../testing/inventory";
 import { refusal, serverSuite } from "../testing/suite";
 
 const server = serverSuite();
-const cleanedUp = () =>
-  expect
-    .poll(
-      async () =>
-        (await allRows(server.context, "public"))["public.object_removals"],
-      { timeout: 30_000 },
-    )
-    .toEqual([]);
 const mailsTo = (email) =>
   server.mails.filter(
     ({ to, subject }) => to === email && /deleted|șterse|ștearsă/.test(subject),
@@ -24,7 +21,7 @@ test("deleting checks one by one leaves only the listed traces, and the account'
   const email = newEmail();
   const other = await server.createCheck({ email });
   const otherReport = await server.publish(other.id);
-  await cleanedUp();
+  await cleanedUp(server.context);
   const objectsBefore = await allObjects(server.context);
   const { bidder, secrets, retained, finished, waiting } = await fillAccount(
     server,
@@ -45,7 +42,7 @@ test("deleting checks one by one leaves only the listed traces, and the account'
     deleted: { checks: 1, documents: 1, ticks: 1, devices: 0 },
     retained: [],
   });
-  await cleanedUp();
+  await cleanedUp(server.context);
   expect(await objectKeys(server.context)).not.toContain(
     keyObjectOf(finished.check.id),
   );
@@ -58,7 +55,7 @@ test("deleting checks one by one leaves only the listed traces, and the account'
     retained: [{ orderRef: retained.check.orderRef }],
   });
   await ok(bidder.call("DELETE", `/checks/${waiting.check.id}`));
-  await cleanedUp();
+  await cleanedUp(server.context);
 
   expect(await allObjects(server.context)).toEqual(objectsBefore);
   const rows = await allRows(server.context);

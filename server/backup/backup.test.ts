@@ -3,11 +3,11 @@ import { join } from "node:path";
 import { describe, expect, test, vi } from "vitest";
 import { readSettings } from "../infra/settings";
 import {
+  aBidderWithReport,
   backupOf,
   embedded,
   everyRow,
   expectWhole,
-  fillAccount,
   loseDatabase,
   newPath,
   newPlace,
@@ -33,7 +33,7 @@ vi.setConfig({ testTimeout: 300_000 });
 test("the commands carry an embedded installation to new storage whole", async () => {
   const [from, fresh] = [embedded(), await newPlace()];
   const account = await withServer(from, (server) =>
-    fillAccount(server, {
+    aBidderWithReport(server, {
       fileBytes: 6_000_000,
       tenderTitle: 'Școala "Ђ" \\ 1\'',
     }),
@@ -66,13 +66,13 @@ test("the commands carry an embedded installation to new storage whole", async (
   expect(await storedKeys(fresh)).toEqual(await storedKeys(from));
   await withServer(fresh, async (server) => {
     await expectWhole(server.as(account), account);
-    await fillAccount(server);
+    await aBidderWithReport(server);
   });
 });
 
 test("a damaged or cut backup, a wrong key or another installation changes nothing", async () => {
   const env = await newPlace();
-  await withServer(env, fillAccount);
+  await withServer(env, aBidderWithReport);
   const path = await backupOf(env);
   const good = readFileSync(path);
   const state = async () => [
@@ -120,9 +120,9 @@ describe("what was deleted since the backup stays deleted", () => {
   async function deleteAfterBackup() {
     const env = await newPlace();
     const accounts = await withServer(env, async (server) => ({
-      staying: await fillAccount(server),
-      leaving: await fillAccount(server),
-      retained: await fillAccount(server, { retainUntil: "2099-01-01" }),
+      staying: await aBidderWithReport(server),
+      leaving: await aBidderWithReport(server),
+      retained: await aBidderWithReport(server, { retainUntil: "2099-01-01" }),
       empty: await server.signIn(newEmail()),
     }));
     const path = await backupOf(env);
@@ -213,7 +213,7 @@ describe("what was deleted since the backup stays deleted", () => {
 
 test("a restore keeps a corrected address, and a newer backup undoes it", async () => {
   const env = await newPlace();
-  const misaddressed = await withServer(env, fillAccount);
+  const misaddressed = await withServer(env, aBidderWithReport);
   const older = await backupOf(env);
   const email = newEmail();
   const later = await withServer(env, async (server) => {
@@ -222,7 +222,7 @@ test("a restore keeps a corrected address, and a newer backup undoes it", async 
         email,
       }),
     );
-    return fillAccount(server);
+    return aBidderWithReport(server);
   });
   const newer = await backupOf(env);
 
@@ -246,11 +246,11 @@ test.runIf(HAS_SERVICES)(
     const paths = await withServer(
       { ...env, CODES_PER_IP_PER_HOUR: "100000" },
       async (server) => {
-        await fillAccount(server);
+        await aBidderWithReport(server);
         let busy = true;
         const traffic = [0, 1, 2].map(async () => {
           while (busy)
-            await ok((await fillAccount(server)).call("DELETE", "/me"));
+            await ok((await aBidderWithReport(server)).call("DELETE", "/me"));
         });
         const made = [];
         try {

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 import { isExtract, keepExtract, readExtract } from "../documents/extracts";
 import {
+  aBidderWithReport,
   backupOf,
-  fillAccount,
   newPlace,
   restoreAt,
   withServer,
@@ -15,7 +15,7 @@ test("a restore keeps a held file's extract, passes over a lost one, and leaves 
   const extractKeys = async ({ context }) =>
     (await objectKeys(context)).filter(isExtract);
   const { account, file } = await withServer(env, async (server) => {
-    const account = await fillAccount(server);
+    const account = await aBidderWithReport(server);
     const file = { id: account.file.id, checkId: account.check.id };
     await keepExtract(server.context, file, "lost", "1");
     await server.context.objects.remove((await extractKeys(server))[0]);

@@ -4,10 +4,10 @@ import { sql } from "drizzle-orm";
 import { expect, test, vi } from "vitest";
 import { rowsOf } from "../infra/database/catalog";
 import {
+  aBidderWithReport,
   backupOf,
   everyRow,
   expectWhole,
-  fillAccount,
   newPlace,
   restoreAt,
   secrets,
@@ -35,7 +35,7 @@ const query = (env, text) =>
 
 test("the next release restores today's backup to what migrating would have made, and today's refuses the next one's", async () => {
   const [env, fresh] = [await newPlace(), await newPlace()];
-  const account = await withServer(env, fillAccount);
+  const account = await withServer(env, aBidderWithReport);
   const path = await backupOf(env);
 
   const newer = await withLaterMigration(NEXT_RELEASE, async () => {
@@ -63,7 +63,7 @@ test("later tables and objects need no code in the backup", () =>
     const [env, fresh] = [await newPlace(), await newPlace()];
     const key = `texts/${randomUUID()}`;
     const leaving = await withServer(env, async (server) => {
-      const { check } = await fillAccount(server);
+      const { check } = await aBidderWithReport(server);
       const { db, objects } = server.context;
       const leaving = await server.signIn("leaving@example.com");
       await objects.put(key, Buffer.from("text"));
@@ -97,9 +97,9 @@ test("later tables and objects need no code in the backup", () =>
 
 test("a migration that fails on the backup's rows leaves the installation as it was", async () => {
   const env = await newPlace();
-  const { check } = await withServer(env, fillAccount);
+  const { check } = await withServer(env, aBidderWithReport);
   const path = await backupOf(env);
-  await withServer(env, fillAccount);
+  await withServer(env, aBidderWithReport);
   await query(env, `update checks set tender_ref = 'new'`);
   const refusingOldRows = [
     `ALTER TABLE "checks" ADD CHECK ("tender_ref" <> '${check.tenderRef}')`,

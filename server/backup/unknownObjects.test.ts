@@ -3,16 +3,16 @@ import { MARKER_OBJECT } from "../infra/installation";
 import { removeDueObjects } from "../infra/objects/removals";
 import { DAY_MS } from "../infra/time";
 import {
+  aBidderWithReport,
   backupOf,
   expectWhole,
-  fillAccount,
   loseDatabase,
   newPlace,
   restoreAt,
   withServer,
 } from "../testing/backups";
 import { ok } from "../testing/client";
-import { fillAccount as fillWithEverything } from "../testing/fullAccount";
+import { fillAccount } from "../testing/fullAccount";
 import { startTestServer } from "../testing/harness";
 import { storedKeys, withStorage } from "../testing/installation";
 import { objectKeys } from "../testing/inventory";
@@ -31,10 +31,10 @@ const cleanUpAfter = (env, days) =>
 /** A backup, a newer check with files, and then the loss of the database. */
 async function loseNewerCheck() {
   const first = await newPlace();
-  const account = await withServer(first, fillAccount);
+  const account = await withServer(first, aBidderWithReport);
   const path = await backupOf(first);
   const inBackup = await storedKeys(first);
-  const later = await withServer(first, fillAccount);
+  const later = await withServer(first, aBidderWithReport);
   const newer = await backupOf(first);
   const all = await storedKeys(first);
   expect(all).toHaveLength(inBackup.length + 3);
@@ -79,7 +79,7 @@ test("the server alone removes none of them, and a newer backup takes them back"
 
 test("an object in the backup that no row points to goes too, and one in a store that was not ours stays", async () => {
   const [from, to] = [await newPlace(), await newPlace()];
-  await withServer(from, fillAccount);
+  await withServer(from, aBidderWithReport);
   const used = await storedKeys(from);
   const put = (env, key) =>
     withStorage(env, ({ objects }) => objects.put(key, Buffer.from("bytes")));
@@ -95,7 +95,7 @@ test("a row points to every object that the server stores, or a restore would ha
 }) => {
   const server = await startTestServer();
   onTestFinished(server.close);
-  await fillWithEverything(server);
+  await fillAccount(server);
   await removeDueObjects(server.context);
   expect(await objectKeys(server.context)).toEqual(
     [MARKER_OBJECT, ...(await keysInUse(server.context.db))].sort(),

@@ -1,9 +1,8 @@
 import { changeOf } from "@bidcheck/contract";
 import { describe, expect, test } from "vitest";
-import { readPageText } from "../reading/pdf/pageText";
-import { openPdf } from "../reading/pdf/pdfium";
 import { writeBidPdf } from "../samples/bidPdf";
 import { aFinding, fileForm, newEmail, ok } from "../testing/harness";
+import { firstPageOf } from "../testing/pdfText";
 import { overlap } from "../testing/races";
 import { HAS_SERVICES } from "../testing/services";
 import { refusal, serverSuite } from "../testing/suite";
@@ -58,14 +57,6 @@ async function published(findings, { withBid = false, ...order } = {}) {
       ),
     pdf: () => ok(bidder.call("GET", `/reports/${report.id}/pdf`)),
   };
-}
-
-async function firstPageOf(bytes) {
-  const { words } = await (await openPdf(bytes, 60_000)).withPage(
-    1,
-    readPageText,
-  );
-  return words.map(({ text }) => text).join(" ");
 }
 
 test.for([

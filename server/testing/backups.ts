@@ -60,7 +60,7 @@ export async function withServer(env, use, parts = {}) {
 }
 
 /** A signed-in bidder with two files and a ticked report. */
-export async function fillAccount(
+export async function aBidderWithReport(
   server,
   { fileBytes = 2_000, ...order } = {},
 ) {

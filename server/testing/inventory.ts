@@ -1,4 +1,5 @@
 import { buffer } from "node:stream/consumers";
+import { expect } from "vitest";
 
 export async function objectKeys({ objects }) {
   const keys = [];
@@ -32,3 +33,12 @@ export async function allRows({ db }, schema = "%") {
   }
   return content;
 }
+
+/** Resolves once every object that was recorded for removal is gone. */
+export const cleanedUp = (context) =>
+  expect
+    .poll(
+      async () => (await allRows(context, "public"))["public.object_removals"],
+      { timeout: 30_000 },
+    )
+    .toEqual([]);
