@@ -15,8 +15,8 @@ import {
   type Routes,
 } from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
-import { deletionListSchema } from "../infra/providerSchemas";
 import { onBehalfOf } from "../infra/workers/callers";
+import { deletionListSchema } from "../provider-api/schemas";
 import { deleteAccount, deleteCheck } from "./deletion";
 import { exportAccount } from "./export";
 import { readHoldings } from "./holdings";

@@ -4,7 +4,7 @@ import type { Keyring } from "../infra/crypto/keyring";
 import type { Queries } from "../infra/database/database";
 import { lockUntilCommit } from "../infra/database/sql";
 import { invalidField } from "../infra/errors";
-import type { DeletionList } from "../infra/providerSchemas";
+import type { DeletionList } from "../provider-api/schemas";
 import { deletions } from "./tables";
 
 const PAGE = 500;

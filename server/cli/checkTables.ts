@@ -10,7 +10,7 @@ import {
 } from "@bidcheck/contract";
 import pLimit from "p-limit";
 import { cityOf } from "../checks/tenderTime";
-import type { ProviderCheck } from "../infra/providerSchemas";
+import type { ProviderCheck } from "../provider-api/schemas";
 import type { ProviderClient } from "../provider-client/providerClient";
 import { oneLine, table } from "./terminal";
 

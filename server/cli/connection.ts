@@ -2,8 +2,8 @@ import { idSchema } from "@bidcheck/contract";
 import { type Command, InvalidArgumentError } from "commander";
 import { readSecret } from "../infra/dataFolder";
 import { OperatorError } from "../infra/errors";
-import type { ProviderCheck } from "../infra/providerSchemas";
 import { readSettings } from "../infra/settings";
+import type { ProviderCheck } from "../provider-api/schemas";
 import {
   createProviderClient,
   type ProviderClient,

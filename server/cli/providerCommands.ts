@@ -6,7 +6,7 @@ import {
 } from "@bidcheck/contract";
 import { type Command, Option } from "commander";
 import { OperatorError } from "../infra/errors";
-import type { ProviderCheck } from "../infra/providerSchemas";
+import type { ProviderCheck } from "../provider-api/schemas";
 import { checkTable, listTable } from "./checkTables";
 import {
   allPages,

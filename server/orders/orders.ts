@@ -10,7 +10,7 @@ import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Keyring } from "../infra/crypto/keyring";
 import { ApiError, invalidField } from "../infra/errors";
 import { withNewObject } from "../infra/objects/removals";
-import type { CheckCorrection, NewCheck } from "../infra/providerSchemas";
+import type { CheckCorrection, NewCheck } from "../provider-api/schemas";
 import { announceChange } from "./changeNews";
 
 function ownerColumns(

@@ -19,7 +19,7 @@ import {
   providerCheckDetailSchema,
   providerCheckListSchema,
   providerCheckSchema,
-} from "../infra/providerSchemas";
+} from "../provider-api/schemas";
 import { moveCheck } from "../workflow/moves";
 import { closeRequest, requestDocument } from "../workflow/requests";
 import { correctCheck, createCheck } from "./orders";

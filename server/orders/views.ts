@@ -18,7 +18,7 @@ import { presentDocument } from "../documents/records";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import type { Bidder } from "../infra/http/routes";
-import type { ProviderCheck } from "../infra/providerSchemas";
+import type { ProviderCheck } from "../provider-api/schemas";
 import { reports } from "../reports/tables";
 import { presentRequest } from "../workflow/requests";
 

@@ -1,5 +1,5 @@
 import type { QuoteProblem } from "@bidcheck/contract";
-import type { NewFinding } from "../infra/providerSchemas";
+import type { NewFinding } from "../provider-api/schemas";
 
 export interface CitableFile {
   id: string;

@@ -8,12 +8,12 @@ import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { queueRemoval } from "../infra/objects/removals";
+import { recordEvent } from "../notifications/events";
 import type {
   CorrectionOutcome,
   ReportCorrection,
   UnverifiedQuote,
-} from "../infra/providerSchemas";
-import { recordEvent } from "../notifications/events";
+} from "../provider-api/schemas";
 import { type GatheredEvidence, gatherEvidence } from "./evidence";
 import { countsOf, nextTickVersion, writeFindingRows } from "./findingRows";
 import { readReportOf } from "./read";

@@ -9,7 +9,7 @@ import type {
   DryRunAnswer,
   NewFinding,
   ReportCorrection,
-} from "../infra/providerSchemas";
+} from "../provider-api/schemas";
 import { checkCorrection } from "./correct";
 import type { PrintedReport } from "./print/printed";
 import { printReport } from "./print/printReport";

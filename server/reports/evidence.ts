@@ -14,7 +14,7 @@ import type {
   NewFinding,
   UnverifiedQuote,
   UnverifiedReason,
-} from "../infra/providerSchemas";
+} from "../provider-api/schemas";
 import type { QuoteLocation } from "../reading/reader";
 import { readingIn } from "../reading/reading";
 import { citationsAmong } from "./citations";

@@ -3,7 +3,7 @@ import type { Report } from "@bidcheck/contract";
 import { findCheck, lockCheck } from "../checks/access";
 import type { CheckRow } from "../checks/tables";
 import type { Context } from "../infra/context";
-import type { NewFinding, UnverifiedQuote } from "../infra/providerSchemas";
+import type { NewFinding, UnverifiedQuote } from "../provider-api/schemas";
 import { moveCheck, requireMove } from "../workflow/moves";
 import { gatherEvidence } from "./evidence";
 import { countsOf, writeFindingRows } from "./findingRows";

@@ -2,10 +2,7 @@
 import { randomUUID } from "node:crypto";
 import type { Evidence, WithdrawnFinding } from "@bidcheck/contract";
 import { invalidField } from "../infra/errors";
-import type {
-  CorrectedFinding,
-  FindingChanges,
-} from "../infra/providerSchemas";
+import type { CorrectedFinding, FindingChanges } from "../provider-api/schemas";
 import { isSameName } from "./citations";
 import type { StoredFinding } from "./storedFindings";
 

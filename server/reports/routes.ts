@@ -14,6 +14,7 @@ import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
 import { instantField } from "../infra/fields";
 import { fileAnswer, idParams, type Routes } from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
+import { onBehalfOf } from "../infra/workers/callers";
 import {
   correctionAnswerSchema,
   correctionDryRunSchema,
@@ -21,8 +22,7 @@ import {
   newReportSchema,
   publishedReportSchema,
   reportCorrectionSchema,
-} from "../infra/providerSchemas";
-import { onBehalfOf } from "../infra/workers/callers";
+} from "../provider-api/schemas";
 import { correctReport } from "./correct";
 import { tryCorrecting, tryPublishing } from "./dryRuns";
 import { readReportPdf, replaceReportPdf } from "./pdf";

@@ -1,7 +1,7 @@
 // What a report keeps of its last correction. It quotes the bid, so it is sealed under the check's key.
 import type { Report } from "@bidcheck/contract";
 import { seal, unseal } from "../infra/crypto/cipher";
-import type { CorrectionOutcome } from "../infra/providerSchemas";
+import type { CorrectionOutcome } from "../provider-api/schemas";
 
 /** The fields of a report that only a correction sets. */
 export type Correction = Pick<

@@ -1,9 +1,5 @@
 import type { CheckStatus } from "@bidcheck/contract";
-import type {
-  NewCheck,
-  NewFinding,
-  NewRequest,
-} from "../infra/providerSchemas";
+import type { NewCheck, NewFinding, NewRequest } from "../provider-api/schemas";
 import type { Letterhead } from "./bidPdf";
 import type { SampleSheet } from "./workbook";
 

@@ -12,7 +12,7 @@ import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
-import type { NewRequest } from "../infra/providerSchemas";
+import type { NewRequest } from "../provider-api/schemas";
 import { moveCheck } from "./moves";
 
 /** Only a waiting check has such requests: `moveCheck` closes them. */

@@ -4,7 +4,7 @@ import type { ApiError } from "../../infra/errors";
 import type {
   correctionAnswerSchema,
   UnverifiedQuote,
-} from "../../infra/providerSchemas";
+} from "../../provider-api/schemas";
 import type { Problem } from "./draft";
 
 const QUOTE_PROBLEMS: Record<

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import writeExcelFile from "write-excel-file/node";
-import { newReportSchema } from "../../infra/providerSchemas";
+import { newReportSchema } from "../../provider-api/schemas";
 import { scratchFiles } from "../../testing/command";
 import { readCsv, writeCsv } from "./csv";
 import { fieldProblems } from "./draft";

@@ -6,7 +6,7 @@ import {
   removalReasonOf,
 } from "@bidcheck/contract";
 import { OperatorError } from "../../infra/errors";
-import type { NewFinding } from "../../infra/providerSchemas";
+import type { NewFinding } from "../../provider-api/schemas";
 import { citationsAmong } from "../../reports/citations";
 import type { CheckCall } from "../connection";
 import { saveNewFile } from "../files";

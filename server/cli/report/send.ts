@@ -4,7 +4,7 @@ import {
   newReportSchema,
   reportCorrectionSchema,
   type UnverifiedQuote,
-} from "../../infra/providerSchemas";
+} from "../../provider-api/schemas";
 import { carryingOn } from "../../provider-client/carryingOn";
 import type { CheckCall } from "../connection";
 import { requireNewPath, saveNewFile } from "../files";

@@ -12,7 +12,7 @@ import {
   reportSchema,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { emailField, idField } from "./fields";
+import { emailField, idField } from "../infra/fields";
 
 const MAX_REFERENCE_LENGTH = 200;
 
@@ -61,7 +61,7 @@ export const newRequestSchema = z.strictObject({
 });
 export type NewRequest = z.infer<typeof newRequestSchema>;
 
-export const newFindingSchema = z.strictObject({
+const newFindingSchema = z.strictObject({
   category: z.string().trim().toLowerCase().pipe(categorySchema),
   title: filledText(MAX_TITLE_LENGTH),
   documentName: filledText(MAX_TITLE_LENGTH),
@@ -85,7 +85,7 @@ export const newReportSchema = z.strictObject({
   findings: findingList(newFindingSchema),
 });
 
-export const correctedFindingSchema = newFindingSchema.extend({
+const correctedFindingSchema = newFindingSchema.extend({
   number: z
     .int32()
     .min(1, "Numbers count from 1")
@@ -107,7 +107,7 @@ export const reportCorrectionSchema = z.strictObject({
 });
 export type ReportCorrection = z.infer<typeof reportCorrectionSchema>;
 
-export const unverifiedQuoteSchema = z.object({
+const unverifiedQuoteSchema = z.object({
   index: z.int(),
   reason: z.enum([
     "marked_unverified",
