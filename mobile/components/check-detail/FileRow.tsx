@@ -4,6 +4,7 @@ import { type IconName, IconTile } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
 import { colors, type Tone } from "@/constants/theme";
+import { useLargeText } from "@/hooks/useLargeText";
 
 const THUMBNAIL = {
   width: 64,
@@ -37,6 +38,7 @@ export function FileRow({
   action,
   children,
 }: Props): ReactElement {
+  const large = useLargeText();
   const layout = "min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pl-4";
   const content = (
     <>
@@ -49,7 +51,7 @@ export function FileRow({
           style={THUMBNAIL}
         />
       ) : (
-        <IconTile name={icon} tone={tone} />
+        !large && <IconTile name={icon} tone={tone} />
       )}
       <View className="flex-1 gap-0.5">
         <Text variant="smallStrong">{name}</Text>

@@ -52,7 +52,7 @@ export function Stepper({
           role="button"
           aria-label={`${labels.current}. ${jump.hint}`}
           onPress={jump.onPress}
-          className="min-h-11 flex-1 justify-center rounded-full border border-hairline px-1 active:opacity-60"
+          className="min-h-11 flex-1 justify-center rounded-2xl border border-hairline px-1 py-0.5 active:opacity-60"
         >
           {current}
         </Pressable>

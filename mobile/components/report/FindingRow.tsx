@@ -47,13 +47,14 @@ function RowTick(look: Look): ReactElement | null {
 
 function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
   const row = use(RowContent);
-  const lines = useLargeText() ? 6 : 3;
+  const large = useLargeText();
+  const lines = large ? 6 : 3;
   if (!row) return null;
   return (
     <>
       <ChangeMark finding={row.finding} />
       <Text
-        variant={dense ? "smallStrong" : "label"}
+        variant={dense || large ? "smallStrong" : "label"}
         tone={row.tick.fixed ? "muted" : "ink"}
         numberOfLines={dense ? 2 : lines}
       >
@@ -63,7 +64,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
         })}
       </Text>
       <Text
-        variant={dense ? "caption" : "small"}
+        variant={dense || large ? "caption" : "small"}
         tone="muted"
         numberOfLines={dense ? 1 : lines - 1}
       >{`${placeOf(row.finding)} · ${row.finding.documentName}`}</Text>
