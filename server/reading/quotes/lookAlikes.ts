@@ -6,6 +6,10 @@ function swap(word: string, from: string, to: string): string {
   return word.replace(/./g, (letter) => to[from.indexOf(letter)] ?? letter);
 }
 
+export function asCyrillic(text: string): string {
+  return swap(text, LATIN, CYRILLIC);
+}
+
 /** Serbian typists leave a Latin P in a Cyrillic word, where it looks the same and means R. */
 export function inOneScript(text: string): string {
   if (!MIXED.test(text)) return text;

@@ -1,20 +1,29 @@
 // Letters that Tesseract takes for digits or signs: the I of "II.2.1" and the З of "ЗЈН".
 import type { Word } from "tesseract.js";
-import { heightOf } from "../quotes/page";
-import { type Blot, blotsOf } from "./blots";
-import type { Grey } from "./grey";
+import { asCyrillic } from "../quotes/lookAlikes";
+import { heightOf, type Rect } from "../quotes/page";
+import { blotsOf } from "./blots";
+import { type Grey, WHITE } from "./grey";
+import { median } from "./straighten";
 
 const STROKES = /^[1Il|!]{1,3}(?=[.:)]|$)/;
-const MAX_BAR_WIDTH = 0.25;
-/** Of its rectangle. The flag or foot of a 1 leaves most of that empty. */
-const MIN_BAR_FILL = 0.6;
+const SAME_IN_BOTH_SCRIPTS = /^[acejopy]+[.,:;]?$/;
+const MAX_BAR_WIDTH = 0.3;
+/** Its darkest row against its usual one. The flag or foot of a 1 adds more, even where it is thin and pale. */
+const MAX_BAR_SWELLING = 1.2;
+/** In pixels beside a stroke. */
+const BLUR = 2;
 
-function isBar(blot: Blot): boolean {
-  const width = blot.right - blot.left;
-  return (
-    width <= heightOf(blot) * MAX_BAR_WIDTH &&
-    blot.ink >= width * heightOf(blot) * MIN_BAR_FILL
-  );
+function isBar(stroke: Rect, { pixels, width }: Grey): boolean {
+  const { left, top, right } = stroke;
+  if (right - left > heightOf(stroke) * MAX_BAR_WIDTH) return false;
+  const rows = Array.from({ length: heightOf(stroke) }, (_, row) => {
+    const start = (top + row) * width;
+    return pixels
+      .subarray(start + Math.max(0, left - BLUR), start + right + BLUR)
+      .reduce((darkness, value) => darkness + WHITE - value, 0);
+  });
+  return Math.max(...rows) <= median(rows) * MAX_BAR_SWELLING;
 }
 
 function leadingBars({ x0, y0, x1, y1 }: Word["bbox"], picture: Grey): number {
@@ -24,11 +33,30 @@ function leadingBars({ x0, y0, x1, y1 }: Word["bbox"], picture: Grey): number {
     const start = (y0 + row) * picture.width + x0;
     pixels.set(picture.pixels.subarray(start, start + width), row * width);
   }
-  const letters = blotsOf({ pixels, width, height }).sort(
-    (a, b) => a.left - b.left,
-  );
-  const count = letters.findIndex((letter) => !isBar(letter));
+  const letters = blotsOf({ pixels, width, height })
+    .map(({ left, top, right, bottom }) => ({
+      left: x0 + left,
+      top: y0 + top,
+      right: x0 + right,
+      bottom: y0 + bottom,
+    }))
+    .sort((a, b) => a.left - b.left);
+  const count = letters.findIndex((letter) => !isBar(letter, picture));
   return count < 0 ? letters.length : count;
+}
+
+/** Read in both scripts at once, "се" and "је" come out as the Latin words that look the same. */
+export function inScriptOfLine(words: Word[]): Word[] {
+  const isCyrillic = (word?: Word): boolean =>
+    word === undefined || /\p{sc=Cyrillic}/u.test(word.text);
+  return words.map((word, index) =>
+    words.length > 1 &&
+    SAME_IN_BOTH_SCRIPTS.test(word.text) &&
+    isCyrillic(words[index - 1]) &&
+    isCyrillic(words[index + 1])
+      ? { ...word, text: asCyrillic(word.text) }
+      : word,
+  );
 }
 
 export function spellingOf({ text, bbox }: Word, picture: Grey): string {

@@ -5,7 +5,7 @@ import { linesOf } from "../quotes/layout";
 import type { Rect, Word } from "../quotes/page";
 import { UNREAD } from "../quotes/symbols";
 import type { Grey } from "./grey";
-import { spellingOf } from "./spelling";
+import { inScriptOfLine, spellingOf } from "./spelling";
 import { median, middleOf } from "./straighten";
 import { hasInk, writingOutside } from "./unread";
 
@@ -45,6 +45,10 @@ function lengthOf(text: string): number {
   return text.length - 0.45 * count(NARROW) + 0.35 * count(WIDE);
 }
 
+function isSign(word: ReadWord | undefined): word is ReadWord {
+  return word !== undefined && !READABLE.test(word.text);
+}
+
 /** All get the line's height and its place, which makes a line that slants or bends level. */
 function wordsOf(
   { words, baseline, rowAttributes }: Line,
@@ -65,7 +69,7 @@ function wordsOf(
   };
   const letterWidth = words.length > 3 ? letterWidthOf(words) : pageLetterWidth;
 
-  return words.map((word, index) => {
+  return inScriptOfLine(words).map((word, index) => {
     const { confidence, bbox } = word;
     const { x0: left, x1: right } = bbox;
     const text = spellingOf(word, picture);
@@ -87,6 +91,10 @@ function wordsOf(
       Math.min(confidence, next.confidence) >= CONFIDENT &&
       next.bbox.x0 - right < MAX_TRUSTED_GAP * letterWidth;
     const reach = Math.max(right + shortfall, meetsNext ? next.bbox.x0 : 0);
+    // A box may swallow a blot beside it, which was read as a sign that matching passes over.
+    const previous = words[index - 1];
+    const from = isSign(previous) ? previous.bbox.x1 : 0;
+    const to = isSign(next) ? next.bbox.x0 : picture.width;
     const shown = { left, right, ...bandAt((left + right) / 2) };
     return {
       text: isUnread ? UNREAD : text.replace(ODD_SIGN, UNREAD),
@@ -95,7 +103,11 @@ function wordsOf(
       ...bandAt((baseline.x0 + baseline.x1) / 2),
       shown,
       covers: READABLE.test(text)
-        ? { ...shown, left: left - shortfall, right: reach }
+        ? {
+            ...shown,
+            left: Math.max(from, left - shortfall),
+            right: Math.min(to, reach),
+          }
         : null,
       confidence,
     };
