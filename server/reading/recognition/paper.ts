@@ -6,22 +6,75 @@ const PATCHES = 100;
 const GRAIN = 0.92;
 /** Noise is as strong in the dark, where dividing would turn it into ink. */
 const NOISE = 10;
+/** A desk that is brighter than this share of the paper leaves no mark. */
+const DESK = 0.85;
 /** The darkest share of the pixels, which tells how black the ink is. */
 const DARKEST = 0.002;
 /** Ink that seems lighter than this is no ink, as on an empty page. */
 const PALEST_INK = 130;
+
+function resized(picture: Grey, width: number, height: number): Promise<Grey> {
+  return toGrey(
+    imageOf(picture).resize(width, height, { fit: "fill", kernel: "linear" }),
+  );
+}
+
+/** For each pixel, the brightest on the way to the picture's border, in the darker of two opposite directions. */
+function brightestOutwards(
+  pixels: Uint8Array,
+  length: number,
+  step: number,
+): Uint8Array {
+  const result = new Uint8Array(pixels.length).fill(WHITE);
+  const walk = (start: number, by: number): void => {
+    let brightest = 0;
+    for (let done = 0, at = start; done < length; done++, at += by) {
+      brightest = Math.max(brightest, pixels[at] ?? 0);
+      result[at] = Math.min(result[at] ?? 0, brightest);
+    }
+  };
+  for (let line = 0; line < pixels.length / length; line++) {
+    const start = step === 1 ? line * length : line;
+    walk(start, step);
+    walk(start + (length - 1) * step, -step);
+  }
+  return result;
+}
+
+/**
+ * Beside a sheet, the desk would count as ink on it and end every line with a mark. Desk is what has
+ * no paper beyond it both along its row and along its column, so a thumb or a stripe on the sheet stays.
+ */
+function withDesk(paper: Grey, { pixels, width, height }: Grey): Grey {
+  const across = brightestOutwards(pixels, width, 1);
+  const down = brightestOutwards(pixels, height, width);
+  const surface = paper.pixels.map((value, at) => {
+    const [inRow = 0, inColumn = 0] = [across[at], down[at]];
+    return Math.max(inRow, inColumn) < value * DESK
+      ? Math.min(inRow, inColumn)
+      : value;
+  });
+  return {
+    ...paper,
+    // The sheet's blurred edge goes with the desk.
+    pixels: paper.pixels.map((value, at) =>
+      Math.min(
+        value,
+        surface[at - 1] ?? WHITE,
+        surface[at + 1] ?? WHITE,
+        surface[at - width] ?? WHITE,
+        surface[at + width] ?? WHITE,
+      ),
+    ),
+  };
+}
 
 async function paperOf(picture: Grey): Promise<Grey> {
   const patch = Math.ceil(Math.max(picture.width, picture.height) / PATCHES);
   const width = Math.ceil(picture.width / patch);
   const height = Math.ceil(picture.height / patch);
   // Four samples each way: their averaging evens out the noise, and the brightest misses the ink.
-  const samples = await toGrey(
-    imageOf(picture).resize(width * 4, height * 4, {
-      fit: "fill",
-      kernel: "linear",
-    }),
-  );
+  const samples = await resized(picture, width * 4, height * 4);
   const pixels = new Uint8Array(width * height);
   samples.pixels.forEach((value, at) => {
     const place =
@@ -29,12 +82,12 @@ async function paperOf(picture: Grey): Promise<Grey> {
       ((at % samples.width) >> 2);
     pixels[place] = Math.max(pixels[place] ?? 0, value);
   });
-  return toGrey(
-    imageOf({ pixels, width, height }).resize(picture.width, picture.height, {
-      fit: "fill",
-      kernel: "linear",
-    }),
+  const paper = await resized(
+    { pixels, width, height },
+    samples.width,
+    samples.height,
   );
+  return resized(withDesk(paper, samples), picture.width, picture.height);
 }
 
 /** Divides each pixel by the brightness of the paper around it, and makes the ink black. */

@@ -10,6 +10,6 @@ export interface Pass {
 
 /** The second runs only where the first leaves a quote unfound. They seldom misread the same word. */
 export const PASSES: readonly Pass[] = [
-  { name: "quick-1", size: "normal", isThorough: false },
-  { name: "thorough-1", size: "large", isThorough: true },
+  { name: "quick-2", size: "normal", isThorough: false },
+  { name: "thorough-2", size: "large", isThorough: true },
 ];

@@ -120,6 +120,37 @@ test.each(PASSES)(
   },
 );
 
+/** The sheet lies askew on a dark desk, and its text runs close to its edge. */
+async function onDesk(scan) {
+  const askew = await sharp(scan).rotate(3, { background: "#333" }).toBuffer();
+  return sharp(askew)
+    .extend({ top: 60, bottom: 60, left: 60, right: 60, background: "#333" })
+    .jpeg()
+    .toBuffer();
+}
+
+test.each(PASSES)(
+  "$name: the desk beside a sheet ends no line, and a thumb on the sheet does",
+  async (pass) => {
+    const scan = await scanOf(
+      [
+        "Garanția este valabilă după depunerea ofertei în sistemul",
+        "electronic, iar prețul rămâne ferm pe toată durata livrării",
+        "produselor. Ofertantul declară pe propria răspundere că",
+        "se află în insolvență.",
+      ],
+      (document) => document.rect(330, 76, SCAN.width, 14).fill("#333"),
+    );
+    const locations = await locate(
+      await onDesk(scan),
+      "RO",
+      ["în sistemul electronic", "răspundere că se află"],
+      pass,
+    );
+    expect(outcomes(locations)).toEqual(["found", "unreadable"]);
+  },
+);
+
 test.each([
   ["an empty page", { width: 600, height: 800, background: "white" }],
   ["one pixel", { width: 1, height: 1, background: "black" }],
