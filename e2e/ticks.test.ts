@@ -80,11 +80,14 @@ test("the visible report is polled with its ETag, and a tick rewrites only its o
     const { setItem } = Storage.prototype;
     window.written = new Set();
     Storage.prototype.setItem = function (key, value) {
-      if (!key.startsWith("cache:at:")) window.written.add(key.slice(0, 5));
+      if (!key.startsWith("cache:at:"))
+        window.written.add(key.replace(/^tick:.*/, "tick:"));
       setItem.call(this, key, value);
     };
   });
   await page.route("**/reports/*", (route) => route.abort());
+  // A list or check that refreshes by itself would be stored too.
+  await page.route(/\/checks(\/[\w-]+)?$/, (route) => route.abort());
   await tickBox(page, "DUAE").click();
   await expect.poll(ticks).toEqual([null, true]);
   await row(page, "DUAE").click();

@@ -20,7 +20,13 @@ import { newBucket, newDatabase } from "./services";
 import { lastCodeIn, mailerInto } from "./smtp";
 
 export const secrets = newSecrets();
-export const embedded = () => ({ ...secrets, ...newDataDir(), PORT: "0" });
+// Without mailed news, whose job would change rows between two comparisons.
+export const embedded = () => ({
+  ...secrets,
+  ...newDataDir(),
+  PORT: "0",
+  NOTIFY_BY_MAIL: "off",
+});
 export const newPlace = async () => ({
   ...embedded(),
   ...(await newDatabase()),

@@ -92,7 +92,6 @@ export function FilterBar({
             placeholder={text.searchHint}
             value={search}
             onChangeText={(typed) => setFilter(checkId, { search: typed })}
-            selectTextOnFocus={wide}
           />
         </View>
         {!wide && send}
