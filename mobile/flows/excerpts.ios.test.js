@@ -36,10 +36,10 @@ async function aFindingInASheet() {
 
 afterEach(() => Date.now.mockRestore?.());
 
-test("a phone whose clock is two months behind does not take a stored file for removed", async () => {
+test("a phone whose clock is behind by more than the 90 days does not take a new file for removed", async () => {
   const { open } = await aFindingInASheet();
   const now = Date.now;
-  jest.spyOn(Date, "now").mockImplementation(() => now() - 60 * 86_400_000);
+  jest.spyOn(Date, "now").mockImplementation(() => now() - 100 * 86_400_000);
   const { screen } = await open();
   expect(screen.queryByText(/removed/i)).toBeNull();
 });
