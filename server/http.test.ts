@@ -7,7 +7,8 @@ import { aFinding, anOrder, fileForm, newEmail, ok } from "./testing/harness";
 import { allRows } from "./testing/inventory";
 import { refusal, serverSuite } from "./testing/suite";
 
-const server = serverSuite();
+// Mailing the news would change rows between two comparisons.
+const server = serverSuite({ env: { NOTIFY_BY_MAIL: "off" } });
 let routes = [];
 
 beforeAll(async () => {

@@ -17,7 +17,8 @@ import {
 } from "../testing/inventory";
 import { refusal, serverSuite } from "../testing/suite";
 
-const server = serverSuite();
+// Mailing the news would change rows between two comparisons.
+const server = serverSuite({ env: { NOTIFY_BY_MAIL: "off" } });
 const deleted = refusal(401, "account_deleted");
 
 /** The rows that `after` has and `before` lacks, by table. */

@@ -3,7 +3,7 @@
 import { randomUUID } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
-import { checks } from "../checks/tables";
+import { lockCheckIfThere } from "../checks/access";
 import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
@@ -72,11 +72,7 @@ export async function keepExtract(
   await withNewObject(context, storageKey, async (keep) => {
     await context.objects.put(storageKey, seal(key, storageKey, value));
     await context.database.transaction(async (tx) => {
-      await tx
-        .select({ id: checks.id })
-        .from(checks)
-        .where(eq(checks.id, file.checkId))
-        .for("update");
+      await lockCheckIfThere(tx, file.checkId);
       // The 90 days' clean-up locks the file's row and not the check's.
       const [held] = await tx
         .select({ id: documents.id })

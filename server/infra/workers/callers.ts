@@ -25,8 +25,12 @@ export function shareWork<T>(
   const { caller, underWay } = context.workers;
   const begun = underWay.get(key);
   if (begun) {
+    const mayBeEnding = begun.callers.every((one) => one.hasGone());
     begun.callers.push(caller);
-    return begun.result as Promise<T>;
+    const joined = begun.result as Promise<T>;
+    return mayBeEnding
+      ? joined.catch(() => shareWork(context, key, work))
+      : joined;
   }
   const callers = [caller];
   const hasGone = (): boolean => callers.every((one) => one.hasGone());
