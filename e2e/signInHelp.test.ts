@@ -31,7 +31,9 @@ test("the provider is named on Code entry, the empty list and Settings", async (
   await page.reload();
   await see(page, "ponude@грађевинско-предузеће.срб");
   await expectProvider(page, "support-code-entry");
-  await codeField(page).fill(suite.server.mails.at(-1).code);
+  await codeField(page).fill(
+    suite.server.mails.findLast(({ code }) => code).code,
+  );
   await see(page, "No checks for this e-mail yet.");
   await expectProvider(page, "support-empty-list");
   await button(page, "Settings").click();
