@@ -3,6 +3,8 @@ const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("woff2");
+// The web build inlines the app's version, which the cache would otherwise keep across an upgrade.
+config.cacheVersion = require("./package.json").version;
 
 // These would talk to Expo's push service.
 const EXPO_PUSH =
