@@ -153,3 +153,21 @@ test("work that runs out of time is a 503 that keeps what it has read, and blame
   });
   expect(recognitions()).toBe(3);
 });
+
+test("with time for one page, it is the first unread one that is tried and named", async () => {
+  const { publish } = await checkWith(bid, "oferta.pdf");
+  await ok(publish([{ page: 2 }, { page: 3 }]));
+
+  limit("workers", 4);
+  limit("recognitionRequestMs", 0);
+  limit("recognitionMs", 0);
+  // Page 3 has kept words to look through first, so page 4 is ready sooner.
+  expect(
+    await publish([{ page: 2 }, { page: 3, quote: "Alt text" }, { page: 4 }]),
+  ).toMatchObject(
+    refusal(503, "unavailable", {
+      progress: { pagesRead: 1, pagesToRead: 3 },
+      field: "findings.1.page",
+    }),
+  );
+});

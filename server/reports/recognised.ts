@@ -83,14 +83,13 @@ function recognisedWords(
   });
 }
 
-/** False if the page needs recognition and `mayStart` says that it is too late for that. */
+/** False if the kept words are not enough and recognition is not allowed. */
 async function lookAtPage(
   context: Context,
   country: Country,
   cited: CitedPage,
-  mayStart: () => boolean,
+  { mayRecognise }: { mayRecognise: boolean },
 ): Promise<boolean> {
-  let hasStarted = false;
   for (const pass of PASSES) {
     const quotes = cited.quotes.filter(isUnrecognised);
     if (quotes.length === 0) break;
@@ -100,8 +99,7 @@ async function lookAtPage(
       pass,
     );
     if (!text) {
-      hasStarted ||= mayStart();
-      if (!hasStarted) return false;
+      if (!mayRecognise) return false;
       text = await recognisedWords(context, country, cited, pass);
     }
     if (typeof text === "string") {
@@ -129,29 +127,37 @@ export async function lookAtPictures(
   const pages = pagesOf(quotes.filter(isUnrecognised));
   const { workers } = context;
   const until = performance.now() + workers.limits.recognitionRequestMs;
-  let started = 0;
-  const mayStart = (): boolean => started++ === 0 || performance.now() < until;
   // A report may cite more pages than the queue holds, so it offers only as many as can be read at once.
   const turn = pLimit(Math.max(1, workers.limits.workers - 1));
+  const isRead = await turn.map(pages, (page) =>
+    lookAtPage(context, country, page, { mayRecognise: false }),
+  );
+  const unread = pages.filter((_, place) => !isRead[place]);
+  // The first is started however late it is, so that every request gets further.
   const outcomes = await Promise.allSettled(
-    pages.map((page) =>
-      turn(() => lookAtPage(context, country, page, mayStart)),
+    unread.map((page, place) =>
+      turn(
+        () =>
+          (place === 0 || performance.now() < until) &&
+          lookAtPage(context, country, page, { mayRecognise: true }),
+      ),
     ),
   );
 
   const failures = outcomes.flatMap((outcome, place) =>
     outcome.status === "rejected"
-      ? { cause: outcome.reason, index: pages[place]?.quotes[0]?.index }
+      ? { cause: outcome.reason, index: unread[place]?.quotes[0]?.index }
       : [],
   );
   for (const { cause } of failures) {
     if (!(cause instanceof ApiError && cause.body.code === "unavailable"))
       throw cause;
   }
-  const pagesRead = outcomes.filter(
-    (outcome) => outcome.status === "fulfilled" && outcome.value,
-  ).length;
-  if (pagesRead === pages.length) return;
+  const left = outcomes.filter(
+    (outcome) => outcome.status === "rejected" || !outcome.value,
+  );
+  if (left.length === 0) return;
+  const pagesRead = pages.length - left.length;
   const [failure] = failures;
   const advice = failure
     ? ` If the page of the finding with index ${failure.index} keeps failing, mark that page's findings unverified.`
