@@ -207,7 +207,33 @@ describe("what was deleted since the backup stays deleted", () => {
     const story = await deleteAfterBackup();
     const env = await loseDatabase(story.env);
     await restoreAt(env, story.path);
+    expect(await everyRow(env)).toMatchObject({
+      users: [expect.any(String)],
+      sessions: [],
+      tokens: [],
+      sign_in_states: [],
+    });
     await expectStillDeleted(env, story, "unauthorized");
+  });
+});
+
+test("after a lost database a bidder signs in again, and has the same language and switch", async () => {
+  const place = await newPlace();
+  const chosen = { pushEnabled: false, language: "ro" };
+  const bidder = await withServer(place, async (server) => {
+    const bidder = await aBidderWithReport(server);
+    await ok(bidder.call("PATCH", "/me", chosen));
+    return bidder;
+  });
+  const path = await backupOf(place);
+  const env = await loseDatabase(place);
+  await restoreAt(env, path);
+  await withServer(env, async ({ as, signIn }) => {
+    expect(await as(bidder)("GET", "/me")).toMatchObject(
+      refusal(401, "unauthorized"),
+    );
+    const { call } = await signIn(bidder.email);
+    expect(await ok(call("GET", "/me"))).toMatchObject(chosen);
   });
 });
 

@@ -1,5 +1,11 @@
-import { and, inArray, isNotNull, lte, or } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, lte, notExists, or } from "drizzle-orm";
 import { eraseChecks } from "../account/erasure";
+import {
+  networkAllowances,
+  sessions,
+  signInStates,
+  users,
+} from "../auth/tables";
 import { recordDeletions } from "../checks/deletionRecord";
 import { checks, deletions } from "../checks/tables";
 import { removeDocuments } from "../documents/removal";
@@ -74,4 +80,20 @@ export async function repeatDeletions(
     .where(isAnyOf(reports.pdfStorageKey, [...gone]));
   await queueRemoval(context, tx, [...gone]);
   return { checks: erased.length, documents: named.length + vanished.length };
+}
+
+/**
+ * For when only the object store tells what was deleted. A check that is left proves that its
+ * account was not. Nothing proves that a session has not ended, or that a code is unused.
+ */
+export async function dropUnprovenAccounts(tx: Queries): Promise<void> {
+  for (const table of [sessions, signInStates, networkAllowances])
+    await tx.delete(table);
+  await tx
+    .delete(users)
+    .where(
+      notExists(
+        tx.select().from(checks).where(eq(checks.emailHash, users.emailHash)),
+      ),
+    );
 }

@@ -26,7 +26,11 @@ import { partsOn, readKeyring } from "../parts";
 import { type Archive, type Frame, openArchive } from "./archive";
 import { keepingLaterChanges, recordUnusedObjects } from "./laterChanges";
 import { keysInUse, keysToRemove } from "./objectKeys";
-import { type RepeatedDeletions, repeatDeletions } from "./repeatDeletions";
+import {
+  dropUnprovenAccounts,
+  type RepeatedDeletions,
+  repeatDeletions,
+} from "./repeatDeletions";
 import { replaceRows } from "./replaceRows";
 
 export interface RestoreOptions {
@@ -135,15 +139,14 @@ async function restoreInto(
   await database.migrate();
   const staysDeleted = await database.transaction(async (tx) => {
     await keepingLaterChanges(context, tx, () =>
-      replaceRows(tx, archive, {
-        keepAccounts: databaseSurvives || storeSurvives,
-      }),
+      replaceRows(tx, archive, { keepAccounts: databaseSurvives }),
     );
     const deleted = await repeatDeletions(
       context,
       tx,
       (key) => stored.has(key) || isToCopy(key),
     );
+    if (storeSurvives && !databaseSurvives) await dropUnprovenAccounts(tx);
     await recordUnusedObjects(context, tx, [
       // A store without our marker may hold somebody else's objects.
       ...(storeSurvives ? stored : []),
