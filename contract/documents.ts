@@ -52,8 +52,10 @@ export const documentRequestSchema = z.object({
   label: z.string(),
   note: z.string(),
   fulfilled: z.boolean(),
-  /** The check is waiting for it. One that was closed is neither open nor fulfilled. */
+  /** The check is waiting for it. */
   open: z.boolean(),
+  /** It never opens again. It can be fulfilled too, if it was closed afterwards. */
+  closed: z.boolean(),
   requestedAt: instantSchema,
 });
 export type DocumentRequest = z.infer<typeof documentRequestSchema>;

@@ -80,7 +80,7 @@ export const receivedDocumentSchema = documentSchema.extend({
 });
 
 export const receivedRequestSchema = documentRequestSchema
-  .extend({ open: z.boolean().optional() })
+  .extend({ open: z.boolean().optional(), closed: z.boolean().default(false) })
   .transform(({ open, ...request }) => ({
     ...request,
     open: open ?? !request.fulfilled,

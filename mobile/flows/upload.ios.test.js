@@ -253,3 +253,20 @@ test.each([
     expect(screen.queryByText("Fulfilled")).toBeNull();
   },
 );
+
+test("deleting the only file of a request that the provider has closed promises no second try", async () => {
+  const app = await atUpload(server, ["DUAE", "Cazier"]);
+  const { screen, press, pick, onServer, path } = app;
+  await pick([pdf("greșit.pdf")]);
+  await press("Send 1 file");
+  await screen.findByText("Fulfilled");
+  const { id, documentRequests } = await onServer();
+  await server.provider("DELETE", `${path}/requests/${documentRequests[0].id}`);
+  await app.act(() => require("@/services/checkUpdates").reloadCheck(id));
+
+  await press("Delete greșit.pdf");
+  await screen.findByText(/The check goes on without it/);
+  await press("Delete file");
+  await screen.findByText("Its file was removed");
+  expect(screen.queryByRole("button", { name: "Upload: DUAE" })).toBeNull();
+});

@@ -40,6 +40,7 @@ export function effectOfDeleting(
   const request = check?.documentRequests.find(({ id }) => id === requestId);
   if (!request?.fulfilled || filesOfRequest(check, request.id).length > 1)
     return;
-  if (check?.status === "waiting_for_documents") return "reopens";
+  if (check?.status === "waiting_for_documents")
+    return request.closed ? "leavesNothing" : "reopens";
   if (check?.status === "being_checked") return "leavesNothing";
 }

@@ -7,9 +7,9 @@ import { refusal, serverSuite } from "../testing/suite";
 
 const server = serverSuite();
 const png = await picture("png");
-const OPEN = { open: true, fulfilled: false };
-const FULFILLED = { open: false, fulfilled: true };
-const CLOSED = { open: false, fulfilled: false };
+const OPEN = { open: true, fulfilled: false, closed: false };
+const FULFILLED = { open: false, fulfilled: true, closed: false };
+const CLOSED = { open: false, fulfilled: false, closed: true };
 
 async function newCheck(signedIn?) {
   const bidder = signedIn ?? (await server.signIn(newEmail()));
@@ -78,6 +78,10 @@ test("the provider closes requests for good, and the last one starts the check",
   expect(await other.close(a)).toMatchObject(refusal(404, "not_found"));
   const file = await ok(check.send(a));
   expect((await check.close(a)).status).toBe(204);
+  await check.expect("waiting_for_documents", [
+    { ...FULFILLED, closed: true },
+    OPEN,
+  ]);
   await check.remove(file);
   await check.expect("waiting_for_documents", [CLOSED, OPEN]);
   for (const _ of [1, 2]) expect((await check.close(b)).status).toBe(204);

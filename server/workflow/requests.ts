@@ -41,6 +41,7 @@ export function presentRequest(
     ...text,
     fulfilled: row.fulfilled,
     open: !row.fulfilled && !row.closed,
+    closed: row.closed,
     requestedAt: row.requestedAt.toISOString(),
   };
 }
