@@ -1,5 +1,5 @@
 import type { AddressInfo } from "node:net";
-import { hasOwner } from "./checks/access";
+import { hasOwner } from "./check-record/access";
 import { jobHandlers } from "./housekeeping";
 import { buildRouter } from "./http";
 import type { Context, Parts } from "./infra/context";

@@ -1,5 +1,6 @@
 import { removeLapsedRecords } from "./account/erasure";
 import { forgetExpiredCodes, forgetExpiredSessions } from "./auth/expiry";
+import { remindOfDeadlines } from "./check-routes/reminders";
 import { removeExpiredDocuments } from "./documents/removal";
 import type { Context } from "./infra/context";
 import type { JobHandlers } from "./infra/jobs";
@@ -7,7 +8,6 @@ import { removeDueObjects } from "./infra/objects/removals";
 import { deliverPush } from "./notifications/devices";
 import { forgetOldEvents } from "./notifications/events";
 import { deliverMail } from "./notifications/mail";
-import { remindOfDeadlines } from "./orders/reminders";
 
 /** Each job does whatever is due, so it is safe to repeat and catches up after downtime. */
 export function jobHandlers(context: Context): JobHandlers {

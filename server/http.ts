@@ -22,6 +22,7 @@ import * as z from "zod";
 import { accountRoutes } from "./account/routes";
 import { bidderGuard, providerGuard } from "./auth/guards";
 import { authRoutes } from "./auth/routes";
+import { orderRoutes } from "./check-routes/routes";
 import { documentRoutes } from "./documents/routes";
 import type { Context } from "./infra/context";
 import { notFound } from "./infra/errors";
@@ -34,7 +35,6 @@ import { proxyTest } from "./infra/network";
 import { MINUTE_MS } from "./infra/time";
 import { VERSION } from "./infra/version";
 import { notificationRoutes } from "./notifications/routes";
-import { orderRoutes } from "./orders/routes";
 import { excerptRoutes } from "./reports/excerpts";
 import { reportRoutes } from "./reports/routes";
 

@@ -14,7 +14,7 @@ import type { ScreenProps } from "@/constants/routes";
 import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useLanguage } from "@/hooks/useLanguage";
-import { reloadCheck } from "@/services/checkUpdates";
+import { reloadCheck } from "@/services/checks/updates";
 
 export function CheckDetailScreen({
   route,

@@ -57,7 +57,7 @@ test("the sample's excerpt is spoken, copied by its cell and kept offline, until
     expect(phone.clipboard).toContain("Sheet Партија 2, cell A7"),
   );
 
-  const { amendCheck } = require("@/services/checkUpdates");
+  const { amendCheck } = require("@/services/checks/updates");
   act(() =>
     amendCheck(check.id, ({ documents }) => ({
       documents: documents.filter(({ id }) => id !== evidence.documentId),

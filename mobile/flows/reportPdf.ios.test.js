@@ -149,7 +149,7 @@ test("a download that lands after sign-out is not kept", async () => {
   const id = await signInWithReport();
   await startServices();
   const { queryClient } = require("@/services/queryClient");
-  const { detailQuery } = require("@/services/checkQueries");
+  const { detailQuery } = require("@/services/checks/queries");
   const check = await queryClient.fetchQuery(detailQuery(id));
   phone.intercept = async (request, forward) => {
     const response = await forward();

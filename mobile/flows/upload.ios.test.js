@@ -262,7 +262,7 @@ test("deleting the only file of a request that the provider has closed promises 
   await screen.findByText("Fulfilled");
   const { id, documentRequests } = await onServer();
   await server.provider("DELETE", `${path}/requests/${documentRequests[0].id}`);
-  await app.act(() => require("@/services/checkUpdates").reloadCheck(id));
+  await app.act(() => require("@/services/checks/updates").reloadCheck(id));
 
   await press("Delete greșit.pdf");
   await screen.findByText(/The check goes on without it/);

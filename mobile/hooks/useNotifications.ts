@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { notificationsApi } from "@/api/endpoints/notifications";
 import { pushKeys } from "@/constants/queryKeys/pushKeys";
-import { reloadCheck } from "@/services/checkUpdates";
+import { reloadCheck } from "@/services/checks/updates";
 import { openTarget } from "@/services/push/openTarget";
 import { askPermission, usePush } from "./queries/usePush";
 

@@ -89,7 +89,7 @@ export function settle<T>(
   return askUntilKnown(ask, signal);
 }
 
-export interface Change<T> {
+export interface OnceOnlyCall<T> {
   /** Is called once, and must pass the headers on. */
   send(headers: Record<string, string>): Promise<T>;
   read: ReadResult<T>;
@@ -107,7 +107,7 @@ export async function makeChange<T>({
   beforeSending,
   onUnknown,
   signal,
-}: Change<T>): Promise<Outcome<T>> {
+}: OnceOnlyCall<T>): Promise<Outcome<T>> {
   let actBefore: number;
   try {
     // Where no answer is likely, fail before anything is in doubt.

@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { hasCode, isTransient } from "@/api/errors";
 import { checkIdOf } from "@/constants/queryKeys/checkKeys";
-import { checkIsGone } from "./checkEvents";
+import { checkIsGone } from "./checks/events";
 
 declare module "@tanstack/react-query" {
   interface Register {

@@ -4,7 +4,7 @@ import { ApiError } from "@/api/errors";
 import { pdfKeys } from "@/constants/queryKeys/pdfKeys";
 import { strings } from "@/constants/strings";
 import { isWholePdf, pdfFileName } from "@/utils/pdfFile";
-import { cachedCheck, detailQuery } from "./checkQueries";
+import { cachedCheck, detailQuery } from "./checks/queries";
 import { queryClient } from "./queryClient";
 import { editionOf, lagOf } from "./reports/pdfEdition";
 import { cachedReport, reportQuery } from "./reports/query";

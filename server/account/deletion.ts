@@ -1,8 +1,8 @@
 import type { DeletionReceipt } from "@bidcheck/contract";
 import { asc, eq } from "drizzle-orm";
 import { signInStates, users } from "../auth/tables";
-import { found } from "../checks/access";
-import { type CheckRow, checks } from "../checks/tables";
+import { found } from "../check-record/access";
+import { type CheckRow, checks } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";

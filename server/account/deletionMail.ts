@@ -2,8 +2,8 @@ import { WORDS } from "@bidcheck/catalogue/server";
 import type { DeletionReceipt, Language } from "@bidcheck/contract";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { bidderLanguage } from "../checks/bidderLanguage";
-import type { CheckRow } from "../checks/tables";
+import { bidderLanguage } from "../check-record/bidderLanguage";
+import type { CheckRow } from "../check-record/tables";
 import type { Bidder } from "../infra/http/routes";
 import type { Mail } from "../infra/mail";
 

@@ -1,6 +1,10 @@
 import { and, inArray, isNull, lte } from "drizzle-orm";
-import { recordDeletions } from "../checks/deletionRecord";
-import { type CheckRow, checks, documentRequests } from "../checks/tables";
+import { recordDeletions } from "../check-record/deletionRecord";
+import {
+  type CheckRow,
+  checks,
+  documentRequests,
+} from "../check-record/tables";
 import { removeExtracts } from "../documents/extracts";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";

@@ -9,14 +9,14 @@ import {
 } from "@bidcheck/contract";
 import { asc } from "drizzle-orm";
 import ZipStream from "zip-stream";
-import { visibleTo } from "../checks/access";
-import { checks } from "../checks/tables";
+import { visibleTo } from "../check-record/access";
+import { checks } from "../check-record/tables";
+import { readCheckDetail } from "../check-routes/views";
 import { findDocument, requirePresent } from "../documents/records";
 import { openDocument } from "../documents/storedFile";
 import type { Context } from "../infra/context";
 import type { Bidder } from "../infra/http/routes";
 import { logError } from "../infra/log";
-import { readCheckDetail } from "../orders/views";
 import { readReportPdf } from "../reports/pdf";
 import { readReport } from "../reports/read";
 import { folderNamer } from "./archiveNames";

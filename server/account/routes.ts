@@ -6,7 +6,7 @@ import {
   ZIP_TYPE,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { listDeletions } from "../checks/deletionRecord";
+import { listDeletions } from "../check-record/deletionRecord";
 import { sendDownload } from "../documents/storedFile";
 import {
   afterQuery,

@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { getTableName, sql } from "drizzle-orm";
-import { checks, deletions } from "../checks/tables";
+import { checks, deletions } from "../check-record/tables";
 import { isExtract } from "../documents/extracts";
 import { listTables } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";

@@ -1,6 +1,6 @@
 // These also run on a database that is not migrated yet, so they name few columns.
 import { isNotNull, lte, sql } from "drizzle-orm";
-import { checks } from "../checks/tables";
+import { checks } from "../check-record/tables";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
 import { describeTables, rowsOf } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";

@@ -6,8 +6,8 @@ import {
   signInStates,
   users,
 } from "../auth/tables";
-import { recordDeletions } from "../checks/deletionRecord";
-import { checks, deletions } from "../checks/tables";
+import { recordDeletions } from "../check-record/deletionRecord";
+import { checks, deletions } from "../check-record/tables";
 import { removeDocuments } from "../documents/removal";
 import { documents, extracts } from "../documents/tables";
 import type { Context } from "../infra/context";

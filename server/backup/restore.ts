@@ -1,7 +1,7 @@
 import { open } from "node:fs/promises";
 import { Readable } from "node:stream";
 import { closeContext, createContext } from "../assemble";
-import { checks } from "../checks/tables";
+import { checks } from "../check-record/tables";
 import { isExtract } from "../documents/extracts";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";

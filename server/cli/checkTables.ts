@@ -9,7 +9,7 @@ import {
   type UploadedDocument,
 } from "@bidcheck/contract";
 import pLimit from "p-limit";
-import { cityOf } from "../checks/tenderTime";
+import { cityOf } from "../check-record/tenderTime";
 import type { ProviderCheck } from "../provider-api/schemas";
 import type { ProviderClient } from "../provider-client/providerClient";
 import { oneLine, table } from "./terminal";

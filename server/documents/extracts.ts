@@ -3,7 +3,7 @@
 import { randomUUID } from "node:crypto";
 import { buffer } from "node:stream/consumers";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
-import { lockCheckIfThere } from "../checks/access";
+import { lockCheckIfThere } from "../check-record/access";
 import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";

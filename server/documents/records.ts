@@ -4,8 +4,8 @@ import {
   type UploadedDocument,
 } from "@bidcheck/contract";
 import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
-import { type Actor, found, visibleTo } from "../checks/access";
-import { checks } from "../checks/tables";
+import { type Actor, found, visibleTo } from "../check-record/access";
+import { checks } from "../check-record/tables";
 import { unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";

@@ -8,16 +8,16 @@ import {
   notExists,
   type SQL,
 } from "drizzle-orm";
-import { lockCheck } from "../checks/access";
-import { recordDeletions } from "../checks/deletionRecord";
-import { documentRequests } from "../checks/tables";
+import { lockCheck } from "../check-record/access";
+import { recordDeletions } from "../check-record/deletionRecord";
+import { documentRequests } from "../check-record/tables";
+import { unfulfilRequests } from "../check-status/requests";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
 import { assertInTime, type Call } from "../infra/http/actBefore";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
-import { unfulfilRequests } from "../workflow/requests";
 import { removeExtracts } from "./extracts";
 import { findDocument, isStillHeld } from "./records";
 import { type DocumentRow, documents } from "./tables";

@@ -1,7 +1,7 @@
 import { documentRequestSchema, documentSchema } from "@bidcheck/contract";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
-import type { Actor } from "../checks/access";
+import type { Actor } from "../check-record/access";
 import type { Context } from "../infra/context";
 import { idField } from "../infra/fields";
 import {

@@ -8,7 +8,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { checks, documentRequests } from "../checks/tables";
+import { checks, documentRequests } from "../check-record/tables";
 import { bytes, instant } from "../infra/database/sql";
 
 export const documents = pgTable(

@@ -14,20 +14,20 @@ import {
   findCheck,
   lockCheck,
   requireLinked,
-} from "../checks/access";
-import type { CheckRow } from "../checks/tables";
+} from "../check-record/access";
+import type { CheckRow } from "../check-record/tables";
+import {
+  endRequest,
+  findRequest,
+  presentRequest,
+  requireWaiting,
+} from "../check-status/requests";
 import type { Context } from "../infra/context";
 import { seal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
 import { DAY_MS, later } from "../infra/time";
-import {
-  endRequest,
-  findRequest,
-  presentRequest,
-  requireWaiting,
-} from "../workflow/requests";
 import { receiveFile } from "./intake";
 import {
   countFilesOfRequest,

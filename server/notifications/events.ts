@@ -2,7 +2,7 @@ import type { NotificationEvent, PushPayload } from "@bidcheck/contract";
 import { and, asc, eq, gt, gte, isNull, lte, max, or } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { users } from "../auth/tables";
-import { checks } from "../checks/tables";
+import { checks } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { lockUntilCommit } from "../infra/database/sql";

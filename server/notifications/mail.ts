@@ -6,9 +6,9 @@ import type {
 } from "@bidcheck/contract";
 import { and, eq, or } from "drizzle-orm";
 import { users } from "../auth/tables";
-import { lockCheckIfThere } from "../checks/access";
-import { bidderLanguage } from "../checks/bidderLanguage";
-import type { CheckRow } from "../checks/tables";
+import { lockCheckIfThere } from "../check-record/access";
+import { bidderLanguage } from "../check-record/bidderLanguage";
+import type { CheckRow } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Mail } from "../infra/mail/types";
 import { notificationEvents as events } from "./tables";

@@ -1,7 +1,7 @@
 import type { NotificationType } from "@bidcheck/contract";
 import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { sessions, users } from "../auth/tables";
-import { checks } from "../checks/tables";
+import { checks } from "../check-record/tables";
 import { bytes, instant } from "../infra/database/sql";
 
 export const devices = pgTable(

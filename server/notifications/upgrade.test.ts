@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { WORDS } from "@bidcheck/catalogue/server";
 import { expect, onTestFinished, test } from "vitest";
-import { checks } from "../checks/tables";
+import { checks } from "../check-record/tables";
 import { openEmbeddedDatabase } from "../infra/database/embedded";
 import { restoredParts } from "../testing/firstRelease";
 import { ok, startTestServer } from "../testing/harness";

@@ -12,11 +12,11 @@ import type {
   CitedQuote,
   DocumentFile,
   FileFacts,
-  FileProblem,
   LocatedQuotes,
   OpenDocument,
   PictureSize,
   QuoteLocation,
+  WhyUnreadable,
 } from "./reader";
 import type { Pass } from "./recognition/passes";
 
@@ -83,7 +83,7 @@ export function drawPage(
   page: number,
   size: PictureSize,
   stepMs: number,
-): Promise<DocumentFile | FileProblem> {
+): Promise<DocumentFile | WhyUnreadable> {
   return withDocument(
     file,
     mimeType,

@@ -13,12 +13,12 @@ export interface CitedQuote {
 }
 
 /** `damaged` includes a file that is cut off. A `dynamic_form` holds only a placeholder page. */
-export type FileProblem = "locked" | "damaged" | "dynamic_form";
+export type WhyUnreadable = "locked" | "damaged" | "dynamic_form";
 
 export interface FileFacts {
   /** 0 where no page can be drawn. */
   pageCount: number;
-  problem: FileProblem | null;
+  problem: WhyUnreadable | null;
 }
 
 /** `large` is for zooming into small print. */
@@ -35,7 +35,7 @@ export type QuoteLocation =
     }
   | {
       outcome: "unreadable";
-      reason: FileProblem | "page_missing" | "not_recognised";
+      reason: WhyUnreadable | "page_missing" | "not_recognised";
     }
   | {
       outcome: "problem";
@@ -64,7 +64,7 @@ export type Reader = (
 ) => Promise<OpenDocument>;
 
 export function unreadable(
-  problem: FileProblem = "damaged",
+  problem: WhyUnreadable = "damaged",
   pageCount = 0,
 ): OpenDocument {
   return {

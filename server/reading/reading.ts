@@ -7,10 +7,10 @@ import type {
   CitedQuote,
   DocumentFile,
   FileFacts,
-  FileProblem,
   LocatedQuotes,
   PictureSize,
   QuoteLocation,
+  WhyUnreadable,
 } from "./reader";
 import type { Pass } from "./recognition/passes";
 
@@ -19,7 +19,7 @@ export interface FileToRead {
   lend: LentFile;
 }
 
-/** A file that cannot be read ends as `unreadable` or with a `FileProblem`, and never as an error. */
+/** A file that cannot be read ends as `unreadable` or with a `WhyUnreadable`, and never as an error. */
 export interface Reading {
   inspect(file: FileToRead): Promise<FileFacts>;
   identify(file: LentFile, format: ContainerFormat): Promise<Container>;
@@ -28,7 +28,7 @@ export interface Reading {
     file: FileToRead,
     page: number,
     size?: PictureSize,
-  ): Promise<DocumentFile | FileProblem>;
+  ): Promise<DocumentFile | WhyUnreadable>;
   locateQuotes(file: FileToRead, quotes: CitedQuote[]): Promise<LocatedQuotes>;
   /** Takes what `drawPage` gave. The tender's country tells which language to try first. */
   recognise(

@@ -2,8 +2,13 @@ import { createHash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import type { Report } from "@bidcheck/contract";
 import { and, count, eq } from "drizzle-orm";
-import { findCheck, found, lockCheck, requireLinked } from "../checks/access";
-import { type CheckRow, checks } from "../checks/tables";
+import {
+  findCheck,
+  found,
+  lockCheck,
+  requireLinked,
+} from "../check-record/access";
+import { type CheckRow, checks } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";

@@ -1,8 +1,8 @@
 // Publishing and correcting with nothing written, and the PDF that either would lead to.
 
 import type { Language } from "@bidcheck/contract";
-import type { CheckRow } from "../checks/tables";
-import { presentTender } from "../checks/tender";
+import type { CheckRow } from "../check-record/tables";
+import { presentTender } from "../check-record/tender";
 import type { Context } from "../infra/context";
 import type {
   CorrectionDryRun,

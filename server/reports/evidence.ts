@@ -4,7 +4,7 @@ import {
   removalReasonOf,
 } from "@bidcheck/contract";
 import { asc, eq } from "drizzle-orm";
-import { findCheck } from "../checks/access";
+import { findCheck } from "../check-record/access";
 import { nameOf } from "../documents/records";
 import { workingCopyOf } from "../documents/storedFile";
 import { type DocumentRow, documents } from "../documents/tables";

@@ -6,7 +6,7 @@ import {
   type Report,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { found } from "../checks/access";
+import { found } from "../check-record/access";
 import { keepExtract, readExtract } from "../documents/extracts";
 import { findDocument, requirePresent } from "../documents/records";
 import { workingCopyOf } from "../documents/storedFile";

@@ -13,9 +13,9 @@ import {
   lockCheck,
   requireLinked,
   visibleTo,
-} from "../checks/access";
-import { type CheckRow, checks } from "../checks/tables";
-import { presentTender } from "../checks/tender";
+} from "../check-record/access";
+import { type CheckRow, checks } from "../check-record/tables";
+import { presentTender } from "../check-record/tender";
 import { receiveFile } from "../documents/intake";
 import { openStoredFile } from "../documents/storedFile";
 import type { Context } from "../infra/context";

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { Report } from "@bidcheck/contract";
-import { findCheck, lockCheck } from "../checks/access";
-import type { CheckRow } from "../checks/tables";
+import { findCheck, lockCheck } from "../check-record/access";
+import type { CheckRow } from "../check-record/tables";
+import { moveCheck, requireMove } from "../check-status/moves";
 import type { Context } from "../infra/context";
 import type { NewFinding, UnverifiedQuote } from "../provider-api/schemas";
-import { moveCheck, requireMove } from "../workflow/moves";
 import { gatherEvidence } from "./evidence";
 import { countsOf, writeFindingRows } from "./findingRows";
 import { revise } from "./revise";

@@ -1,7 +1,7 @@
 import type { CheckStatus, Report, TickSource } from "@bidcheck/contract";
 import { eq } from "drizzle-orm";
-import { found } from "../checks/access";
-import type { CheckRow } from "../checks/tables";
+import { found } from "../check-record/access";
+import type { CheckRow } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Statement } from "../infra/database/database";
 import { ApiError, notFound } from "../infra/errors";

@@ -8,7 +8,7 @@ import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
 import { shareWork } from "../infra/workers/callers";
 import type { PageText } from "../reading/quotes/page";
-import type { FileProblem, QuoteLocation } from "../reading/reader";
+import type { QuoteLocation, WhyUnreadable } from "../reading/reader";
 import { readingIn } from "../reading/reading";
 import { PASSES, type Pass } from "../reading/recognition/passes";
 
@@ -66,7 +66,7 @@ function recognisedWords(
   country: Country,
   cited: CitedPage,
   pass: Pass,
-): Promise<PageText | FileProblem> {
+): Promise<PageText | WhyUnreadable> {
   const { file, page } = cited;
   const name = extractName(page, pass);
   return shareWork(context, `${file.id}/${name}`, async ({ workers }) => {
@@ -93,7 +93,7 @@ async function lookAtPage(
   for (const pass of PASSES) {
     const quotes = cited.quotes.filter(isUnrecognised);
     if (quotes.length === 0) break;
-    let text: PageText | FileProblem | null = await keptWords(
+    let text: PageText | WhyUnreadable | null = await keptWords(
       context,
       cited,
       pass,

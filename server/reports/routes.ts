@@ -8,7 +8,7 @@ import {
 } from "@bidcheck/contract";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
-import { findCheck } from "../checks/access";
+import { findCheck } from "../check-record/access";
 import { sendDownload } from "../documents/storedFile";
 import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
 import { instantField } from "../infra/fields";

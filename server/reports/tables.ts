@@ -8,7 +8,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { checks } from "../checks/tables";
+import { checks } from "../check-record/tables";
 import { bytes, instant } from "../infra/database/sql";
 
 export const reports = pgTable("reports", {

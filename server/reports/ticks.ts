@@ -1,8 +1,8 @@
 import type { Tick, TickAnswer } from "@bidcheck/contract";
 import { min } from "date-fns/min";
 import { and, eq, sql } from "drizzle-orm";
-import { found, visibleTo } from "../checks/access";
-import { checks } from "../checks/tables";
+import { found, visibleTo } from "../check-record/access";
+import { checks } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import { invalidField } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";

@@ -5,7 +5,7 @@ import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
 import { strings } from "@/constants/strings";
-import { cachedDetail } from "@/services/checkQueries";
+import { cachedDetail } from "@/services/checks/queries";
 import { deleteFile } from "@/services/deletion";
 import { effectOfDeleting } from "@/utils/requestFiles";
 

@@ -11,7 +11,7 @@ import { COLUMN } from "@/components/common/Screen";
 import { strings } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useSession } from "@/hooks/useSession";
-import { cachedCheck, cachedDetail } from "@/services/checkQueries";
+import { cachedCheck, cachedDetail } from "@/services/checks/queries";
 import { type Deletion, deletions, forget } from "@/services/deletion/pending";
 import type { Target } from "@/services/deletion/targets";
 

@@ -2,7 +2,7 @@ import type { Check, CheckDetail } from "@bidcheck/contract";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { hasCode } from "@/api/errors";
-import { detailQuery, listQuery } from "@/services/checkQueries";
+import { detailQuery, listQuery } from "@/services/checks/queries";
 import { queryClient, recoveryInterval } from "@/services/queryClient";
 
 const REFRESH_MS = 60_000;

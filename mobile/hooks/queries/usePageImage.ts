@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { PixelRatio } from "react-native";
 import { ApiError } from "@/api/errors";
 import { useNow } from "@/hooks/useNow";
-import { detailQuery } from "@/services/checkQueries";
+import { detailQuery } from "@/services/checks/queries";
 import { type PageAddress, type PageImage, pageQuery } from "@/services/pages";
 import { removalOf } from "@/services/savedFiles/removal";
 import type { Size } from "@/utils/viewport";

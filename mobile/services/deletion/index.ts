@@ -2,7 +2,11 @@ import type { DeletionReceipt } from "@bidcheck/contract";
 import { accountApi } from "@/api/endpoints/account";
 import { documentsApi } from "@/api/endpoints/documents";
 import { ApiError, hasCode } from "@/api/errors";
-import { type Change, makeChange, type Outcome } from "@/services/changes";
+import {
+  makeChange,
+  type OnceOnlyCall,
+  type Outcome,
+} from "@/services/changes";
 import { queryClient } from "@/services/queryClient";
 import { endSession } from "@/services/session/lifecycle";
 import { haptics } from "@/utils/haptics";
@@ -20,7 +24,7 @@ import { isGone, summaryTarget, type Target } from "./targets";
 /** Sends a deletion once, and follows it to its end. */
 async function remove(
   target: Target,
-  send: Change<unknown>["send"],
+  send: OnceOnlyCall<unknown>["send"],
   verify?: () => Promise<void>,
 ): Promise<Outcome<unknown>["kind"]> {
   if (isUnderWay(deletions.getState()[keyOf(target)])) return "unknown";

@@ -5,8 +5,8 @@ import { checksApi } from "@/api/endpoints/checks";
 import { hasCode } from "@/api/errors";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { serverNow } from "@/lib/serverClock";
-import { checkIsGone } from "@/services/checkEvents";
-import { amendCheck, reloadCheck } from "@/services/checkUpdates";
+import { checkIsGone } from "@/services/checks/events";
+import { amendCheck, reloadCheck } from "@/services/checks/updates";
 import { saveCachedQueries } from "@/services/localData/cachedQueries";
 import { queryClient } from "@/services/queryClient";
 

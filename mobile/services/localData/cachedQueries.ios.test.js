@@ -8,7 +8,7 @@ afterEach(() => jest.restoreAllMocks());
 async function start() {
   await startServices();
   const { queryClient } = require("@/services/queryClient");
-  const { detailQuery, listQuery } = require("@/services/checkQueries");
+  const { detailQuery, listQuery } = require("@/services/checks/queries");
   const { reportQuery } = require("@/services/reports/query");
   const { saveCachedQueries } = require("./cachedQueries");
   const load = (query) =>

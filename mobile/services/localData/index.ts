@@ -1,5 +1,5 @@
 import { localStore } from "@/lib/storage/localStore";
-import { setCheckListener } from "@/services/checkEvents";
+import { setCheckListener } from "@/services/checks/events";
 import { hideToast } from "@/services/toast";
 import { restoreCachedQueries } from "./cachedQueries";
 import { LOCAL_STORES } from "./stores";

@@ -1,5 +1,5 @@
 import type { Check, CheckDetail } from "@bidcheck/contract";
-import type { WhyGone } from "@/services/checkEvents";
+import type { WhyGone } from "@/services/checks/events";
 
 /** On `expiry` the same address is expected back, so unsent work may stay. Everything else goes. */
 export type WipeReason = "sign-out" | "deletion" | "expiry";

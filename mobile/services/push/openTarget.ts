@@ -1,7 +1,7 @@
 import type { Check, ReceivedPush } from "@bidcheck/contract";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { navigationRef } from "@/lib/navigation";
-import { reloadCheck } from "@/services/checkUpdates";
+import { reloadCheck } from "@/services/checks/updates";
 import { queryClient } from "@/services/queryClient";
 
 const isRefunded = (checks: Check[] | undefined, checkId: string): boolean =>

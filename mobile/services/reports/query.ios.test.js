@@ -9,7 +9,7 @@ const server = standInSuite();
 async function start(checkId) {
   await startServices();
   const { queryClient } = require("@/services/queryClient");
-  const { detailQuery, listQuery } = require("@/services/checkQueries");
+  const { detailQuery, listQuery } = require("@/services/checks/queries");
   const { saveCachedQueries } = require("@/services/localData/cachedQueries");
   const { cachedReport, reportQuery } = require("./query");
   const load = (query) => () =>

@@ -3,8 +3,8 @@ import { checksApi } from "@/api/endpoints/checks";
 import { type LoadedReport, reportsApi } from "@/api/endpoints/reports";
 import { ApiError, hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
-import { cachedCheck } from "@/services/checkQueries";
-import { reloadCheck } from "@/services/checkUpdates";
+import { cachedCheck } from "@/services/checks/queries";
+import { reloadCheck } from "@/services/checks/updates";
 import { queryClient } from "@/services/queryClient";
 import {
   afterReportLoad,

@@ -2,7 +2,7 @@ import { changeOf, type Finding, isQuoteUnchecked } from "@bidcheck/contract";
 import { setStringAsync } from "expo-clipboard";
 import { Platform, Share } from "react-native";
 import { strings } from "@/constants/strings";
-import { cachedCheck } from "@/services/checkQueries";
+import { cachedCheck } from "@/services/checks/queries";
 import { tickQueue } from "@/services/ticks";
 import { isFixed } from "@/services/ticks/overlay";
 import { showToast } from "@/services/toast";

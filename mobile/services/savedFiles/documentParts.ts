@@ -1,5 +1,5 @@
 import { hasCode } from "@/api/errors";
-import { cachedDetail, detailQuery } from "@/services/checkQueries";
+import { cachedDetail, detailQuery } from "@/services/checks/queries";
 import { queryClient } from "@/services/queryClient";
 import { fileStore } from "./fileStore";
 import { isListed } from "./removal";

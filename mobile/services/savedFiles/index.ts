@@ -1,11 +1,11 @@
 import { ApiError } from "@/api/errors";
 import { serverNow } from "@/lib/serverClock";
-import { isDetail } from "@/services/checkEvents";
+import { isDetail } from "@/services/checks/events";
 import {
   cachedCheck,
   cachedDetail,
   detailQuery,
-} from "@/services/checkQueries";
+} from "@/services/checks/queries";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
 import { onForeground } from "@/services/signals";

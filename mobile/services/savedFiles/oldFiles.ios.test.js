@@ -17,7 +17,7 @@ async function withOldFiles() {
   await signInAs(email);
   await startServices();
   const { queryClient } = require("@/services/queryClient");
-  const { detailQuery } = require("@/services/checkQueries");
+  const { detailQuery } = require("@/services/checks/queries");
   const check = await queryClient.fetchQuery(detailQuery(id));
   await require("@/services/localData/cachedQueries").saveCachedQueries();
   killApp();

@@ -1,4 +1,4 @@
-import { cachedCheck } from "@/services/checkQueries";
+import { cachedCheck } from "@/services/checks/queries";
 import type { Source } from "./types";
 
 /** Release 1.0 named a page `<check id>_<document id>_<page>.jpg`. */

@@ -10,7 +10,7 @@ const refreshes = () =>
 async function start() {
   const app = await startServices();
   const { queryClient } = require("@/services/queryClient");
-  const { listQuery } = require("@/services/checkQueries");
+  const { listQuery } = require("@/services/checks/queries");
   return {
     ...app,
     queryClient,

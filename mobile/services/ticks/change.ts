@@ -17,10 +17,10 @@ export const changeSchema = z.object({
   /** The winning value. It stays until the cached report has caught up with it. */
   answer: receivedTickSchema.optional(),
 });
-export type Change = z.infer<typeof changeSchema>;
+export type TickChange = z.infer<typeof changeSchema>;
 
 /** By finding id. */
-export type Changes = ReadonlyMap<string, Change>;
+export type TickChanges = ReadonlyMap<string, TickChange>;
 
 export interface ServerTime {
   now: number;
@@ -29,11 +29,11 @@ export interface ServerTime {
 }
 
 /** When the change was made, in server time: not in the future, and later than what the user saw. */
-export function settleStamp(change: Change, server: ServerTime): number {
+export function settleStamp(change: TickChange, server: ServerTime): number {
   const corrected = Math.min(change.changedAt + server.offset, server.now);
   return Math.max(corrected, change.after + 1);
 }
 
-export function pendingIn(changes: Changes): Change[] {
+export function pendingIn(changes: TickChanges): TickChange[] {
   return [...changes.values()].filter(({ answer }) => !answer);
 }

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { parseStored } from "@/utils/parseStored";
-import { type Change, type Changes, changeSchema } from "./change";
+import { changeSchema, type TickChange, type TickChanges } from "./change";
 
 const PREFIX = "tick:";
 
@@ -13,41 +13,41 @@ export interface TickStorage {
 }
 
 export interface ChangeStore {
-  changes: StoreApi<Changes>;
-  isCurrent(change: Change): boolean;
+  changes: StoreApi<TickChanges>;
+  isCurrent(change: TickChange): boolean;
   /** Shows the change at once, then stores it. False when storage refuses it. */
-  add(change: Change): Promise<boolean>;
+  add(change: TickChange): Promise<boolean>;
   /** Updates a change, unless a newer one has replaced it or another tab has stamped it. */
-  amend(change: Change): Promise<void>;
-  remove(matches: (change: Change) => boolean): Promise<void>;
+  amend(change: TickChange): Promise<void>;
+  remove(matches: (change: TickChange) => boolean): Promise<void>;
   /** Takes over what storage holds. Returns the changes that another tab has finished with. */
-  reload(): Promise<Change[]>;
+  reload(): Promise<TickChange[]>;
   /** Empties memory, and storage too but for the changes that `keep` names. */
-  wipe(keep: (change: Change) => boolean): Promise<void>;
+  wipe(keep: (change: TickChange) => boolean): Promise<void>;
 }
 
 /** The changes in memory and in storage, one key for each finding. Browser tabs share the storage. */
 export function createChangeStore(storage: TickStorage): ChangeStore {
-  const changes = createStore<Changes>(() => new Map());
+  const changes = createStore<TickChanges>(() => new Map());
   /** Findings for which memory is ahead of storage. */
   const unsaved = new Set<string>();
   const oneAtATime = pLimit(1);
 
-  function edit(apply: (draft: Map<string, Change>) => void): void {
+  function edit(apply: (draft: Map<string, TickChange>) => void): void {
     const draft = new Map(changes.getState());
     apply(draft);
     changes.setState(draft, true);
   }
 
-  const isCurrent = ({ findingId, id }: Change): boolean =>
+  const isCurrent = ({ findingId, id }: TickChange): boolean =>
     changes.getState().get(findingId)?.id === id;
 
   const storedFor = async ({
     findingId,
-  }: Change): Promise<Change | undefined> =>
+  }: TickChange): Promise<TickChange | undefined> =>
     parseStored(changeSchema, await storage.get(PREFIX + findingId));
 
-  async function write(change: Change): Promise<boolean> {
+  async function write(change: TickChange): Promise<boolean> {
     const { findingId } = change;
     const written = await storage
       .set(PREFIX + findingId, JSON.stringify(change))
@@ -103,7 +103,7 @@ export function createChangeStore(storage: TickStorage): ChangeStore {
 
     reload: () =>
       oneAtATime(async () => {
-        const next = new Map<string, Change>();
+        const next = new Map<string, TickChange>();
         for (const [key, value] of await storage.entries(PREFIX)) {
           // One that is unchanged keeps its identity, so its row is not drawn again.
           const known = changes.getState().get(key.slice(PREFIX.length));

@@ -1,10 +1,13 @@
 import type { Category, Finding, Tick } from "@bidcheck/contract";
-import type { Change, Changes } from "./change";
+import type { TickChange, TickChanges } from "./change";
 
 type Tickable = Pick<Finding, "id" | "tick">;
 
 /** The newest value known to be on the server. A report that was loaded late never undoes an answer. */
-export function savedTick({ tick }: Tickable, change?: Change): Tick | null {
+export function savedTick(
+  { tick }: Tickable,
+  change?: TickChange,
+): Tick | null {
   const answer = change?.answer;
   if (!answer || !tick) return answer ?? tick;
   return Date.parse(answer.updatedAt) > Date.parse(tick.updatedAt)
@@ -13,7 +16,7 @@ export function savedTick({ tick }: Tickable, change?: Change): Tick | null {
 }
 
 /** The server's state with the queue laid over it. Everything that shows or counts a tick asks here. */
-export function isFixed(finding: Tickable, changes: Changes): boolean {
+export function isFixed(finding: Tickable, changes: TickChanges): boolean {
   const change = changes.get(finding.id);
   if (change && !change.answer) return change.fixed;
   return savedTick(finding, change)?.fixed ?? false;
@@ -30,7 +33,7 @@ interface Tally {
   counts: Record<Category, Progress>;
 }
 
-const NO_CHANGES: Changes = new Map();
+const NO_CHANGES: TickChanges = new Map();
 const tallies = new WeakMap<readonly Finding[], Tally>();
 
 function tallyOf(findings: readonly Finding[]): Tally {
@@ -57,7 +60,7 @@ function tallyOf(findings: readonly Finding[]): Tally {
 export function progressOf(
   findings: readonly Finding[],
   category: Category,
-  changes: Changes,
+  changes: TickChanges,
 ): Progress {
   const { byId, counts } = tallyOf(findings);
   const progress = { ...counts[category] };

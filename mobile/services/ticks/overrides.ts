@@ -3,7 +3,7 @@ import { reportKeys } from "@/constants/queryKeys/reportKeys";
 import { strings } from "@/constants/strings";
 import { queryClient } from "@/services/queryClient";
 import { showToast } from "@/services/toast";
-import type { Change, Changes } from "./change";
+import type { TickChange, TickChanges } from "./change";
 
 // Overrides that come this close together are told as one.
 const GATHER_MS = 200;
@@ -37,7 +37,7 @@ function tell(finding: Finding | undefined, winner: Tick): void {
   }, GATHER_MS);
 }
 
-export function noteAnswer(change: Change, answer: Tick): void {
+export function noteAnswer(change: TickChange, answer: Tick): void {
   const { checkId, findingId } = change;
   if (answer.fixed === change.fixed) {
     ownTicks.set(findingId, answer);
@@ -51,7 +51,7 @@ export function noteAnswer(change: Change, answer: Tick): void {
   );
 }
 
-export function noteGone(change: Change | undefined): void {
+export function noteGone(change: TickChange | undefined): void {
   if (!change?.fixed) return;
   const { checkId, findingId } = change;
   dropped.set(
@@ -63,7 +63,7 @@ export function noteGone(change: Change | undefined): void {
 /** Tells the user when a freshly loaded report shows one of their ticks undone elsewhere, or by a correction. */
 export function noteReport(
   { checkId, revision, findings }: Report,
-  changes: Changes,
+  changes: TickChanges,
 ): void {
   const lost = dropped.get(checkId)?.size;
   dropped.delete(checkId);

@@ -2,11 +2,11 @@ import type { Finding, Tick } from "@bidcheck/contract";
 import type { StoreApi } from "zustand/vanilla";
 import { FIRST_RETRY_MS, LONGEST_RETRY_MS } from "@/constants/syncTimes";
 import {
-  type Change,
-  type Changes,
   pendingIn,
   type ServerTime,
   settleStamp,
+  type TickChange,
+  type TickChanges,
 } from "./change";
 import { createChangeStore, type TickStorage } from "./changeStore";
 import { savedTick } from "./overlay";
@@ -28,19 +28,19 @@ export interface QueueParts {
     /** Returns the function that cancels it. */
     later(run: () => void, ms: number): () => void;
   };
-  onAnswer(change: Change, answer: Tick): void;
+  onAnswer(change: TickChange, answer: Tick): void;
   /** The report of this check is known to have changed. */
   onOutdated(checkId: string): void;
 }
 
 export interface TickQueue {
-  changes: StoreApi<Changes>;
+  changes: StoreApi<TickChanges>;
   open(): Promise<void>;
   /** Shows at once. Resolves to false when storage refused the change; it is sent all the same. */
   set(checkId: string, finding: Finding, fixed: boolean): Promise<boolean>;
   /** Sends what is pending now, without waiting for the next retry. Never rejects. */
   flush(): Promise<void>;
-  remove(matches: (change: Change) => boolean): Promise<void>;
+  remove(matches: (change: TickChange) => boolean): Promise<void>;
   close(options: { keepPending: boolean }): Promise<void>;
 }
 
@@ -56,7 +56,10 @@ export function createTickQueue(parts: QueueParts): TickQueue {
   let retryMs = FIRST_RETRY_MS;
   let cancelRetry: (() => void) | undefined;
 
-  async function deliver(queued: Change, server: ServerTime): Promise<void> {
+  async function deliver(
+    queued: TickChange,
+    server: ServerTime,
+  ): Promise<void> {
     const { findingId, id } = queued;
     if (queued.stamp === undefined) {
       await store.amend({ ...queued, stamp: settleStamp(queued, server) });
@@ -83,7 +86,7 @@ export function createTickQueue(parts: QueueParts): TickQueue {
     for (const checkId of new Set(finished.map((change) => change.checkId))) {
       parts.onOutdated(checkId);
     }
-    const rank = ({ findingId }: Change): number =>
+    const rank = ({ findingId }: TickChange): number =>
       failedAt.get(findingId) ?? 0;
     const batch = pendingIn(store.changes.getState()).sort(
       (a, b) => rank(a) - rank(b),

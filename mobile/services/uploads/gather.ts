@@ -1,7 +1,7 @@
 import { MAX_FILES_PER_REQUEST } from "@bidcheck/contract";
 import type { RequestAddress } from "@/api/endpoints/documents";
 import { strings } from "@/constants/strings";
-import { cachedDetail } from "@/services/checkQueries";
+import { cachedDetail } from "@/services/checks/queries";
 import { showToast } from "@/services/toast";
 import { filesOfRequest, isAmong } from "@/utils/requestFiles";
 import { uniqueName } from "@/utils/uniqueName";

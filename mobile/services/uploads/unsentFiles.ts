@@ -1,8 +1,8 @@
 import type { CheckDetail } from "@bidcheck/contract";
 import * as z from "zod";
 import { localStore } from "@/lib/storage/localStore";
-import { isDetail } from "@/services/checkEvents";
-import { detailQuery } from "@/services/checkQueries";
+import { isDetail } from "@/services/checks/events";
+import { detailQuery } from "@/services/checks/queries";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
 import { parseStored } from "@/utils/parseStored";

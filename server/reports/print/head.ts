@@ -4,7 +4,7 @@ import type { ServerWords } from "@bidcheck/catalogue/server";
 import { colors, TENDER_ZONES } from "@bidcheck/contract";
 import { tz } from "@date-fns/tz";
 import { format } from "date-fns/format";
-import type { Tender } from "../../checks/tender";
+import type { Tender } from "../../check-record/tender";
 import { banded, beside, type Row, space, textRows } from "./column";
 import { FRAME, lookOf, PADDING, STYLES, tintOf } from "./look";
 import type { Group, PrintedReport } from "./printed";

@@ -1,4 +1,4 @@
-import type { Tender } from "../../checks/tender";
+import type { Tender } from "../../check-record/tender";
 import { jobsOf, type WorkerPool } from "../../infra/workers/pool";
 import type { PrintedReport } from "./printed";
 

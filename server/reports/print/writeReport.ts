@@ -1,6 +1,6 @@
 import { WORDS } from "@bidcheck/catalogue/server";
 import { categorySchema } from "@bidcheck/contract";
-import type { Tender } from "../../checks/tender";
+import type { Tender } from "../../check-record/tender";
 import { paginate, rule, textRows } from "./column";
 import { correctionRows, countsRow, tenderRows } from "./head";
 import { FRAME, PADDING, STYLES } from "./look";

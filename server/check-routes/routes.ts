@@ -4,7 +4,9 @@ import {
   checkStatusSchema,
   documentRequestSchema,
 } from "@bidcheck/contract";
-import { lockCheck } from "../checks/access";
+import { lockCheck } from "../check-record/access";
+import { moveCheck } from "../check-status/moves";
+import { closeRequest, requestDocument } from "../check-status/requests";
 import { idField } from "../infra/fields";
 import {
   afterQuery,
@@ -20,9 +22,7 @@ import {
   providerCheckListSchema,
   providerCheckSchema,
 } from "../provider-api/schemas";
-import { moveCheck } from "../workflow/moves";
-import { closeRequest, requestDocument } from "../workflow/requests";
-import { correctCheck, createCheck } from "./orders";
+import { correctCheck, createCheck } from "./editing";
 import {
   listAllChecks,
   ownChecksReader,

@@ -1,11 +1,11 @@
 import { and, eq, gt, isNotNull, lte, not, type SQL, sql } from "drizzle-orm";
-import { lockCheckIfThere } from "../checks/access";
-import { checks, documentRequests } from "../checks/tables";
+import { lockCheckIfThere } from "../check-record/access";
+import { checks, documentRequests } from "../check-record/tables";
+import { isOpen } from "../check-status/requests";
 import type { Context } from "../infra/context";
 import { HOUR_MS, later } from "../infra/time";
 import { recordEvent } from "../notifications/events";
 import { reports } from "../reports/tables";
-import { isOpen } from "../workflow/requests";
 
 const LEAD_MS = 48 * HOUR_MS;
 

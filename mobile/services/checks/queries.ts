@@ -3,8 +3,8 @@ import type { FetchQueryOptions } from "@tanstack/react-query";
 import { checksApi } from "@/api/endpoints/checks";
 import { hasCode } from "@/api/errors";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
-import { checkChanged, checkIsGone, listChanged } from "./checkEvents";
-import { queryClient } from "./queryClient";
+import { queryClient } from "@/services/queryClient";
+import { checkChanged, checkIsGone, listChanged } from "./events";
 
 export const listQuery: FetchQueryOptions<Check[]> = {
   queryKey: checkKeys.list,

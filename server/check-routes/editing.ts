@@ -1,10 +1,10 @@
 import type { Country } from "@bidcheck/contract";
 import { eq } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
-import { found, lockCheck, requireLinked } from "../checks/access";
-import { wasOrderDeleted } from "../checks/deletionRecord";
-import { type CheckRow, checks, statusChanges } from "../checks/tables";
-import { readTenderTime } from "../checks/tenderTime";
+import { found, lockCheck, requireLinked } from "../check-record/access";
+import { wasOrderDeleted } from "../check-record/deletionRecord";
+import { type CheckRow, checks, statusChanges } from "../check-record/tables";
+import { readTenderTime } from "../check-record/tenderTime";
 import type { Context } from "../infra/context";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Keyring } from "../infra/crypto/keyring";

@@ -6,21 +6,21 @@ import type {
 } from "@bidcheck/contract";
 import { and, asc, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { PgSelect } from "drizzle-orm/pg-core";
-import { type Actor, found, visibleTo } from "../checks/access";
+import { type Actor, found, visibleTo } from "../check-record/access";
 import {
   type CheckRow,
   checks,
   documentRequests,
   statusChanges,
-} from "../checks/tables";
-import { presentTender } from "../checks/tender";
+} from "../check-record/tables";
+import { presentTender } from "../check-record/tender";
+import { presentRequest } from "../check-status/requests";
 import { presentDocument } from "../documents/records";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import type { Bidder } from "../infra/http/routes";
 import type { ProviderCheck } from "../provider-api/schemas";
 import { reports } from "../reports/tables";
-import { presentRequest } from "../workflow/requests";
 
 const PROVIDER_PAGE = 200;
 

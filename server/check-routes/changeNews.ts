@@ -1,11 +1,11 @@
 import type { NotificationType } from "@bidcheck/contract";
-import type { CheckRow } from "../checks/tables";
+import type { CheckRow } from "../check-record/tables";
+import { hasOpenRequest } from "../check-status/requests";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { forgetEventsOf, recordEvent } from "../notifications/events";
-import { hasOpenRequest } from "../workflow/requests";
 
-export interface Change {
+export interface CheckEdit {
   deadlineMoved: boolean;
   ownerChanged: boolean;
 }
@@ -23,7 +23,7 @@ export async function announceChange(
   context: Context,
   tx: Queries,
   check: CheckRow,
-  { deadlineMoved, ownerChanged }: Change,
+  { deadlineMoved, ownerChanged }: CheckEdit,
 ): Promise<void> {
   // What the old address was told is no news for the new one.
   if (ownerChanged) await forgetEventsOf(tx, check.id);

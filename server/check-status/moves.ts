@@ -4,13 +4,13 @@ import {
   type NotificationType,
 } from "@bidcheck/contract";
 import { and, eq } from "drizzle-orm";
-import { requireLinked } from "../checks/access";
+import { requireLinked } from "../check-record/access";
 import {
   type CheckRow,
   checks,
   documentRequests,
   statusChanges,
-} from "../checks/tables";
+} from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";

@@ -1,7 +1,7 @@
 import type { CheckDetail } from "@bidcheck/contract";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
-import { checkChanged } from "./checkEvents";
-import { queryClient } from "./queryClient";
+import { queryClient } from "@/services/queryClient";
+import { checkChanged } from "./events";
 
 /** Loads a check and the list anew wherever they show. Never rejects. */
 export async function reloadCheck(checkId: string): Promise<void> {

@@ -1,13 +1,18 @@
 import type { DocumentRequest } from "@bidcheck/contract";
 import { and, eq, ne, not, type SQL, sql } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
-import { findCheck, found, lockCheck, requireLinked } from "../checks/access";
+import {
+  findCheck,
+  found,
+  lockCheck,
+  requireLinked,
+} from "../check-record/access";
 import {
   type CheckRow,
   checks,
   documentRequests,
   type RequestRow,
-} from "../checks/tables";
+} from "../check-record/tables";
 import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
