@@ -5,6 +5,7 @@ export default defineConfig({
     projects: [
       "catalogue",
       "contract",
+      "scripts",
       "server/vitest.config.js",
       "mobile/vitest.config.mjs",
       "mobile/ios-project/vitest.config.mjs",
