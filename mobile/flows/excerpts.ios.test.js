@@ -1,9 +1,9 @@
 const { signInAs, startApp } = require("@/testing/app");
 const { storedFiles } = require("@/testing/fakeFiles");
 const { phone } = require("@/testing/phone");
-const { standInSuite } = require("@/testing/standIn");
+const { standInSuite, WITH_SAMPLES } = require("@/testing/standIn");
 
-const server = standInSuite();
+const server = standInSuite(WITH_SAMPLES);
 
 // The server answers in its own time, outside any act().
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -1,9 +1,9 @@
 const { killApp, signInAs, startApp, until } = require("@/testing/app");
 const { storedFiles } = require("@/testing/fakeFiles");
 const { phone, setAppState, setOnline } = require("@/testing/phone");
-const { newEmail, standInSuite } = require("@/testing/standIn");
+const { newEmail, standInSuite, WITH_SAMPLES } = require("@/testing/standIn");
 
-const server = standInSuite();
+const server = standInSuite(WITH_SAMPLES);
 
 // The server answers in its own time, outside any act().
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;

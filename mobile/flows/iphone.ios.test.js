@@ -1,8 +1,8 @@
 const { signInAs, startApp } = require("@/testing/app");
 const { endWebProcess, phone, setAppState } = require("@/testing/phone");
-const { newEmail, standInSuite } = require("@/testing/standIn");
+const { newEmail, standInSuite, WITH_SAMPLES } = require("@/testing/standIn");
 
-const server = standInSuite();
+const server = standInSuite(WITH_SAMPLES);
 
 async function launchAt(screenName) {
   const email = newEmail();

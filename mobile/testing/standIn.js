@@ -5,6 +5,9 @@ const { join } = require("node:path");
 const { nodeFetch } = require("./fakes");
 
 const ROOT = join(__dirname, "../..");
+const WITH_SAMPLES = "server/stand-in/main.ts";
+// Optimising the database's WebAssembly costs more than a short life gains from it.
+const NODE_FLAGS = ["--liftoff-only", "--import=tsx"];
 
 function addressOf(child) {
   return new Promise((resolve, reject) => {
@@ -20,8 +23,8 @@ function addressOf(child) {
   });
 }
 
-/** Call at the top of a test file: runs the stand-in server, or another script, for it, and points the app there. */
-function standInSuite(script = "server/stand-in/main.ts") {
+/** Call at the top of a test file: runs an empty stand-in server, or another script, for it, and points the app there. */
+function standInSuite(script = `${WITH_SAMPLES} --empty`) {
   let child;
   const server = {
     url: "",
@@ -95,7 +98,7 @@ function standInSuite(script = "server/stand-in/main.ts") {
   };
 
   beforeAll(async () => {
-    child = spawn(process.execPath, ["--import", "tsx", script], {
+    child = spawn(process.execPath, [...NODE_FLAGS, ...script.split(" ")], {
       cwd: ROOT,
       env: {
         PATH: process.env.PATH,
@@ -117,4 +120,4 @@ function standInSuite(script = "server/stand-in/main.ts") {
 /** Code limits are per address, so each test takes one of its own. */
 const newEmail = () => `bids-${randomUUID().slice(0, 8)}@example.com`;
 
-module.exports = { newEmail, standInSuite };
+module.exports = { newEmail, standInSuite, WITH_SAMPLES };

@@ -1,6 +1,8 @@
 import { type Check, type Country, TENDER_ZONES } from "@bidcheck/contract";
 import { TZDate } from "@date-fns/tz";
-import { addDays, addHours, set } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addHours } from "date-fns/addHours";
+import { set } from "date-fns/set";
 import type { ProviderClient } from "../provider-client/providerClient";
 import { writeBidPdf } from "./bidPdf";
 import type { SampleOrder } from "./order";

@@ -2,13 +2,13 @@ import { AsyncLocalStorage } from "node:async_hooks";
 import { randomBytes } from "node:crypto";
 import { startServer } from "../assemble";
 import { randomCode } from "../auth/codes";
-import { openEmbeddedDatabase } from "../infra/database/embedded";
 import { openPostgres } from "../infra/database/postgres";
 import { createLogger } from "../infra/log";
 import { createSmtpMailer } from "../infra/mail";
 import { openS3Store } from "../infra/objects/s3";
 import { readSettings } from "../infra/settings";
 import { addFaultSwitch } from "../stand-in/faults";
+import { openMemoryDatabase } from "../stand-in/memoryDatabase";
 import { createMemoryStore } from "../stand-in/memoryStore";
 import { clientFor } from "./client";
 import { newBucket, newDatabase } from "./services";
@@ -53,7 +53,7 @@ export async function startTestServer({
       parts.database ??
       (settings.databaseUrl
         ? openPostgres(settings.databaseUrl)
-        : await openEmbeddedDatabase()),
+        : await openMemoryDatabase()),
     objects: settings.s3 ? await openS3Store(settings.s3) : createMemoryStore(),
     mailer: smtpServer
       ? createSmtpMailer(

@@ -1,9 +1,9 @@
 const { killApp, signInAs, startServices, until } = require("@/testing/app");
 const { putFile, storedFiles } = require("@/testing/fakeFiles");
 const { phone } = require("@/testing/phone");
-const { standInSuite } = require("@/testing/standIn");
+const { standInSuite, WITH_SAMPLES } = require("@/testing/standIn");
 
-const server = standInSuite();
+const server = standInSuite(WITH_SAMPLES);
 const NAME = "Bid check ЈН 12-2027.pdf";
 
 /** Leaves the phone offline, with a PDF, a page and two cut-off downloads where 1.0 kept them. */
