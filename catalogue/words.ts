@@ -23,3 +23,6 @@ export function appWords(
     dateLocale,
   };
 }
+
+/** A sentence that is kept for later, and worded when it is shown. */
+export type Sentence = (words: Words) => string;

@@ -2,8 +2,8 @@ import { SERVER_TIME_HEADER } from "@bidcheck/contract";
 import ky, { type Options } from "ky";
 import * as z from "zod";
 import { SERVER_URL } from "@/constants/server";
-import { strings } from "@/constants/strings";
 import { noteServerTime } from "@/lib/serverClock";
+import { wordsStore } from "@/lib/wordsStore";
 import { parseStored } from "@/utils/parseStored";
 import { authorized } from "./authorized";
 import { ApiError, errorFromAnswer } from "./errors";
@@ -54,7 +54,7 @@ export function serverUrl(path: string): string {
 
 /** The code mail, the PDF and the export follow it. */
 export function acceptLanguage(): Record<string, string> {
-  return { "Accept-Language": strings.language };
+  return { "Accept-Language": wordsStore.getState().language };
 }
 
 /** A call that needs no sign-in. It rejects with an ApiError and nothing else. */

@@ -1,3 +1,4 @@
+import type { Words } from "@bidcheck/catalogue";
 import {
   ERROR_STATUS,
   type ErrorBody,
@@ -5,7 +6,7 @@ import {
   receivedErrorSchema,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { CLIENT, strings } from "@/constants/strings";
+import { CLIENT } from "@/constants/client";
 import { parseStored } from "@/utils/parseStored";
 
 /**
@@ -76,11 +77,14 @@ export function leavesUnknown(error: unknown): boolean {
 }
 
 /** The heading and the hint for a load that failed. */
-export function describeFailedLoad(error: unknown): {
+export function describeFailedLoad(
+  words: Words,
+  error: unknown,
+): {
   title: string;
   hint: string;
 } {
-  const { common } = strings;
+  const { common } = words;
   if (hasCode(error, "unreachable")) {
     return { title: common.noConnection, hint: common.offlineHint };
   }
@@ -90,26 +94,26 @@ export function describeFailedLoad(error: unknown): {
   return { title: common.loadFailed, hint: common.loadFailedHint };
 }
 
-function describeWait(seconds: number): string {
+function describeWait(words: Words, seconds: number): string {
   const minutes = Math.max(1, Math.ceil(seconds / 60));
   return minutes > 90
-    ? strings.errors.waitHours({ count: Math.ceil(minutes / 60) })
-    : strings.errors.waitMinutes({ count: minutes });
+    ? words.errors.waitHours({ count: Math.ceil(minutes / 60) })
+    : words.errors.waitMinutes({ count: minutes });
 }
 
 /** Our own sentence for any failure. Raw error text is never shown. */
-export function describeError(error: unknown): string {
-  const { errors, fileRefusals } = strings;
+export function describeError(words: Words, error: unknown): string {
+  const { errors, fileRefusals } = words;
   if (!(error instanceof ApiError)) return errors.other;
   const { triesLeft, retryAfterSeconds, reason = "other" } = error.details;
   if (error.code === "app_outdated") return errors.appOutdated[CLIENT];
-  if (error.details.detail === "request_closed") return strings.upload.closed;
+  if (error.details.detail === "request_closed") return words.upload.closed;
   if (error.code === "removed") return errors.removed[reason];
   if (error.code === "code_incorrect" && triesLeft !== undefined) {
     return errors.codeIncorrect({ count: triesLeft });
   }
   if (error.code === "rate_limited" && retryAfterSeconds !== undefined) {
-    return describeWait(retryAfterSeconds);
+    return describeWait(words, retryAfterSeconds);
   }
   if (error.code === "unsupported_type" || error.code === "file_too_large") {
     const causes: Partial<Record<string, string>> = fileRefusals;

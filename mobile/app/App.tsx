@@ -14,7 +14,6 @@ import { DeletionNews } from "@/components/deletion/DeletionNews";
 import { NotificationBanners } from "@/components/notifications/NotificationBanners";
 import { LockedNotice } from "@/components/sign-in/LockedNotice";
 import { useFontsSettled } from "@/hooks/useFontsSettled";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
 import { KeyboardProvider } from "@/lib/keyboard";
 import { queryClient } from "@/services/queryClient";
@@ -22,7 +21,6 @@ import { Navigation } from "./Navigation";
 
 /** The splash stays until the session and its cache are read, so the first screen is the right one. */
 export function App(): ReactElement | null {
-  useLanguage();
   const fontsSettled = useFontsSettled();
   const { phase } = useSession();
   const ready = phase !== "starting" && fontsSettled;

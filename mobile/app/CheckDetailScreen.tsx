@@ -11,16 +11,15 @@ import { QueryState, StaleNotice } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { GroupSkeleton } from "@/components/common/Skeleton";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useWords } from "@/hooks/useWords";
 import { reloadCheck } from "@/services/checks/updates";
 
 export function CheckDetailScreen({
   route,
 }: ScreenProps<"CheckDetail">): ReactElement {
-  useLanguage();
-  const { checks: text, common } = strings;
+  const words = useWords();
+  const { checks: text, common } = words;
   const { checkId } = route.params;
   const { check, detail } = useCheck(checkId);
   // A detail from before the last status change would offer actions that are gone.
@@ -39,7 +38,7 @@ export function CheckDetailScreen({
             title={
               offline
                 ? common.noConnection
-                : describeFailedLoad(detail.error).title
+                : describeFailedLoad(words, detail.error).title
             }
             message={text.partlyLoaded}
             action={{ label: common.retry, onPress: () => detail.refetch() }}

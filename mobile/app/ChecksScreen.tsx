@@ -16,14 +16,13 @@ import { WhileVisible } from "@/components/common/WhileVisible";
 import { BlockedBanner } from "@/components/notifications/BlockedBanner";
 import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useAccountLanguage } from "@/hooks/queries/useAccountLanguage";
 import { useChecks } from "@/hooks/queries/useChecks";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useNotifications } from "@/hooks/useNotifications";
 import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
 import { useSteadyList } from "@/hooks/useSteadyList";
+import { useWords } from "@/hooks/useWords";
 import { type CheckRow, checkRows, SHORT_LIST } from "@/utils/checkRows";
 
 /** What sets a card's place and height. */
@@ -41,10 +40,10 @@ const shapeOf = (row: CheckRow, now: number): string =>
 export function ChecksScreen({
   navigation,
 }: ScreenProps<"Checks">): ReactElement {
-  useLanguage();
+  const words = useWords();
   // This screen lies under all others for as long as someone is signed in.
   useAccountLanguage();
-  const text = strings.checks;
+  const text = words.checks;
   const { email } = useSession();
   const checks = useChecks();
   const { blocked } = useNotifications(Boolean(checks.data?.length));
@@ -73,7 +72,7 @@ export function ChecksScreen({
               icon="refresh-cw"
               tone="progress"
               title={text.changed}
-              action={{ label: strings.common.show, onPress: list.catchUp }}
+              action={{ label: words.common.show, onPress: list.catchUp }}
             />
           )}
           <StaleNotice query={checks} />
@@ -138,7 +137,7 @@ export function ChecksScreen({
                       {text.emptyAddress({ email })}
                     </Text>
                     <View className="pt-4">
-                      <SupportLine question={strings.support.missingOrder} />
+                      <SupportLine question={words.support.missingOrder} />
                     </View>
                   </EmptyState>
                 )

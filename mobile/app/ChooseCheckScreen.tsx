@@ -10,10 +10,9 @@ import { SearchField } from "@/components/common/SearchField";
 import { GroupSkeleton } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useChecks } from "@/hooks/queries/useChecks";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useNow } from "@/hooks/useNow";
+import { useWords } from "@/hooks/useWords";
 import { matchingChecks } from "@/utils/checkRows";
 import { searchWords } from "@/utils/search";
 
@@ -23,8 +22,8 @@ const SEARCH_FROM = 7;
 export function ChooseCheckScreen({
   navigation,
 }: ScreenProps<"ChooseCheck">): ReactElement {
-  useLanguage();
-  const text = strings.deletion;
+  const words = useWords();
+  const text = words.deletion;
   const checks = useChecks();
   const [typed, setTyped] = useState("");
   const all = sortByDeadline(checks.data ?? [], useNow());
@@ -78,7 +77,7 @@ export function ChooseCheckScreen({
                 labelLines={2}
                 hint={text.standing({
                   orderRef: item.orderRef,
-                  status: strings.checks.status[item.status],
+                  status: words.checks.status[item.status],
                 })}
                 onPress={() =>
                   navigation.navigate("DeleteCheck", { checkId: item.id })

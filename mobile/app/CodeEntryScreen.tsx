@@ -7,16 +7,15 @@ import { Backdrop } from "@/components/sign-in/Backdrop";
 import { CodeForm } from "@/components/sign-in/CodeForm";
 import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
+import { useWords } from "@/hooks/useWords";
 import { abandonCode } from "@/services/session";
 
 export function CodeEntryScreen({
   navigation,
 }: ScreenProps<"CodeEntry">): ReactElement | null {
-  useLanguage();
-  const text = strings.signIn;
+  const words = useWords();
+  const text = words.signIn;
   const { phase, email, code } = useSession();
   const back = (): void => navigation.popTo("SignIn");
 
@@ -34,11 +33,7 @@ export function CodeEntryScreen({
   if (!code) return null;
   return (
     <Backdrop keyboardGap={160}>
-      <IconButton
-        icon="arrow-left"
-        label={strings.common.back}
-        onPress={back}
-      />
+      <IconButton icon="arrow-left" label={words.common.back} onPress={back} />
       <View className="items-center gap-1 pt-2">
         <Text
           variant="display"
@@ -57,7 +52,7 @@ export function CodeEntryScreen({
         <Button variant="quiet" label={text.changeEmail} onPress={back} />
       </View>
       <CodeForm email={email} code={code} />
-      <SupportLine question={strings.support.noCode} />
+      <SupportLine question={words.support.noCode} />
     </Backdrop>
   );
 }

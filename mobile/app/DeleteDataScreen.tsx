@@ -9,11 +9,10 @@ import { DeletionForm } from "@/components/deletion/DeletionForm";
 import { HoldingsSummary } from "@/components/deletion/HoldingsSummary";
 import { ExportRow } from "@/components/settings/ExportRow";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useServerHas } from "@/hooks/queries/useAccount";
 import { useDeletion } from "@/hooks/useDeletion";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
+import { useWords } from "@/hooks/useWords";
 import { deleteAsSeen } from "@/services/deletion";
 import { isUnderWay } from "@/services/deletion/pending";
 import { type Summary, summaryQuery } from "@/services/deletion/summary";
@@ -24,8 +23,8 @@ export function DeleteDataScreen({
   route,
   navigation,
 }: ScreenProps<"DeleteData" | "DeleteCheck">): ReactElement {
-  useLanguage();
-  const text = strings.deletion;
+  const words = useWords();
+  const text = words.deletion;
   const checkId = route.params?.checkId;
   const target = summaryTarget(checkId);
   const { email } = useSession();
@@ -44,9 +43,7 @@ export function DeleteDataScreen({
   return (
     <Screen
       title={text.title[target.kind]}
-      subtitle={
-        only ? strings.checks.order({ orderRef: only.orderRef }) : email
-      }
+      subtitle={only ? words.checks.order({ orderRef: only.orderRef }) : email}
       notice={!underWay && <StaleNotice query={summary} />}
     >
       <QueryState query={summary} skeleton={<GroupSkeleton rows={4} />} />

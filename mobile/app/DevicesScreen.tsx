@@ -6,14 +6,12 @@ import { Screen } from "@/components/common/Screen";
 import { GroupSkeleton } from "@/components/common/Skeleton";
 import { DeviceRow } from "@/components/devices/DeviceRow";
 import { SignOutSheet } from "@/components/settings/SignOutSheet";
-import { strings } from "@/constants/strings";
 import { useSignedInDevices } from "@/hooks/queries/useSignedInDevices";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
+import { useWords } from "@/hooks/useWords";
 
 export function DevicesScreen(): ReactElement {
-  useLanguage();
-  const text = strings.devices;
+  const text = useWords().devices;
   const { email } = useSession();
   const devices = useSignedInDevices();
   const [signingOut, setSigningOut] = useState(false);

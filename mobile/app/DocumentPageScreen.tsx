@@ -8,15 +8,13 @@ import {
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
 import { NoFinding } from "@/components/finding/NoFinding";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useFinding } from "@/hooks/queries/useReport";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useWords } from "@/hooks/useWords";
 
 export function DocumentPageScreen({
   route,
 }: ScreenProps<"DocumentPage">): ReactElement {
-  useLanguage();
-  const text = strings.finding;
+  const text = useWords().finding;
   const { checkId } = route.params;
   const { query, finding } = useFinding(route.params);
   if (!finding) {

@@ -11,18 +11,16 @@ import { FindingText } from "@/components/finding/FindingText";
 import { NoFinding } from "@/components/finding/NoFinding";
 import { SendButtons } from "@/components/finding/SendButtons";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useFinding } from "@/hooks/queries/useReport";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useOpenBesideList } from "@/hooks/useOpenBesideList";
+import { useWords } from "@/hooks/useWords";
 
 export function FindingScreen({
   navigation,
   route,
 }: ScreenProps<"Finding">): ReactElement {
-  useLanguage();
-  const text = strings.finding;
+  const text = useWords().finding;
   const { checkId } = route.params;
   const { query, finding } = useFinding(route.params);
   const tender = useCheck(checkId).check?.tenderTitle;

@@ -5,14 +5,13 @@ import { Screen } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { SupportGroup } from "@/components/support/SupportGroup";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useLargeText } from "@/hooks/useLargeText";
+import { useWords } from "@/hooks/useWords";
 
 export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
-  useLanguage();
+  const words = useWords();
   const padding = useLargeText() ? "px-2 py-4" : "p-5";
-  const { legal } = strings;
+  const { legal } = words;
   const { topic } = route.params;
   // On the web the topic comes from the address bar, where anything can be typed.
   const { title, sections } =
@@ -31,7 +30,7 @@ export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
           </View>
         ))}
       </Card>
-      <SupportGroup title={strings.support.legalHeading} />
+      <SupportGroup title={words.support.legalHeading} />
     </Screen>
   );
 }

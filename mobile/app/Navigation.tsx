@@ -6,9 +6,9 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useState } from "react";
 import type { Routes } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { useSession } from "@/hooks/useSession";
+import { useWords } from "@/hooks/useWords";
 import { navigationRef } from "@/lib/navigation";
 import { CheckDetailScreen } from "./CheckDetailScreen";
 import { ChecksScreen } from "./ChecksScreen";
@@ -42,6 +42,7 @@ const theme = {
 };
 
 export function Navigation(): ReactElement {
+  const words = useWords();
   const { phase, code } = useSession();
   const signedIn = phase === "signedIn";
 
@@ -60,7 +61,7 @@ export function Navigation(): ReactElement {
       linking={linking}
       initialState={initialState}
       // Titles end up in the browser's history, so they say nothing of the tender.
-      documentTitle={{ formatter: () => strings.common.appName }}
+      documentTitle={{ formatter: () => words.common.appName }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {signedIn ? (

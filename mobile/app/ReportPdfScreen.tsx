@@ -11,17 +11,16 @@ import { PageSkeleton } from "@/components/document-page/PageSkeleton";
 import { PdfNotice } from "@/components/report-pdf/PdfNotice";
 import { PdfView } from "@/components/report-pdf/PdfView";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReportPdf } from "@/hooks/queries/useReportPdf";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useWords } from "@/hooks/useWords";
 import { sharePdf } from "@/services/reportPdf";
 
 export function ReportPdfScreen({
   route,
 }: ScreenProps<"ReportPdf">): ReactElement {
-  useLanguage();
-  const text = strings.reportPdf;
+  const words = useWords();
+  const text = words.reportPdf;
   const { checkId } = route.params;
   const { check, detail } = useCheck(checkId);
   const state = useReportPdf(checkId, check);
@@ -53,7 +52,7 @@ export function ReportPdfScreen({
       return <QueryState query={detail} skeleton={<PageSkeleton />} />;
     if (!check.report) {
       const refunded = check.status === "refunded";
-      const title = refunded ? strings.errors.codes.refunded : text.noReport;
+      const title = refunded ? words.errors.codes.refunded : text.noReport;
       return <EmptyState icon="slash" tone="neutral" title={title} />;
     }
     if (error) return <ErrorState error={error} onRetry={retry} />;

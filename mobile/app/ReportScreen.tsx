@@ -8,17 +8,15 @@ import { Screen } from "@/components/common/Screen";
 import { ReportSkeleton } from "@/components/report/ReportSkeleton";
 import { ReportTabs } from "@/components/report/ReportTabs";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReport } from "@/hooks/queries/useReport";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useSettledReport } from "@/hooks/useSettledReport";
 import { useWide } from "@/hooks/useWide";
+import { useWords } from "@/hooks/useWords";
 import { forgetView } from "@/services/reports/view";
 
 export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
-  useLanguage();
-  const text = strings.report;
+  const text = useWords().report;
   const { checkId } = route.params;
   const query = useReport(checkId);
   const { check } = useCheck(checkId);

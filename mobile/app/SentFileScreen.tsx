@@ -5,21 +5,20 @@ import { Screen } from "@/components/common/Screen";
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
 import { SentFile } from "@/components/sent-file/SentFile";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useWords } from "@/hooks/useWords";
 
 export function SentFileScreen({
   route: {
     params: { checkId, documentId },
   },
 }: ScreenProps<"SentFile">): ReactElement {
-  useLanguage();
+  const words = useWords();
   const query = useCheckDetail(checkId);
   const file = query.data?.documents.find(({ id }) => id === documentId);
   return (
     <Screen
-      title={strings.upload.sentFile}
+      title={words.upload.sentFile}
       subtitle={file?.fileName}
       scroll={false}
     >
@@ -31,7 +30,7 @@ export function SentFileScreen({
           <EmptyState
             icon="slash"
             tone="neutral"
-            title={strings.errors.removed[file?.removalReason ?? "other"]}
+            title={words.errors.removed[file?.removalReason ?? "other"]}
           />
         )
       )}

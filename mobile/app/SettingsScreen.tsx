@@ -11,10 +11,9 @@ import { ExportRow } from "@/components/settings/ExportRow";
 import { SignOutSheet } from "@/components/settings/SignOutSheet";
 import { SupportGroup } from "@/components/support/SupportGroup";
 import type { LegalTopic, ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useServerHas, useService } from "@/hooks/queries/useAccount";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
+import { useWords } from "@/hooks/useWords";
 
 const LEGAL_ROWS: [LegalTopic, IconName][] = [
   ["terms", "file-text"],
@@ -25,8 +24,8 @@ const LEGAL_ROWS: [LegalTopic, IconName][] = [
 export function SettingsScreen({
   navigation,
 }: ScreenProps<"Settings">): ReactElement {
-  useLanguage();
-  const text = strings.settings;
+  const words = useWords();
+  const text = words.settings;
   const { email } = useSession();
   const countries: Partial<Record<string, string>> = text.euCountries;
   // A place is named only when the server states one.
@@ -45,8 +44,8 @@ export function SettingsScreen({
         {canListDevices && (
           <Row
             icon="smartphone"
-            label={strings.devices.title}
-            hint={strings.devices.rowHint}
+            label={words.devices.title}
+            hint={words.devices.rowHint}
             onPress={() => navigation.navigate("Devices")}
           />
         )}
@@ -83,14 +82,14 @@ export function SettingsScreen({
         />
       </Group>
 
-      <SupportGroup title={strings.support.title} />
+      <SupportGroup title={words.support.title} />
 
       <Group title={text.about}>
         {LEGAL_ROWS.map(([topic, icon]) => (
           <Row
             key={topic}
             icon={icon}
-            label={strings.legal[topic].title}
+            label={words.legal[topic].title}
             onPress={() => navigation.navigate("Legal", { topic })}
           />
         ))}
@@ -98,7 +97,7 @@ export function SettingsScreen({
 
       <View className="gap-1 px-4">
         <Text variant="caption" tone="muted" className="text-center">
-          {strings.terms.disclaimer}
+          {words.terms.disclaimer}
         </Text>
         <Text variant="captionStrong" tone="muted" className="text-center">
           {text.version({ version: Constants.expoConfig?.version ?? "" })}

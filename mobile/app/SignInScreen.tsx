@@ -8,14 +8,13 @@ import { EmailForm } from "@/components/sign-in/EmailForm";
 import { SessionEndBanner } from "@/components/sign-in/SessionEndBanner";
 import { Welcome } from "@/components/sign-in/Welcome";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useSession } from "@/hooks/useSession";
+import { useWords } from "@/hooks/useWords";
 
 export function SignInScreen({
   navigation,
 }: ScreenProps<"SignIn">): ReactElement {
-  useLanguage();
+  const words = useWords();
   const { email, ended } = useSession();
   return (
     <Backdrop keyboardGap={220}>
@@ -37,14 +36,14 @@ export function SignInScreen({
       </View>
       <View>
         <Text variant="caption" tone="muted" className="px-4 text-center">
-          {strings.terms.disclaimer}
+          {words.terms.disclaimer}
         </Text>
         <View className="flex-row flex-wrap justify-center">
           {(["terms", "privacy"] as const).map((topic) => (
             <Button
               key={topic}
               variant="quiet"
-              label={strings.legal[topic].title}
+              label={words.legal[topic].title}
               onPress={() => navigation.navigate("Legal", { topic })}
             />
           ))}

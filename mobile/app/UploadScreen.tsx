@@ -14,18 +14,16 @@ import { SendControls } from "@/components/upload/SendControls";
 import { Sources } from "@/components/upload/Sources";
 import { UploadSkeleton } from "@/components/upload/UploadSkeleton";
 import type { ScreenProps } from "@/constants/routes";
-import { strings } from "@/constants/strings";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useOutbox } from "@/hooks/useOutbox";
+import { useWords } from "@/hooks/useWords";
 import { filesOfRequest, isAmong } from "@/utils/requestFiles";
 
 export function UploadScreen({
   navigation,
   route: { params: to },
 }: ScreenProps<"Upload">): ReactElement {
-  useLanguage();
-  const text = strings.upload;
+  const text = useWords().upload;
   const { checkId, requestId } = to;
   const query = useCheckDetail(checkId);
   const outbox = useOutbox(requestId);

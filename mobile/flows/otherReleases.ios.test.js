@@ -1,4 +1,5 @@
 const { randomUUID } = require("node:crypto");
+const { english } = require("@bidcheck/catalogue/en");
 const { signInAs, startApp, startServices, until } = require("@/testing/app");
 const { deliver, tap } = require("@/testing/fakeNotifications");
 const { comeBack, phone } = require("@/testing/phone");
@@ -144,7 +145,7 @@ test("a known refusal holds with unknown reasons in it, and names no reason that
   const error = await api("account")
     .service()
     .catch((failure) => failure);
-  expect(require("@/api/errors").describeError(error)).toBe("Removed");
+  expect(require("@/api/errors").describeError(english, error)).toBe("Removed");
 });
 
 test("each answer that cannot be used gets the failure that explains it, in calls and uploads", async () => {

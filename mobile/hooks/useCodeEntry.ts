@@ -8,7 +8,7 @@ import {
   isTransient,
   leavesUnknown,
 } from "@/api/errors";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { sendCode, verifyCode } from "@/services/session";
 import { hasLapsed, resendWaitSeconds } from "@/services/session/codeTiming";
 import type { PendingCode } from "@/services/session/stored";
@@ -40,6 +40,7 @@ export interface CodeEntry {
 }
 
 export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
+  const words = useWords();
   const now = useNow(250, Date.now);
   const [entry, setEntry] = useState("");
   const [pasteFailed, setPasteFailed] = useState(false);
@@ -90,7 +91,7 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
     submit();
   };
 
-  const text = strings.signIn;
+  const text = words.signIn;
   const { error } = verifying;
   const wrong = hasCode(error, "code_incorrect");
   const lapsed = hasLapsed(code, now) && !verifying.isPending;
@@ -98,9 +99,10 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
   const spent = lapsed ? "code_expired" : wrong ? undefined : code.spent;
   const problem = (): CodeEntry["problem"] => {
     if (pasteFailed) return { title: text.nothingToPaste };
-    if (resending.error) return { title: describeError(resending.error) };
+    if (resending.error)
+      return { title: describeError(words, resending.error) };
     if (resending.isPending) return undefined;
-    if (spent) return { title: strings.errors.codes[spent] };
+    if (spent) return { title: words.errors.codes[spent] };
     if (!error) {
       return code.unconfirmed
         ? { title: text.sendUnknown, hint: text.sendUnknownHint, unknown: true }
@@ -108,11 +110,11 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
     }
     const retry = entry.length === CODE_LENGTH ? submit : undefined;
     if (leavesUnknown(error)) {
-      const hint = describeError(error);
+      const hint = describeError(words, error);
       return { title: text.verifyUnknown, hint, unknown: true, retry };
     }
     const hint = wrong && code.resent ? text.useNewest : undefined;
-    return { title: describeError(error), hint, retry };
+    return { title: describeError(words, error), hint, retry };
   };
 
   return {

@@ -1,7 +1,6 @@
 import { readableEmail } from "@bidcheck/contract";
 import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
-import { strings } from "@/constants/strings";
 import { showToast } from "@/services/toast";
 import { useService } from "./queries/useAccount";
 
@@ -16,7 +15,7 @@ async function writeTo(address: string): Promise<void> {
     await Linking.openURL(`mailto:${encoded}`);
   } catch {
     await setStringAsync(address);
-    showToast(strings.support.addressCopied);
+    showToast((words) => words.support.addressCopied);
   }
 }
 

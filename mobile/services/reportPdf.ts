@@ -2,7 +2,7 @@ import type { Check } from "@bidcheck/contract";
 import { call } from "@/api/client";
 import { ApiError } from "@/api/errors";
 import { pdfKeys } from "@/constants/queryKeys/pdfKeys";
-import { strings } from "@/constants/strings";
+import { wordsStore } from "@/lib/wordsStore";
 import { isWholePdf, pdfFileName } from "@/utils/pdfFile";
 import { cachedCheck, detailQuery } from "./checks/queries";
 import { queryClient } from "./queryClient";
@@ -47,14 +47,15 @@ export async function downloadPdf(
   ]);
   const check = cachedCheck(checkId);
   if (!check?.report) throw new ApiError("not_found");
-  const edition = editionOf(check, cachedReport(checkId));
+  const words = wordsStore.getState();
+  const edition = editionOf(words.language, check, cachedReport(checkId));
 
   const bytes = new Uint8Array(
     await call(`reports/${reportId}/pdf`, (response) => response.arrayBuffer()),
   );
   if (!isWholePdf(bytes)) throw new ApiError("unreachable");
   const name = pdfFileName(
-    strings.reportPdf.fileName({ tenderRef: check.tenderRef }),
+    words.reportPdf.fileName({ tenderRef: check.tenderRef }),
   );
   const saved = await saveFile(
     { checkId, kind: "report", id: reportId, edition },
@@ -79,7 +80,8 @@ export async function refreshSavedPdfs(checks: Check[]): Promise<void> {
   for (const check of idle) {
     const reportId = check.report?.id;
     if (!reportId) continue;
-    const current = editionOf(check, cachedReport(check.id));
+    const { language } = wordsStore.getState();
+    const current = editionOf(language, check, cachedReport(check.id));
     if (
       sources.some(
         (saved) => isPdfOf(saved, reportId) && lagOf(saved.edition, current),
@@ -97,5 +99,5 @@ export async function refreshSavedPdfs(checks: Check[]): Promise<void> {
 export function sharePdf(pdf: SavedFile): Promise<void> {
   return fileStore
     .sharePdf(pdf)
-    .catch(() => showToast(strings.reportPdf.shareFailed));
+    .catch(() => showToast((words) => words.reportPdf.shareFailed));
 }

@@ -1,7 +1,6 @@
-import { strings } from "@/constants/strings";
 import { showToast } from "./toast";
 
 /** A page cannot open the browser's settings, so it says where they are. */
 export async function openSystemSettings(): Promise<void> {
-  showToast(strings.notifications.browserSettings);
+  showToast((words) => words.notifications.browserSettings);
 }

@@ -1,3 +1,4 @@
+import { english } from "@bidcheck/catalogue/en";
 import { afterEach, expect, test, vi } from "vitest";
 import { formatMoment, formatWallTime } from "./dates";
 
@@ -10,10 +11,10 @@ test.each(["Pacific/Kiritimati", "America/Los_Angeles", "Europe/London"])(
   (zone) => {
     vi.stubEnv("TZ", zone);
     // This time does not exist in London: its clocks go forward that night.
-    expect(formatWallTime("2027-03-28T01:30:00+02:00", now)).toBe(
+    expect(formatWallTime(english, "2027-03-28T01:30:00+02:00", now)).toBe(
       "Sun 28 Mar, 01:30",
     );
-    expect(formatWallTime("2028-01-01T00:00:00+01:00", now)).toBe(
+    expect(formatWallTime(english, "2028-01-01T00:00:00+01:00", now)).toBe(
       "Sat 1 Jan 2028, 00:00",
     );
   },
@@ -21,9 +22,13 @@ test.each(["Pacific/Kiritimati", "America/Los_Angeles", "Europe/London"])(
 
 test("a moment gains its date when it is not today, and its year when that differs", () => {
   const today = new Date(2027, 0, 6, 18).getTime();
-  expect(formatMoment(+new Date(2027, 0, 6, 9, 5), today)).toBe("09:05");
-  expect(formatMoment(+new Date(2027, 0, 5, 9, 5), today)).toBe("5 Jan, 09:05");
-  expect(formatMoment(+new Date(2026, 11, 6, 9, 5), today)).toBe(
+  expect(formatMoment(english, +new Date(2027, 0, 6, 9, 5), today)).toBe(
+    "09:05",
+  );
+  expect(formatMoment(english, +new Date(2027, 0, 5, 9, 5), today)).toBe(
+    "5 Jan, 09:05",
+  );
+  expect(formatMoment(english, +new Date(2026, 11, 6, 9, 5), today)).toBe(
     "6 Dec 2026, 09:05",
   );
 });

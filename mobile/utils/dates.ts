@@ -1,41 +1,59 @@
+import type { Words } from "@bidcheck/catalogue";
 // By path: the index of date-fns would bring all of it into the bundle.
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
-import { strings } from "@/constants/strings";
 
 type Instant = string | number;
 
-function write(date: Date, pattern: keyof typeof strings.terms.dates): string {
-  return format(date, strings.terms.dates[pattern], {
-    locale: strings.dateLocale,
+function write(
+  words: Words,
+  date: Date,
+  pattern: keyof typeof strings.terms.dates,
+): string {
+  return format(date, words.terms.dates[pattern], {
+    locale: words.dateLocale,
   });
 }
 
 /** "7 Jan 2027", in the phone's zone. */
-export function formatDate(at: Instant): string {
-  return write(new Date(at), "dayInYear");
+export function formatDate(words: Words, at: Instant): string {
+  return write(words, new Date(at), "dayInYear");
 }
 
 /** "7 Jan, 15:00" in the phone's zone, with the year when it is not the current one. */
-export function formatDateTime(at: Instant, now = Date.now()): string {
+export function formatDateTime(
+  words: Words,
+  at: Instant,
+  now = Date.now(),
+): string {
   const date = new Date(at);
   const thisYear = date.getFullYear() === new Date(now).getFullYear();
-  return `${write(date, thisYear ? "day" : "dayInYear")}, ${format(date, "HH:mm")}`;
+  return `${write(words, date, thisYear ? "day" : "dayInYear")}, ${format(date, "HH:mm")}`;
 }
 
 /** "15:00" for today, otherwise with the date. */
-export function formatMoment(at: Instant, now = Date.now()): string {
+export function formatMoment(
+  words: Words,
+  at: Instant,
+  now = Date.now(),
+): string {
   const date = new Date(at);
-  return isSameDay(date, now) ? format(date, "HH:mm") : formatDateTime(at, now);
+  return isSameDay(date, now)
+    ? format(date, "HH:mm")
+    : formatDateTime(words, at, now);
 }
 
 /**
  * "Thu 7 Jan, 15:00" as the string spells it. The time never passes through the phone's zone,
  * where it might not exist on the night that clocks change.
  */
-export function formatWallTime(iso: string, now = Date.now()): string {
+export function formatWallTime(
+  words: Words,
+  iso: string,
+  now = Date.now(),
+): string {
   const [year = 0, month = 1, day] = iso.slice(0, 10).split("-").map(Number);
   const noon = new Date(year, month - 1, day, 12);
   const thisYear = year === new Date(now).getFullYear();
-  return `${write(noon, thisYear ? "weekday" : "weekdayInYear")}, ${iso.slice(11, 16)}`;
+  return `${write(words, noon, thisYear ? "weekday" : "weekdayInYear")}, ${iso.slice(11, 16)}`;
 }

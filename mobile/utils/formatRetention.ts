@@ -1,8 +1,12 @@
+import type { Words } from "@bidcheck/catalogue";
 import type { RetainedOrder } from "@bidcheck/contract";
 import { formatDate } from "./dates";
 
 /** The date that the confirmation mail gives too, wherever the phone is. */
-export function formatRetention({ until, untilDay }: RetainedOrder): string {
+export function formatRetention(
+  words: Words,
+  { until, untilDay }: RetainedOrder,
+): string {
   // Without an offset it is read in the phone's zone, and so keeps its date.
-  return formatDate(untilDay ? `${untilDay}T12:00:00` : until);
+  return formatDate(words, untilDay ? `${untilDay}T12:00:00` : until);
 }

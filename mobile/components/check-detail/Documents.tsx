@@ -5,9 +5,9 @@ import { IconButton } from "@/components/common/IconButton";
 import { Group } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
 import { DeleteFileSheet } from "@/components/deletion/DeleteFileSheet";
-import { strings } from "@/constants/strings";
 import { useDeletion } from "@/hooks/useDeletion";
 import { useNow } from "@/hooks/useNow";
+import { useWords } from "@/hooks/useWords";
 import { formatDate } from "@/utils/dates";
 import { formatSize } from "@/utils/formatSize";
 import { FileRow } from "./FileRow";
@@ -25,7 +25,8 @@ function DocumentRow({
   now,
   onDelete,
 }: RowProps): ReactElement {
-  const text = strings.checks;
+  const words = useWords();
+  const text = words.checks;
   const navigation = useNavigation();
   const {
     id: documentId,
@@ -42,12 +43,12 @@ function DocumentRow({
       <FileRow
         icon="slash"
         name={fileName}
-        hint={strings.errors.removed[removal]}
+        hint={words.errors.removed[removal]}
       />
     );
   }
   if (phase === "sending" || phase === "unknown") {
-    const { deleting, fileUnconfirmed } = strings.deletion;
+    const { deleting, fileUnconfirmed } = words.deletion;
     const hint = phase === "sending" ? deleting : fileUnconfirmed;
     return <FileRow icon="clock" tone="waiting" name={fileName} hint={hint} />;
   }
@@ -55,8 +56,8 @@ function DocumentRow({
     <FileRow
       name={fileName}
       hint={text.keptUntil({
-        size: formatSize(sizeBytes),
-        date: formatDate(deleteAfter),
+        size: formatSize(words, sizeBytes),
+        date: formatDate(words, deleteAfter),
       })}
       tone={problem ? "accent" : undefined}
       onOpen={() => navigation.navigate("SentFile", { checkId, documentId })}
@@ -71,7 +72,7 @@ function DocumentRow({
     >
       {problem && (
         <Text variant="small" tone="accent">
-          {strings.upload.problems[problem]}
+          {words.upload.problems[problem]}
         </Text>
       )}
     </FileRow>

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { Image, Pressable, View } from "react-native";
 import { type IconName, IconTile } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { colors, type Tone } from "@/constants/theme";
 import { useLargeText } from "@/hooks/useLargeText";
+import { useWords } from "@/hooks/useWords";
 
 const THUMBNAIL = {
   width: 64,
@@ -38,6 +38,7 @@ export function FileRow({
   action,
   children,
 }: Props): ReactElement {
+  const words = useWords();
   const large = useLargeText();
   const layout = "min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pl-4";
   const content = (
@@ -45,7 +46,7 @@ export function FileRow({
       {picture ? (
         <Image
           accessible
-          accessibilityLabel={strings.upload.previewOf({ name })}
+          accessibilityLabel={words.upload.previewOf({ name })}
           source={{ uri: picture }}
           resizeMode="contain"
           style={THUMBNAIL}
@@ -69,7 +70,7 @@ export function FileRow({
       {onOpen ? (
         <Pressable
           role="button"
-          accessibilityHint={strings.upload.openHint}
+          accessibilityHint={words.upload.openHint}
           onPress={onOpen}
           className={`${layout} active:opacity-60`}
         >

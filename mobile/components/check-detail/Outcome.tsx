@@ -1,3 +1,4 @@
+import type { Words } from "@bidcheck/catalogue";
 import type { Check, ReportSummary } from "@bidcheck/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -8,9 +9,9 @@ import { Button } from "@/components/common/Button";
 import { Group } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
 import { CheckCorrectionNote } from "@/components/correction/CorrectionNote";
-import { strings } from "@/constants/strings";
 import { TONES } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
+import { useWords } from "@/hooks/useWords";
 import { formatDateTime } from "@/utils/dates";
 
 const COUNTS = [
@@ -27,7 +28,8 @@ function Summary({
   check,
   report,
 }: Props & { report: ReportSummary }): ReactElement {
-  const text = strings.checks;
+  const words = useWords();
+  const text = words.checks;
   const navigation = useNavigation();
   const params = { checkId: check.id };
   return (
@@ -45,7 +47,7 @@ function Summary({
                 {report[count]}
               </Text>
               <Text variant="captionStrong" tone={tone}>
-                {strings.terms.categories[category].name}
+                {words.terms.categories[category].name}
               </Text>
             </View>
           ))}
@@ -58,7 +60,7 @@ function Summary({
         <Button
           variant="secondary"
           icon="download"
-          label={strings.reportPdf.download}
+          label={words.reportPdf.download}
           onPress={() => navigation.navigate("ReportPdf", params)}
         />
       </View>
@@ -66,17 +68,22 @@ function Summary({
   );
 }
 
-function estimateOf({ estimatedReadyAt }: Check, now: number): string {
-  const text = strings.checks;
+function estimateOf(
+  words: Words,
+  { estimatedReadyAt }: Check,
+  now: number,
+): string {
+  const text = words.checks;
   if (!estimatedReadyAt) return text.noEstimate;
   return Date.parse(estimatedReadyAt) > now
-    ? text.estimate({ when: formatDateTime(estimatedReadyAt, now) })
+    ? text.estimate({ when: formatDateTime(words, estimatedReadyAt, now) })
     : text.estimatePassed;
 }
 
 /** Where the check stands once it no longer waits for documents. */
 export function Outcome({ check }: Props): ReactElement | null {
-  const text = strings.checks;
+  const words = useWords();
+  const text = words.checks;
   const { status, report } = check;
   const now = useNow();
   if (report) return <Summary check={check} report={report} />;
@@ -95,7 +102,7 @@ export function Outcome({ check }: Props): ReactElement | null {
       icon="search"
       tone="progress"
       title={text.beingChecked}
-      message={estimateOf(check, now)}
+      message={estimateOf(words, check, now)}
     />
   );
 }

@@ -6,8 +6,8 @@ import { Button } from "@/components/common/Button";
 import { Chip } from "@/components/common/Chip";
 import { Group, Row } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useOutbox } from "@/hooks/useOutbox";
+import { useWords } from "@/hooks/useWords";
 import { endOfRequest, filesOfRequest, isAmong } from "@/utils/requestFiles";
 
 const END_LOOKS = {
@@ -22,7 +22,7 @@ interface Props {
 }
 
 function OpenRequest({ check, request }: Props): ReactElement {
-  const text = strings.checks;
+  const text = useWords().checks;
   const navigation = useNavigation();
   const { files = [], missing = [], transfer } = useOutbox(request.id) ?? {};
   const received = filesOfRequest(check, request.id);
@@ -70,7 +70,7 @@ export function Requests({
 }: {
   check: CheckDetail;
 }): ReactElement | null {
-  const text = strings.checks;
+  const text = useWords().checks;
   const { status, documentRequests: requests } = check;
   const inHand = status === "being_checked" && requests.length > 0;
   if (status !== "waiting_for_documents" && !inHand) return null;

@@ -5,7 +5,7 @@ import { CheckBadges } from "@/components/checks/CheckBadges";
 import { Card, Divider } from "@/components/common/Card";
 import { Deadline } from "@/components/common/Deadline";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { formatWallTime } from "@/utils/dates";
 
 /** Past this, a title in heading type would fill the screen. */
@@ -25,7 +25,8 @@ function Fact({ label, value }: Record<string, string>): ReactElement {
 }
 
 export function TenderCard({ check }: { check: Check }): ReactElement {
-  const text = strings.checks;
+  const words = useWords();
+  const text = words.checks;
   const long = check.tenderTitle.length > LONG_TITLE;
   return (
     <Card className="gap-3">
@@ -33,15 +34,15 @@ export function TenderCard({ check }: { check: Check }): ReactElement {
       <Text variant={long ? "label" : "heading"} level={2} selectable>
         {check.tenderTitle}
       </Text>
-      <Fact label={strings.terms.authority} value={check.authority} />
-      <Fact label={strings.terms.tenderRef} value={check.tenderRef} />
+      <Fact label={words.terms.authority} value={check.authority} />
+      <Fact label={words.terms.tenderRef} value={check.tenderRef} />
       <Divider />
       <Deadline check={check} />
       {check.previousDeadline && (
         <Text variant="captionStrong" tone="waiting">
           {text.previousDeadline({
-            when: strings.terms.tenderTime[check.country]({
-              when: formatWallTime(check.previousDeadline),
+            when: words.terms.tenderTime[check.country]({
+              when: formatWallTime(words, check.previousDeadline),
             }),
           })}
         </Text>

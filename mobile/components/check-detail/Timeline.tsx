@@ -5,8 +5,8 @@ import { STATUS_LOOKS } from "@/components/checks/StatusChip";
 import { Icon } from "@/components/common/Icon";
 import { Group } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { colors, TONES } from "@/constants/theme";
+import { useWords } from "@/hooks/useWords";
 import { formatDateTime } from "@/utils/dates";
 
 const STEPS_AHEAD: Partial<Record<CheckStatus, CheckStatus[]>> = {
@@ -23,7 +23,8 @@ interface StepProps {
 }
 
 function Step({ status, at, current, last }: StepProps): ReactElement {
-  const text = strings.checks;
+  const words = useWords();
+  const text = words.checks;
   const { icon, tone } = STATUS_LOOKS[status];
   return (
     <View accessible className="flex-row gap-3">
@@ -50,7 +51,7 @@ function Step({ status, at, current, last }: StepProps): ReactElement {
           {text.status[status]}
         </Text>
         <Text variant="caption" tone="muted">
-          {at ? formatDateTime(at) : text.stepAhead}
+          {at ? formatDateTime(words, at) : text.stepAhead}
         </Text>
       </View>
     </View>
@@ -58,13 +59,14 @@ function Step({ status, at, current, last }: StepProps): ReactElement {
 }
 
 export function Timeline({ check }: { check: CheckDetail }): ReactElement {
+  const words = useWords();
   const ahead = (STEPS_AHEAD[check.status] ?? []).map((status) => ({ status }));
   const steps: Pick<StepProps, "status" | "at">[] = [
     ...check.timeline,
     ...ahead,
   ];
   return (
-    <Group title={strings.checks.timeline}>
+    <Group title={words.checks.timeline}>
       <View className="p-4">
         {steps.map((step, index) => (
           <Step

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Card, Divider } from "@/components/common/Card";
 import { Deadline } from "@/components/common/Deadline";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useLargeText } from "@/hooks/useLargeText";
+import { useWords } from "@/hooks/useWords";
 import { CheckBadges } from "./CheckBadges";
 import { OpenRisks } from "./OpenRisks";
 import { UploadMark } from "./UploadMark";
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function CheckCard({ check, onPress }: Props): ReactElement {
+  const words = useWords();
   const large = useLargeText();
   return (
     <Card onPress={onPress} className="gap-3">
@@ -29,7 +30,7 @@ export function CheckCard({ check, onPress }: Props): ReactElement {
         </Text>
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="caption" tone="muted" className="max-w-full">
-            {strings.checks.order({ orderRef: check.orderRef })}
+            {words.checks.order({ orderRef: check.orderRef })}
           </Text>
           {check.status === "waiting_for_documents" && (
             <UploadMark checkId={check.id} />

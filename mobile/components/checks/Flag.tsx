@@ -2,7 +2,7 @@ import type { Country } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 
 // Drawn, because Windows has no flag emoji.
 const FLAGS: Record<Country, { direction: string; stripes: string[] }> = {
@@ -11,12 +11,13 @@ const FLAGS: Record<Country, { direction: string; stripes: string[] }> = {
 };
 
 export function Flag({ country }: { country: Country }): ReactElement {
+  const words = useWords();
   const { direction, stripes } = FLAGS[country];
   return (
     <View
       accessible
       role="img"
-      aria-label={strings.terms.countries[country]}
+      aria-label={words.terms.countries[country]}
       className="flex-row items-center gap-1.5"
     >
       <View

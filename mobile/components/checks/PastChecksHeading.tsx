@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
+import { useWords } from "@/hooks/useWords";
 
 interface Props {
   count: number;
@@ -16,6 +16,7 @@ export function PastChecksHeading({
   unfolded,
   onPress,
 }: Props): ReactElement {
+  const words = useWords();
   return (
     <Pressable
       role="button"
@@ -24,7 +25,7 @@ export function PastChecksHeading({
       className="min-h-11 flex-row items-center gap-2 px-1 active:opacity-60"
     >
       <Text variant="smallStrong" tone="muted" className="flex-1">
-        {strings.checks.past({ count })}
+        {words.checks.past({ count })}
       </Text>
       <Icon
         name={unfolded ? "chevron-up" : "chevron-down"}

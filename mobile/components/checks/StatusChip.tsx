@@ -2,8 +2,8 @@ import type { CheckStatus } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { Chip } from "@/components/common/Chip";
 import type { IconName } from "@/components/common/Icon";
-import { strings } from "@/constants/strings";
 import type { Tone } from "@/constants/theme";
+import { useWords } from "@/hooks/useWords";
 
 export const STATUS_LOOKS: Record<CheckStatus, { tone: Tone; icon: IconName }> =
   {
@@ -14,7 +14,6 @@ export const STATUS_LOOKS: Record<CheckStatus, { tone: Tone; icon: IconName }> =
   };
 
 export function StatusChip({ status }: { status: CheckStatus }): ReactElement {
-  return (
-    <Chip label={strings.checks.status[status]} {...STATUS_LOOKS[status]} />
-  );
+  const words = useWords();
+  return <Chip label={words.checks.status[status]} {...STATUS_LOOKS[status]} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useUploadState } from "@/hooks/useOutbox";
+import { useWords } from "@/hooks/useWords";
 
 /** Shares a line with other text, so that the card keeps its height when it appears. */
 export function UploadMark({
@@ -9,6 +9,7 @@ export function UploadMark({
 }: {
   checkId: string;
 }): ReactElement | null {
+  const words = useWords();
   const state = useUploadState(checkId);
   if (!state) return null;
   return (
@@ -17,7 +18,7 @@ export function UploadMark({
       tone={state === "sending" ? "progress" : "waiting"}
       className="max-w-full"
     >
-      {strings.checks.uploadState[state]}
+      {words.checks.uploadState[state]}
     </Text>
   );
 }

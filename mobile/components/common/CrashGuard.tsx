@@ -1,7 +1,16 @@
 import { Component, type ReactNode } from "react";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
+
+function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { crashed, crashedHint, retry } = useWords().common;
+  return (
+    <EmptyState icon="alert-triangle" title={crashed} message={crashedHint}>
+      <Button label={retry} onPress={onRetry} />
+    </EmptyState>
+  );
+}
 
 /** Offers a way on when a screen fails to draw. The error is reported to nobody. */
 export class CrashGuard extends Component<
@@ -16,14 +25,6 @@ export class CrashGuard extends Component<
 
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    const { crashed, crashedHint, retry } = strings.common;
-    return (
-      <EmptyState icon="alert-triangle" title={crashed} message={crashedHint}>
-        <Button
-          label={retry}
-          onPress={() => this.setState({ crashed: false })}
-        />
-      </EmptyState>
-    );
+    return <Crashed onRetry={() => this.setState({ crashed: false })} />;
   }
 }

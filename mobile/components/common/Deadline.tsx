@@ -7,9 +7,9 @@ import {
 } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
+import { useWords } from "@/hooks/useWords";
 import { formatWallTime } from "@/utils/dates";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -23,7 +23,8 @@ interface Props {
 
 /** The days left, with the exact time in the tender country beside them. */
 export function Deadline({ check }: Props): ReactElement {
-  const { common } = strings;
+  const words = useWords();
+  const { common } = words;
   const now = useNow();
   const left = timeLeft(check, now);
   const passed = left.kind === "passed";
@@ -31,7 +32,7 @@ export function Deadline({ check }: Props): ReactElement {
   const tone = over ? "muted" : left.urgent ? "accent" : "ink";
   const hours = over ? undefined : hoursLeft(check, now);
   const { submissionDeadline: at } = check;
-  const tenderTime = strings.terms.tenderTime[check.country];
+  const tenderTime = words.terms.tenderTime[check.country];
   const final = passed ? common.deadlinePassed : common.dueToday;
   return (
     <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-0.5">
@@ -47,7 +48,7 @@ export function Deadline({ check }: Props): ReactElement {
             ? common.deadlineTomorrow({
                 time: tenderTime({ when: at.slice(11, 16) }),
               })
-            : tenderTime({ when: formatWallTime(at, now) })}
+            : tenderTime({ when: formatWallTime(words, at, now) })}
         </Text>
         {hours !== undefined && (
           <Text variant="captionStrong" tone="accent">

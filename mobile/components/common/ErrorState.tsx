@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { describeError, describeFailedLoad, hasCode } from "@/api/errors";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
@@ -11,12 +11,17 @@ interface Props {
 
 /** A load that failed with nothing cached to show instead. */
 export function ErrorState({ error, onRetry }: Props): ReactElement {
-  const { common } = strings;
-  const { title, hint } = describeFailedLoad(error);
+  const words = useWords();
+  const { common } = words;
+  const { title, hint } = describeFailedLoad(words, error);
   const offline = hasCode(error, "unreachable");
   if (hasCode(error, "not_found", "refunded", "removed")) {
     return (
-      <EmptyState icon="slash" tone="neutral" title={describeError(error)} />
+      <EmptyState
+        icon="slash"
+        tone="neutral"
+        title={describeError(words, error)}
+      />
     );
   }
   return (

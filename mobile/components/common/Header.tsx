@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { IconButton } from "./IconButton";
 import { PinnedText } from "./PinnedText";
 import { Text } from "./Text";
@@ -22,13 +22,14 @@ export function Header({
   back = true,
   action,
 }: HeaderProps): ReactElement {
+  const words = useWords();
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
       {back && (
         <IconButton
           icon="arrow-left"
-          label={strings.common.back}
+          label={words.common.back}
           onPress={() => navigation.goBack()}
         />
       )}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { WebView } from "react-native-webview";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
+import { useWords } from "@/hooks/useWords";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
@@ -15,6 +15,7 @@ interface Props {
 
 /** The system's web view shows PDFs, pictures and office files. It has no web version. */
 export function LocalFileView({ uri, label }: Props): ReactElement {
+  const words = useWords();
   const [reopenedAt, setReopenedAt] = useState(0);
   const [failed, setFailed] = useState(false);
 
@@ -23,13 +24,13 @@ export function LocalFileView({ uri, label }: Props): ReactElement {
       <EmptyState
         icon="alert-triangle"
         tone="neutral"
-        title={strings.common.viewerStopped}
-        message={strings.common.viewerStoppedHint}
+        title={words.common.viewerStopped}
+        message={words.common.viewerStoppedHint}
       >
         <Button
           variant="secondary"
           icon="refresh-cw"
-          label={strings.common.retry}
+          label={words.common.retry}
           onPress={() => setFailed(false)}
         />
       </EmptyState>

@@ -1,7 +1,7 @@
 import { type ReactElement, useSyncExternalStore } from "react";
 import { AppState, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { Mark } from "./Mark";
 import { Text } from "./Text";
 
@@ -16,13 +16,14 @@ function isAway(): boolean {
 
 /** Keeps bids out of the app switcher, and out of the picture that iOS saves for it. */
 export function PrivacyCover(): ReactElement | null {
+  const words = useWords();
   if (!useSyncExternalStore(watchAppState, isAway)) return null;
   return (
     // Sheets are presented above the app's own views. This goes above them too.
     <FullWindowOverlay>
       <View className="flex-1 items-center justify-center gap-2 bg-canvas">
         <Mark />
-        <Text variant="heading">{strings.common.appName}</Text>
+        <Text variant="heading">{words.common.appName}</Text>
       </View>
     </FullWindowOverlay>
   );

@@ -1,9 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { describeFailedLoad, hasCode } from "@/api/errors";
-import { CLIENT, strings } from "@/constants/strings";
+import { CLIENT } from "@/constants/client";
 import { useLasting } from "@/hooks/useLasting";
 import { useOnline } from "@/hooks/useOnline";
+import { useWords } from "@/hooks/useWords";
 import { formatMoment } from "@/utils/dates";
 import { ErrorState } from "./ErrorState";
 import { Notice } from "./Notice";
@@ -34,15 +35,16 @@ export function QueryState({
 
 /** "Last updated", while the query's content may be out of date. */
 export function StaleNotice({ query }: { query: Query }): ReactElement | null {
+  const words = useWords();
   const online = useOnline();
-  const { common } = strings;
+  const { common } = words;
   const { data, error } = query;
   const slow = useLasting(query.isFetching, SLOW_MS);
   const failing = !online || error !== null;
   if (data === undefined || !(failing || slow)) return null;
 
   const updated = common.lastUpdated({
-    when: formatMoment(query.dataUpdatedAt),
+    when: formatMoment(words, query.dataUpdatedAt),
   });
   if (!failing)
     return (
@@ -55,7 +57,9 @@ export function StaleNotice({ query }: { query: Query }): ReactElement | null {
     <Notice
       icon={offline ? "wifi-off" : "alert-triangle"}
       tone={offline ? "neutral" : "waiting"}
-      title={offline ? common.noConnection : describeFailedLoad(error).title}
+      title={
+        offline ? common.noConnection : describeFailedLoad(words, error).title
+      }
       message={
         outdated ? `${updated}. ${common.appOutdatedHint[CLIENT]}` : updated
       }

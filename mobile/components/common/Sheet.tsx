@@ -7,7 +7,7 @@ import {
 } from "react";
 import { Modal, PanResponder, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { KeyboardAvoidingView } from "@/lib/keyboard";
 import { MovingView, useSlide } from "@/lib/motion";
 import { IconButton } from "./IconButton";
@@ -36,6 +36,7 @@ export function Sheet({
   busy = false,
   children,
 }: Props): ReactElement {
+  const words = useWords();
   const { top, bottom } = useSafeAreaInsets();
   const [slide, slid] = useSlide(RISE);
   useEffect(() => {
@@ -113,7 +114,7 @@ export function Sheet({
                 <IconButton
                   icon="x"
                   variant="round"
-                  label={strings.common.close}
+                  label={words.common.close}
                   disabled={busy}
                   onPress={close}
                 />

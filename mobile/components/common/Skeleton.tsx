@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { Card, Divider } from "./Card";
 import { Pulse } from "./Pulse";
 
@@ -22,8 +22,9 @@ export function Skeleton({
   times = 1,
   gap = 16,
 }: Props): ReactElement {
+  const words = useWords();
   return (
-    <View accessible role="progressbar" aria-label={strings.common.loading}>
+    <View accessible role="progressbar" aria-label={words.common.loading}>
       <Pulse to={0.5} durationMs={800}>
         <View style={{ gap }}>
           {[...Array(times).keys()].map((key) => (

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useWords } from "@/hooks/useWords";
 import { toastStore } from "@/services/toast";
 import { Text } from "./Text";
 
@@ -11,7 +12,8 @@ const CLEARANCE = 112;
 
 /** Shows what `showToast` is given. Mounted once, and never in the way of a tap. */
 export function Toast(): ReactElement {
-  const { message } = useStore(toastStore);
+  const words = useWords();
+  const message = useStore(toastStore).sentence?.(words);
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(message);
   return (

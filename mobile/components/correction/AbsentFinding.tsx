@@ -2,8 +2,8 @@ import type { Report } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useWords } from "@/hooks/useWords";
 import { CorrectionNote } from "./CorrectionNote";
 
 interface Props {
@@ -14,7 +14,8 @@ interface Props {
 
 /** In place of a finding that the report does not hold: one that was withdrawn, or never there. */
 export function AbsentFinding({ report, finding }: Props): ReactElement {
-  const text = strings.correction;
+  const words = useWords();
+  const text = words.correction;
   const withdrawn = report.withdrawn.find(
     ({ number }) => String(number) === finding,
   );
@@ -30,18 +31,14 @@ export function AbsentFinding({ report, finding }: Props): ReactElement {
           message={text.withdrawnHint}
         >
           <Text variant="smallStrong" className="text-center">
-            {strings.report.numbered({
+            {words.report.numbered({
               number: withdrawn.number,
               title: withdrawn.title,
             })}
           </Text>
         </EmptyState>
       ) : (
-        <EmptyState
-          icon="slash"
-          tone="neutral"
-          title={strings.finding.missing}
-        />
+        <EmptyState icon="slash" tone="neutral" title={words.finding.missing} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { changeOf, type Finding } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
 import { Chip } from "@/components/common/Chip";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 
 const ICONS = { new: "plus", changed: "edit-2" } as const;
 
@@ -12,13 +12,14 @@ interface Props {
 
 /** "New" or "Changed" in a finding's row. */
 export function ChangeMark({ finding }: Props): ReactElement | null {
+  const words = useWords();
   const change = changeOf(finding);
   return (
     change && (
       <Chip
         tone="progress"
         icon={ICONS[change]}
-        label={strings.terms.marks[change]}
+        label={words.terms.marks[change]}
       />
     )
   );
@@ -26,8 +27,9 @@ export function ChangeMark({ finding }: Props): ReactElement | null {
 
 /** The same on the finding's own screen, where it may appear while the bidder reads. */
 export function ChangeBanner({ finding }: Props): ReactElement | null {
-  const { marks } = strings.terms;
-  const { newHint, changedHint } = strings.correction;
+  const words = useWords();
+  const { marks } = words.terms;
+  const { newHint, changedHint } = words.correction;
   const change = changeOf(finding);
   return (
     change && (

@@ -1,8 +1,8 @@
 import type { Check, Report } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/common/Banner";
-import { strings } from "@/constants/strings";
 import { useCorrectionOf } from "@/hooks/queries/useCorrection";
+import { useWords } from "@/hooks/useWords";
 import { formatDateTime } from "@/utils/dates";
 
 // A note may be pages long, and must not push the findings out of sight.
@@ -13,7 +13,8 @@ export function CorrectionNote({
   revisedAt,
   note,
 }: Pick<Report, "revisedAt" | "note">): ReactElement | null {
-  const text = strings.correction;
+  const words = useWords();
+  const text = words.correction;
   const [whole, setWhole] = useState(false);
   if (!revisedAt) return null;
   const opening = note?.match(OPENING)?.[0];
@@ -22,7 +23,7 @@ export function CorrectionNote({
     <Banner
       tone="progress"
       icon="edit-2"
-      title={text.corrected({ when: formatDateTime(revisedAt) })}
+      title={text.corrected({ when: formatDateTime(words, revisedAt) })}
       message={
         isLong && !whole ? `${opening?.trimEnd()}…` : (note ?? undefined)
       }

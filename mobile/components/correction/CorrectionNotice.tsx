@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Notice } from "@/components/common/Notice";
-import { strings } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useWords } from "@/hooks/useWords";
 
 /** Under a list that still shows the revision before. */
 export function CorrectionNotice({
@@ -9,7 +9,7 @@ export function CorrectionNotice({
 }: {
   onShow: () => void;
 }): ReactElement {
-  const text = strings.correction;
+  const text = useWords().correction;
   useAnnouncement(text.arrived);
   return (
     <Notice

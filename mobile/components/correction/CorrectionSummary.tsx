@@ -5,9 +5,8 @@ import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useWords } from "@/hooks/useWords";
 import { CorrectionNote } from "./CorrectionNote";
 
 const SHOWN_AT_FIRST = 3;
@@ -15,8 +14,8 @@ const SHOWN_AT_FIRST = 3;
 const WithdrawnList = memo(function WithdrawnList({
   withdrawn,
 }: Pick<Report, "withdrawn">): ReactElement {
-  useLanguage();
-  const text = strings.correction;
+  const words = useWords();
+  const text = words.correction;
   const [all, setAll] = useState(false);
   return (
     <Card flush className="gap-1.5 px-4 py-3">
@@ -31,7 +30,7 @@ const WithdrawnList = memo(function WithdrawnList({
           {(all ? withdrawn : withdrawn.slice(0, SHOWN_AT_FIRST)).map(
             ({ number, title }) => (
               <Text key={number} variant="small" tone="muted" numberOfLines={2}>
-                {strings.report.numbered({ number, title })}
+                {words.report.numbered({ number, title })}
               </Text>
             ),
           )}

@@ -4,7 +4,7 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { cachedDetail } from "@/services/checks/queries";
 import { deleteFile } from "@/services/deletion";
 import { effectOfDeleting } from "@/utils/requestFiles";
@@ -23,7 +23,7 @@ export function DeleteFileSheet({
   file,
   onClose,
 }: Props): ReactElement {
-  const text = strings.checks;
+  const text = useWords().checks;
   const effect = effectOfDeleting(cachedDetail(checkId), file);
   return (
     <Sheet visible={visible} title={text.deleteFileTitle} onClose={onClose}>

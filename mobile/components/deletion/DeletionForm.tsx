@@ -6,9 +6,9 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { TextField } from "@/components/common/TextField";
-import { strings } from "@/constants/strings";
 import { useDeletion } from "@/hooks/useDeletion";
 import { useOnline } from "@/hooks/useOnline";
+import { useWords } from "@/hooks/useWords";
 import { exportStore } from "@/services/dataExport";
 import { isUnderWay } from "@/services/deletion/pending";
 import type { TargetOf } from "@/services/deletion/targets";
@@ -25,7 +25,8 @@ export function DeletionForm({
   stamp,
   onConfirm,
 }: Props): ReactElement {
-  const text = strings.deletion;
+  const words = useWords();
+  const text = words.deletion;
   const online = useOnline();
   const deletion = useDeletion(target);
   const exporting = useStore(exportStore).phase === "downloading";
@@ -66,7 +67,7 @@ export function DeletionForm({
         <Banner
           announce
           icon="wifi-off"
-          title={strings.common.noConnection}
+          title={words.common.noConnection}
           message={text.offlineHint}
         />
       )}

@@ -1,3 +1,4 @@
+import type { Words } from "@bidcheck/catalogue";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import {
@@ -8,41 +9,46 @@ import { useStore } from "zustand";
 import { describeError, hasCode } from "@/api/errors";
 import { Notice } from "@/components/common/Notice";
 import { COLUMN } from "@/components/common/Screen";
-import { strings } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useSession } from "@/hooks/useSession";
+import { useWords } from "@/hooks/useWords";
 import { cachedCheck, cachedDetail } from "@/services/checks/queries";
 import { type Deletion, deletions, forget } from "@/services/deletion/pending";
 import type { Target } from "@/services/deletion/targets";
 
-function nameOf(target: Target): string | undefined {
+function nameOf(words: Words, target: Target): string | undefined {
   if (target.kind === "account") return undefined;
   if (target.kind === "file") {
     const files = cachedDetail(target.checkId)?.documents;
     return files?.find(({ id }) => id === target.documentId)?.fileName;
   }
   const check = cachedCheck(target.checkId);
-  return check && strings.checks.order({ orderRef: check.orderRef });
+  return check && words.checks.order({ orderRef: check.orderRef });
 }
 
-function explain({ phase, error }: Deletion, signedIn: boolean): string {
-  const text = strings.deletion;
+function explain(
+  words: Words,
+  { phase, error }: Deletion,
+  signedIn: boolean,
+): string {
+  const text = words.deletion;
   if (phase === "unknown") return signedIn ? text.asking : text.signInToSee;
   if (!signedIn) return text.signInToRepeat;
   if (!error || hasCode(error, "too_late")) return text.notCarriedOut;
   return hasCode(error, "summary_changed")
     ? text.outdated
-    : describeError(error);
+    : describeError(words, error);
 }
 
 function DeletionNotice({ deletion }: { deletion: Deletion }): ReactElement {
-  const text = strings.deletion;
+  const words = useWords();
+  const text = words.deletion;
   const signedIn = useSession().phase === "signedIn";
   const { target, phase } = deletion;
   const refused = phase === "refused";
   const title = (refused ? text.refused : text.unconfirmed)[target.kind];
-  const name = signedIn ? nameOf(target) : undefined;
-  const message = [name, explain(deletion, signedIn)]
+  const name = signedIn ? nameOf(words, target) : undefined;
+  const message = [name, explain(words, deletion, signedIn)]
     .filter(Boolean)
     .join("\n");
   useAnnouncement(`${title}. ${message}`);

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Group, Row } from "@/components/common/Row";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import type { Summary } from "@/services/deletion/summary";
 import { formatRetention } from "@/utils/formatRetention";
 import { OpenChecks } from "./OpenChecks";
@@ -15,7 +15,8 @@ export function HoldingsSummary({
   summary,
   wholeAccount,
 }: Props): ReactElement {
-  const text = strings.deletion;
+  const words = useWords();
+  const text = words.deletion;
   const { checks, documents, ticks, retained } = summary.holdings;
   const only = wholeAccount ? undefined : summary.checks[0];
   return (
@@ -53,7 +54,7 @@ export function HoldingsSummary({
               key={order.orderRef}
               icon="archive"
               label={text.keptOrder({ orderRef: order.orderRef })}
-              hint={text.keptUntil({ date: formatRetention(order) })}
+              hint={text.keptUntil({ date: formatRetention(words, order) })}
             />
           ))}
         </Group>

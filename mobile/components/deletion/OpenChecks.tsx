@@ -5,8 +5,8 @@ import { OpenRisks } from "@/components/checks/OpenRisks";
 import { Deadline } from "@/components/common/Deadline";
 import { Group } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useNow } from "@/hooks/useNow";
+import { useWords } from "@/hooks/useWords";
 
 /** The checks that the bidder may still need: the deadline is ahead, or the work goes on. */
 export function OpenChecks({
@@ -14,7 +14,8 @@ export function OpenChecks({
 }: {
   checks: Check[];
 }): ReactElement | null {
-  const text = strings.deletion;
+  const words = useWords();
+  const text = words.deletion;
   const now = useNow();
   const open = sortByDeadline(checks, now).filter(
     ({ status, submissionDeadline }) =>
@@ -38,7 +39,7 @@ export function OpenChecks({
             <Text variant="small" tone="muted">
               {text.standing({
                 orderRef: check.orderRef,
-                status: strings.checks.status[check.status],
+                status: words.checks.status[check.status],
               })}
             </Text>
           </View>

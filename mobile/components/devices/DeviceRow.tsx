@@ -5,10 +5,10 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { type IconName, IconTile } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useDeviceSignOut } from "@/hooks/queries/useSignedInDevices";
 import { useLargeText } from "@/hooks/useLargeText";
 import { useOnline } from "@/hooks/useOnline";
+import { useWords } from "@/hooks/useWords";
 import { formatDateTime, formatMoment } from "@/utils/dates";
 
 const ICONS: Record<keyof typeof strings.devices.clients, IconName> = {
@@ -24,12 +24,13 @@ interface Props {
 }
 
 export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
-  const text = strings.devices;
+  const words = useWords();
+  const text = words.devices;
   const online = useOnline();
   const large = useLargeText();
   const signOut = useDeviceSignOut(device.id);
   const client = device.client ?? "unknown";
-  const since = formatDateTime(device.createdAt);
+  const since = formatDateTime(words, device.createdAt);
   return (
     <View className="gap-1 px-4 pt-3 pb-1">
       <View className={large ? "gap-1" : "flex-row items-center gap-3"}>
@@ -41,7 +42,7 @@ export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
           </Text>
           {!device.current && (
             <Text variant="small" tone="muted">
-              {text.lastUsed({ when: formatMoment(device.lastUsedAt) })}
+              {text.lastUsed({ when: formatMoment(words, device.lastUsedAt) })}
             </Text>
           )}
         </View>

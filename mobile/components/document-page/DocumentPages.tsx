@@ -2,9 +2,9 @@ import type { Evidence, Finding } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { hasCode } from "@/api/errors";
 import { Screen } from "@/components/common/Screen";
-import { strings } from "@/constants/strings";
 import { usePageView } from "@/hooks/usePageView";
 import { useWide } from "@/hooks/useWide";
+import { useWords } from "@/hooks/useWords";
 import { PageCanvas } from "./PageCanvas";
 import { PageActions, PageControls, QuotePlaces } from "./PageControls";
 
@@ -24,11 +24,12 @@ export function DocumentPages({
   finding,
   evidence,
 }: PagesProps): ReactElement {
+  const words = useWords();
   const view = usePageView(checkId, finding, evidence);
   const there = !hasCode(view.error, "removed");
   return (
     <Screen
-      title={strings.finding.pageTitle}
+      title={words.finding.pageTitle}
       subtitle={finding.documentName}
       scroll={false}
       wide={useWide()}

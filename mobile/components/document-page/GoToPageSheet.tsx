@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 
 interface Props {
   visible: boolean;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 function PageForm({ pageCount, onGo, onClose }: Props): ReactElement {
-  const text = strings.finding;
+  const text = useWords().finding;
   const [typed, setTyped] = useState("");
   const [refused, setRefused] = useState(false);
   const go = (): void => {
@@ -43,9 +43,10 @@ function PageForm({ pageCount, onGo, onClose }: Props): ReactElement {
 }
 
 export function GoToPageSheet(props: Props): ReactElement {
+  const words = useWords();
   const { visible, onClose } = props;
   return (
-    <Sheet visible={visible} title={strings.finding.goToPage} onClose={onClose}>
+    <Sheet visible={visible} title={words.finding.goToPage} onClose={onClose}>
       <PageForm {...props} />
     </Sheet>
   );

@@ -4,9 +4,9 @@ import { hasCode } from "@/api/errors";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorState } from "@/components/common/ErrorState";
 import { Scroll } from "@/components/common/Screen";
-import { strings } from "@/constants/strings";
 import { useSharperImage } from "@/hooks/queries/usePageImage";
 import type { PageView } from "@/hooks/usePageView";
+import { useWords } from "@/hooks/useWords";
 import { whyNotDrawn } from "@/services/reports/place";
 import { pageSize } from "@/utils/viewport";
 import { PageSheet } from "./PageSheet";
@@ -14,6 +14,7 @@ import { PageSkeleton } from "./PageSkeleton";
 import { ZoomSurface } from "./ZoomSurface";
 
 function NoPage({ view }: { view: PageView }): ReactElement {
+  const words = useWords();
   const { error, retry } = view;
   if (!error)
     return (
@@ -27,8 +28,8 @@ function NoPage({ view }: { view: PageView }): ReactElement {
         <EmptyState
           icon="slash"
           tone="neutral"
-          title={strings.finding.pageUndrawable}
-          message={whyNotDrawn(error)}
+          title={words.finding.pageUndrawable}
+          message={whyNotDrawn(words, error)}
         />
       ) : (
         <ErrorState error={error} onRetry={retry} />
@@ -39,6 +40,7 @@ function NoPage({ view }: { view: PageView }): ReactElement {
 
 /** The page, filling whatever room it is given. */
 export function PageCanvas({ view }: { view: PageView }): ReactElement {
+  const words = useWords();
   const { shown, page, turns, places } = view;
   const sharper = useSharperImage(
     { checkId: view.checkId, documentId: view.evidence.documentId, page },
@@ -69,8 +71,8 @@ export function PageCanvas({ view }: { view: PageView }): ReactElement {
               place={view.place}
               label={
                 places.length > 0
-                  ? strings.finding.pagePictureMarked({ page })
-                  : strings.finding.pagePicture({ page })
+                  ? words.finding.pagePictureMarked({ page })
+                  : words.finding.pagePicture({ page })
               }
             />
           )}

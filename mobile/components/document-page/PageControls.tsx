@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
 import { Notice } from "@/components/common/Notice";
 import { Stepper } from "@/components/finding/Stepper";
-import { strings } from "@/constants/strings";
 import type { PageView } from "@/hooks/usePageView";
+import { useWords } from "@/hooks/useWords";
 import { maxZoom } from "@/utils/viewport";
 import { GoToPageSheet } from "./GoToPageSheet";
 
@@ -21,7 +21,7 @@ export function PageActions({
   view,
   variant,
 }: Props & { variant: "tile" | "bare" }): ReactElement {
-  const text = strings.finding;
+  const text = useWords().finding;
   return (
     <View className={`flex-row ${variant === "tile" ? "gap-2" : ""}`}>
       <IconButton
@@ -45,7 +45,7 @@ export function PageActions({
 
 /** Says that the quote stands on this page more than once, and leads from place to place. */
 export function QuotePlaces({ view }: Props): ReactElement | null {
-  const text = strings.finding;
+  const text = useWords().finding;
   const { place, places } = view;
   if (places.length < 2) return null;
   return (
@@ -62,7 +62,7 @@ export function QuotePlaces({ view }: Props): ReactElement | null {
 }
 
 export function PageControls({ view }: Props): ReactElement {
-  const text = strings.finding;
+  const text = useWords().finding;
   const { page, shown, zoom } = view;
   const { pageCount } = view.evidence;
   const [asking, setAsking] = useState(false);

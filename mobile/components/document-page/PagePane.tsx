@@ -5,8 +5,8 @@ import { hasCode } from "@/api/errors";
 import { Divider } from "@/components/common/Card";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { usePageView } from "@/hooks/usePageView";
+import { useWords } from "@/hooks/useWords";
 import type { PagesProps } from "./DocumentPages";
 import { PageCanvas } from "./PageCanvas";
 import { PageActions, PageControls, QuotePlaces } from "./PageControls";
@@ -17,6 +17,7 @@ export function PagePane({
   finding,
   evidence,
 }: PagesProps): ReactElement {
+  const words = useWords();
   const { navigate } = useNavigation();
   const view = usePageView(checkId, finding, evidence);
   if (hasCode(view.error, "removed")) return <PageCanvas view={view} />;
@@ -30,7 +31,7 @@ export function PagePane({
         <IconButton
           icon="maximize-2"
           variant="bare"
-          label={strings.finding.fillWindow}
+          label={words.finding.fillWindow}
           onPress={() =>
             navigate("DocumentPage", {
               checkId,

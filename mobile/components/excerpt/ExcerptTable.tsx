@@ -2,9 +2,9 @@ import type { ExcerptRow } from "@bidcheck/contract";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Animated, Platform, type ScrollView, View } from "react-native";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import { useTextScale } from "@/hooks/useTextScale";
+import { useWords } from "@/hooks/useWords";
 import { layOutColumns, sum } from "@/utils/columnWidths";
 import { isMarked, MarkedText, plainText } from "./MarkedText";
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** Scrolls sideways, and opens with the quote in view. */
 export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
-  const text = strings.excerpt;
+  const text = useWords().excerpt;
   const scroller = useRef<ScrollView>(null);
   const [scrolled] = useState(() => new Animated.Value(0));
   const [room, setRoom] = useState(0);

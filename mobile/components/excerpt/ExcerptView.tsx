@@ -5,8 +5,8 @@ import { describeError, hasCode } from "@/api/errors";
 import { Banner } from "@/components/common/Banner";
 import { Bone, Skeleton } from "@/components/common/Skeleton";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useExcerpt } from "@/hooks/queries/useExcerpt";
+import { useWords } from "@/hooks/useWords";
 import { ExcerptTable } from "./ExcerptTable";
 import { isMarked, MarkedText } from "./MarkedText";
 
@@ -22,7 +22,7 @@ function grouped(rows: ExcerptRow[]): [ExcerptRow, ...ExcerptRow[]][] {
 }
 
 function DocumentText({ place, rows }: Excerpt): ReactElement {
-  const text = strings.excerpt;
+  const text = useWords().excerpt;
   return (
     <View className="gap-2.5 rounded-xl bg-canvas p-3">
       <Text variant="overline" tone="muted">
@@ -65,7 +65,8 @@ interface Props {
 
 /** The quote among its neighbours, for a finding that `hasExcerpt`. It is as tall as its content. */
 export function ExcerptView({ checkId, finding }: Props): ReactElement {
-  const text = strings.excerpt;
+  const words = useWords();
+  const text = words.excerpt;
   const { excerpt, error, retry } = useExcerpt(checkId, finding);
   if (excerpt) {
     const key = `${finding.id} ${finding.revision}`;
@@ -83,11 +84,11 @@ export function ExcerptView({ checkId, finding }: Props): ReactElement {
     );
   }
   if (hasCode(error, "removed"))
-    return <Banner icon="trash-2" title={describeError(error)} />;
+    return <Banner icon="trash-2" title={describeError(words, error)} />;
   return (
     <Banner
       title={hasCode(error, "unreachable") ? text.offline : text.failed}
-      action={{ label: strings.common.retry, onPress: retry }}
+      action={{ label: words.common.retry, onPress: retry }}
     />
   );
 }

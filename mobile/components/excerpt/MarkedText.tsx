@@ -2,8 +2,8 @@ import type { ExcerptSpan } from "@bidcheck/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { Text as NativeText, Platform } from "react-native";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { MARKER_INK } from "@/constants/theme";
+import { useWords } from "@/hooks/useWords";
 
 export const plainText = (spans: ExcerptSpan[]): string =>
   spans.map(({ text }) => text).join("");
@@ -22,8 +22,9 @@ export function MarkedText({
   spoken = plainText(spans),
   ...look
 }: Props): ReactElement {
+  const words = useWords();
   const label = isMarked(spans)
-    ? strings.excerpt.spokenQuote({ text: spoken })
+    ? words.excerpt.spokenQuote({ text: spoken })
     : spoken;
   return (
     <Text

@@ -1,3 +1,4 @@
+import type { Words } from "@bidcheck/catalogue";
 import {
   type Evidence,
   type Finding,
@@ -11,9 +12,9 @@ import { Card } from "@/components/common/Card";
 import { Icon, type IconName } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { ExcerptView } from "@/components/excerpt/ExcerptView";
-import { strings } from "@/constants/strings";
 import { TONES, type Tone } from "@/constants/theme";
 import { useRemoval } from "@/hooks/queries/usePageImage";
+import { useWords } from "@/hooks/useWords";
 import { openingPage } from "@/utils/highlight";
 import { QuotePreview } from "./QuotePreview";
 
@@ -50,10 +51,11 @@ function Verdict({
 }
 
 function whereFound(
+  words: Words,
   finding: Finding,
   evidence: Evidence,
 ): Pick<VerdictProps, "title" | "hint"> {
-  const { excerpt, finding: text } = strings;
+  const { excerpt, finding: text } = words;
   if (evidence.cell)
     return { title: excerpt.foundInCell({ cell: evidence.cell }) };
   if (hasExcerpt(evidence)) {
@@ -85,7 +87,8 @@ export function EvidenceCard({
   evidence,
   onOpen,
 }: Props): ReactElement | null {
-  const text = strings.finding;
+  const words = useWords();
+  const text = words.finding;
   const { documentId, verified, pageCount } = evidence;
   const removal = useRemoval(checkId, documentId);
   const page = openingPage(finding);
@@ -98,20 +101,20 @@ export function EvidenceCard({
         <Verdict
           icon="check-circle"
           tone="done"
-          {...whereFound(finding, evidence)}
+          {...whereFound(words, finding, evidence)}
         />
       )}
       {unchecked && (
         <Verdict
           icon="info"
-          title={strings.terms.quoteNotChecked}
+          title={words.terms.quoteNotChecked}
           hint={text.notVerifiedHint}
         />
       )}
       {removal && (
         <Verdict
           icon="trash-2"
-          title={strings.errors.removed[removal]}
+          title={words.errors.removed[removal]}
           hint={text.removedHint}
         />
       )}

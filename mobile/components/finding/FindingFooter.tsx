@@ -1,24 +1,25 @@
+import type { Words } from "@bidcheck/catalogue";
 import type { Finding, Report } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { PinnedText } from "@/components/common/PinnedText";
 import { Toggle } from "@/components/common/Toggle";
-import { strings } from "@/constants/strings";
 import { TONES } from "@/constants/theme";
 import { useReportView, useShownFindings } from "@/hooks/useReportView";
 import { type TickState, useTick } from "@/hooks/useTick";
+import { useWords } from "@/hooks/useWords";
 import { beyondTab } from "@/services/reports/shown";
 import { formatMoment } from "@/utils/dates";
 import { Stepper } from "./Stepper";
 
-function lastChange({ waitingSince, saved }: TickState): string {
-  const { finding, report } = strings;
+function lastChange(words: Words, { waitingSince, saved }: TickState): string {
+  const { finding, report } = words;
   if (waitingSince !== undefined) {
-    return finding.waitingSince({ when: formatMoment(waitingSince) });
+    return finding.waitingSince({ when: formatMoment(words, waitingSince) });
   }
   return saved
     ? report.changed[saved.fixed ? "fixed" : "notFixed"][saved.source]({
-        when: formatMoment(saved.updatedAt),
+        when: formatMoment(words, saved.updatedAt),
       })
     : finding.neverChanged;
 }
@@ -30,6 +31,7 @@ export function FixedSwitch({
   checkId: string;
   finding: Finding;
 }): ReactElement {
+  const words = useWords();
   const tick = useTick(checkId, finding);
   return (
     <View
@@ -37,14 +39,14 @@ export function FixedSwitch({
     >
       <View className="flex-1">
         <PinnedText variant="label" tone={tick.fixed ? "done" : "ink"}>
-          {strings.terms.fixed}
+          {words.terms.fixed}
         </PinnedText>
         <PinnedText variant="caption" tone="muted">
-          {lastChange(tick)}
+          {lastChange(words, tick)}
         </PinnedText>
       </View>
       <Toggle
-        label={strings.terms.fixed}
+        label={words.terms.fixed}
         value={tick.fixed}
         onChange={tick.set}
       />
@@ -79,11 +81,12 @@ export function FindingFooter({
   finding,
   onMove,
 }: Props): ReactElement {
-  const text = strings.finding;
+  const words = useWords();
+  const text = words.finding;
   const siblings = useSiblings(report, finding);
   const place = siblings.indexOf(finding) + 1;
   const beyond = beyondTab(report, finding.category, 1);
-  const tab = beyond && strings.terms.categories[beyond.category].name;
+  const tab = beyond && words.terms.categories[beyond.category].name;
   return (
     <>
       <FixedSwitch checkId={report.checkId} finding={finding} />

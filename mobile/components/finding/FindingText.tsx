@@ -7,8 +7,8 @@ import { Icon, IconTile } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { ChangeBanner } from "@/components/correction/ChangeMark";
 import { CATEGORY_LOOKS } from "@/components/report/categoryLooks";
-import { strings } from "@/constants/strings";
 import { colors, TONES } from "@/constants/theme";
+import { useWords } from "@/hooks/useWords";
 import { placeOf } from "@/services/reports/place";
 
 // iOS has no such role.
@@ -22,7 +22,8 @@ interface Props {
 
 /** What is wrong, where it stands, and what to do. Every word is shown as it was written. */
 export function FindingText({ finding, action }: Props): ReactElement {
-  const { report, finding: text } = strings;
+  const words = useWords();
+  const { report, finding: text } = words;
   const look = CATEGORY_LOOKS[finding.category];
   return (
     <>
@@ -30,7 +31,7 @@ export function FindingText({ finding, action }: Props): ReactElement {
         <View className="flex-row items-center justify-between gap-2">
           <View className="shrink">
             <Chip
-              label={strings.terms.categories[finding.category].nameOfOne}
+              label={words.terms.categories[finding.category].nameOfOne}
               {...look}
             />
           </View>
@@ -51,7 +52,7 @@ export function FindingText({ finding, action }: Props): ReactElement {
               {finding.documentName}
             </Text>
             <Text variant="small" tone="muted">
-              {placeOf(finding)}
+              {placeOf(words, finding)}
             </Text>
           </View>
         </View>
@@ -79,7 +80,7 @@ export function FindingText({ finding, action }: Props): ReactElement {
             level={3}
             className="shrink"
           >
-            {strings.terms.recommendation}
+            {words.terms.recommendation}
           </Text>
         </View>
         <Text selectable>{finding.recommendation}</Text>

@@ -5,8 +5,8 @@ import { hasCode } from "@/api/errors";
 import { Spinner } from "@/components/common/Spinner";
 import { Text } from "@/components/common/Text";
 import { PageSheet } from "@/components/document-page/PageSheet";
-import { strings } from "@/constants/strings";
 import { usePageImage, useSharperImage } from "@/hooks/queries/usePageImage";
+import { useWords } from "@/hooks/useWords";
 import { whyNotDrawn } from "@/services/reports/place";
 import { pageSize, readableZoom, viewOn } from "@/utils/viewport";
 
@@ -26,7 +26,8 @@ export function QuotePreview({
   page,
   onOpen,
 }: Props): ReactElement {
-  const text = strings.finding;
+  const words = useWords();
+  const text = words.finding;
   const [width, setWidth] = useState(useWindowDimensions().width);
   const { image, error } = usePageImage(checkId, documentId, page);
   const layout = {
@@ -41,7 +42,7 @@ export function QuotePreview({
       <Text variant="small" tone="muted">
         {hasCode(error, "unreachable")
           ? text.previewOffline
-          : (whyNotDrawn(error) ?? text.previewFailed)}
+          : (whyNotDrawn(words, error) ?? text.previewFailed)}
       </Text>
     );
   }
@@ -72,7 +73,7 @@ export function QuotePreview({
             }}
           />
         ) : (
-          <Spinner label={strings.common.loading} />
+          <Spinner label={words.common.loading} />
         )}
       </Pressable>
       {otherPlaces.length > 0 && (

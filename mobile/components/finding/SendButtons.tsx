@@ -2,7 +2,7 @@ import type { Finding } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import {
   CAN_SHARE,
   copyFindings,
@@ -24,7 +24,8 @@ export function SendButtons({
   scope,
   onSent,
 }: Props): ReactElement {
-  const { finding: text, report } = strings;
+  const words = useWords();
+  const { finding: text, report } = words;
   const disabled = findings.length === 0;
   return (
     <View className="flex-row gap-2">
@@ -32,14 +33,14 @@ export function SendButtons({
         icon="copy"
         label={scope ? report.copyScope({ scope }) : text.copy}
         disabled={disabled}
-        onPress={() => copyFindings(checkId, findings).then(onSent)}
+        onPress={() => copyFindings(words, checkId, findings).then(onSent)}
       />
       {CAN_SHARE && (
         <IconButton
           icon="share"
           label={scope ? report.shareScope({ scope }) : text.share}
           disabled={disabled}
-          onPress={() => shareFindings(checkId, findings).then(onSent)}
+          onPress={() => shareFindings(words, checkId, findings).then(onSent)}
         />
       )}
     </View>

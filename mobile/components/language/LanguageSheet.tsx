@@ -6,8 +6,8 @@ import { useStore } from "zustand";
 import { Icon } from "@/components/common/Icon";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
+import { useWords } from "@/hooks/useWords";
 import { chooseLanguage, languageStore } from "@/services/language";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
@@ -19,6 +19,7 @@ interface OptionProps {
 }
 
 function Option({ language, onChosen }: OptionProps): ReactElement {
+  const words = useWords();
   const checked = useStore(languageStore, ({ choice }) => choice === language);
   const choose = (): void => {
     haptics.press();
@@ -37,7 +38,7 @@ function Option({ language, onChosen }: OptionProps): ReactElement {
       className={`min-h-14 flex-row items-center gap-3 rounded-2xl border px-4 py-2 active:opacity-60 ${checked ? "border-accent bg-accent/5" : "border-hairline"}`}
     >
       <Text variant="label" className="flex-1">
-        {language ? LANGUAGE_NAMES[language] : strings.languageSwitch.ofDevice}
+        {language ? LANGUAGE_NAMES[language] : words.languageSwitch.ofDevice}
       </Text>
       {checked && <Icon name="check" color={colors.accent} />}
     </Pressable>
@@ -50,7 +51,7 @@ interface Props {
 }
 
 export function LanguageSheet({ visible, onClose }: Props): ReactElement {
-  const { title } = strings.languageSwitch;
+  const { title } = useWords().languageSwitch;
   return (
     <Sheet visible={visible} title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title} className="gap-2">

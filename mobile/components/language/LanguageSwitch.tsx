@@ -2,13 +2,12 @@ import { LANGUAGE_NAMES } from "@bidcheck/catalogue";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Row } from "@/components/common/Row";
-import { strings } from "@/constants/strings";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useWords } from "@/hooks/useWords";
 import { LanguageSheet } from "./LanguageSheet";
 
 export function LanguageSwitch({ as }: { as: "row" | "button" }): ReactElement {
-  const name = LANGUAGE_NAMES[useLanguage()];
-  const text = strings.languageSwitch;
+  const { language, languageSwitch: text } = useWords();
+  const name = LANGUAGE_NAMES[language];
   const [open, setOpen] = useState(false);
   const show = (): void => setOpen(true);
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { openSystemSettings } from "@/services/systemSettings";
 
 export function BlockedBanner(): ReactElement {
-  const text = strings.notifications;
+  const text = useWords().notifications;
   return (
     <Banner
       icon="bell-off"

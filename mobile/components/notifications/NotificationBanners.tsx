@@ -5,8 +5,8 @@ import { useStore } from "zustand";
 import { IconTile } from "@/components/common/Icon";
 import { IconButton } from "@/components/common/IconButton";
 import { PinnedText } from "@/components/common/PinnedText";
-import { strings } from "@/constants/strings";
 import { useListedCheck } from "@/hooks/queries/useChecks";
+import { useWords } from "@/hooks/useWords";
 import { banners, hideBanners, tapBanner } from "@/services/push/banners";
 
 const SHOWN_MS = 12_000;
@@ -14,6 +14,7 @@ const MOST_SHOWN = 3;
 const FLOAT = { boxShadow: "0 6px 24px rgba(32, 34, 44, 0.22)" };
 
 function Notice({ event }: { event: NotificationEvent }): ReactElement {
+  const words = useWords();
   const check = useListedCheck(event.checkId);
   useEffect(() => {
     const timer = setTimeout(
@@ -35,7 +36,7 @@ function Notice({ event }: { event: NotificationEvent }): ReactElement {
         <IconTile name="bell" tone="accent" />
         <View className="flex-1">
           <PinnedText variant="smallStrong">
-            {strings.terms.news[event.type]}
+            {words.terms.news[event.type]}
           </PinnedText>
           {check && (
             <PinnedText variant="caption" tone="muted" numberOfLines={1}>
@@ -47,7 +48,7 @@ function Notice({ event }: { event: NotificationEvent }): ReactElement {
       <IconButton
         icon="x"
         variant="bare"
-        label={strings.notifications.dismiss}
+        label={words.notifications.dismiss}
         onPress={() => hideBanners((shown) => shown === event)}
       />
     </View>
@@ -55,7 +56,7 @@ function Notice({ event }: { event: NotificationEvent }): ReactElement {
 }
 
 function Waiting({ count }: { count: number }): ReactElement {
-  const text = strings.notifications;
+  const text = useWords().notifications;
   return (
     <View
       className="max-w-full flex-row items-center rounded-full bg-paper pl-4"

@@ -1,18 +1,19 @@
 import type { ReactElement } from "react";
 import { Row } from "@/components/common/Row";
 import { Toggle } from "@/components/common/Toggle";
-import { strings } from "@/constants/strings";
 import {
   askPermission,
   setPushWanted,
   usePush,
   usePushChange,
 } from "@/hooks/queries/usePush";
+import { useWords } from "@/hooks/useWords";
 import { openSystemSettings } from "@/services/systemSettings";
 
 /** The account's choice alone: it also covers mail, which needs no permission from this phone. */
 export function NotificationsRow(): ReactElement {
-  const text = strings.notifications;
+  const words = useWords();
+  const text = words.notifications;
   const { gateway, wanted, permission } = usePush();
   const { pending, unconfirmed } = usePushChange();
   const chosen = pending ?? wanted;
@@ -27,7 +28,7 @@ export function NotificationsRow(): ReactElement {
       <Row
         icon="bell"
         label={text.title}
-        hint={unconfirmed ? strings.settings.pushUnconfirmed : text.hint}
+        hint={unconfirmed ? words.settings.pushUnconfirmed : text.hint}
         trailing={
           <Toggle
             label={text.title}

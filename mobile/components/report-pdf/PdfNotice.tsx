@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { describeError, isTransient } from "@/api/errors";
 import { Notice } from "@/components/common/Notice";
-import { strings } from "@/constants/strings";
 import type { ReportPdf } from "@/hooks/queries/useReportPdf";
+import { useWords } from "@/hooks/useWords";
 import { formatMoment } from "@/utils/dates";
 
 /** Above the Share button, for as long as the copy on screen may not be the current one. */
@@ -13,7 +13,8 @@ export function PdfNotice({
   error,
   retry,
 }: ReportPdf): ReactElement | null {
-  const text = strings.reportPdf;
+  const words = useWords();
+  const text = words.reportPdf;
   if (!pdf) return null;
   if (outdated) {
     return (
@@ -26,11 +27,13 @@ export function PdfNotice({
       />
     );
   }
-  const savedAt = strings.common.lastUpdated({
-    when: formatMoment(pdf.savedAt),
+  const savedAt = words.common.lastUpdated({
+    when: formatMoment(words, pdf.savedAt),
   });
   if (error) {
-    const title = isTransient(error) ? text.savedCopy : describeError(error);
+    const title = isTransient(error)
+      ? text.savedCopy
+      : describeError(words, error);
     return <Notice icon="download" title={title} message={savedAt} />;
   }
   return updating ? (

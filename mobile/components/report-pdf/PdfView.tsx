@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 import { LocalFileView } from "@/components/common/LocalFileView";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import type { SavedFile } from "@/services/savedFiles/types";
 
 export function PdfView({ pdf }: { pdf: SavedFile }): ReactElement {
+  const words = useWords();
   return (
     <LocalFileView
       // A fresh copy has the address of the one before.
       key={pdf.savedAt}
-      label={strings.reportPdf.title}
+      label={words.reportPdf.title}
       uri={pdf.uri}
     />
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/common/EmptyState";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import type { SavedFile } from "@/services/savedFiles/types";
 
 export function PdfView({ pdf }: { pdf: SavedFile }): ReactElement {
-  const text = strings.reportPdf;
+  const text = useWords().reportPdf;
   if (!navigator.pdfViewerEnabled) {
     return (
       <EmptyState

@@ -4,11 +4,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useCallback, useEffect, useMemo } from "react";
 import { Notice } from "@/components/common/Notice";
 import { WhileVisible } from "@/components/common/WhileVisible";
-import { strings } from "@/constants/strings";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useReportView, useSteadyFindings } from "@/hooks/useReportView";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { useWide } from "@/hooks/useWide";
+import { useWords } from "@/hooks/useWords";
 import { beyondTab } from "@/services/reports/shown";
 import { setFilter } from "@/services/reports/view";
 import { FindingList } from "./FindingList";
@@ -27,6 +26,7 @@ function Rows({
   catchUp,
   visit,
 }: Props & { visit: object }): ReactElement {
+  const words = useWords();
   const { checkId } = report;
   const wide = useWide();
   const focused = useIsFocused();
@@ -92,9 +92,9 @@ function Rows({
         <Notice
           icon="rotate-ccw"
           tone="progress"
-          title={strings.report.reopened({ count: reopened })}
+          title={words.report.reopened({ count: reopened })}
           action={{
-            label: strings.common.show,
+            label: words.common.show,
             onPress: () => setFilter(checkId, {}),
           }}
         />
@@ -105,7 +105,6 @@ function Rows({
 
 /** One tab's list, and what opening a row does. */
 export function CategoryTab(props: Props): ReactElement {
-  useLanguage();
   // Noted out here, because a covered list is frozen and would not see that it was left.
   const focused = useIsFocused();
   const visit = useMemo(() => ({ focused }), [focused]);

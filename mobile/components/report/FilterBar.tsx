@@ -5,11 +5,10 @@ import { Pressable, type TextInput, View } from "react-native";
 import { Icon, type IconName } from "@/components/common/Icon";
 import { SearchField } from "@/components/common/SearchField";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useReportView } from "@/hooks/useReportView";
 import { useShortcuts } from "@/hooks/useShortcuts";
+import { useWords } from "@/hooks/useWords";
 import { setFilter } from "@/services/reports/view";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
@@ -28,8 +27,7 @@ const Pill = memo(function Pill({
   icon,
   on,
 }: PillProps): ReactElement {
-  useLanguage();
-  const label = strings.report[filter];
+  const label = useWords().report[filter];
   const toggle = (): void => {
     haptics.press();
     setFilter(checkId, { [filter]: !on });
@@ -71,7 +69,7 @@ export function FilterBar({
   category,
   wide = false,
 }: Props): ReactElement {
-  const text = strings.report;
+  const text = useWords().report;
   const { search, hideFixed, byDocument } = useReportView(checkId);
   const field = useRef<TextInput>(null);
   useShortcuts({ "/": () => field.current?.focus() }, useIsFocused() && wide);

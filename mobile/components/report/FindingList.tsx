@@ -16,10 +16,9 @@ import { View } from "react-native";
 import { usePullToRefresh } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
 import { CorrectionSummary } from "@/components/correction/CorrectionSummary";
-import { strings } from "@/constants/strings";
 import { useCachedReport } from "@/hooks/queries/useReport";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useReportView } from "@/hooks/useReportView";
+import { useWords } from "@/hooks/useWords";
 import { inSameDocument } from "@/services/reports/arrange";
 import { tickQueue } from "@/services/ticks";
 import { FilterBar } from "./FilterBar";
@@ -50,9 +49,10 @@ function withHeadings(findings: Finding[]): Item[] {
 }
 
 function Disclaimer(): ReactElement {
+  const words = useWords();
   return (
     <Text variant="caption" tone="muted" className="px-4 py-6 text-center">
-      {strings.terms.disclaimer}
+      {words.terms.disclaimer}
     </Text>
   );
 }
@@ -90,7 +90,6 @@ export function FindingList({
   onOpen,
   onRefreshed,
 }: Props): ReactElement {
-  const language = useLanguage();
   const { checkId, findings } = report;
   const { refetch } = useCachedReport(checkId);
   const view = useReportView(checkId);
@@ -162,7 +161,6 @@ export function FindingList({
       ref={list}
       data={items}
       renderItem={renderItem}
-      extraData={language}
       keyExtractor={keyOf}
       getItemType={typeOf}
       drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}

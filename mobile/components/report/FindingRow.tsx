@@ -13,11 +13,10 @@ import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { ChangeMark } from "@/components/correction/ChangeMark";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useLargeText } from "@/hooks/useLargeText";
 import { type TickState, useTick } from "@/hooks/useTick";
+import { useWords } from "@/hooks/useWords";
 import { placeOf } from "@/services/reports/place";
 import { openRowRef } from "./rowFocus";
 import { TickBox } from "./TickBox";
@@ -33,11 +32,12 @@ const RowContent = createContext<{ finding: Finding; tick: TickState } | null>(
 );
 
 function RowTick(look: Look): ReactElement | null {
+  const words = useWords();
   const row = use(RowContent);
   return (
     row && (
       <TickBox
-        label={strings.report.tick({ title: row.finding.title })}
+        label={words.report.tick({ title: row.finding.title })}
         tick={row.tick}
         {...look}
       />
@@ -46,6 +46,7 @@ function RowTick(look: Look): ReactElement | null {
 }
 
 function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
+  const words = useWords();
   const row = use(RowContent);
   const large = useLargeText();
   const lines = large ? 6 : 3;
@@ -58,7 +59,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
         tone={row.tick.fixed ? "muted" : "ink"}
         numberOfLines={dense ? 2 : lines}
       >
-        {strings.report.numbered({
+        {words.report.numbered({
           number: row.finding.number,
           title: row.finding.title,
         })}
@@ -67,7 +68,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
         variant={dense || large ? "caption" : "small"}
         tone="muted"
         numberOfLines={dense ? 1 : lines - 1}
-      >{`${placeOf(row.finding)} · ${row.finding.documentName}`}</Text>
+      >{`${placeOf(words, row.finding)} · ${row.finding.documentName}`}</Text>
     </>
   );
 }
@@ -89,7 +90,6 @@ export const FindingRow = memo(function FindingRow({
   current,
   tabStop,
 }: Props): ReactElement {
-  useLanguage();
   const tick = useTick(checkId, finding);
   const shownNumber = useRef(finding.number);
   useLayoutEffect(() => {

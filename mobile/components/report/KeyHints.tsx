@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { PinnedText } from "@/components/common/PinnedText";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 
 export function KeyHints(): ReactElement {
-  const { move, tick, search, space } = strings.report.keys;
+  const { move, tick, search, space } = useWords().report.keys;
   const hints = [
     ["↑ ↓", move],
     [space, tick],

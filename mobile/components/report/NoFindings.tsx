@@ -2,8 +2,8 @@ import type { Category } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
-import { strings } from "@/constants/strings";
 import { useReportView } from "@/hooks/useReportView";
+import { useWords } from "@/hooks/useWords";
 import { setFilter } from "@/services/reports/view";
 import { CATEGORY_LOOKS } from "./categoryLooks";
 
@@ -19,7 +19,7 @@ export function NoFindings({
   category,
   filtered,
 }: Props): ReactElement {
-  const text = strings.report;
+  const text = useWords().report;
   const { search, hideFixed } = useReportView(checkId);
   if (!filtered) {
     const { empty, emptyHint } = text.categories[category];

@@ -14,11 +14,10 @@ import { EvidenceCard } from "@/components/finding/EvidenceCard";
 import { FixedSwitch } from "@/components/finding/FindingFooter";
 import { FindingText } from "@/components/finding/FindingText";
 import { SendButtons } from "@/components/finding/SendButtons";
-import { strings } from "@/constants/strings";
 import { useCachedReport } from "@/hooks/queries/useReport";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { useTick } from "@/hooks/useTick";
+import { useWords } from "@/hooks/useWords";
 
 export const PANE = "overflow-hidden rounded-2xl bg-paper";
 
@@ -35,11 +34,12 @@ function TickOnSpace({ checkId, finding }: Props): null {
 }
 
 function FindingPane({ checkId, finding }: Props): ReactElement {
+  const words = useWords();
   const { evidence } = finding;
   return (
     <View
       role="region"
-      aria-label={strings.finding.title}
+      aria-label={words.finding.title}
       className="max-w-[560px] flex-[3.2] gap-2"
     >
       <Scroll key={finding.number}>
@@ -66,6 +66,7 @@ function FindingPane({ checkId, finding }: Props): ReactElement {
 }
 
 function Source({ checkId, finding }: Props): ReactElement {
+  const words = useWords();
   const { evidence } = finding;
   if (evidence?.pageCount) {
     return <PagePane checkId={checkId} finding={finding} evidence={evidence} />;
@@ -89,8 +90,8 @@ function Source({ checkId, finding }: Props): ReactElement {
     <EmptyState
       icon="file-text"
       tone="neutral"
-      title={strings.report.noPage}
-      message={strings.report.noPageHint}
+      title={words.report.noPage}
+      message={words.report.noPageHint}
     />
   );
 }
@@ -103,8 +104,7 @@ export const OpenFinding = memo(function OpenFinding({
   checkId: string;
   named: string | undefined;
 }): ReactElement {
-  useLanguage();
-  const text = strings.report;
+  const text = useWords().report;
   const { data: report } = useCachedReport(checkId);
   const finding = report?.findings.find((one) => String(one.number) === named);
   if (!finding) {

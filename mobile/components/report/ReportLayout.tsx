@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Divider, LIFT } from "@/components/common/Card";
 import { StaleNotice } from "@/components/common/QueryState";
-import { strings } from "@/constants/strings";
 import { useCachedReport } from "@/hooks/queries/useReport";
 import { useWide } from "@/hooks/useWide";
+import { useWords } from "@/hooks/useWords";
 import { FilterBar } from "./FilterBar";
 import { KeyHints } from "./KeyHints";
 import { OpenFinding, PANE } from "./OpenFinding";
@@ -36,6 +36,7 @@ export function ReportLayout({
   onTab,
   children,
 }: Props): ReactElement {
+  const words = useWords();
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
   const tabs = (
@@ -58,7 +59,7 @@ export function ReportLayout({
       <View className={`flex-1 flex-row ${wide ? "gap-3 px-4 pb-4" : ""}`}>
         <View
           role={wide ? "region" : undefined}
-          aria-label={wide ? strings.report.listPane : undefined}
+          aria-label={wide ? words.report.listPane : undefined}
           className={
             wide ? `${PANE} min-w-[300px] max-w-[460px] flex-[3]` : "flex-1"
           }

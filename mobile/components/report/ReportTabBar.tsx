@@ -4,11 +4,11 @@ import { Platform, Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { PinnedText } from "@/components/common/PinnedText";
 import { ProgressBar } from "@/components/common/ProgressBar";
-import { strings } from "@/constants/strings";
 import { colors, TONES } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useProgress } from "@/hooks/useReportProgress";
 import { useReportView, useShownFindings } from "@/hooks/useReportView";
+import { useWords } from "@/hooks/useWords";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
 import { CATEGORY_LOOKS } from "./categoryLooks";
@@ -26,7 +26,8 @@ export function TabProgress({
   report,
   category,
 }: TabProps): ReactElement | null {
-  const text = strings.report;
+  const words = useWords();
+  const text = words.report;
   const { fixed, total } = useProgress(report.findings, category);
   const done = category === "rejection_risk" && total > 0 && fixed === total;
   useAnnouncement(done ? text.allRisksFixed : undefined);
@@ -47,7 +48,7 @@ export function TabProgress({
         <View className="flex-1">
           <ProgressBar
             value={fixed / total}
-            label={strings.terms.categories[category].name}
+            label={words.terms.categories[category].name}
           />
         </View>
       </View>
@@ -66,7 +67,8 @@ function Tab({
   wide: boolean;
   onPress: () => void;
 }): ReactElement {
-  const text = strings.report;
+  const words = useWords();
+  const text = words.report;
   const view = useReportView(report.checkId);
   const searching = view.search.trim() !== "";
   const { length } = useShownFindings(report.findings, category, {
@@ -78,7 +80,7 @@ function Tab({
   const { color } = TONES[tone];
   // Its name is by far the longest, so it is the one that wraps.
   const shrink = category === "rejection_risk" ? "shrink" : "";
-  const tab = strings.terms.categories[category].name;
+  const tab = words.terms.categories[category].name;
   return (
     <Pressable
       role={TAB_ROLE}

@@ -3,7 +3,6 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { memo, type ReactElement, useEffect } from "react";
 import { CorrectionNotice } from "@/components/correction/CorrectionNotice";
 import { colors } from "@/constants/theme";
-import { useLanguage } from "@/hooks/useLanguage";
 import { useWide } from "@/hooks/useWide";
 import { prepareSearch } from "@/services/reports/arrange";
 import { CategoryTab } from "./CategoryTab";
@@ -24,7 +23,6 @@ export const ReportTabs = memo(function ReportTabs({
   behind,
   catchUp,
 }: Props): ReactElement {
-  useLanguage();
   const wide = useWide();
   useEffect(() => prepareSearch(report.findings), [report.findings]);
   return (

@@ -9,8 +9,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
 import { SendButtons } from "@/components/finding/SendButtons";
-import { strings } from "@/constants/strings";
-import { useLanguage } from "@/hooks/useLanguage";
+import { useWords } from "@/hooks/useWords";
 import { inSameDocument } from "@/services/reports/arrange";
 import { cachedReport } from "@/services/reports/query";
 import { shownOn } from "@/services/reports/shown";
@@ -22,25 +21,23 @@ interface Props {
   documentOf?: Finding;
 }
 
-type Scope = { name: string; findings: Finding[] };
+/** Of one tab, or of all. */
+type Scope = { tab?: Category; findings: Finding[] };
 
 function scopesOf({ checkId, category, documentOf }: Props): Scope[] {
-  const text = strings.report;
   const report = cachedReport(checkId);
   const all = categorySchema.options
     .flatMap((tab) => (report ? shownOn(report, tab) : []))
     .filter((one) => !documentOf || inSameDocument(one, documentOf));
   const onTab = all.filter((one) => one.category === category);
-  return [
-    { name: strings.terms.categories[category].name, findings: onTab },
-    { name: text.allTabs, findings: all },
-  ];
+  return [{ tab: category, findings: onTab }, { findings: all }];
 }
 
 /** The button and the sheet for sending what the filter shows, of this tab or of all. */
 export const SendList = memo(function SendList(props: Props): ReactElement {
-  useLanguage();
-  const text = strings.report;
+  const { terms, report: text } = useWords();
+  const nameOf = (tab?: Category): string =>
+    tab ? terms.categories[tab].name : text.allTabs;
   const document = props.documentOf?.documentName;
   const [scopes, setScopes] = useState<Scope[]>();
   const [open, setOpen] = useState(false);
@@ -62,13 +59,13 @@ export const SendList = memo(function SendList(props: Props): ReactElement {
           <Text variant="small" tone="muted">
             {text.sendHint}
           </Text>
-          {scopes.map(({ name, findings }) => (
+          {scopes.map(({ tab, findings }) => (
             <View
-              key={name}
+              key={tab ?? "all"}
               className="flex-row items-center gap-3 rounded-2xl bg-canvas py-3 pr-3 pl-4"
             >
               <View className="flex-1">
-                <Text variant="label">{name}</Text>
+                <Text variant="label">{nameOf(tab)}</Text>
                 <Text variant="small" tone="muted">
                   {text.findingCount({ count: findings.length })}
                 </Text>
@@ -76,7 +73,7 @@ export const SendList = memo(function SendList(props: Props): ReactElement {
               <SendButtons
                 checkId={props.checkId}
                 findings={findings}
-                scope={name}
+                scope={nameOf(tab)}
                 onSent={close}
               />
             </View>

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
-import { strings } from "@/constants/strings";
 import { colors } from "@/constants/theme";
 import type { TickState } from "@/hooks/useTick";
+import { useWords } from "@/hooks/useWords";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
 
@@ -24,6 +24,7 @@ const TICKED = (
 );
 
 export function TickBox({ label, tick, dense, tabStop }: Props): ReactElement {
+  const words = useWords();
   const { fixed } = tick;
   const waiting = tick.waitingSince !== undefined;
   const toggle = (): void => {
@@ -35,7 +36,7 @@ export function TickBox({ label, tick, dense, tabStop }: Props): ReactElement {
       role="checkbox"
       aria-label={label}
       aria-checked={fixed}
-      accessibilityHint={waiting ? strings.report.waiting : undefined}
+      accessibilityHint={waiting ? words.report.waiting : undefined}
       onPress={toggle}
       tabIndex={tabStop ? 0 : -1}
       className={`items-center active:opacity-60 web:-outline-offset-2 ${dense ? "w-11 pt-2 pl-1" : "w-14 gap-1.5 rounded-2xl pt-3.5"}`}

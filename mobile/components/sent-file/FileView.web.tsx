@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Image } from "react-native";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 
 interface Props {
   file: UploadedDocument;
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function FileView({ file, uri }: Props): ReactElement {
-  const text = strings.upload;
+  const text = useWords().upload;
   const { fileName, mimeType } = file;
   if (mimeType.startsWith("image/")) {
     return (

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { IconButton } from "@/components/common/IconButton";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { Row } from "@/components/common/Row";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { cancelExport, exportStore, startExport } from "@/services/dataExport";
 import { formatSize } from "@/utils/formatSize";
 
@@ -12,7 +12,8 @@ import { formatSize } from "@/utils/formatSize";
 const NEARLY_FULL = 0.95;
 
 export function ExportRow(): ReactElement {
-  const text = strings.dataExport;
+  const words = useWords();
+  const text = words.dataExport;
   const state = useStore(exportStore);
   if (state.phase !== "downloading") {
     const failed = state.phase === "failed";
@@ -35,7 +36,7 @@ export function ExportRow(): ReactElement {
         label={text.downloading}
         hint={
           bytes > 0
-            ? text.progress({ received: formatSize(bytes) })
+            ? text.progress({ received: formatSize(words, bytes) })
             : text.preparing
         }
         trailing={

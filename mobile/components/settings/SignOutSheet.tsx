@@ -4,8 +4,8 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useUnsentTickCount } from "@/hooks/useUnsentTicks";
+import { useWords } from "@/hooks/useWords";
 import { signOut } from "@/services/session";
 import { countUnsentFiles, outboxes } from "@/services/uploads/outbox";
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function SignOutSheet({ visible, onClose }: Props): ReactElement {
-  const text = strings.settings;
+  const text = useWords().settings;
   const unsent = useUnsentTickCount();
   const files = useStore(outboxes, countUnsentFiles);
   return (

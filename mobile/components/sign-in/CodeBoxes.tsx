@@ -3,7 +3,7 @@ import { type ReactElement, type Ref, useState } from "react";
 import { TextInput, View } from "react-native";
 import { Pulse } from "@/components/common/Pulse";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 
 const PLACES = [...Array(CODE_LENGTH).keys()];
 
@@ -21,6 +21,7 @@ export function CodeBoxes({
   invalid,
   ref,
 }: Props): ReactElement {
+  const words = useWords();
   const [focused, setFocused] = useState(false);
   const resting = invalid ? "border-accent" : "border-outline";
   return (
@@ -51,7 +52,7 @@ export function CodeBoxes({
         ref={ref}
         autoFocus
         caretHidden
-        aria-label={strings.signIn.codeLabel}
+        aria-label={words.signIn.codeLabel}
         aria-invalid={invalid}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -3,9 +3,9 @@ import type { TextInput } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useCodeEntry } from "@/hooks/useCodeEntry";
 import { useOnline } from "@/hooks/useOnline";
+import { useWords } from "@/hooks/useWords";
 import type { PendingCode } from "@/services/session/stored";
 import { FormCard } from "./Backdrop";
 import { CodeBoxes } from "./CodeBoxes";
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function CodeForm({ email, code }: Props): ReactElement {
-  const text = strings.signIn;
+  const text = useWords().signIn;
   const online = useOnline();
   const form = useCodeEntry(email, code);
   const field = useRef<TextInput>(null);

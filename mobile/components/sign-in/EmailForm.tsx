@@ -8,8 +8,8 @@ import { describeError, hasCode } from "@/api/errors";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { TextField } from "@/components/common/TextField";
-import { strings } from "@/constants/strings";
 import { useOnline } from "@/hooks/useOnline";
+import { useWords } from "@/hooks/useWords";
 import { bringOwnCode, sendCode } from "@/services/session";
 import { haptics } from "@/utils/haptics";
 import { suggestEmail } from "@/utils/suggestEmail";
@@ -37,7 +37,8 @@ export function EmailForm({
   initialEmail,
   onCodeExpected,
 }: Props): ReactElement {
-  const text = strings.signIn;
+  const words = useWords();
+  const text = words.signIn;
   const online = useOnline();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -74,7 +75,7 @@ export function EmailForm({
         hint={text.emailHint}
         error={
           refusedAddress
-            ? describeError(error)
+            ? describeError(words, error)
             : problems[fieldState.error?.message ?? ""]
         }
         placeholder={text.emailPlaceholder}
@@ -94,7 +95,7 @@ export function EmailForm({
           announce
           icon="alert-circle"
           tone="accent"
-          title={describeError(error)}
+          title={describeError(words, error)}
           action={
             mayHoldCode
               ? {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import type { UnsentWork } from "@/services/session/stored";
 import { countUnsentFiles } from "@/services/uploads/outbox";
 
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function ExpiryBanner({ email, unsent }: Props): ReactElement {
-  const text = strings.signIn;
+  const text = useWords().signIn;
   const { ticks = 0, files = 0 } = unsent ?? {};
   // Picked files wait only while the app stays open.
   const filesWaiting = countUnsentFiles();

@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 
 export function OfflineBanner(): ReactElement {
+  const words = useWords();
   return (
     <Banner
       announce
       icon="wifi-off"
-      title={strings.common.noConnection}
-      message={strings.signIn.offlineHint}
+      title={words.common.noConnection}
+      message={words.signIn.offlineHint}
     />
   );
 }

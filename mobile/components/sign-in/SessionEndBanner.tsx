@@ -1,15 +1,19 @@
+import type { Words } from "@bidcheck/catalogue";
 import type { DeletionReceipt } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import type { SessionEnd } from "@/services/session/state";
 import { formatRetention } from "@/utils/formatRetention";
 import { ExpiryBanner } from "./ExpiryBanner";
 
 const ORDERS_NAMED = 3;
 
-function summaryOf({ deleted, retained }: DeletionReceipt): string {
-  const { signIn: text, deletion } = strings;
+function summaryOf(
+  words: Words,
+  { deleted, retained }: DeletionReceipt,
+): string {
+  const { signIn: text, deletion } = words;
   const gone = text.deletedCounts({
     checks: deletion.checks({ count: deleted.checks }),
     files: deletion.documents({ count: deleted.documents }),
@@ -22,7 +26,7 @@ function summaryOf({ deleted, retained }: DeletionReceipt): string {
     .map((order) =>
       text.orderUntil({
         orderRef: order.orderRef,
-        date: formatRetention(order),
+        date: formatRetention(words, order),
       }),
     )
     .join(", ");
@@ -41,7 +45,8 @@ export function SessionEndBanner({
   email: string;
   ended: SessionEnd;
 }): ReactElement {
-  const text = strings.signIn;
+  const words = useWords();
+  const text = words.signIn;
   return ended.reason === "expiry" ? (
     <ExpiryBanner email={email} unsent={ended.unsent} />
   ) : (
@@ -50,7 +55,9 @@ export function SessionEndBanner({
       icon="check-circle"
       tone="done"
       title={text.deleted}
-      message={ended.receipt ? summaryOf(ended.receipt) : text.deletedUnseen}
+      message={
+        ended.receipt ? summaryOf(words, ended.receipt) : text.deletedUnseen
+      }
     />
   );
 }

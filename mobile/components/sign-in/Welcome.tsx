@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Mark } from "@/components/common/Mark";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 
 export function Welcome(): ReactElement {
+  const words = useWords();
   return (
     <View className="items-center gap-2 pt-6 pb-4">
       <Mark />
@@ -14,10 +15,10 @@ export function Welcome(): ReactElement {
         maxFontSizeMultiplier={2}
         className="max-w-full text-center"
       >
-        {strings.common.appName}
+        {words.common.appName}
       </Text>
       <Text tone="muted" className="max-w-80 text-center">
-        {strings.signIn.tagline}
+        {words.signIn.tagline}
       </Text>
     </View>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
 import { useProvider } from "@/hooks/useProvider";
+import { useWords } from "@/hooks/useWords";
 
 /** Someone to turn to, under the `question` that would bring the bidder to ask. */
 export function SupportLine({
@@ -11,6 +11,7 @@ export function SupportLine({
 }: {
   question?: string;
 }): ReactElement | null {
+  const words = useWords();
   const provider = useProvider();
   if (!provider) return null;
   const { name, support } = provider;
@@ -24,13 +25,13 @@ export function SupportLine({
       {support && (
         <Button
           variant="quiet"
-          label={strings.support.writeTo({ address: support.address })}
+          label={words.support.writeTo({ address: support.address })}
           onPress={support.write}
         />
       )}
       {name && (
         <Text variant="caption" tone="muted" className="max-w-full text-center">
-          {strings.support.providedBy({ name })}
+          {words.support.providedBy({ name })}
         </Text>
       )}
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
-import { strings } from "@/constants/strings";
 import { useOutbox } from "@/hooks/useOutbox";
+import { useWords } from "@/hooks/useWords";
 import { dismissMissing } from "@/services/uploads/outbox";
 import { whyNotAdded } from "@/services/uploads/refusal";
 
@@ -10,7 +10,8 @@ export function MissingFiles({
 }: {
   requestId: string;
 }): ReactElement {
-  const text = strings.upload;
+  const words = useWords();
+  const text = words.upload;
   const { missing = [] } = useOutbox(requestId) ?? {};
   return (
     <>
@@ -25,7 +26,7 @@ export function MissingFiles({
               ? text.notAdded({ name: file.name })
               : text.lost({ name: file.name })
           }
-          message={file.reason ? whyNotAdded(file) : text.lostHint}
+          message={file.reason ? whyNotAdded(words, file) : text.lostHint}
           action={{
             label: text.dismiss,
             onPress: () => dismissMissing(requestId, file),

@@ -5,7 +5,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { ProgressBar } from "@/components/common/ProgressBar";
 import { Group } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { type OutgoingFile, removeFile } from "@/services/uploads/outbox";
 import { formatSize } from "@/utils/formatSize";
 
@@ -22,13 +22,14 @@ export function OutgoingFiles({
   files,
   sending,
 }: Props): ReactElement | null {
-  const text = strings.upload;
+  const words = useWords();
+  const text = words.upload;
   if (files.length === 0) return null;
   return (
     <Group title={title}>
       {files.map((file) => {
         const { id, name, progress, refusal } = file;
-        const size = formatSize(file.sizeBytes);
+        const size = formatSize(words, file.sizeBytes);
         const underWay = progress !== undefined;
         return (
           <FileRow
@@ -63,7 +64,7 @@ export function OutgoingFiles({
             )}
             {refusal && (
               <Text variant="small" tone="accent">
-                {refusal()}
+                {refusal(words)}
               </Text>
             )}
           </FileRow>

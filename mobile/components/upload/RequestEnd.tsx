@@ -1,7 +1,7 @@
 import type { CheckDetail, DocumentRequest } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { endOfRequest, filesOfRequest } from "@/utils/requestFiles";
 
 interface Props {
@@ -11,7 +11,8 @@ interface Props {
 
 /** Why nothing more can be sent for a request. */
 export function RequestEnd({ check, request }: Props): ReactElement {
-  const text = strings.upload;
+  const words = useWords();
+  const text = words.upload;
   const count = filesOfRequest(check, request.id).length;
   const end = endOfRequest(check, request);
   if (end === "fulfilled")
@@ -23,7 +24,7 @@ export function RequestEnd({ check, request }: Props): ReactElement {
       title={
         check.status === "waiting_for_documents"
           ? text.closed
-          : strings.errors.codes.not_waiting
+          : words.errors.codes.not_waiting
       }
       message={
         end === "removed"

@@ -5,9 +5,9 @@ import { View } from "react-native";
 import type { RequestAddress } from "@/api/endpoints/documents";
 import { Button } from "@/components/common/Button";
 import { PinnedText } from "@/components/common/PinnedText";
-import { strings } from "@/constants/strings";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useOutbox } from "@/hooks/useOutbox";
+import { useWords } from "@/hooks/useWords";
 import { showToast } from "@/services/toast";
 import { sendOutbox } from "@/services/uploads/send";
 
@@ -19,7 +19,8 @@ interface Props {
 
 /** Send, with how it went beside it, where a long list cannot scroll that out of sight. */
 export function SendControls({ to, received }: Props): ReactElement {
-  const text = strings.upload;
+  const words = useWords();
+  const text = words.upload;
   const navigation = useNavigation();
   const {
     files = [],
@@ -32,7 +33,7 @@ export function SendControls({ to, received }: Props): ReactElement {
   const finishing = !busy && files.length === 0 && received.length > 0;
   const anyway = finishing && received.some(({ problem }) => problem);
   const without = finishing && missing.length > 0;
-  const warning = failure?.() ?? (anyway ? text.problemHint : undefined);
+  const warning = failure?.(words) ?? (anyway ? text.problemHint : undefined);
   useAnnouncement(warning);
 
   async function send(): Promise<void> {
@@ -40,7 +41,7 @@ export function SendControls({ to, received }: Props): ReactElement {
     if (navigation.isFocused()) {
       if (kind === "fulfilled") navigation.goBack();
     } else if (kind === "failed" || kind === "problem") {
-      showToast(text.unfinished);
+      showToast((words) => words.upload.unfinished);
     }
   }
 
@@ -48,7 +49,7 @@ export function SendControls({ to, received }: Props): ReactElement {
     if (transfer) return text.sending;
     if (preparing) return text.preparing;
     if (anyway) return text.sendAnyway;
-    if (failure) return strings.common.retry;
+    if (failure) return words.common.retry;
     if (without) return text.finishWithout;
     if (finishing) return text.finish;
     return files.length > 0
@@ -81,7 +82,7 @@ export function SendControls({ to, received }: Props): ReactElement {
           </PinnedText>
           <Button
             variant="quiet"
-            label={strings.common.cancel}
+            label={words.common.cancel}
             onPress={() => transfer.abort()}
           />
         </View>

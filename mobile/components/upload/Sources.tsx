@@ -5,14 +5,15 @@ import { Button } from "@/components/common/Button";
 import { Group, Row } from "@/components/common/Row";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { openSystemSettings } from "@/services/systemSettings";
 import { gather } from "@/services/uploads/gather";
 import { asPhoto, pickDocuments, pickPhotos } from "@/services/uploads/pickers";
 import { Viewfinder } from "./Viewfinder";
 
 export function Sources({ to }: { to: RequestAddress }): ReactElement {
-  const text = strings.upload;
+  const words = useWords();
+  const text = words.upload;
   const [, requestCamera] = useCameraPermissions({ get: false });
   const [sheet, setSheet] = useState<"camera" | "denied">();
   const close = (): void => setSheet(undefined);
@@ -67,7 +68,7 @@ export function Sources({ to }: { to: RequestAddress }): ReactElement {
         </Text>
         <Button
           icon="settings"
-          label={strings.notifications.openSettings}
+          label={words.notifications.openSettings}
           onPress={() => {
             close();
             void openSystemSettings();

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
-import { strings } from "@/constants/strings";
+import { useWords } from "@/hooks/useWords";
 import { pickedFiles } from "@/services/uploads/pickedFiles";
 
 type Phase = "starting" | "ready" | "taking" | "failed";
@@ -15,7 +15,7 @@ export function Viewfinder({
 }: {
   onUse: (uri: string) => void;
 }): ReactElement {
-  const text = strings.upload;
+  const text = useWords().upload;
   const camera = useRef<CameraView>(null);
   const used = useRef<string>(undefined);
   const [phase, setPhase] = useState<Phase>("starting");

@@ -4,13 +4,15 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { accountApi } from "@/api/endpoints/account";
 import { accountKeys } from "@/constants/queryKeys/accountKeys";
+import { useWords } from "@/hooks/useWords";
 import { languageStore } from "@/services/language";
 import { queryClient } from "@/services/queryClient";
 import { useMe, useServerHas } from "./useAccount";
 
 /** Keeps mail and push in the language of the device that was used last. */
 export function useAccountLanguage(): void {
-  const { language, standingIn } = useStore(languageStore);
+  const { language } = useWords();
+  const { standingIn } = useStore(languageStore);
   const canKeep = useServerHas("language") && !standingIn;
   const { data: me, dataUpdatedAt } = useMe();
   const { mutate } = useMutation({

@@ -3,7 +3,6 @@ import { createStore, useStore } from "zustand";
 import { accountApi } from "@/api/endpoints/account";
 import { accountKeys } from "@/constants/queryKeys/accountKeys";
 import { pushKeys } from "@/constants/queryKeys/pushKeys";
-import { strings } from "@/constants/strings";
 import { makeChange } from "@/services/changes";
 import { gatewayFor } from "@/services/push";
 import type { PushGateway, PushPermission } from "@/services/push/types";
@@ -63,7 +62,8 @@ export async function setPushWanted(wanted: boolean): Promise<void> {
     queryClient.setQueryData(accountKeys.me, outcome.value);
   }
   pushChange.setState({}, true);
-  if (outcome.kind === "refused") showToast(strings.settings.pushNotChanged);
+  if (outcome.kind === "refused")
+    showToast((words) => words.settings.pushNotChanged);
 }
 
 export function usePushChange(): PushChange {

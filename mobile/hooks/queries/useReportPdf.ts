@@ -2,6 +2,7 @@ import type { Check } from "@bidcheck/contract";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { pdfKeys } from "@/constants/queryKeys/pdfKeys";
+import { useWords } from "@/hooks/useWords";
 import { downloadPdf, findSavedPdf, type SavedPdf } from "@/services/reportPdf";
 import { editionOf, lagOf, type PdfLag } from "@/services/reports/pdfEdition";
 import { tickQueue } from "@/services/ticks";
@@ -22,6 +23,7 @@ const ONCE_A_VISIT = { gcTime: 0, staleTime: Number.POSITIVE_INFINITY };
 
 /** The saved copy at once, then a fresh one: only the server knows whether the provider has replaced its own. */
 export function useReportPdf(checkId: string, check?: Check): ReportPdf {
+  const { language } = useWords();
   const reportId = check?.report?.id;
   const saved = useQuery({
     queryKey: pdfKeys.saved(checkId, reportId),
@@ -41,7 +43,7 @@ export function useReportPdf(checkId: string, check?: Check): ReportPdf {
   const pdf = fresh.data ?? saved.data ?? undefined;
   const lag =
     pdf && check
-      ? lagOf(pdf.edition, editionOf(check, report), hasQueuedTicks)
+      ? lagOf(pdf.edition, editionOf(language, check, report), hasQueuedTicks)
       : null;
   return {
     pdf,

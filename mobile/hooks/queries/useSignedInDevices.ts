@@ -8,7 +8,6 @@ import { useState } from "react";
 import { authApi } from "@/api/endpoints/auth";
 import { describeError, hasCode } from "@/api/errors";
 import { deviceKeys } from "@/constants/queryKeys/deviceKeys";
-import { strings } from "@/constants/strings";
 import { askUntilKnown, attempt } from "@/services/changes";
 import { queryClient } from "@/services/queryClient";
 import { showToast } from "@/services/toast";
@@ -45,13 +44,14 @@ export function useDeviceSignOut(id: string): DeviceSignOut {
         setUnconfirmed(tried.kind === "unknown");
         return tried;
       });
-      if (outcome.kind === "refused") showToast(describeError(outcome.error));
+      if (outcome.kind === "refused")
+        showToast((words) => describeError(words, outcome.error));
       if (outcome.kind !== "done") return;
       await queryClient.cancelQueries({ queryKey: deviceKeys.list });
       queryClient.setQueryData<SignedInDevice[]>(deviceKeys.list, (devices) =>
         devices?.filter((device) => device.id !== id),
       );
-      showToast(strings.devices.signedOut);
+      showToast((words) => words.devices.signedOut);
     },
   });
   return { start: () => mutate(), busy: isPending, unconfirmed };

@@ -3,8 +3,8 @@ import { createStore } from "zustand/vanilla";
 import { authorized } from "@/api/authorized";
 import { acceptLanguage, serverUrl } from "@/api/client";
 import { accountApi } from "@/api/endpoints/account";
-import { strings } from "@/constants/strings";
 import { serverNow } from "@/lib/serverClock";
+import { wordsStore } from "@/lib/wordsStore";
 import type { LocalData } from "@/services/localData/types";
 import { hideToast, showToast } from "@/services/toast";
 import { formatDate } from "@/utils/dates";
@@ -35,9 +35,10 @@ async function downloadWhole(transfer: AbortController): Promise<Archive> {
   };
   onProgress(0);
   const url = serverUrl("me/export");
+  const words = wordsStore.getState();
   // A Serbian date ends in a full stop, which would double before ".zip".
-  const name = strings.dataExport.fileName({
-    date: formatDate(serverNow()).replace(/\.$/, ""),
+  const name = words.dataExport.fileName({
+    date: formatDate(words, serverNow()).replace(/\.$/, ""),
   });
   const archive = await authorized((bearer) =>
     archiveStore.download({
@@ -85,7 +86,7 @@ export async function startExport(): Promise<void> {
   if (running !== transfer) return;
   running = undefined;
   show({ phase });
-  if (phase === "failed") showToast(strings.dataExport.failed);
+  if (phase === "failed") showToast((words) => words.dataExport.failed);
 }
 
 export const exportedData: LocalData = {

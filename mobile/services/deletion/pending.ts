@@ -1,7 +1,6 @@
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
 import { hasCode } from "@/api/errors";
-import { strings } from "@/constants/strings";
 import { localStore } from "@/lib/storage/localStore";
 import { type Outcome, settle } from "@/services/changes";
 import type { LocalData } from "@/services/localData/types";
@@ -70,7 +69,7 @@ export async function conclude(
   }
   if (target.kind !== "account") {
     await showGone(target);
-    showToast(strings.deletion.done[target.kind]);
+    showToast((words) => words.deletion.done[target.kind]);
   }
   await forget(target);
 }

@@ -4,8 +4,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { Platform } from "react-native";
 import { createStore } from "zustand/vanilla";
-import { strings } from "@/constants/strings";
 import { withRoom } from "@/lib/storage/localStore";
+import { wordsStore } from "@/lib/wordsStore";
 import { hideToast, showToast } from "@/services/toast";
 import { loadWords } from "./loadWords";
 
@@ -13,17 +13,13 @@ import { loadWords } from "./loadWords";
 const KEY = "language";
 
 interface LanguageState {
-  /** The one on screen. */
-  language: Language;
   /** None while the app follows the device. */
   choice?: Language;
   /** The language that is meant could not be fetched, and English stands in. */
   standingIn?: boolean;
 }
 
-export const languageStore = createStore<LanguageState>(() => ({
-  language: "en",
-}));
+export const languageStore = createStore<LanguageState>(() => ({}));
 
 function deviceLanguage(): Language {
   const tags = getLocales().map(({ languageTag }) => languageTag);
@@ -37,10 +33,10 @@ async function speak(choice?: Language): Promise<boolean> {
   latest = choice;
   const words = await loadWords(choice ?? deviceLanguage());
   if (latest !== choice) return false;
-  const { language } = Object.assign(strings, words);
-  if (Platform.OS === "web") document.documentElement.lang = language;
+  wordsStore.setState(words, true);
+  if (Platform.OS === "web") document.documentElement.lang = words.language;
   hideToast();
-  languageStore.setState({ language, choice }, true);
+  languageStore.setState({ choice }, true);
   return true;
 }
 
@@ -55,7 +51,7 @@ export async function restoreLanguage(): Promise<void> {
 /** Without a choice, the app follows the device again. */
 export async function chooseLanguage(choice?: Language): Promise<void> {
   const changed = await speak(choice).catch(() =>
-    showToast(strings.languageSwitch.notLoaded),
+    showToast((words) => words.languageSwitch.notLoaded),
   );
   if (!changed) return;
   // On a full disk the choice still holds until the app is closed.

@@ -1,6 +1,6 @@
 import { type ReceivedPush, receivedPushSchema } from "@bidcheck/contract";
 import * as Notifications from "expo-notifications";
-import { strings } from "@/constants/strings";
+import { wordsStore } from "@/lib/wordsStore";
 import type { DeviceGateway } from "./types";
 
 function payloadOf(
@@ -59,9 +59,10 @@ export const deviceGateway: DeviceGateway = {
   },
 
   async show({ id, checkId, type }) {
+    const body = wordsStore.getState().terms.news[type];
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { body: strings.terms.news[type], data: { checkId, type } },
+      content: { body, data: { checkId, type } },
       trigger: null,
     });
   },

@@ -1,7 +1,7 @@
 import type { Check } from "@bidcheck/contract";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { serverNow } from "@/lib/serverClock";
-import { languageStore } from "@/services/language";
+import { wordsStore } from "@/lib/wordsStore";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
 import { refreshSavedPdfs } from "@/services/reportPdf";
@@ -45,7 +45,7 @@ async function loadReports(checks: Check[]): Promise<void> {
   }
 }
 
-languageStore.subscribe(() => {
+wordsStore.subscribe(() => {
   const checks = queryClient.getQueryData<Check[]>(checkKeys.list);
   if (checks) refreshSavedPdfs(checks).catch(() => {});
 });

@@ -1,8 +1,14 @@
 import { expect, test } from "vitest";
 import { editionOf, lagOf } from "./pdfEdition";
 
-const edition = ({ summary = {}, report = undefined, ...check } = {}) =>
+const edition = ({
+  language = "en",
+  summary = {},
+  report = undefined,
+  ...check
+} = {}) =>
   editionOf(
+    language,
     {
       submissionDeadline: "2027-03-15T15:00:00+02:00",
       updatedAt: "2027-01-05T10:00:00Z",
@@ -20,6 +26,7 @@ test.each([
   [{ submissionDeadline: "2027-03-15T14:00:00+02:00" }, "deadline"],
   [{ report: { revision: 1, tickVersion: 101 } }, "ticks"],
   [{ summary: { tickVersion: 99 } }, "ticks"],
+  [{ language: "ro" }, "language"],
   [{ summary: { providerPdf: true } }, "details"],
   [{ updatedAt: "2027-01-06T10:00:00Z" }, "details"],
 ])("after %j a generated PDF is behind by %s", (news, lag) => {

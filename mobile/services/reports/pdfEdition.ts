@@ -1,7 +1,6 @@
 // Which state of a check a saved PDF shows, so that the app can tell offline that it is behind.
 
-import type { Check, Report } from "@bidcheck/contract";
-import { strings } from "@/constants/strings";
+import type { Check, Language, Report } from "@bidcheck/contract";
 
 /** Why a saved PDF is behind, the gravest reason first. A copy from 1.0 says nothing of itself. */
 export type PdfLag =
@@ -9,6 +8,7 @@ export type PdfLag =
 
 /** Fit for a folder's name. The summary or the report may be the one that was loaded last. */
 export function editionOf(
+  language: Language,
   { report: summary, submissionDeadline, updatedAt }: Check,
   report?: Report,
 ): string {
@@ -23,7 +23,7 @@ export function editionOf(
     Date.parse(submissionDeadline),
     newest.tickVersion,
     Date.parse(updatedAt),
-    strings.language,
+    language,
   ].join(".");
 }
 

@@ -1,7 +1,7 @@
+import type { Words } from "@bidcheck/catalogue";
 import { changeOf, type Finding, isQuoteUnchecked } from "@bidcheck/contract";
 import { setStringAsync } from "expo-clipboard";
 import { Platform, Share } from "react-native";
-import { strings } from "@/constants/strings";
 import { cachedCheck } from "@/services/checks/queries";
 import { tickQueue } from "@/services/ticks";
 import { isFixed } from "@/services/ticks/overlay";
@@ -14,15 +14,15 @@ export const CAN_SHARE = Platform.OS !== "web" || "share" in navigator;
 const joined = (parts: unknown[], between: string): string =>
   parts.filter(Boolean).join(between);
 
-function describe(finding: Finding): string {
-  const { report, terms, finding: text } = strings;
+function describe(words: Words, finding: Finding): string {
+  const { report, terms, finding: text } = words;
   const { number, category, title, documentName, quote } = finding;
   const fixed = isFixed(finding, tickQueue.changes.getState());
   const change = changeOf(finding);
   const facts = [
     terms.categories[category].nameOfOne,
     documentName,
-    placeOf(finding),
+    placeOf(words, finding),
     change && terms.marks[change],
     fixed && terms.fixed,
   ];
@@ -38,28 +38,35 @@ function describe(finding: Finding): string {
 
 function asText(checkId: string, findings: Finding[]): string {
   const tender = cachedCheck(checkId)?.tenderTitle;
-  return joined([tender, ...findings.map(describe)], "\n\n");
+  return joined(
+    [tender, ...findings.map((one) => describe(words, one))],
+    "\n\n",
+  );
 }
 
 export async function copyFindings(
+  words: Words,
   checkId: string,
   findings: Finding[],
 ): Promise<void> {
-  const text = strings.finding;
-  const copied = await setStringAsync(asText(checkId, findings)).catch(
+  const copied = await setStringAsync(asText(words, checkId, findings)).catch(
     () => false,
   );
-  showToast(copied ? text.copied({ count: findings.length }) : text.notCopied);
+  showToast(({ finding: text }) =>
+    copied ? text.copied({ count: findings.length }) : text.notCopied,
+  );
 }
 
 export async function shareFindings(
+  words: Words,
   checkId: string,
   findings: Finding[],
 ): Promise<void> {
-  await Share.share({ message: asText(checkId, findings) }).catch(
+  await Share.share({ message: asText(words, checkId, findings) }).catch(
     (error: Error) => {
       // A browser reports a closed sheet as an error.
-      if (error.name !== "AbortError") showToast(strings.finding.notShared);
+      if (error.name !== "AbortError")
+        showToast((words) => words.finding.notShared);
     },
   );
 }

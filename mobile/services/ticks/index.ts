@@ -2,8 +2,8 @@ import type { Finding } from "@bidcheck/contract";
 import { ping } from "@/api/client";
 import { reportsApi } from "@/api/endpoints/reports";
 import { hasCode } from "@/api/errors";
+import { CLIENT } from "@/constants/client";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
-import { CLIENT, strings } from "@/constants/strings";
 import { serverNow, serverOffset } from "@/lib/serverClock";
 import { localStore } from "@/lib/storage/localStore";
 import type { LocalData } from "@/services/localData/types";
@@ -49,7 +49,7 @@ export function setFixed(
   fixed: boolean,
 ): void {
   void tickQueue.set(checkId, finding, fixed).then((stored) => {
-    if (!stored) showToast(strings.report.notStored);
+    if (!stored) showToast((words) => words.report.notStored);
   });
 }
 

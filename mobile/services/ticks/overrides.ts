@@ -1,6 +1,5 @@
 import type { Finding, Report, Tick } from "@bidcheck/contract";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
-import { strings } from "@/constants/strings";
 import { queryClient } from "@/services/queryClient";
 import { showToast } from "@/services/toast";
 import type { TickChange, TickChanges } from "./change";
@@ -25,9 +24,8 @@ function tell(finding: Finding | undefined, winner: Tick): void {
   untold.push({ title: finding?.title, winner });
   clearTimeout(timer);
   timer = setTimeout(() => {
-    const { overridden, overriddenMany } = strings.report;
     const [first, ...others] = untold.splice(0);
-    showToast(
+    showToast(({ report: { overridden, overriddenMany } }) =>
       first?.title && others.length === 0
         ? overridden[first.winner.fixed ? "fixed" : "notFixed"][
             first.winner.source
@@ -68,7 +66,7 @@ export function noteReport(
   const lost = dropped.get(checkId)?.size;
   dropped.delete(checkId);
   if (lost && revision > 1)
-    showToast(strings.correction.ticksDropped({ count: lost }));
+    showToast((words) => words.correction.ticksDropped({ count: lost }));
 
   for (const finding of findings) {
     const { id, tick } = finding;

@@ -1,6 +1,5 @@
 import { MAX_FILES_PER_REQUEST } from "@bidcheck/contract";
 import type { RequestAddress } from "@/api/endpoints/documents";
-import { strings } from "@/constants/strings";
 import { cachedDetail } from "@/services/checks/queries";
 import { showToast } from "@/services/toast";
 import { filesOfRequest, isAmong } from "@/utils/requestFiles";
@@ -16,12 +15,12 @@ async function admit(to: RequestAddress, file: Prepared): Promise<boolean> {
   const received = filesOfRequest(cachedDetail(to.checkId), to.requestId);
   for (const { name, uri } of gathered) {
     if (name === file.name && (await pickedFiles.areEqual(uri, file.uri))) {
-      showToast(strings.upload.alreadyAdded({ name }));
+      showToast((words) => words.upload.alreadyAdded({ name }));
       return false;
     }
   }
   if (isAmong(received, file)) {
-    showToast(strings.upload.alreadyReceived({ name: file.name }));
+    showToast((words) => words.upload.alreadyReceived({ name: file.name }));
     return false;
   }
   if (gathered.length + received.length >= MAX_FILES_PER_REQUEST) {
@@ -65,7 +64,7 @@ export async function gather(
   // Counted from the start: the photo picker closes at once, and answers when iCloud has delivered.
   updateOutbox(to.requestId, ({ preparing }) => ({ preparing: preparing + 1 }));
   const picked = await pick().catch(() => {
-    showToast(strings.upload.pickerFailed);
+    showToast((words) => words.upload.pickerFailed);
     return [];
   });
   // One at a time: a decoded photo takes up to 200 MB.

@@ -1,6 +1,6 @@
+import type { Sentence } from "@bidcheck/catalogue";
 import { createStore } from "zustand/vanilla";
 import type { RequestAddress } from "@/api/endpoints/documents";
-import type { Sentence } from "@/constants/strings";
 import { pickedFiles } from "./pickedFiles";
 import type { Prepared } from "./prepare";
 

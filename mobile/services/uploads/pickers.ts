@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { strings } from "@/constants/strings";
+import { wordsStore } from "@/lib/wordsStore";
 import { pickedFiles } from "./pickedFiles";
 import type { Picked } from "./prepare";
 
@@ -9,7 +9,7 @@ export function asPhoto(uri: string, name?: string | null): Picked {
   const stamp = format(new Date(), "yyyy-MM-dd HH.mm.ss");
   return {
     uri,
-    name: name || strings.upload.photoName({ stamp }),
+    name: name || wordsStore.getState().upload.photoName({ stamp }),
     photo: true,
   };
 }

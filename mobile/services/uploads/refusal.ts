@@ -1,5 +1,5 @@
+import type { Words } from "@bidcheck/catalogue";
 import { type FileRefusal, MAX_UPLOAD_BYTES } from "@bidcheck/contract";
-import { strings } from "@/constants/strings";
 import { formatSize } from "@/utils/formatSize";
 import type { MissingFile } from "./outbox";
 
@@ -21,18 +21,18 @@ export class Refusal extends Error {
   }
 }
 
-export function whyNotAdded({
-  reason = "",
-  refusedBytes = 0,
-}: MissingFile): string {
-  const { upload, errors, fileRefusals } = strings;
-  const size = formatSize(refusedBytes);
+export function whyNotAdded(
+  words: Words,
+  { reason = "", refusedBytes = 0 }: MissingFile,
+): string {
+  const { upload, errors, fileRefusals } = words;
+  const size = formatSize(words, refusedBytes);
   const sentences: Partial<Record<string, string>> = {
     ...fileRefusals,
     empty: errors.codes.empty_file,
     // Just over the limit, the rounded size would read as the limit itself.
     too_large:
-      size === formatSize(MAX_UPLOAD_BYTES)
+      size === formatSize(words, MAX_UPLOAD_BYTES)
         ? upload.tooLarge
         : upload.tooLargeAt({ size }),
     too_many: errors.codes.too_many_files,

@@ -1,8 +1,8 @@
+import type { Sentence } from "@bidcheck/catalogue";
 import type { UploadedDocument } from "@bidcheck/contract";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { documentsApi, type RequestAddress } from "@/api/endpoints/documents";
 import { describeError, hasCode } from "@/api/errors";
-import { type Sentence, strings } from "@/constants/strings";
 import { askUntilKnown, attempt, type Outcome } from "@/services/changes";
 import { cachedDetail } from "@/services/checks/queries";
 import { amendCheck, reloadCheck } from "@/services/checks/updates";
@@ -84,8 +84,9 @@ async function fulfil(
     patience.signal,
   );
   clearTimeout(timer);
-  if (outcome.kind === "unknown") return () => strings.upload.notConfirmed;
-  if (outcome.kind === "refused") return () => describeError(outcome.error);
+  if (outcome.kind === "unknown") return (words) => words.upload.notConfirmed;
+  if (outcome.kind === "refused")
+    return (words) => describeError(words, outcome.error);
 
   const fulfilled = outcome.value;
   closeOutbox(to.requestId);
@@ -95,7 +96,7 @@ async function fulfil(
     ),
   }));
   haptics.success();
-  showToast(strings.upload.sent);
+  showToast((words) => words.upload.sent);
 }
 
 /** A refusal of this kind says nothing of the other files. */
@@ -128,10 +129,15 @@ async function send(
     } else if (hasCode(outcome.error, "signed_out", "session_expired")) {
       return { kind: "cancelled" };
     } else if (isAboutFile(outcome.error)) {
-      mark(to, file, { refusal: () => describeError(outcome.error) });
-      failure = () => strings.upload.refusedHint;
+      mark(to, file, {
+        refusal: (words) => describeError(words, outcome.error),
+      });
+      failure = (words) => words.upload.refusedHint;
     } else {
-      return { kind: "failed", failure: () => describeError(outcome.error) };
+      return {
+        kind: "failed",
+        failure: (words) => describeError(words, outcome.error),
+      };
     }
   }
   if (failure) return { kind: "failed", failure };
