@@ -13,8 +13,8 @@ export type Me = z.infer<typeof meSchema>;
 const retainedOrderSchema = z.object({
   orderRef: z.string(),
   until: instantSchema,
-  /** Its date in the tender's country, which the app and the mail both show. 1.0 does not send it. */
-  untilDay: z.iso.date().optional(),
+  /** Its date in the tender's country, which the app and the mail both show. */
+  untilDay: z.iso.date(),
 });
 export type RetainedOrder = z.infer<typeof retainedOrderSchema>;
 
@@ -26,9 +26,9 @@ export const holdingsSchema = z.object({
   ticks: z.int(),
   retained: z.array(retainedOrderSchema),
   /** Changes with what a deletion would take. Sent back as `seen`, it guards the deletion. */
-  version: z.string().optional(),
+  version: z.string(),
   /** Roughly the size of the export. */
-  exportBytes: z.number().optional(),
+  exportBytes: z.number(),
 });
 export type Holdings = z.infer<typeof holdingsSchema>;
 

@@ -16,7 +16,6 @@ export const SERVER_FEATURES = [
   "sessions",
   "language",
 ] as const;
-export type ServerFeature = (typeof SERVER_FEATURES)[number];
 
 export const serviceSchema = z.object({
   version: z.string(),
@@ -25,6 +24,5 @@ export const serviceSchema = z.object({
   providerName: z.string().nullable(),
   supportEmail: z.string().nullable(),
   push: z.enum(["local", "apns"]),
-  features: z.array(z.string()),
 });
 export type Service = z.infer<typeof serviceSchema>;

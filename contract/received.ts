@@ -18,8 +18,8 @@ import {
   tickSourceSchema,
 } from "./reports";
 
-// Answers as the app reads them, from the server or from its offline copy. These may be of an
-// earlier release, so each field added since 1.0 has its default here. They may be of a later one,
+// Answers as the app reads them. An earlier release may have saved the offline copy, so each field
+// added to a saved answer has its default here. The server may be of a later release,
 // so unknown fields are dropped and unknown names have a stand-in. A check's status and country
 // and a finding's category have none: to guess or skip one would mislead about the bid.
 
@@ -79,7 +79,7 @@ export const receivedDocumentSchema = documentSchema.extend({
   removalReason: receivedRemovalReasonSchema.nullable(),
 });
 
-export const receivedRequestSchema = documentRequestSchema
+const receivedRequestSchema = documentRequestSchema
   .extend({ open: z.boolean().optional(), closed: z.boolean().default(false) })
   .transform(({ open, ...request }) => ({
     ...request,
@@ -104,7 +104,7 @@ export const receivedCheckDetailSchema = checkDetailSchema
     documents: z.array(receivedDocumentSchema),
     timeline: readableOf(checkDetailSchema.shape.timeline.element),
   })
-  // A 1.0 server waits for every request that is not fulfilled, but only in this status.
+  // A copy saved by 1.0 does not say which requests are open. None is, outside this status.
   .overwrite((check) => ({
     ...check,
     documentRequests: check.documentRequests.map((request) => ({
@@ -122,7 +122,6 @@ export const receivedServiceSchema = serviceSchema.extend({
   supportEmail: z.string().nullable().default(null),
   // Asking for events works with every server.
   push: knownOr(serviceSchema.shape.push, "local"),
-  features: serviceSchema.shape.features.default([]),
 });
 
 export const receivedDeviceListSchema = z.object({

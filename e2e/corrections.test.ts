@@ -130,17 +130,12 @@ test("a list in use keeps its rows and ticks until the bidder asks, and the summ
   await inspect(page, "check-corrected");
 });
 
-test("an open finding follows its change, also from a 1.0 address, or says that it was withdrawn", async () => {
-  const { atFinding, atCheck, report, correct, tickElsewhere } =
-    await publish();
+test("an open finding follows its change, or says that it was withdrawn", async () => {
+  const { atFinding, correct, tickElsewhere } = await publish();
   await tickElsewhere(1, true);
-  const changed = await suite.open({
-    ...atCheck,
-    path: `${atCheck.path}/findings/${report.findings[1].id}`,
-  });
+  const changed = await suite.open(atFinding(1));
   const withdrawn = await suite.open(atFinding(3));
   await switchNamed(changed, "Fixed", true).waitFor();
-  await expect.poll(() => changed.url()).toMatch(/findings\/2$/);
   await see(withdrawn, WITHDRAWN);
 
   await correct();

@@ -114,7 +114,7 @@ test("acceptance 12: deleting with the typed confirmation returns to Sign-in, an
   const page = await suite.open({ as: email, path: `checks/${kept.id}/pdf` });
   await expect.poll(() => storedFiles(page)).toHaveProperty("reports");
   const app = `${suite.server.url}/app`;
-  await page.goto(`${app}/checks/${kept.id}/findings/${finding.id}/page`);
+  await page.goto(`${app}/checks/${kept.id}/findings/${finding.number}/page`);
   await expect.poll(() => storedFiles(page)).toHaveProperty("pages");
   await expect
     .poll(async () => JSON.stringify(await storage(page)))

@@ -43,15 +43,16 @@ test("acceptance 8: a tick made offline shows on the web within 30 s of reconnec
 test("acceptance 9: an untick on the web shows when the app comes to the foreground", async () => {
   const { atReport, ticks } = await publish();
   const phone = await suite.open(atReport);
+  // With no polling, nothing but the foreground can make the phone ask.
+  await phone.addInitScript("window.setInterval = () => 0");
+  await phone.reload();
   await tickBox(phone, "Garanție").click();
   await expect.poll(ticks).toEqual([true, null]);
-  // From here on nothing but the foreground can make the phone ask.
-  await phone.route("**/reports/*", (route) => route.abort());
   const web = await suite.open(atReport);
   await tickBox(web, "Garanție", true).click();
   await expect.poll(ticks).toEqual([false, null]);
 
-  await phone.unroute("**/reports/*");
+  await tickBox(phone, "Garanție", true).waitFor();
   await foreground(phone);
   await tickBox(phone, "Garanție", false).waitFor();
   await see(phone, "A newer change on the web marked “Garanție” not fixed.");

@@ -4,8 +4,6 @@ export const deletion = {
   title: { account: "Delete my data", check: "Delete this check" },
   warning: "This cannot be undone",
   warningHint: "Download your data first if you may need any of it.",
-  warningHintWithoutExport:
-    "PDFs saved in this app go too. First use Share to keep any that you need somewhere else.",
 
   goes: "What will be deleted",
   checks: { one: "{count} check", other: "{count} checks" },

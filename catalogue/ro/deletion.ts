@@ -7,8 +7,6 @@ export const deletion: Translation<typeof en.deletion> = {
   warning: "Ștergerea nu poate fi anulată",
   warningHint:
     "Descărcați-vă mai întâi datele, dacă ați putea avea nevoie de ele.",
-  warningHintWithoutExport:
-    "Se șterg și PDF-urile salvate în aplicație. Folosiți mai întâi „Partajați” pentru a le păstra în altă parte pe cele de care aveți nevoie.",
 
   goes: "Ce se va șterge",
   checks: {

@@ -9,13 +9,12 @@ import { DeletionForm } from "@/components/deletion/DeletionForm";
 import { HoldingsSummary } from "@/components/deletion/HoldingsSummary";
 import { ExportRow } from "@/components/settings/ExportRow";
 import type { ScreenProps } from "@/constants/routes";
-import { useServerHas } from "@/hooks/queries/useAccount";
 import { useDeletion } from "@/hooks/useDeletion";
 import { useSession } from "@/hooks/useSession";
 import { useWords } from "@/hooks/useWords";
 import { deleteAsSeen } from "@/services/deletion";
 import { isUnderWay } from "@/services/deletion/pending";
-import { type Summary, summaryQuery } from "@/services/deletion/summary";
+import { summaryQuery } from "@/services/deletion/summary";
 import { summaryTarget } from "@/services/deletion/targets";
 
 /** Deletes the whole account, or the one check that the route names. */
@@ -28,14 +27,13 @@ export function DeleteDataScreen({
   const checkId = route.params?.checkId;
   const target = summaryTarget(checkId);
   const { email } = useSession();
-  const canExport = useServerHas("export");
   const summary = useQuery(summaryQuery(checkId));
   const seen = summary.data;
   const underWay = isUnderWay(useDeletion(target));
   const only = checkId ? seen?.checks[0] : undefined;
 
-  async function confirm(confirmed: Summary): Promise<void> {
-    const outcome = await deleteAsSeen(confirmed, checkId);
+  async function confirm(version: string): Promise<void> {
+    const outcome = await deleteAsSeen(version, checkId);
     if (checkId && outcome === "done" && navigation.isFocused())
       navigation.goBack();
   }
@@ -53,20 +51,16 @@ export function DeleteDataScreen({
             icon="alert-triangle"
             tone="accent"
             title={text.warning}
-            message={
-              canExport ? text.warningHint : text.warningHintWithoutExport
-            }
+            message={text.warningHint}
           />
-          {canExport && (
-            <Group>
-              <ExportRow />
-            </Group>
-          )}
+          <Group>
+            <ExportRow />
+          </Group>
           <HoldingsSummary summary={seen} wholeAccount={!checkId} />
           <DeletionForm
             target={target}
-            stamp={seen.stamp}
-            onConfirm={() => void confirm(seen)}
+            version={seen.holdings.version}
+            onConfirm={() => void confirm(seen.holdings.version)}
           />
         </>
       )}

@@ -11,7 +11,7 @@ import { ExportRow } from "@/components/settings/ExportRow";
 import { SignOutSheet } from "@/components/settings/SignOutSheet";
 import { SupportGroup } from "@/components/support/SupportGroup";
 import type { LegalTopic, ScreenProps } from "@/constants/routes";
-import { useServerHas, useService } from "@/hooks/queries/useAccount";
+import { useService } from "@/hooks/queries/useAccount";
 import { useSession } from "@/hooks/useSession";
 import { useWords } from "@/hooks/useWords";
 
@@ -30,9 +30,6 @@ export function SettingsScreen({
   const countries: Partial<Record<string, string>> = text.euCountries;
   // A place is named only when the server states one.
   const country = countries[useService().data?.storageCountry ?? ""];
-  const canListDevices = useServerHas("sessions");
-  const canExport = useServerHas("export");
-  const canDeleteCheck = useServerHas("check_deletion");
   const [signingOut, setSigningOut] = useState(false);
 
   return (
@@ -41,14 +38,12 @@ export function SettingsScreen({
         <Row icon="mail" label={text.signedInAs} hint={email} />
         <LanguageSwitch as="row" />
         <NotificationsRow />
-        {canListDevices && (
-          <Row
-            icon="smartphone"
-            label={words.devices.title}
-            hint={words.devices.rowHint}
-            onPress={() => navigation.navigate("Devices")}
-          />
-        )}
+        <Row
+          icon="smartphone"
+          label={words.devices.title}
+          hint={words.devices.rowHint}
+          onPress={() => navigation.navigate("Devices")}
+        />
         <Row
           icon="log-out"
           label={text.signOut}
@@ -64,15 +59,13 @@ export function SettingsScreen({
             country ? text.retentionHintIn({ country }) : text.retentionHint
           }
         />
-        {canExport && <ExportRow />}
-        {canDeleteCheck && (
-          <Row
-            icon="file-minus"
-            label={text.deleteCheck}
-            hint={text.deleteCheckHint}
-            onPress={() => navigation.navigate("ChooseCheck")}
-          />
-        )}
+        <ExportRow />
+        <Row
+          icon="file-minus"
+          label={text.deleteCheck}
+          hint={text.deleteCheckHint}
+          onPress={() => navigation.navigate("ChooseCheck")}
+        />
         <Row
           icon="trash-2"
           tone="accent"

@@ -4,7 +4,7 @@ export type LegalTopic = "terms" | "privacy" | "disclaimer";
 
 export type FindingAddress = {
   checkId: string;
-  /** Its number, which outlives a correction. A bookmark from 1.0 has its id instead. */
+  /** Its number, which outlives a correction. */
   finding: string;
 };
 

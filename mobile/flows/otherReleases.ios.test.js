@@ -66,23 +66,6 @@ async function aUserWithUpload() {
   return { checkId, upload };
 }
 
-test("findings from a 1.0 server are numbered by their order, and later ones keep their numbers", async () => {
-  const { reportId, finding } = await aUserWithReport();
-  const { number, revision, ...old } = finding;
-  const findings = [
-    { ...old, order: 4 },
-    { ...old, number: 9, revision: 3 },
-  ];
-  rewrite(
-    /^\/reports/,
-    edited((report) => Object.assign(report, { findings })),
-  );
-  expect((await api("reports").get(reportId)).findings).toMatchObject([
-    { number: 5, revision: 1 },
-    { number: 9, revision: 3 },
-  ]);
-});
-
 test("extra fields at every depth change nothing", async () => {
   const { checkId, reportId } = await aUserWithReport();
   const readAll = () =>

@@ -59,39 +59,21 @@ test.each([UPLOAD, COMPLETE])(
   },
 );
 
-/** Release 1.0 answers a repeated key with the deleted file. */
-function answerAs10(onServer) {
-  const before = phone.intercept;
-  phone.intercept = async (request, forward) => {
-    const answer = await before(request, forward);
-    if (answer.status !== 410) return answer;
-    const { problem: _, ...deleted } = (await onServer()).documents[0];
-    return new Response(JSON.stringify(deleted), { status: 201 });
-  };
-}
-
-test.each([
-  ["today's", () => {}],
-  ["a 1.0", answerAs10],
-])(
-  "after a lost reply and deleting the twin, Try again really sends the file to %s server",
-  async (_, age) => {
-    const { screen, press, onServer } = await withOneFile();
-    trouble("reply lost", UPLOAD);
-    age(onServer);
-    await press("Send 1 file");
-    await screen.findByText("Received");
-    await press("Delete a.pdf");
-    await press("Delete file");
-    await screen.findByText("To send");
-    await press("Try again");
-    await screen.findByText(STARTED);
-    expect((await onServer()).documents).toMatchObject([
-      { removalReason: "request" },
-      { deletedAt: null },
-    ]);
-  },
-);
+test("after a lost reply and deleting the twin, Try again really sends the file", async () => {
+  const { screen, press, onServer } = await withOneFile();
+  trouble("reply lost", UPLOAD);
+  await press("Send 1 file");
+  await screen.findByText("Received");
+  await press("Delete a.pdf");
+  await press("Delete file");
+  await screen.findByText("To send");
+  await press("Try again");
+  await screen.findByText(STARTED);
+  expect((await onServer()).documents).toMatchObject([
+    { removalReason: "request" },
+    { deletedAt: null },
+  ]);
+});
 
 test("an upload that fails behind the list gives a message and marks the card", async () => {
   const { screen, press } = await withOneFile();

@@ -73,7 +73,6 @@ export type ReadResult<T> = () => Promise<T | undefined>;
 export function settle<T>(
   actBefore: number,
   read: ReadResult<T>,
-  signal?: AbortSignal,
 ): Promise<Outcome<T>> {
   // The next user's answers say nothing of this change.
   const assertSameSession = guardSession();
@@ -86,7 +85,7 @@ export function settle<T>(
     if (final) return { kind: "refused", error: new ApiError("too_late") };
     return isTooLate() ? ask() : undefined;
   };
-  return askUntilKnown(ask, signal);
+  return askUntilKnown(ask);
 }
 
 export interface OnceOnlyCall<T> {
@@ -97,7 +96,6 @@ export interface OnceOnlyCall<T> {
   beforeSending?(actBefore: number): Promise<void>;
   /** The answer was lost, and the asking begins. */
   onUnknown?(): void;
-  signal?: AbortSignal;
 }
 
 /** Sends a change that must not be repeated, and resolves once its outcome is known. */
@@ -106,7 +104,6 @@ export async function makeChange<T>({
   read,
   beforeSending,
   onUnknown,
-  signal,
 }: OnceOnlyCall<T>): Promise<Outcome<T>> {
   let actBefore: number;
   try {
@@ -124,5 +121,5 @@ export async function makeChange<T>({
     return outcome;
   }
   onUnknown?.();
-  return settle(actBefore, read, signal);
+  return settle(actBefore, read);
 }

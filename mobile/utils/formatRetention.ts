@@ -5,8 +5,8 @@ import { formatDate } from "./dates";
 /** The date that the confirmation mail gives too, wherever the phone is. */
 export function formatRetention(
   words: Words,
-  { until, untilDay }: RetainedOrder,
+  { untilDay }: RetainedOrder,
 ): string {
   // Without an offset it is read in the phone's zone, and so keeps its date.
-  return formatDate(words, untilDay ? `${untilDay}T12:00:00` : until);
+  return formatDate(words, `${untilDay}T12:00:00`);
 }

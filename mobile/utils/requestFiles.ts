@@ -21,7 +21,7 @@ export function isAmong(
   );
 }
 
-/** How a request that is no longer open ended. A 1.0 server calls it fulfilled even without a file. */
+/** How a request that is no longer open ended. */
 export function endOfRequest(
   check: CheckDetail,
   { id, fulfilled }: { id: string; fulfilled: boolean },

@@ -12,7 +12,7 @@ type Confirmation = Omit<Mail, "to">;
 function closing(language: Language, { retained }: DeletionReceipt): string[] {
   const { mail, terms, dateLocale: locale } = WORDS[language];
   const text = mail.deletion;
-  const kept = retained.map(({ orderRef, until, untilDay = until }) =>
+  const kept = retained.map(({ orderRef, untilDay }) =>
     text.keptUntil({
       orderRef,
       day: format(parseISO(untilDay), terms.dates.dayInYear, { locale }),

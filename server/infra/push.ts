@@ -56,7 +56,6 @@ export function createApnsChannel(
       const notification = new apn.Notification({
         topic,
         pushType: "alert",
-        // The sentence itself and not a `loc-key`, which the 1.0 app has no words for.
         alert: sentence,
         sound: "default",
         // A retry after a lost answer replaces the first banner instead of adding one.

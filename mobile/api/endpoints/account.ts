@@ -37,12 +37,12 @@ export const accountApi = {
   /** `seen` is the version of the holdings that the bidder confirmed. */
   remove: (
     checkId: string | undefined,
-    seen: string | undefined,
+    seen: string,
     headers: Record<string, string>,
   ): Promise<DeletionReceipt> =>
     call(pathOf(checkId), json(deletionReceiptSchema), {
       method: "delete",
-      searchParams: seen ? { seen } : undefined,
+      searchParams: { seen },
       headers,
     }),
 

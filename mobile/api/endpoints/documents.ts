@@ -1,7 +1,7 @@
 import {
   type DocumentRequest,
+  documentRequestSchema,
   receivedDocumentSchema,
-  receivedRequestSchema,
   SERVER_TIME_HEADER,
   type UploadedDocument,
 } from "@bidcheck/contract";
@@ -44,7 +44,7 @@ export const documentsApi = {
     }),
 
   complete: (to: RequestAddress): Promise<DocumentRequest> =>
-    call(`${pathOf(to)}/complete`, json(receivedRequestSchema), {
+    call(`${pathOf(to)}/complete`, json(documentRequestSchema), {
       method: "post",
     }),
 

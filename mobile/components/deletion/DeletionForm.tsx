@@ -16,13 +16,13 @@ import type { TargetOf } from "@/services/deletion/targets";
 interface Props {
   target: TargetOf<"account" | "check">;
   /** Of the summary above. The typed word counts only for the summary that it was typed under. */
-  stamp: string;
+  version: string;
   onConfirm: () => void;
 }
 
 export function DeletionForm({
   target,
-  stamp,
+  version,
   onConfirm,
 }: Props): ReactElement {
   const words = useWords();
@@ -30,10 +30,10 @@ export function DeletionForm({
   const online = useOnline();
   const deletion = useDeletion(target);
   const exporting = useStore(exportStore).phase === "downloading";
-  const [entry, setEntry] = useState({ stamp, typed: "" });
+  const [entry, setEntry] = useState({ version, typed: "" });
 
   const busy = isUnderWay(deletion);
-  const changed = entry.stamp !== stamp;
+  const changed = entry.version !== version;
   const typed = changed ? "" : entry.typed;
   const word = typed.trim();
   const confirmed = word === DELETION_WORD;
@@ -57,7 +57,7 @@ export function DeletionForm({
         label={text.confirmLabel}
         error={wrongCase ? text.needsCapitals : undefined}
         value={typed}
-        onChangeText={(next) => setEntry({ stamp, typed: next })}
+        onChangeText={(next) => setEntry({ version, typed: next })}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,4 +1,4 @@
-import type { Me, ServerFeature, Service } from "@bidcheck/contract";
+import type { Me, Service } from "@bidcheck/contract";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { accountApi } from "@/api/endpoints/account";
 import { accountKeys } from "@/constants/queryKeys/accountKeys";
@@ -12,9 +12,4 @@ export function useService(): UseQueryResult<Service> {
     queryKey: accountKeys.service,
     queryFn: accountApi.service,
   });
-}
-
-/** False until known, and on a server of an earlier release. */
-export function useServerHas(feature: ServerFeature): boolean {
-  return useService().data?.features.includes(feature) ?? false;
 }

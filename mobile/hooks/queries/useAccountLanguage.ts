@@ -7,13 +7,12 @@ import { accountKeys } from "@/constants/queryKeys/accountKeys";
 import { useWords } from "@/hooks/useWords";
 import { languageStore } from "@/services/language";
 import { queryClient } from "@/services/queryClient";
-import { useMe, useServerHas } from "./useAccount";
+import { useMe } from "./useAccount";
 
 /** Keeps mail and push in the language of the device that was used last. */
 export function useAccountLanguage(): void {
   const { language } = useWords();
   const { standingIn } = useStore(languageStore);
-  const canKeep = useServerHas("language") && !standingIn;
   const { data: me, dataUpdatedAt } = useMe();
   const { mutate } = useMutation({
     mutationFn: (chosen: Language) => accountApi.setLanguage(chosen),
@@ -25,7 +24,7 @@ export function useAccountLanguage(): void {
         (known) => known && { ...known, language: chosen },
       ),
   });
-  const behind = canKeep && me !== undefined && me.language !== language;
+  const behind = !standingIn && me !== undefined && me.language !== language;
   // biome-ignore lint/correctness/useExhaustiveDependencies: a failed try is repeated with each reading of the account
   useEffect(() => {
     if (behind) mutate(language);

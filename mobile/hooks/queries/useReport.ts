@@ -1,10 +1,9 @@
 import type { Finding } from "@bidcheck/contract";
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
 import type { LoadedReport } from "@/api/endpoints/reports";
 import { hasCode } from "@/api/errors";
-import type { FindingAddress, ScreenProps } from "@/constants/routes";
+import type { FindingAddress } from "@/constants/routes";
 import { REPORT_POLL_MS } from "@/constants/syncTimes";
 import { reportQuery } from "@/services/reports/query";
 
@@ -30,13 +29,8 @@ export function useFinding({ checkId, finding: named }: FindingAddress): {
   finding: Finding | undefined;
 } {
   const query = useReport(checkId);
-  const navigation = useNavigation<ScreenProps<"Finding">["navigation"]>();
   const finding = query.data?.findings.find(
-    ({ number, id }) => named === String(number) || named === id,
+    ({ number }) => named === String(number),
   );
-  const current = finding ? String(finding.number) : named;
-  useEffect(() => {
-    if (current !== named) navigation.setParams({ finding: current });
-  }, [current, named, navigation]);
   return { query, finding };
 }

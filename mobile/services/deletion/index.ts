@@ -1,7 +1,7 @@
 import type { DeletionReceipt } from "@bidcheck/contract";
 import { accountApi } from "@/api/endpoints/account";
 import { documentsApi } from "@/api/endpoints/documents";
-import { ApiError, hasCode } from "@/api/errors";
+import { hasCode } from "@/api/errors";
 import {
   makeChange,
   type OnceOnlyCall,
@@ -18,22 +18,18 @@ import {
   note,
   remember,
 } from "./pending";
-import { loadSummary, type Summary, summaryQuery } from "./summary";
+import { summaryQuery } from "./summary";
 import { isGone, summaryTarget, type Target } from "./targets";
 
 /** Sends a deletion once, and follows it to its end. */
 async function remove(
   target: Target,
   send: OnceOnlyCall<unknown>["send"],
-  verify?: () => Promise<void>,
 ): Promise<Outcome<unknown>["kind"]> {
   if (isUnderWay(deletions.getState()[keyOf(target)])) return "unknown";
   note({ target, phase: "sending" });
   const outcome = await makeChange({
-    async beforeSending(actBefore) {
-      await verify?.();
-      await remember(target, actBefore);
-    },
+    beforeSending: (actBefore) => remember(target, actBefore),
     send: (headers) =>
       send(headers).catch((error: unknown) => {
         // Another device was first.
@@ -62,24 +58,15 @@ function leave(receipt: DeletionReceipt): Promise<void> {
   return endSession("deletion", { reason: "deletion", receipt });
 }
 
-/** Deletes one check, or the whole account, unless it has changed since the bidder read `seen`. */
+/** Deletes one check, or the whole account, unless it has changed since the bidder read this `version` of its summary. */
 export async function deleteAsSeen(
-  seen: Summary,
+  version: string,
   checkId?: string,
 ): Promise<Outcome<unknown>["kind"]> {
-  const { version } = seen.holdings;
-  const kind = await remove(
-    summaryTarget(checkId),
-    async (headers) => {
-      const receipt = await accountApi.remove(checkId, version, headers);
-      if (!checkId) await leave(receipt);
-    },
-    async () => {
-      // A 1.0 server cannot compare, so the app does, at the last moment.
-      if (version || (await loadSummary(checkId)).stamp === seen.stamp) return;
-      throw new ApiError("summary_changed");
-    },
-  );
+  const kind = await remove(summaryTarget(checkId), async (headers) => {
+    const receipt = await accountApi.remove(checkId, version, headers);
+    if (!checkId) await leave(receipt);
+  });
   if (kind === "refused") {
     const { queryKey } = summaryQuery(checkId);
     await queryClient.invalidateQueries({ queryKey });

@@ -8,23 +8,16 @@ import { accountKeys } from "@/constants/queryKeys/accountKeys";
 export interface Summary {
   holdings: Holdings;
   checks: Check[];
-  /** Differs whenever the summary does. */
-  stamp: string;
 }
 
 /** Of one check, or of the whole account. */
-export async function loadSummary(checkId?: string): Promise<Summary> {
+async function loadSummary(checkId?: string): Promise<Summary> {
   // In this order, an order that arrives in between outdates the version and is never unseen.
   const holdings = await accountApi.holdings(checkId);
   const checks = (await checksApi.list()).filter(
     ({ id }) => id === (checkId ?? id),
   );
-  const standings = checks.map(({ id, status, submissionDeadline }) => [
-    id,
-    status,
-    submissionDeadline,
-  ]);
-  return { holdings, checks, stamp: JSON.stringify([holdings, standings]) };
+  return { holdings, checks };
 }
 
 /** Never cached: what a deletion takes must be told as it is now. */

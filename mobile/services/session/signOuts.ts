@@ -9,7 +9,6 @@ const PREFIX = "sign-out:";
 /** By then the session has ended by itself. */
 const KEPT_MS = 60 * 86_400_000;
 
-/** A refusal keeps the token for the next launch: a 1.0 server does not know such tokens. */
 async function deliver(key: string, send: () => Promise<void>): Promise<void> {
   const { kind } = await askUntilKnown(() => attempt(send));
   if (kind === "done") await localStore.remove(key).catch(() => {});
@@ -17,7 +16,7 @@ async function deliver(key: string, send: () => Promise<void>): Promise<void> {
 
 /**
  * Ends a session on the server, now or at the next connection. Resolves once that would survive a
- * restart. The refresh token, which every server takes, stays in memory and nowhere else.
+ * restart. The refresh token stays in memory and nowhere else.
  */
 export async function endOnServer(tokens: Tokens): Promise<void> {
   const key = PREFIX + signOutTokenOf(tokens);

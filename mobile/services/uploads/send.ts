@@ -49,12 +49,12 @@ async function sendFile(
   );
   mark(to, file, { progress: undefined });
 
-  // The copy from an earlier try has been deleted. A 1.0 server answers with what is left of it.
-  const deleted =
-    outcome.kind === "done"
-      ? outcome.value.deletedAt
-      : hasCode(outcome.error, "removed");
-  if (deleted && file.key) {
+  // The copy from an earlier try has been deleted.
+  if (
+    file.key &&
+    outcome.kind !== "done" &&
+    hasCode(outcome.error, "removed")
+  ) {
     return sendFile(to, { ...file, key: undefined }, signal);
   }
   if (outcome.kind === "done") {
