@@ -40,10 +40,9 @@ const shapeOf = (row: CheckRow, now: number): string =>
 export function ChecksScreen({
   navigation,
 }: ScreenProps<"Checks">): ReactElement {
-  const words = useWords();
+  const { checks: text, common, support } = useWords();
   // This screen lies under all others for as long as someone is signed in.
   useAccountLanguage();
-  const text = words.checks;
   const { email } = useSession();
   const checks = useChecks();
   const { blocked } = useNotifications(Boolean(checks.data?.length));
@@ -72,7 +71,7 @@ export function ChecksScreen({
               icon="refresh-cw"
               tone="progress"
               title={text.changed}
-              action={{ label: words.common.show, onPress: list.catchUp }}
+              action={{ label: common.show, onPress: list.catchUp }}
             />
           )}
           <StaleNotice query={checks} />
@@ -137,7 +136,7 @@ export function ChecksScreen({
                       {text.emptyAddress({ email })}
                     </Text>
                     <View className="pt-4">
-                      <SupportLine question={words.support.missingOrder} />
+                      <SupportLine question={support.missingOrder} />
                     </View>
                   </EmptyState>
                 )

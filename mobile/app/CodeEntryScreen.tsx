@@ -14,8 +14,7 @@ import { abandonCode } from "@/services/session";
 export function CodeEntryScreen({
   navigation,
 }: ScreenProps<"CodeEntry">): ReactElement | null {
-  const words = useWords();
-  const text = words.signIn;
+  const { signIn: text, common, support } = useWords();
   const { phase, email, code } = useSession();
   const back = (): void => navigation.popTo("SignIn");
 
@@ -33,7 +32,7 @@ export function CodeEntryScreen({
   if (!code) return null;
   return (
     <Backdrop keyboardGap={160}>
-      <IconButton icon="arrow-left" label={words.common.back} onPress={back} />
+      <IconButton icon="arrow-left" label={common.back} onPress={back} />
       <View className="items-center gap-1 pt-2">
         <Text
           variant="display"
@@ -52,7 +51,7 @@ export function CodeEntryScreen({
         <Button variant="quiet" label={text.changeEmail} onPress={back} />
       </View>
       <CodeForm email={email} code={code} />
-      <SupportLine question={words.support.noCode} />
+      <SupportLine question={support.noCode} />
     </Backdrop>
   );
 }

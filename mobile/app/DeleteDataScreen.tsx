@@ -22,8 +22,7 @@ export function DeleteDataScreen({
   route,
   navigation,
 }: ScreenProps<"DeleteData" | "DeleteCheck">): ReactElement {
-  const words = useWords();
-  const text = words.deletion;
+  const { deletion: text, checks } = useWords();
   const checkId = route.params?.checkId;
   const target = summaryTarget(checkId);
   const { email } = useSession();
@@ -41,7 +40,7 @@ export function DeleteDataScreen({
   return (
     <Screen
       title={text.title[target.kind]}
-      subtitle={only ? words.checks.order({ orderRef: only.orderRef }) : email}
+      subtitle={only ? checks.order({ orderRef: only.orderRef }) : email}
       notice={!underWay && <StaleNotice query={summary} />}
     >
       <QueryState query={summary} skeleton={<GroupSkeleton rows={4} />} />

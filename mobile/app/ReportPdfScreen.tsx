@@ -19,8 +19,7 @@ import { sharePdf } from "@/services/reportPdf";
 export function ReportPdfScreen({
   route,
 }: ScreenProps<"ReportPdf">): ReactElement {
-  const words = useWords();
-  const text = words.reportPdf;
+  const { reportPdf: text, errors } = useWords();
   const { checkId } = route.params;
   const { check, detail } = useCheck(checkId);
   const state = useReportPdf(checkId, check);
@@ -52,7 +51,7 @@ export function ReportPdfScreen({
       return <QueryState query={detail} skeleton={<PageSkeleton />} />;
     if (!check.report) {
       const refunded = check.status === "refunded";
-      const title = refunded ? words.errors.codes.refunded : text.noReport;
+      const title = refunded ? errors.codes.refunded : text.noReport;
       return <EmptyState icon="slash" tone="neutral" title={title} />;
     }
     if (error) return <ErrorState error={error} onRetry={retry} />;

@@ -24,8 +24,7 @@ const LEGAL_ROWS: [LegalTopic, IconName][] = [
 export function SettingsScreen({
   navigation,
 }: ScreenProps<"Settings">): ReactElement {
-  const words = useWords();
-  const text = words.settings;
+  const { settings: text, devices, support, legal, terms } = useWords();
   const { email } = useSession();
   const countries: Partial<Record<string, string>> = text.euCountries;
   // A place is named only when the server states one.
@@ -40,8 +39,8 @@ export function SettingsScreen({
         <NotificationsRow />
         <Row
           icon="smartphone"
-          label={words.devices.title}
-          hint={words.devices.rowHint}
+          label={devices.title}
+          hint={devices.rowHint}
           onPress={() => navigation.navigate("Devices")}
         />
         <Row
@@ -75,14 +74,14 @@ export function SettingsScreen({
         />
       </Group>
 
-      <SupportGroup title={words.support.title} />
+      <SupportGroup title={support.title} />
 
       <Group title={text.about}>
         {LEGAL_ROWS.map(([topic, icon]) => (
           <Row
             key={topic}
             icon={icon}
-            label={words.legal[topic].title}
+            label={legal[topic].title}
             onPress={() => navigation.navigate("Legal", { topic })}
           />
         ))}
@@ -90,7 +89,7 @@ export function SettingsScreen({
 
       <View className="gap-1 px-4">
         <Text variant="caption" tone="muted" className="text-center">
-          {words.terms.disclaimer}
+          {terms.disclaimer}
         </Text>
         <Text variant="captionStrong" tone="muted" className="text-center">
           {text.version({ version: Constants.expoConfig?.version ?? "" })}

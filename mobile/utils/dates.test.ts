@@ -1,15 +1,16 @@
 import { english } from "@bidcheck/catalogue/en";
 import { afterEach, expect, test, vi } from "vitest";
-import { formatMoment, formatWallTime } from "./dates";
+import { formatDate, formatMoment, formatWallTime } from "./dates";
 
 afterEach(() => vi.unstubAllEnvs());
 
 const now = Date.parse("2027-01-06T12:00:00Z");
 
 test.each(["Pacific/Kiritimati", "America/Los_Angeles", "Europe/London"])(
-  "a deadline reads the same on a phone in %s",
+  "a deadline or a bare day reads the same on a phone in %s",
   (zone) => {
     vi.stubEnv("TZ", zone);
+    expect(formatDate(english, "2033-01-01")).toBe("1 Jan 2033");
     // This time does not exist in London: its clocks go forward that night.
     expect(formatWallTime(english, "2027-03-28T01:30:00+02:00", now)).toBe(
       "Sun 28 Mar, 01:30",

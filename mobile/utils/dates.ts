@@ -2,22 +2,24 @@ import type { Words } from "@bidcheck/catalogue";
 // By path: the index of date-fns would bring all of it into the bundle.
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
+import { parseISO } from "date-fns/parseISO";
 
 type Instant = string | number;
 
 function write(
   words: Words,
   date: Date,
-  pattern: keyof typeof strings.terms.dates,
+  pattern: keyof Words["terms"]["dates"],
 ): string {
   return format(date, words.terms.dates[pattern], {
     locale: words.dateLocale,
   });
 }
 
-/** "7 Jan 2027", in the phone's zone. */
+/** "7 Jan 2027": an instant in the phone's zone, and a bare day such as "2027-01-07" as it is. */
 export function formatDate(words: Words, at: Instant): string {
-  return write(words, new Date(at), "dayInYear");
+  const date = typeof at === "string" ? parseISO(at) : new Date(at);
+  return write(words, date, "dayInYear");
 }
 
 /** "7 Jan, 15:00" in the phone's zone, with the year when it is not the current one. */

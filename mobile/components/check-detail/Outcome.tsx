@@ -28,8 +28,7 @@ function Summary({
   check,
   report,
 }: Props & { report: ReportSummary }): ReactElement {
-  const words = useWords();
-  const text = words.checks;
+  const { checks: text, terms, reportPdf } = useWords();
   const navigation = useNavigation();
   const params = { checkId: check.id };
   return (
@@ -47,7 +46,7 @@ function Summary({
                 {report[count]}
               </Text>
               <Text variant="captionStrong" tone={tone}>
-                {words.terms.categories[category].name}
+                {terms.categories[category].name}
               </Text>
             </View>
           ))}
@@ -60,7 +59,7 @@ function Summary({
         <Button
           variant="secondary"
           icon="download"
-          label={words.reportPdf.download}
+          label={reportPdf.download}
           onPress={() => navigation.navigate("ReportPdf", params)}
         />
       </View>

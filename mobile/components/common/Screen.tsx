@@ -53,7 +53,7 @@ export function Scroll({
   );
 }
 
-interface Props extends HeaderProps, ScrollProps {
+interface Props extends HeaderProps, Omit<ScrollProps, "keyboardGap"> {
   /** False when the content is a list or a viewer that fills the screen. It then minds the bottom inset itself. */
   scroll?: boolean;
   /** `Notice`s. They go under the content, so that nothing moves when one appears. */
@@ -71,7 +71,6 @@ export function Screen({
   wide = false,
   footer,
   onRefresh,
-  keyboardGap,
   ...header
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -82,7 +81,7 @@ export function Screen({
         <Header {...header} />
       </View>
       {scroll ? (
-        <Scroll onRefresh={onRefresh} keyboardGap={keyboardGap}>
+        <Scroll onRefresh={onRefresh}>
           <View
             className={`${COLUMN} grow gap-4 px-4 pt-1`}
             style={{ paddingBottom: 24 + (footer || notice ? 0 : bottom) }}

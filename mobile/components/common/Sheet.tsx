@@ -17,15 +17,11 @@ import { Text } from "./Text";
 const RISE = 160;
 /** A drag closes the sheet when it goes this far, or is flicked this fast (points a millisecond). */
 const CLOSING = { distance: 90, speed: 0.7 };
-/** A busy sheet follows the finger this little. */
-const RESISTANCE = 0.15;
 
 interface Props {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** Refuses every way of closing it. */
-  busy?: boolean;
   children: ReactNode;
 }
 
@@ -33,7 +29,6 @@ export function Sheet({
   visible,
   title,
   onClose,
-  busy = false,
   children,
 }: Props): ReactElement {
   const words = useWords();
@@ -46,25 +41,21 @@ export function Sheet({
     } else slide.glideBy(RISE);
   }, [visible, slide]);
 
-  const close = (): void => {
-    if (!busy) onClose();
-  };
-  const latest = useRef({ busy, close });
+  const latestOnClose = useRef(onClose);
   useEffect(() => {
-    latest.current = { busy, close };
+    latestOnClose.current = onClose;
   });
   const drag = useMemo(() => {
     const settle = (): void => slide.glideTo(0);
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderTerminationRequest: () => false,
-      onPanResponderMove: (_, { dy }) =>
-        slide.jumpTo(Math.max(dy, 0) * (latest.current.busy ? RESISTANCE : 1)),
+      onPanResponderMove: (_, { dy }) => slide.jumpTo(Math.max(dy, 0)),
       onPanResponderTerminate: settle,
       onPanResponderRelease(_, { dy, vy }) {
         settle();
         const flicked = dy > CLOSING.distance / 4 && vy > CLOSING.speed;
-        if (flicked || dy > CLOSING.distance) latest.current.close();
+        if (flicked || dy > CLOSING.distance) latestOnClose.current();
       },
     });
   }, [slide]);
@@ -74,13 +65,13 @@ export function Sheet({
       transparent
       animationType="fade"
       visible={visible}
-      onRequestClose={close}
+      onRequestClose={onClose}
       aria-label={title}
     >
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={close}
+        onPress={onClose}
         className="absolute inset-0 bg-ink/50"
       />
       <KeyboardAvoidingView
@@ -94,7 +85,7 @@ export function Sheet({
       >
         <MovingView style={[{ flexShrink: 1 }, slid]}>
           <View
-            onAccessibilityEscape={close}
+            onAccessibilityEscape={onClose}
             className={`${COLUMN} shrink rounded-t-3xl bg-paper`}
           >
             <View
@@ -115,8 +106,7 @@ export function Sheet({
                   icon="x"
                   variant="round"
                   label={words.common.close}
-                  disabled={busy}
-                  onPress={close}
+                  onPress={onClose}
                 />
               </View>
             </View>

@@ -5,7 +5,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
-interface Props extends TextInputProps {
+interface Props extends Omit<TextInputProps, "onFocus"> {
   label: string;
   /** For a search field, whose icon and placeholder say what it is. */
   hideLabel?: boolean;
@@ -22,7 +22,6 @@ export function TextField({
   icon,
   hint,
   error,
-  onFocus,
   onBlur,
   ...input
 }: Props): ReactElement {
@@ -50,10 +49,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           className="min-h-12 min-w-0 flex-1 py-3 pr-4 font-regular text-[1rem] text-ink web:text-ellipsis web:outline-none"
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);

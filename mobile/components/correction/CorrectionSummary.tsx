@@ -14,8 +14,7 @@ const SHOWN_AT_FIRST = 3;
 const WithdrawnList = memo(function WithdrawnList({
   withdrawn,
 }: Pick<Report, "withdrawn">): ReactElement {
-  const words = useWords();
-  const text = words.correction;
+  const { correction: text, report } = useWords();
   const [all, setAll] = useState(false);
   return (
     <Card flush className="gap-1.5 px-4 py-3">
@@ -30,7 +29,7 @@ const WithdrawnList = memo(function WithdrawnList({
           {(all ? withdrawn : withdrawn.slice(0, SHOWN_AT_FIRST)).map(
             ({ number, title }) => (
               <Text key={number} variant="small" tone="muted" numberOfLines={2}>
-                {words.report.numbered({ number, title })}
+                {report.numbered({ number, title })}
               </Text>
             ),
           )}

@@ -25,8 +25,7 @@ export function DeletionForm({
   version,
   onConfirm,
 }: Props): ReactElement {
-  const words = useWords();
-  const text = words.deletion;
+  const { deletion: text, common } = useWords();
   const online = useOnline();
   const deletion = useDeletion(target);
   const exporting = useStore(exportStore).phase === "downloading";
@@ -67,7 +66,7 @@ export function DeletionForm({
         <Banner
           announce
           icon="wifi-off"
-          title={words.common.noConnection}
+          title={common.noConnection}
           message={text.offlineHint}
         />
       )}

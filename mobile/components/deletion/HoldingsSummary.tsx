@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Group, Row } from "@/components/common/Row";
 import { useWords } from "@/hooks/useWords";
 import type { Summary } from "@/services/deletion/summary";
-import { formatRetention } from "@/utils/formatRetention";
+import { formatDate } from "@/utils/dates";
 import { OpenChecks } from "./OpenChecks";
 
 interface Props {
@@ -54,7 +54,7 @@ export function HoldingsSummary({
               key={order.orderRef}
               icon="archive"
               label={text.keptOrder({ orderRef: order.orderRef })}
-              hint={text.keptUntil({ date: formatRetention(words, order) })}
+              hint={text.keptUntil({ date: formatDate(words, order.untilDay) })}
             />
           ))}
         </Group>

@@ -1,3 +1,4 @@
+import type { Words } from "@bidcheck/catalogue";
 import type { SignedInDevice } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -11,7 +12,7 @@ import { useOnline } from "@/hooks/useOnline";
 import { useWords } from "@/hooks/useWords";
 import { formatDateTime, formatMoment } from "@/utils/dates";
 
-const ICONS: Record<keyof typeof strings.devices.clients, IconName> = {
+const ICONS: Record<keyof Words["devices"]["clients"], IconName> = {
   app: "smartphone",
   web: "monitor",
   unknown: "help-circle",

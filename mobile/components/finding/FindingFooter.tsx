@@ -81,12 +81,11 @@ export function FindingFooter({
   finding,
   onMove,
 }: Props): ReactElement {
-  const words = useWords();
-  const text = words.finding;
+  const { finding: text, terms } = useWords();
   const siblings = useSiblings(report, finding);
   const place = siblings.indexOf(finding) + 1;
   const beyond = beyondTab(report, finding.category, 1);
-  const tab = beyond && words.terms.categories[beyond.category].name;
+  const tab = beyond && terms.categories[beyond.category].name;
   return (
     <>
       <FixedSwitch checkId={report.checkId} finding={finding} />

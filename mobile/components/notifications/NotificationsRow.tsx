@@ -12,8 +12,7 @@ import { openSystemSettings } from "@/services/systemSettings";
 
 /** The account's choice alone: it also covers mail, which needs no permission from this phone. */
 export function NotificationsRow(): ReactElement {
-  const words = useWords();
-  const text = words.notifications;
+  const { notifications: text, settings } = useWords();
   const { gateway, wanted, permission } = usePush();
   const { pending, unconfirmed } = usePushChange();
   const chosen = pending ?? wanted;
@@ -28,7 +27,7 @@ export function NotificationsRow(): ReactElement {
       <Row
         icon="bell"
         label={text.title}
-        hint={unconfirmed ? words.settings.pushUnconfirmed : text.hint}
+        hint={unconfirmed ? settings.pushUnconfirmed : text.hint}
         trailing={
           <Toggle
             label={text.title}

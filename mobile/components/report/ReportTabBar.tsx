@@ -26,8 +26,7 @@ export function TabProgress({
   report,
   category,
 }: TabProps): ReactElement | null {
-  const words = useWords();
-  const text = words.report;
+  const { report: text, terms } = useWords();
   const { fixed, total } = useProgress(report.findings, category);
   const done = category === "rejection_risk" && total > 0 && fixed === total;
   useAnnouncement(done ? text.allRisksFixed : undefined);
@@ -48,7 +47,7 @@ export function TabProgress({
         <View className="flex-1">
           <ProgressBar
             value={fixed / total}
-            label={words.terms.categories[category].name}
+            label={terms.categories[category].name}
           />
         </View>
       </View>
@@ -67,8 +66,7 @@ function Tab({
   wide: boolean;
   onPress: () => void;
 }): ReactElement {
-  const words = useWords();
-  const text = words.report;
+  const { report: text, terms } = useWords();
   const view = useReportView(report.checkId);
   const searching = view.search.trim() !== "";
   const { length } = useShownFindings(report.findings, category, {
@@ -80,7 +78,7 @@ function Tab({
   const { color } = TONES[tone];
   // Its name is by far the longest, so it is the one that wraps.
   const shrink = category === "rejection_risk" ? "shrink" : "";
-  const tab = words.terms.categories[category].name;
+  const tab = terms.categories[category].name;
   return (
     <Pressable
       role={TAB_ROLE}

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
 import { useWords } from "@/hooks/useWords";
 import type { SessionEnd } from "@/services/session/state";
-import { formatRetention } from "@/utils/formatRetention";
+import { formatDate } from "@/utils/dates";
 import { ExpiryBanner } from "./ExpiryBanner";
 
 const ORDERS_NAMED = 3;
@@ -26,7 +26,7 @@ function summaryOf(
     .map((order) =>
       text.orderUntil({
         orderRef: order.orderRef,
-        date: formatRetention(words, order),
+        date: formatDate(words, order.untilDay),
       }),
     )
     .join(", ");

@@ -11,8 +11,7 @@ interface Props {
 
 /** Why nothing more can be sent for a request. */
 export function RequestEnd({ check, request }: Props): ReactElement {
-  const words = useWords();
-  const text = words.upload;
+  const { upload: text, errors } = useWords();
   const count = filesOfRequest(check, request.id).length;
   const end = endOfRequest(check, request);
   if (end === "fulfilled")
@@ -24,7 +23,7 @@ export function RequestEnd({ check, request }: Props): ReactElement {
       title={
         check.status === "waiting_for_documents"
           ? text.closed
-          : words.errors.codes.not_waiting
+          : errors.codes.not_waiting
       }
       message={
         end === "removed"

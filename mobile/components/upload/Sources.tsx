@@ -12,8 +12,7 @@ import { asPhoto, pickDocuments, pickPhotos } from "@/services/uploads/pickers";
 import { Viewfinder } from "./Viewfinder";
 
 export function Sources({ to }: { to: RequestAddress }): ReactElement {
-  const words = useWords();
-  const text = words.upload;
+  const { upload: text, notifications } = useWords();
   const [, requestCamera] = useCameraPermissions({ get: false });
   const [sheet, setSheet] = useState<"camera" | "denied">();
   const close = (): void => setSheet(undefined);
@@ -68,7 +67,7 @@ export function Sources({ to }: { to: RequestAddress }): ReactElement {
         </Text>
         <Button
           icon="settings"
-          label={words.notifications.openSettings}
+          label={notifications.openSettings}
           onPress={() => {
             close();
             void openSystemSettings();

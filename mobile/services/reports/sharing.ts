@@ -36,7 +36,7 @@ function describe(words: Words, finding: Finding): string {
   return joined(lines, "\n");
 }
 
-function asText(checkId: string, findings: Finding[]): string {
+function asText(words: Words, checkId: string, findings: Finding[]): string {
   const tender = cachedCheck(checkId)?.tenderTitle;
   return joined(
     [tender, ...findings.map((one) => describe(words, one))],
