@@ -58,10 +58,7 @@ export async function findOrder(
   typed: string,
 ): Promise<{ order?: ProviderCheck; id: string }> {
   const orderRef = typed.trim().normalize();
-  // A server of release 1.0 ignores the filter.
-  const order = (
-    await allPages<ProviderCheck>(client, "checks", { orderRef })
-  ).find((check) => check.orderRef === orderRef);
+  const [order] = await allPages<ProviderCheck>(client, "checks", { orderRef });
   const id = order?.id ?? idSchema.safeParse(orderRef).data;
   if (!id)
     throw new OperatorError(

@@ -33,7 +33,7 @@ export interface SendOptions {
 /** Of publishing, correcting or a dry run. */
 interface Answer {
   revision?: number;
-  unverified?: UnverifiedQuote[];
+  unverified: UnverifiedQuote[];
   changes?: Changes;
   pdfDropped?: boolean;
   draftPdf?: string;
@@ -98,18 +98,15 @@ async function tell(
   { draftPdf, ...answer }: Answer,
   options: SendOptions,
 ): Promise<void> {
-  const { unverified = [], changes, revision } = answer;
+  const { unverified, changes, revision } = answer;
   for (const quote of unverified)
     printNote(draft.describe(unverifiedNote(quote)));
   if (answer.pdfDropped)
     printNote(
       "A correction drops your own PDF. Send a new one with `bidcheck replace-pdf` afterwards.",
     );
-  if (options.pdf) {
-    if (!draftPdf)
-      throw new OperatorError("This server is too old to make a draft PDF.");
+  if (options.pdf && draftPdf)
     await saveNewFile(options.pdf, Buffer.from(draftPdf, "base64"));
-  }
 
   const counts = `Findings: ${draft.body.findings.length}. Unverified quotes: ${unverified.length}.`;
   const outcome = changes
