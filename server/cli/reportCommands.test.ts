@@ -45,16 +45,18 @@ async function save({ orderRef }, extension) {
 
 /** The saved sheet as a record for each row, and the way back to a file. */
 async function sheetOf(check) {
-  const [header, ...rows] = (
-    await readXlsx("", readFileSync(await save(check, "xlsx")))
-  ).map(({ cells }) => cells);
+  const [sheet] = await readXlsx("", readFileSync(await save(check, "xlsx")));
+  const [first, ...rows] = sheet.rows;
+  const header = first.cells.map(({ text }) => text);
   const cellsOf = (records) => [
     header,
     ...records.map((record) => header.map((name) => record[name] ?? null)),
   ];
   return {
-    rows: rows.map((cells) =>
-      Object.fromEntries(header.map((name, at) => [name, cells[at]])),
+    rows: rows.map(({ cells }) =>
+      Object.fromEntries(
+        cells.map(({ column, text }) => [header[column - 1], text]),
+      ),
     ),
     edited: async (records) =>
       file("edited.xlsx", await writeXlsx(cellsOf(records))),

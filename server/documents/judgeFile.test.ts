@@ -121,6 +121,15 @@ describe.each(["bidder", "provider"])("sent by the %s", (sender) => {
     ["oferta.odt", "other_document", () => zipOf({ "content.xml": "<a/>" })],
     ["tot.docx", "archive", () => zipOf({ "a.txt": "a" })],
     ["arhiva.pdf", "archive", () => zipOf({ "a.pdf": pdf })],
+    [
+      "schimbat.docx",
+      "damaged",
+      () =>
+        Buffer.from(
+          streamed(docx).toString("latin1").replace("Oferta", "Ofertc"),
+          "latin1",
+        ),
+    ],
     ["taiat.docx", "damaged", () => docx.subarray(0, -60)],
     [
       "macro.docx",

@@ -27,10 +27,26 @@ export type Field = Column["field"];
 /** What a cell is written from. */
 export type Value = string | number | null;
 
-/** `number` is the one that a spreadsheet program shows. */
+export interface Cell {
+  /** From 1. */
+  column: number;
+  text: string;
+  /** Why the text may not be what its writer meant. */
+  fault?: string;
+  /** A delimiter may have cut it off another cell. */
+  isSplit?: boolean;
+}
+
+/** `number` is the one that a spreadsheet program shows. Empty cells are left out. */
 export interface Row {
   number: number;
-  cells: string[];
+  cells: Cell[];
+}
+
+export interface Sheet {
+  name: string;
+  hidden?: boolean;
+  rows: Row[];
 }
 
 const BY_HEADER = new Map<string, Column>(
@@ -44,6 +60,6 @@ export function columnNamed(header: string): Column | undefined {
 
 const HEADERS_THAT_TELL = 3;
 
-export function isHeader({ cells }: Pick<Row, "cells">): boolean {
-  return cells.filter(columnNamed).length >= HEADERS_THAT_TELL;
+export function isHeader(texts: string[]): boolean {
+  return texts.filter(columnNamed).length >= HEADERS_THAT_TELL;
 }

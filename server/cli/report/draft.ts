@@ -33,6 +33,10 @@ const CATEGORY_BY_NAME = new Map(
   }),
 );
 
+export function categoryNamed(text: string): string | undefined {
+  return CATEGORY_BY_NAME.get(plainName(text));
+}
+
 const YES = /^(?:yes|y|true|1|x|da|adevarat|tacno|[☒☑✓✔])$/;
 const NO = /^(?:no|n|false|0|nu|ne|fals|netacno|☐|)$/;
 
@@ -44,7 +48,7 @@ export function readNumber(text: string): unknown {
   return digits ? Number(digits) : text;
 }
 
-function readYesOrNo(text: string): unknown {
+export function readYesOrNo(text: string): unknown {
   const plain = foldText(text).trim();
   if (YES.test(plain)) return true;
   return NO.test(plain) ? undefined : text;
@@ -53,7 +57,7 @@ function readYesOrNo(text: string): unknown {
 const nullIfEmpty = (text: string): unknown => (text.trim() ? text : null);
 
 const READERS = new Map<string, (text: string) => unknown>([
-  ["category", (text) => CATEGORY_BY_NAME.get(plainName(text)) ?? text],
+  ["category", (text) => categoryNamed(text) ?? text],
   ["page", readNumber],
   ["number", readNumber],
   ["quote", nullIfEmpty],

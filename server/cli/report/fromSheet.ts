@@ -1,84 +1,85 @@
-import { OperatorError } from "../../infra/errors";
 import { columnLetters } from "../../reading/xlsx/address";
-import { oneLine, printNote } from "../terminal";
+import { oneLine } from "../terminal";
 import {
+  type Cell,
   COLUMNS,
   columnNamed,
   type Field,
-  isHeader,
-  type Row,
+  type Sheet,
 } from "./columns";
-import { type Draft, type Problem, readFinding, readNumber } from "./draft";
-
-const REQUIRED = COLUMNS.filter((column) => "required" in column);
-
-/** Where each field stands. A column of the reviewer's own is ignored aloud, as it may be a misspelling. */
-function readHeader({ number, cells }: Row): Map<Field, number> {
-  const places = new Map<Field, number>();
-  const faults: string[] = [];
-  for (const [index, header] of cells.entries()) {
-    const column = columnNamed(header);
-    const place = `Row ${number}, column ${columnLetters(index + 1)} (${oneLine(header, 40)})`;
-    if (column && places.has(column.field))
-      faults.push(`${place}: Stands twice`);
-    else if (column) places.set(column.field, index);
-    else if (header.trim())
-      printNote(`${place}: Is not a known column, and is ignored`);
-  }
-  for (const { field, header } of REQUIRED)
-    if (!places.has(field))
-      faults.push(`Row ${number}: The column "${header}" is missing`);
-  if (faults.length > 0) throw new OperatorError(faults.join("\n"));
-  return places;
-}
+import {
+  type Draft,
+  type Problem,
+  readFinding,
+  readNumber,
+  readYesOrNo,
+} from "./draft";
+import { findTable, looksLikeFinding, textsOf } from "./findTable";
+import { FRAGILE_LETTER, faultOfText } from "./mangledText";
 
 function distinct<T>(values: T[]): T[] {
   return [...new Set(values)].filter(Boolean);
 }
 
+/** A first report has no use for these columns, so words in them have slipped there. */
+function slippedInto(field: Field, text: string): boolean {
+  if (field === "keepTick") return typeof readYesOrNo(text) === "string";
+  return (
+    (field === "number" || field === "revision") && /[\s%]|\p{L}{3}/u.test(text)
+  );
+}
+
 export function draftFromSheet(
   name: string,
-  rows: Row[],
+  sheets: Sheet[],
   correcting: boolean,
 ): Draft {
-  const headerAt = rows.findIndex(isHeader);
-  const header = rows[headerAt];
-  if (!header)
-    throw new OperatorError(
-      `${name} has no header row. It needs the columns ${REQUIRED.map((column) => column.header).join(", ")}. \`bidcheck report\` writes a template.`,
-    );
-  const places = readHeader(header);
-  const width = header.cells.findLastIndex((cell) => cell.trim()) + 1;
+  const { header, places, rows } = findTable(name, sheets);
+  const headers = new Map(
+    header.cells.map(({ column, text }) => [column, text]),
+  );
+  // Row numbers and marks may stand to the left of the table.
+  const isStray = ({ column }: Cell): boolean =>
+    !headers.has(column) && column > (header.cells[0]?.column ?? 0);
+  const lettersSurvived = rows.some(({ cells }) =>
+    cells.some(({ text }) => FRAGILE_LETTER.test(text)),
+  );
 
-  const records = rows.slice(headerAt + 1).map(({ number: row, cells }) => {
+  function problemsOf(cell: Cell, index: number): Problem | [] {
+    const { column, text } = cell;
+    if (isStray(cell))
+      return {
+        path: ["findings", index],
+        message: `Has text in column ${columnLetters(column)}, which has no header`,
+      };
+    const field = columnNamed(headers.get(column) ?? "")?.field;
+    const message =
+      cell.isSplit || (field && !correcting && slippedInto(field, text))
+        ? "May be the rest of another cell. In a CSV, put text that holds a comma or a semicolon in quotation marks"
+        : field && (cell.fault ?? faultOfText(text, lettersSurvived));
+    return message
+      ? { path: ["findings", index, field ?? column], message }
+      : [];
+  }
+
+  const records = rows.map((row) => {
     const {
       orderRef = "",
       revision = "",
       number,
       keepTick,
       ...rest
-    } = Object.fromEntries(
-      [...places].map(([field, index]) => [field, cells[index]?.trim() ?? ""]),
-    );
+    } = textsOf(row, places);
     // A first report numbers its findings itself, and has no ticks.
     const fields = correcting ? { ...rest, number, keepTick } : rest;
-    const stray = cells.findIndex(
-      (cell, index) => index >= width && cell.trim(),
-    );
-    return { row, orderRef, revision, fields, stray };
+    return { row, orderRef, revision, fields };
   });
-  const filled = records.filter(({ fields }) =>
-    Object.values(fields).some(Boolean),
+  const filled = records.filter(
+    ({ row, fields }) =>
+      Object.values(fields).some(Boolean) || looksLikeFinding(row, places),
   );
-
-  // In a CSV, this is how a comma outside quotation marks shows: it shifts the rest of its row.
-  const problems: Problem[] = filled.flatMap(({ stray }, index) =>
-    stray < 0
-      ? []
-      : {
-          path: ["findings", index],
-          message: `Has text in column ${columnLetters(stray + 1)}, which has no header`,
-        },
+  const problems = filled.flatMap(({ row }, index) =>
+    row.cells.flatMap((cell) => problemsOf(cell, index)),
   );
   const [revision, another] = distinct(
     records.map((record) => readNumber(record.revision)),
@@ -100,13 +101,14 @@ export function draftFromSheet(
     },
     describe({ path, message }) {
       const [first, index, field = first] = path;
-      const row = typeof index === "number" ? filled[index]?.row : undefined;
+      const row =
+        typeof index === "number" ? filled[index]?.row.number : undefined;
       const column = COLUMNS.find((known) => known.field === field);
-      const at = column && places.get(column.field);
-      const cell =
-        at === undefined
-          ? column?.header
-          : `column ${columnLetters(at + 1)} (${column?.header})`;
+      const at =
+        typeof field === "number" ? field : column && places.get(column.field);
+      const cell = at
+        ? `column ${columnLetters(at)} (${column?.header ?? oneLine(headers.get(at) ?? "", 40)})`
+        : column?.header;
       const place = [row && `Row ${row}`, cell].filter(Boolean).join(", ");
       return `${place || name}: ${message}`;
     },

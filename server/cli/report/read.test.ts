@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import writeExcelFile from "write-excel-file/node";
 import { newReportSchema } from "../../provider-api/schemas";
+import { textCell, writeRawXlsx } from "../../reading/testing/excelFiles";
 import { scratchFiles } from "../../testing/command";
 import { readCsv, writeCsv } from "./csv";
 import { fieldProblems } from "./draft";
@@ -57,6 +58,11 @@ test.each([
     CSV.replace(/,(?!00)/g, " , ").replaceAll("\n", "\r\n,,,\r\n\r\n"),
   ],
   ["a title", `Raport ORD-1\n\n${CSV}`],
+  [
+    "counts above the header",
+    `Rejection risks,1,To check,1\nOfertant,Alfa,Data,azi\n${CSV}`,
+  ],
+  ["a delimiter after each finding", CSV.replace(/(ți|те)\n/g, "$1,\n")],
   ["a title with quotation marks", `Raport "Școala 1", final\n\n${CSV}`],
   [
     "other spellings",
@@ -132,8 +138,122 @@ test.each([
   ["a.csv", () => Buffer.from("Garan\xfeia", "latin1"), /CSV UTF-8/],
   ["a.xlsx", () => CSV, /Save it as XLSX/],
   ["a.xlsx", () => workbook(ROWS, ROWS), /several sheets: S1, S2/],
+  [
+    "a.csv",
+    () => `In order,"t\nt",d,,,r\n${CSV}`,
+    /^Row 1: Looks like a finding/,
+  ],
+  [
+    "a.xlsx",
+    () => workbook([["Raport"], ROWS[2].with(0, "Risc"), ...ROWS]),
+    /^Row 2: Looks like/,
+  ],
+  [
+    "a.xlsx",
+    () => workbook(ROWS, [[null, null, ...ROWS[2]]]),
+    /^Sheet S2, row 1: Looks like/,
+  ],
 ])("a %s that could be misread is refused", async (name, content, message) => {
   await expect(read(name, await content())).rejects.toThrow(message);
+});
+
+const advice = (text) => `To check,t,d,,,${text}`;
+
+test.each([
+  [",Keep tick", "la 12,5% din valoare"],
+  [",Keep tick", "la art. 12,1"],
+  [",Keep tick,Unverified", "semnați,da,,"],
+  [",Number", "la 12,5% din valoare"],
+  [",Notes", "la 12,5% din valoare"],
+  [",Notes", "semnați, apoi trimiteți"],
+  [",Notes", "semnați,apoi trimiteți,"],
+])(
+  "the rest of an unquoted cell does not vanish in %s: %s",
+  async (more, text) => {
+    const csv = (cell) => `${HEADER}${more}\n${advice(cell)}`;
+    expect(await problemsOf("a.csv", csv(text))).toEqual([
+      expect.stringMatching(/^Row 2, column G .*rest of another cell/),
+    ]);
+    expect(await problemsOf("a.csv", csv(`"${text}",1`))).toEqual([]);
+  },
+);
+
+test.each([
+  [/Holds other rows/, [`Țeavă\n${advice("de 2")}`]],
+  [
+    /spreadsheet's error/,
+    ["#REF!", "#N/A", "#DIV/0!", "#NUME?", "Err:502", "####"],
+  ],
+  [
+    /in place of letters/,
+    ["??? ????", "Garan?ia", "PRE?UL", "A ?I B", "pre? total", "30 ????"],
+  ],
+])("mangled text is refused by its cell: %s", async (message, texts) => {
+  for (const text of texts) {
+    const [problem] = await problemsOf(
+      "a.csv",
+      `${HEADER}\n${advice(`"${text}"`)}`,
+    );
+    expect(problem, text).toMatch(/^Row 2, column F/);
+    expect(problem).toMatch(message);
+  }
+});
+
+test.each([
+  "Este semnat? Verificati.",
+  "Chiar???",
+  "Este semnat ?",
+  "(De ce?) Vezi #3!",
+  "Este semnat? dacă nu, semnați",
+  "https://e-licitatie.example/pub?id=1&a=b",
+  "portal.example?id=1",
+  "Unu, doi\ntrei, patru",
+  "Totalul este #REF!",
+])("%s is read as it stands", async (text) => {
+  expect(
+    await problemsOf("a.csv", `${HEADER}\n${advice(`"${text}"`)}`),
+  ).toEqual([]);
+});
+
+const rawRow = (texts, more = "") =>
+  `<row>${texts.map((text) => textCell("", text)).join("")}${more}</row>`;
+const START = ["To check", "t", "d", "1", "q"];
+
+test.each([
+  [
+    "struck-out",
+    "<c><is><r><rPr><strike/></rPr><t>90</t></r><r><t>120</t></r></is></c>",
+  ],
+  ["struck-out", '<c s="1"><v>90</v></c>'],
+  ["#REF!", '<c t="e"><f>A9</f><v>#REF!</v></c>'],
+  ["without a result", "<c><f>A9</f><v/></c>"],
+])("a workbook's cell is refused as %s", async (message, cell) => {
+  const book = writeRawXlsx({
+    styles:
+      '<fonts><font/><font><strike/></font></fonts><cellXfs><xf/><xf fontId="1"/></cellXfs>',
+    sheet: rawRow(ROWS[0]) + rawRow(START, cell),
+  });
+  expect((await problemsOf("a.xlsx", book))[0]).toMatch(
+    new RegExp(`^Row 2, column F.*${message}`),
+  );
+});
+
+test("cells merged over two findings are refused, and over an empty row are not", async () => {
+  const sheet = `${rawRow(ROWS[0])}${rawRow([...START, "r"]).repeat(2)}<mergeCell ref="D2:D3"/><mergeCell ref="E2:E3"/><mergeCell ref="F3:F4"/>`;
+  expect(await problemsOf("a.xlsx", writeRawXlsx({ sheet }))).toEqual([
+    expect.stringContaining("Row 2, column D (Page): Is merged"),
+    expect.stringContaining("Row 2, column E (Quote): Is merged"),
+  ]);
+});
+
+test("a cell in the last column takes the room of one cell", async () => {
+  const book = writeRawXlsx({
+    sheet: rawRow(ROWS[0]) + rawRow([...START, "r"], textCell("XFD2", "x")),
+  });
+  expect((await readXlsx("a", book))[0].rows[1].cells).toHaveLength(7);
+  expect(await problemsOf("a.xlsx", book)).toEqual([
+    "Row 2: Has text in column XFD, which has no header",
+  ]);
 });
 
 const pieces = [
@@ -177,9 +297,9 @@ test("any text comes back from a sheet as it was, and is never a formula", async
       const csv = new TextDecoder().decode(writeCsv(rows));
       for (const back of [
         readCsv("a", csv),
-        await readXlsx("a", await writeXlsx(rows)),
+        (await readXlsx("a", await writeXlsx(rows)))[0].rows,
       ])
-        expect(back.slice(1).map((row) => row.cells[0].trim())).toEqual(
+        expect(back.slice(1).map((row) => row.cells[0].text)).toEqual(
           cells.map((text) => text.trim()),
         );
       for (const text of cells)

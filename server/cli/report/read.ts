@@ -60,5 +60,9 @@ export async function readDraft(
   if (extension !== "csv" && extension !== "tsv")
     return draftFromJson(path, text);
   const { readCsv } = await import("./csv");
-  return draftFromSheet(path, readCsv(path, text), correcting);
+  return draftFromSheet(
+    path,
+    [{ name: path, rows: readCsv(path, text) }],
+    correcting,
+  );
 }

@@ -1,8 +1,8 @@
 import writeExcelFile, { type Cell } from "write-excel-file/node";
 import { OperatorError } from "../../infra/errors";
-import { readSheets } from "../../reading/xlsx/workbook";
-import { oneLine } from "../terminal";
-import { COLUMNS, isHeader, type Row, type Value } from "./columns";
+import { formatValue } from "../../reading/xlsx/styles";
+import { sheetsOf } from "../../reading/xlsx/workbook";
+import { COLUMNS, type Sheet, type Value } from "./columns";
 
 /** Ready for typing, so that Excel makes no date of "1/2" and no formula of "- 60 de zile". */
 const SPARE_ROWS = 100;
@@ -47,22 +47,41 @@ export function writeXlsx([header = [], ...rows]: Value[][]): Promise<Buffer> {
   ).toBuffer();
 }
 
-/** The rows of the one visible sheet with a header, those that a filter hides included. */
+const MERGED = "Is merged with the row below. Give each row a cell of its own";
+const UNCALCULATED = "Is a formula without a result. Type the value";
+
+/** Hidden rows and columns are read too. */
 export async function readXlsx(
-  name: string,
+  file: string,
   bytes: Uint8Array,
-): Promise<Row[]> {
-  const sheets = await readSheets(bytes).catch(() => {
+): Promise<Sheet[]> {
+  const sheets: Sheet[] = [];
+  try {
+    for await (const { name, hidden, rows, merges } of sheetsOf(bytes)) {
+      const mergedDownTo = new Map(
+        merges.map(({ first, last }) => [
+          `${first.row} ${first.column}`,
+          last.row,
+        ]),
+      );
+      const shown = rows.map(({ number, cells }, at) => ({
+        number,
+        cells: cells.flatMap(({ column, value, style }) => {
+          if (value === "") return { column, text: "", fault: UNCALCULATED };
+          const text = formatValue(value, style, "en").trim();
+          const end = mergedDownTo.get(`${number} ${column}`) ?? number;
+          const isShared = end >= (rows[at + 1]?.number ?? Infinity);
+          return text
+            ? { column, text, fault: isShared ? MERGED : undefined }
+            : [];
+        }),
+      }));
+      sheets.push({ name, hidden, rows: shown });
+    }
+  } catch {
     throw new OperatorError(
-      `${name} cannot be read as a spreadsheet. Save it as XLSX, without a password.`,
+      `${file} is damaged, or cannot be read as a spreadsheet. Save it as XLSX, without a password.`,
     );
-  });
-  const filled = sheets.filter(
-    ({ hidden, rows }) => !hidden && rows.some(isHeader),
-  );
-  if (filled.length > 1)
-    throw new OperatorError(
-      `${name} has findings on several sheets: ${filled.map((sheet) => oneLine(sheet.name)).join(", ")}. Put them on one.`,
-    );
-  return filled[0]?.rows ?? [];
+  }
+  return sheets;
 }

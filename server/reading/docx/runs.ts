@@ -1,5 +1,5 @@
 // The words of one paragraph, as Word shows them with every change accepted.
-import { raised, shownIn, tickBox } from "../office/symbols";
+import { raised, shownIn, styled, tickBox } from "../office/symbols";
 import {
   attribute,
   child,
@@ -14,7 +14,6 @@ import type { Look, Styles } from "./styles";
 
 /** Stands before a note's number, which a quote may leave out. It has no width. */
 export const NOTE_MARK = "\u2060";
-const STROKE = "\u0336";
 
 const CHARACTERS = new Map([
   ["tab", "\t"],
@@ -61,13 +60,6 @@ function withCheckBox(node: XmlNode, text: string): string {
 /** Without the elements that hold properties. */
 function contentOf(node: XmlNode): XmlNode[] {
   return node.children.filter(({ name }) => !name.endsWith("Pr"));
-}
-
-function styled(text: string, look: Look): string {
-  const shown = shownIn(look.font, text);
-  const placed = look.raised ? raised(shown) : shown;
-  // An excerpt must not pass struck-out words off as standing. Matching ignores the stroke.
-  return look.struck ? placed.replace(/[\p{L}\p{N}]/gu, `$&${STROKE}`) : placed;
 }
 
 export function paragraphText(

@@ -5,10 +5,9 @@ import { describe, expect, test } from "vitest";
 import { writeXlsx } from "../../samples/workbook";
 import { readDocx } from "../docx/reader";
 import { readWordText } from "../docx/stories";
-import { textCell, writeRawXlsx } from "../testing/excelFiles";
+import { cellsOf, textCell, writeRawXlsx } from "../testing/excelFiles";
 import { paragraph, run, tableRow, writeDocx } from "../testing/wordFiles";
 import { readXlsx } from "../xlsx/reader";
-import { readSheets } from "../xlsx/workbook";
 import { openPackage } from "./package";
 
 const QUOTE = "Beton 12";
@@ -70,7 +69,7 @@ describe.each([
     readDocx,
     async (file) => readWordText(await openPackage(file)),
   ],
-  ["XLSX", xlsx, readXlsx, readSheets],
+  ["XLSX", xlsx, readXlsx, cellsOf],
 ])("a fuzzed %s", (_, original, read, parse) => {
   /** An answer, never an error. A quote that is found has its excerpt. */
   async function expectAnswer(file) {
@@ -97,6 +96,29 @@ describe.each([
         },
       ),
       SEEDED,
+    );
+  });
+
+  test("with one bit flipped is refused, or reads as before", async () => {
+    const before = await parse(original);
+    const entryCount = original.length - 12;
+    await fc.assert(
+      fc.asyncProperty(
+        fc.noBias(fc.nat(original.length - 1)),
+        fc.nat(7),
+        async (at, bit) => {
+          const file = Buffer.from(original);
+          file[at] ^= 1 << bit;
+          expect(await parse(file).catch(() => before)).toEqual(before);
+        },
+      ),
+      {
+        ...SEEDED,
+        examples: [
+          [entryCount, 0],
+          [original.lastIndexOf(".xml.rels"), 1],
+        ],
+      },
     );
   });
 

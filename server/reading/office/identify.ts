@@ -46,6 +46,7 @@ async function identifyZip(file: FileInPieces): Promise<Container> {
   const office = await openPackage(file);
   const typesPart = partName("[Content_Types].xml");
   if (!office.has(typesPart)) return "plain";
+  await office.verify();
   const main = await mainPartOf(office);
   let own: string | undefined;
   let byExtension: string | undefined;

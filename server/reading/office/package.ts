@@ -1,6 +1,7 @@
 // The ZIP around a DOCX or XLSX, read by its central directory.
 import { posix } from "node:path";
 import { Readable } from "node:stream";
+import { crc32 } from "node:zlib";
 import { MAX_UNZIPPED_BYTES } from "@bidcheck/contract";
 import yauzl, { type Entry } from "yauzl";
 import type { FileInPieces } from "../../infra/workers/scratchFile";
@@ -24,6 +25,8 @@ export interface Link {
 
 export interface OfficePackage {
   has(part: string): boolean;
+  /** Throws unless every part that holds XML matches its checksum. */
+  verify(): Promise<void>;
   /** A part that is missing reads as empty. */
   read(
     part: string | undefined,
@@ -58,6 +61,9 @@ function lengthOfZip(file: FileInPieces): number {
   const tail = Buffer.from(file.read(start, file.length - start));
   const at = tail.lastIndexOf(END_RECORD, -END_RECORD_BYTES);
   if (at < 0 || tail.length < END_RECORD_BYTES) return file.length;
+  // No checksum covers the number of entries, but it is written twice.
+  if (tail.readUInt16LE(at + 10) < tail.readUInt16LE(at + 8))
+    throw new Error("Entries are missing");
   const commentBytes = tail.readUInt16LE(at + END_RECORD_BYTES - 2);
   return Math.min(file.length, start + at + END_RECORD_BYTES + commentBytes);
 }
@@ -101,6 +107,23 @@ export async function mainPartOf(office: OfficePackage): Promise<string> {
   return part;
 }
 
+function sizeOf({ uncompressedSize, compressedSize }: Entry): number {
+  return Math.max(uncompressedSize, compressedSize);
+}
+
+/** Throws at the end if the checksum is wrong, which yauzl does not look at. */
+async function* contentOf(
+  zip: yauzl.ZipFile,
+  entry: Entry,
+): AsyncGenerator<Uint8Array> {
+  let checksum = 0;
+  for await (const chunk of await zip.openReadStreamPromise(entry)) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32) throw new Error("The checksum is wrong");
+}
+
 /** Pictures are never unzipped. An entry that is larger than it says fails as soon as that shows. */
 export async function openPackage(
   file: Uint8Array | FileInPieces,
@@ -108,23 +131,35 @@ export async function openPackage(
   const zip = await openZip(file);
   allowance(MAX_ENTRIES)(zip.entryCount);
   const entries = new Map<string, Entry>();
-  for await (const entry of zip.eachEntry())
-    entries.set(partName(entry.fileNameRaw.toString()), entry);
+  for await (const entry of zip.eachEntry()) {
+    const name = partName(entry.fileNameRaw.toString());
+    // No checksum covers a name, and a part under a damaged one would read as empty.
+    const { fileName } = await zip.readLocalFileHeaderPromise(entry);
+    if (name !== partName(fileName.toString()))
+      throw new Error("An entry has two names");
+    entries.set(name, entry);
+  }
+  const xmlEntries = [...entries].flatMap(([name, entry]) =>
+    /\.(?:xml|rels|vml)$/.test(name) ? entry : [],
+  );
   const declare = allowance(MAX_UNZIPPED_BYTES);
-  for (const [name, { uncompressedSize }] of entries)
-    if (name.endsWith(".xml")) declare(uncompressedSize);
+  for (const entry of xmlEntries) declare(sizeOf(entry));
 
   // A part may have any name, and be referred to many times.
   const unzip = allowance(MAX_UNZIPPED_BYTES);
   const read: OfficePackage["read"] = async (part, handlers, lenient) => {
     const entry = entries.get(part ?? "");
-    if (!entry?.uncompressedSize) return;
-    unzip(Math.max(entry.uncompressedSize, entry.compressedSize, 4_096));
-    await parseXml(await zip.openReadStreamPromise(entry), handlers, lenient);
+    if (!entry || !(entry.uncompressedSize || entry.crc32)) return;
+    unzip(Math.max(sizeOf(entry), 4_096));
+    await parseXml(contentOf(zip, entry), handlers, lenient);
   };
 
   return {
     has: (part) => entries.has(part),
+    async verify() {
+      for (const entry of xmlEntries)
+        for await (const _ of contentOf(zip, entry));
+    },
     read,
     async linksOf(part) {
       const { dir, base } = posix.parse(part);

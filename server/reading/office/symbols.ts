@@ -45,3 +45,22 @@ export function tickBox(ticked: boolean): string {
 export function raised(text: string): string {
   return text.replace(/\d/g, (digit) => "⁰¹²³⁴⁵⁶⁷⁸⁹"[Number(digit)] ?? digit);
 }
+
+export const STROKE = "\u0336";
+
+/** Struck-out words must not pass for standing ones. Matching ignores the stroke. */
+export function struckOut(text: string): string {
+  return text.replace(/[\p{L}\p{N}\p{P}]/gu, `$&${STROKE}`);
+}
+
+export interface TextLook {
+  font?: string;
+  raised?: boolean;
+  struck?: boolean;
+}
+
+export function styled(text: string, look: TextLook): string {
+  const shown = shownIn(look.font, text);
+  const placed = look.raised ? raised(shown) : shown;
+  return look.struck ? struckOut(placed) : placed;
+}

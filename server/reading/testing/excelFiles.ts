@@ -1,4 +1,19 @@
 import { linksXml, zipOfficeFile } from "../../samples/officeFile";
+import { columnLetters } from "../xlsx/address";
+import { formatValue } from "../xlsx/styles";
+import { sheetsOf } from "../xlsx/workbook";
+
+/** By address, as a computer set to Romanian shows them. */
+export async function cellsOf(
+  file: Uint8Array,
+): Promise<Record<string, string>> {
+  const shown: Record<string, string> = {};
+  for await (const { rows } of sheetsOf(file))
+    for (const { number, cells } of rows)
+      for (const { column, value, style } of cells)
+        shown[columnLetters(column) + number] = formatValue(value, style, "ro");
+  return shown;
+}
 
 export const textCell = (address: string, text: string, style = 0): string =>
   `<c r="${address}" s="${style}" t="inlineStr"><is><t>${text}</t></is></c>`;

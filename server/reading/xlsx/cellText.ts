@@ -1,6 +1,13 @@
 import { dateToSerial, isDateFormat } from "numfmt";
-import { raised, shownIn, tickBox } from "../office/symbols";
-import { attribute, child, isTrue, valueAt, type XmlNode } from "../office/xml";
+import { styled, tickBox } from "../office/symbols";
+import {
+  attribute,
+  child,
+  isTrue,
+  switchAt,
+  valueAt,
+  type XmlNode,
+} from "../office/xml";
 import type { CellStyle } from "./styles";
 
 const DAYS_FROM_1900_TO_1904 = 1_462;
@@ -23,16 +30,19 @@ export function richTextOf(item: XmlNode | undefined): RichText {
     const text = unescaped(child(run, "t")?.text);
     const look = child(run, "rPr");
     if (!look) return text;
-    const shown = shownIn(valueAt(look, "rFont"), text);
-    const isRaised = valueAt(look, "vertAlign") === "superscript";
-    return { shown: isRaised ? raised(shown) : shown };
+    const shown = styled(text, {
+      font: valueAt(look, "rFont"),
+      raised: valueAt(look, "vertAlign") === "superscript",
+      struck: switchAt(look, "strike"),
+    });
+    return { shown };
   });
 }
 
-function inFont(text: RichText, font: string | undefined): string {
-  if (typeof text === "string") return shownIn(font, text);
+function inStyle(text: RichText, style: CellStyle): string {
+  if (typeof text === "string") return styled(text, style);
   return text
-    .map((run) => (typeof run === "string" ? shownIn(font, run) : run.shown))
+    .map((run) => (typeof run === "string" ? styled(run, style) : run.shown))
     .join("");
 }
 
@@ -55,16 +65,16 @@ export function valueOfCell(
 ): string | number {
   const type = attribute(cell, "t") ?? "n";
   const inline = child(cell, "is");
-  if (inline) return inFont(richTextOf(inline), style.font);
+  if (inline) return inStyle(richTextOf(inline), style);
   const stored = child(cell, "v")?.text ?? "";
   if (stored === "") return "";
   const number = Number(stored);
   switch (type) {
     case "s":
-      return inFont(strings[number] ?? "", style.font);
+      return inStyle(strings[number] ?? "", style);
     case "b":
       if (style.isTickBox) return tickBox(isTrue(stored));
-      return isTrue(stored) ? "TRUE" : "FALSE";
+      return styled(isTrue(stored) ? "TRUE" : "FALSE", style);
     case "d":
       return dateToSerial((stored.match(/\d+/g) ?? []).map(Number)) ?? stored;
     case "n":
@@ -73,6 +83,6 @@ export function valueOfCell(
         ? number + DAYS_FROM_1900_TO_1904
         : number;
     default:
-      return shownIn(style.font, unescaped(stored));
+      return styled(unescaped(stored), style);
   }
 }

@@ -1,8 +1,7 @@
 import { expect, test } from "vitest";
 import { writeXlsx } from "../../samples/workbook";
-import { textCell, writeRawXlsx } from "../testing/excelFiles";
+import { cellsOf, textCell, writeRawXlsx } from "../testing/excelFiles";
 import { readXlsx } from "./reader";
-import { readSheets } from "./workbook";
 
 /** `expected` gives each quote's cell, or null for one that must be refused. */
 async function expectCells(file, expected) {
@@ -87,24 +86,29 @@ test("formulas give their stored value, and text is read wherever it is kept", a
     sheet:
       '<row><c t="s"><v>0</v></c><c t="s"><v>1</v></c><c r="D1"><f>1-1</f><v>0</v></c><c><f>2+2</f></c><c t="str"><f>X</f><v>Da</v></c></row><row r="5" hidden="1"><c s="1"><v>44980</v></c><c s="1" t="d"><v>2027-02-24T00:00:00Z</v></c><c t="b"><v>1</v></c><c t="e"><v>#REF!</v></c></row>',
   });
-  expect(await readSheets(file, "ro")).toEqual([
-    {
-      name: "Foaie",
-      hidden: false,
-      rows: [
-        {
-          number: 1,
-          hidden: false,
-          cells: ["Понуда", "a\nb", "", "0", "", "Da"],
-        },
-        {
-          number: 5,
-          hidden: true,
-          cells: ["24.02.2027", "24.02.2027", "TRUE", "#REF!"],
-        },
-      ],
-    },
-  ]);
+  expect(await cellsOf(file)).toEqual({
+    A1: "Понуда",
+    B1: "a\nb",
+    D1: "0",
+    E1: "",
+    F1: "Da",
+    A5: "24.02.2027",
+    B5: "24.02.2027",
+    C5: "TRUE",
+    D5: "#REF!",
+  });
+});
+
+test("struck-out text and numbers keep their stroke, and can be quoted", async () => {
+  const file = writeRawXlsx({
+    strings:
+      '<si><r><t>90</t></r><r><rPr><strike val="0"/></rPr><t> 120</t></r></si>',
+    styles:
+      '<fonts><font><strike/></font></fonts><cellXfs><xf fontId="0"/></cellXfs>',
+    sheet: '<row><c t="s"><v>0</v></c></row><row><c><v>1.5</v></c></row>',
+  });
+  expect(await cellsOf(file)).toEqual({ A1: "9̶0̶ 120", A2: "1̶,̶5̶" });
+  await expectCells(file, { "1,5": "A2", 5: null });
 });
 
 test("hidden sheets, rows and columns, and cells under a merge, are not there", async () => {

@@ -17,7 +17,9 @@ function textsOf({ cells }: Row, locale: Locale): string[] {
 function visibleRows({ hidden, rows, hiddenColumns }: Sheet): Row[] {
   if (hidden) return [];
   for (const row of rows)
-    row.cells = row.cells.filter(({ column }) => !hiddenColumns[column]);
+    row.cells = row.cells.filter(
+      ({ column, value }) => value !== "" && !hiddenColumns[column],
+    );
   return rows.filter((row) => !row.hidden && row.cells.length > 0);
 }
 

@@ -14,6 +14,7 @@ import { type CellStyle, PLAIN } from "./styles";
 export interface Cell {
   /** From 1. */
   column: number;
+  /** Empty only for a formula that was saved without its result. */
   value: string | number;
   style: CellStyle;
 }
@@ -25,10 +26,13 @@ export interface Row {
   cells: Cell[];
 }
 
+type Range = Record<"first" | "last", ReturnType<typeof parseAddress>>;
+
 export interface Grid {
   rows: Row[];
   /** 1 at each hidden column. */
   hiddenColumns: Uint8Array;
+  merges: Range[];
 }
 
 export interface Book extends BookSettings {
@@ -75,18 +79,13 @@ async function readCheckBoxes(
 }
 
 /** A merged range shows its first cell alone, though the others may still hold values. */
-function dropCovered(rows: Row[], ranges: string[], book: Book): void {
+function dropCovered(rows: Row[], ranges: Range[], book: Book): void {
   const lastColumn = rows.reduce(
     (last, { cells }) => Math.max(last, cells.at(-1)?.column ?? 0),
     0,
   );
-  const waiting = ranges
-    .map((range) => {
-      const [first, last] = range.split(":");
-      return { first: parseAddress(first), last: parseAddress(last) };
-    })
-    .sort((a, b) => b.first.row - a.first.row);
-  const covering: typeof waiting = [];
+  const waiting = ranges.toSorted((a, b) => b.first.row - a.first.row);
+  const covering: Range[] = [];
   for (const row of rows) {
     for (
       let next = waiting.at(-1);
@@ -127,7 +126,7 @@ export async function readGrid(
   book: Book,
 ): Promise<Grid> {
   const rows: Row[] = [];
-  const merges: string[] = [];
+  const merges: Range[] = [];
   const hiddenColumns = new Uint8Array(MAX_COLUMN + 1);
   let number = 0;
   await office.read(part, {
@@ -147,7 +146,11 @@ export async function readGrid(
         const style = book.styles[Number(attribute(cell, "s") ?? 0)] ?? PLAIN;
         const value = valueOfCell(cell, style, book);
         if (typeof value === "string") book.spendCharacters(value.length);
-        if (value !== "") cells.push({ column, value, style });
+        if (
+          value !== "" ||
+          (child(cell, "f") && attribute(cell, "t") !== "str")
+        )
+          cells.push({ column, value, style });
       }
       const hidden = isTrue(attribute(node, "hidden"));
       book.spendCells(cells.length || Number(hidden));
@@ -155,11 +158,16 @@ export async function readGrid(
     },
     mergeCell(node) {
       book.spendCells(1);
-      merges.push(attribute(node, "ref") ?? "");
+      const [first, last] = attribute(node, "ref")?.split(":") ?? [];
+      merges.push({ first: parseAddress(first), last: parseAddress(last) });
     },
   });
   const stored = inOrder(rows);
   dropCovered(stored, merges, book);
   const all = inOrder((await readCheckBoxes(office, part)).concat(stored));
-  return { rows: all.filter(({ cells }) => cells.length > 0), hiddenColumns };
+  return {
+    rows: all.filter(({ cells }) => cells.length > 0),
+    hiddenColumns,
+    merges,
+  };
 }

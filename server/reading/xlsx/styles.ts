@@ -1,15 +1,21 @@
 import { format, getFormatFromId } from "numfmt";
 import type { OfficePackage } from "../office/package";
-import { attribute, children, descendants, valueAt } from "../office/xml";
+import { struckOut, type TextLook } from "../office/symbols";
+import {
+  attribute,
+  children,
+  descendants,
+  switchAt,
+  valueAt,
+} from "../office/xml";
 
 /** A workbook stores numbers bare. Separators and month names come from the computer that shows it. */
 export const LOCALES = ["ro", "sr", "en"] as const;
 export type Locale = (typeof LOCALES)[number];
 
-export interface CellStyle {
+export interface CellStyle extends TextLook {
   /** A pattern, or the number of a built-in one. */
   format: string | number;
-  font?: string;
   /** Shows TRUE and FALSE as a tick box. */
   isTickBox?: boolean;
 }
@@ -24,7 +30,7 @@ export async function readCellStyles(
   part: string | undefined,
 ): Promise<CellStyle[]> {
   const patterns = new Map<number, string>();
-  let fonts: (string | undefined)[] = [];
+  let fonts: TextLook[] = [];
   let styles: CellStyle[] = [];
   await office.read(part, {
     numFmts(list) {
@@ -35,14 +41,17 @@ export async function readCellStyles(
       }
     },
     fonts(list) {
-      fonts = list.children.map((font) => valueAt(font, "name"));
+      fonts = list.children.map((font) => ({
+        font: valueAt(font, "name"),
+        struck: switchAt(font, "strike"),
+      }));
     },
     cellXfs(list) {
       styles = children(list, "xf").map((style) => {
         const id = Number(attribute(style, "numFmtId") ?? 0);
         return {
           format: patterns.get(id) || id,
-          font: fonts[Number(attribute(style, "fontId"))],
+          ...fonts[Number(attribute(style, "fontId"))],
           isTickBox: descendants(style, "xfComplement").length > 0,
         };
       });
@@ -56,6 +65,9 @@ export function formatValue(
   style: CellStyle,
   locale: Locale,
 ): string {
+  // Text has its strokes already.
+  if (typeof value === "number" && style.struck)
+    return struckOut(formatValue(value, { format: style.format }, locale));
   if (typeof value === "string" && typeof style.format === "number")
     return value;
   const options = { locale, nbsp: false };

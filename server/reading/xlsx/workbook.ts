@@ -9,7 +9,7 @@ import {
 import { attribute, isTrue, type XmlNode } from "../office/xml";
 import { richTextOf } from "./cellText";
 import { type Book, type Grid, readGrid } from "./sheet";
-import { formatValue, type Locale, readCellStyles } from "./styles";
+import { readCellStyles } from "./styles";
 
 const MAX_CELLS = 2_000_000;
 
@@ -52,29 +52,4 @@ export async function* sheetsOf(
       ...(await readGrid(office, link.part, book)),
     };
   }
-}
-
-export interface DisplayedSheet {
-  name: string;
-  hidden: boolean;
-  /** Empty rows are left out. `cells` starts at column A, and includes hidden columns. */
-  rows: { number: number; hidden: boolean; cells: string[] }[];
-}
-
-/** Every cell as a computer set to `locale` shows it. */
-export async function readSheets(
-  bytes: Uint8Array,
-  locale: Locale = "en",
-): Promise<DisplayedSheet[]> {
-  const sheets: DisplayedSheet[] = [];
-  for await (const { name, hidden, rows } of sheetsOf(bytes)) {
-    const displayed = rows.map((row) => {
-      const cells = Array<string>(row.cells.at(-1)?.column ?? 0).fill("");
-      for (const { column, value, style } of row.cells)
-        cells[column - 1] = formatValue(value, style, locale);
-      return { ...row, cells };
-    });
-    sheets.push({ name, hidden, rows: displayed });
-  }
-  return sheets;
 }
