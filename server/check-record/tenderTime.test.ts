@@ -33,6 +33,9 @@ test.each([
   "15/03/2027 15:00:00 (UTC+02:00)",
   "15.03.2027 14:00 GMT+1",
   "15.03.2027 13:00 UTC",
+  "15.03.2027 08:00 (UTC-05:00)",
+  "15.03.2027 12:00 GMT-1",
+  "2027-03-15T09:30:00.000-03:30",
 ])("%j is 15:00 in Bucharest", (written) => {
   expect(shown(written)).toBe("2027-03-15T15:00:00+02:00");
 });
@@ -40,6 +43,9 @@ test.each([
 test.each([
   ["15.03.2030. године до 8,30 часова", "08:30"],
   ["15.03.2030. године до 8 часова", "08:00"],
+  ["15.03.2030. do 10.05 h", "10:05"],
+  ["15.03.2030. u 10.10", "10:10"],
+  ["15.03.2030. do 10.30", "10:30"],
 ])("%j is %s in Belgrade", (written, time) => {
   expect(shown(written, "RS")).toBe(`2030-03-15T${time}:00+01:00`);
 });
@@ -64,11 +70,60 @@ test.each([
   ["15.03.2027. до 8,5 часова", "Write it as"],
   ["15.03.2027, orele 10-12", "Write it as"],
   ["15.03.2027 10:00-12:00", "Write it as"],
+  ["15.03.2027 10:00-10:30", "Write it as"],
+  ["15.03.2027 11:00-1:00", "Write it as"],
+  ["2027-03-15T11:00-1:00", "Write it as"],
+  ["2027-03-15T10:00Z-11:00", "Write it as"],
+  ["15.03.2027 do 16.03.", "Write it as"],
   ["03/04/2027 15:00:00 (UTC+03:00)", "either way round"],
   ["15/07/2027 15:00:00 (UTC+02:00)", "summer time"],
   ["0227-03-15 10:00", "year"],
 ])("%j is refused: %s", (written, cause) => {
   expect(() => shown(written)).toThrow(cause);
+});
+
+test("no span of hours or days is read as one moment", () => {
+  const any = fc.constantFrom;
+  const joined = (...parts) => fc.tuple(...parts).map((all) => all.join(""));
+  const plain = (min, max) => fc.integer({ min, max }).map(String);
+  const padded = (min, max) => plain(min, max).map((n) => n.padStart(2, "0"));
+  const number = (min, max) => fc.oneof(plain(min, max), padded(min, max));
+  const clock = joined(
+    number(0, 23),
+    any(":", ":", ".", ",", ""),
+    padded(0, 59),
+  );
+  const time = joined(fc.oneof(clock, clock, number(0, 23)), any("", "", "h"));
+  const date = any("15.03.2027", "15.03.2027.", "2027-03-15", "15 martie 2027");
+  const until = any(
+    "-",
+    "-",
+    " -",
+    " - ",
+    "–",
+    "−",
+    " do ",
+    " до ",
+    " la ",
+    ", ",
+  );
+  const span = fc.oneof(
+    joined(date, any(" ", ", ora ", ", orele ", " u "), time, until, time),
+    joined(
+      date,
+      until,
+      number(1, 31),
+      any("."),
+      number(1, 12),
+      any("", ".", ".2027"),
+    ),
+  );
+  fc.assert(
+    fc.property(span, (written) => {
+      expect(() => shown(written)).toThrow("Write it as");
+    }),
+    { seed: 2027, numRuns: 3000 },
+  );
 });
 
 test("the deadline and the start of its day agree with the zone database, around clock changes too", () => {

@@ -33,15 +33,18 @@ const DATES = [
   String.raw`(?<day>\d\d?)\.?[ -](?<name>[a-z]{3})[a-z]*\.?[ -]${YEAR}`,
   String.raw`(?<name>[a-z]{3})[a-z]*\.? (?<day>\d\d?),? ${YEAR}`,
 ];
-const BEFORE_TIME = "(?:(?<iso>t)|,? (?:la )?(?<ora>ora |orele )?(?:u |do )?)";
+const BEFORE_TIME = "(?:t|,? (?:la )?(?<ora>ora |orele )?(?:(?<at>u )|do )?)";
 const HOURS_WORD = String.raw`(?<hoursWord> ?(?:h|casova|cas\.?|casa|sati|sata))?`;
-const CLOCK = String.raw`(?<hour>\d\d?)(?:[:.,](?<minute>\d\d)(?::(?<second>\d\d)(?:[.,]\d+)?)?)?`;
+const CLOCK = String.raw`(?<hour>\d\d?)(?:(?<mark>[:.,])(?<minute>\d\d)(?::(?<second>\d\d)(?:[.,]\d+)?)?)?`;
 const OFFSET = String.raw`(?<sign>[+-])(?<offsetHours>0?\d|1[0-4])(?::?(?<offsetMinutes>[0-5]\d))?`;
 const ZONE = String.raw` ?\(?(?<utc>z|utc|gmt)? ?(?:${OFFSET})?\)?\.?`;
 const SPELLINGS = DATES.map(
   (date) =>
     new RegExp(`^${date}(?:${BEFORE_TIME}${CLOCK}${HOURS_WORD}${ZONE})?$`),
 );
+// Anywhere else a minus may join a span of hours, as in "10:00-10:30".
+const MINUS_IS_OFFSET =
+  /^\d{4}-\d\d-\d\d(t\d\d:\d\d|[t ]\d\d:\d\d:\d\d([.,]\d+)?)-\d\d:?\d\d$|(utc|gmt) ?-/;
 
 type Parts = Record<string, string | undefined>;
 
@@ -57,16 +60,14 @@ function offsetOf({
   );
 }
 
-/** A bare number may be anything, and "10-12" or "10:00-12:00" is a span of hours. */
-function isClear(parts: Parts): boolean {
-  const { hour, minute, second, ora, hoursWord, utc, sign } = parts;
-  if (hour && !(minute || ora || hoursWord)) return false;
-  if (!sign || utc) return true;
-  const mayBeSpan =
-    sign === "-" &&
-    !(second || parts.iso) &&
-    Number(parts.offsetHours) > Number(hour);
-  return Boolean(minute && parts.offsetMinutes) && !mayBeSpan;
+function isClear(text: string, parts: Parts): boolean {
+  const { hour, mark, minute, ora, at, hoursWord, utc, sign } = parts;
+  // A bare number may be anything, and "16.03" a second date.
+  const mayBeDate =
+    mark === "." && !at && Number(minute) >= 1 && Number(minute) <= 12;
+  if (hour && (!minute || mayBeDate) && !(ora || hoursWord)) return false;
+  if (sign === "-") return MINUS_IS_OFFSET.test(text);
+  return Boolean(!sign || utc || (minute && parts.offsetMinutes));
 }
 
 /** Reads a date as people in both countries write it, and refuses to guess. */
@@ -75,7 +76,7 @@ export function parseWrittenTime(field: string, written: string): WrittenTime {
   const parts: Parts | undefined = SPELLINGS.map(
     (spelling) => spelling.exec(text)?.groups,
   ).find(Boolean);
-  if (!parts || !isClear(parts))
+  if (!parts || !isClear(text, parts))
     throw invalidField(
       field,
       "Write it as 2027-03-15 15:00, 15.03.2027 15:00 or 2027-03-15T15:00:00+02:00",
