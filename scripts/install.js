@@ -1,3 +1,4 @@
+import "../bin/nodeVersion.js";
 import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { ROOT, run, whenChanged } from "./steps.js";
