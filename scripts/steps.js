@@ -11,7 +11,7 @@ const NOT_SOURCE = /^(node_modules|dist|ios|testing|\..*|.*\.test\..*)$/;
 /** @param {string} command @param {string[]} args */
 export function run(command, args) {
   const { status } = spawnSync(command, args, { cwd: ROOT, stdio: "inherit" });
-  if (status !== 0) process.exit(status ?? 1);
+  if (status !== 0) process.exit(status || 1);
 }
 
 /** @param {string} folder @returns {string[]} */
