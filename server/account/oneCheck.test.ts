@@ -1,8 +1,8 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
-import { DAY_MS } from "../infra/time";
+import { DAY_MS, MINUTE_MS } from "../infra/time";
 import { fillAccount } from "../testing/fullAccount";
-import { newEmail, ok } from "../testing/harness";
+import { inCall, newEmail, ok } from "../testing/harness";
 import {
   allObjects,
   allRows,
@@ -190,25 +190,39 @@ test("the summary and the mail give a retention date as the tender's country has
   expect(mailsTo(email)[0].paragraphs.join()).toContain("până la 1 ian 2033");
 });
 
-test("a deletion that comes after its sender's time is refused", async () => {
+test("a deletion that comes, or gets its turn, after its sender's time is refused", async () => {
   const { bidder, finished } = await fillAccount(server);
   const before = await ok(bidder.call("GET", "/me/holdings"));
   const at = (time) => ({ "x-act-before": String(time) });
-  const now = server.clock.now().getTime();
+  const now = () => server.clock.now().getTime();
+  const { database } = server.context;
+  const { transaction } = database;
+  const slowed = vi
+    .spyOn(database, "transaction")
+    .mockImplementation((work) => {
+      const isCall = inCall.getStore();
+      return transaction((tx) => {
+        const askingForLocks = work(tx);
+        if (isCall) server.clock.advance(2 * MINUTE_MS);
+        return askingForLocks;
+      });
+    });
+  onTestFinished(() => slowed.mockRestore());
   for (const path of [
     "/me",
     `/checks/${finished.check.id}`,
     `/documents/${finished.document.id}`,
   ]) {
-    expect(
-      await bidder.call("DELETE", path, undefined, at(now - 1)),
-    ).toMatchObject(refusal(409, "too_late"));
+    for (const msLeft of [-1, MINUTE_MS])
+      expect(
+        await bidder.call("DELETE", path, undefined, at(now() + msLeft)),
+      ).toMatchObject(refusal(409, "too_late"));
   }
   expect(
     await bidder.call("DELETE", "/me", undefined, at("soon")),
   ).toMatchObject(refusal(400, "invalid_request"));
   expect(await ok(bidder.call("GET", "/me/holdings"))).toEqual(before);
-  await ok(bidder.call("DELETE", "/me", undefined, at(now + DAY_MS)));
+  await ok(bidder.call("DELETE", "/me", undefined, at(now() + DAY_MS)));
 });
 
 test("deleting a file that is past its date does not claim a request", async () => {
