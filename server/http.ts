@@ -98,7 +98,10 @@ function mountFeatures(root: Router, context: Context): void {
     root.register(
       async (router: Router) => {
         // Before the body is read, so that a stranger's upload costs nothing.
-        if (guard) router.addHook("onRequest", guard);
+        if (guard)
+          router.addHook("onRequest", async (request) => {
+            request.recheckSession = await guard(request);
+          });
         router.addHook("onRoute", (route) => {
           route.schema = {
             ...route.schema,
@@ -139,7 +142,7 @@ export async function buildRouter(
   router.setNotFoundHandler(() => {
     throw notFound();
   });
-  router.decorateRequest("bidder");
+  router.decorateRequest("bidder").decorateRequest("recheckSession");
   router.addHook("onRequest", (_request, reply, done) => {
     reply.headers({
       "cache-control": "no-store",

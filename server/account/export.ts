@@ -1,22 +1,29 @@
-import { addAbortSignal, PassThrough, Readable } from "node:stream";
-import { pipeline } from "node:stream/promises";
+import { addAbortSignal, Readable } from "node:stream";
+import { finished } from "node:stream/promises";
 import { promisify } from "node:util";
 import { WORDS } from "@bidcheck/catalogue/server";
 import {
   checkDetailSchema,
   EXPORT_ENDING,
   type Language,
+  ZIP_TYPE,
 } from "@bidcheck/contract";
-import { asc } from "drizzle-orm";
+import { and, asc, gt, max } from "drizzle-orm";
+import type { FastifyRequest } from "fastify";
 import ZipStream from "zip-stream";
 import { visibleTo } from "../check-record/access";
-import { checks } from "../check-record/tables";
+import { checks, deletions } from "../check-record/tables";
 import { readCheckDetail } from "../check-routes/views";
-import { findDocument, requirePresent } from "../documents/records";
-import { openDocument } from "../documents/storedFile";
+import { downloadDocument } from "../documents/storedFile";
 import type { Context } from "../infra/context";
+import { isAnyOf } from "../infra/database/sql";
+import { ApiError, notFound } from "../infra/errors";
+import type { Download } from "../infra/http/download";
+import { hangUpOf } from "../infra/http/hangUp";
 import type { Bidder } from "../infra/http/routes";
+import { askedLanguage } from "../infra/language";
 import { logError } from "../infra/log";
+import { onBehalfOf } from "../infra/workers/callers";
 import { readReportPdf } from "../reports/pdf";
 import { readReport } from "../reports/read";
 import { folderNamer } from "./archiveNames";
@@ -40,29 +47,24 @@ function asJson(name: string, value: unknown): Entry {
   return { name, content, compress: true };
 }
 
-/** Each part is read as the bidder when its turn comes, so a deletion stops an export under way. */
+/** Each part is read as the bidder when its turn comes. */
 async function* entriesOf(
   context: Context,
   bidder: Bidder,
   language: Language,
+  checkIds: string[],
 ): AsyncGenerator<Entry> {
-  const { db, now } = context;
   const names = WORDS[language].archive;
-  const owned = await db
-    .select({ id: checks.id })
-    .from(checks)
-    .where(visibleTo(bidder))
-    .orderBy(asc(checks.orderRef));
   const email = context.keyring.unseal("address", bidder.sealedEmail);
   yield asJson(names.account, {
     email: email.toString(),
     pushEnabled: bidder.pushEnabled,
     language: bidder.language,
-    exportedAt: now(),
+    exportedAt: context.now(),
   });
 
   const nameFolder = folderNamer(FOLDER_NAME_BYTES);
-  for (const { id } of owned) {
+  for (const id of checkIds) {
     // The schema leaves out the provider's fields.
     const check = checkDetailSchema.parse(
       await readCheckDetail(context, bidder, id),
@@ -87,15 +89,9 @@ async function* entriesOf(
     const nameFile = folderNamer();
     for (const file of check.documents) {
       if (file.deletedAt) continue;
-      const row = requirePresent(
-        await findDocument(db, bidder, file.id),
-        now(),
-      );
-      yield {
-        name: `${folder}/${names.files}/${nameFile(file.fileName)}`,
-        content: await openDocument(context, row),
-        date: file.uploadedAt,
-      };
+      const name = `${folder}/${names.files}/${nameFile(file.fileName)}`;
+      const { body } = await downloadDocument(context, bidder, file.id);
+      yield { name, content: body, date: file.uploadedAt };
     }
   }
 }
@@ -104,32 +100,58 @@ async function* entriesOf(
  * All of the bidder's data as a ZIP, made one entry at a time and only as fast as it is read.
  * If any part fails the stream fails, before the ZIP's directory and ending are written.
  */
-export function exportAccount(
+export async function exportAccount(
   context: Context,
-  bidder: Bidder,
-  language: Language,
-): Readable {
+  request: FastifyRequest,
+): Promise<Download> {
+  const { db, log, now } = context;
+  const { bidder } = request;
+  const language = askedLanguage(request.headers);
+  const [last] = await db
+    .select({ at: max(deletions.position) })
+    .from(deletions);
+  const owned = await db
+    .select({ id: checks.id })
+    .from(checks)
+    .where(visibleTo(bidder))
+    .orderBy(asc(checks.orderRef));
+  const ids = owned.map(({ id }) => id);
+  const deletedSince = and(
+    gt(deletions.position, last?.at ?? 0),
+    isAnyOf(deletions.checkId, ids),
+  );
+
   const zip = new ZipStream({ comment: EXPORT_ENDING });
   const add = promisify(zip.entry.bind(zip));
-  const output = new PassThrough();
-  const stopped = new AbortController();
-  void pipeline(zip, output).catch(() => stopped.abort());
-
+  const signal = hangUpOf(request);
+  const asBidder = onBehalfOf(context, request);
+  const entries = entriesOf(asBidder, bidder, language, ids);
   async function write(): Promise<void> {
-    for await (const entry of entriesOf(context, bidder, language)) {
-      const { name, content, compress, date = context.now() } = entry;
+    for await (const { name, content, compress, date = now() } of entries) {
       const source =
         content instanceof Readable ? content : Readable.from([content]);
-      // Closes the stored file when the reader goes away.
-      addAbortSignal(stopped.signal, source);
-      await add(source, { name, date, mode: FILE_MODE, store: !compress });
+      // zip-stream hears only a source's first error, and answers only while it is read.
+      await Promise.all([
+        finished(addAbortSignal(signal, source)),
+        add(source, { name, date, mode: FILE_MODE, store: !compress }),
+      ]);
+      // So that nothing added after a sign-out gets in.
+      await request.recheckSession();
     }
     zip.finalize();
   }
   write().catch((error: Error) => {
-    if (!stopped.signal.aborted)
-      logError(context.log, "An export failed", error);
-    output.destroy(error);
+    const isRefusal =
+      error instanceof ApiError && error.body.code !== "unavailable";
+    if (!signal.aborted && !isRefusal) logError(log, "An export failed", error);
+    zip.destroy(error);
   });
-  return output;
+  return {
+    body: zip,
+    mimeType: ZIP_TYPE,
+    fileName: WORDS[language].archive.fileName,
+    async recheck() {
+      if (await db.$count(deletions, deletedSince)) throw notFound();
+    },
+  };
 }

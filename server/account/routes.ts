@@ -1,4 +1,3 @@
-import { WORDS } from "@bidcheck/catalogue/server";
 import {
   deletionReceiptSchema,
   holdingsSchema,
@@ -7,15 +6,13 @@ import {
 } from "@bidcheck/contract";
 import * as z from "zod";
 import { listDeletions } from "../check-record/deletionRecord";
-import { sendDownload } from "../documents/storedFile";
+import { sendDownload } from "../infra/http/download";
 import {
   afterQuery,
   fileAnswer,
   idParams,
   type Routes,
 } from "../infra/http/routes";
-import { askedLanguage } from "../infra/language";
-import { onBehalfOf } from "../infra/workers/callers";
 import { deletionListSchema } from "../provider-api/schemas";
 import { deleteAccount, deleteCheck } from "./deletion";
 import { exportAccount } from "./export";
@@ -117,15 +114,8 @@ export const accountRoutes: Routes = {
           response: { 200: fileAnswer(ZIP_TYPE) },
         },
       },
-      (request, reply) => {
-        const language = askedLanguage(request.headers);
-        return sendDownload(
-          reply,
-          exportAccount(onBehalfOf(context, request), request.bidder, language),
-          ZIP_TYPE,
-          WORDS[language].archive.fileName,
-        );
-      },
+      async (request, reply) =>
+        sendDownload(reply, await exportAccount(context, request)),
     );
   },
 

@@ -2,10 +2,11 @@ import type { FastifyRequest } from "fastify";
 import type { Context } from "../infra/context";
 import type { Statement } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
-import type { Bidder } from "../infra/http/routes";
+import type { Bidder, Recheck } from "../infra/http/routes";
 import { accountDeleted } from "./sessions";
 
-type Guard = (request: FastifyRequest) => Promise<void>;
+/** Admits a call. The recheck is of its session, since a download may outlast its access token. */
+type Guard = (request: FastifyRequest) => Promise<Recheck>;
 
 export function unauthorized(): ApiError {
   return new ApiError(
@@ -33,6 +34,11 @@ const FIND_BIDDER: Statement = {
     where tokens.hash = $1 and tokens.expires_at > $2`,
 };
 
+const FIND_SESSION: Statement = {
+  name: "find-session",
+  text: "select id from sessions where id = $1 and user_id is not null and expires_at > $2",
+};
+
 /** Asks the database on every call, so that an ended session ends at once on every server. */
 export function bidderGuard({ database, keyring, now }: Context): Guard {
   return async (request) => {
@@ -43,6 +49,10 @@ export function bidderGuard({ database, keyring, now }: Context): Guard {
     if (!found) throw unauthorized();
     if (found.userId === null) throw accountDeleted();
     request.bidder = found;
+    return async () => {
+      const rows = await database.run(FIND_SESSION, [found.sessionId, now()]);
+      if (rows.length === 0) throw unauthorized();
+    };
   };
 }
 
@@ -52,5 +62,7 @@ export function providerGuard({ keyring, providerToken }: Context): Guard {
   return async (request) => {
     if (keyring.hash("provider", bearerToken(request)) !== expected)
       throw unauthorized();
+    // The token holds for as long as the server runs.
+    return async () => {};
   };
 }

@@ -6,6 +6,7 @@ import {
 import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
 import { type Actor, found, visibleTo } from "../check-record/access";
 import { checks } from "../check-record/tables";
+import type { Context } from "../infra/context";
 import { unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
@@ -62,6 +63,14 @@ export function requirePresent(row: DocumentRow, now: Date): DocumentRow {
       ? `Removed after ${RETENTION_DAYS} days.`
       : "Removed at its owner's request.";
   throw new ApiError("removed", message, { reason });
+}
+
+export async function findPresentDocument(
+  { db, now }: Context,
+  actor: Actor,
+  id: string,
+): Promise<DocumentRow> {
+  return requirePresent(await findDocument(db, actor, id), now());
 }
 
 export async function countFilesOfRequest(

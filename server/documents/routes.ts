@@ -1,9 +1,7 @@
 import { documentRequestSchema, documentSchema } from "@bidcheck/contract";
-import type { FastifyReply } from "fastify";
 import * as z from "zod";
-import type { Actor } from "../check-record/access";
-import type { Context } from "../infra/context";
 import { idField } from "../infra/fields";
+import { sendDownload } from "../infra/http/download";
 import {
   fileAnswer,
   idParams,
@@ -12,9 +10,9 @@ import {
 } from "../infra/http/routes";
 import { onBehalfOf } from "../infra/workers/callers";
 import { pictureOfPage } from "./pages";
-import { findDocument, nameOf, requirePresent } from "./records";
+import { findPresentDocument } from "./records";
 import { deleteOwnDocument } from "./removal";
-import { openDocument, sendDownload } from "./storedFile";
+import { downloadDocument } from "./storedFile";
 import { UPLOAD_DESCRIPTION } from "./uploadForm";
 import { addDocument, completeRequest } from "./uploads";
 
@@ -32,25 +30,6 @@ const downloadSchema = {
   response: { 200: fileAnswer("*/*") },
 };
 
-async function download(
-  context: Context,
-  actor: Actor,
-  id: string,
-  reply: FastifyReply,
-): Promise<FastifyReply> {
-  const row = requirePresent(
-    await findDocument(context.db, actor, id),
-    context.now(),
-  );
-  const fileName = nameOf(await context.checkKeys.get(row.checkId), row);
-  return sendDownload(
-    reply,
-    await openDocument(context, row),
-    row.mimeType,
-    fileName,
-  );
-}
-
 export const documentRoutes: Routes = {
   bidder(router, context) {
     router.post(
@@ -62,16 +41,9 @@ export const documentRoutes: Routes = {
           params: requestParams,
         },
       },
-      async (request, reply) => {
-        const { bidder, params } = request;
-        const destination = {
-          actor: bidder,
-          checkId: params.id,
-          requestId: params.rid,
-        };
-        return reply
-          .code(201)
-          .send(await addDocument(context, request, destination));
+      (request, reply) => {
+        reply.code(201);
+        return addDocument(context, request, request.bidder, request.params);
       },
     );
 
@@ -91,8 +63,8 @@ export const documentRoutes: Routes = {
     router.get(
       "/documents/:id",
       { schema: downloadSchema },
-      ({ bidder, params }, reply) =>
-        download(context, bidder, params.id, reply),
+      async ({ bidder, params }, reply) =>
+        sendDownload(reply, await downloadDocument(context, bidder, params.id)),
     );
 
     router.get(
@@ -110,10 +82,7 @@ export const documentRoutes: Routes = {
       async (request, reply) => {
         const { bidder, params, query } = request;
         const asBidder = onBehalfOf(context, request);
-        const row = requirePresent(
-          await findDocument(context.db, bidder, params.id),
-          context.now(),
-        );
+        const row = await findPresentDocument(context, bidder, params.id);
         return reply
           .type("image/jpeg")
           .send(await pictureOfPage(asBidder, row, params.n, query.size));
@@ -146,23 +115,17 @@ export const documentRoutes: Routes = {
           params: idParams,
         },
       },
-      async (request, reply) => {
-        const { params } = request;
-        const destination = {
-          actor: "provider" as const,
-          checkId: params.id,
-          requestId: null,
-        };
-        return reply
-          .code(201)
-          .send(await addDocument(context, request, destination));
+      (request, reply) => {
+        reply.code(201);
+        return addDocument(context, request, "provider", request.params);
       },
     );
 
     router.get(
       "/documents/:id",
       { schema: downloadSchema },
-      ({ params }, reply) => download(context, "provider", params.id, reply),
+      async ({ params: { id } }, reply) =>
+        sendDownload(reply, await downloadDocument(context, "provider", id)),
     );
   },
 };

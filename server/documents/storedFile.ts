@@ -1,13 +1,13 @@
 import { pipeline, type Readable } from "node:stream";
-import contentDisposition from "content-disposition";
 import { and, eq } from "drizzle-orm";
-import type { FastifyReply } from "fastify";
+import type { Actor } from "../check-record/access";
 import type { Context } from "../infra/context";
 import { createDecryptor } from "../infra/crypto/cipher";
+import type { Download } from "../infra/http/download";
 import { openObject } from "../infra/objects/openObject";
 import type { LentFile } from "../infra/workers/scratchFile";
 import type { FileToRead } from "../reading/reading";
-import { findDocument, isStillHeld, requirePresent } from "./records";
+import { findPresentDocument, isStillHeld, nameOf } from "./records";
 import { type DocumentRow, documents } from "./tables";
 
 /** An object encrypted under its check's key. */
@@ -33,31 +33,30 @@ export async function openStoredFile(
   );
 }
 
-async function requireStillThere(
-  { db, now }: Context,
-  id: string,
-): Promise<void> {
-  requirePresent(await findDocument(db, "provider", id), now());
-}
-
-export function openDocument(
+export async function downloadDocument(
   context: Context,
-  row: DocumentRow,
-): Promise<Readable> {
-  return openStoredFile(context, row, () => requireStillThere(context, row.id));
+  actor: Actor,
+  id: string,
+): Promise<Download> {
+  const recheck = () => findPresentDocument(context, actor, id);
+  const row = await recheck();
+  const fileName = nameOf(await context.checkKeys.get(row.checkId), row);
+  const body = await openStoredFile(context, row, recheck);
+  return { body, mimeType: row.mimeType, fileName, recheck };
 }
 
 /** The file as workers read it. Nothing is fetched until a job's turn has come. */
 export function workingCopyOf(context: Context, row: DocumentRow): FileToRead {
   const { db, now, checkKeys, workingCopies } = context;
+  const recheck = () => findPresentDocument(context, "provider", row.id);
   const lend: LentFile = async (use) => {
     // It may have been deleted while the job waited.
-    await requireStillThere(context, row.id);
+    await recheck();
     const original = {
       storageKey: row.storageKey,
       sizeBytes: row.sizeBytes,
       checkKey: await checkKeys.get(row.checkId),
-      open: () => openDocument(context, row),
+      open: () => openStoredFile(context, row, recheck),
       isHeld: async () =>
         (await db.$count(
           documents,
@@ -67,20 +66,4 @@ export function workingCopyOf(context: Context, row: DocumentRow): FileToRead {
     return workingCopies.lend(original, use);
   };
   return { mimeType: row.mimeType, lend };
-}
-
-/** A stream goes without a length, so a failed integrity check at its end breaks the download visibly. */
-export function sendDownload(
-  reply: FastifyReply,
-  body: Readable | Uint8Array,
-  mimeType: string,
-  fileName: string,
-): FastifyReply {
-  return reply
-    .type(mimeType)
-    .header(
-      "content-disposition",
-      contentDisposition(fileName.replace(/[/\\]/g, "-")),
-    )
-    .send(body);
 }

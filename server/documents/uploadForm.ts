@@ -3,6 +3,7 @@ import type { MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import * as z from "zod";
 import { ApiError, invalidField, unavailable } from "../infra/errors";
+import { hangUpOf } from "../infra/http/hangUp";
 
 export interface UploadForm {
   fileName: string;
@@ -74,6 +75,8 @@ export async function readUploadForm(
   maxBytes: number,
   store: (content: Readable) => Promise<void>,
 ): Promise<UploadForm> {
+  // The parser would wait for ever on a connection that closed before it began.
+  hangUpOf(request).throwIfAborted();
   const fields = new Map<string, string>();
   let received: { partName: string; sizeBytes: number } | undefined;
   try {

@@ -36,17 +36,12 @@ import {
 } from "./records";
 import { type DocumentRow, documents } from "./tables";
 
-interface Destination {
-  actor: Actor;
-  checkId: string;
-  /** Null for a file that came with the order. */
-  requestId: string | null;
-}
-
+/** Without `rid`, the request that it answers, it is a file that came with the order. */
 export async function addDocument(
   context: Context,
   request: FastifyRequest,
-  { actor, checkId, requestId }: Destination,
+  actor: Actor,
+  { id: checkId, rid: requestId }: { id: string; rid?: string },
 ): Promise<UploadedDocument> {
   const { db, keyring, checkKeys, now } = context;
   const idempotencyKey = request.headers["idempotency-key"];
@@ -100,7 +95,7 @@ export async function addDocument(
       const row = {
         ...file,
         id,
-        requestId,
+        requestId: requestId ?? null,
         idempotencyHash,
         sealedName: seal(key, id, fileName),
         uploadedAt,

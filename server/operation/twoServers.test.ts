@@ -1,8 +1,10 @@
 import { randomBytes } from "node:crypto";
+import { buffer } from "node:stream/consumers";
 import { sql } from "drizzle-orm";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { rowsOf } from "../infra/database/catalog";
 import { caller, newEmail, ok } from "../testing/client";
+import { STALLING_BYTES, stalledDownload } from "../testing/downloads";
 import { startTestServer } from "../testing/harness";
 import {
   aPicture,
@@ -114,12 +116,12 @@ describe.runIf(HAS_SERVICES)(
       expect(mails).toHaveLength(30);
     });
 
-    test("a deletion on one ends access on the other at once", async () => {
+    test("a deletion on one ends access on the other at once, and its stalled downloads", async () => {
       const { env, servers } = await startTwo();
       const [one, other] = servers;
       const bidder = await one.signIn(newEmail());
       const { id } = await one.createCheck({ email: bidder.email });
-      const file = await one.attach(id, aPicture(), "a.jpg");
+      const file = await one.attach(id, aPicture(STALLING_BYTES), "a.jpg");
       const report = await other.publish(id, [{ documentName: "a.jpg" }]);
       const paths = [
         `/checks/${id}`,
@@ -130,7 +132,23 @@ describe.runIf(HAS_SERVICES)(
       // Now the other server has the check's key in its memory.
       for (const path of paths) await ok(onOther("GET", path));
 
+      const stallOnOther = ({ accessToken }) =>
+        Promise.all(
+          ["/me/export", paths[1]].map((path) =>
+            stalledDownload(other.url + path, accessToken),
+          ),
+        );
+      const { refreshToken, ...laptop } = await one.signIn(bidder.email);
+      const [ofLaptop, ofPhone] = await Promise.all(
+        [laptop, bidder].map(stallOnOther),
+      );
+      await ok(one.call("POST", "/auth/sign-out", { refreshToken }));
+      for (const response of ofLaptop)
+        await expect(buffer(response)).rejects.toThrow();
+
       await ok(bidder.call("DELETE", "/me"));
+      for (const response of ofPhone)
+        await expect(buffer(response)).rejects.toThrow();
       for (const path of paths)
         expect(await onOther("GET", path)).toMatchObject(
           refusal(401, "account_deleted"),

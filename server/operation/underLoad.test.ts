@@ -97,9 +97,9 @@ test("a bidder who fills the queue is the one refused, and nothing is drawn that
   await ok(reader.page(1));
 
   for (const call of calls) call.destroy();
-  const abandoned = jobs.calls.slice(0, PAGES);
+  const abandoned = [...server.context.workers.underWay.values()];
   await vi.waitUntil(
-    () => abandoned.every(([, , , { caller }]) => caller.hasGone()),
+    () => abandoned.every(({ callers }) => callers === 0),
     20_000,
   );
   release();
@@ -117,10 +117,10 @@ test("a page that two calls wait for is drawn once, also when the first of them 
   const first = shared.open(1);
   await asked(1);
   const second = shared.page(1);
-  const [{ callers }] = server.context.workers.underWay.values();
-  await vi.waitUntil(() => callers.length === 2, 20_000);
+  const [work] = server.context.workers.underWay.values();
+  await vi.waitUntil(() => work.callers === 2, 20_000);
   first.destroy();
-  await vi.waitUntil(callers[0].hasGone, 20_000);
+  await vi.waitUntil(() => work.callers === 1, 20_000);
   release();
   await ok(second);
   expect(jobs.calls).toHaveLength(1);

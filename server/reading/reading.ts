@@ -44,30 +44,19 @@ const JOBS = new URL("jobs.ts", import.meta.url);
 
 type Jobs = typeof import("./jobs");
 
-/** The jobs that read a file, without that first parameter, which the pool fills. */
-type JobsOnFile = {
-  [Name in Exclude<
-    keyof Jobs,
-    "recognise" | "locateAmong"
-  >]: Jobs[Name] extends (file: never, ...rest: infer Rest) => infer Result
-    ? (...rest: Rest) => Result
-    : never;
-};
-
 export function readingIn(workers: WorkerPool): Reading {
-  const on = (file: LentFile) => jobsOf<JobsOnFile>(workers, JOBS, { file });
   const run = jobsOf<Jobs>(workers, JOBS);
   const runToEnd = jobsOf<Jobs>(workers, JOBS, { isWorthFinishing: true });
   const { stepMs, recognitionMs } = workers.limits;
   return {
-    inspect: ({ lend, mimeType }) => on(lend)("inspect", mimeType, stepMs),
-    identify: (lend, format) => on(lend)("identify", format),
+    inspect: ({ lend, mimeType }) => run("inspect", lend, mimeType, stepMs),
+    identify: (lend, format) => run("identify", lend, format),
     makeExcerpts: ({ lend, mimeType }, quotes) =>
-      on(lend)("makeExcerpts", mimeType, quotes, stepMs),
+      run("makeExcerpts", lend, mimeType, quotes, stepMs),
     drawPage: ({ lend, mimeType }, page, size = "normal") =>
-      on(lend)("drawPage", mimeType, page, size, stepMs),
+      run("drawPage", lend, mimeType, page, size, stepMs),
     locateQuotes: ({ lend, mimeType }, quotes) =>
-      on(lend)("locateQuotes", mimeType, quotes, stepMs),
+      run("locateQuotes", lend, mimeType, quotes, stepMs),
     recognise: (picture, country, pass) =>
       runToEnd("recognise", picture, country, pass, recognitionMs),
     locateAmong: (words, quotes) => run("locateAmong", words, quotes),

@@ -8,7 +8,7 @@ import {
 import * as z from "zod";
 import { found } from "../check-record/access";
 import { keepExtract, readExtract } from "../documents/extracts";
-import { findDocument, requirePresent } from "../documents/records";
+import { findPresentDocument } from "../documents/records";
 import { workingCopyOf } from "../documents/storedFile";
 import type { DocumentRow } from "../documents/tables";
 import type { Context } from "../infra/context";
@@ -66,26 +66,19 @@ async function readExcerpt(
         id === findingId && revision === (knownRevision ?? revision),
     ),
   );
-  const file = requirePresent(
-    await findDocument(context.db, bidder, documentId),
-    context.now(),
-  );
+  const file = await findPresentDocument(context, bidder, documentId);
   const quotes = cited
     .filter((one) => one.documentId === documentId)
     .map((one) => one.quote);
 
   const isWanted = ([one]: ByQuote[number]): boolean => one === quote;
+  const made = (): Promise<ByQuote> =>
+    shareWork(context, `${file.id}/excerpts/${report.revision}`, (shared) =>
+      makeAll(shared, file, [...new Set(quotes)]),
+    );
   const [, excerpt] =
     (await readKept(context, file)).find(isWanted) ??
-    found(
-      (
-        await shareWork(
-          context,
-          `${file.id}/excerpts/${report.revision}`,
-          (shared) => makeAll(shared, file, [...new Set(quotes)]),
-        )
-      ).filter(isWanted),
-    );
+    found((await made()).filter(isWanted));
   if (!excerpt) throw notFound();
   return excerpt;
 }

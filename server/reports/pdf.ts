@@ -1,4 +1,3 @@
-import type { Readable } from "node:stream";
 import { WORDS } from "@bidcheck/catalogue/server";
 import {
   type Language,
@@ -21,6 +20,7 @@ import { openStoredFile } from "../documents/storedFile";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
+import type { Download } from "../infra/http/download";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
 import { printReport } from "./print/printReport";
@@ -59,14 +59,14 @@ export async function readReportPdf(
   bidder: Bidder,
   reportId: string,
   language: Language,
-): Promise<{ body: Readable | Uint8Array; fileName: string }> {
-  const find = (): Promise<PdfRecord> =>
-    findPdfRecord(context.db, bidder, reportId);
-  const { check, storageKey, cipherHeader } = await find();
+): Promise<Download> {
+  const recheck = () => findPdfRecord(context.db, bidder, reportId);
+  const { check, storageKey, cipherHeader } = await recheck();
   const fileName = `${WORDS[language].reportPdf.fileName(check)}.pdf`;
+  const pdf = { mimeType: PDF_TYPE, fileName, recheck };
   if (storageKey && cipherHeader) {
     const file = { checkId: check.id, storageKey, cipherHeader };
-    return { body: await openStoredFile(context, file, find), fileName };
+    return { ...pdf, body: await openStoredFile(context, file, recheck) };
   }
   const madeAt = context.now().toISOString();
   const report = {
@@ -75,10 +75,8 @@ export async function readReportPdf(
     isDraft: false,
     language,
   };
-  return {
-    body: await printReport(context.workers, presentTender(check), report),
-    fileName,
-  };
+  const body = await printReport(context.workers, presentTender(check), report);
+  return { ...pdf, body };
 }
 
 export async function replaceReportPdf(

@@ -47,28 +47,18 @@ function pagesOf(quotes: LocatedQuote[]): CitedPage[] {
   return [...pages.values()];
 }
 
-function extractName(page: number, pass: Pass): string {
-  return `words/${page}/${pass.name}`;
-}
-
-async function keptWords(
+/** Null if they are not kept and there is no `country` to recognise them for. */
+async function wordsOf(
   context: Context,
   { file, page }: CitedPage,
   pass: Pass,
-): Promise<PageText | null> {
-  const kept = await readExtract(context, file, extractName(page, pass));
-  return kept && JSON.parse(kept.toString());
-}
-
-/** A request that is sent again while its first try still runs waits for the same work. */
-function recognisedWords(
-  context: Context,
-  country: Country,
-  cited: CitedPage,
-  pass: Pass,
-): Promise<PageText | WhyUnreadable> {
-  const { file, page } = cited;
-  const name = extractName(page, pass);
+  country?: Country,
+): Promise<PageText | WhyUnreadable | null> {
+  const name = `words/${page}/${pass.name}`;
+  const kept = await readExtract(context, file, name);
+  if (kept) return JSON.parse(kept.toString());
+  if (!country) return null;
+  // A request that is sent again while its first try still runs waits for the same work.
   return shareWork(context, `${file.id}/${name}`, async ({ workers }) => {
     const reading = readingIn(workers);
     const picture = await reading.drawPage(
@@ -83,25 +73,17 @@ function recognisedWords(
   });
 }
 
-/** False if the kept words are not enough and recognition is not allowed. */
+/** Without `country` it recognises nothing, and answers false if the kept words are not enough. */
 async function lookAtPage(
   context: Context,
-  country: Country,
   cited: CitedPage,
-  { mayRecognise }: { mayRecognise: boolean },
+  country?: Country,
 ): Promise<boolean> {
   for (const pass of PASSES) {
     const quotes = cited.quotes.filter(isUnrecognised);
     if (quotes.length === 0) break;
-    let text: PageText | WhyUnreadable | null = await keptWords(
-      context,
-      cited,
-      pass,
-    );
-    if (!text) {
-      if (!mayRecognise) return false;
-      text = await recognisedWords(context, country, cited, pass);
-    }
+    const text = await wordsOf(context, cited, pass, country);
+    if (!text) return false;
     if (typeof text === "string") {
       for (const quote of quotes)
         quote.location = { outcome: "unreadable", reason: text };
@@ -129,9 +111,7 @@ export async function lookAtPictures(
   const until = performance.now() + workers.limits.recognitionRequestMs;
   // A report may cite more pages than the queue holds, so it offers only as many as can be read at once.
   const turn = pLimit(Math.max(1, workers.limits.workers - 1));
-  const isRead = await turn.map(pages, (page) =>
-    lookAtPage(context, country, page, { mayRecognise: false }),
-  );
+  const isRead = await turn.map(pages, (page) => lookAtPage(context, page));
   const unread = pages.filter((_, place) => !isRead[place]);
   // The first is started however late it is, so that every request gets further.
   const outcomes = await Promise.allSettled(
@@ -139,7 +119,7 @@ export async function lookAtPictures(
       turn(
         () =>
           (place === 0 || performance.now() < until) &&
-          lookAtPage(context, country, page, { mayRecognise: true }),
+          lookAtPage(context, page, country),
       ),
     ),
   );

@@ -9,9 +9,9 @@ import {
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
 import { findCheck } from "../check-record/access";
-import { sendDownload } from "../documents/storedFile";
 import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
 import { instantField } from "../infra/fields";
+import { sendDownload } from "../infra/http/download";
 import { fileAnswer, idParams, type Routes } from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
 import { onBehalfOf } from "../infra/workers/callers";
@@ -89,13 +89,13 @@ export const reportRoutes: Routes = {
       },
       async (request, reply) => {
         const { bidder, params, headers } = request;
-        const { body, fileName } = await readReportPdf(
+        const pdf = await readReportPdf(
           onBehalfOf(context, request),
           bidder,
           params.id,
           askedLanguage(headers),
         );
-        return sendDownload(reply, body, PDF_TYPE, fileName);
+        return sendDownload(reply, pdf);
       },
     );
 
@@ -129,13 +129,9 @@ export const reportRoutes: Routes = {
       async (request, reply) => {
         const { params, query, body, headers } = request;
         const asCaller = onBehalfOf(context, request);
+        const pdfIn = query.pdf ? askedLanguage(headers) : null;
         if (query.dryRun)
-          return tryPublishing(
-            asCaller,
-            params.id,
-            body.findings,
-            query.pdf ? askedLanguage(headers) : null,
-          );
+          return tryPublishing(asCaller, params.id, body.findings, pdfIn);
         const { findings, unverified } = await checkFindings(
           asCaller,
           params.id,
@@ -179,13 +175,9 @@ export const reportRoutes: Routes = {
       (request) => {
         const { params, query, body, headers } = request;
         const asCaller = onBehalfOf(context, request);
+        const pdfIn = query.pdf ? askedLanguage(headers) : null;
         return query.dryRun
-          ? tryCorrecting(
-              asCaller,
-              params.id,
-              body,
-              query.pdf ? askedLanguage(headers) : null,
-            )
+          ? tryCorrecting(asCaller, params.id, body, pdfIn)
           : correctReport(asCaller, params.id, body);
       },
     );

@@ -31,10 +31,15 @@ export interface Bidder {
   language: Language | null;
 }
 
+/** Asks the database again, and throws once what it granted has ended. */
+export type Recheck = () => Promise<unknown>;
+
 declare module "fastify" {
   interface FastifyRequest {
     /** Set on bidder routes only. */
     bidder: Bidder;
+    /** Set on all guarded routes. */
+    recheckSession: Recheck;
   }
 }
 

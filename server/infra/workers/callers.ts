@@ -1,5 +1,7 @@
+import { addAbortListener } from "node:events";
 import type { FastifyRequest } from "fastify";
 import type { Context } from "../context";
+import { hangUpOf } from "../http/hangUp";
 import type { Caller } from "./queue";
 
 function withCaller(context: Context, caller: Caller): Context {
@@ -8,35 +10,41 @@ function withCaller(context: Context, caller: Caller): Context {
 
 /** The context for a call that may need a worker. The provider's work is told apart by the record in its path. */
 export function onBehalfOf(context: Context, request: FastifyRequest): Context {
-  const { bidder, socket, params } = request;
+  const { bidder, params } = request;
   return withCaller(context, {
     owner: bidder?.userId ?? (params as { id: string }).id,
     isWaiting: Boolean(bidder),
-    hasGone: () => socket.destroyed,
+    signal: hangUpOf(request),
   });
 }
 
 /** Calls with the same key wait for one piece of work, which is dropped only when all of them have gone. */
-export function shareWork<T>(
+export async function shareWork<T>(
   context: Context,
   key: string,
   work: (shared: Context) => Promise<T>,
 ): Promise<T> {
   const { caller, underWay } = context.workers;
-  const begun = underWay.get(key);
-  if (begun) {
-    const mayBeEnding = begun.callers.every((one) => one.hasGone());
-    begun.callers.push(caller);
-    const joined = begun.result as Promise<T>;
-    return mayBeEnding
-      ? joined.catch(() => shareWork(context, key, work))
-      : joined;
+  caller.signal.throwIfAborted();
+  const unwanted = new AbortController();
+  const forAll = withCaller(context, { ...caller, signal: unwanted.signal });
+  const shared = underWay.get(key) ?? {
+    callers: 0,
+    unwanted,
+    result: work(forAll).finally(() => underWay.delete(key)),
+  };
+  underWay.set(key, shared);
+  shared.callers++;
+  const listening = addAbortListener(caller.signal, () => {
+    if (--shared.callers === 0) shared.unwanted.abort(caller.signal.reason);
+  });
+  try {
+    return (await shared.result) as T;
+  } catch (error) {
+    if (error !== shared.unwanted.signal.reason) throw error;
+    // For a caller who joined after all the others had gone.
+    return shareWork(context, key, work);
+  } finally {
+    listening[Symbol.dispose]();
   }
-  const callers = [caller];
-  const hasGone = (): boolean => callers.every((one) => one.hasGone());
-  const result = work(withCaller(context, { ...caller, hasGone })).finally(() =>
-    underWay.delete(key),
-  );
-  underWay.set(key, { callers, result });
-  return result;
 }

@@ -1,21 +1,19 @@
 // All document work passes through here: one queue before a few worker processes.
 import { availableParallelism } from "node:os";
-import { ApiError, CallerGone } from "../errors";
+import { ApiError } from "../errors";
 import {
   createWorkerProcess,
   type ProcessLimits,
   type WorkerProcess,
 } from "./process";
 import { type Caller, createQueue } from "./queue";
-import type { LentFile } from "./scratchFile";
+import type { LentFile, ScratchFile } from "./scratchFile";
 
 export interface PoolLimits extends ProcessLimits {
   workers: number;
   waitingJobs: number;
   /** For a whole job, its wait in the queue included. */
   jobMs: number;
-  /** How often a running job is asked whether its caller has gone. Ending it sooner would not pay for the new process. */
-  graceMs: number;
   /** For opening a file, or reading or drawing one page. */
   stepMs: number;
   /** For one pass of character recognition over one page. */
@@ -36,15 +34,21 @@ const DEFAULT_LIMITS: PoolLimits = {
   memoryMegabytes: 768,
 };
 
-const SERVER: Caller = { owner: "", isWaiting: false, hasGone: () => false };
+const CANNOT_PROCESS =
+  "Documents cannot be processed right now. Try again shortly.";
+
+export interface SharedWork {
+  /** How many callers have not gone. */
+  callers: number;
+  unwanted: AbortController;
+  result: Promise<unknown>;
+}
 
 export interface JobOptions {
   /** It takes seconds. All work that no bidder waits for counts as long. */
   isLong?: boolean;
   /** Its result serves the next call, so once begun it is finished for a caller who has gone. */
   isWorthFinishing?: boolean;
-  /** Fetched only when the job's turn has come, and given to it as its first argument. */
-  file?: LentFile;
 }
 
 /** Trouble that is not a file's fault, such as a full queue, throws an `unavailable` ApiError. */
@@ -53,18 +57,23 @@ export interface WorkerPool {
   /** For whom `jobsOf` and `shareWork` ask. `onBehalfOf` sets it. */
   caller: Caller;
   /** See `shareWork`. */
-  underWay: Map<string, { callers: Caller[]; result: Promise<unknown> }>;
+  underWay: Map<string, SharedWork>;
   /** Calls a function that the module exports, in a worker process. */
   run(
     module: URL,
     name: string,
     args: unknown[],
-    options?: JobOptions & { caller: Caller },
+    options: JobOptions & { caller: Caller },
   ): Promise<unknown>;
   close(): Promise<void>;
 }
 
 type Job = (...args: never[]) => Promise<unknown>;
+
+/** A job that reads a file takes it first. The caller lends it, so it is fetched only when the job's turn has come. */
+type Lending<Args extends unknown[]> = Args extends [ScratchFile, ...infer Rest]
+  ? [LentFile, ...Rest]
+  : Args;
 
 /** `run`, typed by the module's exports. */
 export function jobsOf<Jobs extends Record<keyof Jobs, Job>>(
@@ -73,19 +82,10 @@ export function jobsOf<Jobs extends Record<keyof Jobs, Job>>(
   options: JobOptions = {},
 ): <Name extends keyof Jobs & string>(
   name: Name,
-  ...args: Parameters<Jobs[Name]>
+  ...args: Lending<Parameters<Jobs[Name]>>
 ) => ReturnType<Jobs[Name]> {
   return (name, ...args) =>
     run(module, name, args, { ...options, caller }) as never;
-}
-
-function cannotProcess(cause: unknown): ApiError {
-  return new ApiError(
-    "unavailable",
-    "Documents cannot be processed right now. Try again shortly.",
-    {},
-    cause,
-  );
 }
 
 export function createWorkerPool(given: Partial<PoolLimits> = {}): WorkerPool {
@@ -94,86 +94,57 @@ export function createWorkerPool(given: Partial<PoolLimits> = {}): WorkerPool {
   const processes = Array.from({ length: limits.workers }, () =>
     createWorkerProcess(limits),
   );
-  let isClosed = false;
-
-  function takeWorker(
-    caller: Caller,
-    isLong: boolean,
-  ): Promise<{ worker: WorkerProcess; leave(): void }> {
-    return new Promise((resolve, reject) =>
-      queue.add({
-        caller,
-        isLong,
-        start: (number, leave) =>
-          resolve({ worker: processes[number] as WorkerProcess, leave }),
-        drop: (reason) =>
-          reject(
-            reason === "full"
-              ? new Error("The queue is full")
-              : new CallerGone(),
-          ),
-      }),
-    );
-  }
+  const closed = new AbortController();
 
   const run: WorkerPool["run"] = async (module, name, args, options) => {
-    const { caller = SERVER, isLong, isWorthFinishing, file } = options ?? {};
-    let isLate = false;
-    let busy: WorkerProcess | undefined;
-    const hasGone = (): boolean => isLate || isClosed || caller.hasGone();
-    const deadline = setTimeout(() => {
-      isLate = true;
-      queue.review();
-      void busy?.end();
-    }, limits.jobMs);
+    const { caller, isLong, isWorthFinishing } = options;
+    const lend = typeof args[0] === "function" && (args[0] as LentFile);
+    // Not `AbortSignal.timeout`: Node 20 collects one that only `any` refers to, and it never fires.
+    const overdue = new AbortController();
+    const deadline = setTimeout(() => overdue.abort(), limits.jobMs);
+    const signal = AbortSignal.any([caller.signal, overdue.signal]);
 
-    async function runIn(
-      worker: WorkerProcess,
-      allArgs: unknown[],
-    ): Promise<unknown> {
-      if (hasGone()) throw new CallerGone();
-      let isDropped = false;
-      const watch = setInterval(() => {
-        isDropped = !isWorthFinishing && hasGone();
-        if (isDropped) void worker.end();
-      }, limits.graceMs);
-      busy = worker;
-      try {
-        return await worker.run(module, name, allArgs);
-      } catch (error) {
-        throw isDropped ? new CallerGone() : error;
-      } finally {
-        busy = undefined;
-        clearInterval(watch);
-      }
+    async function runIn(number: number, allArgs: unknown[]): Promise<unknown> {
+      signal.throwIfAborted();
+      closed.signal.throwIfAborted();
+      return (processes[number] as WorkerProcess).run(
+        [module.href, name, allArgs],
+        isWorthFinishing ? overdue.signal : signal,
+      );
     }
 
+    signal.addEventListener("abort", queue.review);
     try {
-      const { worker, leave } = await takeWorker(
-        { ...caller, hasGone },
-        isLong || !caller.isWaiting,
+      return await new Promise((resolve, drop) =>
+        queue.add({
+          caller: { ...caller, signal },
+          isLong: isLong || !caller.isWaiting,
+          drop,
+          start(number, leave) {
+            const result = lend
+              ? lend((file) => runIn(number, args.with(0, file)))
+              : runIn(number, args);
+            resolve(result.finally(leave));
+          },
+        }),
       );
-      return await (file
-        ? file((scratch) => runIn(worker, [scratch, ...args]))
-        : runIn(worker, args)
-      ).finally(leave);
     } catch (error) {
-      if (isLate) throw cannotProcess(new Error("The job ran out of time"));
       // A job answers for a bad file itself, so whatever else is thrown is our own trouble.
-      throw error instanceof ApiError ? error : cannotProcess(error);
+      if (error instanceof ApiError) throw error;
+      throw new ApiError("unavailable", CANNOT_PROCESS, {}, error);
     } finally {
       clearTimeout(deadline);
+      signal.removeEventListener("abort", queue.review);
     }
   };
 
   return {
     limits,
-    caller: SERVER,
+    caller: { owner: "", isWaiting: false, signal: closed.signal },
     underWay: new Map(),
     run,
     async close() {
-      isClosed = true;
-      queue.review();
+      closed.abort();
       await Promise.all(processes.map((worker) => worker.end()));
     },
   };

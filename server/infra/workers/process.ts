@@ -1,4 +1,5 @@
 // One worker process. It starts with its first job, and ends when it is idle or old.
+import { addAbortListener } from "node:events";
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { fileURLToPath, pathToFileURL } from "node:url";
@@ -7,13 +8,17 @@ import { MINUTE_MS } from "../time";
 
 export interface ProcessLimits {
   idleMs: number;
+  /** How long an aborted job may still run. Ending it sooner would not pay for the new process. */
+  graceMs: number;
   /** For WebAssembly, and as much again for JavaScript. */
   memoryMegabytes: number;
 }
 
+type Job = [moduleUrl: string, name: string, args: unknown[]];
+
 export interface WorkerProcess {
   /** One job at a time. */
-  run(module: URL, name: string, args: unknown[]): Promise<unknown>;
+  run(job: Job, signal: AbortSignal): Promise<unknown>;
   /** The running job fails, and the next one gets a new process. */
   end(): Promise<unknown>;
 }
@@ -51,11 +56,11 @@ function start({ memoryMegabytes }: ProcessLimits): Pool {
 
 export function createWorkerProcess(limits: ProcessLimits): WorkerProcess {
   let current: { pool: Pool; startedAt: number } | undefined;
-  let idleTimer: NodeJS.Timeout | undefined;
+  let endTimer: NodeJS.Timeout | undefined;
   let ending: Promise<unknown> = Promise.resolve();
 
   function end(): Promise<unknown> {
-    clearTimeout(idleTimer);
+    clearTimeout(endTimer);
     const ended = current?.pool.terminate(true, EXIT_WAIT_MS);
     current = undefined;
     ending = Promise.allSettled([ending, ended]).then(() => undefined);
@@ -63,18 +68,25 @@ export function createWorkerProcess(limits: ProcessLimits): WorkerProcess {
   }
 
   function rest(): void {
+    clearTimeout(endTimer);
     if (!current) return;
     if (Date.now() - current.startedAt > LIFETIME_MS) void end();
-    else idleTimer = setTimeout(end, limits.idleMs);
+    else endTimer = setTimeout(end, limits.idleMs);
   }
 
   return {
-    async run(module, name, args) {
-      clearTimeout(idleTimer);
+    async run(job, signal) {
+      clearTimeout(endTimer);
       current ??= { pool: start(limits), startedAt: Date.now() };
+      const listening = addAbortListener(signal, () => {
+        endTimer = setTimeout(end, limits.graceMs);
+      });
       try {
-        return await current.pool.exec("run", [module.href, name, args]);
+        return await current.pool.exec("run", job);
+      } catch (error) {
+        throw signal.reason ?? error;
       } finally {
+        listening[Symbol.dispose]();
         rest();
       }
     },

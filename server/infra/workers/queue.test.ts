@@ -16,6 +16,8 @@ const step = fc.oneof(
   { weight: 1, arbitrary: fc.record({ abandon: fc.nat() }) },
 );
 
+const isGone = (job) => job.gone.signal.aborted;
+
 /** Plays the steps and then finishes every job. The hooks see the jobs as they are at that moment. */
 function play({ workers, room, steps }, { onStart, onFull, afterStep }) {
   const queue = createQueue(workers, room);
@@ -28,9 +30,10 @@ function play({ workers, room, steps }, { onStart, onFull, afterStep }) {
     const isWaiting = owner.startsWith("bidder");
     const job = { owner, isWaiting, isLong: isLong || !isWaiting };
     Object.assign(job, { state: "waiting", cameAt: starts });
+    job.gone = new AbortController();
     jobs.push(job);
     queue.add({
-      caller: { owner, isWaiting, hasGone: () => job.isGone },
+      caller: { owner, isWaiting, signal: job.gone.signal },
       isLong: job.isLong,
       start(worker, leave) {
         expect(job.state).toBe("waiting");
@@ -40,8 +43,8 @@ function play({ workers, room, steps }, { onStart, onFull, afterStep }) {
       },
       drop(reason) {
         expect(job.state).toBe("waiting");
-        if (reason === "full") onFull?.(job, those);
-        else expect(job.isGone).toBe(true);
+        if (isGone(job)) expect(reason).toBe(job.gone.signal.reason);
+        else onFull?.(job, those);
         job.state = "dropped";
       },
     });
@@ -58,8 +61,7 @@ function play({ workers, room, steps }, { onStart, onFull, afterStep }) {
       const job = pick("running", one.finish);
       if (job) finish(job);
     } else {
-      const job = pick("waiting", one.abandon);
-      if (job) job.isGone = true;
+      pick("waiting", one.abandon)?.gone.abort();
     }
     afterStep?.(those);
   }
@@ -84,7 +86,7 @@ const of = (jobs, { owner }) => jobs.filter((job) => job.owner === owner);
 test("a worker has one job, long work leaves one worker, and work without a caller never starts", () =>
   always(({ workers }) => ({
     onStart(job, worker, those) {
-      expect(job.isGone).toBeUndefined();
+      expect(isGone(job)).toBe(false);
       expect(worker).toBeLessThan(workers);
       expect(those("running").map((one) => one.worker)).not.toContain(worker);
       if (job.isLong) expect(worker).toBeGreaterThan(0);
@@ -138,7 +140,7 @@ test("the queue is bounded, and only an owner with the most waiting is refused",
     onFull(job, those) {
       const waiting = those("waiting");
       expect(waiting).toHaveLength(room + 1);
-      expect(waiting.some(({ isGone }) => isGone)).toBe(false);
+      expect(waiting.some(isGone)).toBe(false);
       expect(of(waiting, job).at(-1)).toBe(job);
       for (const other of waiting)
         expect(of(waiting, other).length).toBeLessThanOrEqual(

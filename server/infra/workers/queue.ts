@@ -5,7 +5,7 @@ export interface Caller {
   owner: string;
   /** A bidder is looking at a spinner. */
   isWaiting: boolean;
-  hasGone(): boolean;
+  signal: AbortSignal;
 }
 
 export interface Entry {
@@ -14,7 +14,7 @@ export interface Entry {
   /** Gives it a worker, which it holds until it calls `leave`. */
   start(worker: number, leave: () => void): void;
   /** It will not be started. */
-  drop(reason: "gone" | "full"): void;
+  drop(reason: Error): void;
 }
 
 export interface Queue {
@@ -87,16 +87,17 @@ export function createQueue(workers: number, maxWaiting: number): Queue {
     );
   }
 
-  function drop(entry: Entry, reason: "gone" | "full"): void {
+  function drop(entry: Entry, reason: Error): void {
     waiting.delete(entry);
     entry.drop(reason);
   }
 
   function review(): void {
     for (const entry of waiting)
-      if (entry.caller.hasGone()) drop(entry, "gone");
+      if (entry.caller.signal.aborted) drop(entry, entry.caller.signal.reason);
     while (startNext());
-    if (waiting.size > maxWaiting) drop(leastDeserving(), "full");
+    if (waiting.size > maxWaiting)
+      drop(leastDeserving(), new Error("The queue is full"));
     const present = [...waiting, ...running];
     for (const owner of line)
       if (entriesOf(owner, present).length === 0) line.delete(owner);
