@@ -58,7 +58,9 @@ export async function findOrder(
   typed: string,
 ): Promise<{ order?: ProviderCheck; id: string }> {
   const orderRef = typed.trim().normalize();
-  const [order] = await allPages<ProviderCheck>(client, "checks", { orderRef });
+  const listed = await allPages<ProviderCheck>(client, "checks", { orderRef });
+  // Compared here too, since a refund of another order cannot be undone.
+  const order = listed.find((check) => check.orderRef === orderRef);
   const id = order?.id ?? idSchema.safeParse(orderRef).data;
   if (!id)
     throw new OperatorError(
