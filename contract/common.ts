@@ -9,14 +9,6 @@ export const SERVER_TIME_HEADER = "x-server-time";
 /** On any call, optional: the server's time in epoch milliseconds after which it must not take effect. */
 export const ACT_BEFORE_HEADER = "x-act-before";
 
-/** What release 1.0 could not do. Its server refuses these calls, most with 404, as if the record were gone. */
-export const SERVER_FEATURES = [
-  "export",
-  "check_deletion",
-  "sessions",
-  "language",
-] as const;
-
 export const serviceSchema = z.object({
   version: z.string(),
   /** ISO 3166 code of the country that holds the documents, where the operator states one. */

@@ -3,7 +3,6 @@ import {
   errorBodySchema,
   MAX_FINDINGS,
   MAX_JSON_BYTES,
-  SERVER_FEATURES,
   SERVER_TIME_HEADER,
   serviceSchema,
 } from "@bidcheck/contract";
@@ -67,7 +66,6 @@ const serviceRoutes: Routes = {
         providerName: settings.providerName ?? null,
         supportEmail: settings.supportEmail ?? null,
         push: push ? ("apns" as const) : ("local" as const),
-        features: [...SERVER_FEATURES],
       }),
     );
     router.get("/openapi.json", { schema: { hide: true } }, () =>
