@@ -2,6 +2,8 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
+    // By default Vitest leaves a core free, though most tests wait for other processes.
+    maxWorkers: "100%",
     projects: [
       "catalogue",
       "contract",
