@@ -4,6 +4,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     name: "e2e",
+    isolate: false,
     exclude: ["sync/**"],
     testTimeout: 90_000,
     hookTimeout: 120_000,

@@ -90,8 +90,10 @@ export async function storedFiles(page: Page) {
   return counts;
 }
 
+/** For people to look at, so taken only with SCREENSHOTS=1. */
 export async function screenshot(page: Page, name: string) {
   await page.evaluate(() => document.fonts.ready);
+  if (!process.env.SCREENSHOTS) return;
   const file = new URL(`../screenshots/${name}.png`, import.meta.url);
   await page.screenshot({ path: fileURLToPath(file), animations: "disabled" });
 }

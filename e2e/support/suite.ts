@@ -7,6 +7,16 @@ import { afterAll, afterEach, beforeAll, expect } from "vitest";
 import { startTestServer } from "../../server/testing/harness";
 import { findBrowser } from "./findBrowser.js";
 
+const DISABLED_FEATURES = [
+  // Each context would spend a second of processor time on an address bar that nobody sees.
+  "WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+  // Our list replaces Playwright's, which turns off what disturbs automation,
+  "AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable,HttpsUpgrades,PaintHolding,ThirdPartyStoragePartitioning",
+  // and what calls other hosts.
+  "AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch",
+].join(",");
+
 interface OpenOptions extends BrowserContextOptions {
   /** Under /app/, like `checks/1/report`. */
   path?: string;
@@ -31,6 +41,7 @@ export function browserSuite(options?: Parameters<typeof startTestServer>[0]) {
         args: [
           "--disable-gpu",
           "--disable-quic",
+          `--disable-features=${DISABLED_FEATURES}`,
           "--use-fake-device-for-media-stream",
         ],
       }),
