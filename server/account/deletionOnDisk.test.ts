@@ -56,9 +56,13 @@ async function newInstallation(database = {}) {
         .toEqual([join(folder, "objects/installation.json")]),
     async start(killAtStep = 0) {
       const server = await whenServing(
-        launch(process.execPath, ["--import=tsx", DYING_SERVER], {
-          env: { ...env, KILL_AT_STEP: killAtStep },
-        }),
+        launch(
+          process.execPath,
+          ["--liftoff-only", "--import=tsx", DYING_SERVER],
+          {
+            env: { ...env, KILL_AT_STEP: killAtStep },
+          },
+        ),
       );
       started.push(server);
       return {

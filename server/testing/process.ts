@@ -38,7 +38,8 @@ export function launch(command, args, options = {}) {
 /** Only `env` reaches it, so that no setting of the developer's shell does. */
 export function launchBidcheck(env, args) {
   const { PATH, TMPDIR } = process.env;
-  return launch(process.execPath, [BIDCHECK, ...args], {
+  // Optimising the database's WebAssembly costs more than a short life gains from it.
+  return launch(process.execPath, ["--liftoff-only", BIDCHECK, ...args], {
     env: { PATH, TMPDIR, PORT: "0", ...env },
   });
 }
