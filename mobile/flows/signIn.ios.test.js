@@ -57,7 +57,9 @@ test("a wrong code spends one try, is spoken and felt, and clears the boxes", as
   });
   await screen.findByText("Code incorrect. 4 tries left.");
   expect(verifications()).toBe(1);
-  expect(phone.announcements).toContain("Code incorrect. 4 tries left.");
+  await until(() =>
+    phone.announcements.includes("Code incorrect. 4 tries left."),
+  );
   expect(phone.haptics).toContain("error");
   expect(field.props.value).toBe("");
 });

@@ -54,3 +54,16 @@ exports.keyboardController = () => ({
     return children;
   },
 });
+
+/** Every animation ends at once. The library's own mock would load all of the library at each launch. */
+exports.reanimated = () => ({
+  __esModule: true,
+  default: { View: require("react-native").View },
+  useSharedValue(start) {
+    let value = start;
+    return { get: () => value, set: (next) => (value = next) };
+  },
+  useAnimatedStyle: (style) => style(),
+  withTiming: (target) => target,
+  withRepeat: (target) => target,
+});

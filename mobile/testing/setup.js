@@ -31,12 +31,7 @@ jest.mock(
 jest.mock("react-native/Libraries/AppState/AppState", () =>
   require("./fakes").appState(),
 );
-jest.mock("react-native-worklets", () =>
-  require("react-native-worklets/lib/module/mock"),
-);
-jest.mock("react-native-reanimated", () =>
-  require("react-native-reanimated/mock"),
-);
+jest.mock("react-native-reanimated", () => require("./fakeViews").reanimated());
 jest.mock("react-native-keyboard-controller", () =>
   require("./fakeViews").keyboardController(),
 );
