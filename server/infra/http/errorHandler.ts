@@ -69,7 +69,7 @@ export function createErrorHandler(
   return (error, request, reply) => {
     const { body, cause } = toApiError(error, request);
     const status = ERROR_STATUS[body.code];
-    if (status >= 500 && !(error instanceof CallerGone)) {
+    if (status >= 500 && !((error.cause ?? error) instanceof CallerGone)) {
       logError(log, "A call failed", cause ?? error, {
         route: `${request.method} ${request.routeOptions.url}`,
       });
