@@ -14,4 +14,5 @@ test("a drag, Close and Escape each close a sheet", () => {
   fireEvent.press(screen.getByLabelText("Close"));
   screen.UNSAFE_getByType(Modal).props.onRequestClose();
   expect(onClose).toHaveBeenCalledTimes(3);
+  screen.unmount();
 });
