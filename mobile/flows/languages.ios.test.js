@@ -60,15 +60,14 @@ test("a choice made offline reaches the account and the saved PDF later, and out
   expect([...phone.storage]).toEqual([["language", "sr-Cyrl"]]);
 });
 
-test("stored refusals, dates and sizes are worded in the language of the moment", async () => {
-  await launch();
-  await require("@/services/language").chooseLanguage("sr-Latn");
+test("stored refusals, dates and sizes are worded in the language given", () => {
+  const { serbianLatin: words } = require("@bidcheck/catalogue/sr");
   const { whyNotAdded } = require("@/services/uploads/refusal");
   const { formatWallTime } = require("@/utils/dates");
   expect(
-    whyNotAdded({ reason: "too_large", refusedBytes: 30.5 * 2 ** 20 }),
+    whyNotAdded(words, { reason: "too_large", refusedBytes: 30.5 * 2 ** 20 }),
   ).toContain("veća od 25 MB (ima 30,5 MB)");
-  expect(formatWallTime("2031-08-07T15:00:00+02:00", 0)).toBe(
+  expect(formatWallTime(words, "2031-08-07T15:00:00+02:00", 0)).toBe(
     "čet, 7. avg 2031., 15:00",
   );
 });

@@ -108,7 +108,8 @@ test.each([
     "deleting my data",
     async () =>
       require("@/services/deletion").deleteAsSeen(
-        await require("@/services/deletion/summary").loadSummary(),
+        (await require("@/api/endpoints/account").accountApi.holdings())
+          .version,
       ),
   ],
 ])("%s takes the unsent files off the phone", async (_, happen) => {

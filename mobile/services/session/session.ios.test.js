@@ -181,7 +181,7 @@ test("a wipe that was cut short is finished at the next launch", async () => {
 test("deletion leaves storage and the Keychain empty, and keeps the receipt in memory only", async () => {
   const { sessionStore } = await startStale();
   await require("@/services/deletion").deleteAsSeen(
-    await require("@/services/deletion/summary").loadSummary(),
+    (await require("@/api/endpoints/account").accountApi.holdings()).version,
   );
   expect([phone.keychain.size, phone.storage.size]).toEqual([0, 0]);
   expect(sessionStore.getState()).toMatchObject({
