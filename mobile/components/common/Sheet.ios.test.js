@@ -15,4 +15,5 @@ test("a drag, Close and Escape each close a sheet", () => {
   screen.UNSAFE_getByType(Modal).props.onRequestClose();
   expect(onClose).toHaveBeenCalledTimes(3);
   screen.unmount();
+  screen.unmount();
 });
