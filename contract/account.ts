@@ -16,7 +16,6 @@ const retainedOrderSchema = z.object({
   /** Its date in the tender's country, which the app and the mail both show. */
   untilDay: z.iso.date(),
 });
-export type RetainedOrder = z.infer<typeof retainedOrderSchema>;
 
 export const holdingsSchema = z.object({
   checks: z.int(),

@@ -1,41 +1,17 @@
-// Serbian Cyrillic as Latin without diacritics, and the Latin letters that NFKD leaves alone.
-const LETTERS: Readonly<Record<string, string>> = {
-  а: "a",
-  б: "b",
-  в: "v",
-  г: "g",
-  д: "d",
-  ђ: "dj",
-  е: "e",
-  ж: "z",
-  з: "z",
-  и: "i",
-  ј: "j",
-  к: "k",
-  л: "l",
-  љ: "lj",
-  м: "m",
-  н: "n",
-  њ: "nj",
-  о: "o",
-  п: "p",
-  р: "r",
-  с: "s",
-  т: "t",
-  ћ: "c",
-  у: "u",
-  ф: "f",
-  х: "h",
-  ц: "c",
-  ч: "c",
-  џ: "dz",
-  ш: "s",
-  đ: "dj",
-  ð: "dj",
-};
+const CYRILLIC = "абвгдђежзијклљмнњопрстћуфхцчџш";
+const LATIN = "a b v g d đ e ž z i j k l lj m n nj o p r s t ć u f h c č dž š";
+
+/** Each small letter of Serbian Cyrillic, as the Latin script spells it. */
+export const LATIN_OF = new Map(
+  LATIN.split(" ").map((latin, at) => [CYRILLIC.charAt(at), latin]),
+);
 
 const MARKS = /[\u0300-\u036f]/g;
 const FOREIGN_TO_ASCII = /[\u00f0\u0111\u0430-\u045f]/g;
+
+// The Latin letters that NFKD leaves alone, and Serbian Cyrillic as Latin without diacritics.
+const LETTERS: Record<string, string> = { đ: "dj", ð: "dj" };
+for (const [cyrillic, latin] of LATIN_OF) LETTERS[cyrillic] = foldText(latin);
 
 /** Text for comparing, blind to case, diacritics, ligatures and Serbian script. Never shown. */
 export function foldText(text: string): string {

@@ -1,7 +1,6 @@
 export const correction = {
   corrected: "Corrected by the reviewer on {when}",
   arrived: "The reviewer has corrected this report",
-  show: "Show",
   readAll: "Read the whole note",
   readLess: "Show less",
   withdrawn: "Withdrawn by the reviewer",

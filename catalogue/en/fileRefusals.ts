@@ -1,18 +1,14 @@
 import { MAX_PDF_PAGES } from "@bidcheck/contract";
 
+const ONLY = "Only PDF, DOCX, XLSX, JPG and PNG files are accepted.";
+
 export const fileRefusals = {
-  signed_envelope:
-    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Send the PDF inside the signed file.",
-  other_document:
-    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Save it as DOCX.",
-  other_spreadsheet:
-    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Save it as XLSX.",
-  archive:
-    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Unpack it and send the files inside.",
-  heic_photo:
-    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Save the photo as JPG.",
-  other_type:
-    "Only PDF, DOCX, XLSX, JPG and PNG files are accepted. Save it as one of these.",
+  signed_envelope: `${ONLY} Send the PDF inside the signed file.`,
+  other_document: `${ONLY} Save it as DOCX.`,
+  other_spreadsheet: `${ONLY} Save it as XLSX.`,
+  archive: `${ONLY} Unpack it and send the files inside.`,
+  heic_photo: `${ONLY} Save the photo as JPG.`,
+  other_type: `${ONLY} Save it as one of these.`,
   encrypted:
     "This file is locked with a password. Save a copy without the password and send that.",
   damaged:

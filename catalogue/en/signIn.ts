@@ -1,7 +1,6 @@
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@bidcheck/contract";
 
 export const signIn = {
-  title: "Sign in",
   tagline: "Follow your bid check and fix each finding before the deadline.",
   emailLabel: "E-mail",
   emailHint: "Use the address on your order.",

@@ -1,10 +1,8 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/correction";
+import type { Topic } from "../words";
 
-export const correction: Translation<typeof en.correction> = {
+export const correction: Topic<"correction"> = {
   corrected: "Corectat de verificator la {when}",
   arrived: "Verificatorul a corectat acest raport",
-  show: "Afișați",
   readAll: "Citiți toată nota",
   readLess: "Restrângeți",
   withdrawn: "Retrasă de verificator",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/dataExport";
+import type { Topic } from "../words";
 
-export const dataExport: Translation<typeof en.dataExport> = {
+export const dataExport: Topic<"dataExport"> = {
   title: "Descărcarea datelor mele",
   hint: "O arhivă ZIP cu rapoartele, constatările, bifele și fișierele dumneavoastră",
   fileName: "Date Bid Checker {date}.zip",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/devices";
+import type { Topic } from "../words";
 
-export const devices: Translation<typeof en.devices> = {
+export const devices: Topic<"devices"> = {
   title: "Dispozitive conectate",
   rowHint: "Deconectați de aici un telefon sau un calculator",
   thisDevice: "Acest dispozitiv",

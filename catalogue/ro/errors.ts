@@ -3,10 +3,9 @@ import {
   MAX_UPLOAD_MB,
   RETENTION_DAYS,
 } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/errors";
+import type { Topic } from "../words";
 
-export const errors: Translation<typeof en.errors> = {
+export const errors: Topic<"errors"> = {
   other: "A apărut o eroare în sistemul nostru. Reîncercați.",
   codes: {
     unreachable:

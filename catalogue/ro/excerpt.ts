@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/excerpt";
+import type { Topic } from "../words";
 
-export const excerpt: Translation<typeof en.excerpt> = {
+export const excerpt: Topic<"excerpt"> = {
   found: "Citat găsit în document",
   foundInCell: "Citat găsit în celula {cell}",
   pageUnchecked:

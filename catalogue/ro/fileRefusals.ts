@@ -1,20 +1,15 @@
 import { MAX_PDF_PAGES } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/fileRefusals";
+import type { Topic } from "../words";
 
-export const fileRefusals: Translation<typeof en.fileRefusals> = {
-  signed_envelope:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Trimiteți PDF-ul din interiorul fișierului semnat.",
-  other_document:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați documentul ca DOCX.",
-  other_spreadsheet:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați tabelul ca XLSX.",
-  archive:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Extrageți fișierele din arhivă și trimiteți-le.",
-  heic_photo:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați fotografia ca JPG.",
-  other_type:
-    "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG. Salvați fișierul într-unul dintre aceste formate.",
+const ONLY = "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG.";
+
+export const fileRefusals: Topic<"fileRefusals"> = {
+  signed_envelope: `${ONLY} Trimiteți PDF-ul din interiorul fișierului semnat.`,
+  other_document: `${ONLY} Salvați documentul ca DOCX.`,
+  other_spreadsheet: `${ONLY} Salvați tabelul ca XLSX.`,
+  archive: `${ONLY} Extrageți fișierele din arhivă și trimiteți-le.`,
+  heic_photo: `${ONLY} Salvați fotografia ca JPG.`,
+  other_type: `${ONLY} Salvați fișierul într-unul dintre aceste formate.`,
   encrypted:
     "Fișierul este protejat cu parolă. Salvați o copie fără parolă și trimiteți-o.",
   damaged:

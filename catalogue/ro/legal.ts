@@ -4,11 +4,10 @@ import {
   MAX_UPLOAD_MB,
   RETENTION_DAYS,
 } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/legal";
+import type { Topic } from "../words";
 import { terms } from "./terms";
 
-export const legal: Translation<typeof en.legal> = {
+export const legal: Topic<"legal"> = {
   terms: {
     title: "Condiții de utilizare",
     sections: {

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/mail";
+import type { Topic } from "../words";
 
-export const mail: Translation<typeof en.mail> = {
+export const mail: Topic<"mail"> = {
   writeTo: "Aveți întrebări? Scrieți-ne la {address}",
   code: {
     subject: "{code} este codul de conectare la Bid Checker",

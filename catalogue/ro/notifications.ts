@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/notifications";
+import type { Topic } from "../words";
 
-export const notifications: Translation<typeof en.notifications> = {
+export const notifications: Topic<"notifications"> = {
   title: "Notificări",
   hint: "Rapoarte, solicitări de documente, termene și rambursări. Se aplică și e-mailurilor.",
   denied: "Notificările sunt dezactivate",

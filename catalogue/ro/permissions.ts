@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/permissions";
+import type { Topic } from "../words";
 
-export const permissions: Translation<typeof en.permissions> = {
+export const permissions: Topic<"permissions"> = {
   camera:
     "Bid Checker folosește camera pentru a fotografia un formular semnat pentru verificarea dumneavoastră.",
   photos:

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/print";
+import type { Topic } from "../words";
 
-export const print: Translation<typeof en.print> = {
+export const print: Topic<"print"> = {
   documentTitle: "Raport de verificare a ofertei: {tenderRef}",
   brand: "BID CHECKER  ·  RAPORT DE CONFORMITATE",
   draftBrand: "BID CHECKER  ·  PROIECT DE RAPORT, NEPUBLICAT",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/report";
+import type { Topic } from "../words";
 
-export const report: Translation<typeof en.report> = {
+export const report: Topic<"report"> = {
   title: "Raport",
   categories: {
     rejection_risk: {

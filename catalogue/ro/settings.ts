@@ -1,8 +1,7 @@
 import { RETENTION_DAYS } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/settings";
+import type { Topic } from "../words";
 
-export const settings: Translation<typeof en.settings> = {
+export const settings: Topic<"settings"> = {
   title: "Setări",
   account: "Cont",
   signedInAs: "V-ați conectat cu adresa",

@@ -1,9 +1,7 @@
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/signIn";
+import type { Topic } from "../words";
 
-export const signIn: Translation<typeof en.signIn> = {
-  title: "Conectare",
+export const signIn: Topic<"signIn"> = {
   tagline:
     "Urmăriți verificarea ofertei și remediați fiecare constatare înainte de termen.",
   emailLabel: "E-mail",

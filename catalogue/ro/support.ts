@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/support";
+import type { Topic } from "../words";
 
-export const support: Translation<typeof en.support> = {
+export const support: Topic<"support"> = {
   title: "Asistență",
   noCode: "Codul nu a sosit în câteva minute?",
   missingOrder: "Ați comandat o verificare și nu o vedeți?",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/terms";
+import type { Topic } from "../words";
 
-export const terms: Translation<typeof en.terms> = {
+export const terms: Topic<"terms"> = {
   disclaimer:
     "Bid Checker vă ajută să verificați o ofertă și nu constituie consultanță juridică. Dumneavoastră decideți ce depuneți.",
   categories: {

@@ -1,8 +1,7 @@
 import { MAX_FILES_PER_REQUEST, MAX_UPLOAD_MB } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/upload";
+import type { Topic } from "../words";
 
-export const upload: Translation<typeof en.upload> = {
+export const upload: Topic<"upload"> = {
   title: "Încărcare",
   add: "Adăugați",
   chooseFile: "Alegeți un fișier",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/archive";
+import type { Topic } from "../words";
 
-export const archive: Translation<typeof en.archive> = {
+export const archive: Topic<"archive"> = {
   fileName: "Bid Checker подаци.zip",
   account: "налог.json",
   check: "провера.json",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/checks";
+import type { Topic } from "../words";
 
-export const checks: Translation<typeof en.checks> = {
+export const checks: Topic<"checks"> = {
   title: "Ваше провере",
   settings: "Подешавања",
   changed: "Листа провера је промењена",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/common";
+import type { Topic } from "../words";
 
-export const common: Translation<typeof en.common> = {
+export const common: Topic<"common"> = {
   appName: "Bid Checker",
   back: "Назад",
   close: "Затвори",

@@ -1,10 +1,8 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/correction";
+import type { Topic } from "../words";
 
-export const correction: Translation<typeof en.correction> = {
+export const correction: Topic<"correction"> = {
   corrected: "Исправка стручњака: {when}",
   arrived: "Стручњак је исправио овај извештај",
-  show: "Прикажи",
   readAll: "Прочитај целу напомену",
   readLess: "Прикажи мање",
   withdrawn: "Повукао стручњак",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/dataExport";
+import type { Topic } from "../words";
 
-export const dataExport: Translation<typeof en.dataExport> = {
+export const dataExport: Topic<"dataExport"> = {
   title: "Преузми моје податке",
   hint: "Једна ZIP архива са вашим извештајима, налазима, ознакама и датотекама",
   fileName: "Bid Checker подаци {date}.zip",

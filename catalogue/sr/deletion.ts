@@ -1,8 +1,7 @@
 import { DELETION_WORD } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/deletion";
+import type { Topic } from "../words";
 
-export const deletion: Translation<typeof en.deletion> = {
+export const deletion: Topic<"deletion"> = {
   title: { account: "Брисање мојих података", check: "Брисање провере" },
   warning: "Брисање се не може опозвати",
   warningHint:

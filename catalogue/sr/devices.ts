@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/devices";
+import type { Topic } from "../words";
 
-export const devices: Translation<typeof en.devices> = {
+export const devices: Topic<"devices"> = {
   title: "Пријављени уређаји",
   rowHint: "Одавде одјавите телефон или рачунар",
   thisDevice: "Овај уређај",

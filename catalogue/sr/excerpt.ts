@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/excerpt";
+import type { Topic } from "../words";
 
-export const excerpt: Translation<typeof en.excerpt> = {
+export const excerpt: Topic<"excerpt"> = {
   found: "Цитат је пронађен у документу",
   foundInCell: "Цитат је пронађен у ћелији {cell}",
   pageUnchecked:

@@ -1,20 +1,15 @@
 import { MAX_PDF_PAGES } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/fileRefusals";
+import type { Topic } from "../words";
 
-export const fileRefusals: Translation<typeof en.fileRefusals> = {
-  signed_envelope:
-    "Прихватају се само PDF, DOCX, XLSX, JPG и PNG датотеке. Пошаљите PDF који се налази у потписаној датотеци.",
-  other_document:
-    "Прихватају се само PDF, DOCX, XLSX, JPG и PNG датотеке. Сачувајте документ као DOCX.",
-  other_spreadsheet:
-    "Прихватају се само PDF, DOCX, XLSX, JPG и PNG датотеке. Сачувајте табелу као XLSX.",
-  archive:
-    "Прихватају се само PDF, DOCX, XLSX, JPG и PNG датотеке. Распакујте архиву и пошаљите датотеке из ње.",
-  heic_photo:
-    "Прихватају се само PDF, DOCX, XLSX, JPG и PNG датотеке. Сачувајте фотографију као JPG.",
-  other_type:
-    "Прихватају се само PDF, DOCX, XLSX, JPG и PNG датотеке. Сачувајте датотеку у једном од тих формата.",
+const ONLY = "Прихватају се само PDF, DOCX, XLSX, JPG и PNG датотеке.";
+
+export const fileRefusals: Topic<"fileRefusals"> = {
+  signed_envelope: `${ONLY} Пошаљите PDF који се налази у потписаној датотеци.`,
+  other_document: `${ONLY} Сачувајте документ као DOCX.`,
+  other_spreadsheet: `${ONLY} Сачувајте табелу као XLSX.`,
+  archive: `${ONLY} Распакујте архиву и пошаљите датотеке из ње.`,
+  heic_photo: `${ONLY} Сачувајте фотографију као JPG.`,
+  other_type: `${ONLY} Сачувајте датотеку у једном од тих формата.`,
   encrypted:
     "Датотека је заштићена лозинком. Сачувајте копију без лозинке и пошаљите њу.",
   damaged:

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/finding";
+import type { Topic } from "../words";
 
-export const finding: Translation<typeof en.finding> = {
+export const finding: Topic<"finding"> = {
   title: "Налаз",
   missing: "Овог налаза нема у извештају",
   quoted: "„{quote}“",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/languageSwitch";
+import type { Topic } from "../words";
 
-export const languageSwitch: Translation<typeof en.languageSwitch> = {
+export const languageSwitch: Topic<"languageSwitch"> = {
   title: "Језик",
   choose: "Језик: {name}",
   ofDevice: "Језик уређаја",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/mail";
+import type { Topic } from "../words";
 
-export const mail: Translation<typeof en.mail> = {
+export const mail: Topic<"mail"> = {
   writeTo: "Имате питања? Пишите нам на {address}",
   code: {
     subject: "{code} је ваш код за пријаву у Bid Checker",

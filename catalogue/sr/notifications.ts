@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/notifications";
+import type { Topic } from "../words";
 
-export const notifications: Translation<typeof en.notifications> = {
+export const notifications: Topic<"notifications"> = {
   title: "Обавештења",
   hint: "Извештаји, захтеви за документе, рокови и повраћај новца. Важи и за имејлове.",
   denied: "Обавештења су искључена",

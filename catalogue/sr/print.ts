@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/print";
+import type { Topic } from "../words";
 
-export const print: Translation<typeof en.print> = {
+export const print: Topic<"print"> = {
   documentTitle: "Извештај о провери понуде: {tenderRef}",
   brand: "BID CHECKER  ·  ИЗВЕШТАЈ О УСКЛАЂЕНОСТИ",
   draftBrand: "BID CHECKER  ·  НАЦРТ, НИЈЕ ОБЈАВЉЕН",

@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/reportPdf";
+import type { Topic } from "../words";
 
-export const reportPdf: Translation<typeof en.reportPdf> = {
+export const reportPdf: Topic<"reportPdf"> = {
   title: "PDF извештај",
   download: "Преузми PDF",
   fileName: "Провера понуде {tenderRef}",

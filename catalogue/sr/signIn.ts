@@ -1,9 +1,7 @@
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "@bidcheck/contract";
-import type { Translation } from "../compile";
-import type * as en from "../en/signIn";
+import type { Topic } from "../words";
 
-export const signIn: Translation<typeof en.signIn> = {
-  title: "Пријава",
+export const signIn: Topic<"signIn"> = {
   tagline:
     "Пратите проверу своје понуде и отклоните сваки недостатак пре истека рока.",
   emailLabel: "Имејл",

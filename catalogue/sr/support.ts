@@ -1,7 +1,6 @@
-import type { Translation } from "../compile";
-import type * as en from "../en/support";
+import type { Topic } from "../words";
 
-export const support: Translation<typeof en.support> = {
+export const support: Topic<"support"> = {
   title: "Подршка",
   noCode: "Код није стигао ни после неколико минута?",
   missingOrder: "Поручили сте проверу, а не видите је?",

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { CheckCard } from "@/components/checks/CheckCard";
 import { ChecksSkeleton } from "@/components/checks/CheckSkeletons";
 import { PastChecksHeading } from "@/components/checks/PastChecksHeading";
+import { Banner } from "@/components/common/Banner";
 import { EmptyState } from "@/components/common/EmptyState";
 import { IconButton } from "@/components/common/IconButton";
 import { Notice } from "@/components/common/Notice";
@@ -13,7 +14,6 @@ import { Screen, usePullToRefresh } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
 import { Text } from "@/components/common/Text";
 import { WhileVisible } from "@/components/common/WhileVisible";
-import { BlockedBanner } from "@/components/notifications/BlockedBanner";
 import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
 import { useAccountLanguage } from "@/hooks/queries/useAccountLanguage";
@@ -23,6 +23,7 @@ import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
 import { useSteadyList } from "@/hooks/useSteadyList";
 import { useWords } from "@/hooks/useWords";
+import { openSystemSettings } from "@/services/systemSettings";
 import { type CheckRow, checkRows, SHORT_LIST } from "@/utils/checkRows";
 
 /** What sets a card's place and height. */
@@ -36,6 +37,18 @@ const shapeOf = (row: CheckRow, now: number): string =>
         row.authority,
         hoursLeft(row, now) !== undefined,
       ].join();
+
+function BlockedBanner(): ReactElement {
+  const text = useWords().notifications;
+  return (
+    <Banner
+      icon="bell-off"
+      title={text.denied}
+      message={text.deniedHint}
+      action={{ label: text.openSettings, onPress: openSystemSettings }}
+    />
+  );
+}
 
 export function ChecksScreen({
   navigation,
@@ -117,7 +130,6 @@ export function ChecksScreen({
               long ? (
                 <EmptyState
                   icon="search"
-                  tone="neutral"
                   title={text.noMatch}
                   message={text.noMatchHint}
                 />
@@ -125,6 +137,7 @@ export function ChecksScreen({
                 checks.data && (
                   <EmptyState
                     icon="inbox"
+                    tone="accent"
                     title={text.emptyTitle}
                     message={text.emptyHint}
                   >

@@ -8,7 +8,7 @@ import { Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
 import { GroupSkeleton } from "@/components/common/Skeleton";
-import { Text } from "@/components/common/Text";
+import { Hint } from "@/components/common/Text";
 import type { ScreenProps } from "@/constants/routes";
 import { useChecks } from "@/hooks/queries/useChecks";
 import { useNow } from "@/hooks/useNow";
@@ -53,9 +53,7 @@ export function ChooseCheckScreen({
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
         ListHeaderComponent={
           <>
-            <Text variant="small" tone="muted" className="px-1 pb-2">
-              {text.chooseHint}
-            </Text>
+            <Hint className="px-1 pb-2">{text.chooseHint}</Hint>
             <QueryState query={checks} skeleton={<GroupSkeleton rows={3} />} />
           </>
         }
@@ -63,7 +61,6 @@ export function ChooseCheckScreen({
           checks.data && (
             <EmptyState
               icon="inbox"
-              tone="neutral"
               title={all.length > 0 ? text.noMatch : text.noChecks}
             />
           )

@@ -30,7 +30,7 @@ export function DocumentPageScreen({
   if (!finding.evidence?.pageCount) {
     return (
       <Screen title={text.pageTitle}>
-        <EmptyState icon="slash" tone="neutral" title={text.noPages} />
+        <EmptyState icon="slash" title={text.noPages} />
       </Screen>
     );
   }

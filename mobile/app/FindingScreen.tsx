@@ -2,11 +2,12 @@ import type { Finding } from "@bidcheck/contract";
 import { CommonActions } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Card } from "@/components/common/Card";
 import { StaleNotice } from "@/components/common/QueryState";
 import { Screen, Scroll } from "@/components/common/Screen";
+import { Bone, Skeleton } from "@/components/common/Skeleton";
 import { EvidenceCard } from "@/components/finding/EvidenceCard";
 import { FindingFooter } from "@/components/finding/FindingFooter";
-import { FindingSkeleton } from "@/components/finding/FindingSkeleton";
 import { FindingText } from "@/components/finding/FindingText";
 import { NoFinding } from "@/components/finding/NoFinding";
 import { SendButtons } from "@/components/finding/SendButtons";
@@ -15,6 +16,35 @@ import { useCheck } from "@/hooks/queries/useChecks";
 import { useFinding } from "@/hooks/queries/useReport";
 import { useOpenBesideList } from "@/hooks/useOpenBesideList";
 import { useWords } from "@/hooks/useWords";
+
+function FindingSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View className="gap-3 px-1">
+        <Bone className="h-6 w-28" />
+        <Bone className="h-5 w-11/12" />
+      </View>
+      <Card className="gap-4">
+        <View className="flex-row items-center gap-3">
+          <Bone className="h-9 w-9" />
+          <View className="flex-1 gap-2">
+            <Bone className="h-3 w-1/2" />
+            <Bone className="h-3 w-16" />
+          </View>
+        </View>
+        <View className="gap-2.5 border-l-[3px] border-l-hairline py-1 pl-3.5">
+          <Bone className="h-4 w-full" />
+          <Bone className="h-4 w-2/3" />
+        </View>
+      </Card>
+      <Card className="gap-2.5">
+        <Bone className="h-3 w-32" />
+        <Bone className="h-4 w-full" />
+        <Bone className="h-4 w-3/4" />
+      </Card>
+    </Skeleton>
+  );
+}
 
 export function FindingScreen({
   navigation,
@@ -62,14 +92,11 @@ export function FindingScreen({
       <Scroll key={finding.number} onRefresh={query.refetch}>
         <View className="gap-4 px-4 pt-1 pb-6">
           <FindingText finding={finding} />
-          {finding.evidence && (
-            <EvidenceCard
-              checkId={checkId}
-              finding={finding}
-              evidence={finding.evidence}
-              onOpen={() => navigation.navigate("DocumentPage", route.params)}
-            />
-          )}
+          <EvidenceCard
+            checkId={checkId}
+            finding={finding}
+            onOpen={() => navigation.navigate("DocumentPage", route.params)}
+          />
         </View>
       </Scroll>
     </Screen>

@@ -6,7 +6,7 @@ import { ErrorState } from "@/components/common/ErrorState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Spinner } from "@/components/common/Spinner";
-import { Text } from "@/components/common/Text";
+import { Hint } from "@/components/common/Text";
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
 import { PdfNotice } from "@/components/report-pdf/PdfNotice";
 import { PdfView } from "@/components/report-pdf/PdfView";
@@ -52,15 +52,13 @@ export function ReportPdfScreen({
     if (!check.report) {
       const refunded = check.status === "refunded";
       const title = refunded ? errors.codes.refunded : text.noReport;
-      return <EmptyState icon="slash" tone="neutral" title={title} />;
+      return <EmptyState icon="slash" title={title} />;
     }
     if (error) return <ErrorState error={error} onRetry={retry} />;
     return (
       <View role="status" className="grow items-center justify-center gap-3">
         <Spinner />
-        <Text variant="small" tone="muted">
-          {text.downloading}
-        </Text>
+        <Hint>{text.downloading}</Hint>
       </View>
     );
   }

@@ -1,11 +1,12 @@
 import { isUnfinished } from "@bidcheck/contract";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
+import { Card } from "@/components/common/Card";
 import { Deadline } from "@/components/common/Deadline";
 import { EmptyState } from "@/components/common/EmptyState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
-import { ReportSkeleton } from "@/components/report/ReportSkeleton";
+import { Bone, Skeleton } from "@/components/common/Skeleton";
 import { ReportTabs } from "@/components/report/ReportTabs";
 import type { ScreenProps } from "@/constants/routes";
 import { useCheck } from "@/hooks/queries/useChecks";
@@ -14,6 +15,28 @@ import { useSettledReport } from "@/hooks/useSettledReport";
 import { useWide } from "@/hooks/useWide";
 import { useWords } from "@/hooks/useWords";
 import { forgetView } from "@/services/reports/view";
+
+function ReportSkeleton(): ReactElement {
+  return (
+    <Skeleton gap={10}>
+      <Bone className="h-12 w-full" />
+      <View className="flex-row gap-2">
+        <Bone className="h-8 w-28" />
+        <Bone className="h-8 w-32" />
+      </View>
+      {[1, 2, 3, 4, 5].map((row) => (
+        <Card key={row} className="flex-row gap-4">
+          <Bone className="h-6 w-6" />
+          <View className="flex-1 gap-2.5 pt-1">
+            <Bone className="h-4 w-11/12" />
+            <Bone className="h-4 w-1/2" />
+            <Bone className="h-3 w-2/3" />
+          </View>
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
 
 export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
   const text = useWords().report;

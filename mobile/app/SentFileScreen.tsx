@@ -1,12 +1,28 @@
+import type { UploadedDocument } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/common/EmptyState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
-import { SentFile } from "@/components/sent-file/SentFile";
+import { FileView } from "@/components/sent-file/FileView";
 import type { ScreenProps } from "@/constants/routes";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
+import { useSentFile } from "@/hooks/queries/useSentFile";
 import { useWords } from "@/hooks/useWords";
+
+interface FileProps {
+  checkId: string;
+  file: UploadedDocument;
+}
+
+function SentFile({ checkId, file }: FileProps): ReactElement {
+  const query = useSentFile(checkId, file);
+  return query.data ? (
+    <FileView file={file} uri={query.data} />
+  ) : (
+    <QueryState query={query} skeleton={<PageSkeleton />} />
+  );
+}
 
 export function SentFileScreen({
   route: {
@@ -29,7 +45,6 @@ export function SentFileScreen({
         query.data && (
           <EmptyState
             icon="slash"
-            tone="neutral"
             title={words.errors.removed[file?.removalReason ?? "other"]}
           />
         )

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { IconName } from "@/components/common/Icon";
 import { Group, Row } from "@/components/common/Row";
 import { Screen } from "@/components/common/Screen";
-import { Text } from "@/components/common/Text";
+import { Caption, Text } from "@/components/common/Text";
 import { LanguageSwitch } from "@/components/language/LanguageSwitch";
 import { NotificationsRow } from "@/components/notifications/NotificationsRow";
 import { ExportRow } from "@/components/settings/ExportRow";
@@ -88,9 +88,7 @@ export function SettingsScreen({
       </Group>
 
       <View className="gap-1 px-4">
-        <Text variant="caption" tone="muted" className="text-center">
-          {terms.disclaimer}
-        </Text>
+        <Caption className="text-center">{terms.disclaimer}</Caption>
         <Text variant="captionStrong" tone="muted" className="text-center">
           {text.version({ version: Constants.expoConfig?.version ?? "" })}
         </Text>

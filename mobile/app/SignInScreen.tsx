@@ -1,15 +1,35 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Text } from "@/components/common/Text";
+import { Mark } from "@/components/common/Mark";
+import { Caption, Text } from "@/components/common/Text";
 import { LanguageSwitch } from "@/components/language/LanguageSwitch";
 import { Backdrop } from "@/components/sign-in/Backdrop";
 import { EmailForm } from "@/components/sign-in/EmailForm";
 import { SessionEndBanner } from "@/components/sign-in/SessionEndBanner";
-import { Welcome } from "@/components/sign-in/Welcome";
 import type { ScreenProps } from "@/constants/routes";
 import { useSession } from "@/hooks/useSession";
 import { useWords } from "@/hooks/useWords";
+
+function Welcome(): ReactElement {
+  const words = useWords();
+  return (
+    <View className="items-center gap-2 pt-6 pb-4">
+      <Mark />
+      <Text
+        variant="display"
+        level={1}
+        maxFontSizeMultiplier={2}
+        className="max-w-full text-center"
+      >
+        {words.common.appName}
+      </Text>
+      <Text tone="muted" className="max-w-80 text-center">
+        {words.signIn.tagline}
+      </Text>
+    </View>
+  );
+}
 
 export function SignInScreen({
   navigation,
@@ -35,9 +55,7 @@ export function SignInScreen({
         />
       </View>
       <View>
-        <Text variant="caption" tone="muted" className="px-4 text-center">
-          {words.terms.disclaimer}
-        </Text>
+        <Caption className="px-4 text-center">{words.terms.disclaimer}</Caption>
         <View className="flex-row flex-wrap justify-center">
           {(["terms", "privacy"] as const).map((topic) => (
             <Button

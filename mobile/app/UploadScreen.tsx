@@ -1,23 +1,65 @@
 import type { ReactElement } from "react";
 import { ApiError } from "@/api/errors";
 import { Documents } from "@/components/check-detail/Documents";
+import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { ErrorState } from "@/components/common/ErrorState";
 import { QueryState, StaleNotice } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
-import { Text } from "@/components/common/Text";
-import { MissingFiles } from "@/components/upload/MissingFiles";
+import { Bone, GroupOutline, Skeleton } from "@/components/common/Skeleton";
+import { Hint, Text } from "@/components/common/Text";
 import { OutgoingFiles } from "@/components/upload/OutgoingFiles";
 import { RequestEnd } from "@/components/upload/RequestEnd";
 import { SendControls } from "@/components/upload/SendControls";
 import { Sources } from "@/components/upload/Sources";
-import { UploadSkeleton } from "@/components/upload/UploadSkeleton";
 import type { ScreenProps } from "@/constants/routes";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
 import { useOutbox } from "@/hooks/useOutbox";
 import { useWords } from "@/hooks/useWords";
+import { dismissMissing } from "@/services/uploads/outbox";
+import { whyNotAdded } from "@/services/uploads/refusal";
 import { filesOfRequest, isAmong } from "@/utils/requestFiles";
+
+function MissingFiles({ requestId }: { requestId: string }): ReactElement {
+  const words = useWords();
+  const text = words.upload;
+  const { missing = [] } = useOutbox(requestId) ?? {};
+  return (
+    <>
+      {missing.map((file) => (
+        <Banner
+          key={file.id}
+          announce
+          tone="accent"
+          icon="alert-circle"
+          title={
+            file.reason
+              ? text.notAdded({ name: file.name })
+              : text.lost({ name: file.name })
+          }
+          message={file.reason ? whyNotAdded(words, file) : text.lostHint}
+          action={{
+            label: text.dismiss,
+            onPress: () => dismissMissing(requestId, file),
+          }}
+        />
+      ))}
+    </>
+  );
+}
+
+function UploadSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Card className="gap-3">
+        <Bone className="h-5 w-2/3" />
+        <Bone className="h-3 w-full" />
+      </Card>
+      <GroupOutline rows={3} />
+    </Skeleton>
+  );
+}
 
 export function UploadScreen({
   navigation,
@@ -70,11 +112,7 @@ export function UploadScreen({
         <Text variant="heading" level={2}>
           {request.label}
         </Text>
-        {request.note ? (
-          <Text variant="small" tone="muted" selectable>
-            {request.note}
-          </Text>
-        ) : null}
+        {request.note ? <Hint selectable>{request.note}</Hint> : null}
       </Card>
       {!open && <RequestEnd check={check} request={request} />}
       <MissingFiles requestId={requestId} />

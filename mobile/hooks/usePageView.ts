@@ -1,6 +1,6 @@
 import type { Box, Evidence, Finding } from "@bidcheck/contract";
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
-import type { PageImage } from "@/services/pages";
+import { type PageImage, pageQuery } from "@/services/pages";
 import { openingPage, placesOn } from "@/utils/highlight";
 import {
   clamp,
@@ -13,7 +13,7 @@ import {
   type Viewport,
   viewOn,
 } from "@/utils/viewport";
-import { usePageImage } from "./queries/usePageImage";
+import { useDocumentPart } from "./queries/useDocumentPart";
 
 /** What the user last asked to see. Without `focus` it is the quote, without `zoom` at a readable size. */
 interface Aim {
@@ -60,11 +60,9 @@ export function usePageView(
   const { page } = aim;
   const turns = turnsOf[page] ?? 0;
   const place = page === cited ? citedPlace : 0;
-  const { image, error, retry } = usePageImage(
-    checkId,
-    evidence.documentId,
-    page,
-  );
+  const { documentId } = evidence;
+  const query = pageQuery({ checkId, documentId, page });
+  const { data: image, ...load } = useDocumentPart(checkId, documentId, query);
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a tick makes a new finding, and must not move the page
   const places = useMemo(
@@ -111,10 +109,9 @@ export function usePageView(
     places,
     place,
     hasQuote: placesOn(finding, cited).length > 0,
-    error,
+    ...load,
     shown,
     zoom,
-    retry,
     zoomBy,
     onFrame({ width, height }) {
       // A screen that is covered in a browser measures nothing.

@@ -3,7 +3,6 @@ import {
   deletionReceiptSchema,
   type Holdings,
   holdingsSchema,
-  type Language,
   type Me,
   receivedMeSchema,
   receivedServiceSchema,
@@ -18,18 +17,15 @@ const pathOf = (checkId?: string): string =>
 export const accountApi = {
   me: (): Promise<Me> => call("me", json(receivedMeSchema)),
 
-  setPushEnabled: (
-    pushEnabled: boolean,
+  change: (
+    change: Partial<Omit<Me, "email">>,
     headers?: Record<string, string>,
   ): Promise<Me> =>
     call("me", json(receivedMeSchema), {
       method: "patch",
-      json: { pushEnabled },
+      json: change,
       headers,
     }),
-
-  setLanguage: (language: Language): Promise<Me> =>
-    call("me", json(receivedMeSchema), { method: "patch", json: { language } }),
 
   holdings: (checkId?: string): Promise<Holdings> =>
     call(`${pathOf(checkId)}/holdings`, json(holdingsSchema)),

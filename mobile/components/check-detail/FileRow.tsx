@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Image, Pressable, View } from "react-native";
 import { type IconName, IconTile } from "@/components/common/Icon";
-import { Text } from "@/components/common/Text";
+import { Caption, Text } from "@/components/common/Text";
 import { colors, type Tone } from "@/constants/theme";
 import { useLargeText } from "@/hooks/useLargeText";
 import { useWords } from "@/hooks/useWords";
@@ -56,9 +56,7 @@ export function FileRow({
       )}
       <View className="flex-1 gap-0.5">
         <Text variant="smallStrong">{name}</Text>
-        <Text variant="caption" tone="muted">
-          {hint}
-        </Text>
+        <Caption>{hint}</Caption>
         {children}
       </View>
     </>

@@ -8,8 +8,9 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Group } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
-import { CheckCorrectionNote } from "@/components/correction/CorrectionNote";
+import { CorrectionNote } from "@/components/correction/CorrectionNote";
 import { TONES } from "@/constants/theme";
+import { useCorrectionOf } from "@/hooks/queries/useCorrection";
 import { useNow } from "@/hooks/useNow";
 import { useWords } from "@/hooks/useWords";
 import { formatDateTime } from "@/utils/dates";
@@ -30,11 +31,12 @@ function Summary({
 }: Props & { report: ReportSummary }): ReactElement {
   const { checks: text, terms, reportPdf } = useWords();
   const navigation = useNavigation();
+  const correction = useCorrectionOf(check);
   const params = { checkId: check.id };
   return (
     <Group title={text.summary}>
       <View className="gap-3 p-4">
-        <CheckCorrectionNote check={check} />
+        <CorrectionNote {...correction} />
         <View className="flex-row flex-wrap gap-2">
           {COUNTS.map(([category, count, tone]) => (
             <View

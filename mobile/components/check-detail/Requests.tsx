@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Chip } from "@/components/common/Chip";
 import { Group, Row } from "@/components/common/Row";
-import { Text } from "@/components/common/Text";
+import { Hint, Text } from "@/components/common/Text";
 import { useOutbox } from "@/hooks/useOutbox";
 import { useWords } from "@/hooks/useWords";
 import { endOfRequest, filesOfRequest, isAmong } from "@/utils/requestFiles";
@@ -33,11 +33,7 @@ function OpenRequest({ check, request }: Props): ReactElement {
     <View className="gap-3 p-4">
       <View className="gap-1">
         <Text variant="label">{request.label}</Text>
-        {request.note ? (
-          <Text variant="small" tone="muted" selectable>
-            {request.note}
-          </Text>
-        ) : null}
+        {request.note ? <Hint selectable>{request.note}</Hint> : null}
       </View>
       {unsent > 0 && (
         <Chip

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { CheckBadges } from "@/components/checks/CheckBadges";
 import { Card, Divider } from "@/components/common/Card";
 import { Deadline } from "@/components/common/Deadline";
-import { Text } from "@/components/common/Text";
+import { Caption, Text } from "@/components/common/Text";
 import { useWords } from "@/hooks/useWords";
 import { formatWallTime } from "@/utils/dates";
 
@@ -14,9 +14,7 @@ const LONG_TITLE = 120;
 function Fact({ label, value }: Record<string, string>): ReactElement {
   return (
     <View>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <Text variant="small" selectable>
         {value}
       </Text>

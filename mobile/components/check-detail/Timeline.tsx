@@ -1,10 +1,10 @@
 import type { CheckDetail, CheckStatus } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { STATUS_LOOKS } from "@/components/checks/StatusChip";
+import { STATUS_LOOKS } from "@/components/checks/CheckBadges";
 import { Icon } from "@/components/common/Icon";
 import { Group } from "@/components/common/Row";
-import { Text } from "@/components/common/Text";
+import { Caption, Text } from "@/components/common/Text";
 import { colors, TONES } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
 import { formatDateTime } from "@/utils/dates";
@@ -50,9 +50,7 @@ function Step({ status, at, current, last }: StepProps): ReactElement {
         >
           {text.status[status]}
         </Text>
-        <Text variant="caption" tone="muted">
-          {at ? formatDateTime(words, at) : text.stepAhead}
-        </Text>
+        <Caption>{at ? formatDateTime(words, at) : text.stepAhead}</Caption>
       </View>
     </View>
   );

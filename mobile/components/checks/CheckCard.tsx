@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, Divider } from "@/components/common/Card";
 import { Deadline } from "@/components/common/Deadline";
-import { Text } from "@/components/common/Text";
+import { Caption, Hint, Text } from "@/components/common/Text";
 import { useLargeText } from "@/hooks/useLargeText";
+import { useUploadState } from "@/hooks/useOutbox";
 import { useWords } from "@/hooks/useWords";
 import { CheckBadges } from "./CheckBadges";
 import { OpenRisks } from "./OpenRisks";
-import { UploadMark } from "./UploadMark";
 
 interface Props {
   check: Check;
@@ -18,6 +18,7 @@ interface Props {
 export function CheckCard({ check, onPress }: Props): ReactElement {
   const words = useWords();
   const large = useLargeText();
+  const upload = useUploadState(check.id);
   return (
     <Card onPress={onPress} className="gap-3">
       <CheckBadges check={check} />
@@ -25,15 +26,19 @@ export function CheckCard({ check, onPress }: Props): ReactElement {
         <Text variant="label" numberOfLines={large ? 6 : 3}>
           {check.tenderTitle}
         </Text>
-        <Text variant="small" tone="muted" numberOfLines={large ? 4 : 2}>
-          {check.authority}
-        </Text>
+        <Hint numberOfLines={large ? 4 : 2}>{check.authority}</Hint>
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="caption" tone="muted" className="max-w-full">
+          <Caption className="max-w-full">
             {words.checks.order({ orderRef: check.orderRef })}
-          </Text>
-          {check.status === "waiting_for_documents" && (
-            <UploadMark checkId={check.id} />
+          </Caption>
+          {check.status === "waiting_for_documents" && upload && (
+            <Text
+              variant="captionStrong"
+              tone={upload === "sending" ? "progress" : "waiting"}
+              className="max-w-full"
+            >
+              {words.checks.uploadState[upload]}
+            </Text>
           )}
         </View>
       </View>

@@ -1,16 +1,13 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { TONES, type Tone } from "@/constants/theme";
+import { TONES } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Icon, type IconName } from "./Icon";
+import type { NoticeProps } from "./Notice";
 import { Text } from "./Text";
 
-interface Props {
-  title: string;
-  message?: string;
+interface Props extends Omit<NoticeProps, "icon"> {
   icon?: IconName;
-  tone?: Tone;
-  action?: { label: string; onPress: () => void };
   /** For news, such as a failure: screen readers speak it as it appears. */
   announce?: boolean;
 }

@@ -6,7 +6,12 @@ import { EmptyState } from "./EmptyState";
 function Crashed({ onRetry }: { onRetry: () => void }): ReactNode {
   const { crashed, crashedHint, retry } = useWords().common;
   return (
-    <EmptyState icon="alert-triangle" title={crashed} message={crashedHint}>
+    <EmptyState
+      icon="alert-triangle"
+      tone="accent"
+      title={crashed}
+      message={crashedHint}
+    >
       <Button label={retry} onPress={onRetry} />
     </EmptyState>
   );

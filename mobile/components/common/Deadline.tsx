@@ -12,17 +12,10 @@ import { useNow } from "@/hooks/useNow";
 import { useWords } from "@/hooks/useWords";
 import { formatWallTime } from "@/utils/dates";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
-
-interface Props {
-  check: Pick<
-    Check,
-    "country" | "status" | "submissionDeadline" | "deadlineDayStartsAt"
-  >;
-}
+import { Caption, Text } from "./Text";
 
 /** The days left, with the exact time in the tender country beside them. */
-export function Deadline({ check }: Props): ReactElement {
+export function Deadline({ check }: { check: Check }): ReactElement {
   const words = useWords();
   const { common } = words;
   const now = useNow();
@@ -43,13 +36,13 @@ export function Deadline({ check }: Props): ReactElement {
         </Text>
       </View>
       <View className="max-w-full pt-0.5">
-        <Text variant="caption" tone="muted">
+        <Caption>
           {isDayBefore(check, now)
             ? common.deadlineTomorrow({
                 time: tenderTime({ when: at.slice(11, 16) }),
               })
             : tenderTime({ when: formatWallTime(words, at, now) })}
-        </Text>
+        </Caption>
         {hours !== undefined && (
           <Text variant="captionStrong" tone="accent">
             {hours > 0 ? common.hoursLeft({ count: hours }) : common.lastHour}

@@ -4,7 +4,7 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { colors, TONES, type Tone } from "@/constants/theme";
 import { useLargeText } from "@/hooks/useLargeText";
 import { Icon, type IconName } from "./Icon";
-import { Text } from "./Text";
+import { Hint, Text } from "./Text";
 
 interface Props {
   icon: IconName;
@@ -20,7 +20,7 @@ export function EmptyState({
   icon,
   title,
   message,
-  tone = "accent",
+  tone = "neutral",
   children,
 }: Props): ReactElement {
   const { color } = TONES[tone];
@@ -57,9 +57,7 @@ export function EmptyState({
         {title}
       </Text>
       {message ? (
-        <Text variant="small" tone="muted" className="max-w-full text-center">
-          {message}
-        </Text>
+        <Hint className="max-w-full text-center">{message}</Hint>
       ) : null}
       {children ? (
         <View className="mt-3 w-full max-w-64 gap-2">{children}</View>

@@ -16,18 +16,11 @@ export function ErrorState({ error, onRetry }: Props): ReactElement {
   const { title, hint } = describeFailedLoad(words, error);
   const offline = hasCode(error, "unreachable");
   if (hasCode(error, "not_found", "refunded", "removed")) {
-    return (
-      <EmptyState
-        icon="slash"
-        tone="neutral"
-        title={describeError(words, error)}
-      />
-    );
+    return <EmptyState icon="slash" title={describeError(words, error)} />;
   }
   return (
     <EmptyState
       icon={offline ? "wifi-off" : "alert-triangle"}
-      tone="neutral"
       title={title}
       message={hint}
     >

@@ -23,7 +23,6 @@ export function LocalFileView({ uri, label }: Props): ReactElement {
     return (
       <EmptyState
         icon="alert-triangle"
-        tone="neutral"
         title={words.common.viewerStopped}
         message={words.common.viewerStoppedHint}
       >

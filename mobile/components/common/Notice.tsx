@@ -4,7 +4,7 @@ import { TONES, type Tone } from "@/constants/theme";
 import { Icon, type IconName } from "./Icon";
 import { PinnedText } from "./PinnedText";
 
-interface Props {
+export interface NoticeProps {
   icon: IconName;
   title: string;
   message?: string;
@@ -19,7 +19,7 @@ export function Notice({
   message,
   tone = "neutral",
   action,
-}: Props): ReactElement {
+}: NoticeProps): ReactElement {
   const { tint, color } = TONES[tone];
   return (
     <View

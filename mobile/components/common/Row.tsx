@@ -4,7 +4,7 @@ import { colors, type Tone } from "@/constants/theme";
 import { useLargeText } from "@/hooks/useLargeText";
 import { Card, Divider } from "./Card";
 import { Icon, type IconName, IconTile } from "./Icon";
-import { Text } from "./Text";
+import { Hint, Text } from "./Text";
 
 interface RowProps {
   label: string;
@@ -35,11 +35,7 @@ export function Row({
       <Text variant="label" numberOfLines={labelLines}>
         {label}
       </Text>
-      {hint ? (
-        <Text variant="small" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Hint>{hint}</Hint> : null}
     </View>
   );
   const content = stacked ? (
@@ -93,11 +89,7 @@ export function Group({ title, footnote, children }: GroupProps): ReactElement {
           </Fragment>
         ))}
       </Card>
-      {footnote && (
-        <Text variant="small" tone="muted" className="px-1">
-          {footnote}
-        </Text>
-      )}
+      {footnote && <Hint className="px-1">{footnote}</Hint>}
     </View>
   );
 }

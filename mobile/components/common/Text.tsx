@@ -50,3 +50,11 @@ export const Text = memo(function Text({
     />
   );
 });
+
+export function Hint(props: TextProps): ReactElement {
+  return <Text variant="small" tone="muted" {...props} />;
+}
+
+export function Caption(props: TextProps): ReactElement {
+  return <Text variant="caption" tone="muted" {...props} />;
+}

@@ -26,19 +26,15 @@ export function AbsentFinding({ report, finding }: Props): ReactElement {
       {withdrawn ? (
         <EmptyState
           icon="slash"
-          tone="neutral"
           title={text.withdrawn}
           message={text.withdrawnHint}
         >
           <Text variant="smallStrong" className="text-center">
-            {words.report.numbered({
-              number: withdrawn.number,
-              title: withdrawn.title,
-            })}
+            {words.report.numbered(withdrawn)}
           </Text>
         </EmptyState>
       ) : (
-        <EmptyState icon="slash" tone="neutral" title={words.finding.missing} />
+        <EmptyState icon="slash" title={words.finding.missing} />
       )}
     </>
   );

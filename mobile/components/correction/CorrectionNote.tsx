@@ -1,7 +1,6 @@
-import type { Check, Report } from "@bidcheck/contract";
+import type { Report } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/common/Banner";
-import { useCorrectionOf } from "@/hooks/queries/useCorrection";
 import { useWords } from "@/hooks/useWords";
 import { formatDateTime } from "@/utils/dates";
 
@@ -37,8 +36,4 @@ export function CorrectionNote({
       }
     />
   );
-}
-
-export function CheckCorrectionNote({ check }: { check: Check }): ReactElement {
-  return <CorrectionNote {...useCorrectionOf(check)} />;
 }

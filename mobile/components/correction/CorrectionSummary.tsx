@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
-import { Text } from "@/components/common/Text";
+import { Hint, Text } from "@/components/common/Text";
 import { colors } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
 import { CorrectionNote } from "./CorrectionNote";
@@ -28,9 +28,9 @@ const WithdrawnList = memo(function WithdrawnList({
           </Text>
           {(all ? withdrawn : withdrawn.slice(0, SHOWN_AT_FIRST)).map(
             ({ number, title }) => (
-              <Text key={number} variant="small" tone="muted" numberOfLines={2}>
+              <Hint key={number} numberOfLines={2}>
                 {report.numbered({ number, title })}
-              </Text>
+              </Hint>
             ),
           )}
         </View>
@@ -53,8 +53,7 @@ export function CorrectionSummary({
   report: { revisedAt, note, withdrawn },
 }: {
   report: Report;
-}): ReactElement | null {
-  if (!revisedAt) return null;
+}): ReactElement {
   return (
     <View className="gap-2.5">
       <CorrectionNote revisedAt={revisedAt} note={note} />

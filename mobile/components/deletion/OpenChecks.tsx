@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { OpenRisks } from "@/components/checks/OpenRisks";
 import { Deadline } from "@/components/common/Deadline";
 import { Group } from "@/components/common/Row";
-import { Text } from "@/components/common/Text";
+import { Hint, Text } from "@/components/common/Text";
 import { useNow } from "@/hooks/useNow";
 import { useWords } from "@/hooks/useWords";
 
@@ -36,12 +36,12 @@ export function OpenChecks({
             <Text variant="label" numberOfLines={2}>
               {check.tenderTitle}
             </Text>
-            <Text variant="small" tone="muted">
+            <Hint>
               {text.standing({
                 orderRef: check.orderRef,
                 status: words.checks.status[check.status],
               })}
-            </Text>
+            </Hint>
           </View>
           {check.report && <OpenRisks check={check} />}
           <Deadline check={check} />

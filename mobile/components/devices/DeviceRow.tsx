@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { type IconName, IconTile } from "@/components/common/Icon";
-import { Text } from "@/components/common/Text";
+import { Hint, Text } from "@/components/common/Text";
 import { useDeviceSignOut } from "@/hooks/queries/useSignedInDevices";
 import { useLargeText } from "@/hooks/useLargeText";
 import { useOnline } from "@/hooks/useOnline";
@@ -38,13 +38,11 @@ export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
         <IconTile name={ICONS[client]} />
         <View className={`gap-0.5 ${large ? "" : "flex-1"}`}>
           <Text variant="label">{text.clients[client]}</Text>
-          <Text variant="small" tone="muted">
-            {text.since({ when: since })}
-          </Text>
+          <Hint>{text.since({ when: since })}</Hint>
           {!device.current && (
-            <Text variant="small" tone="muted">
+            <Hint>
               {text.lastUsed({ when: formatMoment(words, device.lastUsedAt) })}
-            </Text>
+            </Hint>
           )}
         </View>
       </View>

@@ -4,7 +4,7 @@ import { hasCode } from "@/api/errors";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorState } from "@/components/common/ErrorState";
 import { Scroll } from "@/components/common/Screen";
-import { useSharperImage } from "@/hooks/queries/usePageImage";
+import { useSharperImage } from "@/hooks/queries/useDocumentPart";
 import type { PageView } from "@/hooks/usePageView";
 import { useWords } from "@/hooks/useWords";
 import { whyNotDrawn } from "@/services/reports/place";
@@ -27,7 +27,6 @@ function NoPage({ view }: { view: PageView }): ReactElement {
       {hasCode(error, "not_found") ? (
         <EmptyState
           icon="slash"
-          tone="neutral"
           title={words.finding.pageUndrawable}
           message={whyNotDrawn(words, error)}
         />

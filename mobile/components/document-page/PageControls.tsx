@@ -2,11 +2,12 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
 import { Notice } from "@/components/common/Notice";
+import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/finding/Stepper";
 import type { PageView } from "@/hooks/usePageView";
 import { useWords } from "@/hooks/useWords";
 import { maxZoom } from "@/utils/viewport";
-import { GoToPageSheet } from "./GoToPageSheet";
+import { PageForm } from "./PageForm";
 
 const ZOOM_STEP = 1.5;
 /** iOS reports a zoom back with a rounding error. */
@@ -66,6 +67,7 @@ export function PageControls({ view }: Props): ReactElement {
   const { page, shown, zoom } = view;
   const { pageCount } = view.evidence;
   const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
   return (
     <View className="flex-row items-center gap-1">
       <Stepper
@@ -97,12 +99,15 @@ export function PageControls({ view }: Props): ReactElement {
         disabled={!shown || zoom * NEARLY > maxZoom(shown.layout)}
         onPress={() => view.zoomBy(ZOOM_STEP)}
       />
-      <GoToPageSheet
-        visible={asking}
-        pageCount={pageCount}
-        onGo={view.goTo}
-        onClose={() => setAsking(false)}
-      />
+      <Sheet visible={asking} title={text.goToPage} onClose={close}>
+        <PageForm
+          pageCount={pageCount}
+          onGo={(to) => {
+            view.goTo(to);
+            close();
+          }}
+        />
+      </Sheet>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ExcerptRow } from "@bidcheck/contract";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Animated, Platform, type ScrollView, View } from "react-native";
-import { Text } from "@/components/common/Text";
+import { Caption } from "@/components/common/Text";
 import { colors } from "@/constants/theme";
 import { useTextScale } from "@/hooks/useTextScale";
 import { useWords } from "@/hooks/useWords";
@@ -50,9 +50,7 @@ export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
           transform: [{ translateX: scrolled }],
         }}
       >
-        <Text variant="caption" tone="muted" className="py-2 text-center">
-          {label}
-        </Text>
+        <Caption className="py-2 text-center">{label}</Caption>
       </Animated.View>
     ) : null;
 
@@ -82,13 +80,7 @@ export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
                   className="border-l border-hairline"
                   style={{ width: widths[column] }}
                 >
-                  <Text
-                    variant="caption"
-                    tone="muted"
-                    className="py-2 text-center"
-                  >
-                    {letters}
-                  </Text>
+                  <Caption className="py-2 text-center">{letters}</Caption>
                 </View>
               ))}
             </View>
@@ -135,13 +127,9 @@ export function ExcerptTable({ rows, columns = [] }: Props): ReactElement {
         </View>
       </Animated.ScrollView>
       {overflows && (
-        <Text
-          variant="caption"
-          tone="muted"
-          className="border-t border-hairline px-2 py-1.5 text-center"
-        >
+        <Caption className="border-t border-hairline px-2 py-1.5 text-center">
           {text.moreColumns}
-        </Text>
+        </Caption>
       )}
     </View>
   );

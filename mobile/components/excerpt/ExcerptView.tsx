@@ -4,9 +4,11 @@ import { View } from "react-native";
 import { describeError, hasCode } from "@/api/errors";
 import { Banner } from "@/components/common/Banner";
 import { Bone, Skeleton } from "@/components/common/Skeleton";
-import { Text } from "@/components/common/Text";
-import { useExcerpt } from "@/hooks/queries/useExcerpt";
+import { Caption, Text } from "@/components/common/Text";
+import { useDocumentPart } from "@/hooks/queries/useDocumentPart";
+import { useCachedReport } from "@/hooks/queries/useReport";
 import { useWords } from "@/hooks/useWords";
+import { excerptQuery } from "@/services/excerpts";
 import { ExcerptTable } from "./ExcerptTable";
 import { isMarked, MarkedText } from "./MarkedText";
 
@@ -39,9 +41,7 @@ function DocumentText({ place, rows }: Excerpt): ReactElement {
         return (
           <View key={at} className="gap-2.5">
             {afterGap && (
-              <Text variant="caption" tone="muted" className="text-center">
-                {text.leftOut}
-              </Text>
+              <Caption className="text-center">{text.leftOut}</Caption>
             )}
             {kind === "paragraph" ? (
               <MarkedText
@@ -67,7 +67,12 @@ interface Props {
 export function ExcerptView({ checkId, finding }: Props): ReactElement {
   const words = useWords();
   const text = words.excerpt;
-  const { excerpt, error, retry } = useExcerpt(checkId, finding);
+  const reportId = useCachedReport(checkId).data?.id;
+  const part = useDocumentPart(checkId, finding.evidence?.documentId ?? "", {
+    ...excerptQuery(checkId, reportId ?? "", finding),
+    enabled: reportId !== undefined,
+  });
+  const { data: excerpt, error, retry } = part;
   if (excerpt) {
     const key = `${finding.id} ${finding.revision}`;
     return excerpt.place === "sheet" ? (

@@ -10,10 +10,10 @@ import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Icon, type IconName } from "@/components/common/Icon";
-import { Text } from "@/components/common/Text";
+import { Hint, Text } from "@/components/common/Text";
 import { ExcerptView } from "@/components/excerpt/ExcerptView";
 import { TONES, type Tone } from "@/constants/theme";
-import { useRemoval } from "@/hooks/queries/usePageImage";
+import { useRemoval } from "@/hooks/queries/useDocumentPart";
 import { useWords } from "@/hooks/useWords";
 import { openingPage } from "@/utils/highlight";
 import { QuotePreview } from "./QuotePreview";
@@ -40,11 +40,7 @@ function Verdict({
         <Text variant="smallStrong" tone={tone}>
           {title}
         </Text>
-        {hint && (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        )}
+        {hint && <Hint>{hint}</Hint>}
       </View>
     </View>
   );
@@ -75,7 +71,6 @@ function whereFound(
 interface Props {
   checkId: string;
   finding: Finding;
-  evidence: Evidence;
   /** Left out where the page stands beside the finding. */
   onOpen?: () => void;
 }
@@ -84,13 +79,15 @@ interface Props {
 export function EvidenceCard({
   checkId,
   finding,
-  evidence,
   onOpen,
 }: Props): ReactElement | null {
   const words = useWords();
   const text = words.finding;
-  const { documentId, verified, pageCount } = evidence;
-  const removal = useRemoval(checkId, documentId);
+  const { evidence } = finding;
+  const removal = useRemoval(checkId, evidence?.documentId ?? "");
+  if (!evidence) return null;
+
+  const { verified, pageCount } = evidence;
   const page = openingPage(finding);
   const unchecked = isQuoteUnchecked(finding);
   if (!removal && !unchecked && !verified && pageCount === 0) return null;

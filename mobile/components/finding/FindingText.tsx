@@ -4,7 +4,7 @@ import { Platform, type Role, View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Chip } from "@/components/common/Chip";
 import { Icon, IconTile } from "@/components/common/Icon";
-import { Text } from "@/components/common/Text";
+import { Hint, Text } from "@/components/common/Text";
 import { ChangeBanner } from "@/components/correction/ChangeMark";
 import { CATEGORY_LOOKS } from "@/components/report/categoryLooks";
 import { colors, TONES } from "@/constants/theme";
@@ -38,7 +38,7 @@ export function FindingText({ finding, action }: Props): ReactElement {
           {action}
         </View>
         <Text variant="heading" level={2} selectable>
-          {report.numbered({ number: finding.number, title: finding.title })}
+          {report.numbered(finding)}
         </Text>
       </View>
 
@@ -51,15 +51,11 @@ export function FindingText({ finding, action }: Props): ReactElement {
             <Text variant="smallStrong" selectable>
               {finding.documentName}
             </Text>
-            <Text variant="small" tone="muted">
-              {placeOf(words, finding)}
-            </Text>
+            <Hint>{placeOf(words, finding)}</Hint>
           </View>
         </View>
         {finding.quote === null ? (
-          <Text variant="small" tone="muted">
-            {text.noQuote}
-          </Text>
+          <Hint>{text.noQuote}</Hint>
         ) : (
           <View
             role={BLOCK_QUOTE}

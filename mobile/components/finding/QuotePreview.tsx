@@ -3,10 +3,14 @@ import { type ReactElement, useState } from "react";
 import { Pressable, useWindowDimensions } from "react-native";
 import { hasCode } from "@/api/errors";
 import { Spinner } from "@/components/common/Spinner";
-import { Text } from "@/components/common/Text";
+import { Hint } from "@/components/common/Text";
 import { PageSheet } from "@/components/document-page/PageSheet";
-import { usePageImage, useSharperImage } from "@/hooks/queries/usePageImage";
+import {
+  useDocumentPart,
+  useSharperImage,
+} from "@/hooks/queries/useDocumentPart";
 import { useWords } from "@/hooks/useWords";
+import { pageQuery } from "@/services/pages";
 import { whyNotDrawn } from "@/services/reports/place";
 import { pageSize, readableZoom, viewOn } from "@/utils/viewport";
 
@@ -29,7 +33,8 @@ export function QuotePreview({
   const words = useWords();
   const text = words.finding;
   const [width, setWidth] = useState(useWindowDimensions().width);
-  const { image, error } = usePageImage(checkId, documentId, page);
+  const query = pageQuery({ checkId, documentId, page });
+  const { data: image, error } = useDocumentPart(checkId, documentId, query);
   const layout = {
     frame: { width, height: HEIGHT },
     ratio: image ? image.width / image.height : 1,
@@ -39,11 +44,11 @@ export function QuotePreview({
   const sharper = useSharperImage({ checkId, documentId, page }, image, size);
   if (error) {
     return (
-      <Text variant="small" tone="muted">
+      <Hint>
         {hasCode(error, "unreachable")
           ? text.previewOffline
           : (whyNotDrawn(words, error) ?? text.previewFailed)}
-      </Text>
+      </Hint>
     );
   }
   return (
@@ -77,9 +82,7 @@ export function QuotePreview({
         )}
       </Pressable>
       {otherPlaces.length > 0 && (
-        <Text variant="small" tone="muted">
-          {text.placeCount({ count: otherPlaces.length + 1 })}
-        </Text>
+        <Hint>{text.placeCount({ count: otherPlaces.length + 1 })}</Hint>
       )}
     </>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 import { Row } from "@/components/common/Row";
 import { Toggle } from "@/components/common/Toggle";
 import {
   askPermission,
+  pushChange,
   setPushWanted,
   usePush,
-  usePushChange,
 } from "@/hooks/queries/usePush";
 import { useWords } from "@/hooks/useWords";
 import { openSystemSettings } from "@/services/systemSettings";
@@ -14,7 +15,7 @@ import { openSystemSettings } from "@/services/systemSettings";
 export function NotificationsRow(): ReactElement {
   const { notifications: text, settings } = useWords();
   const { gateway, wanted, permission } = usePush();
-  const { pending, unconfirmed } = usePushChange();
+  const { pending, unconfirmed } = useStore(pushChange);
   const chosen = pending ?? wanted;
 
   function toggle(on: boolean): void {

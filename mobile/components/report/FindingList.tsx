@@ -14,7 +14,7 @@ import {
 } from "react";
 import { View } from "react-native";
 import { usePullToRefresh } from "@/components/common/Screen";
-import { Text } from "@/components/common/Text";
+import { Caption, Text } from "@/components/common/Text";
 import { CorrectionSummary } from "@/components/correction/CorrectionSummary";
 import { useCachedReport } from "@/hooks/queries/useReport";
 import { useReportView } from "@/hooks/useReportView";
@@ -51,9 +51,9 @@ function withHeadings(findings: Finding[]): Item[] {
 function Disclaimer(): ReactElement {
   const words = useWords();
   return (
-    <Text variant="caption" tone="muted" className="px-4 py-6 text-center">
+    <Caption className="px-4 py-6 text-center">
       {words.terms.disclaimer}
-    </Text>
+    </Caption>
   );
 }
 

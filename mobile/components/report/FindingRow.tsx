@@ -18,8 +18,9 @@ import { useLargeText } from "@/hooks/useLargeText";
 import { type TickState, useTick } from "@/hooks/useTick";
 import { useWords } from "@/hooks/useWords";
 import { placeOf } from "@/services/reports/place";
+import { haptics } from "@/utils/haptics";
+import { pressOnSpace } from "@/utils/pressOnSpace";
 import { openRowRef } from "./rowFocus";
-import { TickBox } from "./TickBox";
 
 interface Look {
   /** A line of a laptop's list instead of a card. */
@@ -31,17 +32,40 @@ const RowContent = createContext<{ finding: Finding; tick: TickState } | null>(
   null,
 );
 
-function RowTick(look: Look): ReactElement | null {
+const CIRCLE = "h-6 w-6 items-center justify-center rounded-full border-2";
+// Shared elements, so that a recycled row redraws its mark only when that differs.
+const UNTICKED = <View className={`${CIRCLE} border-outline bg-paper`} />;
+const TICKED = (
+  <View className={`${CIRCLE} border-done bg-done`}>
+    <Icon name="check" size={15} color={colors.paper} />
+  </View>
+);
+
+function RowTick({ dense, tabStop }: Look): ReactElement | null {
   const words = useWords();
   const row = use(RowContent);
+  if (!row) return null;
+  const { finding, tick } = row;
+  const { fixed } = tick;
+  const waiting = tick.waitingSince !== undefined;
+  const toggle = (): void => {
+    haptics.press();
+    tick.set(!fixed);
+  };
   return (
-    row && (
-      <TickBox
-        label={words.report.tick({ title: row.finding.title })}
-        tick={row.tick}
-        {...look}
-      />
-    )
+    <Pressable
+      role="checkbox"
+      aria-label={words.report.tick(finding)}
+      aria-checked={fixed}
+      accessibilityHint={waiting ? words.report.waiting : undefined}
+      onPress={toggle}
+      tabIndex={tabStop ? 0 : -1}
+      className={`items-center active:opacity-60 web:-outline-offset-2 ${dense ? "w-11 pt-2 pl-1" : "w-14 gap-1.5 rounded-2xl pt-3.5"}`}
+      {...pressOnSpace(toggle)}
+    >
+      {fixed ? TICKED : UNTICKED}
+      {waiting && <Icon name="upload-cloud" size={14} color={colors.muted} />}
+    </Pressable>
   );
 }
 
@@ -59,10 +83,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
         tone={row.tick.fixed ? "muted" : "ink"}
         numberOfLines={dense ? 2 : lines}
       >
-        {words.report.numbered({
-          number: row.finding.number,
-          title: row.finding.title,
-        })}
+        {words.report.numbered(row.finding)}
       </Text>
       <Text
         variant={dense || large ? "caption" : "small"}

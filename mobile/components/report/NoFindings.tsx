@@ -24,14 +24,7 @@ export function NoFindings({
   if (!filtered) {
     const { empty, emptyHint } = text.categories[category];
     const { icon } = CATEGORY_LOOKS[category];
-    return (
-      <EmptyState
-        icon={icon}
-        tone="neutral"
-        title={empty}
-        message={emptyHint}
-      />
-    );
+    return <EmptyState icon={icon} title={empty} message={emptyHint} />;
   }
   const searching = search.trim() !== "";
   return (

@@ -35,7 +35,7 @@ function TickOnSpace({ checkId, finding }: Props): null {
 
 function FindingPane({ checkId, finding }: Props): ReactElement {
   const words = useWords();
-  const { evidence } = finding;
+
   return (
     <View
       role="region"
@@ -48,13 +48,7 @@ function FindingPane({ checkId, finding }: Props): ReactElement {
             finding={finding}
             action={<SendButtons checkId={checkId} findings={[finding]} />}
           />
-          {evidence && (
-            <EvidenceCard
-              checkId={checkId}
-              finding={finding}
-              evidence={evidence}
-            />
-          )}
+          <EvidenceCard checkId={checkId} finding={finding} />
         </View>
       </Scroll>
       <View className="px-1">
@@ -89,7 +83,6 @@ function Source({ checkId, finding }: Props): ReactElement {
   return (
     <EmptyState
       icon="file-text"
-      tone="neutral"
       title={words.report.noPage}
       message={words.report.noPageHint}
     />
@@ -115,7 +108,6 @@ export const OpenFinding = memo(function OpenFinding({
         ) : (
           <EmptyState
             icon="list"
-            tone="neutral"
             title={text.choose}
             message={text.chooseHint}
           />

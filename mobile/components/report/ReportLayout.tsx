@@ -3,14 +3,41 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Divider, LIFT } from "@/components/common/Card";
+import { PinnedText } from "@/components/common/PinnedText";
 import { StaleNotice } from "@/components/common/QueryState";
 import { useCachedReport } from "@/hooks/queries/useReport";
 import { useWide } from "@/hooks/useWide";
 import { useWords } from "@/hooks/useWords";
 import { FilterBar } from "./FilterBar";
-import { KeyHints } from "./KeyHints";
 import { OpenFinding, PANE } from "./OpenFinding";
 import { ReportTabBar, TabProgress } from "./ReportTabBar";
+
+function KeyHints(): ReactElement {
+  const { move, tick, search, space } = useWords().report.keys;
+  const hints = [
+    ["↑ ↓", move],
+    [space, tick],
+    ["/", search],
+  ];
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1 px-1">
+      {hints.map(([keys, action]) => (
+        <View key={keys} className="flex-row items-center gap-1.5">
+          <PinnedText
+            variant="captionStrong"
+            tone="muted"
+            className="rounded-md border border-hairline bg-canvas px-1.5"
+          >
+            {keys}
+          </PinnedText>
+          <PinnedText variant="caption" tone="muted">
+            {action}
+          </PinnedText>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** Apart, so that a poll redraws nothing else. */
 function ReportNotice({ checkId }: { checkId: string }): ReactElement {

@@ -1,15 +1,31 @@
 import { type Category, categorySchema, type Report } from "@bidcheck/contract";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { memo, type ReactElement, useEffect } from "react";
-import { CorrectionNotice } from "@/components/correction/CorrectionNotice";
+import { Notice } from "@/components/common/Notice";
 import { colors } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useWide } from "@/hooks/useWide";
+import { useWords } from "@/hooks/useWords";
 import { prepareSearch } from "@/services/reports/arrange";
 import { CategoryTab } from "./CategoryTab";
 import { ReportLayout } from "./ReportLayout";
 import type { TabRoutes } from "./tabRoutes";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+/** Under a list that still shows the revision before. */
+function CorrectionNotice({ onShow }: { onShow: () => void }): ReactElement {
+  const { correction: text, common } = useWords();
+  useAnnouncement(text.arrived);
+  return (
+    <Notice
+      tone="progress"
+      icon="edit-2"
+      title={text.arrived}
+      action={{ label: common.show, onPress: onShow }}
+    />
+  );
+}
 
 interface Props {
   report: Report;

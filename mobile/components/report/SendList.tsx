@@ -7,7 +7,7 @@ import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
 import { Sheet } from "@/components/common/Sheet";
-import { Text } from "@/components/common/Text";
+import { Hint, Text } from "@/components/common/Text";
 import { SendButtons } from "@/components/finding/SendButtons";
 import { useWords } from "@/hooks/useWords";
 import { inSameDocument } from "@/services/reports/arrange";
@@ -56,9 +56,7 @@ export const SendList = memo(function SendList(props: Props): ReactElement {
       {scopes && (
         <Sheet visible={open} title={text.sendTitle} onClose={close}>
           {document && <Text variant="label">{document}</Text>}
-          <Text variant="small" tone="muted">
-            {text.sendHint}
-          </Text>
+          <Hint>{text.sendHint}</Hint>
           {scopes.map(({ tab, findings }) => (
             <View
               key={tab ?? "all"}
@@ -66,9 +64,7 @@ export const SendList = memo(function SendList(props: Props): ReactElement {
             >
               <View className="flex-1">
                 <Text variant="label">{nameOf(tab)}</Text>
-                <Text variant="small" tone="muted">
-                  {text.findingCount({ count: findings.length })}
-                </Text>
+                <Hint>{text.findingCount({ count: findings.length })}</Hint>
               </View>
               <SendButtons
                 checkId={props.checkId}

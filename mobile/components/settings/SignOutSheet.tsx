@@ -4,9 +4,10 @@ import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/common/Sheet";
 import { Text } from "@/components/common/Text";
-import { useUnsentTickCount } from "@/hooks/useUnsentTicks";
 import { useWords } from "@/hooks/useWords";
 import { signOut } from "@/services/session";
+import { tickQueue } from "@/services/ticks";
+import { pendingIn } from "@/services/ticks/change";
 import { countUnsentFiles, outboxes } from "@/services/uploads/outbox";
 
 interface Props {
@@ -16,7 +17,7 @@ interface Props {
 
 export function SignOutSheet({ visible, onClose }: Props): ReactElement {
   const text = useWords().settings;
-  const unsent = useUnsentTickCount();
+  const unsent = useStore(tickQueue.changes, (all) => pendingIn(all).length);
   const files = useStore(outboxes, countUnsentFiles);
   return (
     <Sheet visible={visible} title={text.signOutTitle} onClose={onClose}>

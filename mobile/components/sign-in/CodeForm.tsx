@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from "react";
 import type { TextInput } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
-import { Text } from "@/components/common/Text";
+import { Hint } from "@/components/common/Text";
 import { useCodeEntry } from "@/hooks/useCodeEntry";
 import { useOnline } from "@/hooks/useOnline";
 import { useWords } from "@/hooks/useWords";
@@ -77,9 +77,7 @@ export function CodeForm({ email, code }: Props): ReactElement {
           }}
         />
       </FormCard>
-      <Text variant="small" tone="muted" className="px-4 text-center">
-        {text.codeHint}
-      </Text>
+      <Hint className="px-4 text-center">{text.codeHint}</Hint>
     </>
   );
 }

@@ -9,7 +9,12 @@ export function LockedNotice(): ReactElement {
   const words = useWords();
   const { lockedTitle, lockedHint } = words.signIn;
   return (
-    <EmptyState icon="lock" title={lockedTitle} message={lockedHint}>
+    <EmptyState
+      icon="lock"
+      tone="accent"
+      title={lockedTitle}
+      message={lockedHint}
+    >
       <Button label={words.common.retry} onPress={followVault} />
     </EmptyState>
   );

@@ -4,10 +4,38 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/common/Banner";
 import { useWords } from "@/hooks/useWords";
 import type { SessionEnd } from "@/services/session/state";
+import type { UnsentWork } from "@/services/session/stored";
+import { countUnsentFiles } from "@/services/uploads/outbox";
 import { formatDate } from "@/utils/dates";
-import { ExpiryBanner } from "./ExpiryBanner";
 
 const ORDERS_NAMED = 3;
+
+interface ExpiryProps {
+  email: string;
+  unsent?: UnsentWork;
+}
+
+function ExpiryBanner({ email, unsent }: ExpiryProps): ReactElement {
+  const text = useWords().signIn;
+  const { ticks = 0, files = 0 } = unsent ?? {};
+  // Picked files wait only while the app stays open.
+  const filesWaiting = countUnsentFiles();
+  const sentences = [
+    ticks > 0 && text.ticksWaiting({ count: ticks }),
+    filesWaiting > 0 && text.filesWaiting({ count: filesWaiting }),
+    ticks + filesWaiting > 0 ? text.signInAs({ email }) : text.signInAgain,
+    files > filesWaiting && text.filesLost({ count: files - filesWaiting }),
+  ];
+  return (
+    <Banner
+      announce
+      icon="lock"
+      tone="progress"
+      title={text.expired}
+      message={sentences.filter(Boolean).join(" ")}
+    />
+  );
+}
 
 function summaryOf(
   words: Words,

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Text } from "@/components/common/Text";
+import { Caption, Text } from "@/components/common/Text";
 import { useProvider } from "@/hooks/useProvider";
 import { useWords } from "@/hooks/useWords";
 
@@ -30,9 +30,9 @@ export function SupportLine({
         />
       )}
       {name && (
-        <Text variant="caption" tone="muted" className="max-w-full text-center">
+        <Caption className="max-w-full text-center">
           {words.support.providedBy({ name })}
-        </Text>
+        </Caption>
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
-import { Text } from "@/components/common/Text";
+import { Hint } from "@/components/common/Text";
 import { useWords } from "@/hooks/useWords";
 import { pickedFiles } from "@/services/uploads/pickedFiles";
 
@@ -85,9 +85,7 @@ export function Viewfinder({
       ) : (
         <>
           <View className="min-h-14 justify-center">
-            <Text variant="small" tone="muted" className="text-center">
-              {text.cameraHint}
-            </Text>
+            <Hint className="text-center">{text.cameraHint}</Hint>
           </View>
           <Button
             icon="camera"

@@ -15,7 +15,7 @@ export function useAccountLanguage(): void {
   const { standingIn } = useStore(languageStore);
   const { data: me, dataUpdatedAt } = useMe();
   const { mutate } = useMutation({
-    mutationFn: (chosen: Language) => accountApi.setLanguage(chosen),
+    mutationFn: (chosen: Language) => accountApi.change({ language: chosen }),
     // In order, so that the last choice is the one that stays.
     scope: { id: "language" },
     onSuccess: (_, chosen) =>

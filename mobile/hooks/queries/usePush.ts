@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { createStore, useStore } from "zustand";
+import { createStore } from "zustand";
 import { accountApi } from "@/api/endpoints/account";
 import { accountKeys } from "@/constants/queryKeys/accountKeys";
 import { pushKeys } from "@/constants/queryKeys/pushKeys";
@@ -44,12 +44,12 @@ interface PushChange {
 }
 
 // Outside the screen, since the asking goes on when that is left.
-const pushChange = createStore<PushChange>(() => ({}));
+export const pushChange = createStore<PushChange>(() => ({}));
 
 export async function setPushWanted(wanted: boolean): Promise<void> {
   pushChange.setState({ pending: wanted });
   const outcome = await makeChange({
-    send: (headers) => accountApi.setPushEnabled(wanted, headers),
+    send: (headers) => accountApi.change({ pushEnabled: wanted }, headers),
     async read() {
       const me = await accountApi.me();
       return me.pushEnabled === wanted ? me : undefined;
@@ -64,8 +64,4 @@ export async function setPushWanted(wanted: boolean): Promise<void> {
   pushChange.setState({}, true);
   if (outcome.kind === "refused")
     showToast((words) => words.settings.pushNotChanged);
-}
-
-export function usePushChange(): PushChange {
-  return useStore(pushChange);
 }

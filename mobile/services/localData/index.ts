@@ -1,9 +1,27 @@
 import { localStore } from "@/lib/storage/localStore";
 import { setCheckListener } from "@/services/checks/events";
+import { exportedData } from "@/services/dataExport";
+import { pendingDeletions } from "@/services/deletion/pending";
+import { deliveredNotifications } from "@/services/push";
+import { offlineReports } from "@/services/reports/offlineReports";
+import { savedFiles } from "@/services/savedFiles";
+import { queuedTicks } from "@/services/ticks";
 import { hideToast } from "@/services/toast";
-import { restoreCachedQueries } from "./cachedQueries";
-import { LOCAL_STORES } from "./stores";
+import { unsentFiles } from "@/services/uploads/unsentFiles";
+import { cachedQueries, restoreCachedQueries } from "./cachedQueries";
 import type { LocalData, WipeReason } from "./types";
+
+/** Every holder of the user's data on the device, in any order. Sign-out, expiry and deletion wipe this list. */
+const LOCAL_STORES: readonly LocalData[] = [
+  cachedQueries,
+  deliveredNotifications,
+  exportedData,
+  offlineReports,
+  pendingDeletions,
+  queuedTicks,
+  savedFiles,
+  unsentFiles,
+];
 
 /** One store's failure never stops the others. */
 async function inEveryStore(

@@ -1,7 +1,7 @@
 import { type ReceivedPush, receivedPushSchema } from "@bidcheck/contract";
 import * as Notifications from "expo-notifications";
 import { wordsStore } from "@/lib/wordsStore";
-import type { DeviceGateway } from "./types";
+import type { PushGateway } from "./types";
 
 function payloadOf(
   notification?: Notifications.Notification,
@@ -10,7 +10,7 @@ function payloadOf(
 }
 
 /** Apple's own channel. Expo's push service is never contacted. */
-export const deviceGateway: DeviceGateway = {
+export const deviceGateway: PushGateway = {
   getPermission: async () => (await Notifications.getPermissionsAsync()).status,
 
   async requestPermission() {

@@ -1,8 +1,8 @@
 import { bannerTapHandlers, hideBanners, showBanner } from "./banners";
-import type { DeviceGateway } from "./types";
+import type { PushGateway } from "./types";
 
 /** Nothing is pushed to a browser, and banners inside the page need no permission. */
-export const deviceGateway: DeviceGateway = {
+export const deviceGateway: PushGateway = {
   getPermission: async () => "granted",
   requestPermission: async () => "granted",
   register: async () => null,

@@ -15,10 +15,8 @@ export interface PushGateway {
   onReceive: Subscribe;
   /** A tap that came before anyone listened is handed over too, once. */
   onTap: Subscribe;
-}
 
-/** What the platform offers: the gateway for pushes from outside, and its means of showing ours. */
-export interface DeviceGateway extends PushGateway {
+  /** Shows one of our own, where none is pushed from outside. */
   show(event: NotificationEvent): Promise<void>;
   dismiss(which: (checkId: string) => boolean): Promise<void>;
   /** Stops pushes at the device, for a sign-out that the server has not heard of yet. */

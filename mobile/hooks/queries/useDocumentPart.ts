@@ -1,5 +1,5 @@
 import type { RemovalReason } from "@bidcheck/contract";
-import { useQuery } from "@tanstack/react-query";
+import { type UseQueryOptions, useQuery } from "@tanstack/react-query";
 import { PixelRatio } from "react-native";
 import { ApiError } from "@/api/errors";
 import { useNow } from "@/hooks/useNow";
@@ -20,20 +20,19 @@ export function useRemoval(
   return removalOf(data, documentId, useNow());
 }
 
-export function usePageImage(
+/** A page or an excerpt. Once its file is removed, that is the error and nothing is loaded. */
+export function useDocumentPart<T>(
   checkId: string,
   documentId: string,
-  page: number,
-): { image?: PageImage; error: Error | null; retry(): void } {
+  query: UseQueryOptions<T>,
+): { data?: T; error: Error | null; retry(): void } {
   const reason = useRemoval(checkId, documentId);
-  const { data, error, refetch } = useQuery({
-    ...pageQuery({ checkId, documentId, page }),
-    enabled: !reason,
-  });
+  const enabled = !reason && query.enabled !== false;
+  const { data, error, refetch } = useQuery({ ...query, enabled });
   const retry = (): void => void refetch();
   return reason
     ? { error: new ApiError("removed", { reason }), retry }
-    : { image: data, error, retry };
+    : { data, error, retry };
 }
 
 /** The large picture, fetched once `image` is drawn too large for its pixels. Until then, and offline, `image` serves. */

@@ -1,17 +1,14 @@
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/common/Button";
-import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
 import { useWords } from "@/hooks/useWords";
 
 interface Props {
-  visible: boolean;
   pageCount: number;
   onGo: (page: number) => void;
-  onClose: () => void;
 }
 
-function PageForm({ pageCount, onGo, onClose }: Props): ReactElement {
+export function PageForm({ pageCount, onGo }: Props): ReactElement {
   const text = useWords().finding;
   const [typed, setTyped] = useState("");
   const [refused, setRefused] = useState(false);
@@ -19,9 +16,7 @@ function PageForm({ pageCount, onGo, onClose }: Props): ReactElement {
     const page = Number(typed);
     const exists = Number.isInteger(page) && page >= 1 && page <= pageCount;
     setRefused(!exists);
-    if (!exists) return;
-    onGo(page);
-    onClose();
+    if (exists) onGo(page);
   };
   return (
     <>
@@ -39,15 +34,5 @@ function PageForm({ pageCount, onGo, onClose }: Props): ReactElement {
       />
       <Button label={text.showPage} onPress={go} />
     </>
-  );
-}
-
-export function GoToPageSheet(props: Props): ReactElement {
-  const words = useWords();
-  const { visible, onClose } = props;
-  return (
-    <Sheet visible={visible} title={words.finding.goToPage} onClose={onClose}>
-      <PageForm {...props} />
-    </Sheet>
   );
 }
