@@ -1,7 +1,6 @@
 import { constants as zlib } from "node:zlib";
 import {
   errorBodySchema,
-  MAX_FINDINGS,
   MAX_JSON_BYTES,
   SERVER_TIME_HEADER,
   serviceSchema,
@@ -28,25 +27,22 @@ import { notFound } from "./infra/errors";
 import { assertInTime } from "./infra/http/actBefore";
 import { createErrorHandler } from "./infra/http/errorHandler";
 import { acceptJsonBodies } from "./infra/http/jsonBody";
-import type { Router, Routes } from "./infra/http/routes";
+import { answering, type Router, type Routes } from "./infra/http/routes";
 import { serveWebApp } from "./infra/http/webApp";
 import { proxyTest } from "./infra/network";
 import { MINUTE_MS } from "./infra/time";
 import { VERSION } from "./infra/version";
 import { notificationRoutes } from "./notifications/routes";
-import { excerptRoutes } from "./reports/excerpts";
 import { reportRoutes } from "./reports/routes";
 
 const serviceRoutes: Routes = {
   open(router, { db, settings, push }) {
     router.get(
       "/health",
-      {
-        schema: {
-          summary: "200 while the database answers",
-          response: { 200: z.object({ ready: z.boolean() }) },
-        },
-      },
+      answering(
+        z.object({ ready: z.boolean() }),
+        "200 while the database answers",
+      ),
       async () => {
         await db.execute(sql`select 1`);
         return { ready: true };
@@ -54,12 +50,7 @@ const serviceRoutes: Routes = {
     );
     router.get(
       "/service",
-      {
-        schema: {
-          summary: "Facts about this installation",
-          response: { 200: serviceSchema },
-        },
-      },
+      answering(serviceSchema, "Facts about this installation"),
       () => ({
         version: VERSION,
         storageCountry: settings.storageCountry ?? null,
@@ -81,7 +72,6 @@ const FEATURES = [
   orderRoutes,
   documentRoutes,
   reportRoutes,
-  excerptRoutes,
   notificationRoutes,
 ];
 
@@ -153,11 +143,7 @@ export async function buildRouter(
     assertInTime(request, context.now());
     done();
   });
-  acceptJsonBodies(router, {
-    // The largest body is a correction, whose findings have ten fields each. The rest is slack.
-    maxValues: MAX_FINDINGS * 12,
-    advice: `A report holds at most ${MAX_FINDINGS} findings`,
-  });
+  acceptJsonBodies(router);
 
   await router.register(multipart, { throwFileSizeLimit: false });
   await router.register(compress, {

@@ -10,7 +10,7 @@ import { assertInTime, type Call } from "../infra/http/actBefore";
 import type { Bidder } from "../infra/http/routes";
 import type { Mail } from "../infra/mail";
 import { devices } from "../notifications/tables";
-import { accountDeletedMail, checkDeletedMail } from "./deletionMail";
+import { deletionMail } from "./deletionMail";
 import { eraseChecks } from "./erasure";
 import { countHoldings, lockAccount, ownChecks } from "./holdings";
 
@@ -86,7 +86,7 @@ export async function deleteAccount(
     const deleted = { ...receipt.deleted, devices: phones };
     return { owned, receipt: { ...receipt, deleted } };
   });
-  finish(context, bidder, accountDeletedMail(bidder, owned, receipt));
+  finish(context, bidder, deletionMail("account", bidder, owned, receipt));
   return receipt;
 }
 
@@ -101,7 +101,7 @@ export async function deleteCheck(
   finish(
     context,
     call.bidder,
-    checkDeletedMail(call.bidder, found(owned), receipt),
+    deletionMail("check", call.bidder, owned, receipt),
   );
   return receipt;
 }

@@ -9,6 +9,7 @@ import { listDeletions } from "../check-record/deletionRecord";
 import { sendDownload } from "../infra/http/download";
 import {
   afterQuery,
+  answering,
   fileAnswer,
   idParams,
   type Routes,
@@ -23,84 +24,61 @@ import {
   presentAccount,
 } from "./preferences";
 
-const deletionSchema = {
-  querystring: z.object({
-    seen: z
-      .string()
-      .optional()
-      .describe("The `version` of the holdings that the user confirmed"),
-  }),
-  response: { 200: deletionReceiptSchema },
-};
+const seenQuery = z.object({
+  seen: z
+    .string()
+    .optional()
+    .describe("The `version` of the holdings that the user confirmed"),
+});
 
 export const accountRoutes: Routes = {
   bidder(router, context) {
     router.get(
       "/me",
-      {
-        schema: {
-          summary: "The signed-in account",
-          response: { 200: meSchema },
-        },
-      },
+      answering(meSchema, "The signed-in account"),
       ({ bidder }) => presentAccount(context, bidder),
     );
 
     router.patch(
       "/me",
-      {
-        schema: {
-          summary: "Turn notifications on or off, or set their language",
-          body: preferencesSchema,
-          response: { 200: meSchema },
-        },
-      },
+      answering(
+        meSchema,
+        "Turn notifications on or off, or set their language",
+        { body: preferencesSchema },
+      ),
       ({ bidder, body }) => changePreferences(context, bidder, body),
     );
 
     router.get(
       "/me/holdings",
-      {
-        schema: {
-          summary: "What a deletion would remove and keep",
-          response: { 200: holdingsSchema },
-        },
-      },
+      answering(holdingsSchema, "What a deletion would remove and keep"),
       ({ bidder }) => readHoldings(context, bidder),
     );
 
     router.delete(
       "/me",
-      {
-        schema: {
-          summary: "Delete the account and its data",
-          ...deletionSchema,
-        },
-      },
+      answering(deletionReceiptSchema, "Delete the account and its data", {
+        querystring: seenQuery,
+      }),
       (request) => deleteAccount(context, request),
     );
 
     router.get(
       "/checks/:id/holdings",
-      {
-        schema: {
-          summary: "What deleting one check would remove and keep",
-          params: idParams,
-          response: { 200: holdingsSchema },
-        },
-      },
+      answering(
+        holdingsSchema,
+        "What deleting one check would remove and keep",
+        { params: idParams },
+      ),
       ({ bidder, params }) => readHoldings(context, bidder, params.id),
     );
 
     router.delete(
       "/checks/:id",
-      {
-        schema: {
-          summary: "Delete one check",
-          params: idParams,
-          ...deletionSchema,
-        },
-      },
+      answering(deletionReceiptSchema, "Delete one check", {
+        params: idParams,
+        querystring: seenQuery,
+      }),
       (request) => deleteCheck(context, request, request.params.id),
     );
 
@@ -122,13 +100,11 @@ export const accountRoutes: Routes = {
   provider(router, context) {
     router.get(
       "/deletions",
-      {
-        schema: {
-          summary: "Checks and files that their owners deleted, oldest first",
-          querystring: afterQuery,
-          response: { 200: deletionListSchema },
-        },
-      },
+      answering(
+        deletionListSchema,
+        "Checks and files that their owners deleted, oldest first",
+        { querystring: afterQuery },
+      ),
       ({ query }) => listDeletions(context, query.after),
     );
   },

@@ -1,23 +1,49 @@
 import {
+  CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
   type SessionClient,
   signedInDeviceSchema,
   tokensSchema,
 } from "@bidcheck/contract";
 import * as z from "zod";
-import { idParams, noContent, type Routes } from "../infra/http/routes";
+import { emailField } from "../infra/fields";
+import {
+  answering,
+  idParams,
+  noContent,
+  type Routes,
+} from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
 import { sendCode } from "./codes";
-import {
-  codeRequestSchema,
-  refreshRequestSchema,
-  signOutRequestSchema,
-  verifyRequestSchema,
-} from "./requestSchemas";
 import { refreshSession } from "./sessions";
 import { listDevices, signOutDevice } from "./signedInDevices";
 import { signOut } from "./signOut";
 import { verifyCode } from "./verify";
+
+const codeRequestSchema = z.object({ email: emailField });
+
+const verifyRequestSchema = z.object({
+  email: emailField,
+  code: z
+    .string()
+    .overwrite((typed) => typed.replace(/[\s-]/g, ""))
+    .regex(
+      new RegExp(`^\\d{${CODE_LENGTH}}$`),
+      `Must be ${CODE_LENGTH} digits`,
+    ),
+});
+
+const refreshRequestSchema = z.object({ refreshToken: z.string() });
+
+const signOutRequestSchema = z
+  .object({
+    refreshToken: z.string().optional(),
+    signOutToken: z.string().optional(),
+  })
+  .refine((given) => (given.refreshToken ?? given.signOutToken) !== undefined, {
+    path: ["refreshToken"],
+    error: "Give this or signOutToken",
+  });
 
 /** Every browser's name starts so, and the iPhone app's does not. Nothing else of it is kept. */
 function clientOf(userAgent = ""): SessionClient {
@@ -28,13 +54,11 @@ export const authRoutes: Routes = {
   open(router, context) {
     router.post(
       "/auth/code",
-      {
-        schema: {
-          summary: "Mail a sign-in code",
-          body: codeRequestSchema,
-          response: { 200: z.object({ expiresInSeconds: z.int() }) },
-        },
-      },
+      answering(
+        z.object({ expiresInSeconds: z.int() }),
+        "Mail a sign-in code",
+        { body: codeRequestSchema },
+      ),
       async ({ body, ip, headers }) => {
         await sendCode(context, body.email, ip, askedLanguage(headers));
         return { expiresInSeconds: CODE_LIFETIME_MINUTES * 60 };
@@ -43,16 +67,12 @@ export const authRoutes: Routes = {
 
     router.post(
       "/auth/verify",
-      {
-        schema: {
-          summary: "Exchange a code for a session",
-          headers: z.object({
-            "idempotency-key": z.string().max(255).optional(),
-          }),
-          body: verifyRequestSchema,
-          response: { 200: tokensSchema },
-        },
-      },
+      answering(tokensSchema, "Exchange a code for a session", {
+        headers: z.object({
+          "idempotency-key": z.string().max(255).optional(),
+        }),
+        body: verifyRequestSchema,
+      }),
       ({ body, ip, headers, raw }) =>
         verifyCode(context, {
           ...body,
@@ -64,13 +84,9 @@ export const authRoutes: Routes = {
 
     router.post(
       "/auth/refresh",
-      {
-        schema: {
-          summary: "Renew a session",
-          body: refreshRequestSchema,
-          response: { 200: tokensSchema },
-        },
-      },
+      answering(tokensSchema, "Renew a session", {
+        body: refreshRequestSchema,
+      }),
       ({ body, headers }) =>
         refreshSession(
           context,
@@ -98,14 +114,10 @@ export const authRoutes: Routes = {
   bidder(router, context) {
     router.get(
       "/me/sessions",
-      {
-        schema: {
-          summary: "The signed-in devices",
-          response: {
-            200: z.object({ sessions: z.array(signedInDeviceSchema) }),
-          },
-        },
-      },
+      answering(
+        z.object({ sessions: z.array(signedInDeviceSchema) }),
+        "The signed-in devices",
+      ),
       async ({ bidder }) => ({ sessions: await listDevices(context, bidder) }),
     );
 

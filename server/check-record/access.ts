@@ -13,7 +13,7 @@ export function visibleTo(actor: Actor): SQL | undefined {
     : eq(checks.emailHash, actor.emailHash);
 }
 
-export function found<Row>([row]: Row[]): Row {
+export function found<Row>([row]: (Row | undefined)[]): Row {
   if (!row) throw notFound();
   return row;
 }
@@ -31,33 +31,23 @@ export async function findCheck(
   );
 }
 
-function selectLocked(
-  tx: Queries,
-  actor: Actor,
-  id: string,
-): Promise<CheckRow[]> {
-  return tx
-    .select()
-    .from(checks)
-    .where(and(eq(checks.id, id), visibleTo(actor)))
-    .for("update");
-}
-
 /** Every write to a check starts here, and so does deletion: one of the two waits and sees the other's result. */
 export async function lockCheck(
   tx: Queries,
   actor: Actor,
   id: string,
 ): Promise<CheckRow> {
-  return found(await selectLocked(tx, actor, id));
+  return found([await lockCheckIfThere(tx, id, actor)]);
 }
 
 /** The same for the server's own work, to which a deleted check is no error. */
 export async function lockCheckIfThere(
   tx: Queries,
   id: string,
+  actor: Actor = "provider",
 ): Promise<CheckRow | undefined> {
-  return (await selectLocked(tx, "provider", id))[0];
+  const reachable = and(eq(checks.id, id), visibleTo(actor));
+  return (await tx.select().from(checks).where(reachable).for("update"))[0];
 }
 
 /** False once its owner has deleted it, also where a record is kept by law. */

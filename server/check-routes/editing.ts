@@ -1,17 +1,48 @@
-import type { Country } from "@bidcheck/contract";
+import type { Country, NotificationType } from "@bidcheck/contract";
 import { eq } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { found, lockCheck, requireLinked } from "../check-record/access";
 import { wasOrderDeleted } from "../check-record/deletionRecord";
 import { type CheckRow, checks, statusChanges } from "../check-record/tables";
 import { readTenderTime } from "../check-record/tenderTime";
+import { hasOpenRequest } from "../check-status/requests";
 import type { Context } from "../infra/context";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Keyring } from "../infra/crypto/keyring";
+import type { Queries } from "../infra/database/database";
 import { ApiError, invalidField } from "../infra/errors";
 import { withNewObject } from "../infra/objects/removals";
+import { forgetEventsOf, recordEvent } from "../notifications/events";
 import type { CheckCorrection, NewCheck } from "../provider-api/schemas";
-import { announceChange } from "./changeNews";
+
+interface CheckEdit {
+  deadlineMoved: boolean;
+  ownerChanged: boolean;
+}
+
+async function whatIsWaiting(
+  tx: Queries,
+  check: CheckRow,
+): Promise<NotificationType[]> {
+  if (check.status === "report_ready") return ["report_ready"];
+  return (await hasOpenRequest(tx, check.id)) ? ["documents_needed"] : [];
+}
+
+/** Tells the owner of a corrected check, which is locked in `tx`, what that means for them. */
+async function announceChange(
+  context: Context,
+  tx: Queries,
+  check: CheckRow,
+  { deadlineMoved, ownerChanged }: CheckEdit,
+): Promise<void> {
+  // What the old address was told is no news for the new one.
+  if (ownerChanged) await forgetEventsOf(tx, check.id);
+  if (check.status === "refunded") return;
+
+  const news = ownerChanged ? await whatIsWaiting(tx, check) : [];
+  if (deadlineMoved) news.unshift("deadline_changed");
+  for (const type of news) await recordEvent(context, tx, check, type);
+}
 
 function ownerColumns(
   keyring: Keyring,

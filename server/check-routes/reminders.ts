@@ -40,11 +40,7 @@ export async function remindOfDeadlines(context: Context): Promise<void> {
         .set({ reminded: true })
         .where(and(eq(checks.id, id), needsReminder(now())))
         .returning();
-      if (check?.emailHash)
-        await recordEvent(context, tx, check.emailHash, {
-          checkId: id,
-          type: "deadline_near",
-        });
+      if (check) await recordEvent(context, tx, check, "deadline_near");
     });
   }
 }

@@ -4,12 +4,12 @@ import {
   checkStatusSchema,
   documentRequestSchema,
 } from "@bidcheck/contract";
-import { lockCheck } from "../check-record/access";
-import { moveCheck } from "../check-status/moves";
+import { lockAndMove } from "../check-status/moves";
 import { closeRequest, requestDocument } from "../check-status/requests";
 import { idField } from "../infra/fields";
 import {
   afterQuery,
+  answering,
   idParams,
   noContent,
   type Routes,
@@ -44,24 +44,17 @@ export const orderRoutes: Routes = {
     const readOwnChecks = ownChecksReader(context);
     router.get(
       "/checks",
-      {
-        schema: {
-          summary: "The checks of the signed-in address",
-          response: { 200: checkListSchema },
-        },
-      },
+      answering(checkListSchema, "The checks of the signed-in address"),
       async ({ bidder }) => ({ checks: await readOwnChecks(bidder) }),
     );
 
     router.get(
       "/checks/:id",
-      {
-        schema: {
-          summary: "A check with its requests, files and timeline",
-          params: idParams,
-          response: { 200: checkDetailSchema },
-        },
-      },
+      answering(
+        checkDetailSchema,
+        "A check with its requests, files and timeline",
+        { params: idParams },
+      ),
       ({ bidder, params }) => readCheckDetail(context, bidder, params.id),
     );
   },
@@ -85,41 +78,33 @@ export const orderRoutes: Routes = {
 
     router.get(
       "/checks",
-      {
-        schema: {
-          summary: "All checks, oldest first, a page at a time",
+      answering(
+        providerCheckListSchema,
+        "All checks, oldest first, a page at a time",
+        {
           querystring: afterQuery.extend({
             status: checkStatusSchema.optional(),
             orderRef: newCheckSchema.shape.orderRef.optional(),
           }),
-          response: { 200: providerCheckListSchema },
         },
-      },
+      ),
       ({ query }) => listAllChecks(context, query),
     );
 
     router.get(
       "/checks/:id",
-      {
-        schema: {
-          summary: "A check in full",
-          params: idParams,
-          response: { 200: providerCheckDetailSchema },
-        },
-      },
+      answering(providerCheckDetailSchema, "A check in full", {
+        params: idParams,
+      }),
       ({ params }) => readCheckDetail(context, "provider", params.id),
     );
 
     router.patch(
       "/checks/:id",
-      {
-        schema: {
-          summary: "Correct a check",
-          params: idParams,
-          body: checkCorrectionSchema,
-          response: { 200: providerCheckSchema },
-        },
-      },
+      answering(providerCheckSchema, "Correct a check", {
+        params: idParams,
+        body: checkCorrectionSchema,
+      }),
       async ({ params, body }) => {
         await correctCheck(context, params.id, body);
         return readCheck(context, "provider", params.id);
@@ -167,12 +152,7 @@ export const orderRoutes: Routes = {
         },
         async ({ params }) => {
           await context.database.transaction(async (tx) =>
-            moveCheck(
-              context,
-              tx,
-              await lockCheck(tx, "provider", params.id),
-              to,
-            ),
+            lockAndMove(context, tx, params.id, to),
           );
           return readCheck(context, "provider", params.id);
         },

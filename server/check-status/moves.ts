@@ -4,7 +4,7 @@ import {
   type NotificationType,
 } from "@bidcheck/contract";
 import { and, eq } from "drizzle-orm";
-import { requireLinked } from "../check-record/access";
+import { lockCheck, requireLinked } from "../check-record/access";
 import {
   type CheckRow,
   checks,
@@ -62,9 +62,14 @@ export async function moveCheck(
         ),
       );
   const type = NOTIFICATION_ON[to];
-  if (type && check.emailHash)
-    await recordEvent(context, tx, check.emailHash, {
-      checkId: check.id,
-      type,
-    });
+  if (type) await recordEvent(context, tx, check, type);
+}
+
+export async function lockAndMove(
+  context: Context,
+  tx: Queries,
+  id: string,
+  to: CheckStatus,
+): Promise<void> {
+  await moveCheck(context, tx, await lockCheck(tx, "provider", id), to);
 }

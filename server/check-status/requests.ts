@@ -18,7 +18,7 @@ import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import type { NewRequest } from "../provider-api/schemas";
-import { moveCheck } from "./moves";
+import { lockAndMove, moveCheck } from "./moves";
 
 /** Only a waiting check has such requests: `moveCheck` closes them. */
 export const isOpen = and(
@@ -68,12 +68,7 @@ export async function requestDocument(
     requestedAt: context.now(),
   };
   await context.database.transaction(async (tx) => {
-    await moveCheck(
-      context,
-      tx,
-      await lockCheck(tx, "provider", checkId),
-      "waiting_for_documents",
-    );
+    await lockAndMove(context, tx, checkId, "waiting_for_documents");
     await tx.insert(documentRequests).values(row);
   });
   return presentRequest(key, row);

@@ -1,3 +1,4 @@
+import { english } from "@bidcheck/catalogue/en";
 import {
   type FileRefusal,
   MAX_PDF_PAGES,
@@ -5,15 +6,8 @@ import {
 } from "@bidcheck/contract";
 import { ApiError } from "../infra/errors";
 
-const ONLY = "Only PDF, DOCX, XLSX, JPG and PNG files are accepted.";
-
 const MESSAGES: Record<FileRefusal, string> = {
-  signed_envelope: `${ONLY} Send the PDF inside the signed file.`,
-  other_document: `${ONLY} Save it as DOCX.`,
-  other_spreadsheet: `${ONLY} Save it as XLSX.`,
-  archive: `${ONLY} Unpack it and send the files inside.`,
-  heic_photo: `${ONLY} Save the photo as JPG.`,
-  other_type: `${ONLY} Save it as one of these.`,
+  ...english.fileRefusals,
   encrypted:
     "The file is locked with a password. Save a copy without the password.",
   damaged: "The file is damaged or incomplete. Open it and save it again.",

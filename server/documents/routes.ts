@@ -3,6 +3,7 @@ import * as z from "zod";
 import { idField } from "../infra/fields";
 import { sendDownload } from "../infra/http/download";
 import {
+  answering,
   fileAnswer,
   idParams,
   noContent,
@@ -49,13 +50,9 @@ export const documentRoutes: Routes = {
 
     router.post(
       "/checks/:id/requests/:rid/complete",
-      {
-        schema: {
-          summary: "Fulfil a request that holds a file",
-          params: requestParams,
-          response: { 200: documentRequestSchema },
-        },
-      },
+      answering(documentRequestSchema, "Fulfil a request that holds a file", {
+        params: requestParams,
+      }),
       ({ bidder, params }) =>
         completeRequest(context, bidder, params.id, params.rid),
     );
@@ -69,16 +66,12 @@ export const documentRoutes: Routes = {
 
     router.get(
       "/documents/:id/pages/:n",
-      {
-        schema: {
-          summary: "A picture of one page",
-          params: idParams.extend({ n: z.coerce.number().int().min(1) }),
-          querystring: z.object({
-            size: z.enum(["normal", "large"]).default("normal"),
-          }),
-          response: { 200: fileAnswer("image/*") },
-        },
-      },
+      answering(fileAnswer("image/*"), "A picture of one page", {
+        params: idParams.extend({ n: z.coerce.number().int().min(1) }),
+        querystring: z.object({
+          size: z.enum(["normal", "large"]).default("normal"),
+        }),
+      }),
       async (request, reply) => {
         const { bidder, params, query } = request;
         const asBidder = onBehalfOf(context, request);

@@ -1,8 +1,8 @@
-import type { NotificationEvent, PushPayload } from "@bidcheck/contract";
+import type { NotificationEvent, NotificationType } from "@bidcheck/contract";
 import { and, asc, eq, gt, gte, isNull, lte, max, or } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { users } from "../auth/tables";
-import { checks } from "../check-record/tables";
+import { type CheckRow, checks } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { lockUntilCommit } from "../infra/database/sql";
@@ -17,9 +17,10 @@ const KEPT_MS = 30 * DAY_MS;
 export async function recordEvent(
   { jobs, push, settings, now }: Context,
   tx: Queries,
-  emailHash: string,
-  payload: PushPayload,
+  { id: checkId, emailHash }: CheckRow,
+  type: NotificationType,
 ): Promise<void> {
+  if (!emailHash) return;
   await lockUntilCommit(tx, `events:${emailHash}`);
   const [latest] = await tx
     .select({ sentAt: max(events.sentAt) })
@@ -30,7 +31,8 @@ export async function recordEvent(
   const eventId = timeOrderedId({ msecs });
   await tx.insert(events).values({
     id: eventId,
-    ...payload,
+    checkId,
+    type,
     sentAt: new Date(msecs),
     awaitsMail: settings.notifyByMail,
   });
@@ -38,7 +40,7 @@ export async function recordEvent(
     await jobs.enqueue(
       tx,
       "mail",
-      { checkId: payload.checkId, eventId },
+      { checkId, eventId },
       MAIL_GATHERING_SECONDS,
     );
   if (!push) return;

@@ -1,6 +1,6 @@
 import { notificationListSchema } from "@bidcheck/contract";
 import * as z from "zod";
-import { afterQuery, type Routes } from "../infra/http/routes";
+import { afterQuery, answering, type Routes } from "../infra/http/routes";
 import { registerDevice } from "./devices";
 import { listEvents } from "./events";
 
@@ -30,13 +30,11 @@ export const notificationRoutes: Routes = {
 
     router.get(
       "/notifications",
-      {
-        schema: {
-          summary: "Events for the local push gateway, oldest first",
-          querystring: afterQuery,
-          response: { 200: notificationListSchema },
-        },
-      },
+      answering(
+        notificationListSchema,
+        "Events for the local push gateway, oldest first",
+        { querystring: afterQuery },
+      ),
       async ({ bidder, query }) => ({
         events: await listEvents(context, bidder, query.after),
       }),

@@ -1,24 +1,42 @@
 // What the worker processes run. The server calls it through reading.ts.
-import type { Country, Excerpt } from "@bidcheck/contract";
+import {
+  ACCEPTED_TYPES,
+  type Country,
+  type Excerpt,
+  PDF_TYPE,
+} from "@bidcheck/contract";
 import {
   readScratchFile,
   type ScratchFile,
 } from "../infra/workers/scratchFile";
-import { readerFor } from "./formats";
 import type { Container, ContainerFormat } from "./office/identify";
 import { locateQuotes as locateOnPages } from "./quotes/locate";
 import type { PageText } from "./quotes/page";
-import type {
-  CitedQuote,
-  DocumentFile,
-  FileFacts,
-  LocatedQuotes,
-  OpenDocument,
-  PictureSize,
-  QuoteLocation,
-  WhyUnreadable,
+import {
+  type CitedQuote,
+  type DocumentFile,
+  type FileFacts,
+  type LocatedQuotes,
+  type OpenDocument,
+  type PictureSize,
+  type QuoteLocation,
+  type Reader,
+  unreadable,
+  type WhyUnreadable,
 } from "./reader";
 import type { Pass } from "./recognition/passes";
+
+/** Imported on demand, so that a new worker loads only what it needs. */
+async function readerFor(mimeType: string): Promise<Reader> {
+  if (mimeType === PDF_TYPE) return (await import("./pdf/reader")).readPdf;
+  if (mimeType.startsWith("image/"))
+    return (await import("./picture/reader")).readPicture;
+  if (mimeType === ACCEPTED_TYPES.docx)
+    return (await import("./docx/reader")).readDocx;
+  if (mimeType === ACCEPTED_TYPES.xlsx)
+    return (await import("./xlsx/reader")).readXlsx;
+  return async () => unreadable();
+}
 
 export async function identify(
   file: ScratchFile,
@@ -28,10 +46,14 @@ export async function identify(
   return readScratchFile(file, (pieces) => identifyContainer(pieces, format));
 }
 
+interface Opening {
+  mimeType: string;
+  stepMs: number;
+}
+
 async function withDocument<T>(
   file: ScratchFile,
-  mimeType: string,
-  stepMs: number,
+  { mimeType, stepMs }: Opening,
   use: (document: OpenDocument) => T | Promise<T>,
 ): Promise<T> {
   const read = await readerFor(mimeType);
@@ -40,12 +62,8 @@ async function withDocument<T>(
   );
 }
 
-export function inspect(
-  file: ScratchFile,
-  mimeType: string,
-  stepMs: number,
-): Promise<FileFacts> {
-  return withDocument(file, mimeType, stepMs, ({ pageCount, problem }) => ({
+export function inspect(file: ScratchFile, how: Opening): Promise<FileFacts> {
+  return withDocument(file, how, ({ pageCount, problem }) => ({
     pageCount,
     problem,
   }));
@@ -53,11 +71,10 @@ export function inspect(
 
 export function locateQuotes(
   file: ScratchFile,
-  mimeType: string,
+  how: Opening,
   quotes: CitedQuote[],
-  stepMs: number,
 ): Promise<LocatedQuotes> {
-  return withDocument(file, mimeType, stepMs, async (document) => ({
+  return withDocument(file, how, async (document) => ({
     pageCount: document.pageCount,
     locations: await document.locateQuotes(quotes),
   }));
@@ -65,29 +82,25 @@ export function locateQuotes(
 
 export function makeExcerpts(
   file: ScratchFile,
-  mimeType: string,
+  how: Opening,
   quotes: string[],
-  stepMs: number,
 ): Promise<(Excerpt | null)[]> {
   return withDocument(
     file,
-    mimeType,
-    stepMs,
+    how,
     (document) => document.makeExcerpts?.(quotes) ?? [],
   );
 }
 
 export function drawPage(
   file: ScratchFile,
-  mimeType: string,
+  how: Opening,
   page: number,
   size: PictureSize,
-  stepMs: number,
 ): Promise<DocumentFile | WhyUnreadable> {
   return withDocument(
     file,
-    mimeType,
-    stepMs,
+    how,
     async (document) =>
       (await document.drawPage(page, size)) ?? document.problem ?? "damaged",
   );

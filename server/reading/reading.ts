@@ -49,14 +49,14 @@ export function readingIn(workers: WorkerPool): Reading {
   const runToEnd = jobsOf<Jobs>(workers, JOBS, { isWorthFinishing: true });
   const { stepMs, recognitionMs } = workers.limits;
   return {
-    inspect: ({ lend, mimeType }) => run("inspect", lend, mimeType, stepMs),
+    inspect: ({ lend, mimeType }) => run("inspect", lend, { mimeType, stepMs }),
     identify: (lend, format) => run("identify", lend, format),
     makeExcerpts: ({ lend, mimeType }, quotes) =>
-      run("makeExcerpts", lend, mimeType, quotes, stepMs),
+      run("makeExcerpts", lend, { mimeType, stepMs }, quotes),
     drawPage: ({ lend, mimeType }, page, size = "normal") =>
-      run("drawPage", lend, mimeType, page, size, stepMs),
+      run("drawPage", lend, { mimeType, stepMs }, page, size),
     locateQuotes: ({ lend, mimeType }, quotes) =>
-      run("locateQuotes", lend, mimeType, quotes, stepMs),
+      run("locateQuotes", lend, { mimeType, stepMs }, quotes),
     recognise: (picture, country, pass) =>
       runToEnd("recognise", picture, country, pass, recognitionMs),
     locateAmong: (words, quotes) => run("locateAmong", words, quotes),

@@ -10,6 +10,13 @@ export interface CitableFile {
 type Citation<File> =
   { file: File } | { problem: QuoteProblem["reason"] } | null;
 
+/** What the reviewer wrote, without what is said about it. */
+export function wordingOf(finding: NewFinding): NewFinding {
+  const { category, title, documentName, page, quote, recommendation } =
+    finding;
+  return { category, title, documentName, page, quote, recommendation };
+}
+
 function comparable(name: string): string {
   return name.trim().normalize().toLowerCase();
 }

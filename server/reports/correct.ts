@@ -228,11 +228,7 @@ async function storeCorrection(
       .update(checks)
       .set({ updatedAt: now })
       .where(eq(checks.id, checkId));
-    if (check.emailHash)
-      await recordEvent(context, tx, check.emailHash, {
-        checkId,
-        type: "report_corrected",
-      });
+    await recordEvent(context, tx, check, "report_corrected");
     return outcome;
   });
 }

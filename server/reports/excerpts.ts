@@ -1,11 +1,5 @@
 // Excerpts are the bidder's document, so they are kept with the file and never in the report.
-import {
-  type Excerpt,
-  excerptSchema,
-  hasExcerpt,
-  type Report,
-} from "@bidcheck/contract";
-import * as z from "zod";
+import { type Excerpt, hasExcerpt, type Report } from "@bidcheck/contract";
 import { found } from "../check-record/access";
 import { keepExtract, readExtract } from "../documents/extracts";
 import { findPresentDocument } from "../documents/records";
@@ -13,9 +7,8 @@ import { workingCopyOf } from "../documents/storedFile";
 import type { DocumentRow } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { notFound } from "../infra/errors";
-import { idField } from "../infra/fields";
-import { type Bidder, idParams, type Routes } from "../infra/http/routes";
-import { onBehalfOf, shareWork } from "../infra/workers/callers";
+import type { Bidder } from "../infra/http/routes";
+import { shareWork } from "../infra/workers/callers";
 import { readingIn } from "../reading/reading";
 import { readReport } from "./read";
 
@@ -46,7 +39,7 @@ async function makeAll(
   return made;
 }
 
-async function readExcerpt(
+export async function readExcerpt(
   context: Context,
   bidder: Bidder,
   reportId: string,
@@ -82,34 +75,3 @@ async function readExcerpt(
   if (!excerpt) throw notFound();
   return excerpt;
 }
-
-export const excerptRoutes: Routes = {
-  bidder(router, context) {
-    router.get(
-      "/reports/:id/findings/:findingId/excerpt",
-      {
-        schema: {
-          summary:
-            "What stands around a quote that was found in a DOCX or XLSX",
-          params: idParams.extend({ findingId: idField }),
-          querystring: z.object({
-            revision: z.coerce
-              .number()
-              .int()
-              .optional()
-              .describe("The finding's. 404 if it has changed since"),
-          }),
-          response: { 200: excerptSchema },
-        },
-      },
-      (request) =>
-        readExcerpt(
-          onBehalfOf(context, request),
-          request.bidder,
-          request.params.id,
-          request.params.findingId,
-          request.query.revision,
-        ),
-    );
-  },
-};

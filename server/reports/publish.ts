@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Report } from "@bidcheck/contract";
-import { findCheck, lockCheck } from "../check-record/access";
+import { findCheck } from "../check-record/access";
 import type { CheckRow } from "../check-record/tables";
-import { moveCheck, requireMove } from "../check-status/moves";
+import { lockAndMove, requireMove } from "../check-status/moves";
 import type { Context } from "../infra/context";
 import type { NewFinding, UnverifiedQuote } from "../provider-api/schemas";
 import { gatherEvidence } from "./evidence";
@@ -57,12 +57,7 @@ export async function publishReport(
   );
 
   await context.database.transaction(async (tx) => {
-    await moveCheck(
-      context,
-      tx,
-      await lockCheck(tx, "provider", checkId),
-      "report_ready",
-    );
+    await lockAndMove(context, tx, checkId, "report_ready");
     await tx.insert(reports).values({
       ...head,
       publishedAt,

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { Evidence, WithdrawnFinding } from "@bidcheck/contract";
 import { invalidField } from "../infra/errors";
 import type { CorrectedFinding, FindingChanges } from "../provider-api/schemas";
-import { isSameName } from "./citations";
+import { isSameName, wordingOf } from "./citations";
 import type { StoredFinding } from "./storedFindings";
 
 export interface Revision {
@@ -120,21 +120,14 @@ export function revise(
     return { id: randomUUID(), number, revision, addedIn };
   }
 
-  const findings = pairs.map((pair, order): StoredFinding => {
-    const { category, title, documentName, page, quote, recommendation } =
-      pair.draft;
-    return {
+  const findings = pairs.map(
+    (pair, order): StoredFinding => ({
       ...identityOf(pair),
-      category,
-      title,
-      documentName,
-      page,
-      quote,
-      recommendation,
+      ...wordingOf(pair.draft),
       order,
       evidence: evidence[order] ?? null,
-    };
-  });
+    }),
+  );
 
   const continued = new Set(pairs.map(({ earlier }) => earlier));
   const leftOut = current.findings

@@ -1,4 +1,5 @@
 import {
+  excerptSchema,
   MAX_REPORT_JSON_BYTES,
   PDF_TYPE,
   reportSchema,
@@ -10,9 +11,14 @@ import type { FastifyReply } from "fastify";
 import * as z from "zod";
 import { findCheck } from "../check-record/access";
 import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
-import { instantField } from "../infra/fields";
+import { idField, instantField } from "../infra/fields";
 import { sendDownload } from "../infra/http/download";
-import { fileAnswer, idParams, type Routes } from "../infra/http/routes";
+import {
+  answering,
+  fileAnswer,
+  idParams,
+  type Routes,
+} from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
 import { onBehalfOf } from "../infra/workers/callers";
 import {
@@ -25,6 +31,7 @@ import {
 } from "../provider-api/schemas";
 import { correctReport } from "./correct";
 import { tryCorrecting, tryPublishing } from "./dryRuns";
+import { readExcerpt } from "./excerpts";
 import { readReportPdf, replaceReportPdf } from "./pdf";
 import { checkFindings, publishReport } from "./publish";
 import { readReport, readReportOf } from "./read";
@@ -55,13 +62,11 @@ export const reportRoutes: Routes = {
   bidder(router, context) {
     router.get(
       "/reports/:id",
-      {
-        schema: {
-          summary: "A report with its findings. Honours If-None-Match",
-          params: idParams,
-          response: { 200: reportSchema },
-        },
-      },
+      answering(
+        reportSchema,
+        "A report with its findings. Honours If-None-Match",
+        { params: idParams },
+      ),
       async ({ bidder, params, headers }, typedReply) => {
         // The JSON is ready-made, so it goes past the serializer and its types.
         const reply = typedReply as FastifyReply;
@@ -80,13 +85,9 @@ export const reportRoutes: Routes = {
 
     router.get(
       "/reports/:id/pdf",
-      {
-        schema: {
-          summary: "The report as a PDF",
-          params: idParams,
-          response: { 200: fileAnswer(PDF_TYPE) },
-        },
-      },
+      answering(fileAnswer(PDF_TYPE), "The report as a PDF", {
+        params: idParams,
+      }),
       async (request, reply) => {
         const { bidder, params, headers } = request;
         const pdf = await readReportPdf(
@@ -99,16 +100,39 @@ export const reportRoutes: Routes = {
       },
     );
 
+    router.get(
+      "/reports/:id/findings/:findingId/excerpt",
+      answering(
+        excerptSchema,
+        "What stands around a quote that was found in a DOCX or XLSX",
+        {
+          params: idParams.extend({ findingId: idField }),
+          querystring: z.object({
+            revision: z.coerce
+              .number()
+              .int()
+              .optional()
+              .describe("The finding's. 404 if it has changed since"),
+          }),
+        },
+      ),
+      (request) =>
+        readExcerpt(
+          onBehalfOf(context, request),
+          request.bidder,
+          request.params.id,
+          request.params.findingId,
+          request.query.revision,
+        ),
+    );
+
     router.put(
       "/findings/:id/tick",
-      {
-        schema: {
-          summary: "Tick or untick a finding. Answers with the winning value",
-          params: idParams,
-          body: tickRequestSchema,
-          response: { 200: tickAnswerSchema },
-        },
-      },
+      answering(
+        tickAnswerSchema,
+        "Tick or untick a finding. Answers with the winning value",
+        { params: idParams, body: tickRequestSchema },
+      ),
       ({ bidder, params, body }) => putTick(context, bidder, params.id, body),
     );
   },
@@ -144,13 +168,9 @@ export const reportRoutes: Routes = {
 
     router.get(
       "/checks/:id/report",
-      {
-        schema: {
-          summary: "The current report, as its bidder gets it",
-          params: idParams,
-          response: { 200: reportSchema },
-        },
-      },
+      answering(reportSchema, "The current report, as its bidder gets it", {
+        params: idParams,
+      }),
       async ({ params }) =>
         readReportOf(
           context,
@@ -184,14 +204,11 @@ export const reportRoutes: Routes = {
 
     router.put(
       "/reports/:id/pdf",
-      {
-        schema: {
-          summary: "Replace the generated PDF with the provider's own",
-          description: UPLOAD_DESCRIPTION,
-          params: idParams,
-          response: { 200: z.object({ sizeBytes: z.int() }) },
-        },
-      },
+      answering(
+        z.object({ sizeBytes: z.int() }),
+        "Replace the generated PDF with the provider's own",
+        { description: UPLOAD_DESCRIPTION, params: idParams },
+      ),
       (request) => replaceReportPdf(context, request, request.params.id),
     );
   },

@@ -61,20 +61,15 @@ async function loadOrder(
   const post = (path: string, body?: unknown): Promise<unknown> =>
     provider.json("POST", `/checks/${id}/${path}`, body);
 
-  for (const [fileName, pages] of Object.entries(order.documents ?? {})) {
-    const pdf = new Blob([await writeBidPdf(pages, order.letterhead)]);
-    await provider.upload("POST", `/checks/${id}/documents`, pdf, fileName);
-  }
-  for (const [fileName, sheets] of Object.entries(order.workbooks ?? {})) {
-    const xlsx = new Blob([writeXlsx(sheets)]);
-    await provider.upload("POST", `/checks/${id}/documents`, xlsx, fileName);
-  }
-  for (const [fileName, text] of Object.entries(order.scans ?? {})) {
-    const scan = new Blob([
-      await writeScan(text, SCAN_HEIGHT, order.letterhead),
-    ]);
-    await provider.upload("POST", `/checks/${id}/documents`, scan, fileName);
-  }
+  const attach = (name: string, bytes: Uint8Array): Promise<unknown> =>
+    provider.upload("POST", `/checks/${id}/documents`, new Blob([bytes]), name);
+
+  for (const [name, pages] of Object.entries(order.documents ?? {}))
+    await attach(name, await writeBidPdf(pages, order.letterhead));
+  for (const [name, sheets] of Object.entries(order.workbooks ?? {}))
+    await attach(name, writeXlsx(sheets));
+  for (const [name, text] of Object.entries(order.scans ?? {}))
+    await attach(name, await writeScan(text, SCAN_HEIGHT, order.letterhead));
   for (const request of order.requests ?? []) await post("requests", request);
   if (status === "being_checked" || status === "report_ready")
     await post("start");

@@ -7,7 +7,7 @@ import {
 } from "@bidcheck/contract";
 import { OperatorError } from "../../infra/errors";
 import type { NewFinding } from "../../provider-api/schemas";
-import { citationsAmong } from "../../reports/citations";
+import { citationsAmong, wordingOf } from "../../reports/citations";
 import type { CheckCall } from "../connection";
 import { saveNewFile } from "../files";
 import { oneLine, printText } from "../terminal";
@@ -30,38 +30,20 @@ function editable(check: CheckDetail, report: Report | null): Editable {
       removed: removalReasonOf(file, Date.now()) !== null,
     })),
   );
-  const findings = (report?.findings ?? []).map(
-    ({
-      number,
-      category,
-      title,
-      documentName,
-      page,
-      quote,
-      recommendation,
-      evidence,
-    }) => {
-      const finding = {
-        number,
-        category,
-        title,
-        documentName,
-        page,
-        quote,
-        recommendation,
-      };
-      const cited = citationOf(finding);
-      const namedId = cited && "file" in cited ? cited.file.id : undefined;
-      return {
-        ...finding,
-        ...(quote !== null && !evidence?.verified && { unverified: true }),
-        ...(evidence &&
-          evidence.documentId !== namedId && {
-            documentId: evidence.documentId,
-          }),
-      };
-    },
-  );
+  const findings = (report?.findings ?? []).map(({ evidence, ...stored }) => {
+    const finding = { number: stored.number, ...wordingOf(stored) };
+    const { quote } = finding;
+    const cited = citationOf(finding);
+    const namedId = cited && "file" in cited ? cited.file.id : undefined;
+    return {
+      ...finding,
+      ...(quote !== null && !evidence?.verified && { unverified: true }),
+      ...(evidence &&
+        evidence.documentId !== namedId && {
+          documentId: evidence.documentId,
+        }),
+    };
+  });
   return { orderRef: check.orderRef, revision: report?.revision, findings };
 }
 

@@ -1,8 +1,12 @@
+import { MAX_FINDINGS } from "@bidcheck/contract";
 import { invalidField } from "../errors";
 import type { Router } from "./routes";
 
 // Fatal, so that text in another encoding is refused instead of stored with its letters lost.
 const utf8 = new TextDecoder("utf-8", { fatal: true });
+
+/** The largest body is a correction, whose findings have ten fields each. The rest is slack. */
+const MAX_VALUES = MAX_FINDINGS * 12;
 
 const QUOTE = 0x22;
 const BACKSLASH = 0x5c;
@@ -11,10 +15,10 @@ const OPEN_LIST = 0x5b;
 const OPEN_OBJECT = 0x7b;
 
 /** Parsing and checking take time by the value, and a few megabytes can hold millions. */
-function holdsTooManyValues(json: Uint8Array, most: number): boolean {
+function holdsTooManyValues(json: Uint8Array): boolean {
   let values = 0;
   let inText = false;
-  for (let at = 0; at < json.length && values <= most; at++) {
+  for (let at = 0; at < json.length && values <= MAX_VALUES; at++) {
     const byte = json[at];
     if (byte === QUOTE) inText = !inText;
     else if (byte === BACKSLASH) at++;
@@ -24,33 +28,27 @@ function holdsTooManyValues(json: Uint8Array, most: number): boolean {
     )
       values++;
   }
-  return values > most;
+  return values > MAX_VALUES;
 }
 
-/** `advice` ends the refusal of a body with more than `maxValues`. */
-export function acceptJsonBodies(
-  router: Router,
-  { maxValues, advice }: { maxValues: number; advice: string },
-): void {
+async function parseBody(_request: unknown, body: Buffer): Promise<unknown> {
+  if (holdsTooManyValues(body))
+    throw invalidField(
+      "body",
+      `Holds more than ${MAX_VALUES} values. A report holds at most ${MAX_FINDINGS} findings`,
+    );
+  try {
+    return body.length === 0 ? undefined : JSON.parse(utf8.decode(body));
+  } catch {
+    throw invalidField("body", "Must be JSON in UTF-8");
+  }
+}
+
+export function acceptJsonBodies(router: Router): void {
   router.removeAllContentTypeParsers();
-  router.addContentTypeParser<Buffer>(
+  router.addContentTypeParser(
     "application/json",
     { parseAs: "buffer" },
-    (_request, body, done) => {
-      if (holdsTooManyValues(body, maxValues))
-        return done(
-          invalidField(
-            "body",
-            `Holds more than ${maxValues} values. ${advice}`,
-          ),
-        );
-      let parsed: unknown;
-      try {
-        parsed = body.length === 0 ? undefined : JSON.parse(utf8.decode(body));
-      } catch {
-        return done(invalidField("body", "Must be JSON in UTF-8"));
-      }
-      done(null, parsed);
-    },
+    parseBody,
   );
 }

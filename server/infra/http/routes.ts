@@ -1,6 +1,10 @@
 import type { IncomingMessage, Server, ServerResponse } from "node:http";
 import type { Language } from "@bidcheck/contract";
-import type { FastifyBaseLogger, FastifyInstance } from "fastify";
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifySchema,
+} from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import * as z from "zod";
 import type { Context } from "../context";
@@ -47,6 +51,15 @@ export const idParams = z.object({ id: idField });
 export const afterQuery = z.object({ after: idField.optional() });
 
 export const noContent = z.undefined().describe("Done");
+
+/** The options of a call that answers 200. `inputs` are its parameters, query and body. */
+export function answering<Answer, Inputs extends FastifySchema>(
+  answer: Answer,
+  summary: string,
+  inputs = {} as Inputs,
+): { schema: Inputs & { response: { 200: Answer } } } {
+  return { schema: { ...inputs, summary, response: { 200: answer } } };
+}
 
 /** Describes an answer that is sent as bytes, past the serializer. */
 export function fileAnswer(mediaType: string): {
