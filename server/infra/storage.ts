@@ -27,12 +27,7 @@ export async function openObjectStore(
   const { openS3Store } = await import("./objects/s3");
   const store = openS3Store(
     s3,
-    purpose === "serve"
-      ? {}
-      : {
-          answerMs: COMMAND_PATIENCE_MS,
-          longestSilenceMs: COMMAND_PATIENCE_MS,
-        },
+    purpose === "serve" ? undefined : COMMAND_PATIENCE_MS,
   );
   // A backup is the way out of a bucket with versioning.
   if (purpose !== "backup") await store.refuseVersioning();
@@ -45,11 +40,8 @@ export async function openDatabase(
   purpose: Purpose = "serve",
 ): Promise<Database> {
   if (databaseUrl) {
-    const { openPostgres } = await import("./database/postgres");
-    return openPostgres(
-      databaseUrl,
-      purpose === "serve" ? {} : { answerMs: COMMAND_PATIENCE_MS },
-    );
+    const { openPostgres, BACKUP_LIMITS } = await import("./database/postgres");
+    return openPostgres(databaseUrl, purpose === "serve" ? {} : BACKUP_LIMITS);
   }
   // Two processes on one embedded database lose commits without a word.
   const unlock = await lockDataFolder(dataDir);

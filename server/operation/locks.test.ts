@@ -1,11 +1,13 @@
 // Each test fails when the row lock that it names is taken away.
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { lockCheck } from "../check-record/access";
+import { openPostgres } from "../infra/database/postgres";
 import { fillAccount } from "../testing/fullAccount";
-import { fileForm, newEmail, ok } from "../testing/harness";
+import { fileForm, newEmail, ok, startTestServer } from "../testing/harness";
 import { aPicture } from "../testing/installation";
 import { objectKeys } from "../testing/inventory";
 import { overlap } from "../testing/races";
-import { HAS_SERVICES } from "../testing/services";
+import { HAS_SERVICES, newDatabase } from "../testing/services";
 import { refusal, serverSuite } from "../testing/suite";
 
 describe.runIf(HAS_SERVICES)("overlapping calls", () => {
@@ -102,5 +104,50 @@ describe.runIf(HAS_SERVICES)("overlapping calls", () => {
     await expect
       .poll(() => objectKeys(server.context), { timeout: 30_000 })
       .toEqual(before);
+  });
+});
+
+describe.runIf(HAS_SERVICES)("a check that stays locked", () => {
+  async function startWithTwoBidders(retryMs) {
+    const database = openPostgres((await newDatabase()).DATABASE_URL, {
+      idleInTransactionMs: 0,
+      retryMs,
+    });
+    const server = await startTestServer({ parts: { database } });
+    onTestFinished(server.close);
+    const [held, other] = await Promise.all(
+      [newEmail(), newEmail()].map(async (email) => {
+        const { call } = await server.signIn(email);
+        const { id } = await server.createCheck({ email });
+        const { findings } = await server.publish(id);
+        const tick = { fixed: true, updatedAt: "2020-01-01T00:00:00Z" };
+        return {
+          id,
+          tick: () => call("PUT", `/findings/${findings[0].id}/tick`, tick),
+        };
+      }),
+    );
+    const whileLocked = (work) =>
+      database.transaction((tx) =>
+        lockCheck(tx, "provider", held.id).then(work),
+      );
+    return { held, other, whileLocked };
+  }
+
+  test("holds up nobody else, however many wait for it", async () => {
+    const { held, other, whileLocked } = await startWithTwoBidders(60_000);
+    const waiting = await whileLocked(async () => {
+      const ticks = Array.from({ length: 60 }, held.tick);
+      for (let call = 0; call < 20; call++) await ok(other.tick());
+      return ticks;
+    });
+    for (const tick of waiting) expect((await tick).status).toBe(200);
+  });
+
+  test("answers 503 in the end", async () => {
+    const { held, whileLocked } = await startWithTwoBidders(500);
+    expect(await whileLocked(held.tick)).toMatchObject(
+      refusal(503, "unavailable"),
+    );
   });
 });

@@ -1,12 +1,14 @@
-// A paused service keeps its connections and answers nothing. The limits are short here, and a call
-// that they do not end fails its test by never being answered.
+// A paused service keeps its connections and answers nothing. A call that the limits do not end fails
+// its test by never being answered. The tests wait at the same time, so each takes `expect` and
+// `onTestFinished` from its own context.
 import { once } from "node:events";
 import { get } from "node:http";
 import { buffer } from "node:stream/consumers";
+import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "drizzle-orm";
-import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { describe, test, vi } from "vitest";
 import { isDatabaseOutage } from "../infra/database/outage";
-import { openPostgres } from "../infra/database/postgres";
+import { BACKUP_LIMITS, openPostgres } from "../infra/database/postgres";
 import { openS3Store } from "../infra/objects/s3";
 import { readSettings } from "../infra/settings";
 import {
@@ -24,18 +26,22 @@ import { HAS_SERVICES, newBucket, newDatabase } from "../testing/services";
 vi.setConfig({ testTimeout: 240_000, hookTimeout: 120_000 });
 
 const SOON = { timeout: 60_000 };
-const DATABASE_LIMITS = { quietMs: 100, answerMs: 2_000 };
+const DATABASE_LIMITS = {
+  connectMs: 2_000,
+  statementMs: 2_000,
+  idleInTransactionMs: 2_000,
+};
 
-async function startOwn(start) {
+async function startOwn(start, onTestFinished) {
   const service = await start();
   onTestFinished(service.stop);
   return service;
 }
 
 /** The address with a relay in front. */
-async function relayed(address) {
+async function relayed(address, onTestFinished) {
   const url = new URL(address);
-  const relay = await startRelay(url.port);
+  const relay = await startRelay(url.port, onTestFinished);
   url.port = relay.port;
   return { relay, url: url.href };
 }
@@ -59,10 +65,13 @@ const order = (server) =>
 const statuses = async (calls) =>
   (await Promise.all(calls)).map(({ status }) => status);
 
-describe.runIf(HAS_SERVICES)("PostgreSQL", () => {
-  test("while it is paused every call answers 503, service returns, and the server can stop", async () => {
-    const postgres = await startOwn(startPostgres);
-    const database = openPostgres(postgres.url, DATABASE_LIMITS);
+describe.runIf(HAS_SERVICES).concurrent("PostgreSQL", () => {
+  test("while it is paused every call answers 503, service returns, and the server can stop", async ({
+    expect,
+    onTestFinished,
+  }) => {
+    const postgres = await startOwn(startPostgres, onTestFinished);
+    const database = openPostgres(postgres.url);
     const server = await startTestServer({ parts: { database } });
     const bidder = await bidderWithFile(server, aPicture());
     const everything = () =>
@@ -86,8 +95,12 @@ describe.runIf(HAS_SERVICES)("PostgreSQL", () => {
     await server.close();
   });
 
-  test("a query on a connection that died silently fails, and the next gets a new one", async () => {
-    const { relay, url } = await relayed((await newDatabase()).DATABASE_URL);
+  test("a query on a connection that died silently fails, and the next gets a new one", async ({
+    expect,
+    onTestFinished,
+  }) => {
+    const { DATABASE_URL } = await newDatabase();
+    const { relay, url } = await relayed(DATABASE_URL, onTestFinished);
     const { db, close } = openPostgres(url, DATABASE_LIMITS);
     onTestFinished(close);
     await db.execute(sql`select 1`);
@@ -96,34 +109,70 @@ describe.runIf(HAS_SERVICES)("PostgreSQL", () => {
     expect((await db.execute(sql`select 1 as one`)).rows).toEqual([{ one: 1 }]);
   });
 
-  test("a query, and a wait for its lock, may outlast every limit", async () => {
-    const { DATABASE_URL } = await newDatabase();
-    const servers = [1, 2].map(() =>
-      openPostgres(DATABASE_URL, DATABASE_LIMITS),
-    );
-    onTestFinished(async () => {
-      for (const server of servers) await server.close();
+  test("a transaction that timed out is not handed to the next caller", async ({
+    expect,
+    onTestFinished,
+  }) => {
+    const postgres = await startOwn(startPostgres, onTestFinished);
+    const { db, transaction, close } = openPostgres(postgres.url, {
+      statementMs: 2_000,
     });
+    onTestFinished(close);
+    await db.execute(sql`create table written ()`);
+    const backend = async () =>
+      (await db.execute(sql`select pg_backend_pid() as pid`)).rows[0].pid;
+
+    for (const pausedBefore of ["begin", "insert"]) {
+      const pid = await backend();
+      if (pausedBefore === "begin") postgres.pause();
+      await expect(
+        transaction((tx) => {
+          postgres.pause();
+          return tx.execute(sql`insert into written default values`);
+        }).finally(postgres.unpause),
+      ).rejects.toSatisfy(isDatabaseOutage);
+      expect(await backend()).not.toBe(pid);
+      expect((await db.execute(sql`select from written`)).rowCount).toBe(0);
+    }
+  });
+
+  test("a call's statement is cancelled, while a start, a migration and a backup outlast the limits", async ({
+    expect,
+    onTestFinished,
+  }) => {
+    const { DATABASE_URL } = await newDatabase();
+    const [first, second, backup] = [{}, {}, BACKUP_LIMITS].map((limits) =>
+      openPostgres(DATABASE_URL, { ...DATABASE_LIMITS, ...limits }),
+    );
+    for (const { close } of [first, second, backup]) onTestFinished(close);
+    await first.migrate();
     const long = (tx) => tx.execute(sql`select pg_sleep(3)`);
-    const results = await Promise.all([
-      servers[0].transaction(long),
-      ...servers.map(({ exclusively, db }) => exclusively(() => long(db))),
+    let migration: unknown;
+    await Promise.all([
+      expect(long(first.db)).rejects.toSatisfy(isDatabaseOutage),
+      first.exclusively(() => sleep(3_000)),
+      second.exclusively(() => sleep(3_000)),
+      backup.transaction(async (tx) => {
+        await tx.execute(sql`lock drizzle.__drizzle_migrations`);
+        migration = second.migrate();
+        await long(tx);
+        await sleep(3_000);
+      }),
     ]);
-    expect(results.map(({ rowCount }) => rowCount)).toEqual([1, 1, 1]);
+    await migration;
   });
 });
 
-describe.runIf(HAS_SERVICES)("the bucket", () => {
-  const openStore = async (endpoint, limits?) =>
-    openS3Store(readSettings(await newBucket(endpoint)).s3, limits);
+describe.runIf(HAS_SERVICES).concurrent("the bucket", () => {
+  const openStore = async (endpoint) =>
+    openS3Store(readSettings(await newBucket(endpoint)).s3);
 
-  test("while it is paused the calls that need it answer 503, service returns, and the server can stop", async () => {
-    const storage = await startOwn(startObjectStorage);
-    const objects = await openStore(storage.url, {
-      quietMs: 100,
-      answerMs: 2_000,
-      recheckMs: 100,
-    });
+  test("while it is paused the calls that need it answer 503, service returns, and the server can stop", async ({
+    expect,
+    onTestFinished,
+  }) => {
+    const storage = await startOwn(startObjectStorage, onTestFinished);
+    const objects = await openStore(storage.url);
     const server = await startTestServer({ parts: { objects } });
     const bidder = await bidderWithFile(server, aPicture());
     await objects.put("large", aPicture(30_000_000));
@@ -153,8 +202,14 @@ describe.runIf(HAS_SERVICES)("the bucket", () => {
     await server.close();
   });
 
-  test("60 slow downloads hold up nothing, and an abandoned one frees its socket", async () => {
-    const { relay, url } = await relayed(process.env.TEST_S3_ENDPOINT);
+  test("60 slow downloads hold up nothing, and an abandoned one frees its socket", async ({
+    expect,
+    onTestFinished,
+  }) => {
+    const { relay, url } = await relayed(
+      process.env.TEST_S3_ENDPOINT,
+      onTestFinished,
+    );
     const objects = await openStore(url);
     const server = await startTestServer({ parts: { objects } });
     onTestFinished(server.close);

@@ -53,6 +53,52 @@ const tally = (answers) =>
 describe.runIf(HAS_SERVICES)(
   "two servers on one PostgreSQL and one bucket",
   () => {
+    test("a server that freezes inside a tick loses the check's lock, and the tick", async () => {
+      const {
+        env,
+        servers: [frozen, steady],
+      } = await startTwo();
+      const { email, accessToken } = await steady.signIn(newEmail());
+      const { id } = await steady.createCheck({ email });
+      const { findings } = await steady.publish(id);
+      let stamp = Date.parse("2020-01-01");
+      const tick = async ({ url }) =>
+        (
+          await caller(url, accessToken)(
+            "PUT",
+            `/findings/${findings[0].id}/tick`,
+            { fixed: true, updatedAt: new Date(++stamp).toISOString() },
+          )
+        ).status;
+      const interrupted = (async () => {
+        let status = 200;
+        while (status === 200) status = await tick(frozen);
+        return status;
+      })();
+
+      await withStorage(env, ({ db }) =>
+        vi.waitUntil(
+          async () => {
+            process.kill(frozen.pid, "SIGSTOP");
+            // Its last statement has at least two more behind it, so no commit can be on its way.
+            const caught = await rowsOf(
+              db,
+              sql`select from pg_stat_activity where datname = current_database() and state = 'idle in transaction' and query like '%"ticks"%'`,
+            );
+            if (caught.length === 0) process.kill(frozen.pid, "SIGCONT");
+            return caught.length > 0;
+          },
+          { ...SOON, interval: 20 },
+        ),
+      );
+      const many = async () =>
+        new Set(await Promise.all(Array(30).fill(steady).map(tick)));
+      await expect.poll(many, SOON).toEqual(new Set([200]));
+
+      process.kill(frozen.pid, "SIGCONT");
+      expect([await interrupted, await tick(frozen)]).toEqual([503, 200]);
+    });
+
     test("simultaneous first starts migrate once, and the daily job runs once", async () => {
       const { env, servers } = await startTwo();
       await withStorage(env, async ({ db }) => {

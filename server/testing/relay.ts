@@ -3,7 +3,7 @@ import { connect, createServer } from "node:net";
 import { onTestFinished } from "vitest";
 
 /** A TCP relay on loopback in front of a loopback port. It ends with the test. */
-export async function startRelay(targetPort) {
+export async function startRelay(targetPort, atEnd = onTestFinished) {
   const links = new Set();
   const relay = { port: 0, accepted: 0, deaf: false };
   const server = createServer({ allowHalfOpen: true }, (near) => {
@@ -23,7 +23,7 @@ export async function startRelay(targetPort) {
     if (!link.dead) near.pipe(far).pipe(near);
   }).listen(0, "127.0.0.1");
   await once(server, "listening");
-  onTestFinished(() => {
+  atEnd(() => {
     server.close();
     for (const { near, far } of links) {
       near.destroy();

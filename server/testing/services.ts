@@ -1,5 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { CreateBucketCommand, S3Client } from "@aws-sdk/client-s3";
+import {
+  CreateBucketCommand,
+  DeleteObjectCommand,
+  PutObjectCommand,
+  S3Client,
+} from "@aws-sdk/client-s3";
 import pg from "pg";
 
 /** Set by `npm run test:services`. Tests that need PostgreSQL and S3 are skipped without it. */
@@ -41,6 +46,10 @@ export async function newBucket(endpoint = process.env.TEST_S3_ENDPOINT) {
   const client = s3Client(endpoint);
   const Bucket = `test-${randomUUID()}`;
   await client.send(new CreateBucketCommand({ Bucket }));
+  // SeaweedFS can take longer over a bucket's first write than a server waits.
+  const first = { Bucket, Key: "first" };
+  await client.send(new PutObjectCommand({ ...first, Body: "first" }));
+  await client.send(new DeleteObjectCommand(first));
   client.destroy();
   return {
     S3_ENDPOINT: endpoint,

@@ -12,7 +12,10 @@ export interface Statement {
 
 export interface Database {
   db: Queries;
-  /** Inside `work`, use only `tx`: the embedded database has one connection, and would hang. */
+  /**
+   * Inside `work`, use only `tx`: the embedded database has one connection, and would hang.
+   * In a server it must wait for nothing else, and it is run again if it meets a lock.
+   */
   transaction<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
   run<Row>(statement: Statement, values: unknown[]): Promise<Row[]>;
   /** Runs while no other server process is starting. */

@@ -4,7 +4,6 @@ import {
   DeleteObjectCommand,
   GetBucketVersioningCommand,
   GetObjectCommand,
-  HeadBucketCommand,
   ListObjectsV2Command,
   NoSuchKey,
   PutObjectCommand,
@@ -14,19 +13,11 @@ import {
 import { OperatorError, unavailable } from "../errors";
 import type { S3Settings } from "../settings";
 import { temporaryPath } from "../temporary";
-import { MINUTE_MS } from "../time";
-import { createPatience, type PatienceLimits } from "./patience";
+import { limitSilence } from "./silence";
 import type { ObjectStore } from "./store";
 
-// With the store away, a call waits for one probe and one recheck, which stays under 15 s.
-// The app gives up after 20.
-const LIMITS: PatienceLimits = {
-  quietMs: 3_000,
-  answerMs: 5_000,
-  longestSilenceMs: MINUTE_MS,
-  recheckMs: 1_000,
-  unreadMs: 5 * MINUTE_MS,
-};
+// A call may sit this out twice, which stays under 15 s. The app gives up after 20.
+const SILENCE_MS = 7_000;
 
 /** What a store answers to a key that may not ask about versioning, or where it knows no such call. */
 const WILL_NOT_TELL = [403, 405, 501];
@@ -62,7 +53,7 @@ async function spool(
 
 export function openS3Store(
   settings: S3Settings,
-  limits: Partial<PatienceLimits> = {},
+  silenceMs = SILENCE_MS,
 ): ObjectStore & { refuseVersioning(): Promise<void> } {
   const {
     bucket: Bucket,
@@ -93,11 +84,7 @@ export function openS3Store(
       socketTimeout: 0,
     },
   });
-  const { call, read } = createPatience(
-    { ...LIMITS, ...limits },
-    (abortSignal) =>
-      client.send(new HeadBucketCommand({ Bucket }), { abortSignal }),
-  );
+  const { call, read } = limitSilence(silenceMs);
 
   async function send(
     Key: string,
