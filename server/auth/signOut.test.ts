@@ -1,8 +1,8 @@
 import { signOutTokenOf } from "@bidcheck/contract";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { DAY_MS, MINUTE_MS } from "../infra/time";
-import { recording, restoredParts } from "../testing/firstRelease";
 import { caller, newEmail, ok, startTestServer } from "../testing/harness";
+import { openRelease } from "../testing/releases";
 import { refusal, serverSuite } from "../testing/suite";
 import { forgetExpiredSessions } from "./expiry";
 
@@ -105,6 +105,7 @@ describe("signed-in devices", () => {
 });
 
 test("sessions from 1.0 are listed, and end by their lapsed access token", async () => {
+  const { recording, restoredParts } = openRelease("1.0");
   const old = await startTestServer({ parts: await restoredParts() });
   onTestFinished(old.close);
   const { bidder, second } = recording.sessions;

@@ -3,17 +3,17 @@ import { WORDS } from "@bidcheck/catalogue/server";
 import { expect, onTestFinished, test } from "vitest";
 import { checks } from "../check-record/tables";
 import { openEmbeddedDatabase } from "../infra/database/embedded";
-import { restoredParts } from "../testing/firstRelease";
 import { ok, startTestServer } from "../testing/harness";
 import { withFirstMigrationOnly } from "../testing/migrations";
 import { flushMail } from "../testing/news";
+import { openRelease } from "../testing/releases";
 
 test("an upgrade from 1.0 mails no old event, also not along with a new one", {
   timeout: 120_000,
 }, async () => {
   const server = await startTestServer({
     smtp: true,
-    parts: await restoredParts(),
+    parts: await openRelease("1.0").restoredParts(),
   });
   onTestFinished(server.close);
   await server.context.db.execute("update users set push_enabled = true");

@@ -22,6 +22,12 @@ async function withMigrations(change, work) {
 export const withFirstMigrationOnly = (work) =>
   withMigrations((entries) => entries.slice(0, 1), work);
 
+export const withMigrationsUpTo = (level, work) =>
+  withMigrations(
+    (entries) => entries.filter(({ when }) => when <= level),
+    work,
+  );
+
 export const withLaterMigration = (statements, work) =>
   withMigrations((entries, folder) => {
     const text = statements.join(";--> statement-breakpoint\n");

@@ -1,19 +1,8 @@
-const { readFileSync } = require("node:fs");
-const { join } = require("node:path");
-const { gunzipSync } = require("node:zlib");
 const { startServices, until } = require("@/testing/app");
 const { phone, setOnline } = require("@/testing/phone");
-const { standInSuite } = require("@/testing/standIn");
+const { releaseSuite } = require("@/testing/releases");
 
-const server = standInSuite("server/testing/firstReleaseServer.ts");
-const readDump = (name) =>
-  JSON.parse(
-    gunzipSync(
-      readFileSync(
-        join(__dirname, `../../../server/testing/release-1.0/${name}.json.gz`),
-      ),
-    ),
-  );
+const { server, readDump } = releaseSuite("1.0");
 
 const refresh = ({ refreshToken }) =>
   server.call("POST", "/auth/refresh", { refreshToken });
