@@ -6,10 +6,25 @@ export interface DocumentFile {
   mimeType: string;
 }
 
+/** A point on a page as it is shown, in fractions of it; a cell of an XLSX; or a block of a DOCX. */
+export type QuoteAt =
+  | { x: number; y: number }
+  | { sheet: string; cell: string }
+  | { block: number };
+
+/** Text as written that is nearly the quote. It is a suggestion, and verifies nothing. */
+export interface ClosestText {
+  /** Null in a format without pages. */
+  page: number | null;
+  text: string;
+}
+
 export interface CitedQuote {
   /** The page's position in the file, from 1. */
   page: number | null;
   quote: string;
+  /** Chooses the nearest among exact matches. */
+  at?: QuoteAt | null;
 }
 
 /** `damaged` includes a file that is cut off. A `dynamic_form` holds only a placeholder page. */
@@ -41,6 +56,7 @@ export type QuoteLocation =
       outcome: "problem";
       reason: "page_missing" | "page_out_of_range" | "wrong_page" | "not_found";
       foundOnPages: number[];
+      closest?: ClosestText;
     };
 
 export interface LocatedQuotes {
