@@ -1,8 +1,6 @@
 // What the provider sends and gets. The server and the command use it, and the app does not.
 import {
   categorySchema,
-  checkDetailSchema,
-  checkSchema,
   countrySchema,
   idSchema,
   instantSchema,
@@ -164,23 +162,6 @@ export const correctionAnswerSchema = reportSchema.extend(
   correctionOutcomeSchema.shape,
 );
 
-const providerFields = {
-  /** Null once its owner has deleted their data and only the legal record remains. */
-  email: z.string().nullable(),
-  retainUntil: instantSchema.nullable(),
-};
-
-export const providerCheckSchema = checkSchema.extend(providerFields);
-export type ProviderCheck = z.infer<typeof providerCheckSchema>;
-
-export const providerCheckDetailSchema =
-  checkDetailSchema.extend(providerFields);
-
-export const providerCheckListSchema = z.object({
-  checks: z.array(providerCheckSchema),
-  next: idSchema.nullable(),
-});
-
 export const deletionListSchema = z.object({
   deletions: z.array(
     z.object({
@@ -193,3 +174,5 @@ export const deletionListSchema = z.object({
   next: idSchema.nullable(),
 });
 export type DeletionList = z.infer<typeof deletionListSchema>;
+
+export * from "@bidcheck/contract/desk/checks";
