@@ -32,3 +32,18 @@ export type ExcerptPlace = Excerpt["place"];
 export function hasExcerpt(evidence: Evidence | null): boolean {
   return evidence?.verified === true && evidence.pageCount === 0;
 }
+
+/** Follows each struck-out character, so that even plain text never shows it as standing. */
+export const STROKE = "\u0336";
+const STRUCK_RUN = /(.\u0336(?: *.\u0336)*)/u;
+
+/** The text without its strokes, in runs. Fonts draw a stroke badly, so a screen draws the line itself. */
+export function struckRuns(text: string): { text: string; struck: boolean }[] {
+  return text
+    .split(STRUCK_RUN)
+    .map((run, at) => ({
+      text: run.replaceAll(STROKE, ""),
+      struck: at % 2 === 1,
+    }))
+    .filter((run) => run.text !== "");
+}

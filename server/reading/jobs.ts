@@ -19,6 +19,7 @@ import {
   type LocatedQuotes,
   type OpenDocument,
   type PictureSize,
+  type PlacedQuote,
   type QuoteLocation,
   type Reader,
   unreadable,
@@ -73,22 +74,24 @@ export function locateQuotes(
   file: ScratchFile,
   how: Opening,
   quotes: CitedQuote[],
+  country: Country,
 ): Promise<LocatedQuotes> {
   return withDocument(file, how, async (document) => ({
     pageCount: document.pageCount,
-    locations: await document.locateQuotes(quotes),
+    locations: await document.locateQuotes(quotes, country),
   }));
 }
 
 export function makeExcerpts(
   file: ScratchFile,
   how: Opening,
-  quotes: string[],
+  quotes: PlacedQuote[],
+  country: Country,
 ): Promise<(Excerpt | null)[]> {
   return withDocument(
     file,
     how,
-    (document) => document.makeExcerpts?.(quotes) ?? [],
+    (document) => document.makeExcerpts?.(quotes, country) ?? [],
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Box, Excerpt } from "@bidcheck/contract";
+import type { Box, Country, Excerpt } from "@bidcheck/contract";
 import type { FileInPieces } from "../infra/workers/scratchFile";
 
 export interface DocumentFile {
@@ -26,6 +26,8 @@ export interface CitedQuote {
   /** Chooses the nearest among exact matches. */
   at?: QuoteAt | null;
 }
+
+export type PlacedQuote = Pick<CitedQuote, "quote" | "at">;
 
 /** `damaged` includes a file that is cut off. A `dynamic_form` holds only a placeholder page. */
 export type WhyUnreadable = "locked" | "damaged" | "dynamic_form";
@@ -67,10 +69,16 @@ export interface LocatedQuotes {
 /** A file that cannot be read opens too: it has no pages, and every quote in it is unreadable. */
 export interface OpenDocument extends FileFacts {
   drawPage(page: number, size: PictureSize): Promise<DocumentFile | null>;
-  /** One location for each quote, in the same order. */
-  locateQuotes(quotes: CitedQuote[]): Promise<QuoteLocation[]>;
+  /** One location for each quote, in the same order. A sheet's numbers are read as in `country`. */
+  locateQuotes(
+    quotes: CitedQuote[],
+    country: Country,
+  ): Promise<QuoteLocation[]>;
   /** In a format without pages. Null for a quote that is not found. */
-  makeExcerpts?(quotes: string[]): Promise<(Excerpt | null)[]>;
+  makeExcerpts?(
+    quotes: PlacedQuote[],
+    country: Country,
+  ): Promise<(Excerpt | null)[]>;
 }
 
 /** Each format has one. It runs in a worker, and gets `stepMs` for opening and for each page. */

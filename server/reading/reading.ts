@@ -9,6 +9,7 @@ import type {
   FileFacts,
   LocatedQuotes,
   PictureSize,
+  PlacedQuote,
   QuoteLocation,
   WhyUnreadable,
 } from "./reader";
@@ -23,13 +24,21 @@ export interface FileToRead {
 export interface Reading {
   inspect(file: FileToRead): Promise<FileFacts>;
   identify(file: LentFile, format: ContainerFormat): Promise<Container>;
-  makeExcerpts(file: FileToRead, quotes: string[]): Promise<(Excerpt | null)[]>;
+  makeExcerpts(
+    file: FileToRead,
+    quotes: PlacedQuote[],
+    country: Country,
+  ): Promise<(Excerpt | null)[]>;
   drawPage(
     file: FileToRead,
     page: number,
     size?: PictureSize,
   ): Promise<DocumentFile | WhyUnreadable>;
-  locateQuotes(file: FileToRead, quotes: CitedQuote[]): Promise<LocatedQuotes>;
+  locateQuotes(
+    file: FileToRead,
+    quotes: CitedQuote[],
+    country?: Country,
+  ): Promise<LocatedQuotes>;
   /** Takes what `drawPage` gave. The tender's country tells which language to try first. */
   recognise(
     picture: DocumentFile,
@@ -51,12 +60,12 @@ export function readingIn(workers: WorkerPool): Reading {
   return {
     inspect: ({ lend, mimeType }) => run("inspect", lend, { mimeType, stepMs }),
     identify: (lend, format) => run("identify", lend, format),
-    makeExcerpts: ({ lend, mimeType }, quotes) =>
-      run("makeExcerpts", lend, { mimeType, stepMs }, quotes),
+    makeExcerpts: ({ lend, mimeType }, quotes, country) =>
+      run("makeExcerpts", lend, { mimeType, stepMs }, quotes, country),
     drawPage: ({ lend, mimeType }, page, size = "normal") =>
       run("drawPage", lend, { mimeType, stepMs }, page, size),
-    locateQuotes: ({ lend, mimeType }, quotes) =>
-      run("locateQuotes", lend, { mimeType, stepMs }, quotes),
+    locateQuotes: ({ lend, mimeType }, quotes, country = "RO") =>
+      run("locateQuotes", lend, { mimeType, stepMs }, quotes, country),
     recognise: (picture, country, pass) =>
       runToEnd("recognise", picture, country, pass, recognitionMs),
     locateAmong: (words, quotes) => run("locateAmong", words, quotes),

@@ -1,6 +1,6 @@
 // Excerpts are the bidder's document, so they are kept with the file and never in the report.
 import { type Excerpt, hasExcerpt, type Report } from "@bidcheck/contract";
-import { found } from "../check-record/access";
+import { findCheck, found } from "../check-record/access";
 import { keepExtract, readExtract } from "../documents/extracts";
 import { findPresentDocument } from "../documents/records";
 import { workingCopyOf } from "../documents/storedFile";
@@ -27,9 +27,11 @@ async function makeAll(
   file: DocumentRow,
   quotes: string[],
 ): Promise<ByQuote> {
+  const { country } = await findCheck(context.db, "provider", file.checkId);
   const excerpts = await readingIn(context.workers).makeExcerpts(
     workingCopyOf(context, file),
-    quotes,
+    quotes.map((quote) => ({ quote })),
+    country,
   );
   const made: ByQuote = quotes.map((quote, at) => [
     quote,

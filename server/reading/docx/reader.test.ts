@@ -24,7 +24,7 @@ async function expectQuotes(file, standing, absent = []) {
 
 /** Its rows as text, with the marks in brackets. */
 async function excerpt(file, quote) {
-  const [made] = await (await readDocx(file, 10_000)).makeExcerpts([quote]);
+  const [made] = await (await readDocx(file, 10_000)).makeExcerpts([{ quote }]);
   const cell = (spans) =>
     spans.map(({ text, marked }) => (marked ? `[${text}]` : text)).join("");
   return {
@@ -245,7 +245,9 @@ test("any run of words in a long document is found and marked, and none with a w
     .map(([start, length]) => words.slice(start, start + length));
   const document = await readDocx(writeDocx(body.join("")), 10_000);
   const excerpts = await document.makeExcerpts(
-    runs.flatMap((one) => [one.join(" "), one.toSpliced(1, 1).join(" ")]),
+    runs
+      .flatMap((one) => [one.join(" "), one.toSpliced(1, 1).join(" ")])
+      .map((quote) => ({ quote })),
   );
   const marked = (made) =>
     made?.rows

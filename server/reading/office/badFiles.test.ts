@@ -74,7 +74,9 @@ describe.each([
   /** An answer, never an error. A quote that is found has its excerpt. */
   async function expectAnswer(file) {
     const { outcome } = await locate(read, file);
-    const [excerpt] = await (await read(file, 10_000)).makeExcerpts([QUOTE]);
+    const [excerpt] = await (await read(file, 10_000)).makeExcerpts([
+      { quote: QUOTE },
+    ]);
     expect(excerptSchema.safeParse(excerpt).success).toBe(outcome === "found");
   }
 

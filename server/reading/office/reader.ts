@@ -40,7 +40,8 @@ export function officeReader(searchFile: SearchFile): Reader {
         const result = await search(quotes);
         return quotes.map((quote) => locationIn(result, quote));
       },
-      async makeExcerpts(quotes) {
+      async makeExcerpts(cited) {
+        const quotes = cited.map(({ quote }) => quote);
         const result = await search(quotes);
         return quotes.map(
           (quote) => result?.places.get(quote)?.excerpt() ?? null,

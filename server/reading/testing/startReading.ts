@@ -19,7 +19,7 @@ export function startReading(limits = {}) {
     drawPage: (file: DocumentFile, page: number, size?: PictureSize) =>
       reading.drawPage(toRead(file), page, size),
     locateQuotes: (file: DocumentFile, quotes: CitedQuote[]) =>
-      reading.locateQuotes(toRead(file), quotes),
+      reading.locateQuotes(toRead(file), quotes, "RO"),
     workers,
     close: workers.close,
   };

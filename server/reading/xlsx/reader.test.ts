@@ -190,7 +190,7 @@ test("an excerpt has the cells around the quote under their header, in the quote
   expect(await document.locateQuotes([{ quote, page: null }])).toMatchObject([
     { sheet: "Deviz", cell: "B217" },
   ]);
-  const [excerpt] = await document.makeExcerpts([quote]);
+  const [excerpt] = await document.makeExcerpts([{ quote }]);
   expect(excerpt.columns).toEqual(["A", "B", "C"]);
   expect(
     excerpt.rows.map(({ kind, number, afterGap }) => [kind, number, afterGap]),

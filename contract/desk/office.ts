@@ -1,0 +1,38 @@
+// A DOCX or XLSX as a reviewer reads it: all that a quote is checked against, and nothing else.
+import * as z from "zod";
+import { excerptSchema } from "../excerpts";
+
+/** A paragraph, which has one cell, or a table row. Its position in the file's list is `at.block`. */
+const blockSchema = z.object({
+  /** A quote stays within one story: the body, a header, a note, a text box. */
+  story: z.int(),
+  place: excerptSchema.shape.place,
+  isRow: z.boolean(),
+  cells: z.array(z.string()),
+});
+export type TextBlock = z.infer<typeof blockSchema>;
+
+const rowSchema = z.object({
+  number: z.int(),
+  /** Those that show something, in order, each with its position in the sheet's `columns`. */
+  cells: z.array(z.tuple([z.int(), z.string()])),
+});
+export type GridRow = z.infer<typeof rowSchema>;
+
+/** Without its empty and hidden rows and columns. */
+const sheetSchema = z.object({
+  name: z.string(),
+  /** `width` is in digits. */
+  columns: z.array(z.object({ letters: z.string(), width: z.number() })),
+  rows: z.array(rowSchema),
+});
+export type GridSheet = z.infer<typeof sheetSchema>;
+
+/** A DOCX has no sheets, and an XLSX no blocks. */
+export const officeTextSchema = z.object({
+  blocks: z.array(blockSchema),
+  sheets: z.array(sheetSchema),
+  /** The file shows more than could be read. */
+  hidesText: z.boolean(),
+});
+export type OfficeText = z.infer<typeof officeTextSchema>;
