@@ -11,6 +11,8 @@ export const ERROR_STATUS = {
   unauthorized: 401,
   session_expired: 401,
   account_deleted: 401,
+  not_staff: 403,
+  not_allowed: 403,
   not_found: 404,
   invalid_transition: 409,
   order_exists: 409,

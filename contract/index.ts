@@ -16,4 +16,5 @@ export * from "./limits";
 export * from "./notifications";
 export * from "./received";
 export * from "./reports";
+export * from "./staff";
 export * from "./status";

@@ -22,12 +22,18 @@ import { bidderGuard, providerGuard } from "./auth/guards";
 import { authRoutes } from "./auth/routes";
 import { orderRoutes } from "./check-routes/routes";
 import { documentRoutes } from "./documents/routes";
+import { requireAdmin } from "./infra/actor";
 import type { Context } from "./infra/context";
 import { notFound } from "./infra/errors";
 import { assertInTime } from "./infra/http/actBefore";
 import { createErrorHandler } from "./infra/http/errorHandler";
 import { acceptJsonBodies } from "./infra/http/jsonBody";
-import { answering, type Router, type Routes } from "./infra/http/routes";
+import {
+  ADMIN_ONLY,
+  answering,
+  type Router,
+  type Routes,
+} from "./infra/http/routes";
 import { serveWebApp } from "./infra/http/webApp";
 import { proxyTest } from "./infra/network";
 import { MINUTE_MS } from "./infra/time";
@@ -89,12 +95,17 @@ function mountFeatures(root: Router, context: Context): void {
         if (guard)
           router.addHook("onRequest", async (request) => {
             request.recheckSession = await guard(request);
+            if (
+              audience === "provider" &&
+              request.routeOptions.schema?.security === ADMIN_ONLY.security
+            )
+              requireAdmin(request.actor);
           });
         router.addHook("onRoute", (route) => {
           route.schema = {
-            ...route.schema,
             tags: [audience],
             security: guard ? [{ [audience]: [] }] : [],
+            ...route.schema,
             response: {
               ...(route.schema?.response as object),
               "4xx": errorBodySchema,
@@ -130,7 +141,8 @@ export async function buildRouter(
   router.setNotFoundHandler(() => {
     throw notFound();
   });
-  router.decorateRequest("bidder").decorateRequest("recheckSession");
+  for (const name of ["actor", "bidder", "recheckSession"])
+    router.decorateRequest(name);
   router.addHook("onRequest", (_request, reply, done) => {
     reply.headers({
       "cache-control": "no-store",

@@ -1,4 +1,5 @@
 import type { FastifyRequest } from "fastify";
+import { INTEGRATION } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Statement } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
@@ -26,7 +27,7 @@ function bearerToken(request: FastifyRequest): string {
 const FIND_BIDDER: Statement = {
   name: "find-bidder",
   text: `
-    select sessions.id as "sessionId", users.id as "userId", users.email_hash as "emailHash",
+    select 'bidder' as kind, sessions.id as "sessionId", users.id as "userId", users.email_hash as "emailHash",
       users.sealed_email as "sealedEmail", users.push_enabled as "pushEnabled", users.language
     from tokens
     join sessions on sessions.id = tokens.session_id
@@ -49,6 +50,7 @@ export function bidderGuard({ database, keyring, now }: Context): Guard {
     if (!found) throw unauthorized();
     if (found.userId === null) throw accountDeleted();
     request.bidder = found;
+    request.actor = found;
     return async () => {
       const rows = await database.run(FIND_SESSION, [found.sessionId, now()]);
       if (rows.length === 0) throw unauthorized();
@@ -62,6 +64,7 @@ export function providerGuard({ keyring, providerToken }: Context): Guard {
   return async (request) => {
     if (keyring.hash("provider", bearerToken(request)) !== expected)
       throw unauthorized();
+    request.actor = INTEGRATION;
     // The token holds for as long as the server runs.
     return async () => {};
   };

@@ -1,16 +1,14 @@
 import { and, eq, isNotNull, type SQL } from "drizzle-orm";
+import { type Actor, SYSTEM } from "../infra/actor";
 import type { Queries } from "../infra/database/database";
 import { ApiError, notFound } from "../infra/errors";
-import type { Bidder } from "../infra/http/routes";
 import { type CheckRow, checks } from "./tables";
 
 /** The provider reaches every check, a bidder only those of their address. */
-export type Actor = Bidder | "provider";
-
 export function visibleTo(actor: Actor): SQL | undefined {
-  return actor === "provider"
-    ? undefined
-    : eq(checks.emailHash, actor.emailHash);
+  return actor.kind === "bidder"
+    ? eq(checks.emailHash, actor.emailHash)
+    : undefined;
 }
 
 export function found<Row>([row]: (Row | undefined)[]): Row {
@@ -44,7 +42,7 @@ export async function lockCheck(
 export async function lockCheckIfThere(
   tx: Queries,
   id: string,
-  actor: Actor = "provider",
+  actor: Actor = SYSTEM,
 ): Promise<CheckRow | undefined> {
   const reachable = and(eq(checks.id, id), visibleTo(actor));
   return (await tx.select().from(checks).where(reachable).for("update"))[0];

@@ -6,6 +6,7 @@ import { wasOrderDeleted } from "../check-record/deletionRecord";
 import { type CheckRow, checks, statusChanges } from "../check-record/tables";
 import { readTenderTime } from "../check-record/tenderTime";
 import { hasOpenRequest } from "../check-status/requests";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Keyring } from "../infra/crypto/keyring";
@@ -141,7 +142,7 @@ export function correctCheck(
     ...tender
   } = correction;
   return database.transaction(async (tx) => {
-    const check = requireLinked(await lockCheck(tx, "provider", id));
+    const check = requireLinked(await lockCheck(tx, SYSTEM, id));
     const country = tender.country ?? check.country;
     if (country !== check.country && !submissionDeadline) {
       throw invalidField(

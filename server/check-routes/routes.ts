@@ -6,6 +6,7 @@ import {
 } from "@bidcheck/contract";
 import { lockAndMove } from "../check-status/moves";
 import { closeRequest, requestDocument } from "../check-status/requests";
+import { SYSTEM } from "../infra/actor";
 import { idField } from "../infra/fields";
 import {
   afterQuery,
@@ -72,7 +73,7 @@ export const orderRoutes: Routes = {
       async ({ body }, reply) => {
         const { id, created } = await createCheck(context, body);
         reply.code(created ? 201 : 200);
-        return readCheck(context, "provider", id);
+        return readCheck(context, SYSTEM, id);
       },
     );
 
@@ -96,7 +97,7 @@ export const orderRoutes: Routes = {
       answering(providerCheckDetailSchema, "A check in full", {
         params: idParams,
       }),
-      ({ params }) => readCheckDetail(context, "provider", params.id),
+      ({ params }) => readCheckDetail(context, SYSTEM, params.id),
     );
 
     router.patch(
@@ -107,7 +108,7 @@ export const orderRoutes: Routes = {
       }),
       async ({ params, body }) => {
         await correctCheck(context, params.id, body);
-        return readCheck(context, "provider", params.id);
+        return readCheck(context, SYSTEM, params.id);
       },
     );
 
@@ -154,7 +155,7 @@ export const orderRoutes: Routes = {
           await context.database.transaction(async (tx) =>
             lockAndMove(context, tx, params.id, to),
           );
-          return readCheck(context, "provider", params.id);
+          return readCheck(context, SYSTEM, params.id);
         },
       );
     }

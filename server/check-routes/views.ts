@@ -6,7 +6,7 @@ import type {
 } from "@bidcheck/contract";
 import { and, asc, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { PgSelect } from "drizzle-orm/pg-core";
-import { type Actor, found, visibleTo } from "../check-record/access";
+import { found, visibleTo } from "../check-record/access";
 import {
   type CheckRow,
   checks,
@@ -17,6 +17,7 @@ import { presentTender } from "../check-record/tender";
 import { presentRequest } from "../check-status/requests";
 import { presentDocument } from "../documents/records";
 import { documents } from "../documents/tables";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Bidder } from "../infra/http/routes";
 import type { ProviderCheck } from "../provider-api/schemas";

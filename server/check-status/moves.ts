@@ -11,6 +11,7 @@ import {
   documentRequests,
   statusChanges,
 } from "../check-record/tables";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
@@ -71,5 +72,5 @@ export async function lockAndMove(
   id: string,
   to: CheckStatus,
 ): Promise<void> {
-  await moveCheck(context, tx, await lockCheck(tx, "provider", id), to);
+  await moveCheck(context, tx, await lockCheck(tx, SYSTEM, id), to);
 }

@@ -13,6 +13,7 @@ import {
   documentRequests,
   type RequestRow,
 } from "../check-record/tables";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
@@ -56,7 +57,7 @@ export async function requestDocument(
   checkId: string,
   text: NewRequest,
 ): Promise<DocumentRequest> {
-  requireLinked(await findCheck(context.db, "provider", checkId));
+  requireLinked(await findCheck(context.db, SYSTEM, checkId));
   const key = await context.checkKeys.get(checkId);
   const id = timeOrderedId();
   const row = {
@@ -127,7 +128,7 @@ export function closeRequest(
   id: string,
 ): Promise<void> {
   return context.database.transaction(async (tx) => {
-    const check = requireLinked(await lockCheck(tx, "provider", checkId));
+    const check = requireLinked(await lockCheck(tx, SYSTEM, checkId));
     if ((await findRequest(tx, check, id)).closed) return;
     // No notification tells of this, so an open app goes by the list's time.
     await tx

@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { afterEach, expect, test, vi } from "vitest";
+import { SYSTEM } from "../infra/actor";
 import { removeDueObjects } from "../infra/objects/removals";
 import { DAY_MS } from "../infra/time";
 import { drawPdf, write } from "../reading/testing/fixtures";
@@ -26,7 +27,7 @@ async function aBid() {
   const bidder = await server.signIn(newEmail());
   const check = await server.createCheck({ email: bidder.email });
   const { id } = await server.attach(check.id, bid, "Oferta.pdf");
-  const { storageKey } = await findDocument(context.db, "provider", id);
+  const { storageKey } = await findDocument(context.db, SYSTEM, id);
   const before = await objectKeys(context);
   const copies = new Set();
   const { lend } = context.workingCopies;

@@ -4,8 +4,9 @@ import {
   type UploadedDocument,
 } from "@bidcheck/contract";
 import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
-import { type Actor, found, visibleTo } from "../check-record/access";
+import { found, visibleTo } from "../check-record/access";
 import { checks } from "../check-record/tables";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";

@@ -110,15 +110,15 @@ export const documentRoutes: Routes = {
       },
       (request, reply) => {
         reply.code(201);
-        return addDocument(context, request, "provider", request.params);
+        return addDocument(context, request, request.actor, request.params);
       },
     );
 
     router.get(
       "/documents/:id",
       { schema: downloadSchema },
-      async ({ params: { id } }, reply) =>
-        sendDownload(reply, await downloadDocument(context, "provider", id)),
+      async ({ actor, params: { id } }, reply) =>
+        sendDownload(reply, await downloadDocument(context, actor, id)),
     );
   },
 };

@@ -1,6 +1,6 @@
 import { pipeline, type Readable } from "node:stream";
 import { and, eq } from "drizzle-orm";
-import type { Actor } from "../check-record/access";
+import { type Actor, SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { createDecryptor } from "../infra/crypto/cipher";
 import type { Download } from "../infra/http/download";
@@ -48,7 +48,7 @@ export async function downloadDocument(
 /** The file as workers read it. Nothing is fetched until a job's turn has come. */
 export function workingCopyOf(context: Context, row: DocumentRow): FileToRead {
   const { db, now, checkKeys, workingCopies } = context;
-  const recheck = () => findPresentDocument(context, "provider", row.id);
+  const recheck = () => findPresentDocument(context, SYSTEM, row.id);
   const lend: LentFile = async (use) => {
     // It may have been deleted while the job waited.
     await recheck();

@@ -9,12 +9,7 @@ import {
 import { eq } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import { v7 as timeOrderedId } from "uuid";
-import {
-  type Actor,
-  findCheck,
-  lockCheck,
-  requireLinked,
-} from "../check-record/access";
+import { findCheck, lockCheck, requireLinked } from "../check-record/access";
 import type { CheckRow } from "../check-record/tables";
 import {
   endRequest,
@@ -22,6 +17,7 @@ import {
   presentRequest,
   requireWaiting,
 } from "../check-status/requests";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { seal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";

@@ -1,6 +1,7 @@
 // Each test fails when the row lock that it names is taken away.
 import { describe, expect, onTestFinished, test } from "vitest";
 import { lockCheck } from "../check-record/access";
+import { SYSTEM } from "../infra/actor";
 import { openPostgres } from "../infra/database/postgres";
 import { fillAccount } from "../testing/fullAccount";
 import { fileForm, newEmail, ok, startTestServer } from "../testing/harness";
@@ -128,9 +129,7 @@ describe.runIf(HAS_SERVICES)("a check that stays locked", () => {
       }),
     );
     const whileLocked = (work) =>
-      database.transaction((tx) =>
-        lockCheck(tx, "provider", held.id).then(work),
-      );
+      database.transaction((tx) => lockCheck(tx, SYSTEM, held.id).then(work));
     return { held, other, whileLocked };
   }
 

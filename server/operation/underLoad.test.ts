@@ -2,6 +2,7 @@
 import { get } from "node:http";
 import { afterEach, expect, onTestFinished, test, vi } from "vitest";
 import { findDocument } from "../documents/records";
+import { SYSTEM } from "../infra/actor";
 import { drawPdf, write } from "../reading/testing/fixtures";
 import { aFinding, fileForm, newEmail, ok } from "../testing/harness";
 import { refusal, serverSuite } from "../testing/suite";
@@ -39,7 +40,7 @@ async function aBid() {
 async function holdBack(bids) {
   const { objects, db, workers } = server.context;
   const rows = await Promise.all(
-    bids.map(({ id }) => findDocument(db, "provider", id)),
+    bids.map(({ id }) => findDocument(db, SYSTEM, id)),
   );
   let release = () => {};
   const released = new Promise((resolve) => {

@@ -9,6 +9,7 @@ import {
   requireLinked,
 } from "../check-record/access";
 import { type CheckRow, checks } from "../check-record/tables";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
@@ -122,7 +123,7 @@ export async function checkCorrection(
   request: ReportCorrection,
 ): Promise<CheckedCorrection> {
   const { db, checkKeys } = context;
-  const check = await findCheck(db, "provider", checkId);
+  const check = await findCheck(db, SYSTEM, checkId);
   let row = await findCorrectable(db, check);
   const current = await readReportOf(context, check);
   if (current.revision !== row.revision) row = await findCorrectable(db, check);
@@ -190,7 +191,7 @@ async function storeCorrection(
   const counts = countsOf(findings);
 
   return context.database.transaction(async (tx) => {
-    const check = await lockCheck(tx, "provider", checkId);
+    const check = await lockCheck(tx, SYSTEM, checkId);
     const row = await findCorrectable(tx, check);
     if (row.revision !== request.revision)
       return outcomeOfRetry(key, row, request);

@@ -8,6 +8,7 @@ import { findCheck } from "../check-record/access";
 import { nameOf } from "../documents/records";
 import { workingCopyOf } from "../documents/storedFile";
 import { type DocumentRow, documents } from "../documents/tables";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
 import type {
@@ -154,7 +155,7 @@ export async function gatherEvidence(
     );
   }
 
-  const { country } = await findCheck(db, "provider", checkId);
+  const { country } = await findCheck(db, SYSTEM, checkId);
   await lookAtPictures(context, country, located);
   for (const { index, location, evidence } of located) {
     if (location.outcome === "found") {

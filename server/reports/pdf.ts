@@ -7,7 +7,6 @@ import {
 import { and, eq } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import {
-  type Actor,
   found,
   lockCheck,
   requireLinked,
@@ -17,6 +16,7 @@ import { type CheckRow, checks } from "../check-record/tables";
 import { presentTender } from "../check-record/tender";
 import { receiveFile } from "../documents/intake";
 import { openStoredFile } from "../documents/storedFile";
+import { type Actor, SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
@@ -84,7 +84,7 @@ export async function replaceReportPdf(
   request: FastifyRequest,
   reportId: string,
 ): Promise<{ sizeBytes: number }> {
-  const { check } = await findPdfRecord(context.db, "provider", reportId);
+  const { check } = await findPdfRecord(context.db, SYSTEM, reportId);
   return receiveFile(
     context,
     request,
@@ -92,10 +92,10 @@ export async function replaceReportPdf(
     async (tx, file, keep) => {
       if (file.mimeType !== PDF_TYPE)
         throw new ApiError("unsupported_type", "The report must be a PDF.");
-      await lockCheck(tx, "provider", check.id);
+      await lockCheck(tx, SYSTEM, check.id);
       const { storageKey: replaced } = await findPdfRecord(
         tx,
-        "provider",
+        SYSTEM,
         reportId,
       );
       await tx

@@ -3,6 +3,7 @@ import type { Report } from "@bidcheck/contract";
 import { findCheck } from "../check-record/access";
 import type { CheckRow } from "../check-record/tables";
 import { lockAndMove, requireMove } from "../check-status/moves";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { NewFinding, UnverifiedQuote } from "../provider-api/schemas";
 import { gatherEvidence } from "./evidence";
@@ -22,7 +23,7 @@ export async function checkFindings(
   findings: StoredFinding[];
   unverified: UnverifiedQuote[];
 }> {
-  const check = await findCheck(context.db, "provider", checkId);
+  const check = await findCheck(context.db, SYSTEM, checkId);
   requireMove(check, "report_ready");
   const { evidence, unverified } = await gatherEvidence(
     context,

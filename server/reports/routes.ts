@@ -171,11 +171,8 @@ export const reportRoutes: Routes = {
       answering(reportSchema, "The current report, as its bidder gets it", {
         params: idParams,
       }),
-      async ({ params }) =>
-        readReportOf(
-          context,
-          await findCheck(context.db, "provider", params.id),
-        ),
+      async ({ actor, params }) =>
+        readReportOf(context, await findCheck(context.db, actor, params.id)),
     );
 
     router.put(

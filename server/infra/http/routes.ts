@@ -7,6 +7,7 @@ import type {
 } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import * as z from "zod";
+import type { Actor } from "../actor";
 import type { Context } from "../context";
 import { idField } from "../fields";
 
@@ -27,6 +28,7 @@ export type Routes = Partial<
 >;
 
 export interface Bidder {
+  kind: "bidder";
   userId: string;
   sessionId: string;
   emailHash: string;
@@ -42,10 +44,14 @@ declare module "fastify" {
   interface FastifyRequest {
     /** Set on bidder routes only. */
     bidder: Bidder;
-    /** Set on all guarded routes. */
+    /** These two are set on all guarded routes. */
+    actor: Actor;
     recheckSession: Recheck;
   }
 }
+
+/** Spread into the schema of a provider's call that reviewers may not make. The guard and OpenAPI both read it. */
+export const ADMIN_ONLY = { security: [{ provider: ["admin"] }] };
 
 export const idParams = z.object({ id: idField });
 export const afterQuery = z.object({ after: idField.optional() });
