@@ -17,6 +17,7 @@ export const reportSummarySchema = z.object({
   countToCheck: z.int(),
   countInOrder: z.int(),
   openRejection: z.int(),
+  openToCheck: z.int(),
   /** Rises with every stored tick and correction, so a client can tell which of two answers is newer. */
   tickVersion: z.int(),
 });

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { quoteProblemSchema } from "./citations";
 
 /** Every error the server gives, with its HTTP status. */
 export const ERROR_STATUS = {
@@ -40,20 +41,6 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 export type RemovalReason = "retention" | "request" | "other";
 export const removalReasonSchema: z.ZodType<RemovalReason, RemovalReason> =
   z.enum(["retention", "request"]);
-
-export const quoteProblemSchema = z.object({
-  index: z.int(),
-  reason: z.enum([
-    "unknown_document",
-    "ambiguous_document",
-    "page_missing",
-    "page_out_of_range",
-    "wrong_page",
-    "not_found",
-  ]),
-  foundOnPages: z.array(z.int()),
-});
-export type QuoteProblem = z.infer<typeof quoteProblemSchema>;
 
 export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),

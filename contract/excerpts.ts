@@ -1,5 +1,5 @@
 import * as z from "zod";
-import type { Evidence } from "./reports";
+import type { Evidence } from "./citations";
 
 const spanSchema = z.object({
   text: z.string(),

@@ -10,9 +10,9 @@ export function changeOf({
   return addedIn > 1 ? "new" : null;
 }
 
-export function isQuoteUnchecked({
-  quote,
-  evidence,
-}: Pick<Finding, "quote" | "evidence">): boolean {
-  return quote !== null && evidence?.verified === false;
+/** A finding's own citation, then its references. */
+export function citationsOf<Own extends { references?: unknown[] }>(
+  finding: Own,
+): (Own | NonNullable<Own["references"]>[number])[] {
+  return [finding, ...(finding.references ?? [])];
 }

@@ -2,6 +2,7 @@ export * from "./account";
 export * from "./auth";
 export * from "./categories";
 export * from "./checks";
+export * from "./citations";
 export { default as colors } from "./colors.json";
 export * from "./common";
 export * from "./deadline";

@@ -17,6 +17,7 @@ export const RETENTION_DAYS = 90;
 export const DELETION_WORD = "DELETE";
 
 export const MAX_FINDINGS = 5_000;
+export const MAX_REFERENCES = 10;
 export const MAX_TITLE_LENGTH = 1_000;
 export const MAX_PASSAGE_LENGTH = 10_000;
 export const MAX_PDF_PAGES = 2_000;

@@ -2,6 +2,7 @@ import * as z from "zod";
 import { meSchema } from "./account";
 import { signedInDeviceSchema } from "./auth";
 import { checkDetailSchema, checkSchema, reportSummarySchema } from "./checks";
+import { evidenceSchema } from "./citations";
 import { idSchema, serviceSchema } from "./common";
 import {
   documentRequestSchema,
@@ -11,7 +12,6 @@ import {
 import { errorBodySchema, removalReasonSchema } from "./errors";
 import { notificationTypeSchema } from "./notifications";
 import {
-  evidenceSchema,
   findingSchema,
   reportSchema,
   tickSchema,
@@ -49,6 +49,8 @@ const receivedFindingSchema = findingSchema
     number: z.int().optional(),
     revision: z.int().default(1),
     addedIn: z.int().default(1),
+    references: findingSchema.shape.references.default([]),
+    previous: findingSchema.shape.previous.default(null),
     tick: receivedTickSchema.nullable(),
     evidence: evidenceSchema
       .extend({
@@ -69,6 +71,8 @@ const revisionFields = {
 
 export const receivedReportSchema = reportSchema.extend({
   ...revisionFields,
+  summary: reportSchema.shape.summary.default(null),
+  reviewer: reportSchema.shape.reviewer.default(null),
   note: reportSchema.shape.note.default(null),
   withdrawn: reportSchema.shape.withdrawn.default([]),
   findings: z.array(receivedFindingSchema),
@@ -88,7 +92,16 @@ const receivedRequestSchema = documentRequestSchema
 
 export const receivedCheckSchema = checkSchema.extend({
   report: reportSummarySchema
-    .extend({ ...revisionFields, providerPdf: z.boolean().default(false) })
+    .extend({
+      ...revisionFields,
+      providerPdf: z.boolean().default(false),
+      openToCheck: z.int().optional(),
+    })
+    // Where it was not saved, none is known to be done.
+    .transform((report) => ({
+      ...report,
+      openToCheck: report.openToCheck ?? report.countToCheck,
+    }))
     .nullable(),
   previousDeadline: checkSchema.shape.previousDeadline.default(null),
 });

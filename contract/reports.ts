@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { citationSchema, referenceSchema } from "./citations";
 import { idSchema, instantSchema } from "./common";
 
 export const categorySchema = z.enum([
@@ -25,30 +26,13 @@ export type Tick = z.infer<typeof tickSchema>;
 export const tickAnswerSchema = tickSchema.extend({ findingId: idSchema });
 export type TickAnswer = z.infer<typeof tickAnswerSchema>;
 
-/** In fractions of the displayed page, from its top left. */
-export const boxSchema = z.object({
-  x: z.number(),
-  y: z.number(),
-  width: z.number(),
-  height: z.number(),
+/** What a finding tells the bidder. When it changes, the tick goes. */
+const adviceSchema = citationSchema.extend({
+  category: categorySchema,
+  references: z.array(referenceSchema),
+  recommendation: z.string(),
 });
-export type Box = z.infer<typeof boxSchema>;
-
-export const evidenceSchema = z.object({
-  documentId: idSchema,
-  verified: z.boolean(),
-  boxes: z.array(boxSchema),
-  /** The rest of a quote that runs on past the cited page. */
-  nextPageBoxes: z.array(boxSchema),
-  /** The boxes of each further place where the quote stands on the cited page, if there is one. */
-  otherPlaces: z.array(z.array(boxSchema)).optional(),
-  /** In an XLSX, where the quote starts. */
-  sheet: z.string().nullable(),
-  cell: z.string().nullable(),
-  /** 0 where no page can be drawn: DOCX, XLSX, a locked or damaged PDF. */
-  pageCount: z.int(),
-});
-export type Evidence = z.infer<typeof evidenceSchema>;
+export type Advice = z.infer<typeof adviceSchema>;
 
 export const findingSchema = z.object({
   id: idSchema,
@@ -58,15 +42,12 @@ export const findingSchema = z.object({
   revision: z.int(),
   /** The report's revision that added it. */
   addedIn: z.int(),
-  category: categorySchema,
   title: z.string(),
-  documentName: z.string(),
-  page: z.int().nullable(),
-  quote: z.string().nullable(),
-  recommendation: z.string(),
+  ...adviceSchema.shape,
+  /** What it said before the last change of advice. */
+  previous: adviceSchema.nullable(),
   order: z.int(),
   tick: tickSchema.nullable(),
-  evidence: evidenceSchema.nullable(),
 });
 export type Finding = z.infer<typeof findingSchema>;
 
@@ -80,6 +61,10 @@ export const reportSchema = z.object({
   id: idSchema,
   checkId: idSchema,
   publishedAt: instantSchema,
+  /** The reviewer's overall word. */
+  summary: z.string().nullable(),
+  /** The name of the staff member who published it. */
+  reviewer: z.string().nullable(),
   /** From 1. Each correction adds one. */
   revision: z.int(),
   /** When it was last corrected, and what the reviewer said with that correction. */

@@ -13,6 +13,14 @@ export const terms = {
   authority: "Contracting authority",
   tenderRef: "Tender reference",
   quoteNotChecked: "The quote could not be checked against this file.",
+  citations: {
+    requirement: "The tender requires",
+    own: "Your bid says",
+    also: "The same applies here",
+  },
+  markedByReviewer: "Marked by the reviewer",
+  summary: "Reviewer’s summary",
+  removedFile: "File removed by the provider",
   countries: { RO: "Romania", RS: "Serbia" },
   tenderTime: { RO: "{when} Bucharest time", RS: "{when} Belgrade time" },
   /** These take no values, because a lock screen is no place for anything from the tender. */

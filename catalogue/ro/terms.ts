@@ -17,6 +17,14 @@ export const terms: Topic<"terms"> = {
   authority: "Autoritate contractantă",
   tenderRef: "Numărul anunțului",
   quoteNotChecked: "Citatul nu a putut fi verificat în acest fișier.",
+  citations: {
+    requirement: "Documentația de atribuire cere",
+    own: "În oferta dumneavoastră scrie",
+    also: "Același lucru apare și aici",
+  },
+  markedByReviewer: "Zonă marcată de verificator",
+  summary: "Concluzia verificatorului",
+  removedFile: "Fișier eliminat de furnizor",
   countries: { RO: "România", RS: "Serbia" },
   tenderTime: { RO: "{when}, ora României", RS: "{when}, ora Serbiei" },
   news: {

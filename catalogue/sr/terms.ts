@@ -17,6 +17,14 @@ export const terms: Topic<"terms"> = {
   authority: "Наручилац",
   tenderRef: "Референтни број набавке",
   quoteNotChecked: "Цитат није било могуће проверити у овој датотеци.",
+  citations: {
+    requirement: "Конкурсна документација захтева",
+    own: "У вашој понуди пише",
+    also: "Исто важи и овде",
+  },
+  markedByReviewer: "Означио стручњак",
+  summary: "Закључак стручњака",
+  removedFile: "Датотеку је уклонио пружалац услуге",
   countries: { RO: "Румунија", RS: "Србија" },
   tenderTime: {
     RO: "{when} по времену у Румунији",

@@ -66,6 +66,7 @@ export async function eraseChecks(
       pdfStorageKey: null,
       pdfCipherHeader: null,
       openRejection: reports.countRejection,
+      openToCheck: reports.countToCheck,
       tickVersion: 0,
     })
     .where(theirReports);

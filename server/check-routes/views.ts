@@ -35,6 +35,7 @@ const SUMMARY = {
   countToCheck: reports.countToCheck,
   countInOrder: reports.countInOrder,
   openRejection: reports.openRejection,
+  openToCheck: reports.openToCheck,
   tickVersion: reports.tickVersion,
 };
 

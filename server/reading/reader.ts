@@ -1,4 +1,4 @@
-import type { Box, Country, Excerpt } from "@bidcheck/contract";
+import type { Box, Country, Excerpt, QuoteAt } from "@bidcheck/contract";
 import type { FileInPieces } from "../infra/workers/scratchFile";
 
 export interface DocumentFile {
@@ -6,11 +6,7 @@ export interface DocumentFile {
   mimeType: string;
 }
 
-/** A point on a page as it is shown, in fractions of it; a cell of an XLSX; or a block of a DOCX. */
-export type QuoteAt =
-  | { x: number; y: number }
-  | { sheet: string; cell: string }
-  | { block: number };
+export type { QuoteAt };
 
 /** Text as written that is nearly the quote. It is a suggestion, and verifies nothing. */
 export interface ClosestText {

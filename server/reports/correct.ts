@@ -104,7 +104,7 @@ async function evidenceFor(
   );
   const carriedOver = kept.flatMap((earlier, index): UnverifiedQuote[] =>
     earlier?.quote && !earlier.evidence?.verified
-      ? [{ index, reason: "carried_over" }]
+      ? [{ index, reference: null, closest: null, reason: "carried_over" }]
       : [],
   );
   return {
@@ -214,6 +214,8 @@ async function storeCorrection(
           revisedAt: now.toISOString(),
           note: request.note,
           withdrawn,
+          summary: null,
+          reviewer: null,
         }),
         sealedReceipt: storedReceipt.seal(key, id, { requestHash, outcome }),
         pdfStorageKey: null,

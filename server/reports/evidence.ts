@@ -100,7 +100,8 @@ export async function gatherEvidence(
   const allEvidence = findings.map((finding, index) => {
     const { page, quote } = finding;
     const leaveUnverified = (reason: UnverifiedReason): void => {
-      if (quote !== null) unverified.push({ index, reason });
+      if (quote !== null)
+        unverified.push({ index, reference: null, closest: null, reason });
     };
     const citation = citationOf(finding);
     if (!citation) {
@@ -108,7 +109,13 @@ export async function gatherEvidence(
       return null;
     }
     if ("problem" in citation) {
-      problems.push({ index, reason: citation.problem, foundOnPages: [] });
+      problems.push({
+        index,
+        reference: null,
+        closest: null,
+        reason: citation.problem,
+        foundOnPages: [],
+      });
       return null;
     }
     const { file } = citation;
@@ -138,13 +145,25 @@ export async function gatherEvidence(
   for (const [file, indexes] of pastTheEnd) {
     if (!(await hasKnownEnd(context, file))) continue;
     for (const index of indexes)
-      problems.push({ index, reason: "page_out_of_range", foundOnPages: [] });
+      problems.push({
+        index,
+        reference: null,
+        closest: null,
+        reason: "page_out_of_range",
+        foundOnPages: [],
+      });
   }
   const located = await locateInText(context, quotesByFile);
   for (const { index, location } of located) {
     if (location.outcome !== "problem") continue;
     const { reason, foundOnPages } = location;
-    problems.push({ index, reason, foundOnPages });
+    problems.push({
+      index,
+      reference: null,
+      closest: null,
+      reason,
+      foundOnPages,
+    });
   }
   // Before recognition, which is slow and refuses nothing.
   if (problems.length > 0) {
@@ -162,7 +181,12 @@ export async function gatherEvidence(
       const { outcome: _, ...place } = location;
       Object.assign(evidence, { verified: true, ...place });
     } else if (location.outcome === "unreadable") {
-      unverified.push({ index, reason: location.reason });
+      unverified.push({
+        index,
+        reference: null,
+        closest: null,
+        reason: location.reason,
+      });
     }
   }
   return { evidence: allEvidence, unverified: unverified.sort(byIndex) };

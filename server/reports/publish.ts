@@ -63,6 +63,7 @@ export async function publishReport(
       ...head,
       publishedAt,
       openRejection: head.countRejection,
+      openToCheck: head.countToCheck,
       ...sealed,
     });
     await writeFindingRows(tx, id, findings);

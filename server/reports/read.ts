@@ -96,7 +96,7 @@ export async function readReport(
     { findingsFormat, sealedFindings },
     tickOf,
   );
-  const opening = `${JSON.stringify({ ...head, ...correction }).slice(0, -1)},"findings":[`;
+  const opening = `${JSON.stringify({ ...head, ...UNCORRECTED, ...correction }).slice(0, -1)},"findings":[`;
   return {
     version: head.tickVersion,
     json: Buffer.concat([Buffer.from(opening), ...findings, Buffer.from("]}")]),

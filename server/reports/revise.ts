@@ -124,6 +124,8 @@ export function revise(
     (pair, order): StoredFinding => ({
       ...identityOf(pair),
       ...wordingOf(pair.draft),
+      references: [],
+      previous: null,
       order,
       evidence: evidence[order] ?? null,
     }),

@@ -6,7 +6,7 @@ import type { CorrectionOutcome } from "../provider-api/schemas";
 /** The fields of a report that only a correction sets. */
 export type Correction = Pick<
   Report,
-  "revision" | "revisedAt" | "note" | "withdrawn"
+  "revision" | "revisedAt" | "note" | "withdrawn" | "summary" | "reviewer"
 >;
 
 export const UNCORRECTED: Correction = {
@@ -14,6 +14,8 @@ export const UNCORRECTED: Correction = {
   revisedAt: null,
   note: null,
   withdrawn: [],
+  summary: null,
+  reviewer: null,
 };
 
 /** Tells a retry from another reviewer's correction, and gives it the first answer again. */

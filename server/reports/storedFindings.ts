@@ -23,6 +23,7 @@ const UPGRADES: Upgrade[] = [
     ...earlier,
     evidence: evidence && { ...evidence, sheet: null, cell: null },
   }),
+  (earlier) => ({ ...earlier, references: [], previous: null }),
 ];
 const FORMAT = UPGRADES.length + 1;
 

@@ -22,12 +22,15 @@ export const reports = pgTable("reports", {
   countToCheck: integer().notNull(),
   countInOrder: integer().notNull(),
   openRejection: integer().notNull(),
+  openToCheck: integer().notNull().default(0),
   /** Follows the clock, so that it does not repeat after a restore from backup. */
   tickVersion: bigint({ mode: "number" }).notNull(),
   /** Every finding's text, under the check's key. Null on a record kept by law. */
   sealedFindings: bytes(),
   /** See storedFindings.ts. */
   findingsFormat: integer().notNull().default(1),
+  /** The READING_VERSION that its quotes were last checked with. */
+  readingVersion: integer().notNull().default(1),
   revision: integer().notNull().default(1),
   revisedAt: instant(),
   /** See storedCorrection.ts. Both are null before a correction, and on a record kept by law. */

@@ -23,6 +23,10 @@ const QUOTE_PROBLEMS: Record<
   page_out_of_range: ["page", "lies past the end of the document"],
   wrong_page: ["page", "the quote is not on this page"],
   not_found: ["quote", "is nowhere in the document"],
+  no_page_to_mark: [
+    "area",
+    "needs the page of a PDF or a picture that is on the check",
+  ],
 };
 
 const UNVERIFIED: Record<UnverifiedQuote["reason"], string> = {
@@ -34,6 +38,8 @@ const UNVERIFIED: Record<UnverifiedQuote["reason"], string> = {
   dynamic_form: "its file is a dynamic form, which cannot be read",
   page_missing: "it names no page",
   carried_over: "it was unverified before, and has not changed",
+  no_longer_found:
+    "it was checked again, and is not among the words that the document shows",
   not_recognised:
     "character recognition did not find it, so compare it with the page yourself",
 };
