@@ -17,5 +17,4 @@ export * from "./limits";
 export * from "./notifications";
 export * from "./received";
 export * from "./reports";
-export * from "./staff";
 export * from "./status";

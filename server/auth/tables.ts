@@ -1,4 +1,5 @@
 import type { Language, SessionClient } from "@bidcheck/contract";
+import type { StaffRole } from "@bidcheck/contract/desk/staff";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -21,12 +22,24 @@ export const users = pgTable("users", {
   createdAt: instant().notNull(),
 });
 
+/** Removing a member deletes the row, and with it their sessions. */
+export const staff = pgTable("staff", {
+  id: uuid().primaryKey(),
+  /** Differs from the hash that the same address has as a bidder. */
+  emailHash: text().notNull().unique(),
+  sealedEmail: bytes().notNull(),
+  name: text().notNull(),
+  role: text().$type<StaffRole>().notNull(),
+  language: text().$type<Language>(),
+});
+
 export const sessions = pgTable(
   "sessions",
   {
     id: uuid().primaryKey().defaultRandom(),
-    /** Null once the account is deleted, which is what the session's tokens then answer. */
+    /** Both null once the account is deleted, which is what the session's tokens then answer. */
     userId: uuid().references(() => users.id, { onDelete: "set null" }),
+    staffId: uuid().references(() => staff.id, { onDelete: "cascade" }),
     /** Null for a session from 1.0, until its next refresh. */
     client: text().$type<SessionClient>(),
     lastUsedRefreshHash: text(),

@@ -1,4 +1,5 @@
 import type { CheckStatus, Country } from "@bidcheck/contract";
+import type { HistoryAction } from "@bidcheck/contract/desk/history";
 import { sql } from "drizzle-orm";
 import {
   bigserial,
@@ -8,6 +9,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { Actor } from "../infra/actor";
 import { bytes, instant } from "../infra/database/sql";
 
 export const checks = pgTable(
@@ -73,7 +75,7 @@ export const documentRequests = pgTable(
 );
 export type RequestRow = typeof documentRequests.$inferSelect;
 
-/** What owners have deleted. Ids and hashes only, kept for good. */
+/** What was deleted, and by whom. Of the bidder it has only ids and hashes, and is kept for good. */
 export const deletions = pgTable("deletions", {
   position: bigserial({ mode: "number" }).primaryKey(),
   id: uuid().notNull().unique(),
@@ -81,4 +83,33 @@ export const deletions = pgTable("deletions", {
   checkId: uuid().notNull(),
   orderHash: text().unique(),
   deletedAt: instant().notNull(),
+  actorKind: text().$type<Actor["kind"]>().notNull().default("bidder"),
+  actorName: text(),
+});
+
+/** Who did what with a check. Entries outlast their actor and their file, so neither is a foreign key. */
+export const history = pgTable(
+  "history",
+  {
+    id: uuid().primaryKey(),
+    checkId: uuid()
+      .notNull()
+      .references(() => checks.id, { onDelete: "cascade" }),
+    at: instant().notNull(),
+    actorKind: text().$type<Actor["kind"]>().notNull(),
+    actorId: uuid(),
+    actorName: text(),
+    action: text().$type<HistoryAction>().notNull(),
+    documentId: uuid(),
+  },
+  (table) => [index().on(table.checkId, table.documentId)],
+);
+
+/** The staff member who has taken a check. */
+export const assignments = pgTable("assignments", {
+  checkId: uuid()
+    .primaryKey()
+    .references(() => checks.id, { onDelete: "cascade" }),
+  /** No foreign key, as a restore may lose the staff. An id that names nobody counts for nothing. */
+  staffId: uuid().notNull(),
 });

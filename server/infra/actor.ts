@@ -1,4 +1,4 @@
-import type { Language, StaffRole } from "@bidcheck/contract";
+import type { StaffRole } from "@bidcheck/contract/desk/staff";
 import { ApiError } from "./errors";
 import type { Bidder } from "./http/routes";
 
@@ -7,7 +7,6 @@ export interface StaffActor {
   id: string;
   name: string;
   role: StaffRole;
-  language: Language | null;
   sessionId: string;
 }
 

@@ -5,6 +5,7 @@ import { keepExtract, readExtract } from "../documents/extracts";
 import { findPresentDocument } from "../documents/records";
 import { workingCopyOf } from "../documents/storedFile";
 import type { DocumentRow } from "../documents/tables";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { notFound } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
@@ -27,7 +28,7 @@ async function makeAll(
   file: DocumentRow,
   quotes: string[],
 ): Promise<ByQuote> {
-  const { country } = await findCheck(context.db, "provider", file.checkId);
+  const { country } = await findCheck(context.db, SYSTEM, file.checkId);
   const excerpts = await readingIn(context.workers).makeExcerpts(
     workingCopyOf(context, file),
     quotes.map((quote) => ({ quote })),
