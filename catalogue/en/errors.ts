@@ -28,6 +28,7 @@ export const errors = {
   removed: {
     retention: `Removed after ${RETENTION_DAYS} days`,
     request: "Removed at your request",
+    provider: "Removed by the provider",
     other: "Removed",
   },
   codeIncorrect: {

@@ -31,6 +31,7 @@ export const errors: Topic<"errors"> = {
   removed: {
     retention: `Уклоњено после ${RETENTION_DAYS} дана`,
     request: "Уклоњено на ваш захтев",
+    provider: "Уклонио пружалац услуге",
     other: "Уклоњено",
   },
   codeIncorrect: {
