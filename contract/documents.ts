@@ -39,6 +39,11 @@ export function extensionOf(fileName: string): string {
   return /\.([^.]+)$/.exec(fileName.trim())?.[1]?.toLowerCase() ?? "";
 }
 
+/** "Oferta.pdf" for "Oferta.pdf.p7s". Any other name stays as it is. */
+export function nameInsideEnvelope(fileName: string): string {
+  return fileName.replace(/(\.p7[sm])+$/i, "");
+}
+
 /** Why a file is refused, given what it seems to be, best guess first. */
 export function refusalOfExtension(...extensions: string[]): FileRefusal {
   const refusal = extensions
@@ -64,12 +69,31 @@ export type DocumentRequest = z.infer<typeof documentRequestSchema>;
 export const fileProblemSchema = z.enum(["locked", "damaged"]);
 export type FileProblem = z.infer<typeof fileProblemSchema>;
 
+/** Whose paper a file is: the bidder's, or the contracting authority's. */
+export const documentRoleSchema = z.enum(["bid", "tender"]);
+export type DocumentRole = z.infer<typeof documentRoleSchema>;
+
+/** Each is null where it cannot be told. The certificate itself is not checked. */
+export const signatureSchema = z.object({
+  /** Whom the certificate names. */
+  name: z.string().nullable(),
+  /** The document has not changed since it was signed. */
+  intact: z.boolean().nullable(),
+});
+export type Signature = z.infer<typeof signatureSchema>;
+
 export const documentSchema = z.object({
   id: idSchema,
   requestId: idSchema.nullable(),
   fileName: z.string(),
+  role: documentRoleSchema,
+  /** Of a signed envelope, the type of the document inside. The name and size are the envelope's. */
   mimeType: z.string(),
   sizeBytes: z.int(),
+  /** 0 where there are no pages to draw, as in a DOCX or XLSX. */
+  pageCount: z.int(),
+  /** Empty unless it is a signed envelope. */
+  signatures: z.array(signatureSchema),
   problem: fileProblemSchema.nullable(),
   uploadedAt: instantSchema,
   deleteAfter: instantSchema,

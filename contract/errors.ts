@@ -38,9 +38,9 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** `other` is never sent. It is how the app reads a reason of a later release. */
-export type RemovalReason = "retention" | "request" | "other";
+export type RemovalReason = "retention" | "request" | "provider" | "other";
 export const removalReasonSchema: z.ZodType<RemovalReason, RemovalReason> =
-  z.enum(["retention", "request"]);
+  z.enum(["retention", "request", "provider"]);
 
 export const errorBodySchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),

@@ -6,6 +6,7 @@ import { evidenceSchema } from "./citations";
 import { idSchema, serviceSchema } from "./common";
 import {
   documentRequestSchema,
+  documentRoleSchema,
   documentSchema,
   fileProblemSchema,
 } from "./documents";
@@ -79,6 +80,9 @@ export const receivedReportSchema = reportSchema.extend({
 });
 
 export const receivedDocumentSchema = documentSchema.extend({
+  role: knownOr(documentRoleSchema, "bid").default("bid"),
+  pageCount: z.int().default(0),
+  signatures: documentSchema.shape.signatures.default([]),
   problem: knownOr(fileProblemSchema, "damaged").nullable().default(null),
   removalReason: receivedRemovalReasonSchema.nullable(),
 });

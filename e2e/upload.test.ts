@@ -161,8 +161,8 @@ test("exactly 25 MB is sent and one byte more is not; names and bytes arrive int
 test("other types, an empty file and a 21st file are refused before sending, with what to do", async () => {
   const { page } = await atUpload();
   const advice = {
-    "a.pdf.p7s": "Send the PDF inside the signed file.",
-    "b.p7m": "Send the PDF inside the signed file.",
+    "a.pdf.p7s": "Send the document inside the signed file.",
+    "b.p7m": "Send the document inside the signed file.",
     "c.doc": "Save it as DOCX.",
     "d.xls": "Save it as XLSX.",
     "e.zip": "Unpack it and send the files inside.",

@@ -3,7 +3,7 @@ import { MAX_PDF_PAGES } from "@bidcheck/contract";
 const ONLY = "Only PDF, DOCX, XLSX, JPG and PNG files are accepted.";
 
 export const fileRefusals = {
-  signed_envelope: `${ONLY} Send the PDF inside the signed file.`,
+  signed_envelope: `${ONLY} Send the document inside the signed file.`,
   other_document: `${ONLY} Save it as DOCX.`,
   other_spreadsheet: `${ONLY} Save it as XLSX.`,
   archive: `${ONLY} Unpack it and send the files inside.`,

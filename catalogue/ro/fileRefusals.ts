@@ -4,7 +4,7 @@ import type { Topic } from "../words";
 const ONLY = "Se acceptă doar fișiere PDF, DOCX, XLSX, JPG și PNG.";
 
 export const fileRefusals: Topic<"fileRefusals"> = {
-  signed_envelope: `${ONLY} Trimiteți PDF-ul din interiorul fișierului semnat.`,
+  signed_envelope: `${ONLY} Trimiteți documentul din interiorul fișierului semnat.`,
   other_document: `${ONLY} Salvați documentul ca DOCX.`,
   other_spreadsheet: `${ONLY} Salvați tabelul ca XLSX.`,
   archive: `${ONLY} Extrageți fișierele din arhivă și trimiteți-le.`,

@@ -4,7 +4,7 @@ import type { Topic } from "../words";
 const ONLY = "Прихватају се само PDF, DOCX, XLSX, JPG и PNG датотеке.";
 
 export const fileRefusals: Topic<"fileRefusals"> = {
-  signed_envelope: `${ONLY} Пошаљите PDF који се налази у потписаној датотеци.`,
+  signed_envelope: `${ONLY} Пошаљите документ који се налази у потписаној датотеци.`,
   other_document: `${ONLY} Сачувајте документ као DOCX.`,
   other_spreadsheet: `${ONLY} Сачувајте табелу као XLSX.`,
   archive: `${ONLY} Распакујте архиву и пошаљите датотеке из ње.`,

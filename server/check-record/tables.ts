@@ -113,3 +113,19 @@ export const assignments = pgTable("assignments", {
   /** No foreign key, as a restore may lose the staff. An id that names nobody counts for nothing. */
   staffId: uuid().notNull(),
 });
+
+/** See storeNotes.ts. */
+export const storeNotes = pgTable(
+  "store_notes",
+  {
+    storageKey: text().primaryKey(),
+    checkId: uuid()
+      .notNull()
+      .references(() => checks.id, { onDelete: "cascade" }),
+    kind: text().$type<"owner" | "removed">().notNull(),
+    /** A keyed hash of the check's address, or the id of a file that the provider removed. */
+    value: text().notNull(),
+  },
+  (table) => [index().on(table.checkId)],
+);
+export type StoreNote = typeof storeNotes.$inferSelect;

@@ -28,6 +28,7 @@ const STATUSES: Record<CheckStatus, string> = {
 const REMOVALS = {
   request: "Removed by the bidder",
   retention: "Removed after 90 days",
+  provider: "Removed by the provider",
   other: "Removed",
 };
 const FILE_PROBLEMS = { locked: "Locked", damaged: "Damaged" };

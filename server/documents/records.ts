@@ -1,6 +1,8 @@
 import {
   RETENTION_DAYS,
+  type RemovalReason,
   removalReasonOf,
+  type Signature,
   type UploadedDocument,
 } from "@bidcheck/contract";
 import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
@@ -8,7 +10,7 @@ import { found, visibleTo } from "../check-record/access";
 import { checks } from "../check-record/tables";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
-import { unseal } from "../infra/crypto/cipher";
+import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { type DocumentRow, documents } from "./tables";
@@ -22,6 +24,22 @@ export function nameOf(key: Uint8Array, row: DocumentRow): string {
   return unseal(key, row.id, row.sealedName).toString();
 }
 
+export function sealSignatures(
+  key: Uint8Array,
+  id: string,
+  signatures: Signature[],
+): Buffer {
+  return seal(key, `${id}/signatures`, JSON.stringify(signatures));
+}
+
+function signaturesOf(
+  key: Uint8Array,
+  { id, sealedSignatures }: DocumentRow,
+): Signature[] {
+  if (!sealedSignatures) return [];
+  return JSON.parse(String(unseal(key, `${id}/signatures`, sealedSignatures)));
+}
+
 export function presentDocument(
   key: Uint8Array,
   row: DocumentRow,
@@ -32,8 +50,11 @@ export function presentDocument(
     id: row.id,
     requestId: row.requestId,
     fileName: nameOf(key, row),
+    role: row.role,
     mimeType: row.mimeType,
     sizeBytes: row.sizeBytes,
+    pageCount: row.pageCount,
+    signatures: signaturesOf(key, row),
     problem: row.problem,
     uploadedAt: row.uploadedAt.toISOString(),
     deleteAfter: row.deleteAfter.toISOString(),
@@ -56,14 +77,17 @@ export async function findDocument(
   return found(rows).document;
 }
 
+const REMOVALS: Record<RemovalReason, string> = {
+  retention: `Removed after ${RETENTION_DAYS} days.`,
+  request: "Removed at its owner's request.",
+  provider: "Removed by the provider.",
+  other: "Removed.",
+};
+
 export function requirePresent(row: DocumentRow, now: Date): DocumentRow {
   const reason = removalReasonOf(row, now);
   if (!reason) return row;
-  const message =
-    reason === "retention"
-      ? `Removed after ${RETENTION_DAYS} days.`
-      : "Removed at its owner's request.";
-  throw new ApiError("removed", message, { reason });
+  throw new ApiError("removed", REMOVALS[reason], { reason });
 }
 
 export async function findPresentDocument(

@@ -1,4 +1,8 @@
-import type { FileProblem, RemovalReason } from "@bidcheck/contract";
+import type {
+  DocumentRole,
+  FileProblem,
+  RemovalReason,
+} from "@bidcheck/contract";
 import { sql } from "drizzle-orm";
 import {
   index,
@@ -23,6 +27,7 @@ export const documents = pgTable(
       onDelete: "cascade",
     }),
     sealedName: bytes().notNull(),
+    role: text().$type<DocumentRole>().notNull().default("bid"),
     mimeType: text().notNull(),
     sizeBytes: integer().notNull(),
     pageCount: integer().notNull(),
@@ -30,6 +35,10 @@ export const documents = pgTable(
     storageKey: text().notNull(),
     /** The nonce and tag of the stored object. */
     cipherHeader: bytes().notNull(),
+    /** The signed envelope that the document came in, and its signers. All three are null without one. */
+    envelopeStorageKey: text(),
+    envelopeCipherHeader: bytes(),
+    sealedSignatures: bytes(),
     idempotencyHash: text().unique(),
     uploadedAt: instant().notNull(),
     deleteAfter: instant().notNull(),

@@ -9,7 +9,12 @@ import {
 import { eq } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import { v7 as timeOrderedId } from "uuid";
-import { findCheck, lockCheck, requireLinked } from "../check-record/access";
+import {
+  findCheck,
+  found,
+  lockCheck,
+  requireLinked,
+} from "../check-record/access";
 import type { CheckRow } from "../check-record/tables";
 import {
   endRequest,
@@ -88,18 +93,20 @@ export async function addDocument(
 
       const id = timeOrderedId();
       const uploadedAt = now();
-      const row = {
-        ...file,
-        id,
-        requestId: requestId ?? null,
-        idempotencyHash,
-        sealedName: seal(key, id, fileName),
-        uploadedAt,
-        deleteAfter: later(uploadedAt, RETENTION_DAYS * DAY_MS),
-        deletedAt: null,
-        removalReason: null,
-      };
-      await tx.insert(documents).values(row);
+      const row = found(
+        await tx
+          .insert(documents)
+          .values({
+            ...file,
+            id,
+            requestId: requestId ?? null,
+            idempotencyHash,
+            sealedName: seal(key, id, fileName),
+            uploadedAt,
+            deleteAfter: later(uploadedAt, RETENTION_DAYS * DAY_MS),
+          })
+          .returning(),
+      );
       await keep();
       if (requestId && !more)
         await endRequest(context, tx, check, requestId, "fulfilled");

@@ -1,4 +1,4 @@
-import { errorBodySchema } from "@bidcheck/contract";
+import { type DocumentRole, errorBodySchema } from "@bidcheck/contract";
 import { ApiError, OperatorError } from "../infra/errors";
 
 type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
@@ -16,6 +16,7 @@ export interface ProviderClient {
     path: string,
     file: Blob,
     fileName: string,
+    role?: DocumentRole,
   ): Promise<T>;
   download(path: string): Promise<Uint8Array>;
   remove(path: string): Promise<void>;
@@ -89,9 +90,11 @@ export function createProviderClient(
       path: string,
       file: Blob,
       fileName: string,
+      role?: DocumentRole,
     ) {
       const form = new FormData();
       form.set("fileName", fileName);
+      if (role) form.set("role", role);
       form.set("file", file, "file");
       return jsonOf<T>(await send(method, path, form));
     },
