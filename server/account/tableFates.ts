@@ -40,6 +40,7 @@ export const TABLE_FATES: Record<string, [OnRestore, OnDeletion]> = {
   status_changes: ["rolled back", "legal record"],
   history: ["merged", "erased"],
   assignments: ["rolled back", "erased"],
+  drafts: ["rolled back", "erased"],
   store_notes: ["merged", "erased"],
   document_requests: ["rolled back", "erased"],
   notification_events: ["rolled back", "erased"],

@@ -129,3 +129,13 @@ export const storeNotes = pgTable(
   (table) => [index().on(table.checkId)],
 );
 export type StoreNote = typeof storeNotes.$inferSelect;
+
+/** A report, or a correction of one, that staff are still writing. See drafts/storedDraft.ts. */
+export const drafts = pgTable("drafts", {
+  checkId: uuid()
+    .primaryKey()
+    .references(() => checks.id, { onDelete: "cascade" }),
+  /** New with each save, and random, so that it does not repeat after a restore. */
+  saveId: uuid().notNull(),
+  sealed: bytes().notNull(),
+});
