@@ -5,13 +5,14 @@ import {
   type Excerpt,
   PDF_TYPE,
 } from "@bidcheck/contract";
+import type { PageWords } from "@bidcheck/contract/desk/reading";
 import {
   readScratchFile,
   type ScratchFile,
 } from "../infra/workers/scratchFile";
+import { offeredPasses, offeredWords } from "./offeredWords";
 import type { Container, ContainerFormat } from "./office/identify";
 import { locateQuotes as locateOnPages } from "./quotes/locate";
-import type { PageText } from "./quotes/page";
 import {
   type CitedQuote,
   type DocumentFile,
@@ -24,8 +25,13 @@ import {
   type Reader,
   unreadable,
   type WhyUnreadable,
+  type WrittenWords,
 } from "./reader";
-import type { Pass } from "./recognition/passes";
+import {
+  clearestFirst,
+  countedText,
+  type RecognisedPage,
+} from "./recognition/passes";
 
 /** Imported on demand, so that a new worker loads only what it needs. */
 async function readerFor(mimeType: string): Promise<Reader> {
@@ -109,26 +115,55 @@ export function drawPage(
   );
 }
 
+export function readWords(
+  file: ScratchFile,
+  how: Opening,
+  page: number,
+): Promise<WrittenWords | WhyUnreadable> {
+  return withDocument(file, how, async ({ readPage, problem }) => {
+    const text = await readPage?.(page);
+    return text
+      ? { offered: offeredWords(text), hidesText: text.hidesText }
+      : (problem ?? "damaged");
+  });
+}
+
 export async function recognise(
   { bytes }: DocumentFile,
   country: Country,
-  pass: Pass,
+  quick: RecognisedPage | undefined,
   limitMs: number,
-): Promise<PageText> {
+): Promise<RecognisedPage[]> {
   return (await import("./recognition/recognise")).recognise(
     bytes,
     country,
-    pass,
+    quick,
     limitMs,
   );
 }
 
-export function locateAmong(
-  words: PageText,
-  quotes: string[],
+export async function wordsAmong(
+  passes: RecognisedPage[],
+): Promise<PageWords[]> {
+  return offeredPasses(passes);
+}
+
+export async function locateAmong(
+  passes: RecognisedPage[],
+  quotes: PlacedQuote[],
 ): Promise<QuoteLocation[]> {
-  return locateOnPages(
-    { pageCount: 1, readPage: async () => words },
-    quotes.map((quote) => ({ page: 1, quote })),
-  );
+  const isFound = (one?: QuoteLocation): boolean => one?.outcome === "found";
+  let best: QuoteLocation[] = [];
+  for (const pass of clearestFirst(passes)) {
+    const locations = await locateOnPages(
+      { pageCount: 1, readPage: async () => countedText(pass) },
+      quotes.map((quote) => ({ ...quote, page: 1 })),
+    );
+    best = locations.map(
+      (location, at) =>
+        [best[at], location].find(isFound) ?? best[at] ?? location,
+    );
+    if (best.every(isFound)) break;
+  }
+  return best;
 }

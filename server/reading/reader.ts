@@ -1,5 +1,7 @@
 import type { Box, Country, Excerpt, QuoteAt } from "@bidcheck/contract";
+import type { PageWords } from "@bidcheck/contract/desk/reading";
 import type { FileInPieces } from "../infra/workers/scratchFile";
+import type { PageText } from "./quotes/page";
 
 export interface DocumentFile {
   bytes: Uint8Array;
@@ -62,9 +64,16 @@ export interface LocatedQuotes {
   locations: QuoteLocation[];
 }
 
+/** The words in a page's own text. */
+export interface WrittenWords extends Pick<PageText, "hidesText"> {
+  offered: PageWords;
+}
+
 /** A file that cannot be read opens too: it has no pages, and every quote in it is unreadable. */
 export interface OpenDocument extends FileFacts {
   drawPage(page: number, size: PictureSize): Promise<DocumentFile | null>;
+  /** As written. Null for a page that cannot be read. */
+  readPage?(page: number): Promise<PageText | null>;
   /** One location for each quote, in the same order. A sheet's numbers are read as in `country`. */
   locateQuotes(
     quotes: CitedQuote[],

@@ -1,8 +1,8 @@
 import type { Country, Excerpt } from "@bidcheck/contract";
+import type { PageWords } from "@bidcheck/contract/desk/reading";
 import { jobsOf, type WorkerPool } from "../infra/workers/pool";
 import type { LentFile } from "../infra/workers/scratchFile";
 import type { Container, ContainerFormat } from "./office/identify";
-import type { PageText } from "./quotes/page";
 import type {
   CitedQuote,
   DocumentFile,
@@ -12,8 +12,9 @@ import type {
   PlacedQuote,
   QuoteLocation,
   WhyUnreadable,
+  WrittenWords,
 } from "./reader";
-import type { Pass } from "./recognition/passes";
+import type { RecognisedPage } from "./recognition/passes";
 
 export interface FileToRead {
   mimeType: string;
@@ -39,14 +40,21 @@ export interface Reading {
     quotes: CitedQuote[],
     country?: Country,
   ): Promise<LocatedQuotes>;
-  /** Takes what `drawPage` gave. The tender's country tells which language to try first. */
+  readWords(
+    file: FileToRead,
+    page: number,
+  ): Promise<WrittenWords | WhyUnreadable>;
+  /** Takes what `drawPage` gave, and for the second pass the first. The country tells which language to try first. */
   recognise(
     picture: DocumentFile,
     country: Country,
-    pass: Pass,
-  ): Promise<PageText>;
-  /** Takes what `recognise` gave. */
-  locateAmong(words: PageText, quotes: string[]): Promise<QuoteLocation[]>;
+    quick?: RecognisedPage,
+  ): Promise<RecognisedPage[]>;
+  wordsAmong(passes: RecognisedPage[]): Promise<PageWords[]>;
+  locateAmong(
+    passes: RecognisedPage[],
+    quotes: PlacedQuote[],
+  ): Promise<QuoteLocation[]>;
 }
 
 const JOBS = new URL("jobs.ts", import.meta.url);
@@ -55,7 +63,10 @@ type Jobs = typeof import("./jobs");
 
 export function readingIn(workers: WorkerPool): Reading {
   const run = jobsOf<Jobs>(workers, JOBS);
-  const runToEnd = jobsOf<Jobs>(workers, JOBS, { isWorthFinishing: true });
+  const runToEnd = jobsOf<Jobs>(workers, JOBS, {
+    isLong: true,
+    isWorthFinishing: true,
+  });
   const { stepMs, recognitionMs } = workers.limits;
   return {
     inspect: ({ lend, mimeType }) => run("inspect", lend, { mimeType, stepMs }),
@@ -66,8 +77,11 @@ export function readingIn(workers: WorkerPool): Reading {
       run("drawPage", lend, { mimeType, stepMs }, page, size),
     locateQuotes: ({ lend, mimeType }, quotes, country = "RO") =>
       run("locateQuotes", lend, { mimeType, stepMs }, quotes, country),
-    recognise: (picture, country, pass) =>
-      runToEnd("recognise", picture, country, pass, recognitionMs),
-    locateAmong: (words, quotes) => run("locateAmong", words, quotes),
+    readWords: ({ lend, mimeType }, page) =>
+      run("readWords", lend, { mimeType, stepMs }, page),
+    recognise: (picture, country, quick) =>
+      runToEnd("recognise", picture, country, quick, recognitionMs),
+    wordsAmong: (passes) => run("wordsAmong", passes),
+    locateAmong: (passes, quotes) => run("locateAmong", passes, quotes),
   };
 }

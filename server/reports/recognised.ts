@@ -1,24 +1,25 @@
-// Quotes on pages that only character recognition can read. Each page is read once, and its words are kept with its file.
+// Quotes on pages that only character recognition can read.
 import type { Country } from "@bidcheck/contract";
 import pLimit from "p-limit";
-import { keepExtract, readExtract } from "../documents/extracts";
-import { workingCopyOf } from "../documents/storedFile";
+import { keptPasses, recognisedPasses } from "../documents/recognisedWords";
 import type { DocumentRow } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
-import { shareWork } from "../infra/workers/callers";
-import type { PageText } from "../reading/quotes/page";
-import type { QuoteLocation, WhyUnreadable } from "../reading/reader";
+import type { CitedQuote, QuoteLocation } from "../reading/reader";
 import { readingIn } from "../reading/reading";
-import { PASSES, type Pass } from "../reading/recognition/passes";
+import {
+  PASSES,
+  type RecognisedPage,
+  uprightTurns,
+} from "../reading/recognition/passes";
 
 /** `location` is what its file's text gave, and is replaced by what the picture gives. */
-export interface LocatedQuote {
+export interface LocatedQuote extends CitedQuote {
   index: number;
   file: DocumentRow;
-  page: number | null;
-  quote: string;
   location: QuoteLocation;
+  /** Quarter turns clockwise that make its page upright, where recognition had to turn it. */
+  turns?: number;
 }
 
 interface CitedPage {
@@ -47,57 +48,41 @@ function pagesOf(quotes: LocatedQuote[]): CitedPage[] {
   return [...pages.values()];
 }
 
-/** Null if they are not kept and there is no `country` to recognise them for. */
-async function wordsOf(
-  context: Context,
-  { file, page }: CitedPage,
-  pass: Pass,
-  country?: Country,
-): Promise<PageText | WhyUnreadable | null> {
-  const name = `words/${page}/${pass.name}`;
-  const kept = await readExtract(context, file, name);
-  if (kept) return JSON.parse(kept.toString());
-  if (!country) return null;
-  // A request that is sent again while its first try still runs waits for the same work.
-  return shareWork(context, `${file.id}/${name}`, async ({ workers }) => {
-    const reading = readingIn(workers);
-    const picture = await reading.drawPage(
-      workingCopyOf(context, file),
-      page,
-      pass.size,
-    );
-    if (typeof picture === "string") return picture;
-    const text = await reading.recognise(picture, country, pass);
-    await keepExtract(context, file, name, JSON.stringify(text));
-    return text;
+/** Tells whether another pass could add nothing. */
+async function lookAmong(
+  { workers }: Context,
+  cited: CitedPage,
+  passes: RecognisedPage[],
+): Promise<boolean> {
+  if (passes.length === 0) return false;
+  const quotes = cited.quotes.filter(isUnrecognised);
+  const locations = await readingIn(workers).locateAmong(
+    passes,
+    quotes.map(({ quote, at }) => ({ quote, at })),
+  );
+  quotes.forEach((quote, place) => {
+    quote.location = locations[place] ?? quote.location;
   });
+  for (const quote of cited.quotes)
+    quote.turns = uprightTurns(passes) || undefined;
+  return passes.length === PASSES.length || !quotes.some(isUnrecognised);
 }
 
-/** Without `country` it recognises nothing, and answers false if the kept words are not enough. */
-async function lookAtPage(
+async function recogniseUntilFound(
   context: Context,
   cited: CitedPage,
-  country?: Country,
-): Promise<boolean> {
-  for (const pass of PASSES) {
-    const quotes = cited.quotes.filter(isUnrecognised);
-    if (quotes.length === 0) break;
-    const text = await wordsOf(context, cited, pass, country);
-    if (!text) return false;
-    if (typeof text === "string") {
-      for (const quote of quotes)
-        quote.location = { outcome: "unreadable", reason: text };
-      break;
+  country: Country,
+): Promise<true> {
+  const { file, page, quotes } = cited;
+  for (let count = 1; ; count++) {
+    const passes = await recognisedPasses(context, file, page, country, count);
+    if (typeof passes === "string") {
+      for (const quote of quotes.filter(isUnrecognised))
+        quote.location = { outcome: "unreadable", reason: passes };
+      return true;
     }
-    const locations = await readingIn(context.workers).locateAmong(
-      text,
-      quotes.map(({ quote }) => quote),
-    );
-    quotes.forEach((quote, place) => {
-      quote.location = locations[place] ?? quote.location;
-    });
+    if (await lookAmong(context, cited, passes)) return true;
   }
-  return true;
 }
 
 /** Looks on the page's picture for each quote that is `not_recognised`. Throws `unavailable` with its progress when time runs out. */
@@ -111,7 +96,13 @@ export async function lookAtPictures(
   const until = performance.now() + workers.limits.recognitionRequestMs;
   // A report may cite more pages than the queue holds, so it offers only as many as can be read at once.
   const turn = pLimit(Math.max(1, workers.limits.workers - 1));
-  const isRead = await turn.map(pages, (page) => lookAtPage(context, page));
+  const isRead = await turn.map(pages, async (cited) =>
+    lookAmong(
+      context,
+      cited,
+      await keptPasses(context, cited.file, cited.page),
+    ),
+  );
   const unread = pages.filter((_, place) => !isRead[place]);
   // The first is started however late it is, so that every request gets further.
   const outcomes = await Promise.allSettled(
@@ -119,7 +110,7 @@ export async function lookAtPictures(
       turn(
         () =>
           (place === 0 || performance.now() < until) &&
-          lookAtPage(context, page, country),
+          recogniseUntilFound(context, page, country),
       ),
     ),
   );

@@ -9,16 +9,14 @@ export const readPdf: Reader = async (file, stepMs) => {
   const { pageCount, withPage } = pdf;
   if (pageCount === 0) return unreadable(pdf.isLocked ? "locked" : "damaged");
   if (pdf.isDynamicForm) return unreadable("dynamic_form", pageCount);
+  const readPage = (page: number) => withPage(page, readPageText);
   return {
     pageCount,
+    readPage,
     problem: isCutOff(file) ? "damaged" : null,
     // The picture library loads only in a worker that draws.
     drawPage: async (page, size) =>
       (await import("./draw")).drawPdfPage(pdf, page, size),
-    locateQuotes: (quotes) =>
-      locateQuotes(
-        { pageCount, readPage: (page) => withPage(page, readPageText) },
-        quotes,
-      ),
+    locateQuotes: (quotes) => locateQuotes({ pageCount, readPage }, quotes),
   };
 };

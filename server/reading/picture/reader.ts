@@ -47,6 +47,13 @@ export const readPicture: Reader = async (file) => {
     problem: null,
     drawPage: async (page, size) =>
       page === 1 ? draw(bytes, size).catch(() => null) : null,
+    readPage: async () => ({
+      words: [],
+      width: 1,
+      height: 1,
+      turns: 0,
+      hidesText: true,
+    }),
     locateQuotes: async (quotes) =>
       quotes.map(({ page }) =>
         (page ?? 1) > 1

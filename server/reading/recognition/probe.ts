@@ -72,7 +72,7 @@ export function upsideDown(picture: Grey): Grey {
 }
 
 /** The words at a stretch's ends may be cut in two. */
-function confidenceOf(lines: Line[]): number {
+export function confidenceOf(lines: Line[]): number {
   let characters = 0;
   let sum = 0;
   for (const { words } of lines) {

@@ -2,22 +2,20 @@
 // out stays in its place, since it may be a "nu" under a stamp.
 import type { Line, Word as ReadWord } from "tesseract.js";
 import { linesOf } from "../quotes/layout";
-import type { Rect, Word } from "../quotes/page";
+import type { Rect } from "../quotes/page";
 import { UNREAD } from "../quotes/symbols";
 import type { Grey } from "./grey";
+import type { RecognisedWord } from "./passes";
 import { inScriptOfLine, spellingOf } from "./spelling";
 import { median, middleOf } from "./straighten";
 import { hasInk, writingOutside } from "./unread";
 
-export type ShownWord = Required<Word>;
-
-interface LevelWord extends ShownWord {
+interface LevelWord extends RecognisedWord {
   /** Where the ink that its text accounts for may lie. Null for punctuation. */
   covers: Rect | null;
   confidence: number;
 }
 
-/** A misread word is seldom another word, but a misread number is always another number. */
 const MIN_NUMBER_CONFIDENCE = 40;
 const CONFIDENT = 88;
 
@@ -98,6 +96,7 @@ function wordsOf(
     const shown = { left, right, ...bandAt((left + right) / 2) };
     return {
       text: isUnread ? UNREAD : text.replace(ODD_SIGN, UNREAD),
+      asRead: text,
       left,
       right,
       ...bandAt((baseline.x0 + baseline.x1) / 2),
@@ -123,8 +122,8 @@ function letterWidthOf(words: ReadWord[]): number {
 /** It joins the line of the nearest word that is level with it. */
 function asUnread(
   { left, top, right, bottom }: Rect,
-  words: ShownWord[],
-): ShownWord {
+  words: RecognisedWord[],
+): RecognisedWord {
   const shown = { left, top, right, bottom };
   const { x, y } = middleOf(shown);
   const distance = (word: Rect): number =>
@@ -134,6 +133,7 @@ function asUnread(
     .sort((a, b) => distance(a) - distance(b));
   return {
     text: UNREAD,
+    asRead: UNREAD,
     left,
     right,
     top: line.top,
@@ -147,7 +147,7 @@ export function trustedWords(
   lines: Line[],
   picture: Grey,
   letterHeight: number,
-): ShownWord[] {
+): RecognisedWord[] {
   const letterWidth = letterWidthOf(lines.flatMap((line) => line.words));
   // Tesseract sees dashes on blank paper.
   const words = lines
@@ -170,5 +170,5 @@ export function trustedWords(
   const inText = unread.filter(
     (mark) => sure.length === 0 || (mark.right > left && mark.left < right),
   );
-  return linesOf([...words, ...inText]).flat() as ShownWord[];
+  return linesOf([...words, ...inText]).flat() as RecognisedWord[];
 }
