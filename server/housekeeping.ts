@@ -8,6 +8,7 @@ import { removeDueObjects } from "./infra/objects/removals";
 import { deliverPush } from "./notifications/devices";
 import { forgetOldEvents } from "./notifications/events";
 import { deliverMail } from "./notifications/mail";
+import { deliverStaffMail } from "./notifications/staffMail";
 
 /** Each job does whatever is due, so it is safe to repeat and catches up after downtime. */
 export function jobHandlers(context: Context): JobHandlers {
@@ -20,7 +21,10 @@ export function jobHandlers(context: Context): JobHandlers {
   return {
     "remove-objects": () => removeDueObjects(context),
     push: ({ eventId, deviceId }) => deliverPush(context, eventId, deviceId),
-    mail: ({ checkId, eventId }) => deliverMail(context, checkId, eventId),
+    mail: (job) =>
+      "staffId" in job
+        ? deliverStaffMail(context, job)
+        : deliverMail(context, job.checkId, job.eventId),
     sweep,
     async daily() {
       await removeExpiredDocuments(context);

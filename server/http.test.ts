@@ -3,9 +3,17 @@ import fc from "fast-check";
 import { beforeAll, describe, expect, test } from "vitest";
 import { paragraph, writeDocx } from "./reading/testing/wordFiles";
 import { fillAccount } from "./testing/fullAccount";
-import { aFinding, anOrder, fileForm, newEmail, ok } from "./testing/harness";
+import {
+  aFinding,
+  anOrder,
+  caller,
+  fileForm,
+  newEmail,
+  ok,
+} from "./testing/harness";
 import { allRows } from "./testing/inventory";
-import { refusal, serverSuite } from "./testing/suite";
+import { signInStaff } from "./testing/staff";
+import { serverSuite } from "./testing/suite";
 
 // Mailing the news would change rows between two comparisons.
 const server = serverSuite({ env: { NOTIFY_BY_MAIL: "off" } });
@@ -17,6 +25,7 @@ beforeAll(async () => {
     Object.entries(methods).map(([method, operation]) => ({
       path,
       method: method.toUpperCase(),
+      name: `${method.toUpperCase()} ${path}`,
       audience: operation.tags[0],
       operation,
     })),
@@ -58,20 +67,64 @@ function validBody({ path, operation }, bid) {
   }[operation.requestBody && path];
 }
 
-test("every guarded route refuses a caller without its token", async () => {
-  const account = await fillAccount(server);
-  for (const { path, method, audience } of routes) {
+const ADMINS_ONLY = [
+  "DELETE /provider/checks/{id}",
+  "POST /provider/checks/{id}/refund",
+  "GET /provider/staff",
+  "POST /provider/staff",
+  "DELETE /provider/staff/{id}",
+];
+const PERSONS_ONLY = ["GET /provider/me", "POST /provider/checks/{id}/take"];
+
+test("every guarded route admits just the kinds of token that it is for", async () => {
+  // One address in both roles, so that only the token can make the difference.
+  const admin = await signInStaff(server, { role: "admin" });
+  const reviewer = await signInStaff(server);
+  const removed = await signInStaff(server, { role: "admin" });
+  await ok(server.provider("DELETE", `/provider/staff/${removed.id}`));
+  const bidder = await server.signIn(admin.email);
+  const tokens = {
+    none: undefined,
+    bidder: bidder.accessToken,
+    bidderRefresh: bidder.refreshToken,
+    reviewer: reviewer.accessToken,
+    admin: admin.accessToken,
+    adminRefresh: admin.refreshToken,
+    removed: removed.accessToken,
+    integration: server.providerToken,
+  };
+  const admitted = {
+    bidder: ["bidder"],
+    provider: ["reviewer", "admin", "integration"],
+  };
+  function expected(kind, audience, name) {
+    if (!admitted[audience].includes(kind)) return "unauthorized";
+    if (kind === "reviewer" && ADMINS_ONLY.includes(name)) return "not_allowed";
+    if (kind === "integration" && PERSONS_ONLY.includes(name))
+      return "not_staff";
+    return "admitted";
+  }
+
+  const endsAccount = ({ name }) => Number(name === "DELETE /me");
+  for (const { name, path, method, audience, operation } of routes.toSorted(
+    (a, b) => endsAccount(a) - endsAccount(b),
+  )) {
     if (audience === "open") {
       expect(path).toMatch(/^\/(auth\/|health$|service$)/);
       continue;
     }
-    for (const call of [
-      server.call,
-      audience === "bidder" ? server.provider : account.bidder.call,
-    ]) {
-      expect(await call(method, pathInto(account, path)), path).toMatchObject(
-        refusal(401, "unauthorized"),
-      );
+    expect(operation.security, name).toEqual([
+      { [audience]: ADMINS_ONLY.includes(name) ? ["admin"] : [] },
+    ]);
+    const unknown = path
+      .replace("{n}", "1")
+      .replace(/\{\w+\}/g, crypto.randomUUID());
+    for (const [kind, token] of Object.entries(tokens)) {
+      const { status, body } = await caller(server.url, token)(method, unknown);
+      expect(
+        [401, 403].includes(status) ? body.code : "admitted",
+        `${name} with ${kind}`,
+      ).toBe(expected(kind, audience, name));
     }
   }
 });

@@ -20,20 +20,16 @@ import * as z from "zod";
 import { accountRoutes } from "./account/routes";
 import { bidderGuard, providerGuard } from "./auth/guards";
 import { authRoutes } from "./auth/routes";
+import { staffRoutes } from "./auth/staffRoutes";
 import { orderRoutes } from "./check-routes/routes";
+import { teamRoutes } from "./check-routes/teamRoutes";
 import { documentRoutes } from "./documents/routes";
-import { requireAdmin } from "./infra/actor";
 import type { Context } from "./infra/context";
 import { notFound } from "./infra/errors";
 import { assertInTime } from "./infra/http/actBefore";
 import { createErrorHandler } from "./infra/http/errorHandler";
 import { acceptJsonBodies } from "./infra/http/jsonBody";
-import {
-  ADMIN_ONLY,
-  answering,
-  type Router,
-  type Routes,
-} from "./infra/http/routes";
+import { answering, type Router, type Routes } from "./infra/http/routes";
 import { serveWebApp } from "./infra/http/webApp";
 import { proxyTest } from "./infra/network";
 import { MINUTE_MS } from "./infra/time";
@@ -74,8 +70,10 @@ const serviceRoutes: Routes = {
 const FEATURES = [
   serviceRoutes,
   authRoutes,
+  staffRoutes,
   accountRoutes,
   orderRoutes,
+  teamRoutes,
   documentRoutes,
   reportRoutes,
   notificationRoutes,
@@ -95,11 +93,6 @@ function mountFeatures(root: Router, context: Context): void {
         if (guard)
           router.addHook("onRequest", async (request) => {
             request.recheckSession = await guard(request);
-            if (
-              audience === "provider" &&
-              request.routeOptions.schema?.security === ADMIN_ONLY.security
-            )
-              requireAdmin(request.actor);
           });
         router.addHook("onRoute", (route) => {
           route.schema = {

@@ -6,6 +6,7 @@ const providerFields = {
   /** Null once its owner has deleted their data and only the legal record remains. */
   email: z.string().nullable(),
   retainUntil: instantSchema.nullable(),
+  takenBy: z.object({ id: idSchema, name: z.string() }).nullable(),
 };
 
 export const providerCheckSchema = checkSchema.extend(providerFields);

@@ -25,7 +25,9 @@ export const signedInStaffSchema = staffMemberSchema.extend({
 export type SignedInStaff = z.infer<typeof signedInStaffSchema>;
 
 export const mailHealthSchema = z.object({
-  failing: z.boolean().describe("Some mail waits to be tried again"),
+  failing: z
+    .boolean()
+    .describe("The latest mail did not go out, or one waits to be tried again"),
 });
 
 export const timeReadingSchema = z.object({

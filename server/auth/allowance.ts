@@ -1,10 +1,15 @@
 import { CODES_PER_HOUR } from "@bidcheck/contract";
 import { eq, sql } from "drizzle-orm";
 import type { Context } from "../infra/context";
-import type { Statement } from "../infra/database/database";
+import type { Queries, Statement } from "../infra/database/database";
 import { HOUR_MS, later } from "../infra/time";
 import { networkAllowances, signInStates } from "./tables";
-import { barredUntil, mayTry, rateLimited } from "./wrongTries";
+import {
+  barredUntil,
+  mayTry,
+  rateLimited,
+  WRONG_PER_DAY_FROM_ONE_NETWORK,
+} from "./wrongTries";
 
 /** Who asks, as keyed hashes. */
 export interface Caller {
@@ -12,17 +17,43 @@ export interface Caller {
   networkHash: string;
 }
 
+/** SQL that gives a row unless the allowance is used up. */
+function spendOne(
+  key: string,
+  now: string,
+  limit: string,
+  window: string,
+): string {
+  return `
+    insert into network_allowances as allowance values (${key}, 1, ${now}::timestamptz + interval '${window}')
+    on conflict (network_hash) do update set
+      codes_sent = case when allowance.window_ends_at <= ${now} then 1 else allowance.codes_sent + 1 end,
+      window_ends_at = case when allowance.window_ends_at <= ${now} then excluded.window_ends_at else allowance.window_ends_at end
+    where allowance.window_ends_at <= ${now} or allowance.codes_sent < ${limit}
+    returning 1`;
+}
+
+async function returnOne(db: Queries, key: string): Promise<void> {
+  await db
+    .update(networkAllowances)
+    .set({ codesSent: sql`greatest(${networkAllowances.codesSent} - 1, 0)` })
+    .where(eq(networkAllowances.networkHash, key));
+}
+
+async function renewalOf(db: Queries, key: string): Promise<Date | undefined> {
+  const [allowance] = await db
+    .select()
+    .from(networkAllowances)
+    .where(eq(networkAllowances.networkHash, key));
+  return allowance?.windowEndsAt;
+}
+
 // $1 address, $2 network, $3 now, $4 the network's limit. The upserts lock their rows, so the limits hold across servers.
 const RESERVE: Statement = {
   name: "reserve-code",
   text: `
     with network as (
-      insert into network_allowances as allowance values ($2, 1, $3::timestamptz + interval '1 hour')
-      on conflict (network_hash) do update set
-        codes_sent = case when allowance.window_ends_at <= $3 then 1 else allowance.codes_sent + 1 end,
-        window_ends_at = case when allowance.window_ends_at <= $3 then excluded.window_ends_at else allowance.window_ends_at end
-      where allowance.window_ends_at <= $3 or allowance.codes_sent < $4::bigint
-      returning 1
+      ${spendOne("$2", "$3", "$4::bigint", "1 hour")}
     ), address as (
       insert into sign_in_states as state (email_hash, sent_at, forget_at)
       select $1, array[$3], $3 + interval '1 hour' from network
@@ -55,13 +86,7 @@ export async function reserveCode(
   { emailHash, networkHash }: Caller,
 ): Promise<Reservation> {
   const at = now();
-  const thisNetwork = eq(networkAllowances.networkHash, networkHash);
-  const returnToNetwork = async (): Promise<void> => {
-    await db
-      .update(networkAllowances)
-      .set({ codesSent: sql`greatest(${networkAllowances.codesSent} - 1, 0)` })
-      .where(thisNetwork);
-  };
+  const returnToNetwork = () => returnOne(db, networkHash);
 
   const [granted] = await database.run<{ network: boolean; address: boolean }>(
     RESERVE,
@@ -87,9 +112,28 @@ export async function reserveCode(
     const oldest = state?.sentAt.at(-CODES_PER_HOUR) ?? at;
     throw rateLimited(at, later(oldest, HOUR_MS), "codes");
   }
-  const [allowance] = await db
-    .select()
-    .from(networkAllowances)
-    .where(thisNetwork);
-  throw rateLimited(at, allowance?.windowEndsAt ?? at, "codes");
+  throw rateLimited(at, (await renewalOf(db, networkHash)) ?? at, "codes");
+}
+
+const RESERVE_TRY: Statement = {
+  name: "reserve-try",
+  text: spendOne(
+    "$1",
+    "$2",
+    String(WRONG_PER_DAY_FROM_ONE_NETWORK),
+    "24 hours",
+  ),
+};
+
+/** Counts a try at a staff code against its network alone. Gives the function that takes it back. */
+export async function reserveTry(
+  { database, db, now }: Context,
+  { networkHash }: Caller,
+): Promise<() => Promise<void>> {
+  const at = now();
+  const key = `tries:${networkHash}`;
+  const granted = await database.run(RESERVE_TRY, [key, at]);
+  if (granted.length === 0)
+    throw rateLimited(at, (await renewalOf(db, key)) ?? at, "wrong_tries");
+  return () => returnOne(db, key);
 }

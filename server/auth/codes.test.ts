@@ -39,7 +39,7 @@ async function guessWrong(email, times, ip) {
 
 describe("a code", () => {
   test("is six digits, with its leading zeros", () => {
-    const codes = Array.from({ length: 2000 }, randomCode);
+    const codes = Array.from({ length: 2000 }, () => randomCode(6));
     expect(codes.filter((code) => !/^\d{6}$/.test(code))).toEqual([]);
     expect(codes.some((code) => code.startsWith("0"))).toBe(true);
   });

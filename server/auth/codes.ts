@@ -1,10 +1,6 @@
 import { randomInt } from "node:crypto";
 import { WORDS } from "@bidcheck/catalogue/server";
-import {
-  CODE_LENGTH,
-  CODE_LIFETIME_MINUTES,
-  type Language,
-} from "@bidcheck/contract";
+import { CODE_LIFETIME_MINUTES, type Language } from "@bidcheck/contract";
 import type { Context } from "../infra/context";
 import type { Keyring } from "../infra/crypto/keyring";
 import type { Statement } from "../infra/database/database";
@@ -13,19 +9,20 @@ import type { Mail } from "../infra/mail";
 import { networkOf } from "../infra/network";
 import { later, MINUTE_MS } from "../infra/time";
 import { type Caller, reserveCode } from "./allowance";
+import { type Applicant, SIGN_IN_RULES } from "./rules";
 
-export function randomCode(): string {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+export function randomCode(digits: number): string {
+  return String(randomInt(10 ** digits)).padStart(digits, "0");
 }
 
 export function identifyCaller(
   keyring: Keyring,
-  email: string,
-  ip: string,
+  { as, email, ip }: Applicant,
 ): Caller {
+  const { purposes } = SIGN_IN_RULES[as];
   return {
-    emailHash: keyring.hash("address", email),
-    networkHash: keyring.hash("network", networkOf(ip)),
+    emailHash: keyring.hash(purposes.address, email),
+    networkHash: keyring.hash(purposes.network, networkOf(ip)),
   };
 }
 
@@ -62,14 +59,14 @@ const STORE_CODE: Statement = {
 
 export async function sendCode(
   context: Context,
-  email: string,
-  ip: string,
+  applicant: Applicant,
   language: Language,
 ): Promise<void> {
   const { database, keyring, mailer, now, generateCode } = context;
-  const caller = identifyCaller(keyring, email, ip);
+  const { as, email } = applicant;
+  const caller = identifyCaller(keyring, applicant);
   const reservation = await reserveCode(context, caller);
-  const code = generateCode();
+  const code = generateCode(SIGN_IN_RULES[as].codeLength);
   const delivery = await mailer.send(codeMail(email, code, language));
   if (delivery === "mailbox_refused") {
     // The network's allowance stays spent, or mailboxes could be probed without limit.

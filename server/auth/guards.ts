@@ -1,10 +1,12 @@
+import { and, eq, gt, isNotNull, or } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
-import { INTEGRATION } from "../infra/actor";
+import { INTEGRATION, requireAdmin, type StaffActor } from "../infra/actor";
 import type { Context } from "../infra/context";
-import type { Statement } from "../infra/database/database";
+import type { Queries, Statement } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
-import type { Bidder, Recheck } from "../infra/http/routes";
+import { ADMIN_ONLY, type Bidder, type Recheck } from "../infra/http/routes";
 import { accountDeleted } from "./sessions";
+import { sessions } from "./tables";
 
 /** Admits a call. The recheck is of its session, since a download may outlast its access token. */
 type Guard = (request: FastifyRequest) => Promise<Recheck>;
@@ -35,13 +37,31 @@ const FIND_BIDDER: Statement = {
     where tokens.hash = $1 and tokens.expires_at > $2`,
 };
 
-const FIND_SESSION: Statement = {
-  name: "find-session",
-  text: "select id from sessions where id = $1 and user_id is not null and expires_at > $2",
+const FIND_STAFF: Statement = {
+  name: "find-staff",
+  text: `
+    select 'staff' as kind, sessions.id as "sessionId", staff.id, staff.name, staff.role
+    from tokens
+    join sessions on sessions.id = tokens.session_id
+    join staff on staff.id = sessions.staff_id
+    where tokens.hash = $1 and tokens.expires_at > $2`,
 };
 
+export async function requireSession(
+  db: Queries,
+  id: string,
+  now: Date,
+): Promise<void> {
+  const lasting = and(
+    eq(sessions.id, id),
+    or(isNotNull(sessions.userId), isNotNull(sessions.staffId)),
+    gt(sessions.expiresAt, now),
+  );
+  if ((await db.$count(sessions, lasting)) === 0) throw unauthorized();
+}
+
 /** Asks the database on every call, so that an ended session ends at once on every server. */
-export function bidderGuard({ database, keyring, now }: Context): Guard {
+export function bidderGuard({ database, db, keyring, now }: Context): Guard {
   return async (request) => {
     const [found] = await database.run<Bidder | { userId: null }>(FIND_BIDDER, [
       keyring.hash("access", bearerToken(request)),
@@ -51,21 +71,34 @@ export function bidderGuard({ database, keyring, now }: Context): Guard {
     if (found.userId === null) throw accountDeleted();
     request.bidder = found;
     request.actor = found;
-    return async () => {
-      const rows = await database.run(FIND_SESSION, [found.sessionId, now()]);
-      if (rows.length === 0) throw unauthorized();
-    };
+    return () => requireSession(db, found.sessionId, now());
   };
 }
 
-export function providerGuard({ keyring, providerToken }: Context): Guard {
+export function providerGuard({
+  database,
+  db,
+  keyring,
+  providerToken,
+  now,
+}: Context): Guard {
   // Comparing keyed hashes tells a caller nothing through its timing.
   const expected = keyring.hash("provider", providerToken);
   return async (request) => {
-    if (keyring.hash("provider", bearerToken(request)) !== expected)
-      throw unauthorized();
-    request.actor = INTEGRATION;
-    // The token holds for as long as the server runs.
-    return async () => {};
+    const token = bearerToken(request);
+    if (keyring.hash("provider", token) === expected) {
+      request.actor = INTEGRATION;
+      // The token holds for as long as the server runs.
+      return async () => {};
+    }
+    const [member] = await database.run<StaffActor>(FIND_STAFF, [
+      keyring.hash("staff-access", token),
+      now(),
+    ]);
+    if (!member) throw unauthorized();
+    if (request.routeOptions.schema?.security === ADMIN_ONLY.security)
+      requireAdmin(member);
+    request.actor = member;
+    return () => requireSession(db, member.sessionId, now());
   };
 }

@@ -1,5 +1,4 @@
 import {
-  CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
   type SessionClient,
   signedInDeviceSchema,
@@ -15,23 +14,30 @@ import {
 } from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
 import { sendCode } from "./codes";
+import { SIGN_IN_RULES } from "./rules";
 import { refreshSession } from "./sessions";
 import { listDevices, signOutDevice } from "./signedInDevices";
 import { signOut } from "./signOut";
 import { verifyCode } from "./verify";
 
-const codeRequestSchema = z.object({ email: emailField });
-
-const verifyRequestSchema = z.object({
+const codeRequestSchema = z.object({
   email: emailField,
-  code: z
-    .string()
-    .overwrite((typed) => typed.replace(/[\s-]/g, ""))
-    .regex(
-      new RegExp(`^\\d{${CODE_LENGTH}}$`),
-      `Must be ${CODE_LENGTH} digits`,
-    ),
+  as: z.enum(["bidder", "staff"]).default("bidder"),
 });
+
+const verifyRequestSchema = codeRequestSchema
+  .extend({
+    code: z.string().overwrite((typed) => typed.replace(/[\s-]/g, "")),
+  })
+  .superRefine(({ as, code }, context) => {
+    const { codeLength } = SIGN_IN_RULES[as];
+    if (code.length !== codeLength || /\D/.test(code))
+      context.addIssue({
+        code: "custom",
+        path: ["code"],
+        message: `Must be ${codeLength} digits`,
+      });
+  });
 
 const refreshRequestSchema = z.object({ refreshToken: z.string() });
 
@@ -60,7 +66,7 @@ export const authRoutes: Routes = {
         { body: codeRequestSchema },
       ),
       async ({ body, ip, headers }) => {
-        await sendCode(context, body.email, ip, askedLanguage(headers));
+        await sendCode(context, { ...body, ip }, askedLanguage(headers));
         return { expiresInSeconds: CODE_LIFETIME_MINUTES * 60 };
       },
     );
@@ -77,6 +83,7 @@ export const authRoutes: Routes = {
         verifyCode(context, {
           ...body,
           ip,
+          headers: raw.headers,
           client: clientOf(raw.headers["user-agent"]),
           idempotencyKey: headers["idempotency-key"],
         }),

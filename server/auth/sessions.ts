@@ -6,14 +6,13 @@ import type { Context } from "../infra/context";
 import type { Keyring } from "../infra/crypto/keyring";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
-import { DAY_MS, later, MINUTE_MS } from "../infra/time";
+import { DAY_MS, later } from "../infra/time";
+import { SIGN_IN_RULES, type SignInAs } from "./rules";
 import { signOutTokenFor } from "./signOut";
 import { sessions, tokens } from "./tables";
 
 const TOKEN_BYTES = 32;
-const ACCESS_MS = 15 * MINUTE_MS;
 export const IDLE_MS = 60 * DAY_MS;
-const SESSION_MS = 180 * DAY_MS;
 
 export type Session = typeof sessions.$inferSelect;
 
@@ -29,23 +28,31 @@ export function accountDeleted(): ApiError {
   return new ApiError("account_deleted", "This account was deleted.");
 }
 
+/** Null once its account is deleted. */
+function holderOf({ userId, staffId }: Session): SignInAs | null {
+  if (staffId) return "staff";
+  return userId ? "bidder" : null;
+}
+
 export function issueTokens(
   keyring: Keyring,
   now: Date,
   { id, createdAt }: Pick<Session, "id" | "createdAt">,
+  as: SignInAs,
 ): IssuedTokens {
+  const { accessMs, sessionMs, purposes } = SIGN_IN_RULES[as];
   const secret = (): string => randomBytes(TOKEN_BYTES).toString("base64url");
   const accessToken = secret();
   const refreshToken = `${secret()}.${signOutTokenFor(keyring, id)}`;
   const sessionExpiresAt = min([
     later(now, IDLE_MS),
-    later(createdAt, SESSION_MS),
+    later(createdAt, sessionMs),
   ]);
   return {
     tokens: { accessToken, refreshToken },
-    accessHash: keyring.hash("access", accessToken),
+    accessHash: keyring.hash(purposes.access, accessToken),
     refreshHash: keyring.hash("refresh", refreshToken),
-    accessExpiresAt: min([later(now, ACCESS_MS), sessionExpiresAt]),
+    accessExpiresAt: min([later(now, accessMs), sessionExpiresAt]),
     sessionExpiresAt,
   };
 }
@@ -74,8 +81,9 @@ export function reissueTokens(
       .from(sessions)
       .where(eq(sessions.id, sessionId))
       .for("update");
-    if (!session?.userId) return undefined;
-    const issued = issueTokens(keyring, now(), session);
+    const as = session && holderOf(session);
+    if (!as) return undefined;
+    const issued = issueTokens(keyring, now(), session, as);
     return storeTokens(tx, sessionId, issued, session.lastUsedRefreshHash);
   });
 }
@@ -95,7 +103,8 @@ export async function refreshSession(
       .for("update", { of: sessions });
     if (!found || found.session.expiresAt <= now()) return null;
     const { session, predecessorHash } = found;
-    if (!session.userId) throw accountDeleted();
+    const as = holderOf(session);
+    if (!as) throw accountDeleted();
 
     // Usable are the token last presented, whose answer may have been lost, and its successors.
     // Any other has been copied, and ends the session for both holders.
@@ -107,7 +116,7 @@ export async function refreshSession(
       await tx.delete(sessions).where(thisSession);
       return null;
     }
-    const issued = issueTokens(keyring, now(), session);
+    const issued = issueTokens(keyring, now(), session, as);
     await tx
       .update(sessions)
       .set({

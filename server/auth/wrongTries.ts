@@ -3,7 +3,7 @@ import { DAY_MS, later } from "../infra/time";
 import type { signInStates } from "./tables";
 
 // The lower cap is per network, so that one stranger cannot lock a bidder out for the day.
-const WRONG_PER_DAY_FROM_ONE_NETWORK = 30;
+export const WRONG_PER_DAY_FROM_ONE_NETWORK = 30;
 const WRONG_PER_DAY = 100;
 
 /** SQL over the row `state`: its wrong tries of the last day, as `at` and `network`. */

@@ -4,6 +4,7 @@ import type {
 } from "@bidcheck/contract/desk/history";
 import { and, asc, eq, gt, isNull, type SQL } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
+import { requireSession } from "../auth/guards";
 import { type Actor, nameOfActor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
@@ -31,6 +32,8 @@ export async function recordChange(
   tx: Queries,
   { actor, ...deed }: Deed,
 ): Promise<void> {
+  // An upload or a publish may have begun before its sender was removed.
+  if (actor.kind === "staff") await requireSession(tx, actor.sessionId, now());
   if (!(await hasOwner(tx, deed.checkId))) return;
   await tx.insert(history).values({
     ...deed,

@@ -1,12 +1,15 @@
+import { isDeepStrictEqual } from "node:util";
 import type { Country, NotificationType } from "@bidcheck/contract";
+import type { HistoryAction } from "@bidcheck/contract/desk/history";
 import { eq } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { found, lockCheck, requireLinked } from "../check-record/access";
 import { wasOrderDeleted } from "../check-record/deletionRecord";
+import { recordChange } from "../check-record/history";
 import { type CheckRow, checks, statusChanges } from "../check-record/tables";
 import { readTenderTime } from "../check-record/tenderTime";
 import { hasOpenRequest } from "../check-status/requests";
-import { SYSTEM } from "../infra/actor";
+import { type Actor, requireAdmin } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Keyring } from "../infra/crypto/keyring";
@@ -72,6 +75,25 @@ function optionalTimes(
   };
 }
 
+const OTHER_FIELDS = [
+  "country",
+  "tenderTitle",
+  "authority",
+  "tenderRef",
+  "estimatedReadyAt",
+  "retainUntil",
+] as const;
+
+function changesBetween(before: CheckRow, after: CheckRow): HistoryAction[] {
+  const differs = (field: keyof CheckRow): boolean =>
+    !isDeepStrictEqual(before[field], after[field]);
+  const actions: HistoryAction[] = [];
+  if (differs("emailHash")) actions.push("address_changed");
+  if (differs("submissionDeadline")) actions.push("deadline_changed");
+  if (OTHER_FIELDS.some(differs)) actions.push("check_corrected");
+  return actions;
+}
+
 function orderExists(): ApiError {
   return new ApiError(
     "order_exists",
@@ -82,6 +104,7 @@ function orderExists(): ApiError {
 /** Safe to repeat: the same order gives the same check. */
 export async function createCheck(
   context: Context,
+  actor: Actor,
   order: NewCheck,
 ): Promise<{ id: string; created: boolean }> {
   const { database, keyring, checkKeys, now } = context;
@@ -122,6 +145,11 @@ export async function createCheck(
       await tx
         .insert(statusChanges)
         .values({ checkId: row.id, status: row.status, at: row.updatedAt });
+      await recordChange(context, tx, {
+        actor,
+        checkId: row.id,
+        action: "check_created",
+      });
       await keep(tx);
       return { id: row.id, created: true };
     });
@@ -130,6 +158,7 @@ export async function createCheck(
 
 export function correctCheck(
   context: Context,
+  actor: Actor,
   id: string,
   correction: CheckCorrection,
 ): Promise<void> {
@@ -142,7 +171,7 @@ export function correctCheck(
     ...tender
   } = correction;
   return database.transaction(async (tx) => {
-    const check = requireLinked(await lockCheck(tx, SYSTEM, id));
+    const check = requireLinked(await lockCheck(tx, actor, id));
     const country = tender.country ?? check.country;
     if (country !== check.country && !submissionDeadline) {
       throw invalidField(
@@ -157,6 +186,7 @@ export function correctCheck(
     const deadlineMoved =
       deadline.getTime() !== check.submissionDeadline.getTime();
     const ownerChanged = owner !== null && owner.emailHash !== check.emailHash;
+    if (ownerChanged) requireAdmin(actor);
 
     const corrected = await tx
       .update(checks)
@@ -171,6 +201,8 @@ export function correctCheck(
       })
       .where(eq(checks.id, id))
       .returning();
+    for (const action of changesBetween(check, found(corrected)))
+      await recordChange(context, tx, { actor, checkId: id, action });
     await announceChange(context, tx, found(corrected), {
       deadlineMoved,
       ownerChanged,

@@ -4,11 +4,14 @@ import {
   checkStatusSchema,
   documentRequestSchema,
 } from "@bidcheck/contract";
-import { lockAndMove } from "../check-status/moves";
+import { timeReadingSchema } from "@bidcheck/contract/desk/staff";
+import * as z from "zod";
+import { readTenderTime, writeDeadline } from "../check-record/tenderTime";
+import { startOrRefund } from "../check-status/moves";
 import { closeRequest, requestDocument } from "../check-status/requests";
-import { SYSTEM } from "../infra/actor";
 import { idField } from "../infra/fields";
 import {
+  ADMIN_ONLY,
   afterQuery,
   answering,
   idParams,
@@ -32,11 +35,18 @@ import {
 } from "./views";
 
 const PLAIN_MOVES = [
-  { action: "start", to: "being_checked", summary: "Start checking" },
+  {
+    action: "start",
+    to: "being_checked",
+    schema: { summary: "Start checking" },
+  },
   {
     action: "refund",
     to: "refunded",
-    summary: "Refund the order and withdraw its report",
+    schema: {
+      ...ADMIN_ONLY,
+      summary: "Refund the order and withdraw its report",
+    },
   },
 ] as const;
 
@@ -70,10 +80,10 @@ export const orderRoutes: Routes = {
           response: { 200: providerCheckSchema, 201: providerCheckSchema },
         },
       },
-      async ({ body }, reply) => {
-        const { id, created } = await createCheck(context, body);
+      async ({ actor, body }, reply) => {
+        const { id, created } = await createCheck(context, actor, body);
         reply.code(created ? 201 : 200);
-        return readCheck(context, SYSTEM, id);
+        return readCheck(context, actor, id);
       },
     );
 
@@ -97,18 +107,48 @@ export const orderRoutes: Routes = {
       answering(providerCheckDetailSchema, "A check in full", {
         params: idParams,
       }),
-      ({ params }) => readCheckDetail(context, SYSTEM, params.id),
+      ({ actor, params }) => readCheckDetail(context, actor, params.id),
     );
 
     router.patch(
       "/checks/:id",
-      answering(providerCheckSchema, "Correct a check", {
-        params: idParams,
-        body: checkCorrectionSchema,
-      }),
-      async ({ params, body }) => {
-        await correctCheck(context, params.id, body);
-        return readCheck(context, SYSTEM, params.id);
+      answering(
+        providerCheckSchema,
+        "Correct a check. A new address needs an admin",
+        {
+          params: idParams,
+          body: checkCorrectionSchema,
+        },
+      ),
+      async ({ actor, params, body }) => {
+        await correctCheck(context, actor, params.id, body);
+        return readCheck(context, actor, params.id);
+      },
+    );
+
+    router.get(
+      "/time",
+      answering(
+        timeReadingSchema,
+        "How a typed time would be read, without saving it",
+        {
+          querystring: z.object({
+            country: newCheckSchema.shape.country,
+            text: newCheckSchema.shape.submissionDeadline,
+            field: z
+              .enum(["submissionDeadline", "estimatedReadyAt", "retainUntil"])
+              .default("submissionDeadline"),
+          }),
+        },
+      ),
+      ({ query: { field, text, country } }) => {
+        const time = readTenderTime(
+          field,
+          text,
+          country,
+          field === "retainUntil",
+        );
+        return { time: writeDeadline(time, country).submissionDeadline };
       },
     );
 
@@ -122,8 +162,10 @@ export const orderRoutes: Routes = {
           response: { 201: documentRequestSchema },
         },
       },
-      async ({ params, body }, reply) =>
-        reply.code(201).send(await requestDocument(context, params.id, body)),
+      async ({ actor, params, body }, reply) =>
+        reply
+          .code(201)
+          .send(await requestDocument(context, actor, params.id, body)),
     );
 
     router.delete(
@@ -135,27 +177,25 @@ export const orderRoutes: Routes = {
           response: { 204: noContent },
         },
       },
-      async ({ params }, reply) => {
-        await closeRequest(context, params.id, params.rid);
+      async ({ actor, params }, reply) => {
+        await closeRequest(context, actor, params.id, params.rid);
         reply.code(204);
       },
     );
 
-    for (const { action, to, summary } of PLAIN_MOVES) {
+    for (const { action, to, schema } of PLAIN_MOVES) {
       router.post(
         `/checks/:id/${action}`,
         {
           schema: {
-            summary,
+            ...schema,
             params: idParams,
             response: { 200: providerCheckSchema },
           },
         },
-        async ({ params }) => {
-          await context.database.transaction(async (tx) =>
-            lockAndMove(context, tx, params.id, to),
-          );
-          return readCheck(context, SYSTEM, params.id);
+        async ({ actor, params }) => {
+          await startOrRefund(context, actor, params.id, to);
+          return readCheck(context, actor, params.id);
         },
       );
     }

@@ -7,6 +7,7 @@ import type {
 import { and, asc, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { PgSelect } from "drizzle-orm/pg-core";
 import { found, visibleTo } from "../check-record/access";
+import { type Takers, takersOf } from "../check-record/assignments";
 import {
   type CheckRow,
   checks,
@@ -83,12 +84,14 @@ function presentCheck({ check, report }: Listed): Check {
 function presentToProvider(
   { keyring }: Context,
   listed: Listed,
+  takers: Takers | null,
 ): ProviderCheck {
   const { sealedEmail, retainUntil } = listed.check;
   return {
     ...presentCheck(listed),
     email: sealedEmail && keyring.unseal("address", sealedEmail).toString(),
     retainUntil: retainUntil?.toISOString() ?? null,
+    takenBy: takers?.get(listed.check.id) ?? null,
   };
 }
 
@@ -122,9 +125,13 @@ export async function listAllChecks(
   const rows = await selectChecks(context, where)
     .orderBy(asc(checks.id))
     .limit(PROVIDER_PAGE + 1);
+  const takers = await takersOf(
+    context.db,
+    rows.map(({ check }) => check.id),
+  );
   const page = rows
     .slice(0, PROVIDER_PAGE)
-    .map((listed) => presentToProvider(context, listed));
+    .map((listed) => presentToProvider(context, listed, takers));
   return {
     checks: page,
     next: rows.length > PROVIDER_PAGE ? (page.at(-1)?.id ?? null) : null,
@@ -142,6 +149,7 @@ export async function readCheck(
     found(
       await selectChecks(context, and(eq(checks.id, id), visibleTo(actor))),
     ),
+    actor.kind === "bidder" ? null : await takersOf(context.db, [id]),
   );
 }
 

@@ -5,13 +5,14 @@ import {
 } from "@bidcheck/contract";
 import { and, eq } from "drizzle-orm";
 import { lockCheck, requireLinked } from "../check-record/access";
+import { recordChange } from "../check-record/history";
 import {
   type CheckRow,
   checks,
   documentRequests,
   statusChanges,
 } from "../check-record/tables";
-import { SYSTEM } from "../infra/actor";
+import { type Actor, SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
@@ -73,4 +74,19 @@ export async function lockAndMove(
   to: CheckStatus,
 ): Promise<void> {
   await moveCheck(context, tx, await lockCheck(tx, SYSTEM, id), to);
+}
+
+export function startOrRefund(
+  context: Context,
+  actor: Actor,
+  checkId: string,
+  to: "being_checked" | "refunded",
+): Promise<void> {
+  const action = to === "refunded" ? "check_refunded" : "check_started";
+  return context.database.transaction(async (tx) => {
+    const check = await lockCheck(tx, actor, checkId);
+    await moveCheck(context, tx, check, to);
+    if (check.status !== to)
+      await recordChange(context, tx, { actor, checkId, action });
+  });
 }

@@ -7,17 +7,19 @@ import {
   lockCheck,
   requireLinked,
 } from "../check-record/access";
+import { recordChange } from "../check-record/history";
 import {
   type CheckRow,
   checks,
   documentRequests,
   type RequestRow,
 } from "../check-record/tables";
-import { SYSTEM } from "../infra/actor";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
+import { tellStaff } from "../notifications/staffMail";
 import type { NewRequest } from "../provider-api/schemas";
 import { lockAndMove, moveCheck } from "./moves";
 
@@ -54,10 +56,11 @@ export function presentRequest(
 
 export async function requestDocument(
   context: Context,
+  actor: Actor,
   checkId: string,
   text: NewRequest,
 ): Promise<DocumentRequest> {
-  requireLinked(await findCheck(context.db, SYSTEM, checkId));
+  requireLinked(await findCheck(context.db, actor, checkId));
   const key = await context.checkKeys.get(checkId);
   const id = timeOrderedId();
   const row = {
@@ -71,6 +74,11 @@ export async function requestDocument(
   await context.database.transaction(async (tx) => {
     await lockAndMove(context, tx, checkId, "waiting_for_documents");
     await tx.insert(documentRequests).values(row);
+    await recordChange(context, tx, {
+      actor,
+      checkId,
+      action: "document_requested",
+    });
   });
   return presentRequest(key, row);
 }
@@ -117,18 +125,21 @@ export async function endRequest(
     .set({ [how]: true })
     .where(eq(documentRequests.id, id));
   if (check.status !== "waiting_for_documents") return;
-  if (!(await hasOpenRequest(tx, check.id)))
-    await moveCheck(context, tx, check, "being_checked");
+  if (await hasOpenRequest(tx, check.id)) return;
+  await moveCheck(context, tx, check, "being_checked");
+  if (how === "fulfilled")
+    await tellStaff(context, tx, check.id, "documents_arrived");
 }
 
 /** Safe to repeat, whatever the status is by then. */
 export function closeRequest(
   context: Context,
+  actor: Actor,
   checkId: string,
   id: string,
 ): Promise<void> {
   return context.database.transaction(async (tx) => {
-    const check = requireLinked(await lockCheck(tx, SYSTEM, checkId));
+    const check = requireLinked(await lockCheck(tx, actor, checkId));
     if ((await findRequest(tx, check, id)).closed) return;
     // No notification tells of this, so an open app goes by the list's time.
     await tx
@@ -136,6 +147,11 @@ export function closeRequest(
       .set({ updatedAt: context.now() })
       .where(eq(checks.id, checkId));
     await endRequest(context, tx, check, id, "closed");
+    await recordChange(context, tx, {
+      actor,
+      checkId,
+      action: "request_closed",
+    });
   });
 }
 

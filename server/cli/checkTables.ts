@@ -33,7 +33,7 @@ const REMOVALS = {
 };
 const FILE_PROBLEMS = { locked: "Locked", damaged: "Damaged" };
 
-const wallTime = (written: string): string =>
+export const wallTime = (written: string): string =>
   written.slice(0, 16).replace("T", " ");
 
 function isRemoved(file: UploadedDocument): boolean {

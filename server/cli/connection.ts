@@ -37,15 +37,16 @@ export function asId(typed: string): string {
 
 export async function allPages<Entry>(
   client: ProviderClient,
-  key: "checks" | "deletions",
+  key: "checks" | "deletions" | "entries",
   filter: Record<string, string>,
+  path = `/${key}`,
 ): Promise<Entry[]> {
   const entries: Entry[] = [];
   const query = new URLSearchParams(filter);
   for (;;) {
     const page = await client.json<
       Record<typeof key, Entry[]> & { next: string | null }
-    >("GET", `/${key}?${query}`);
+    >("GET", `${path}?${query}`);
     entries.push(...page[key]);
     if (!page.next) return entries;
     query.set("after", page.next);

@@ -2,6 +2,7 @@ import { Command } from "commander";
 import type { RestoreOptions } from "../backup/restore";
 import { VERSION } from "../infra/version";
 import { addProviderCommands } from "./providerCommands";
+import { addStaffCommands } from "./staffCommands";
 import { runCommand } from "./terminal";
 
 const program = new Command("bidcheck")
@@ -53,6 +54,7 @@ program
   );
 
 addProviderCommands(program);
+addStaffCommands(program);
 
 program
   .command("example <folder>")

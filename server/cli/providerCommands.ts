@@ -25,9 +25,7 @@ import {
 import { openFile, readJsonFile, saveNewFile } from "./files";
 import { recordName, sendEach } from "./records";
 import { addReportCommands } from "./reportCommands";
-import { oneLine, printAnswer, printJson } from "./terminal";
-
-const JSON_OPTION = ["--json", "print JSON also at a terminal"] as const;
+import { JSON_OPTION, oneLine, printAnswer, printJson } from "./terminal";
 
 async function show({ client, path }: CheckCall, json = false): Promise<void> {
   const check = await client.json<CheckDetail & ProviderCheck>("GET", path);

@@ -47,6 +47,8 @@ export function printJson(value: unknown): void {
   printText(JSON.stringify(value, null, 2));
 }
 
+export const JSON_OPTION = ["--json", "print JSON also at a terminal"] as const;
+
 /** A person at a terminal gets the summary, and a program the JSON. */
 export async function printAnswer(
   answer: unknown,

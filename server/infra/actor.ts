@@ -28,3 +28,9 @@ export function requireAdmin(actor: Actor): void {
   if (!isAdmin && actor.kind !== "integration")
     throw new ApiError("not_allowed", "Only an admin may do this.");
 }
+
+/** For calls that are about the caller's own person. */
+export function requireStaff(actor: Actor): StaffActor {
+  if (actor.kind === "staff") return actor;
+  throw new ApiError("not_staff", "This call needs a signed-in staff member.");
+}

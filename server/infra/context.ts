@@ -21,7 +21,7 @@ export interface Parts {
   push: PushChannel | null;
   log: Logger;
   now(): Date;
-  generateCode(): string;
+  generateCode(digits: number): string;
 }
 
 export interface Context extends Omit<Parts, "masterKey"> {

@@ -5,11 +5,17 @@ import type { Database, Queries } from "./database/database";
 import { type Logger, logError } from "./log";
 import { MINUTE_MS } from "./time";
 
+export interface StaffMailJob {
+  checkId: string;
+  staffId: string;
+  news: "documents_arrived" | "file_deleted";
+}
+
 /** Payloads hold ids only. */
 interface JobPayloads {
   "remove-objects": Record<string, never>;
   push: { eventId: string; deviceId: string };
-  mail: { checkId: string; eventId: string };
+  mail: { checkId: string; eventId: string } | StaffMailJob;
   sweep: Record<string, never>;
   daily: Record<string, never>;
 }
@@ -58,6 +64,15 @@ export async function isQueueInUse(db: Queries): Promise<boolean> {
     sql`select from pg_stat_activity where datname = current_database() and application_name = ${CONNECTION_NAME}`,
   );
   return connections.length > 0;
+}
+
+/** Whether a job of this kind has failed and has yet to succeed. */
+export async function isRetrying(db: Queries, name: JobName): Promise<boolean> {
+  const jobs = await rowsOf(
+    db,
+    sql`select from pgboss.job where name = ${name} and (state = 'retry' or state = 'active' and retry_count > 0) limit 1`,
+  );
+  return jobs.length > 0;
 }
 
 export function createJobs(database: Database, log: Logger): Jobs {

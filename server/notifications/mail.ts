@@ -8,9 +8,12 @@ import { and, eq, or } from "drizzle-orm";
 import { users } from "../auth/tables";
 import { lockCheckIfThere } from "../check-record/access";
 import { bidderLanguage } from "../check-record/bidderLanguage";
+import { recordChange, recordUnlessRepeat } from "../check-record/history";
 import type { CheckRow } from "../check-record/tables";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
-import type { Mail } from "../infra/mail/types";
+import { logError } from "../infra/log";
+import type { Delivery, Mail } from "../infra/mail/types";
 import { notificationEvents as events } from "./tables";
 
 /** How long a mail waits for further news of its check. */
@@ -94,12 +97,37 @@ function takeNews(
 }
 
 /** Throws, for the queue to try again, only when nothing went out. */
+export function retryIfUnsent(delivery: Delivery): void {
+  if (delivery === "unavailable")
+    throw new Error("The mail server is unavailable");
+}
+
+function recordDelivery(
+  context: Context,
+  checkId: string,
+  delivery: Delivery,
+): Promise<void> {
+  const deed = { actor: SYSTEM, checkId };
+  return context.database.transaction(async (tx) => {
+    await lockCheckIfThere(tx, checkId);
+    if (delivery === "sent" || delivery === "unconfirmed")
+      await recordChange(context, tx, { ...deed, action: "mail_sent" });
+    else
+      await recordUnlessRepeat(context, tx, { ...deed, action: "mail_failed" });
+  });
+}
+
 export async function deliverMail(
   context: Context,
   checkId: string,
   eventId: string,
 ): Promise<void> {
   const mail = await takeNews(context, checkId, eventId);
-  if (mail && (await context.mailer.send(mail)) === "unavailable")
-    throw new Error("The mail server is unavailable");
+  if (!mail) return;
+  const delivery = await context.mailer.send(mail);
+  // Not thrown, or the queue would send the mail a second time.
+  await recordDelivery(context, checkId, delivery).catch((error: unknown) =>
+    logError(context.log, "A mail is missing from a check's history", error),
+  );
+  retryIfUnsent(delivery);
 }

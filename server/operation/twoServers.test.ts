@@ -16,6 +16,7 @@ import {
   withStorage,
 } from "../testing/installation";
 import { HAS_SERVICES, newBucket, newDatabase } from "../testing/services";
+import { historyOf, signInStaff } from "../testing/staff";
 import { refusal } from "../testing/suite";
 
 vi.setConfig({ testTimeout: 180_000 });
@@ -160,6 +161,31 @@ describe.runIf(HAS_SERVICES)(
         rate_limited: 15,
       });
       expect(mails).toHaveLength(30);
+    });
+
+    test("removing a staff member on one ends their access and download on the other", async () => {
+      const {
+        servers: [one, other],
+        onBoth,
+      } = await startTwo();
+      const { id: staffId, accessToken } = await signInStaff(one);
+      const { id } = await one.createCheck();
+      const file = await one.attach(id, aPicture(STALLING_BYTES), "a.jpg");
+      const path = `/provider/documents/${file.id}`;
+      const stalled = await onBoth(4, ({ url }) =>
+        stalledDownload(url + path, accessToken),
+      );
+
+      await ok(one.provider("DELETE", `/provider/staff/${staffId}`));
+      expect(await caller(other.url, accessToken)("GET", path)).toMatchObject(
+        refusal(401, "unauthorized"),
+      );
+      for (const response of stalled)
+        await expect(buffer(response)).rejects.toThrow();
+      const entries = await historyOf(other, id);
+      expect(
+        entries.filter(({ actor }) => actor.kind === "staff"),
+      ).toMatchObject([{ action: "document_read", documentId: file.id }]);
     });
 
     test("a deletion on one ends access on the other at once, and its stalled downloads", async () => {

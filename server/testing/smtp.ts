@@ -57,9 +57,9 @@ export async function startSmtp(mails = [], port = 0) {
 export function lastCodeIn(mails, email) {
   const mail = mails.findLast(
     ({ to, subject }) =>
-      to === email.trim().toLowerCase() && /^\d{6} /.test(subject),
+      to === email.trim().toLowerCase() && /^\d{6,} /.test(subject),
   );
-  return mail?.subject.slice(0, 6);
+  return mail?.subject.split(" ")[0];
 }
 
 export const mailerInto = (mails) => ({

@@ -1,5 +1,5 @@
 import { WORDS } from "@bidcheck/catalogue/server";
-import { colors } from "@bidcheck/contract";
+import { CODE_LENGTH, colors } from "@bidcheck/contract";
 import type { Mail, Sender } from "./types";
 
 function footerOf(
@@ -43,14 +43,15 @@ function escaped(text: string): string {
 // Lines stay under 77 characters, so that an English code mail needs no transfer encoding.
 export function htmlOf(mail: Mail, sender: Sender): string {
   const button = buttonOf(mail, sender);
+  const isLongCode = (mail.code?.length ?? 0) > CODE_LENGTH;
   const card = [
     `<h1 style="margin:0;font-size:22px;line-height:1.3">
 ${escaped(mail.title ?? mail.subject)}</h1>`,
     // One run of digits next to the word "code", which is what iOS offers for autofill.
     mail.code &&
       `<p style="margin:16px 0 0;padding:14px;border-radius:16px;
-background:${colors.canvas};font-size:34px;font-weight:700;
-letter-spacing:6px;text-align:center">${escaped(mail.code)}</p>`,
+background:${colors.canvas};font-size:${isLongCode ? 24 : 34}px;font-weight:700;
+letter-spacing:${isLongCode ? 2 : 6}px;text-align:center">${escaped(mail.code)}</p>`,
     ...mail.paragraphs.map(
       (paragraph) => `<p style="margin:16px 0 0">\n${escaped(paragraph)}</p>`,
     ),

@@ -50,6 +50,7 @@ export function createSmtpMailer(
     socketTimeout: limit.silenceMs,
   });
   const turns = createTurns(CONNECTIONS);
+  let latest: Delivery | undefined;
   const underWay = new WeakMap<AbortSignal, Progress>();
 
   // The message is read only after the server has accepted DATA, so its end is the hand-over.
@@ -145,9 +146,11 @@ export function createSmtpMailer(
           const delivery = judge(failure, progress);
           if (failure)
             log.error({ delivery, smtp: forLog(failure) }, "A mail failed");
+          latest = delivery;
           answer(delivery);
         });
       }),
+    hasJustFailed: () => latest === "unavailable",
     close: () => transport.close(),
   };
 }

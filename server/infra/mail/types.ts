@@ -25,6 +25,8 @@ export type Delivery =
 export interface Mailer {
   /** Answers within a bounded time, never rejects, and logs a failure itself. */
   send(mail: Mail): Promise<Delivery>;
+  /** Whether the latest mail was `unavailable`. */
+  hasJustFailed?(): boolean;
   close?(): void;
 }
 

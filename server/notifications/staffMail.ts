@@ -1,0 +1,60 @@
+import { WORDS } from "@bidcheck/catalogue/server";
+import { and, eq, isNotNull, not } from "drizzle-orm";
+import { staff } from "../auth/tables";
+import { takersOf } from "../check-record/assignments";
+import { bidderLanguage } from "../check-record/bidderLanguage";
+import { checks } from "../check-record/tables";
+import type { Context } from "../infra/context";
+import type { Queries } from "../infra/database/database";
+import type { StaffMailJob } from "../infra/jobs";
+import { retryIfUnsent } from "./mail";
+
+/** In the transaction of the change. A job per member, so that a retry for one does not repeat on the others. */
+export async function tellStaff(
+  { jobs }: Context,
+  tx: Queries,
+  checkId: string,
+  news: StaffMailJob["news"],
+): Promise<void> {
+  const taker = (await takersOf(tx, [checkId])).get(checkId);
+  const members = taker
+    ? [taker]
+    : await tx.select({ id: staff.id }).from(staff);
+  for (const { id } of members)
+    await jobs.enqueue(tx, "mail", { checkId, staffId: id, news });
+}
+
+export async function deliverStaffMail(
+  { db, keyring, mailer }: Context,
+  { checkId, staffId, news }: StaffMailJob,
+): Promise<void> {
+  const [member] = await db.select().from(staff).where(eq(staff.id, staffId));
+  const [check] = await db
+    .select()
+    .from(checks)
+    .where(
+      and(
+        eq(checks.id, checkId),
+        isNotNull(checks.emailHash),
+        not(checks.sample),
+      ),
+    );
+  if (!(member && check)) return;
+
+  const language = bidderLanguage(member.language, check.country);
+  const texts = WORDS[language].staffMail;
+  const subject =
+    news === "file_deleted" ? texts.fileDeleted : texts.documentsArrived;
+  retryIfUnsent(
+    await mailer.send({
+      to: keyring.unseal("address", member.sealedEmail).toString(),
+      language,
+      subject: subject({ orderRef: check.orderRef }),
+      paragraphs: [texts.seeDesk],
+      link: {
+        label: WORDS[language].mail.news.open,
+        path: `/desk/checks/${checkId}`,
+      },
+    }),
+  );
+}
