@@ -8,6 +8,7 @@ export default defineConfig({
       "catalogue",
       "contract",
       "scripts",
+      "desk/vite.config.js",
       "server/vitest.config.js",
       "mobile/vitest.config.mjs",
       "mobile/ios-project/vitest.config.mjs",

@@ -87,6 +87,7 @@ async function tryInstall(source, webFiles) {
   await withServer(folder, [bidcheck, "serve"], async (client) => {
     await expectNoChecks(client);
     assert.match(String(await ok(client.call("GET", "/"))), /<script/);
+    assert.match(String(await ok(client.call("GET", "/desk/"))), /<script/);
     // Fonts lie under a path with node_modules in it, which packing may leave out.
     const installed = filesIn(
       join(folder, "node_modules/bidcheck/mobile/dist/web"),

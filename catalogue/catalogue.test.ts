@@ -4,10 +4,13 @@ import { describe, expect, test } from "vitest";
 import { ROOT, sourceFiles } from "../scripts/steps.js";
 import { isPlural, PLACEHOLDER } from "./compile";
 import * as enApp from "./en/appTopics";
+import * as enDesk from "./en/desk";
 import * as enServer from "./en/serverTopics";
 import * as roApp from "./ro/appTopics";
+import * as roDesk from "./ro/desk";
 import * as roServer from "./ro/serverTopics";
 import * as srApp from "./sr/appTopics";
+import * as srDesk from "./sr/desk";
 import * as srServer from "./sr/serverTopics";
 
 /** Every sentence or plural, by its dotted path. */
@@ -19,9 +22,9 @@ function entriesOf(group, path = []) {
   );
 }
 
-const en = new Map(entriesOf({ ...enApp, ...enServer }));
-const ro = new Map(entriesOf({ ...roApp, ...roServer }));
-const sr = new Map(entriesOf({ ...srApp, ...srServer }));
+const en = new Map(entriesOf({ ...enApp, ...enServer, ...enDesk }));
+const ro = new Map(entriesOf({ ...roApp, ...roServer, ...roDesk }));
+const sr = new Map(entriesOf({ ...srApp, ...srServer, ...srDesk }));
 
 const formsOf = (entry) =>
   typeof entry === "string" ? { only: entry } : entry;
@@ -76,7 +79,8 @@ test("a limit that is written into a Romanian sentence takes “de” from 20 on
 });
 
 test("every entry is used", () => {
-  const sources = [...sourceFiles("mobile"), ...sourceFiles("server")]
+  const sources = ["mobile", "server", "desk"]
+    .flatMap(sourceFiles)
     .filter((path) => /\.tsx?$/.test(path))
     .map((path) => readFileSync(join(ROOT, path), "utf8"));
   const unused = [...en.keys()].filter((path) => {

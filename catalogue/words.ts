@@ -2,11 +2,12 @@ import type { Language } from "@bidcheck/contract";
 import type { Locale } from "date-fns";
 import { type Compiled, compile, type Translation } from "./compile";
 import type * as english from "./en/appTopics";
+import type * as forDesk from "./en/desk";
 import type * as forServer from "./en/serverTopics";
 import { GRAMMARS } from "./grammars";
 
 type AppTopics = typeof english;
-type Topics = AppTopics & typeof forServer;
+type Topics = AppTopics & typeof forServer & typeof forDesk;
 
 /** The shape of a translated topic. */
 export type Topic<Name extends keyof Topics> = Translation<Topics[Name]>;

@@ -11,7 +11,7 @@ const APP_ORDER = [
   "hooks",
   "services",
   "api",
-  "lib constants utils",
+  "lib constants utils assets",
 ];
 const SERVER_ORDER = [
   "stand-in",
@@ -22,6 +22,7 @@ const SERVER_ORDER = [
   "provider-client",
   "account",
   "check-routes",
+  "drafts",
   "reports",
   "documents",
   "check-status",
@@ -37,6 +38,7 @@ const WORKSPACES = {
   contract: { uses: [], portable: true },
   catalogue: { uses: ["contract"], portable: true },
   mobile: { uses: SHARED, order: APP_ORDER },
+  desk: { uses: SHARED, order: APP_ORDER },
   server: { uses: [...SHARED, "package"], order: SERVER_ORDER },
 };
 
@@ -89,6 +91,7 @@ test.each([
   ["mobile/services/toast.ts", "react"],
   ["mobile/hooks/useNow.ts", "../utils/dates"],
   ["mobile/app/App.tsx", "@bidcheck/server/parts"],
+  ["desk/api/client.ts", "../../mobile/api/errors"],
   ["contract/email.ts", "@bidcheck/catalogue"],
   ["catalogue/words.ts", "node:fs"],
 ])("%s may not import %s", (file, specifier) => {

@@ -6,10 +6,17 @@ import staticFiles from "@fastify/static";
 import { ApiError, notFound } from "../errors";
 import type { Router } from "./routes";
 
-const WEB_BUILD = fileURLToPath(
-  new URL("../../../mobile/dist/web", import.meta.url),
-);
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+const PACKAGE = fileURLToPath(new URL("../../..", import.meta.url));
+
+/** The bidder's app and the reviewer's desk. A file with a hash in its name never changes. */
+const WEB_APPS = [
+  {
+    base: "/app",
+    root: join(PACKAGE, "mobile/dist/web"),
+    hashed: /[.-][0-9a-f]{32}[.@]/,
+  },
+  { base: "/desk", root: join(PACKAGE, "desk/dist"), hashed: /^assets\// },
+];
 
 const CONTENT_POLICY = {
   defaultSrc: ["'none'"],
@@ -32,7 +39,6 @@ export async function serveWebApp(router: Router): Promise<void> {
     strictTransportSecurity: false,
   });
   await router.register(staticFiles, {
-    root: WEB_BUILD,
     serve: false,
     cacheControl: false,
     // The build leaves a Brotli copy beside each file that gains from one.
@@ -40,33 +46,32 @@ export async function serveWebApp(router: Router): Promise<void> {
   });
 
   const unlisted = { schema: { hide: true } };
-  for (const entrance of ["/", "/app"]) {
-    router.get(entrance, unlisted, (_request, reply) =>
-      reply.redirect("/app/"),
+  router.get("/", unlisted, (_request, reply) => reply.redirect("/app/"));
+  for (const { base, root, hashed } of WEB_APPS) {
+    router.get(base, unlisted, (_request, reply) => reply.redirect(`${base}/`));
+    router.get<{ Params: { "*": string } }>(
+      `${base}/*`,
+      unlisted,
+      (request, reply) => {
+        const path = request.params["*"];
+        if (!existsSync(join(root, "index.html"))) {
+          throw new ApiError(
+            "not_found",
+            "The web app is not built. Run: npm run build",
+          );
+        }
+        if (path.includes("\0")) throw notFound();
+        // A screen's address has no file behind it, and must survive a reload.
+        const file = /\.\w+$/.test(path) ? path : "index.html";
+        return reply
+          .header(
+            "cache-control",
+            hashed.test(file)
+              ? "public, max-age=31536000, immutable"
+              : "no-cache",
+          )
+          .sendFile(file, root);
+      },
     );
   }
-  router.get<{ Params: { "*": string } }>(
-    "/app/*",
-    unlisted,
-    (request, reply) => {
-      const path = request.params["*"];
-      if (!existsSync(join(WEB_BUILD, "index.html"))) {
-        throw new ApiError(
-          "not_found",
-          "The web app is not built. Run: npm run build",
-        );
-      }
-      if (path.includes("\0")) throw notFound();
-      // A screen's address has no file behind it, and must survive a reload.
-      const file = /\.\w+$/.test(path) ? path : "index.html";
-      return reply
-        .header(
-          "cache-control",
-          HASHED_NAME.test(file)
-            ? "public, max-age=31536000, immutable"
-            : "no-cache",
-        )
-        .sendFile(file);
-    },
-  );
 }

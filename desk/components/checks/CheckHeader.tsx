@@ -1,0 +1,30 @@
+import type { ProviderCheck } from "@bidcheck/contract/desk/checks";
+import type { ReactElement } from "react";
+import { Header } from "@/components/common/Header";
+import { useWords } from "@/hooks/useWords";
+import { Deadline, StatusChip } from "./CheckFacts";
+
+export function CheckHeader({
+  check,
+}: {
+  check?: ProviderCheck;
+}): ReactElement {
+  const { desk, checks } = useWords();
+  if (!check) return <Header title={desk.title} back={{ to: "/" }} />;
+  return (
+    <Header
+      title={check.tenderTitle}
+      back={{ to: "/" }}
+      subtitle={
+        <>
+          <Deadline check={check} />
+          <span className="truncate">
+            {checks.order(check)} · {check.authority}
+          </span>
+        </>
+      }
+    >
+      <StatusChip check={check} />
+    </Header>
+  );
+}
