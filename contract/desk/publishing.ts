@@ -13,6 +13,7 @@ export const unverifiedQuoteSchema = citationRemarkSchema.extend({
     "dynamic_form",
     "page_missing",
     "not_recognised",
+    "incomplete",
     "carried_over",
     "no_longer_found",
   ]),

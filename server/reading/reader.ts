@@ -50,7 +50,9 @@ export type QuoteLocation =
     }
   | {
       outcome: "unreadable";
-      reason: WhyUnreadable | "page_missing" | "not_recognised";
+      /** An `incomplete` quote cuts a compound in half, or parts a tick box from its label. */
+      reason: WhyUnreadable | "page_missing" | "not_recognised" | "incomplete";
+      closest?: ClosestText;
     }
   | {
       outcome: "problem";

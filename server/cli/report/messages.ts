@@ -40,6 +40,7 @@ const UNVERIFIED: Record<UnverifiedQuote["reason"], string> = {
   carried_over: "it was unverified before, and has not changed",
   no_longer_found:
     "it was checked again, and is not among the words that the document shows",
+  incomplete: "it cuts a compound in half, or parts a tick box from its label",
   not_recognised:
     "character recognition did not find it, so compare it with the page yourself",
 };

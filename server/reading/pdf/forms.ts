@@ -1,9 +1,10 @@
 import type { Rect } from "../quotes/page";
 import { rectAt } from "./pageWords";
-import { type OpenPage, WITH_ANNOTATIONS } from "./pdfium";
+import { type OpenPage, type Pdfium, WITH_ANNOTATIONS } from "./pdfium";
 
-const TEXT_BOX = 3;
 const FIELD = 20;
+/** Text boxes, stamps and fields. */
+const WITH_TEXT = [3, 13, FIELD];
 /** Check boxes and radio buttons. */
 const TICK_FIELDS = [2, 3];
 const HIDDEN = 0x02;
@@ -14,6 +15,9 @@ export interface TickField {
   rect: Rect;
   isTicked: boolean;
 }
+
+/** Flattening removes a page's fields, and the page may be read again. Each document has its own PDFium. */
+const flattenedTicks = new WeakMap<Pdfium, Map<number, TickField[]>>();
 
 /** Merges what was typed in with the page's own content, in memory only. */
 function flatten(open: OpenPage): void {
@@ -36,12 +40,16 @@ export function withFormAsText<T>(
   use: (open: OpenPage, ticks: TickField[]) => T,
 ): T {
   const { lib, form, scratch } = open;
+  const flattened = flattenedTicks.get(lib) ?? new Map<number, TickField[]>();
+  const known = flattened.get(open.index);
+  if (known) return use(open, known);
+
   const ticks: TickField[] = [];
   let isFilledIn = false;
   for (let index = lib.FPDFPage_GetAnnotCount(open.page); index-- > 0; ) {
     const annotation = lib.FPDFPage_GetAnnot(open.page, index);
     const subtype = lib.FPDFAnnot_GetSubtype(annotation);
-    isFilledIn ||= subtype === TEXT_BOX || subtype === FIELD;
+    isFilledIn ||= WITH_TEXT.includes(subtype);
     const isShown = !(
       lib.FPDFAnnot_GetFlags(annotation) &
       (HIDDEN | NOT_ON_SCREEN)
@@ -63,6 +71,7 @@ export function withFormAsText<T>(
   if (!isFilledIn) return use(open, []);
 
   flatten(open);
+  flattenedTicks.set(lib, flattened.set(open.index, ticks));
   const page = lib.FPDF_LoadPage(open.document, open.index);
   const value = use({ ...open, page }, ticks);
   lib.FPDF_ClosePage(page);

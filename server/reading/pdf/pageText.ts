@@ -1,8 +1,12 @@
 import { withMarksInPlace } from "../quotes/layout";
-import type { PageText, Word } from "../quotes/page";
+import { overlap, type PageText, type Word } from "../quotes/page";
+import { UNREAD } from "../quotes/symbols";
 import { type TickField, withFormAsText } from "./forms";
-import { readWords, tickWords } from "./pageWords";
+import type { Glyph } from "./ink";
+import { objectsOf } from "./objects";
+import { placing, readWords, tickWords } from "./pageWords";
 import type { OpenPage } from "./pdfium";
+import { seenWords } from "./seenWords";
 import { hidesText } from "./soundness";
 
 const MAX_CHARACTERS = 200_000;
@@ -23,7 +27,11 @@ function uprightRotation({ lib, scratch }: OpenPage, text: number): number {
   return votes.indexOf(Math.max(...votes));
 }
 
-function readContent(open: OpenPage, ticks: TickField[]): PageText | null {
+function readContent(
+  open: OpenPage,
+  ticks: TickField[],
+  checksInk: boolean,
+): PageText | null {
   const { lib, page } = open;
   const shownRotation = lib.FPDFPage_GetRotation(page);
   let text = lib.FPDFText_LoadPage(page);
@@ -36,28 +44,47 @@ function readContent(open: OpenPage, ticks: TickField[]): PageText | null {
   }
   const width = lib.FPDF_GetPageWidthF(page);
   const height = lib.FPDF_GetPageHeightF(page);
-  const isShown = (word: Word): boolean =>
-    word.right > 0 && word.left < width && word.bottom > 0 && word.top < height;
-  const words =
-    lib.FPDFText_CountChars(text) > MAX_CHARACTERS
-      ? null
-      : readWords(open, text, rotation).filter(isShown);
+  const place = placing(open, rotation);
+  const glyphs = checksInk ? new Map<Word, Glyph[]>() : undefined;
+  const isTooLong = lib.FPDFText_CountChars(text) > MAX_CHARACTERS;
+  const all = isTooLong ? [] : readWords(open, text, place, glyphs);
   lib.FPDFText_ClosePage(text);
-  lib.FPDFPage_SetRotation(page, shownRotation);
 
-  return (
-    words && {
-      words: withMarksInPlace(words.concat(tickWords(open, ticks, rotation))),
-      hasTickFields: ticks.length > 0,
-      width,
-      height,
-      turns: (shownRotation - rotation + 4) % 4,
-      hidesText: hidesText(open, words, width * height),
-    }
-  );
+  const sheet = { left: 0, top: 0, right: width, bottom: height };
+  const stored = all.filter((word) => overlap(word, sheet));
+  const objects = objectsOf(open);
+  const fields = tickWords(ticks, place);
+  const { words, boxes } =
+    glyphs && stored.length > 0
+      ? seenWords(open, {
+          words: new Map(stored.map((word) => [word, glyphs.get(word) ?? []])),
+          objects,
+          fields,
+          place,
+        })
+      : { words: stored, boxes: [] };
+  lib.FPDFPage_SetRotation(page, shownRotation);
+  if (isTooLong) return null;
+
+  const isMostlyHidden =
+    words.filter((word) => word.text === UNREAD).length > words.length / 2;
+  return {
+    words: withMarksInPlace(words.concat(fields, boxes)),
+    hasTickFields: fields.length + boxes.length > 0,
+    width,
+    height,
+    turns: (shownRotation - rotation + 4) % 4,
+    hidesText:
+      isMostlyHidden || hidesText(open, objects, stored, width * height),
+  };
 }
 
-/** Null for a page with more text than any real one. */
+/** The words that a person sees, as written. Null for a page with more text than any real one. */
 export function readPageText(open: OpenPage): PageText | null {
-  return withFormAsText(open, readContent);
+  return withFormAsText(open, (flat, ticks) => readContent(flat, ticks, true));
+}
+
+/** Likewise without drawing the page, so with hidden words and without drawn tick boxes. */
+export function skimPageText(open: OpenPage): PageText | null {
+  return withFormAsText(open, (flat, ticks) => readContent(flat, ticks, false));
 }

@@ -1,6 +1,7 @@
 import { heightOf, type Rect, type Word } from "../quotes/page";
 import { CROSSED_BOX, EMPTY_BOX, mayBeTick, tickOf } from "../quotes/symbols";
 import type { TickField } from "./forms";
+import type { Glyph } from "./ink";
 import { type OpenPage, type Pdfium, SCRATCH_BYTES } from "./pdfium";
 
 /** What PDFium reports for a hyphen at the end of a line. */
@@ -10,20 +11,23 @@ type CharacterCalls = Pick<
   Pdfium,
   | "FPDFText_GetUnicode"
   | "FPDFText_GetLooseCharBox"
+  | "FPDFText_GetCharBox"
   | "FPDFText_GetTextObject"
   | "FPDFTextObj_GetFont"
 >;
 
-/** PDFium's rectangle at `scratch`, in the page's own space, where y points up. */
-export function rectAt({ lib, scratch }: OpenPage): Rect {
-  const floats = lib.pdfium.HEAPF32;
-  const at = scratch / Float32Array.BYTES_PER_ELEMENT;
+function rectIn(floats: Float32Array | Float64Array, at: number): Rect {
   return {
     left: floats[at] ?? 0,
     top: floats[at + 1] ?? 0,
     right: floats[at + 2] ?? 0,
     bottom: floats[at + 3] ?? 0,
   };
+}
+
+/** PDFium's rectangle at `scratch`, in the page's own space, where y points up. */
+export function rectAt({ lib, scratch }: OpenPage): Rect {
+  return rectIn(lib.pdfium.HEAPF32, scratch / Float32Array.BYTES_PER_ELEMENT);
 }
 
 /** From the top left of the visible part of the page, after so many quarter turns clockwise. */
@@ -55,16 +59,19 @@ function standsApart(word: Word, character: string, rect: Rect): boolean {
   return isRaised && /\d\d$/.test(word.text + character);
 }
 
-export function tickWords(
-  open: OpenPage,
-  ticks: TickField[],
-  turns: number,
-): Word[] {
+/** From the page's own space to that of its words. */
+export type Placing = (rect: Rect) => Rect;
+
+export function placing(open: OpenPage, turns: number): Placing {
   open.lib.FPDF_GetPageBoundingBox(open.page, open.scratch);
   const visible = rectAt(open);
+  return (rect) => turned(rect, visible, turns);
+}
+
+export function tickWords(ticks: TickField[], place: Placing): Word[] {
   return ticks.map(({ rect, isTicked }) => ({
     text: isTicked ? CROSSED_BOX : EMPTY_BOX,
-    ...turned(rect, visible, turns),
+    ...place(rect),
   }));
 }
 
@@ -75,12 +82,16 @@ function fontName({ lib, scratch }: OpenPage, font: number): string {
     : "";
 }
 
-export function readWords(open: OpenPage, text: number, turns: number): Word[] {
-  const { lib, page, scratch } = open;
+/** Fills `glyphs`, if given, with the characters of each word. */
+export function readWords(
+  open: OpenPage,
+  text: number,
+  place: Placing,
+  glyphs?: Map<Word, Glyph[]>,
+): Word[] {
+  const { lib, scratch } = open;
   // The checked wrappers take longer than the calls that are made for every character.
   const calls = lib.pdfium.wasmExports as unknown as CharacterCalls;
-  lib.FPDF_GetPageBoundingBox(page, scratch);
-  const visible = rectAt(open);
   const count = lib.FPDFText_CountChars(text);
   const fontNames = new Map<number, string>();
   const tickAt = (index: number, code: number): string | undefined => {
@@ -90,6 +101,21 @@ export function readWords(open: OpenPage, text: number, turns: number): Word[] {
     const name = fontNames.get(font) ?? fontName(open, font);
     fontNames.set(font, name);
     return tickOf(name, code);
+  };
+  const glyphAt = (index: number, character: string): Glyph => {
+    calls.FPDFText_GetCharBox(
+      text,
+      index,
+      scratch,
+      scratch + 16,
+      scratch + 24,
+      scratch + 8,
+    );
+    const sides = lib.pdfium.HEAPF64;
+    const at = scratch / Float64Array.BYTES_PER_ELEMENT;
+    const { left, top, right, bottom } = place(rectIn(sides, at));
+    const object = calls.FPDFText_GetTextObject(text, index);
+    return { text: character, object, left, top, right, bottom };
   };
 
   const words: Word[] = [];
@@ -106,10 +132,11 @@ export function readWords(open: OpenPage, text: number, turns: number): Word[] {
       continue;
     }
     calls.FPDFText_GetLooseCharBox(text, index, scratch);
-    const rect = turned(rectAt(open), visible, turns);
+    const rect = place(rectAt(open));
     if (!word || standsApart(word, character, rect)) {
       word = { text: character, ...rect };
       words.push(word);
+      glyphs?.set(word, []);
     } else {
       word.text += character;
       word.left = Math.min(word.left, rect.left);
@@ -117,6 +144,7 @@ export function readWords(open: OpenPage, text: number, turns: number): Word[] {
       word.right = Math.max(word.right, rect.right);
       word.bottom = Math.max(word.bottom, rect.bottom);
     }
+    glyphs?.get(word)?.push(glyphAt(index, character));
     if (code === LINE_END_HYPHEN) word = undefined;
   }
   return words;

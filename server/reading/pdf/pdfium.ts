@@ -7,7 +7,7 @@ import { respellCommaLetters } from "./commaLetters";
 import { installFonts } from "./fonts";
 
 export type Pdfium = WrappedPdfiumModule & {
-  pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array };
+  pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array; HEAPF64: Float64Array };
 };
 
 interface OpenDocument {

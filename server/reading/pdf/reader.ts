@@ -1,7 +1,7 @@
 import { locateQuotes } from "../quotes/locate";
 import { type Reader, unreadable } from "../reader";
 import { isCutOff } from "./cutOff";
-import { readPageText } from "./pageText";
+import { readPageText, skimPageText } from "./pageText";
 import { openPdf } from "./pdfium";
 
 export const readPdf: Reader = async (file, stepMs) => {
@@ -17,6 +17,14 @@ export const readPdf: Reader = async (file, stepMs) => {
     // The picture library loads only in a worker that draws.
     drawPage: async (page, size) =>
       (await import("./draw")).drawPdfPage(pdf, page, size),
-    locateQuotes: (quotes) => locateQuotes({ pageCount, readPage }, quotes),
+    locateQuotes: (quotes) =>
+      locateQuotes(
+        {
+          pageCount,
+          readPage,
+          skimPage: (page) => withPage(page, skimPageText),
+        },
+        quotes,
+      ),
   };
 };

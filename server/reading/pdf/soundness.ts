@@ -1,12 +1,14 @@
 // Whether a page's text layer says what the page shows.
 import type { Word } from "../quotes/page";
+import {
+  IMAGE_OBJECT,
+  isPrintedText,
+  type PageObject,
+  TEXT_OBJECT,
+} from "./objects";
 import { rectAt } from "./pageWords";
 import type { OpenPage } from "./pdfium";
 
-const TEXT_OBJECT = 1;
-const IMAGE_OBJECT = 3;
-const FORM_OBJECT = 5;
-const INVISIBLE = 3;
 /** A scan may carry a little real text: a page number, a signature's stamp. */
 const MAX_WORDS_ON_A_SCAN = 60;
 const MIN_SCAN_COVERAGE = 0.4;
@@ -35,15 +37,6 @@ function isUndecoded({ text }: Word): boolean {
   return text.length > 1 && UNDECODED.test(text);
 }
 
-/** The object, or everything that it groups. */
-function partsOf(open: OpenPage, object: number): number[] {
-  const { lib } = open;
-  if (lib.FPDFPageObj_GetType(object) !== FORM_OBJECT) return [object];
-  return Array.from({ length: lib.FPDFFormObj_CountObjects(object) }).flatMap(
-    (_, index) => partsOf(open, lib.FPDFFormObj_GetObject(object, index)),
-  );
-}
-
 function areaOf(open: OpenPage, object: number): number {
   const { lib, scratch } = open;
   lib.FPDFPageObj_GetBounds(
@@ -58,40 +51,44 @@ function areaOf(open: OpenPage, object: number): number {
 }
 
 /** A scan with little text, or with somebody's recognised text, invisible or under the picture. */
-function isScan(open: OpenPage, wordCount: number, pageArea: number): boolean {
-  const { lib, page } = open;
-  const is = (type: number) => (part: number) =>
-    lib.FPDFPageObj_GetType(part) === type;
-  const parts: number[][] = [];
-  let pictureArea = 0;
-  for (let index = 0; index < lib.FPDFPage_CountObjects(page); index++) {
-    const object = lib.FPDFPage_GetObject(page, index);
-    parts.push(partsOf(open, object));
-    if (parts[index]?.some(is(IMAGE_OBJECT)))
-      pictureArea += areaOf(open, object);
-  }
+function isScan(
+  open: OpenPage,
+  objects: PageObject[],
+  wordCount: number,
+  pageArea: number,
+): boolean {
+  const isPicture = ({ type }: PageObject): boolean => type === IMAGE_OBJECT;
+  // Only an outermost group's bounds are in the page's space.
+  const pictures = new Set(
+    objects
+      .filter(isPicture)
+      .map(({ object, groups }) => groups.at(-1) ?? object),
+  );
+  const pictureArea = [...pictures].reduce(
+    (sum, one) => sum + areaOf(open, one),
+    0,
+  );
   if (pictureArea < pageArea * MIN_SCAN_COVERAGE) return false;
   if (wordCount <= MAX_WORDS_ON_A_SCAN) return true;
 
-  const drawn = parts.flat();
-  const texts = drawn.filter(is(TEXT_OBJECT));
-  const visible = drawn
-    .slice(drawn.findIndex(is(IMAGE_OBJECT)))
-    .filter(is(TEXT_OBJECT))
-    .filter((text) => lib.FPDFTextObj_GetTextRenderMode(text) !== INVISIBLE);
+  const texts = objects.filter(({ type }) => type === TEXT_OBJECT);
+  const visible = objects
+    .slice(objects.findIndex(isPicture))
+    .filter((object) => isPrintedText(open, object));
   return visible.length < texts.length / 2;
 }
 
 /** Whether the page shows writing that is not in its text: a scan, outlines, a broken font. */
 export function hidesText(
   open: OpenPage,
+  objects: PageObject[],
   words: Word[],
   pageArea: number,
 ): boolean {
-  if (words.length === 0) return open.lib.FPDFPage_CountObjects(open.page) > 0;
+  if (words.length === 0) return objects.length > 0;
   return (
     words.filter(isUndecoded).length > words.length * MIN_UNDECODED_SHARE ||
     words.filter(isGarbled).length > words.length * MIN_GARBLED_SHARE ||
-    isScan(open, words.length, pageArea)
+    isScan(open, objects, words.length, pageArea)
   );
 }

@@ -1,9 +1,10 @@
 import { foldText } from "@bidcheck/contract";
 import { inOneScript } from "./lookAlikes";
-import { evenOutBoxes, nameCopiedBoxes, UNREAD } from "./symbols";
+import { evenOutBoxes, hasBox, nameCopiedBoxes, UNREAD } from "./symbols";
+import { type Ties, type Token, tieBoxesToLabels } from "./tickLabels";
 
 /** Text reduced to what a quote must get right. */
-export interface Comparable {
+export interface Comparable extends Ties {
   /** Letters, digits, meaningful signs and the separators between digits. Nothing else. */
   key: string;
   /** The positions in `key` where a match may start, each with its position in the text. */
@@ -21,6 +22,13 @@ const RAISED_AFTER_DIGIT = /(?<=\d)(?=\p{No})/gu;
 const SPACED_DATE = /\d\d?\.[ \n]?\d\d?\.[ \n]?\d{4}(?!\d)/y;
 const TIGHT_SEPARATOR = /^(?:[.,:/'·-]|[/-]\n)$/;
 const ROMAN_NUMERAL = /^[ivx]+$/;
+/** Accounts write a loss in brackets. A dialling code, a year or a paragraph's number in them is none. */
+const BRACKETED_AMOUNT =
+  /(?<=\(\s?)(?!(?:0\d*|(?:19|20)\d\d|\d\d?)\s?\))(?:\d{1,3}(?:[., ]\d{3})+|\d+)(?:[.,]\d+)?\s?\)/y;
+const CURRENCY_AFTER_BRACKETS =
+  /(?<=\(\d\d?\)\s?)(?:(?:lei|ron|euro?|evra|rsd|dinara)\b|\p{Sc})/uy;
+const COMPOUND = /(?<=\p{L}-)\p{L}/uy;
+const DOTS = /[.…](?: ?[.…])*/g;
 
 /** Evens out the spellings of one character. */
 export function foldCharacters(text: string): string {
@@ -34,6 +42,7 @@ export function foldCharacters(text: string): string {
   return foldText(guarded)
     .replace(/(?<=\p{L})\u00ad(?=\p{L})/gu, "")
     .replaceAll("\u00ad", "-")
+    .replace(/(?<=\p{L})—(?=\p{L})/gu, " - ")
     .replace(DASH, "-")
     .replaceAll("\u2044", "/")
     .replaceAll("×", "x");
@@ -41,6 +50,11 @@ export function foldCharacters(text: string): string {
 
 function isDigit(character: string | undefined): boolean {
   return character !== undefined && character >= "0" && character <= "9";
+}
+
+function standsAt(pattern: RegExp, text: string, index: number): boolean {
+  pattern.lastIndex = index;
+  return pattern.test(text);
 }
 
 /** The minus sign or leading decimal point that ends the gap before a digit. */
@@ -55,7 +69,7 @@ function signIn(gap: string, previous: string): string {
 /** What stays of the gap between two digits. A space tells 1, 5 from 1,5 and 1 000 from 1000. */
 function separatorIn(gap: string): string {
   if (TIGHT_SEPARATOR.test(gap)) return gap.trim();
-  const marks = gap.replace(/\.{2,}|-{2,}|[^.,:/-]/g, "");
+  const marks = gap.replace(/\.{2,}|(?:\.\s){2,}\.|-{2,}|[^.,:/-]/g, "");
   return marks === "-" || marks === "/" ? marks : `${marks} `;
 }
 
@@ -79,14 +93,15 @@ function continuesNumber(
 
 /** 24. 02. 2027 is spelt 24.02.2027 too. Returns where the date at `index` ends, or 0. */
 function endOfDate(text: string, index: number): number {
-  SPACED_DATE.lastIndex = index;
-  return SPACED_DATE.test(text) ? SPACED_DATE.lastIndex : 0;
+  return standsAt(SPACED_DATE, text, index) ? SPACED_DATE.lastIndex : 0;
 }
 
 /** Takes the output of `foldCharacters`. A tab stands for the gap between table cells. */
 export function toComparable(text: string): Comparable {
   const starts = new Map<number, number>();
   const ends = new Map<number, number>();
+  const ties: Ties = { joints: new Set(), labels: new Map() };
+  const tokens: Token[] | undefined = hasBox(text) ? [] : undefined;
   let key = "";
   let previous = "";
   let previousEnd = 0;
@@ -108,6 +123,12 @@ export function toComparable(text: string): Comparable {
         separator = separatorIn(gap.slice(0, gap.length - sign.length));
         joined = continuesNumber(text, previousEnd, index);
       }
+      if (standsAt(BRACKETED_AMOUNT, text, index)) sign = "(";
+    } else if (
+      gap[0] === ")" &&
+      standsAt(CURRENCY_AFTER_BRACKETS, text, index)
+    ) {
+      separator = ")";
     } else if (ROMAN_NUMERAL.test(token) && ROMAN_NUMERAL.test(previous)) {
       // Lots I, II are not lot III.
       separator = gap.replace(/[^,/-]/g, "");
@@ -117,20 +138,36 @@ export function toComparable(text: string): Comparable {
       ends.set(key.length, previousEnd);
       starts.set(key.length + separator.length, index);
     }
+    const isOneWord =
+      token === UNREAD || previous === UNREAD
+        ? previous !== "" && !/\s/.test(gap)
+        : gap === "-" && standsAt(COMPOUND, text, index);
+    if (isOneWord)
+      ties.joints.add(key.length).add(key.length + separator.length);
+    tokens?.push({ text: token, at: key.length + separator.length, gap });
     key += separator + sign + token;
     previous = token;
     previousEnd = index + token.length;
   }
   ends.set(key.length, previousEnd);
-  return { key, starts, ends };
+  if (tokens) tieBoxesToLabels(tokens, ties);
+  return { key, starts, ends, ...ties };
+}
+
+/** Three dots, perhaps beside a full stop. More are a form's row of dots, which leaves nothing out. */
+function isOmission(dots: string): boolean {
+  const count = dots.replaceAll("…", "...").replaceAll(" ", "").length;
+  return count === 3 || (count === 4 && dots !== "....");
 }
 
 /** The keys of a quote's parts, which "…" separates. Empty if it has no letter or digit. */
 export function quoteParts(quote: string): string[] {
-  return foldCharacters(nameCopiedBoxes(quote))
+  return nameCopiedBoxes(quote)
     .replaceAll(UNREAD, "")
+    .replace(INVISIBLE, "")
     .replace(/\s+/g, " ")
-    .split(/\.{3,}|(?:\. ){2,}\./)
-    .map((part) => toComparable(part).key)
+    .replace(DOTS, (dots) => (isOmission(dots) ? "\n" : dots))
+    .split("\n")
+    .map((part) => toComparable(foldCharacters(part)).key)
     .filter((key) => key !== "");
 }

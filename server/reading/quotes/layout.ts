@@ -32,10 +32,12 @@ export function linesOf(words: Word[]): Word[][] {
 
 /** Files draw tick boxes apart from their labels. This puts each beside the nearest word of its line. */
 export function withMarksInPlace(words: Word[]): Word[] {
-  if (!words.some(({ text }) => isMark(text))) return words;
+  // A hidden word stays where the file draws it.
+  const movable = words.filter(({ text, stored }) => !(stored && isMark(text)));
+  if (!movable.some(({ text }) => isMark(text))) return words;
   const around = new Map<Word, Word[]>();
   const placed = new Set<Word>();
-  for (const line of linesOf(words)) {
+  for (const line of linesOf(movable)) {
     let previous: Word | undefined;
     let marks: Word[] = [];
     for (const word of line) {
@@ -153,7 +155,7 @@ function earlierInColumns(a: Rect, b: Rect): boolean {
  * cell along the rows, and column by column.
  */
 export function readingOrders(words: Word[]): Word[][] {
-  const byLines = linesOf(words).flat();
+  const byLines = linesOf(words.filter(({ isBlank }) => !isBlank)).flat();
   const phrases = phrasesOf(byLines);
   if (phrases.length > MAX_PHRASES) return [words, byLines];
   const blocks = blocksOf(phrases);

@@ -1,5 +1,7 @@
 import { type Comparable, toComparable } from "./comparable";
 import { follows, onOneLine, type Word } from "./page";
+import { isMark } from "./symbols";
+import { keepsTies } from "./tickLabels";
 
 /** Words, already folded, in one of the orders in which somebody might read them. */
 export interface WordOrder {
@@ -22,13 +24,15 @@ export interface Reading extends Comparable {
 export interface Match {
   onPage: Word[][];
   onNextPage: Word[][];
-  /** Where to go on looking for the next occurrence. */
+  /** In the reading's key. */
+  start: number;
   end: number;
 }
 
 function gapBetween(word: Word, next: Word | undefined): string {
   if (!next || !onOneLine(word, next)) return "\n";
-  return follows(word, next, 0.6) ? " " : "\t";
+  const lineHeights = isMark(word.text) || isMark(next.text) ? 1.2 : 0.6;
+  return follows(word, next, lineHeights) ? " " : "\t";
 }
 
 export function createReading({
@@ -55,28 +59,31 @@ export function createReading({
 
 /** The first place from `from` on, or the last one up to it, where a part stands as whole words. */
 function findPart(
-  { key, starts, ends }: Comparable,
+  text: Comparable,
   part: string,
   from: number,
   direction: 1 | -1,
 ): number {
+  const { key, starts, ends } = text;
+  const isWhole = (start: number, end: number): boolean =>
+    starts.has(start) && ends.has(end) && keepsTies(text, start, end);
   const search = (at: number): number => {
     if (direction === 1) return key.indexOf(part, at);
     return at < 0 ? -1 : key.lastIndexOf(part, at);
   };
   let at = search(from);
-  while (at >= 0 && !(starts.has(at) && ends.has(at + part.length))) {
+  while (at >= 0 && !isWhole(at, at + part.length)) {
     at = search(at + direction);
   }
   return at;
 }
 
-/** Where each part starts and ends in the folded text, and where the last one ends in the key. */
+/** Where each part starts and ends in the folded text, and in the key where each starts and the last ends. */
 export function findRanges(
   text: Comparable,
   parts: string[],
   from = 0,
-): { ranges: [number, number][]; end: number } | null {
+): { ranges: [number, number][]; starts: number[]; end: number } | null {
   let end = from;
   for (const part of parts) {
     const at = findPart(text, part, end, 1);
@@ -85,17 +92,31 @@ export function findRanges(
   }
   // Going back from the last part gives the tightest passage, not a first word's earliest use.
   let start = end;
+  const starts: number[] = [];
   const ranges = parts
     .toReversed()
     .map((part): [number, number] => {
       start = findPart(text, part, start - part.length, -1);
+      starts.unshift(start);
       return [
         text.starts.get(start) ?? 0,
         text.ends.get(start + part.length) ?? 0,
       ];
     })
     .reverse();
-  return { ranges, end };
+  return { ranges, starts, end };
+}
+
+/** Which of the words lie between two positions of the folded text. */
+export function wordRange(
+  { offsets }: Pick<Reading, "offsets">,
+  from: number,
+  to: number,
+): [number, number] {
+  return [
+    offsets.findLastIndex((start) => start <= from),
+    offsets.findLastIndex((start) => start < to) + 1,
+  ];
 }
 
 /** The quote's first occurrence after `after` that starts on the reading's first page. */
@@ -107,16 +128,13 @@ export function findQuote(
   const { words, firstPageWords, running } = reading;
   const found = findRanges(reading, parts, after);
   if (!found) return null;
-  const wordAt = (offset: number): number =>
-    reading.offsets.findLastIndex((start) => start <= offset);
-  const ranges = found.ranges.map(
-    ([from, to]) => [wordAt(from), wordAt(to - 1) + 1] as const,
-  );
+  const ranges = found.ranges.map((range) => wordRange(reading, ...range));
   const onPage = ranges.map(([from, to]) =>
     words.slice(from, Math.min(to, firstPageWords)),
   );
   if (onPage.flat().every((word) => running?.has(word))) return null;
   return {
+    start: found.starts[0] ?? 0,
     end: found.end,
     onPage,
     onNextPage: ranges.map(([from, to]) =>

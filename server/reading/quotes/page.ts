@@ -12,6 +12,12 @@ export interface Word extends Rect {
   text: string;
   /** Where it stands on a skewed picture. The word's own rectangle is then the straightened one. */
   shown?: Rect;
+  /** What the file holds, where the page does not show all of it. Never for display. */
+  stored?: string;
+  /** The page shows nothing of it, so only the order of drawing has a gap here. */
+  isBlank?: boolean;
+  /** In the matcher's copy of a word, whose `text` is folded. */
+  written?: string;
 }
 
 /** Words that belong together: part of a line, a table cell or a paragraph. */
@@ -28,7 +34,7 @@ export interface PageText {
   turns: number;
   /** The page shows writing that `words` lacks, so a quote that is missing may still be right. */
   hidesText: boolean;
-  /** A ticked field is read as ☒, whichever mark it is drawn with. */
+  /** A ticked field or drawn box is read as ☒, whichever mark it is drawn with. */
   hasTickFields?: boolean;
 }
 
@@ -62,6 +68,18 @@ export function enclose(a: Rect, b: Rect): Rect {
     right: Math.max(a.right, b.right),
     bottom: Math.max(a.bottom, b.bottom),
   };
+}
+
+export function overlap(a: Rect, b: Rect): boolean {
+  return (
+    a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom
+  );
+}
+
+/** Without this share of its width and height at each side. */
+export function inset({ left, top, right, bottom }: Rect, share: number): Rect {
+  const [x, y] = [(right - left) * share, (bottom - top) * share];
+  return { left: left + x, top: top + y, right: right - x, bottom: bottom - y };
 }
 
 function round(fraction: number): number {

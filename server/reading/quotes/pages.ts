@@ -5,21 +5,27 @@ import { createReading, type Reading, type WordOrder } from "./match";
 import type { PageText, Word } from "./page";
 import { runningWords } from "./runningLines";
 
+/** Null for a page that cannot be read. */
+type ReadPage = (page: number) => Promise<PageText | null>;
+
 export interface PageSource {
   pageCount: number;
-  /** Null for a page that cannot be read. */
-  readPage(page: number): Promise<PageText | null>;
+  /** What a person sees on the page. */
+  readPage: ReadPage;
+  /** What the file stores for it, hidden text too, where that is quicker to read. */
+  skimPage?: ReadPage;
 }
 
 /** A page with the ways to read it, each worked out when it is first needed. */
 export interface SearchablePage {
+  number: number;
   text: PageText;
   /** The page alone first, then running on to the next one. */
   readings(): AsyncIterable<Reading>;
 }
 
 export interface Pages {
-  text(page: number): Promise<PageText | null>;
+  skim(page: number): Promise<SearchablePage | null>;
   open(page: number): Promise<SearchablePage | null>;
 }
 
@@ -32,26 +38,33 @@ function sameWords(a: Word[], b: Word[]): boolean {
   return a.length === b.length && a.every((word, index) => word === b[index]);
 }
 
-export function createPages(source: PageSource): Pages {
+/** Keeps folded copies of the pages, and leaves the source's words as they are written. */
+function folding(read: ReadPage, pageCount: number): ReadPage {
   const cache = new LRUCache<number, { text: PageText | null }>({
     maxSize: CACHED_WORDS,
     sizeCalculation: ({ text }) => 1 + (text?.words.length ?? 0),
   });
-
-  async function textOf(page: number): Promise<PageText | null> {
-    if (page < 1 || page > source.pageCount) return null;
+  return async (page) => {
+    if (page < 1 || page > pageCount) return null;
     const cached = cache.get(page);
     if (cached) return cached.text;
-    const text = await source.readPage(page);
-    for (const word of text?.words ?? []) word.text = foldCharacters(word.text);
+    const written = await read(page);
+    const text = written && { ...written, words: written.words.map(folded) };
     cache.set(page, { text });
     return text;
-  }
+  };
+}
 
+function folded(word: Word): Word {
+  return { written: word.text, ...word, text: foldCharacters(word.text) };
+}
+
+/** `skim` serves for the neighbours, which only tell what is a header or footer. */
+function opening(textOf: ReadPage, skim: ReadPage): Pages["open"] {
   async function runningOn(page: number, text: PageText): Promise<Word[]> {
     const neighbours = [];
     for (const pagesApart of NEIGHBOURS) {
-      const other = await textOf(page + pagesApart);
+      const other = await skim(page + pagesApart);
       if (other) neighbours.push({ page: other, pagesApart });
     }
     return runningWords(text, neighbours);
@@ -79,32 +92,39 @@ export function createPages(source: PageSource): Pages {
     }
   }
 
-  return {
-    text: textOf,
-    async open(page) {
-      const text = await textOf(page);
-      if (!text) return null;
-      const orders = wordOrders(page, text);
-      const made: Reading[] = [];
-      return {
-        text,
-        async *readings() {
-          yield* made;
-          // Not `for await`, which would close the generator when a caller stops early.
-          for (
-            let order = await orders.next();
-            !order.done;
-            order = await orders.next()
-          ) {
-            const words = order.value.page.concat(order.value.nextPage ?? []);
-            if (made.some((reading) => sameWords(reading.words, words)))
-              continue;
-            const reading = createReading(order.value);
-            made.push(reading);
-            yield reading;
-          }
-        },
-      };
-    },
+  return async (page) => {
+    const text = await textOf(page);
+    if (!text) return null;
+    const orders = wordOrders(page, text);
+    const made: Reading[] = [];
+    return {
+      number: page,
+      text,
+      async *readings() {
+        yield* made;
+        // Not `for await`, which would close the generator when a caller stops early.
+        for (
+          let order = await orders.next();
+          !order.done;
+          order = await orders.next()
+        ) {
+          const words = order.value.page.concat(order.value.nextPage ?? []);
+          if (made.some((reading) => sameWords(reading.words, words))) continue;
+          const reading = createReading(order.value);
+          made.push(reading);
+          yield reading;
+        }
+      },
+    };
   };
+}
+
+export function createPages({
+  pageCount,
+  readPage,
+  skimPage,
+}: PageSource): Pages {
+  const read = folding(readPage, pageCount);
+  const skim = skimPage ? folding(skimPage, pageCount) : read;
+  return { open: opening(read, skim), skim: opening(skim, skim) };
 }

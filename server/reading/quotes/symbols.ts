@@ -64,6 +64,10 @@ export function nameCopiedBoxes(quote: string): string {
   );
 }
 
+export function hasBox(text: string): boolean {
+  return /[☐☑☒]/.test(text);
+}
+
 /** A tick box or unread ink: what must stay between its neighbours in every reading order. */
 export function isMark(text: string): boolean {
   return /^[☐☑☒\ufffd]+$/.test(text);

@@ -3,6 +3,7 @@ import type { DocumentFile } from "../reader";
 import { asPdf } from "./fixtures";
 
 interface RawPage {
+  /** It may use `/Off`, a layer that is switched off. */
   content?: string;
   /** Dictionaries, by their names in `content`. `/Helv` is always there. */
   fonts?: Record<string, string>;
@@ -55,7 +56,8 @@ export function rawPdf({
   const named = Object.entries({ Helv: HELVETICA, ...fonts }).map(
     ([name, font]) => `/${name} ${add(font)}`,
   );
-  const resources = `<< /Font << ${named.join(" ")} >> >>`;
+  const layer = add("<< /Type /OCG /Name (Off) >>");
+  const resources = `<< /Font << ${named.join(" ")} >> /Properties << /Off ${layer} >> >>`;
   const widgets = fields.map((field) => {
     const entries = field.replace(/APPEARANCE\{(.*?)\}/gs, (_, drawing) =>
       addStream(
@@ -69,7 +71,7 @@ export function rawPdf({
   });
   const list = `[${widgets.join(" ")}]`;
   objects[2] = `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 600 800] /Resources ${resources} /Annots ${list} /Contents ${addStream(content)} >>`;
-  objects[0] = `<< /Type /Catalog /Pages 2 0 R /AcroForm << /Fields ${list} /DA (/Helv 12 Tf 0 g) /DR ${resources} ${form} >> ${catalog} >>`;
+  objects[0] = `<< /Type /Catalog /Pages 2 0 R /AcroForm << /Fields ${list} /DA (/Helv 12 Tf 0 g) /DR ${resources} ${form} >> /OCProperties << /OCGs [${layer}] /D << /OFF [${layer}] >> >> ${catalog} >>`;
 
   let file = "%PDF-1.7\n";
   let index = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
