@@ -5,6 +5,9 @@ export const print = {
   draftBrand: "BID CHECKER  ·  DRAFT, NOT PUBLISHED",
   deadline: "Submission deadline",
   order: "Order",
+  provider: "Checked by",
+  reviewer: "Reviewer",
+  support: "Questions to",
   published: "Report published",
   made: "This PDF was made",
   /** A pattern of date-fns. */
@@ -21,6 +24,11 @@ export const print = {
   inCell: "{document}  ·  sheet {sheet}, cell {cell}",
   withoutPage: "{document}  ·  no page",
   noQuote: "There is no passage to quote.",
+  markedInApp:
+    "The reviewer marked the place on this page. Open the finding in the app to see it.",
+  files: "Files on this check",
+  filesHint: "What the check held when the report was written.",
+  roles: { bid: "Your bid", tender: "Tender documents" },
   withdrawn: "Withdrawn by the reviewer",
   withdrawnHint: "These no longer apply. Stop any work on them.",
 } as const;

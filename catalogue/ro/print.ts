@@ -6,6 +6,9 @@ export const print: Topic<"print"> = {
   draftBrand: "BID CHECKER  ·  PROIECT DE RAPORT, NEPUBLICAT",
   deadline: "Termen-limită de depunere",
   order: "Comandă",
+  provider: "Verificare efectuată de",
+  reviewer: "Verificator",
+  support: "Adresă pentru întrebări",
   published: "Raport publicat",
   made: "PDF generat",
   fullTime: "EEEE, d MMMM yyyy, HH:mm",
@@ -25,6 +28,11 @@ export const print: Topic<"print"> = {
   inCell: "{document}  ·  foaia {sheet}, celula {cell}",
   withoutPage: "{document}  ·  fără pagină",
   noQuote: "Nu există un pasaj de citat.",
+  markedInApp:
+    "Verificatorul a marcat locul pe această pagină. Deschideți constatarea în aplicație pentru a-l vedea.",
+  files: "Fișierele verificării",
+  filesHint: "Fișierele existente la întocmirea raportului.",
+  roles: { bid: "Oferta dumneavoastră", tender: "Documentația de atribuire" },
   withdrawn: "Constatări retrase de verificator",
   withdrawnHint: "Acestea nu mai sunt valabile. Nu mai lucrați la ele.",
 };

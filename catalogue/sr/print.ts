@@ -6,6 +6,9 @@ export const print: Topic<"print"> = {
   draftBrand: "BID CHECKER  ·  НАЦРТ, НИЈЕ ОБЈАВЉЕН",
   deadline: "Рок за подношење понуда",
   order: "Поруџбина",
+  provider: "Пружалац услуге",
+  reviewer: "Стручњак",
+  support: "Адреса за питања",
   published: "Извештај објављен",
   made: "PDF направљен",
   fullTime: "EEEE, d. MMMM yyyy. 'у' HH:mm",
@@ -25,6 +28,11 @@ export const print: Topic<"print"> = {
   inCell: "{document}  ·  лист {sheet}, ћелија {cell}",
   withoutPage: "{document}  ·  без стране",
   noQuote: "Нема дела текста који би се цитирао.",
+  markedInApp:
+    "Стручњак је означио место на овој страни. Отворите налаз у апликацији да бисте га видели.",
+  files: "Датотеке у овој провери",
+  filesHint: "Датотеке које је провера садржала када је извештај писан.",
+  roles: { bid: "Ваша понуда", tender: "Конкурсна документација" },
   withdrawn: "Налази које је стручњак повукао",
   withdrawnHint: "Ови налази више не важе. Прекините рад на њима.",
 };

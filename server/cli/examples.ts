@@ -24,6 +24,7 @@ The file holds one request or a list:
 export const REPORT_HELP = `
 The check must be started first. A spreadsheet has a row a finding, under the headers
 Category, Title, Document name, Page, Quote and Recommendation. "report" saves a template.
+What the tender demands goes under Requirement document, Requirement page and Requirement quote.
 A JSON file holds:
   { "findings": [{
     "category": "rejection_risk", "title": "Garanția expiră prea devreme",
@@ -31,10 +32,13 @@ A JSON file holds:
     "recommendation": "Prelungiți garanția la 120 de zile."
   }] }
 category: rejection_risk, to_check or in_order. page and quote are null where there is none.
-Optional: documentId, and "unverified": true for a quote that cannot be checked.`;
+Optional: documentId, and "unverified": true for a quote that cannot be checked.
+A finding's "references" cite further places, each with the same documentName, page and quote,
+and a kind: "requirement" for the tender's demand, or "also" for the same fault elsewhere.`;
 
 export const CORRECTION_HELP = `
 Save the report with "report", edit that file, and give it here.
   A changed row   keeps its number. Other advice clears its tick, unless Keep tick is "yes".
   A new row       has no number.
-  A deleted row   is withdrawn.`;
+  A deleted row   is withdrawn.
+The summary stays unless you give one, and so do references that the sheet has no columns for.`;

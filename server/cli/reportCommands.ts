@@ -27,6 +27,7 @@ export function addReportCommands(program: Command): void {
   const sending = (name: "publish" | "correct", description: string): Command =>
     checkCommand(program, name, description)
       .argument("<file>", "the findings, as XLSX, CSV or JSON")
+      .option("--summary <text>", "your overall word, which opens the report")
       .option("--dry-run", "only check")
       .addOption(
         new Option(

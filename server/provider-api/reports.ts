@@ -65,15 +65,21 @@ const remarkField = text(MAX_PASSAGE_LENGTH)
   .nullable()
   .transform((remark) => remark?.trim() || null);
 
+const { documentName, page, quote, ...optional } = newCitationSchema.shape;
+
+// The order of fields is part of the hash by which a stored receipt knows a retry.
 const newFindingSchema = z.strictObject({
   category: z.string().trim().toLowerCase().pipe(categorySchema),
   title: filledText(MAX_TITLE_LENGTH),
-  ...newCitationSchema.shape,
+  documentName,
+  page,
+  quote,
+  recommendation: filledText(MAX_PASSAGE_LENGTH),
+  ...optional,
   references: z
     .array(newReferenceSchema)
     .max(MAX_REFERENCES, `A finding has at most ${MAX_REFERENCES} references`)
     .optional(),
-  recommendation: filledText(MAX_PASSAGE_LENGTH),
 });
 export type NewFinding = z.infer<typeof newFindingSchema>;
 

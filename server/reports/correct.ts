@@ -1,43 +1,35 @@
 import { createHash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import type { Report } from "@bidcheck/contract";
-import { and, count, eq } from "drizzle-orm";
+import type { Citation, Report } from "@bidcheck/contract";
+import { eq, getTableColumns } from "drizzle-orm";
 import {
   findCheck,
   found,
   lockCheck,
   requireLinked,
 } from "../check-record/access";
-import { type CheckRow, checks } from "../check-record/tables";
-import { SYSTEM } from "../infra/actor";
+import { recordChange } from "../check-record/history";
+import type { CheckRow } from "../check-record/tables";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
-import { queueRemoval } from "../infra/objects/removals";
 import { recordEvent } from "../notifications/events";
 import type {
   CorrectionOutcome,
   ReportCorrection,
-  UnverifiedQuote,
 } from "../provider-api/schemas";
-import { type GatheredEvidence, gatherEvidence } from "./evidence";
-import { countsOf, nextTickVersion, writeFindingRows } from "./findingRows";
+import { READING_VERSION } from "../reading/version";
+import { checkAdvice } from "./advice";
+import { refuseRemovedFiles } from "./files";
 import { readReportOf } from "./read";
-import {
-  keepsEvidence,
-  type Pair,
-  pairByNumber,
-  type Revision,
-  revise,
-} from "./revise";
-import { storedCorrection, storedReceipt } from "./storedCorrection";
-import { type StoredFinding, sealFindings } from "./storedFindings";
-import { findings as findingsTable, reports, ticks } from "./tables";
+import { pairByNumber, revise } from "./revise";
+import type { StoredFinding } from "./storedFindings";
+import { type Revision, storedReceipt } from "./storedPreface";
+import { type ReportRow, reports } from "./tables";
+import { writeRevision } from "./writeRevision";
 
-type ReportRow = Pick<
-  typeof reports.$inferSelect,
-  "id" | "revision" | "pdfStorageKey" | "sealedReceipt"
->;
+type Correctable = Omit<ReportRow, "sealedFindings">;
 
 /** A correction that has passed every check, with nothing written yet. */
 export interface CheckedCorrection {
@@ -55,26 +47,23 @@ function hashOf(request: ReportCorrection): string {
 async function findCorrectable(
   db: Queries,
   check: CheckRow,
-): Promise<ReportRow> {
+): Promise<Correctable> {
   if (requireLinked(check).status !== "report_ready") {
     throw new ApiError(
       "invalid_transition",
       `A check that is ${check.status} has no report to correct.`,
     );
   }
-  const { id, revision, pdfStorageKey, sealedReceipt } = reports;
+  const { sealedFindings: _, ...columns } = getTableColumns(reports);
   return found(
-    await db
-      .select({ id, revision, pdfStorageKey, sealedReceipt })
-      .from(reports)
-      .where(eq(reports.checkId, check.id)),
+    await db.select(columns).from(reports).where(eq(reports.checkId, check.id)),
   );
 }
 
 /** What a retry was answered the first time. Any other request for a past revision is refused. */
 function outcomeOfRetry(
   key: Uint8Array,
-  { id, revision, sealedReceipt }: ReportRow,
+  { id, revision, sealedReceipt }: Correctable,
   request: ReportCorrection,
 ): CorrectionOutcome {
   const receipt = sealedReceipt && storedReceipt.open(key, id, sealedReceipt);
@@ -85,45 +74,23 @@ function outcomeOfRetry(
   );
 }
 
-async function evidenceFor(
-  context: Context,
-  checkId: string,
-  pairs: Pair[],
-): Promise<GatheredEvidence> {
-  const kept = pairs.map((pair) =>
-    keepsEvidence(pair) ? pair.earlier : undefined,
-  );
-  // One that cites nothing needs no check, and keeps the others at the index that a refusal names.
-  const citingNothing = { documentId: null, page: null, quote: null };
-  const gathered = await gatherEvidence(
-    context,
-    checkId,
-    pairs.map(({ draft }, index) =>
-      kept[index] ? { ...draft, ...citingNothing } : draft,
-    ),
-  );
-  const carriedOver = kept.flatMap((earlier, index): UnverifiedQuote[] =>
-    earlier?.quote && !earlier.evidence?.verified
-      ? [{ index, reference: null, closest: null, reason: "carried_over" }]
-      : [],
-  );
-  return {
-    evidence: gathered.evidence.map((fresh, index) =>
-      kept[index] ? kept[index].evidence : fresh,
-    ),
-    unverified: [...gathered.unverified, ...carriedOver].sort(
-      (a, b) => a.index - b.index,
-    ),
-  };
+/** Without the highlights: one that a second check has moved a little is no reason to tell the bidder. */
+function substanceOf(finding: StoredFinding): object {
+  const plain = ({ evidence, ...citation }: Citation): object => ({
+    ...citation,
+    evidence: [evidence?.documentId, evidence?.verified],
+  });
+  return { ...plain(finding), references: finding.references.map(plain) };
 }
 
 export async function checkCorrection(
   context: Context,
+  actor: Actor,
   checkId: string,
   request: ReportCorrection,
 ): Promise<CheckedCorrection> {
-  const { db, checkKeys } = context;
-  const check = await findCheck(db, SYSTEM, checkId);
+  const { db, checkKeys, now } = context;
+  const check = await findCheck(db, actor, checkId);
   let row = await findCorrectable(db, check);
   const current = await readReportOf(context, check);
   if (current.revision !== row.revision) row = await findCorrectable(db, check);
@@ -135,119 +102,70 @@ export async function checkCorrection(
   const findings = current.findings.map(
     ({ tick: _, ...stored }): StoredFinding => stored,
   );
-  const pairs = pairByNumber({ ...current, findings }, request.findings);
-  const { evidence, unverified } = await evidenceFor(context, checkId, pairs);
-  const { changes, ...next } = revise(
-    { ...current, findings },
-    pairs,
-    evidence,
+  const { advised, unverified } = await checkAdvice(
+    context,
+    actor,
+    checkId,
+    pairByNumber({ ...current, findings }, request.findings),
+    row.readingVersion < READING_VERSION,
   );
+  const { changes, ...revised } = revise({ ...current, findings }, advised);
+  const { note, summary = current.summary } = request;
   const saysNothingNew =
-    (request.note === null || request.note === current.note) &&
-    isDeepStrictEqual(next.findings, findings);
+    (note === null || note === current.note) &&
+    summary === current.summary &&
+    isDeepStrictEqual(
+      revised.findings.map(substanceOf),
+      findings.map(substanceOf),
+    );
   const pdfDropped = !saysNothingNew && row.pdfStorageKey !== null;
+  const { reviewer } = current;
+  const revisedAt = now().toISOString();
   return {
     check,
     current,
-    next: saysNothingNew ? null : next,
+    next: saysNothingNew
+      ? null
+      : { ...revised, revisedAt, note, summary, reviewer },
     outcome: { unverified, changes, pdfDropped },
   };
 }
 
-async function countFixedRejections(
-  tx: Queries,
-  reportId: string,
-): Promise<number> {
-  const { fixed } = found(
-    await tx
-      .select({ fixed: count() })
-      .from(ticks)
-      .innerJoin(findingsTable, eq(findingsTable.id, ticks.findingId))
-      .where(
-        and(
-          eq(ticks.reportId, reportId),
-          eq(ticks.fixed, true),
-          eq(findingsTable.category, "rejection_risk"),
-        ),
-      ),
-  );
-  return fixed;
-}
-
-/** Checking may have taken minutes, so the revision is compared again under the check's lock. */
-async function storeCorrection(
-  context: Context,
-  {
-    check: { id: checkId },
-    current: { id },
-    outcome: expected,
-  }: CheckedCorrection,
-  { revision, findings, withdrawn }: Revision,
-  request: ReportCorrection,
-): Promise<CorrectionOutcome> {
-  const key = await context.checkKeys.get(checkId);
-  const sealedFindings = sealFindings(key, id, findings);
-  const requestHash = hashOf(request);
-  const counts = countsOf(findings);
-
-  return context.database.transaction(async (tx) => {
-    const check = await lockCheck(tx, SYSTEM, checkId);
-    const row = await findCorrectable(tx, check);
-    if (row.revision !== request.revision)
-      return outcomeOfRetry(key, row, request);
-
-    const now = context.now();
-    const outcome = { ...expected, pdfDropped: row.pdfStorageKey !== null };
-    await writeFindingRows(tx, id, findings);
-    await tx
-      .update(reports)
-      .set({
-        ...sealedFindings,
-        ...counts,
-        openRejection:
-          counts.countRejection - (await countFixedRejections(tx, id)),
-        tickVersion: nextTickVersion(now),
-        revision,
-        revisedAt: now,
-        sealedCorrection: storedCorrection.seal(key, id, {
-          revision,
-          revisedAt: now.toISOString(),
-          note: request.note,
-          withdrawn,
-          summary: null,
-          reviewer: null,
-        }),
-        sealedReceipt: storedReceipt.seal(key, id, { requestHash, outcome }),
-        pdfStorageKey: null,
-        pdfCipherHeader: null,
-      })
-      .where(eq(reports.id, id));
-    await queueRemoval(
-      context,
-      tx,
-      row.pdfStorageKey ? [row.pdfStorageKey] : [],
-    );
-    await tx
-      .update(checks)
-      .set({ updatedAt: now })
-      .where(eq(checks.id, checkId));
-    await recordEvent(context, tx, check, "report_corrected");
-    return outcome;
-  });
-}
-
 export async function correctReport(
   context: Context,
+  actor: Actor,
   checkId: string,
   request: ReportCorrection,
 ): Promise<Report & CorrectionOutcome> {
-  const checked = await checkCorrection(context, checkId, request);
-  if (!checked.next) return { ...checked.current, ...checked.outcome };
-  const outcome = await storeCorrection(
-    context,
-    checked,
-    checked.next,
-    request,
-  );
+  const checked = await checkCorrection(context, actor, checkId, request);
+  const { next } = checked;
+  if (!next) return { ...checked.current, ...checked.outcome };
+  const key = await context.checkKeys.get(checkId);
+  const requestHash = hashOf(request);
+
+  const outcome = await context.database.transaction(async (tx) => {
+    // Checking may have taken minutes, so the revision is compared again under the lock.
+    const check = await lockCheck(tx, actor, checkId);
+    const row = await findCorrectable(tx, check);
+    if (row.revision !== request.revision)
+      return outcomeOfRetry(key, row, request);
+    await refuseRemovedFiles(tx, next.findings);
+
+    const outcome = {
+      ...checked.outcome,
+      pdfDropped: row.pdfStorageKey !== null,
+    };
+    await writeRevision(context, tx, key, row, next, {
+      readingVersion: READING_VERSION,
+      sealedReceipt: storedReceipt.seal(key, row.id, { requestHash, outcome }),
+    });
+    await recordEvent(context, tx, check, "report_corrected");
+    await recordChange(context, tx, {
+      actor,
+      checkId,
+      action: "report_corrected",
+    });
+    return outcome;
+  });
   return { ...(await readReportOf(context, checked.check)), ...outcome };
 }

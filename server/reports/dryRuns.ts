@@ -1,25 +1,25 @@
 // Publishing and correcting with nothing written, and the PDF that either would lead to.
 
-import type { Language } from "@bidcheck/contract";
+import type { Finding, Language } from "@bidcheck/contract";
 import type { CheckRow } from "../check-record/tables";
-import { presentTender } from "../check-record/tender";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type {
   CorrectionDryRun,
   DryRunAnswer,
-  NewFinding,
+  NewReport,
   ReportCorrection,
 } from "../provider-api/schemas";
 import { checkCorrection } from "./correct";
-import type { PrintedReport } from "./print/printed";
-import { printReport } from "./print/printReport";
-import { checkFindings } from "./publish";
-import { UNCORRECTED } from "./storedCorrection";
+import { printForCheck } from "./pdf";
+import { checkReport } from "./publish";
+import type { Revision } from "./storedPreface";
 
 async function describeDraft(
-  { workers, now }: Context,
+  context: Context,
   check: CheckRow,
-  draft: Omit<PrintedReport, "madeAt" | "isDraft" | "language">,
+  draft: Revision,
+  published: { publishedAt: string; findings: Finding[] } | null,
   pdfLanguage: Language | null,
 ): Promise<Omit<DryRunAnswer, "unverified">> {
   const counts = {
@@ -28,9 +28,15 @@ async function describeDraft(
       .length,
   };
   if (!pdfLanguage) return counts;
-  const pdf = await printReport(workers, presentTender(check), {
+  const ticks = new Map(published?.findings.map(({ id, tick }) => [id, tick]));
+  const pdf = await printForCheck(context, check, {
     ...draft,
-    madeAt: now().toISOString(),
+    findings: draft.findings.map((finding) => ({
+      ...finding,
+      tick: ticks.get(finding.id) ?? null,
+    })),
+    publishedAt: published?.publishedAt ?? null,
+    madeAt: context.now().toISOString(),
     isDraft: true,
     language: pdfLanguage,
   });
@@ -39,52 +45,39 @@ async function describeDraft(
 
 export async function tryPublishing(
   context: Context,
+  actor: Actor,
   checkId: string,
-  drafts: NewFinding[],
+  request: NewReport,
   pdfLanguage: Language | null,
 ): Promise<DryRunAnswer> {
-  const { check, findings, unverified } = await checkFindings(
+  const { check, first, unverified } = await checkReport(
     context,
+    actor,
     checkId,
-    drafts,
+    request,
   );
-  const draft = {
-    ...UNCORRECTED,
-    publishedAt: null,
-    findings: findings.map((finding) => ({ ...finding, tick: null })),
-  };
   return {
-    ...(await describeDraft(context, check, draft, pdfLanguage)),
+    ...(await describeDraft(context, check, first, null, pdfLanguage)),
     unverified,
   };
 }
 
 export async function tryCorrecting(
   context: Context,
+  actor: Actor,
   checkId: string,
   request: ReportCorrection,
   pdfLanguage: Language | null,
 ): Promise<CorrectionDryRun> {
   const { check, current, next, outcome } = await checkCorrection(
     context,
+    actor,
     checkId,
     request,
   );
-  const ticks = new Map(current.findings.map(({ id, tick }) => [id, tick]));
-  const draft = next
-    ? {
-        ...next,
-        publishedAt: current.publishedAt,
-        revisedAt: context.now().toISOString(),
-        note: request.note,
-        findings: next.findings.map((finding) => ({
-          ...finding,
-          tick: ticks.get(finding.id) ?? null,
-        })),
-      }
-    : current;
+  const draft = next ?? current;
   return {
-    ...(await describeDraft(context, check, draft, pdfLanguage)),
+    ...(await describeDraft(context, check, draft, current, pdfLanguage)),
     ...outcome,
   };
 }

@@ -1,193 +1,168 @@
-import {
-  type Evidence,
-  type QuoteProblem,
-  removalReasonOf,
-} from "@bidcheck/contract";
-import { asc, eq } from "drizzle-orm";
+// Holds citations against the check's files. A finding's own and its references are all alike here.
+import type { Country, Evidence, QuoteProblem } from "@bidcheck/contract";
 import { findCheck } from "../check-record/access";
-import { nameOf } from "../documents/records";
+import { recordReading } from "../check-record/history";
 import { workingCopyOf } from "../documents/storedFile";
-import { type DocumentRow, documents } from "../documents/tables";
-import { SYSTEM } from "../infra/actor";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
-import { ApiError } from "../infra/errors";
-import type {
-  NewFinding,
-  UnverifiedQuote,
-  UnverifiedReason,
-} from "../provider-api/schemas";
+import type { NewCitation, UnverifiedReason } from "../provider-api/schemas";
 import type { QuoteLocation } from "../reading/reader";
 import { readingIn } from "../reading/reading";
 import { citationsAmong } from "./citations";
+import { filesOfCheck, type NamedFile } from "./files";
 import { type LocatedQuote, lookAtPictures } from "./recognised";
 
-type CitedFile = DocumentRow & { removed: boolean };
+export interface CitationOutcome
+  extends Pick<QuoteProblem, "foundOnPages" | "closest"> {
+  evidence: Evidence | null;
+  /** Why it cannot be published. */
+  problem: QuoteProblem["reason"] | null;
+  /** Why its quote would be published unverified. */
+  unverified: UnverifiedReason | null;
+}
 
-interface Quoted {
+/** `index` is what an error calls it: its place in the list, unless given. */
+type Asked = NewCitation & { index?: number };
+
+interface Cited extends NewCitation {
   index: number;
-  page: number | null;
-  quote: string;
-  evidence: Evidence;
+  file: NamedFile;
+  outcome: CitationOutcome & { evidence: Evidence };
 }
 
-function byIndex(a: { index: number }, b: { index: number }): number {
-  return a.index - b.index;
+const NOTHING_KNOWN: CitationOutcome = {
+  evidence: null,
+  problem: null,
+  unverified: null,
+  foundOnPages: [],
+  closest: null,
+};
+
+function isToBeFound(cited: Cited): cited is Cited & { quote: string } {
+  const { quote, unverified, file, outcome } = cited;
+  return (
+    quote !== null && !(unverified || file.removalReason || outcome.problem)
+  );
 }
 
-export interface GatheredEvidence {
-  evidence: (Evidence | null)[];
-  /** Every finding that has a quote which was not found. */
-  unverified: UnverifiedQuote[];
+function withoutFile({ quote, unverified }: NewCitation): CitationOutcome {
+  const reason = unverified ? "marked_unverified" : "no_document";
+  return { ...NOTHING_KNOWN, unverified: quote === null ? null : reason };
+}
+
+/** How it stands unless its quote is looked for. */
+function beforeReading(
+  { page, quote, area }: NewCitation,
+  { id, pageCount, removalReason }: NamedFile,
+): Cited["outcome"] {
+  const hasPage = page === null ? pageCount === 1 : pageCount > 0;
+  const reason = removalReason ? "file_removed" : "marked_unverified";
+  return {
+    ...NOTHING_KNOWN,
+    problem: area && !hasPage ? "no_page_to_mark" : null,
+    unverified: quote === null ? null : reason,
+    evidence: {
+      documentId: id,
+      verified: false,
+      boxes: area ? [area] : [],
+      nextPageBoxes: [],
+      sheet: null,
+      cell: null,
+      pageCount,
+    },
+  };
+}
+
+function takeLocation({ outcome, location }: Cited & LocatedQuote): void {
+  outcome.problem = location.outcome === "problem" ? location.reason : null;
+  outcome.unverified =
+    location.outcome === "unreadable" ? location.reason : null;
+  outcome.closest = ("closest" in location && location.closest) || null;
+  if (location.outcome === "problem")
+    outcome.foundOnPages = location.foundOnPages;
+  if (location.outcome !== "found") return;
+  const { outcome: _, ...place } = location;
+  Object.assign(outcome.evidence, { verified: true, ...place });
+}
+
+async function refusePagesPastTheEnd(
+  context: Context,
+  file: NamedFile,
+  citations: Cited[],
+): Promise<void> {
+  const past = citations.filter(({ page }) => (page ?? 0) > file.pageCount);
+  if (past.length === 0 || file.pageCount === 0) return;
+  if (!file.removalReason) {
+    const { problem } = await readingIn(context.workers).inspect(
+      workingCopyOf(context, file),
+    );
+    // Its page count is its placeholder's.
+    if (problem === "dynamic_form") return;
+  }
+  for (const { outcome } of past) outcome.problem = "page_out_of_range";
 }
 
 async function locateInText(
   context: Context,
-  quotesByFile: Map<DocumentRow, Quoted[]>,
-): Promise<(Quoted & LocatedQuote)[]> {
-  const located = [];
-  for (const [file, quotes] of quotesByFile) {
-    const { locations } = await readingIn(context.workers).locateQuotes(
-      workingCopyOf(context, file),
-      quotes.map(({ page, quote }) => ({ page, quote })),
-    );
-    for (const [place, quote] of quotes.entries())
-      located.push({
-        ...quote,
-        file,
-        location: locations[place] as QuoteLocation,
-      });
-  }
-  return located;
-}
-
-/** A dynamic form's page count is its placeholder's, so no page of it is known to be past the end. */
-async function hasKnownEnd(
-  context: Context,
-  file: CitedFile,
-): Promise<boolean> {
-  if (file.removed) return true;
-  const { problem } = await readingIn(context.workers).inspect(
+  file: NamedFile,
+  quotes: (Cited & { quote: string })[],
+  country: Country,
+): Promise<(Cited & LocatedQuote)[]> {
+  const { locations } = await readingIn(context.workers).locateQuotes(
     workingCopyOf(context, file),
+    quotes.map(({ page, quote, at }) => ({ page, quote, at })),
+    country,
   );
-  return problem !== "dynamic_form";
+  return quotes.map((quote, place) => ({
+    ...quote,
+    location: locations[place] as QuoteLocation,
+  }));
 }
 
-/** Each finding's evidence, or a refusal that lists every quote that is not where it is said to be. */
-export async function gatherEvidence(
+/**
+ * An outcome for each citation, in their order. `onProblemsKnown` may throw to save
+ * the time of recognition, which is slow and finds no further problem.
+ */
+export async function checkCitations(
   context: Context,
+  actor: Actor,
   checkId: string,
-  findings: NewFinding[],
-): Promise<GatheredEvidence> {
+  citations: Asked[],
+  onProblemsKnown?: (outcomes: CitationOutcome[]) => void,
+): Promise<CitationOutcome[]> {
   const { db, checkKeys, now } = context;
+  const { country } = await findCheck(db, actor, checkId);
   const key = await checkKeys.get(checkId);
-  const rows = await db
-    .select()
-    .from(documents)
-    .where(eq(documents.checkId, checkId))
-    .orderBy(asc(documents.id));
-  const citationOf = citationsAmong(
-    rows.map((row) => ({
-      ...row,
-      name: nameOf(key, row),
-      removed: removalReasonOf(row, now()) !== null,
-    })),
-  );
+  const fileOf = citationsAmong(await filesOfCheck(db, key, checkId, now()));
 
-  const problems: QuoteProblem[] = [];
-  const quotesByFile = new Map<DocumentRow, Quoted[]>();
-  const unverified: UnverifiedQuote[] = [];
-  const pastTheEnd = new Map<CitedFile, number[]>();
-  const allEvidence = findings.map((finding, index) => {
-    const { page, quote } = finding;
-    const leaveUnverified = (reason: UnverifiedReason): void => {
-      if (quote !== null)
-        unverified.push({ index, reference: null, closest: null, reason });
-    };
-    const citation = citationOf(finding);
-    if (!citation) {
-      leaveUnverified(finding.unverified ? "marked_unverified" : "no_document");
-      return null;
-    }
-    if ("problem" in citation) {
-      problems.push({
-        index,
-        reference: null,
-        closest: null,
-        reason: citation.problem,
-        foundOnPages: [],
-      });
-      return null;
-    }
-    const { file } = citation;
-    const evidence: Evidence = {
-      documentId: file.id,
-      verified: false,
-      boxes: [],
-      nextPageBoxes: [],
-      sheet: null,
-      cell: null,
-      pageCount: file.pageCount,
-    };
-    const isPastTheEnd = file.pageCount > 0 && (page ?? 0) > file.pageCount;
-    const isChecked = quote !== null && !finding.unverified && !file.removed;
-    if (isChecked) {
-      const quotes = quotesByFile.get(file) ?? [];
-      quotes.push({ index, page, quote, evidence });
-      quotesByFile.set(file, quotes);
-    } else {
-      if (isPastTheEnd)
-        pastTheEnd.set(file, [...(pastTheEnd.get(file) ?? []), index]);
-      leaveUnverified(file.removed ? "file_removed" : "marked_unverified");
-    }
-    return evidence;
+  const byFile = new Map<NamedFile, Cited[]>();
+  const outcomes = citations.map((citation, index): CitationOutcome => {
+    const named = fileOf(citation);
+    if (!named) return withoutFile(citation);
+    if ("problem" in named) return { ...NOTHING_KNOWN, ...named };
+    const { file } = named;
+    const outcome = beforeReading(citation, file);
+    const cited = byFile.get(file) ?? [];
+    cited.push({ index, ...citation, file, outcome });
+    byFile.set(file, cited);
+    return outcome;
   });
 
-  for (const [file, indexes] of pastTheEnd) {
-    if (!(await hasKnownEnd(context, file))) continue;
-    for (const index of indexes)
-      problems.push({
-        index,
-        reference: null,
-        closest: null,
-        reason: "page_out_of_range",
-        foundOnPages: [],
-      });
+  const located: (Cited & LocatedQuote)[] = [];
+  for (const [file, cited] of byFile) {
+    const unsought = cited.filter((one) => !isToBeFound(one));
+    await refusePagesPastTheEnd(context, file, unsought);
+    const quotes = cited.filter(isToBeFound);
+    if (quotes.length === 0) continue;
+    const deed = { actor, checkId, documentId: file.id };
+    await recordReading(context, { ...deed, action: "document_read" });
+    for (const quote of await locateInText(context, file, quotes, country))
+      located.push(quote);
   }
-  const located = await locateInText(context, quotesByFile);
-  for (const { index, location } of located) {
-    if (location.outcome !== "problem") continue;
-    const { reason, foundOnPages } = location;
-    problems.push({
-      index,
-      reference: null,
-      closest: null,
-      reason,
-      foundOnPages,
-    });
-  }
-  // Before recognition, which is slow and refuses nothing.
-  if (problems.length > 0) {
-    throw new ApiError(
-      "quote_mismatch",
-      "Nothing was published: some findings do not match their documents. Correct each, or mark it unverified.",
-      { problems: problems.sort(byIndex) },
-    );
-  }
+  located.forEach(takeLocation);
+  onProblemsKnown?.(outcomes);
 
-  const { country } = await findCheck(db, SYSTEM, checkId);
   await lookAtPictures(context, country, located);
-  for (const { index, location, evidence } of located) {
-    if (location.outcome === "found") {
-      const { outcome: _, ...place } = location;
-      Object.assign(evidence, { verified: true, ...place });
-    } else if (location.outcome === "unreadable") {
-      unverified.push({
-        index,
-        reference: null,
-        closest: null,
-        reason: location.reason,
-      });
-    }
-  }
-  return { evidence: allEvidence, unverified: unverified.sort(byIndex) };
+  located.forEach(takeLocation);
+  return outcomes;
 }

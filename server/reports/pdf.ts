@@ -12,6 +12,7 @@ import {
   requireLinked,
   visibleTo,
 } from "../check-record/access";
+import { recordChange } from "../check-record/history";
 import { type CheckRow, checks } from "../check-record/tables";
 import { presentTender } from "../check-record/tender";
 import { receiveFile } from "../documents/intake";
@@ -23,6 +24,8 @@ import { ApiError } from "../infra/errors";
 import type { Download } from "../infra/http/download";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
+import { filesOfCheck } from "./files";
+import type { PrintedReport } from "./print/printed";
 import { printReport } from "./print/printReport";
 import { readReportOf, refuseRefunded } from "./read";
 import { reports } from "./tables";
@@ -53,6 +56,31 @@ async function findPdfRecord(
   return record;
 }
 
+/** Adds the provider, and the files that the check held while the report was written. */
+export async function printForCheck(
+  { db, checkKeys, settings, workers, now }: Context,
+  check: CheckRow,
+  report: Omit<PrintedReport, "providerName" | "supportEmail" | "files">,
+): Promise<Uint8Array> {
+  const { publishedAt, revisedAt, madeAt } = report;
+  const from = new Date(publishedAt ?? madeAt);
+  const until = new Date(revisedAt ?? from);
+  const key = await checkKeys.get(check.id);
+  const files = (await filesOfCheck(db, key, check.id, now()))
+    .filter(
+      (file) =>
+        file.uploadedAt <= until && (file.deletedAt ?? file.deleteAfter) > from,
+    )
+    .map(({ fileName, role }) => ({ fileName, role }));
+  const { providerName, supportEmail } = settings;
+  return printReport(workers, presentTender(check), {
+    ...report,
+    providerName,
+    supportEmail,
+    files,
+  });
+}
+
 /** Generated afresh, so that it shows the ticks and the deadline of this moment. */
 export async function readReportPdf(
   context: Context,
@@ -75,8 +103,7 @@ export async function readReportPdf(
     isDraft: false,
     language,
   };
-  const body = await printReport(context.workers, presentTender(check), report);
-  return { ...pdf, body };
+  return { ...pdf, body: await printForCheck(context, check, report) };
 }
 
 export async function replaceReportPdf(
@@ -106,6 +133,11 @@ export async function replaceReportPdf(
         })
         .where(eq(reports.id, reportId));
       await keep();
+      await recordChange(context, tx, {
+        actor: request.actor,
+        checkId: check.id,
+        action: "report_pdf_replaced",
+      });
       await queueRemoval(context, tx, replaced ? [replaced] : []);
       return { sizeBytes: file.sizeBytes };
     },

@@ -1,48 +1,61 @@
 import { randomUUID } from "node:crypto";
 import type { Report } from "@bidcheck/contract";
 import { findCheck } from "../check-record/access";
+import { recordChange } from "../check-record/history";
 import type { CheckRow } from "../check-record/tables";
 import { lockAndMove, requireMove } from "../check-status/moves";
-import { SYSTEM } from "../infra/actor";
+import { type Actor, nameOfActor } from "../infra/actor";
 import type { Context } from "../infra/context";
-import type { NewFinding, UnverifiedQuote } from "../provider-api/schemas";
-import { gatherEvidence } from "./evidence";
+import type { NewReport, UnverifiedQuote } from "../provider-api/schemas";
+import { READING_VERSION } from "../reading/version";
+import { checkAdvice } from "./advice";
+import { refuseRemovedFiles } from "./files";
 import { countsOf, writeFindingRows } from "./findingRows";
 import { revise } from "./revise";
-import { UNCORRECTED } from "./storedCorrection";
-import { type StoredFinding, sealFindings } from "./storedFindings";
-import { reports } from "./tables";
+import { sealFindings } from "./storedFindings";
+import { EMPTY_PREFACE, type Revision, storedPreface } from "./storedPreface";
 
 /** Everything that publishing checks, with nothing written. */
-export async function checkFindings(
+export async function checkReport(
   context: Context,
+  actor: Actor,
   checkId: string,
-  drafts: NewFinding[],
+  { findings: drafts, summary = null }: NewReport,
 ): Promise<{
   check: CheckRow;
-  findings: StoredFinding[];
+  first: Revision;
   unverified: UnverifiedQuote[];
 }> {
-  const check = await findCheck(context.db, SYSTEM, checkId);
+  const check = await findCheck(context.db, actor, checkId);
   requireMove(check, "report_ready");
-  const { evidence, unverified } = await gatherEvidence(
+  const { advised, unverified } = await checkAdvice(
     context,
+    actor,
     checkId,
-    drafts,
+    drafts.map((draft) => ({ draft })),
   );
   const { findings } = revise(
     { revision: 0, findings: [], withdrawn: [] },
-    drafts.map((draft) => ({ draft })),
-    evidence,
+    advised,
   );
-  return { check, findings, unverified };
+  const reviewer = nameOfActor(actor);
+  const first = { ...EMPTY_PREFACE, summary, reviewer, findings };
+  return { check, first, unverified };
 }
 
 export async function publishReport(
   context: Context,
+  actor: Actor,
   checkId: string,
-  findings: StoredFinding[],
-): Promise<Report> {
+  request: NewReport,
+): Promise<Report & { unverified: UnverifiedQuote[] }> {
+  const { first, unverified } = await checkReport(
+    context,
+    actor,
+    checkId,
+    request,
+  );
+  const { findings, ...preface } = first;
   const id = randomUUID();
   const publishedAt = context.now();
   const head = {
@@ -51,27 +64,37 @@ export async function publishReport(
     ...countsOf(findings),
     tickVersion: publishedAt.getTime(),
   };
-  const sealed = sealFindings(
-    await context.checkKeys.get(checkId),
-    id,
-    findings,
-  );
+  const key = await context.checkKeys.get(checkId);
+  const sealed = sealFindings(key, id, findings);
+  // An empty one would cost every read a decryption.
+  const hasPreface = preface.summary !== null || preface.reviewer !== null;
 
   await context.database.transaction(async (tx) => {
     await lockAndMove(context, tx, checkId, "report_ready");
+    await refuseRemovedFiles(tx, findings);
     await tx.insert(reports).values({
       ...head,
       publishedAt,
       openRejection: head.countRejection,
       openToCheck: head.countToCheck,
+      readingVersion: READING_VERSION,
       ...sealed,
+      sealedCorrection: hasPreface
+        ? storedPreface.seal(key, id, preface)
+        : null,
     });
     await writeFindingRows(tx, id, findings);
+    await recordChange(context, tx, {
+      actor,
+      checkId,
+      action: "report_published",
+    });
   });
   return {
     ...head,
-    ...UNCORRECTED,
+    ...preface,
     publishedAt: publishedAt.toISOString(),
     findings: findings.map((finding) => ({ ...finding, tick: null })),
+    unverified,
   };
 }

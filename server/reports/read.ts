@@ -1,16 +1,19 @@
 import type { CheckStatus, Report, TickSource } from "@bidcheck/contract";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { found } from "../check-record/access";
 import type { CheckRow } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Statement } from "../infra/database/database";
 import { ApiError, notFound } from "../infra/errors";
+import { logError } from "../infra/log";
 import {
-  type Correction,
-  storedCorrection,
-  UNCORRECTED,
-} from "./storedCorrection";
-import { findingsWithTicks } from "./storedFindings";
+  findingsWithTicks,
+  isOutdated,
+  openFindings,
+  type SealedFindings,
+  sealFindings,
+} from "./storedFindings";
+import { openPreface, type Preface } from "./storedPreface";
 import { reports } from "./tables";
 
 export function refuseRefunded(status: CheckStatus): void {
@@ -22,7 +25,7 @@ export function refuseRefunded(status: CheckStatus): void {
 }
 
 interface ReportRow
-  extends Omit<Report, "findings" | "publishedAt" | keyof Correction> {
+  extends Omit<Report, "findings" | "publishedAt" | keyof Preface> {
   publishedAt: Date;
   status: CheckStatus;
   /** Null when the caller already has this version. */
@@ -56,14 +59,37 @@ const READ_REPORT: Statement = {
     where reports.id = $1 and checks.email_hash = $2`,
 };
 
+/** Stores them too, so that only the first read pays. Whatever has replaced them meanwhile stays. */
+async function upgrade(
+  { db, log }: Context,
+  key: Uint8Array,
+  id: string,
+  stored: SealedFindings,
+): Promise<SealedFindings> {
+  const upgraded = sealFindings(key, id, openFindings(key, id, stored));
+  await db
+    .update(reports)
+    .set(upgraded)
+    .where(
+      and(
+        eq(reports.id, id),
+        eq(reports.sealedFindings, stored.sealedFindings),
+      ),
+    )
+    .catch((error: unknown) =>
+      logError(log, "Upgraded findings could not be stored", error),
+    );
+  return upgraded;
+}
+
 /** The report as JSON, or no body where `knownVersion` is still current. */
 export async function readReport(
-  { database, checkKeys }: Context,
+  context: Context,
   emailHash: string,
   id: string,
   knownVersion = -1,
 ): Promise<{ version: number; json: Buffer | null }> {
-  const [row] = await database.run<ReportRow>(READ_REPORT, [
+  const [row] = await context.database.run<ReportRow>(READ_REPORT, [
     id,
     emailHash,
     knownVersion,
@@ -80,10 +106,9 @@ export async function readReport(
     ticks,
     ...head
   } = row;
-  const key = await checkKeys.get(head.checkId);
-  const correction = sealedCorrection
-    ? storedCorrection.open(key, id, sealedCorrection)
-    : UNCORRECTED;
+  const key = await context.checkKeys.get(head.checkId);
+  const preface = openPreface(key, id, sealedCorrection);
+  const stored = { findingsFormat, sealedFindings };
   const tickOf = new Map(
     ticks?.map(([findingId, fixed, updatedAt, source]) => [
       findingId,
@@ -93,10 +118,10 @@ export async function readReport(
   const findings = findingsWithTicks(
     key,
     id,
-    { findingsFormat, sealedFindings },
+    isOutdated(stored) ? await upgrade(context, key, id, stored) : stored,
     tickOf,
   );
-  const opening = `${JSON.stringify({ ...head, ...UNCORRECTED, ...correction }).slice(0, -1)},"findings":[`;
+  const opening = `${JSON.stringify({ ...head, ...preface }).slice(0, -1)},"findings":[`;
   return {
     version: head.tickVersion,
     json: Buffer.concat([Buffer.from(opening), ...findings, Buffer.from("]}")]),

@@ -1,16 +1,19 @@
 // The rules of a correction: what becomes of each finding, its number and its tick.
 import { randomUUID } from "node:crypto";
-import type { Evidence, WithdrawnFinding } from "@bidcheck/contract";
+import {
+  type Advice,
+  type Citation,
+  citationsOf,
+  type ReferenceKind,
+  type WithdrawnFinding,
+} from "@bidcheck/contract";
 import { invalidField } from "../infra/errors";
 import type { CorrectedFinding, FindingChanges } from "../provider-api/schemas";
-import { isSameName, wordingOf } from "./citations";
+import { isSameName, isSameText } from "./citations";
 import type { StoredFinding } from "./storedFindings";
+import type { Revision } from "./storedPreface";
 
-export interface Revision {
-  revision: number;
-  findings: StoredFinding[];
-  withdrawn: WithdrawnFinding[];
-}
+type Numbered = Pick<Revision, "revision" | "findings" | "withdrawn">;
 
 /** A finding as the reviewer sent it, and the one that it continues. */
 export interface Pair {
@@ -18,15 +21,13 @@ export interface Pair {
   earlier?: StoredFinding;
 }
 
-/** A spreadsheet may change spacing and line ends by itself, and that must cost no tick. */
-function isSameText(a: string | null, b: string | null): boolean {
-  const plain = (text: string | null): string | undefined =>
-    text?.normalize().replace(/\s+/g, " ").trim();
-  return a === b || plain(a) === plain(b);
+export interface AdvisedPair extends Pair {
+  /** What the draft says, with its evidence. */
+  advice: Advice;
 }
 
 export function pairByNumber(
-  { findings, withdrawn }: Revision,
+  { findings, withdrawn }: Numbered,
   drafts: CorrectedFinding[],
 ): Pair[] {
   const unclaimed = new Map(findings.map((one) => [one.number, one]));
@@ -52,41 +53,31 @@ export function pairByNumber(
   });
 }
 
-/** The same passage needs no second check, which its file may no longer allow. */
-export function keepsEvidence({ draft, earlier }: Pair): boolean {
-  if (!earlier) return false;
-  const sameDocument = draft.documentId
-    ? draft.documentId === earlier.evidence?.documentId
-    : isSameName(draft.documentName, earlier.documentName);
+type Cited = Citation & { kind?: ReferenceKind };
+
+/** Where in the file it is shown is no part of the advice. */
+function saysTheSame(a: Cited, b?: Cited): boolean {
+  if (!b || a.kind !== b.kind || !isSameText(a.quote, b.quote)) return false;
+  return a.evidence && b.evidence
+    ? a.evidence.documentId === b.evidence.documentId
+    : isSameName(a.documentName, b.documentName);
+}
+
+function isSameAdvice(advice: Advice, earlier: Advice): boolean {
+  const citedBefore = citationsOf(earlier);
   return (
-    sameDocument &&
-    draft.page === earlier.page &&
-    isSameText(draft.quote, earlier.quote)
+    advice.category === earlier.category &&
+    isSameText(advice.recommendation, earlier.recommendation) &&
+    advice.references.length === earlier.references.length &&
+    citationsOf(advice).every((one, at) => saysTheSame(one, citedBefore[at]))
   );
 }
 
-function givesOtherAdvice(
-  draft: CorrectedFinding,
-  earlier: StoredFinding,
-): boolean {
-  const earlierFile = earlier.evidence?.documentId;
-  const fileChanged =
-    draft.documentId && earlierFile && draft.documentId !== earlierFile;
-  return (
-    Boolean(fileChanged) ||
-    draft.category !== earlier.category ||
-    !isSameName(draft.documentName, earlier.documentName) ||
-    !isSameText(draft.quote, earlier.quote) ||
-    !isSameText(draft.recommendation, earlier.recommendation)
-  );
-}
-
-/** The revision after `current`. `evidence` runs beside `pairs`. */
+/** The revision after `current`. */
 export function revise(
-  current: Revision,
-  pairs: Pair[],
-  evidence: (Evidence | null)[],
-): Revision & { changes: FindingChanges } {
+  current: Numbered,
+  pairs: AdvisedPair[],
+): Numbered & { changes: FindingChanges } {
   const revision = current.revision + 1;
   const changes: FindingChanges = {
     added: [],
@@ -100,7 +91,8 @@ export function revise(
   function identityOf({
     draft,
     earlier,
-  }: Pair): Pick<StoredFinding, "id" | "number" | "revision" | "addedIn"> {
+    advice,
+  }: AdvisedPair): Omit<StoredFinding, keyof Advice | "title" | "order"> {
     if (!earlier) {
       changes.added.push(++lastNumber);
       return {
@@ -108,26 +100,35 @@ export function revise(
         number: lastNumber,
         revision,
         addedIn: revision,
+        previous: null,
       };
     }
-    const { id, number, addedIn } = earlier;
-    if (!givesOtherAdvice(draft, earlier))
-      return { id, number, revision: earlier.revision, addedIn };
+    const {
+      id,
+      number,
+      revision: changedIn,
+      addedIn,
+      previous,
+      title,
+      order,
+      ...said
+    } = earlier;
+    if (isSameAdvice(advice, said))
+      return { id, number, revision: changedIn, addedIn, previous };
     changes.changed.push(number);
-    if (draft.keepTick) return { id, number, revision, addedIn };
+    const changed = { id, number, revision, addedIn, previous: said };
+    if (draft.keepTick) return changed;
     // Under a new id, so that a tick still on its way cannot close advice that nobody has read.
     changes.ticksCleared.push(number);
-    return { id: randomUUID(), number, revision, addedIn };
+    return { ...changed, id: randomUUID() };
   }
 
   const findings = pairs.map(
     (pair, order): StoredFinding => ({
       ...identityOf(pair),
-      ...wordingOf(pair.draft),
-      references: [],
-      previous: null,
+      title: pair.draft.title,
+      ...pair.advice,
       order,
-      evidence: evidence[order] ?? null,
     }),
   );
 

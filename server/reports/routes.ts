@@ -10,6 +10,7 @@ import {
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
 import { findCheck } from "../check-record/access";
+import { recordReading } from "../check-record/history";
 import { UPLOAD_DESCRIPTION } from "../documents/uploadForm";
 import { idField, instantField } from "../infra/fields";
 import { sendDownload } from "../infra/http/download";
@@ -33,7 +34,7 @@ import { correctReport } from "./correct";
 import { tryCorrecting, tryPublishing } from "./dryRuns";
 import { readExcerpt } from "./excerpts";
 import { readReportPdf, replaceReportPdf } from "./pdf";
-import { checkFindings, publishReport } from "./publish";
+import { publishReport } from "./publish";
 import { readReport, readReportOf } from "./read";
 import { putTick } from "./ticks";
 
@@ -113,6 +114,14 @@ export const reportRoutes: Routes = {
               .int()
               .optional()
               .describe("The finding's. 404 if it has changed since"),
+            reference: z.coerce
+              .number()
+              .int()
+              .min(0)
+              .optional()
+              .describe(
+                "Its position, from 0. Without it, the finding's own quote",
+              ),
           }),
         },
       ),
@@ -120,9 +129,8 @@ export const reportRoutes: Routes = {
         readExcerpt(
           onBehalfOf(context, request),
           request.bidder,
-          request.params.id,
-          request.params.findingId,
-          request.query.revision,
+          request.params,
+          request.query,
         ),
     );
 
@@ -151,18 +159,13 @@ export const reportRoutes: Routes = {
         },
       },
       async (request, reply) => {
-        const { params, query, body, headers } = request;
+        const { actor, params, query, body, headers } = request;
         const asCaller = onBehalfOf(context, request);
         const pdfIn = query.pdf ? askedLanguage(headers) : null;
         if (query.dryRun)
-          return tryPublishing(asCaller, params.id, body.findings, pdfIn);
-        const { findings, unverified } = await checkFindings(
-          asCaller,
-          params.id,
-          body.findings,
-        );
-        const report = await publishReport(context, params.id, findings);
-        return reply.code(201).send({ ...report, unverified });
+          return tryPublishing(asCaller, actor, params.id, body, pdfIn);
+        const report = await publishReport(asCaller, actor, params.id, body);
+        return reply.code(201).send(report);
       },
     );
 
@@ -171,8 +174,14 @@ export const reportRoutes: Routes = {
       answering(reportSchema, "The current report, as its bidder gets it", {
         params: idParams,
       }),
-      async ({ actor, params }) =>
-        readReportOf(context, await findCheck(context.db, actor, params.id)),
+      async ({ actor, params: { id: checkId } }) => {
+        const report = await readReportOf(
+          context,
+          await findCheck(context.db, actor, checkId),
+        );
+        await recordReading(context, { actor, checkId, action: "report_read" });
+        return report;
+      },
     );
 
     router.put(
@@ -190,12 +199,12 @@ export const reportRoutes: Routes = {
         },
       },
       (request) => {
-        const { params, query, body, headers } = request;
+        const { actor, params, query, body, headers } = request;
         const asCaller = onBehalfOf(context, request);
         const pdfIn = query.pdf ? askedLanguage(headers) : null;
         return query.dryRun
-          ? tryCorrecting(asCaller, params.id, body, pdfIn)
-          : correctReport(asCaller, params.id, body);
+          ? tryCorrecting(asCaller, actor, params.id, body, pdfIn)
+          : correctReport(asCaller, actor, params.id, body);
       },
     );
 

@@ -1,5 +1,5 @@
 // A report's findings are one value, sealed under its check's key. No migration can read it,
-// so each row names its format, and an older one is upgraded here whenever it is opened.
+// so each row names its format, and an older one is upgraded when it is first read.
 //
 // The value is the JSON that is sent, a line a finding, with its id first and an empty tick last.
 // A read puts the ticks in without parsing, which would more than halve its speed.
@@ -52,29 +52,42 @@ export function sealFindings(
   };
 }
 
-function openLines(
+export function isOutdated({ findingsFormat }: SealedFindings): boolean {
+  return findingsFormat < FORMAT;
+}
+
+export function openFindings(
   key: Uint8Array,
   reportId: string,
   { findingsFormat, sealedFindings }: SealedFindings,
-): Buffer {
-  const lines = unseal(key, reportId, sealedFindings);
-  if (findingsFormat === FORMAT) return lines;
-  const stored: Finding[] = JSON.parse(`[${lines}]`);
-  const upgraded = UPGRADES.slice(findingsFormat - 1).reduce(
+): StoredFinding[] {
+  const stored: Finding[] = JSON.parse(
+    `[${unseal(key, reportId, sealedFindings)}]`,
+  );
+  return UPGRADES.slice(findingsFormat - 1).reduce(
     (findings, upgrade) => findings.map(upgrade),
     stored.map(({ tick: _, ...finding }) => finding),
   );
-  return Buffer.from(toLines(upgraded));
 }
 
-/** The pieces of the findings' JSON list, without its brackets. `ticks` go by finding id. */
+/** One finding out of a report's JSON. Text cannot pass for a line's start, since its quotation marks are escaped. */
+export function findingIn(report: Buffer, id: string): Finding | null {
+  // From 1, as the report itself starts the same way.
+  const start = report.indexOf(`{"id":"${id}"`, 1);
+  if (start < 0) return null;
+  return JSON.parse(
+    report.toString("utf8", start, report.indexOf(NEWLINE, start)),
+  );
+}
+
+/** The pieces of the findings' JSON list, without its brackets. They are of today's format, and `ticks` go by finding id. */
 export function findingsWithTicks(
   key: Uint8Array,
   reportId: string,
-  sealed: SealedFindings,
+  { sealedFindings }: SealedFindings,
   ticks: Map<string, Tick>,
 ): Buffer[] {
-  const lines = openLines(key, reportId, sealed);
+  const lines = unseal(key, reportId, sealedFindings);
   const pieces: Buffer[] = [];
   let copied = 0;
   for (let start = 0; start < lines.length; ) {

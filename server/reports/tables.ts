@@ -33,13 +33,14 @@ export const reports = pgTable("reports", {
   readingVersion: integer().notNull().default(1),
   revision: integer().notNull().default(1),
   revisedAt: instant(),
-  /** See storedCorrection.ts. Both are null before a correction, and on a record kept by law. */
+  /** The preface and the receipt of storedPreface.ts. Null while there is none, and on a record kept by law. */
   sealedCorrection: bytes(),
   sealedReceipt: bytes(),
   /** The provider's own PDF. Without one it is generated for each download. */
   pdfStorageKey: text(),
   pdfCipherHeader: bytes(),
 });
+export type ReportRow = typeof reports.$inferSelect;
 
 /** What a tick needs to know of a finding. */
 export const findings = pgTable(

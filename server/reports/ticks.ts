@@ -10,6 +10,12 @@ import { nextTickVersion } from "./findingRows";
 import { refuseRefunded } from "./read";
 import { findings, reports, ticks } from "./tables";
 
+const OPEN_COUNTS = {
+  rejection_risk: "openRejection",
+  to_check: "openToCheck",
+  in_order: null,
+} as const;
+
 function answer({
   findingId,
   fixed,
@@ -62,14 +68,12 @@ export async function putTick(
       .insert(ticks)
       .values(winner)
       .onConflictDoUpdate({ target: ticks.findingId, set: change });
-    const newlyFixed =
-      finding.category === "rejection_risk"
-        ? Number(sent.fixed) - Number(stored?.fixed ?? false)
-        : 0;
+    const newlyFixed = Number(sent.fixed) - Number(stored?.fixed ?? false);
+    const open = OPEN_COUNTS[finding.category];
     await tx
       .update(reports)
       .set({
-        openRejection: sql`${reports.openRejection} - ${newlyFixed}`,
+        ...(open && { [open]: sql`${reports[open]} - ${newlyFixed}` }),
         tickVersion: nextTickVersion(now()),
       })
       .where(eq(reports.id, finding.reportId));

@@ -74,7 +74,7 @@ async function loadOrder(
   if (status === "being_checked" || status === "report_ready")
     await post("start");
   if (status === "report_ready")
-    await post("report", { findings: order.findings });
+    await post("report", { summary: order.summary, findings: order.findings });
   if (status === "refunded") await post("refund");
 }
 

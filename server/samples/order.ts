@@ -15,10 +15,13 @@ export interface SampleOrder {
   letterhead?: Letterhead;
   /** The pages of each PDF, by file name. */
   documents?: Record<string, string[]>;
+  /** The same for the authority's own. */
+  tenderDocuments?: Record<string, string[]>;
   /** The sheets of each XLSX, by file name. */
   workbooks?: Record<string, SampleSheet[]>;
   /** The few lines of each scanned JPG, by file name. */
   scans?: Record<string, string>;
   requests?: NewRequest[];
+  summary?: string;
   findings?: NewFinding[];
 }

@@ -14,15 +14,35 @@ export const COLUMNS = [
     width: 48,
     required: true,
   },
+  {
+    field: "requirement.documentName",
+    header: "Requirement document",
+    width: 22,
+  },
+  { field: "requirement.page", header: "Requirement page", width: 17 },
+  { field: "requirement.quote", header: "Requirement quote", width: 48 },
   { field: "keepTick", header: "Keep tick", width: 10 },
   { field: "unverified", header: "Unverified", width: 12 },
   { field: "documentId", header: "Document id", width: 14 },
+  {
+    field: "requirement.unverified",
+    header: "Requirement unverified",
+    width: 22,
+  },
+  {
+    field: "requirement.documentId",
+    header: "Requirement document id",
+    width: 24,
+  },
   { field: "orderRef", header: "Order reference", width: 16 },
   { field: "revision", header: "Revision", width: 10 },
 ] as const;
 
 export type Column = (typeof COLUMNS)[number];
 export type Field = Column["field"];
+
+/** Starts the fields of the one reference that a row can hold: the finding's first requirement. */
+export const REQUIREMENT = "requirement.";
 
 /** What a cell is written from. */
 export type Value = string | number | null;

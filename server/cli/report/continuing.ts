@@ -1,5 +1,6 @@
 // How the findings of a correction relate to those of the report that it replaces.
-import type { Report } from "@bidcheck/contract";
+import type { Reference, Report } from "@bidcheck/contract";
+import { asSent } from "../../reports/citations";
 import type { Problem } from "./draft";
 
 export type Numbered = Record<string, unknown> | null;
@@ -35,7 +36,39 @@ const asInCell = (text: unknown): string =>
   String(text).replace(/\r\n?/g, "\n").trim().normalize();
 
 /** A cell loses its outer spaces and its kind of line end. That is no correction to tell a bidder of. */
-export function restoreUntouchedText(
+function restoreUntouchedText(
+  written: Record<string, unknown>,
+  stored: Record<string, unknown>,
+): void {
+  for (const field of TEXTS) {
+    const [text, kept] = [written[field], stored[field]];
+    if (text && kept && asInCell(text) === asInCell(kept))
+      written[field] = kept;
+  }
+}
+
+/** The reference that a row holds. */
+export function requirementAmong<One extends Pick<Reference, "kind">>(
+  references: One[] = [],
+): One | undefined {
+  return references.find(({ kind }) => kind === "requirement");
+}
+
+/** The row's requirement, if it has one, takes the place of the one that it was saved with. */
+function withOtherReferences(
+  written: Record<string, unknown>[],
+  stored: Reference[],
+): object[] {
+  const shown = requirementAmong(stored);
+  if (shown && written[0]) restoreUntouchedText(written[0], shown);
+  const all = stored.flatMap((one): object[] =>
+    one === shown ? written : [{ kind: one.kind, ...asSent(one) }],
+  );
+  return shown ? all : [...written, ...all];
+}
+
+/** Gives a sheet's findings back what the sheet could not hold. */
+export function restoreWhatSheetsLose(
   findings: Numbered[],
   current: Report,
 ): void {
@@ -45,10 +78,11 @@ export function restoreUntouchedText(
   for (const finding of findings) {
     const stored = byNumber.get(finding?.number);
     if (!(finding && stored)) continue;
-    for (const field of TEXTS) {
-      const [written, kept] = [finding[field], stored[field]];
-      if (written && kept && asInCell(written) === asInCell(kept))
-        finding[field] = kept;
-    }
+    restoreUntouchedText(finding, stored);
+    if (Array.isArray(finding.references))
+      finding.references = withOtherReferences(
+        finding.references,
+        stored.references,
+      );
   }
 }

@@ -66,11 +66,13 @@ const READERS = new Map<string, (text: string) => unknown>([
   ["unverified", readYesOrNo],
 ]);
 
-/** Turns a finding's typed text into the values that it means. */
+/** Turns the typed text of a finding or a reference into the values that it means. */
 export function readFinding(written: unknown): unknown {
   if (typeof written !== "object" || written === null) return written;
   return Object.fromEntries(
     Object.entries(written).map(([field, value]) => {
+      if (field === "references" && Array.isArray(value))
+        return [field, value.map(readFinding)];
       const read = READERS.get(field);
       return [field, read && typeof value === "string" ? read(value) : value];
     }),
@@ -82,6 +84,7 @@ const EXPECTED: Record<string, string> = {
   number: "Must be one whole number, in digits alone",
   int: "Must be one whole number, in digits alone",
   boolean: "Must be yes or no",
+  array: "Must be a list in [ ]",
   object: "Must be an object in { }",
 };
 

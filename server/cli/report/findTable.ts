@@ -6,6 +6,7 @@ import {
   columnNamed,
   type Field,
   isHeader,
+  REQUIREMENT,
   type Row,
   type Sheet,
 } from "./columns";
@@ -14,6 +15,11 @@ import { categoryNamed } from "./draft";
 type Places = Map<Field, number>;
 
 const REQUIRED = COLUMNS.filter((column) => "required" in column);
+
+/** All or none, since a missing one would pass for an empty cell. */
+const OF_REQUIREMENT = COLUMNS.filter(({ field }) =>
+  REQUIRED.some((own) => field === REQUIREMENT + own.field),
+);
 
 /** Where each field stands. A column of the reviewer's own is ignored aloud, as it may be a misspelling. */
 function readHeader({ number, cells }: Row): Places {
@@ -27,7 +33,11 @@ function readHeader({ number, cells }: Row): Places {
     else if (column) places.set(column.field, at);
     else printNote(`${place}: Is not a known column, and is ignored`);
   }
-  for (const { field, header } of REQUIRED)
+  const hasRequirement = OF_REQUIREMENT.some(({ field }) => places.has(field));
+  for (const { field, header } of [
+    ...REQUIRED,
+    ...(hasRequirement ? OF_REQUIREMENT : []),
+  ])
     if (!places.has(field))
       faults.push(`Row ${number}: The column "${header}" is missing`);
   if (faults.length > 0) throw new OperatorError(faults.join("\n"));

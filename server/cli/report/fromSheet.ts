@@ -5,6 +5,7 @@ import {
   COLUMNS,
   columnNamed,
   type Field,
+  REQUIREMENT,
   type Sheet,
 } from "./columns";
 import {
@@ -27,6 +28,23 @@ function slippedInto(field: Field, text: string): boolean {
   return (
     (field === "number" || field === "revision") && /[\s%]|\p{L}{3}/u.test(text)
   );
+}
+
+/** A sheet without the requirement's columns says nothing of references. */
+function findingOf(fields: Partial<Record<Field, string>>): {
+  references?: unknown[];
+} {
+  const own: Record<string, unknown> = {};
+  const requirement: Record<string, string> = { kind: "requirement" };
+  for (const [field, text] of Object.entries(fields)) {
+    if (field.startsWith(REQUIREMENT))
+      requirement[field.slice(REQUIREMENT.length)] = text;
+    else own[field] = text;
+  }
+  const { documentName, page, quote } = requirement;
+  if (documentName !== undefined)
+    own.references = documentName || page || quote ? [requirement] : [];
+  return readFinding(own) as object;
 }
 
 export function draftFromSheet(
@@ -90,9 +108,27 @@ export function draftFromSheet(
       message: "Differs between rows. Use the rows of one sheet",
     });
 
+  const findings = filled.map(({ fields }) => findingOf(fields));
+  const requirements = new Set(findings.flatMap((one) => one.references ?? []));
+
+  /** The column, or the reference that has none, which a correction has put back. */
+  function cellAt(path: Problem["path"]): string | undefined {
+    const [first, index, named = first, position, part] = path;
+    const reference = findings[Number(index)]?.references?.[Number(position)];
+    if (reference && !requirements.has(reference))
+      return `reference ${Number(position) + 1}`;
+    const field = reference ? `${REQUIREMENT}${part}` : named;
+    const column = COLUMNS.find((known) => known.field === field);
+    const at =
+      typeof field === "number" ? field : column && places.get(column.field);
+    return at
+      ? `column ${columnLetters(at)} (${column?.header ?? oneLine(headers.get(at) ?? "", 40)})`
+      : column?.header;
+  }
+
   return {
     body: {
-      findings: filled.map(({ fields }) => readFinding(fields)),
+      findings,
       ...(correcting && { revision }),
     },
     sheet: {
@@ -100,16 +136,12 @@ export function draftFromSheet(
       problems,
     },
     describe({ path, message }) {
-      const [first, index, field = first] = path;
+      const [, index] = path;
       const row =
         typeof index === "number" ? filled[index]?.row.number : undefined;
-      const column = COLUMNS.find((known) => known.field === field);
-      const at =
-        typeof field === "number" ? field : column && places.get(column.field);
-      const cell = at
-        ? `column ${columnLetters(at)} (${column?.header ?? oneLine(headers.get(at) ?? "", 40)})`
-        : column?.header;
-      const place = [row && `Row ${row}`, cell].filter(Boolean).join(", ");
+      const place = [row && `Row ${row}`, cellAt(path)]
+        .filter(Boolean)
+        .join(", ");
       return `${place || name}: ${message}`;
     },
   };

@@ -1,10 +1,11 @@
-import type { QuoteProblem } from "@bidcheck/contract";
+import type { CitationRemark, QuoteProblem } from "@bidcheck/contract";
 import type * as z from "zod";
 import type { ApiError } from "../../infra/errors";
 import type {
   correctionAnswerSchema,
   UnverifiedQuote,
 } from "../../provider-api/schemas";
+import { oneLine } from "../terminal";
 import type { Problem } from "./draft";
 
 const QUOTE_PROBLEMS: Record<
@@ -48,10 +49,26 @@ const UNVERIFIED: Record<UnverifiedQuote["reason"], string> = {
 const UNREADABLE_PAGE =
   "reading this scan keeps failing. Try again later, or mark the findings on this page as unverified";
 
-export function unverifiedNote({ index, reason }: UnverifiedQuote): Problem {
+function pathTo(
+  index: number,
+  reference: number | null,
+  field: string,
+): Problem["path"] {
+  const within = reference === null ? [] : ["references", reference];
+  return ["findings", index, ...within, field];
+}
+
+function suggestion({ closest }: CitationRemark): string {
+  if (!closest) return "";
+  const where = closest.page === null ? "" : `, on page ${closest.page},`;
+  return `. The closest text${where} is: ${oneLine(closest.text)}`;
+}
+
+export function unverifiedNote(quote: UnverifiedQuote): Problem {
+  const { index, reference, reason } = quote;
   return {
-    path: ["findings", index, "quote"],
-    message: `Not verified: ${UNVERIFIED[reason] ?? reason}`,
+    path: pathTo(index, reference, "quote"),
+    message: `Not verified: ${UNVERIFIED[reason] ?? reason}${suggestion(quote)}`,
   };
 }
 
@@ -60,29 +77,29 @@ export function refusedFindings(
   { body }: ApiError,
   indexes: number[],
 ): Problem[] {
-  const pathTo = (index: number, field: string): Problem["path"] => [
-    "findings",
-    indexes[index] ?? index,
-    field,
-  ];
+  const inFile = (index: number): number => indexes[index] ?? index;
   const [, index, field] =
     /^findings\.(\d+)\.(\w+)$/.exec(body.field ?? "") ?? [];
   if (field)
     return [
       {
-        path: pathTo(Number(index), field),
+        path: pathTo(inFile(Number(index)), null, field),
         message: body.progress
           ? UNREADABLE_PAGE
           : body.message.replace(`${body.field}: `, ""),
       },
     ];
-  return (body.problems ?? []).map(({ index, reason, foundOnPages }) => {
+  return (body.problems ?? []).map((problem) => {
+    const { index, reference, reason, foundOnPages } = problem;
     const [field, message] = QUOTE_PROBLEMS[reason];
     const elsewhere =
       foundOnPages.length > 0
         ? `; found on page ${foundOnPages.join(", ")}`
         : "";
-    return { path: pathTo(index, field), message: message + elsewhere };
+    return {
+      path: pathTo(inFile(index), reference, field),
+      message: message + elsewhere + suggestion(problem),
+    };
   });
 }
 

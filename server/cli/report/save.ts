@@ -1,66 +1,107 @@
 import { english } from "@bidcheck/catalogue/en";
 import {
   type CheckDetail,
+  type Citation,
   extensionOf,
   type Report,
-  removalReasonOf,
 } from "@bidcheck/contract";
 import { OperatorError } from "../../infra/errors";
-import type { NewFinding } from "../../provider-api/schemas";
-import { citationsAmong, wordingOf } from "../../reports/citations";
+import type { NewCitation, NewFinding } from "../../provider-api/schemas";
+import { citationsAmong } from "../../reports/citations";
 import type { CheckCall } from "../connection";
 import { saveNewFile } from "../files";
 import { oneLine, printText } from "../terminal";
-import { COLUMNS, type Field, type Value } from "./columns";
+import { COLUMNS, REQUIREMENT, type Value } from "./columns";
+import { requirementAmong } from "./continuing";
 import { writeCsv } from "./csv";
 import { writeXlsx } from "./xlsx";
 
 interface Editable {
   orderRef: string;
   revision?: number;
+  summary?: string;
   findings: (NewFinding & { number: number })[];
 }
 
-/** A file's id is written only where its name would not lead to it, since the id overrides the name. */
+/** `at` and `area` are left out: the server keeps them until their quote is edited. */
 function editable(check: CheckDetail, report: Report | null): Editable {
-  const citationOf = citationsAmong(
-    check.documents.map((file) => ({
-      id: file.id,
-      name: file.fileName,
-      removed: removalReasonOf(file, Date.now()) !== null,
-    })),
-  );
-  const findings = (report?.findings ?? []).map(({ evidence, ...stored }) => {
-    const finding = { number: stored.number, ...wordingOf(stored) };
-    const { quote } = finding;
-    const cited = citationOf(finding);
-    const namedId = cited && "file" in cited ? cited.file.id : undefined;
+  const fileOf = citationsAmong(check.documents);
+  function written({
+    documentName,
+    page,
+    quote,
+    evidence,
+  }: Citation): NewCitation {
+    const citation = { documentName, page, quote };
+    const named = fileOf(citation);
+    const namedId = named && "file" in named ? named.file.id : undefined;
+    const documentId = evidence?.documentId;
     return {
-      ...finding,
+      ...citation,
       ...(quote !== null && !evidence?.verified && { unverified: true }),
-      ...(evidence &&
-        evidence.documentId !== namedId && {
-          documentId: evidence.documentId,
-        }),
+      // Only where the name would not lead to the file, since the id overrides the name.
+      ...(documentId !== namedId && { documentId }),
+    };
+  }
+  const findings = (report?.findings ?? []).map((finding) => {
+    const { number, category, title, recommendation } = finding;
+    const references = finding.references.map((one) => ({
+      kind: one.kind,
+      ...written(one),
+    }));
+    return {
+      number,
+      category,
+      title,
+      ...written(finding),
+      recommendation,
+      ...(references.length > 0 && { references }),
     };
   });
-  return { orderRef: check.orderRef, revision: report?.revision, findings };
+  return {
+    orderRef: check.orderRef,
+    revision: report?.revision,
+    summary: report?.summary ?? undefined,
+    findings,
+  };
+}
+
+function cellsOf(
+  citation: NewCitation | undefined,
+  prefix = "",
+): Record<string, Value | undefined> {
+  const { documentName, page, quote, documentId, unverified } = citation ?? {};
+  const cells = {
+    documentName,
+    page,
+    quote,
+    documentId,
+    unverified: unverified ? "yes" : null,
+  };
+  return Object.fromEntries(
+    Object.entries(cells).map(([field, value]) => [prefix + field, value]),
+  );
 }
 
 /** Every row names the order and the revision, so that no sorting or deleting loses them. */
 function rowsOf({ orderRef, revision, findings }: Editable): Value[][] {
-  const records: Partial<Record<Field, Value>>[] = findings.map((finding) => ({
-    ...finding,
-    category: english.terms.categories[finding.category].nameOfOne,
-    unverified: finding.unverified ? "yes" : null,
-  }));
-  if (revision && records.length === 0) records.push({});
+  const records = findings.map(
+    (finding): Record<string, Value | undefined> => ({
+      number: finding.number,
+      category: english.terms.categories[finding.category].nameOfOne,
+      title: finding.title,
+      recommendation: finding.recommendation,
+      ...cellsOf(finding),
+      ...cellsOf(requirementAmong(finding.references), REQUIREMENT),
+      orderRef,
+      revision,
+    }),
+  );
+  if (revision && records.length === 0) records.push({ orderRef, revision });
   return [
     COLUMNS.map(({ header }) => header),
     ...records.map((record) =>
-      COLUMNS.map(
-        ({ field }) => ({ ...record, orderRef, revision })[field] ?? null,
-      ),
+      COLUMNS.map(({ field }) => record[field] ?? null),
     ),
   ];
 }
@@ -73,8 +114,8 @@ const WRITERS = new Map<
   ["csv", (report) => writeCsv(rowsOf(report))],
   [
     "json",
-    ({ revision, findings }) =>
-      Buffer.from(`${JSON.stringify({ revision, findings }, null, 2)}\n`),
+    ({ orderRef: _, ...report }) =>
+      Buffer.from(`${JSON.stringify(report, null, 2)}\n`),
   ],
 ]);
 

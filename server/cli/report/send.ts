@@ -12,7 +12,7 @@ import { describeRefusal, oneLine, printAnswer, printNote } from "../terminal";
 import {
   type Numbered,
   numberProblems,
-  restoreUntouchedText,
+  restoreWhatSheetsLose,
 } from "./continuing";
 import { type Draft, fieldProblems, type Problem } from "./draft";
 import {
@@ -28,6 +28,7 @@ export interface SendOptions {
   pdf?: string;
   json?: boolean;
   note?: string;
+  summary?: string;
 }
 
 /** Of publishing, correcting or a dry run. */
@@ -125,10 +126,11 @@ async function openDraft(
   { client, path }: CheckCall,
   file: string,
   correcting: boolean,
-  { pdf }: SendOptions,
+  { pdf, summary }: SendOptions,
 ): Promise<Draft> {
   if (pdf) requireNewPath(pdf);
   const draft = await readDraft(file, correcting);
+  if (summary !== undefined) draft.body.summary = summary;
   if (!draft.sheet?.orderRefs.length) return draft;
   const { orderRef } = await client.json<Check>("GET", path);
   // Excel saves the "0042" of a CSV as 42.
@@ -184,7 +186,7 @@ export async function correct(
       `${file} has no finding numbers, so it would withdraw every finding and its tick. ${NEW_SHEET}`,
     );
 
-  if (sheet) restoreUntouchedText(findings, current);
+  if (sheet) restoreWhatSheetsLose(findings, current);
   if (options.note !== undefined) body.note = options.note;
   const problems = [
     ...(sheet?.problems ?? []),

@@ -1,4 +1,4 @@
-// The top of the first page: the tender, the correction and the counts.
+// The top of the first page: the tender, the summary, the correction and the counts.
 
 import type { ServerWords } from "@bidcheck/catalogue/server";
 import { colors, TENDER_ZONES } from "@bidcheck/contract";
@@ -31,7 +31,7 @@ function wallTime(
 
 interface Fact {
   label: string;
-  value: string | null;
+  value?: string | null;
   style?: TextStyle;
 }
 
@@ -43,7 +43,7 @@ function factRows(document: Document, facts: Fact[]): Row[] {
       ...facts.map(({ label }) => widthOf(document, label, STYLES.hint)),
     );
   return facts.flatMap(({ label, value, style = STYLES.body }) =>
-    value === null
+    !value
       ? []
       : [
           ...beside(textRows(document, value, style, indent), (y) =>
@@ -54,50 +54,12 @@ function factRows(document: Document, facts: Fact[]): Row[] {
   );
 }
 
-export function tenderRows(
+function noticeRows(
   document: Document,
-  words: ServerWords,
-  tender: Tender,
-  { publishedAt, madeAt, isDraft }: PrintedReport,
+  heading: string,
+  note: string | null,
+  colour: string,
 ): Row[] {
-  const { terms, print } = words;
-  const time = (instant: string): string => wallTime(words, instant, tender);
-  return [
-    ...textRows(
-      document,
-      isDraft ? print.draftBrand : print.brand,
-      STYLES.brand,
-    ),
-    space(8),
-    ...textRows(document, tender.tenderTitle, STYLES.tender),
-    space(14),
-    ...factRows(document, [
-      {
-        label: print.deadline,
-        value: time(tender.submissionDeadline),
-        style: STYLES.strong,
-      },
-      { label: terms.authority, value: tender.authority },
-      { label: terms.tenderRef, value: tender.tenderRef },
-      { label: print.order, value: tender.orderRef },
-      { label: print.published, value: publishedAt && time(publishedAt) },
-      { label: print.made, value: time(madeAt) },
-    ]),
-    space(12),
-  ];
-}
-
-export function correctionRows(
-  document: Document,
-  words: ServerWords,
-  tender: Tender,
-  { revisedAt, note }: PrintedReport,
-): Row[] {
-  if (!revisedAt) return [];
-  const colour = colors.progress;
-  const heading = words.print.corrected({
-    when: wallTime(words, revisedAt, tender),
-  });
   const rows = [
     space(8),
     ...textRows(
@@ -118,6 +80,59 @@ export function correctionRows(
     }),
     space(12),
   ];
+}
+
+export function tenderRows(
+  document: Document,
+  words: ServerWords,
+  tender: Tender,
+  report: PrintedReport,
+): Row[] {
+  const { terms, print } = words;
+  const { publishedAt, madeAt, isDraft, summary } = report;
+  const time = (instant: string): string => wallTime(words, instant, tender);
+  return [
+    ...textRows(
+      document,
+      isDraft ? print.draftBrand : print.brand,
+      STYLES.brand,
+    ),
+    space(8),
+    ...textRows(document, tender.tenderTitle, STYLES.tender),
+    space(14),
+    ...(summary
+      ? noticeRows(document, terms.summary, summary, colors.ink)
+      : []),
+    ...factRows(document, [
+      {
+        label: print.deadline,
+        value: time(tender.submissionDeadline),
+        style: STYLES.strong,
+      },
+      { label: terms.authority, value: tender.authority },
+      { label: terms.tenderRef, value: tender.tenderRef },
+      { label: print.order, value: tender.orderRef },
+      { label: print.provider, value: report.providerName },
+      { label: print.reviewer, value: report.reviewer },
+      { label: print.support, value: report.supportEmail },
+      { label: print.published, value: publishedAt && time(publishedAt) },
+      { label: print.made, value: time(madeAt) },
+    ]),
+    space(12),
+  ];
+}
+
+export function correctionRows(
+  document: Document,
+  words: ServerWords,
+  tender: Tender,
+  { revisedAt, note }: PrintedReport,
+): Row[] {
+  if (!revisedAt) return [];
+  const heading = words.print.corrected({
+    when: wallTime(words, revisedAt, tender),
+  });
+  return noticeRows(document, heading, note, colors.progress);
 }
 
 export function countsRow(

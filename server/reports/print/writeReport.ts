@@ -5,7 +5,7 @@ import { paginate, rule, textRows } from "./column";
 import { correctionRows, countsRow, tenderRows } from "./head";
 import { FRAME, PADDING, STYLES } from "./look";
 import type { PrintedReport } from "./printed";
-import { groupBlocks, withdrawnBlocks } from "./sections";
+import { fileBlocks, groupBlocks, withdrawnBlocks } from "./sections";
 import {
   createDocument,
   type Document,
@@ -59,6 +59,7 @@ export function writeReport(
     // Before the findings, so that nobody goes on working from an earlier copy's advice.
     ...withdrawnBlocks(document, words, report.withdrawn),
     ...groups.flatMap((group) => groupBlocks(document, words, group)),
+    ...fileBlocks(document, words, report.files),
   ]);
   for (const [index, rows] of pages.entries()) {
     document.addPage();

@@ -1,8 +1,15 @@
+import type { NewReference } from "../../provider-api/schemas";
 import type { SampleOrder } from "../order";
 import { offerPages, qualificationPages } from "./schoolRenovationBid";
+import { dataSheetPages } from "./schoolRenovationTender";
 
 const OFFER = "Ofertă tehnică și financiară.pdf";
 const QUALIFICATION = "Documente de calificare.pdf";
+const DATA_SHEET = "Fișa de date.pdf";
+
+function required(page: number, quote: string): NewReference {
+  return { kind: "requirement", documentName: DATA_SHEET, page, quote };
+}
 
 export const schoolRenovation: SampleOrder = {
   tender: {
@@ -20,6 +27,9 @@ export const schoolRenovation: SampleOrder = {
     subject: "Reabilitarea termică a Școlii Gimnaziale nr. 2 · SCN9900412",
   },
   documents: { [OFFER]: offerPages, [QUALIFICATION]: qualificationPages },
+  tenderDocuments: { [DATA_SHEET]: dataSheetPages },
+  summary:
+    "Oferta nu poate fi depusă în forma actuală, dar toate problemele se pot rezolva până la termen. Începeți cu banca și cu subcontractantul, pentru că nu depind de dumneavoastră.",
   findings: [
     {
       category: "rejection_risk",
@@ -28,6 +38,9 @@ export const schoolRenovation: SampleOrder = {
       page: 2,
       quote:
         "se obligă irevocabil și necondiționat să plătească suma de 20.000 lei, la prima cerere scrisă a autorității contractante",
+      references: [
+        required(1, "Cuantumul garanției de participare este de 25.000 lei."),
+      ],
       recommendation:
         "Fișa de date cere o garanție de 25.000 lei. Cereți astăzi băncii un amendament sau o scrisoare nouă pentru suma întreagă și încărcați documentul în SEAP înainte de termenul limită.",
     },
@@ -38,6 +51,12 @@ export const schoolRenovation: SampleOrder = {
       page: 1,
       quote:
         "Ne angajăm să menținem această ofertă valabilă pentru o durată de 90 de zile de la data limită de depunere a ofertelor.",
+      references: [
+        required(
+          2,
+          "Oferta trebuie să fie valabilă cel puțin 120 de zile de la data limită de depunere.",
+        ),
+      ],
       recommendation:
         "Înlocuiți „90 de zile” cu „120 de zile” la punctul 3 din formularul de ofertă, cum cere fișa de date, apoi semnați din nou documentul.",
     },
@@ -47,6 +66,19 @@ export const schoolRenovation: SampleOrder = {
       documentName: QUALIFICATION,
       page: 1,
       quote: "Intenționează să subcontracteze o parte din contract? Nu",
+      references: [
+        required(
+          1,
+          "Ofertantul va indica în DUAE partea din contract pe care o subcontractează.",
+        ),
+        {
+          kind: "also",
+          documentName: OFFER,
+          page: 3,
+          quote:
+            "vor fi executate de subcontractantul Voltaj Lin Instal S.R.L.",
+        },
+      ],
       recommendation:
         "Propunerea tehnică încredințează instalațiile electrice firmei Voltaj Lin Instal S.R.L. Răspundeți „Da”, indicați firma și partea subcontractată și atașați un DUAE separat, semnat de subcontractant.",
     },
@@ -57,6 +89,12 @@ export const schoolRenovation: SampleOrder = {
       documentName: "Declarația subcontractantului Voltaj Lin Instal S.R.L.",
       page: null,
       quote: null,
+      references: [
+        required(
+          1,
+          "Fiecare subcontractant va depune declarația privind conflictul de interese.",
+        ),
+      ],
       recommendation:
         "Dosarul conține doar declarația ofertantului. Cereți subcontractantului să completeze și să semneze același formular și adăugați-l la documentele de calificare.",
     },
