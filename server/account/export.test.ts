@@ -69,7 +69,12 @@ test("has a folder for each check, with its report, findings, ticks and files, a
   expect(files[`${folder(retained)}/${file}`]).toEqual(bid);
   expect(files[`${folder(retained)}/report.pdf`]).toEqual(bid);
   expect(json("findings.json").findings).toMatchObject([
-    { quote: secrets.quote, tick: { fixed: true } },
+    {
+      quote: secrets.quote,
+      tick: { fixed: true },
+      references: [{ quote: secrets.reference }],
+      previous: { recommendation: secrets.earlierAdvice },
+    },
   ]);
   expect(json("check.json")).toEqual(
     await ok(bidder.call("GET", `/checks/${retained.check.id}`)),

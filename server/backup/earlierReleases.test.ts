@@ -2,7 +2,7 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { open } from "node:fs/promises";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { readExtract } from "../documents/extracts";
 import { describeTables } from "../infra/database/catalog";
 import { migrationLevelOf } from "../infra/database/migrations";
@@ -18,7 +18,7 @@ import {
   restoreAt,
   withServer,
 } from "../testing/backups";
-import { ok } from "../testing/client";
+import { aFinding, ok, startTestServer } from "../testing/harness";
 import { storedKeys, withStorage } from "../testing/installation";
 import { withMigrationsUpTo } from "../testing/migrations";
 import { openRelease, VERSIONS } from "../testing/releases";
@@ -109,6 +109,44 @@ async function expectToWorkOn(server, { recording, contents }) {
   for (const leaving of [call, again.call]) await ok(leaving("DELETE", "/me"));
   await removeDueObjects(server.context);
 }
+
+test("a correction checks 1.1's evidence again, and what nobody can see becomes unverified", async () => {
+  const { restoredParts, recording } = openRelease("1.1");
+  const server = await startTestServer({ parts: await restoredParts() });
+  onTestFinished(server.close);
+  const { checks } = await ok(server.provider("GET", "/provider/checks"));
+  for (const { report } of checks.filter((check) => check.report)) {
+    const { body } = recording.answers.find(
+      ({ path }) => path === `/reports/${report.id}`,
+    );
+    const open = body.findings.filter(
+      (one) => one.category === "to_check" && !one.tick?.fixed,
+    );
+    expect(report.openToCheck).toBe(open.length);
+  }
+
+  const { id } = checks.find(({ orderRef }) => orderRef === "BC-11003");
+  const before = await ok(
+    server.provider("GET", `/provider/checks/${id}/report`),
+  );
+  const same = before.findings.map((finding) =>
+    Object.fromEntries(
+      ["number", ...Object.keys(aFinding())].map((field) => [
+        field,
+        finding[field],
+      ]),
+    ),
+  );
+  expect(await server.correct(id, same)).toMatchObject({
+    revision: 2,
+    changes: { changed: [] },
+    unverified: [{ index: 0 }, { index: 2 }],
+    findings: [false, true, false, true].map((verified) => ({
+      tick: { fixed: true },
+      evidence: { verified, ...(!verified && { boxes: [] }) },
+    })),
+  });
+}, 120_000);
 
 describe.each(VERSIONS)("release %s", { timeout: 300_000 }, (version) => {
   const release = openRelease(version);

@@ -60,6 +60,18 @@ const newReferenceSchema = newCitationSchema.extend({
 });
 export type NewReference = z.infer<typeof newReferenceSchema>;
 
+/** A list that is too long is cut first, so that it is refused without checking every entry. */
+function listOf<Entry extends z.ZodType>(
+  entry: Entry,
+  most: number,
+  tooLong: string,
+): z.ZodType<z.infer<Entry>[]> {
+  return z.preprocess(
+    (list) => (Array.isArray(list) ? list.slice(0, most + 1) : list),
+    z.array(entry).max(most, tooLong),
+  );
+}
+
 /** Blank is the same as null. */
 const remarkField = text(MAX_PASSAGE_LENGTH)
   .nullable()
@@ -76,19 +88,22 @@ const newFindingSchema = z.strictObject({
   quote,
   recommendation: filledText(MAX_PASSAGE_LENGTH),
   ...optional,
-  references: z
-    .array(newReferenceSchema)
-    .max(MAX_REFERENCES, `A finding has at most ${MAX_REFERENCES} references`)
-    .optional(),
+  references: listOf(
+    newReferenceSchema,
+    MAX_REFERENCES,
+    `A finding has at most ${MAX_REFERENCES} references`,
+  ).optional(),
 });
 export type NewFinding = z.infer<typeof newFindingSchema>;
 
 function findingList<Finding extends z.ZodType>(
   finding: Finding,
-): z.ZodArray<Finding> {
-  return z
-    .array(finding)
-    .max(MAX_FINDINGS, `A report holds at most ${MAX_FINDINGS} findings`);
+): z.ZodType<z.infer<Finding>[]> {
+  return listOf(
+    finding,
+    MAX_FINDINGS,
+    `A report holds at most ${MAX_FINDINGS} findings`,
+  );
 }
 
 export const newReportSchema = z.strictObject({

@@ -150,6 +150,7 @@ test("the bidder gets the new revision past the ETag, right counts and one notic
     countToCheck: 1,
     countInOrder: 1,
     openRejection: 1,
+    openToCheck: 0,
   });
   expect(await tick(1)).toMatchObject(refusal(404, "not_found"));
   await ok(tick(0));
@@ -253,8 +254,8 @@ test("a changed quote is checked, and an unchanged one keeps its evidence after 
   expect(findings[1].evidence).toEqual(report.findings[0].evidence);
   expect(findings[1].evidence.verified).toBe(true);
   expect(unverified).toEqual([
-    { index: 0, reason: "carried_over" },
-    { index: 2, reason: "file_removed" },
+    { index: 0, reason: "carried_over", reference: null, closest: null },
+    { index: 2, reason: "file_removed", reference: null, closest: null },
   ]);
 });
 

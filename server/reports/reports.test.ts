@@ -141,6 +141,7 @@ describe("ticks", () => {
           .checks;
         expect(summary).toMatchObject({
           openRejection: [0, 2, 3].filter((i) => !expected[i]).length,
+          openToCheck: expected[1] ? 0 : 1,
           tickVersion: report.tickVersion,
         });
       }),
@@ -270,8 +271,13 @@ describe("quotes at publishing", async () => {
       findings: 5,
       verified: 2,
       unverified: [
-        { index: 2, reason: "marked_unverified" },
-        { index: 3, reason: "not_recognised" },
+        {
+          index: 2,
+          reason: "marked_unverified",
+          reference: null,
+          closest: null,
+        },
+        { index: 3, reason: "not_recognised", reference: null, closest: null },
       ],
     });
     expect((await publish(findings, "?dryrun=true")).status).toBe(400);

@@ -1,4 +1,4 @@
-import { checkStatusSchema, timeLeft } from "@bidcheck/contract";
+import { checkStatusSchema, citationsOf, timeLeft } from "@bidcheck/contract";
 import { beforeAll, expect, test } from "vitest";
 import { createProviderClient } from "../provider-client/providerClient";
 import { ok } from "../testing/harness";
@@ -49,9 +49,12 @@ test("every sample quote is verified on a page that can be shown", async () => {
       .map((check) => get(`/reports/${check.report.id}`)),
   );
   const findings = reports.flatMap((report) => report.findings);
-  const quoted = findings.filter((finding) => finding.quote !== null);
+  const quoted = findings
+    .flatMap(citationsOf)
+    .filter(({ quote }) => quote !== null);
 
-  expect(quoted.length).toBeLessThan(findings.length);
+  expect(findings.filter(({ area }) => area)).toMatchObject([{ quote: null }]);
+  expect(quoted.map(({ kind }) => kind)).toContain("requirement");
   expect(quoted.filter(({ evidence }) => !evidence.verified)).toEqual([]);
   expect(quoted.flatMap(({ evidence }) => evidence.cell ?? [])).toEqual(["A7"]);
   expect(

@@ -1,4 +1,9 @@
-import { type Check, type Country, TENDER_ZONES } from "@bidcheck/contract";
+import {
+  type Check,
+  type Country,
+  type DocumentRole,
+  TENDER_ZONES,
+} from "@bidcheck/contract";
 import { TZDate } from "@date-fns/tz";
 import { addDays } from "date-fns/addDays";
 import { addHours } from "date-fns/addHours";
@@ -61,11 +66,24 @@ async function loadOrder(
   const post = (path: string, body?: unknown): Promise<unknown> =>
     provider.json("POST", `/checks/${id}/${path}`, body);
 
-  const attach = (name: string, bytes: Uint8Array): Promise<unknown> =>
-    provider.upload("POST", `/checks/${id}/documents`, new Blob([bytes]), name);
+  const attach = (
+    name: string,
+    bytes: Uint8Array,
+    role?: DocumentRole,
+  ): Promise<unknown> =>
+    provider.upload(
+      "POST",
+      `/checks/${id}/documents`,
+      new Blob([bytes]),
+      name,
+      role,
+    );
 
   for (const [name, pages] of Object.entries(order.documents ?? {}))
     await attach(name, await writeBidPdf(pages, order.letterhead));
+  const authority = { company: tender.authority, subject: tender.tenderRef };
+  for (const [name, pages] of Object.entries(order.tenderDocuments ?? {}))
+    await attach(name, await writeBidPdf(pages, authority), "tender");
   for (const [name, sheets] of Object.entries(order.workbooks ?? {}))
     await attach(name, writeXlsx(sheets));
   for (const [name, text] of Object.entries(order.scans ?? {}))

@@ -12,6 +12,9 @@ export async function fillAccount(server, email = newEmail()) {
     fileName: secret("name"),
     content: secret("content"),
     note: secret("note"),
+    reference: secret("reference"),
+    earlierAdvice: secret("advice"),
+    summary: secret("summary"),
     pushToken: secret("token"),
   };
   const bidder = await server.signIn(secrets.email);
@@ -40,11 +43,21 @@ export async function fillAccount(server, email = newEmail()) {
       ),
     );
     const quoted = { documentName: secrets.fileName, quote: secrets.quote };
+    const references = [
+      {
+        ...quoted,
+        kind: "requirement",
+        page: 1,
+        quote: secrets.reference,
+        unverified: true,
+      },
+    ];
     await server.publish(check.id, [
-      quoted,
+      { ...quoted, references, recommendation: secrets.earlierAdvice },
       { ...quoted, title: secrets.quote },
     ]);
     const report = await server.correct(check.id, [{ ...quoted, number: 1 }], {
+      summary: secrets.summary,
       note: secrets.note,
     });
     await ok(

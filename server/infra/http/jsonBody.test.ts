@@ -51,6 +51,13 @@ test("the fullest correction is taken, whatever its texts hold", async () => {
     unverified: true,
     number: null,
     keepTick: false,
+    references: Array(4).fill({
+      kind: "also",
+      documentName: "Anexa",
+      page: 1,
+      quote: "a",
+      at: { x: 0, y: 0 },
+    }),
   });
   const { findings } = await ok(
     server.provider("PUT", `/provider/checks/${id}/report?dryRun=true`, {

@@ -5,8 +5,8 @@ import type { Router } from "./routes";
 // Fatal, so that text in another encoding is refused instead of stored with its letters lost.
 const utf8 = new TextDecoder("utf-8", { fatal: true });
 
-/** The largest body is a correction, whose findings have ten fields each. The rest is slack. */
-const MAX_VALUES = MAX_FINDINGS * 12;
+/** The largest body is a correction. This is room for every finding to have four references. */
+const MAX_VALUES = MAX_FINDINGS * 50;
 
 const QUOTE = 0x22;
 const BACKSLASH = 0x5c;

@@ -21,7 +21,8 @@ const finding = (fields) => ({
   revision: 1,
   addedIn: 1,
   tick: null,
-  evidence: null,
+  evidence: { verified: true },
+  references: [],
   category: "to_check",
   title: "Titlu",
   documentName: "Ofertă.pdf",
@@ -37,6 +38,7 @@ async function readReport(findings, fields = {}) {
       publishedAt: "2027-01-05T23:30:00Z",
       madeAt: "2027-01-07T09:05:00Z",
       withdrawn: [],
+      files: [],
       language: "en",
       findings,
       ...fields,
@@ -76,7 +78,7 @@ test("a finding has its number in the report, its tick, and the warning about it
       number: 4999,
       title: "Debifat",
       tick: { fixed: false },
-      evidence: { verified: false },
+      evidence: null,
     }),
   ]);
   expect(text).toContain("2 1 fixed To check");
@@ -94,6 +96,22 @@ test("a quote in a spreadsheet is placed by sheet and cell", async () => {
     finding({ documentName: "Deviz.xlsx", page: null, evidence }),
   ]);
   expect(text).toContain("Deviz.xlsx · sheet Предмер, cell A217 citat");
+});
+
+test("the files are listed by role, and a photo's one page needs no number", async () => {
+  const files = [
+    { fileName: "Fișa.pdf", role: "tender" },
+    { fileName: "Poza.jpg", role: "bid" },
+  ];
+  const photo = {
+    documentName: "Poza.jpg",
+    page: null,
+    evidence: { verified: true, pageCount: 1 },
+  };
+  const pages = await readReport([finding(photo)], { files });
+  expect(pages.map(({ text }) => text).join(" ")).toMatch(
+    /Poza.jpg · page 1.*Files on this check \(2\).*YOUR BID Poza.jpg.*TENDER DOCUMENTS Fișa.pdf/,
+  );
 });
 
 test("a corrected report says when, why, and what is changed, new or withdrawn", async () => {
@@ -173,12 +191,21 @@ test.each([
         number: index + 1,
         revision: 2,
         tick: { fixed: true },
-        evidence: { verified: false },
+        evidence: { verified: false, boxes: [{}] },
+        references:
+          index < 2
+            ? ["requirement", "also"].map((kind) => finding({ kind }))
+            : [],
         ...(index === 0 && { page: null, quote: null }),
       }),
     );
     const pages = await readReport(findings, {
       language,
+      summary: "Rezumat",
+      reviewer: "Ana",
+      providerName: "Verifica",
+      supportEmail: "a@example.com",
+      files: [{ fileName: "Fișa.pdf", role: "tender" }],
       revisedAt: "2027-09-29T12:00:00Z",
       withdrawn: [{ number: 22, title: "Retras" }],
     });

@@ -43,6 +43,8 @@ export const streetLighting: SampleOrder = {
     subject: "Ponuda za JN 31/26",
   },
   documents: { [BID]: pages },
+  summary:
+    "Ponuda je tehnički ispravna. Pre podnošenja produžite bankarsku garanciju i potpišite tehničke karakteristike.",
   findings: [
     {
       category: "rejection_risk",
@@ -62,6 +64,16 @@ export const streetLighting: SampleOrder = {
       quote: "Izveštaji o ispitivanju priloženi su na engleskom jeziku.",
       recommendation:
         "Naručilac može da zatraži prevod na srpski jezik. Pripremite ga unapred, jer je rok za dostavu kratak.",
+    },
+    {
+      category: "to_check",
+      title: "Tehničke karakteristike nisu potpisane",
+      documentName: BID,
+      page: 2,
+      quote: null,
+      area: { x: 0.1, y: 0.38, width: 0.45, height: 0.07 },
+      recommendation:
+        "Ispod tabele nema potpisa ovlašćenog lica. Potpišite i ovaj obrazac.",
     },
     {
       category: "in_order",
