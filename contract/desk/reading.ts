@@ -1,6 +1,6 @@
 import * as z from "zod";
+import { boxSchema } from "../citations";
 import { idSchema } from "../common";
-import { boxSchema } from "../reports";
 
 export const MAX_QUERY_LENGTH = 200;
 

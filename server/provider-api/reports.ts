@@ -27,7 +27,10 @@ const atField = z.union(
         .toUpperCase()
         .regex(/^[A-Z]{1,3}[1-9]\d{0,6}$/, "Must be a cell, like B12"),
     }),
-    z.strictObject({ block: z.int32().min(0) }),
+    z.strictObject({
+      block: z.int32().min(0),
+      offset: z.int32().min(0).optional(),
+    }),
   ],
   "Must be {x, y}, {sheet, cell} or {block}",
 );

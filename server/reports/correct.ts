@@ -131,11 +131,13 @@ export async function checkCorrection(
   };
 }
 
+/** `alongside` runs in the transaction that stores a new revision, once the check is locked. */
 export async function correctReport(
   context: Context,
   actor: Actor,
   checkId: string,
   request: ReportCorrection,
+  alongside?: (tx: Queries) => Promise<void>,
 ): Promise<Report & CorrectionOutcome> {
   const checked = await checkCorrection(context, actor, checkId, request);
   const { next } = checked;
@@ -149,6 +151,7 @@ export async function correctReport(
     const row = await findCorrectable(tx, check);
     if (row.revision !== request.revision)
       return outcomeOfRetry(key, row, request);
+    await alongside?.(tx);
     await refuseRemovedFiles(tx, next.findings);
 
     const outcome = {

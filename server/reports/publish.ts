@@ -6,6 +6,7 @@ import type { CheckRow } from "../check-record/tables";
 import { lockAndMove, requireMove } from "../check-status/moves";
 import { type Actor, nameOfActor } from "../infra/actor";
 import type { Context } from "../infra/context";
+import type { Queries } from "../infra/database/database";
 import type { NewReport, UnverifiedQuote } from "../provider-api/schemas";
 import { READING_VERSION } from "../reading/version";
 import { checkAdvice } from "./advice";
@@ -14,6 +15,7 @@ import { countsOf, writeFindingRows } from "./findingRows";
 import { revise } from "./revise";
 import { sealFindings } from "./storedFindings";
 import { EMPTY_PREFACE, type Revision, storedPreface } from "./storedPreface";
+import { reports } from "./tables";
 
 /** Everything that publishing checks, with nothing written. */
 export async function checkReport(
@@ -43,11 +45,13 @@ export async function checkReport(
   return { check, first, unverified };
 }
 
+/** `alongside` runs in its transaction, once the check is locked. */
 export async function publishReport(
   context: Context,
   actor: Actor,
   checkId: string,
   request: NewReport,
+  alongside?: (tx: Queries) => Promise<void>,
 ): Promise<Report & { unverified: UnverifiedQuote[] }> {
   const { first, unverified } = await checkReport(
     context,
@@ -71,6 +75,7 @@ export async function publishReport(
 
   await context.database.transaction(async (tx) => {
     await lockAndMove(context, tx, checkId, "report_ready");
+    await alongside?.(tx);
     await refuseRemovedFiles(tx, findings);
     await tx.insert(reports).values({
       ...head,

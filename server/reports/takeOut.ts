@@ -18,7 +18,8 @@ interface RemovedFile {
 
 type IsOfFile = (citation: Citation) => boolean;
 
-const GAP = "—";
+/** Stands where a name or a quote was. */
+export const GAP = "—";
 const TAKEN_OUT: Citation = {
   documentName: GAP,
   page: null,
@@ -50,10 +51,16 @@ async function openReport(
 }
 
 /** Also an unverified citation that only names it. */
-function isOf(file: RemovedFile): IsOfFile {
+export function namesFile(
+  file: RemovedFile,
+): (citation: NewCitation) => boolean {
   const fileOf = citationsAmong([{ ...file, removalReason: null }]);
-  return (citation) =>
-    !citation.fileRemoved && "file" in (fileOf(asSent(citation)) ?? {});
+  return (citation) => "file" in (fileOf(citation) ?? {});
+}
+
+function isOf(file: RemovedFile): IsOfFile {
+  const isNamed = namesFile(file);
+  return (citation) => !citation.fileRemoved && isNamed(asSent(citation));
 }
 
 function everCitedBy(finding: StoredFinding): Citation[] {
