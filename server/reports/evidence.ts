@@ -2,6 +2,7 @@
 import type { Country, Evidence, QuoteProblem } from "@bidcheck/contract";
 import { findCheck } from "../check-record/access";
 import { recordReading } from "../check-record/history";
+import { keptTurns } from "../documents/recognisedWords";
 import { workingCopyOf } from "../documents/storedFile";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
@@ -73,7 +74,12 @@ function beforeReading(
   };
 }
 
-function takeLocation({ outcome, location }: Cited & LocatedQuote): void {
+function takeLocation({
+  outcome,
+  location,
+  turns,
+}: Cited & LocatedQuote): void {
+  if (turns) outcome.evidence.turns = turns;
   outcome.problem = location.outcome === "problem" ? location.reason : null;
   outcome.unverified =
     location.outcome === "unreadable" ? location.reason : null;
@@ -100,6 +106,22 @@ async function refusePagesPastTheEnd(
     if (problem === "dynamic_form") return;
   }
   for (const { outcome } of past) outcome.problem = "page_out_of_range";
+}
+
+/** From what has been recognised already, since these citations ask for no recognition. */
+async function turnUpright(
+  context: Context,
+  file: NamedFile,
+  citations: Cited[],
+): Promise<void> {
+  const known = new Map<number, number | undefined>();
+  for (const { page: given, outcome } of citations) {
+    const page = given ?? 1;
+    if (page > file.pageCount) continue;
+    if (!known.has(page)) known.set(page, await keptTurns(context, file, page));
+    const turns = known.get(page);
+    if (turns) outcome.evidence.turns = turns;
+  }
 }
 
 async function locateInText(
@@ -152,6 +174,7 @@ export async function checkCitations(
   for (const [file, cited] of byFile) {
     const unsought = cited.filter((one) => !isToBeFound(one));
     await refusePagesPastTheEnd(context, file, unsought);
+    await turnUpright(context, file, unsought);
     const quotes = cited.filter(isToBeFound);
     if (quotes.length === 0) continue;
     const deed = { actor, checkId, documentId: file.id };

@@ -4,6 +4,7 @@ import { type Advice, type Citation, citationsOf } from "@bidcheck/contract";
 import { eq } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
+import type { NewCitation } from "../provider-api/schemas";
 import { asSent, citationsAmong, isSameName } from "./citations";
 import { filesOfCheck } from "./files";
 import { openFindings, type StoredFinding } from "./storedFindings";
