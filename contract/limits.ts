@@ -11,6 +11,8 @@ export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MB * MEGABYTE;
 export const MAX_ATTACHMENT_BYTES = 100 * MEGABYTE;
 /** The XML inside a DOCX or XLSX. Its pictures do not count. */
 export const MAX_UNZIPPED_BYTES = 100 * MEGABYTE;
+export const MAX_ENVELOPE_LAYERS = 5;
+export const MAX_SIGNERS_PER_LAYER = 20;
 export const MAX_FILES_PER_REQUEST = 20;
 export const RETENTION_DAYS = 90;
 /** Typed to confirm a deletion, in every language. */

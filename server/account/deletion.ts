@@ -1,8 +1,9 @@
 import type { DeletionReceipt } from "@bidcheck/contract";
 import { asc, eq } from "drizzle-orm";
 import { signInStates, users } from "../auth/tables";
-import { found } from "../check-record/access";
+import { found, requireLinked } from "../check-record/access";
 import { type CheckRow, checks } from "../check-record/tables";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
@@ -15,7 +16,7 @@ import { eraseChecks } from "./erasure";
 import { countHoldings, lockAccount, ownChecks } from "./holdings";
 
 interface DeletionCall extends Call {
-  bidder: Bidder;
+  actor: Actor;
   /** The version of the summary that the bidder confirmed, if the caller showed one. */
   query: { seen?: string };
 }
@@ -27,14 +28,15 @@ async function eraseConfirmed(
   call: DeletionCall,
   checkId?: string,
 ): Promise<{ owned: CheckRow[]; receipt: DeletionReceipt }> {
-  await lockAccount(tx, call.bidder, "update");
+  const { actor } = call;
+  if (actor.kind === "bidder") await lockAccount(tx, actor, "update");
   const owned = await tx
     .select()
     .from(checks)
-    .where(ownChecks(call.bidder, checkId))
+    .where(ownChecks(actor, checkId))
     .orderBy(asc(checks.id))
     .for("update");
-  if (checkId) found(owned);
+  if (checkId) requireLinked(found(owned));
 
   const now = context.now();
   // Again, since the wait for the locks can be long.
@@ -50,7 +52,7 @@ async function eraseConfirmed(
       "What would be deleted has changed since that summary. Nothing was deleted.",
     );
   }
-  await eraseChecks(context, tx, owned, now);
+  await eraseChecks(context, tx, actor, owned, now);
   const whole = owned.length - retained.length;
   const deleted = { checks: whole, documents, ticks, devices: 0 };
   return { owned, receipt: { deleted, retained } };
@@ -59,18 +61,19 @@ async function eraseConfirmed(
 /** Starts the clean-up and sends the confirmation: not by a job, which would have to keep the address. */
 function finish(
   { jobs, keyring, mailer }: Context,
-  bidder: Bidder,
+  sealedEmail: Uint8Array | null,
   mail: Omit<Mail, "to">,
 ): void {
   jobs.wake("remove-objects");
-  const to = keyring.unseal("address", bidder.sealedEmail).toString();
+  if (!sealedEmail) return;
+  const to = keyring.unseal("address", sealedEmail).toString();
   void mailer.send({ ...mail, to });
 }
 
 /** One transaction ends access and queues the clean-up, so a kill leaves the whole account or none. */
 export async function deleteAccount(
   context: Context,
-  call: DeletionCall,
+  call: DeletionCall & { bidder: Bidder },
 ): Promise<DeletionReceipt> {
   const { bidder } = call;
   const { owned, receipt } = await context.database.transaction(async (tx) => {
@@ -86,22 +89,30 @@ export async function deleteAccount(
     const deleted = { ...receipt.deleted, devices: phones };
     return { owned, receipt: { ...receipt, deleted } };
   });
-  finish(context, bidder, deletionMail("account", bidder, owned, receipt));
+  const mail = deletionMail("account", bidder.language, owned, receipt);
+  finish(context, bidder.sealedEmail, mail);
   return receipt;
 }
 
+/** For its owner, or for an admin whom the owner has asked. Either way the owner gets the mail. */
 export async function deleteCheck(
   context: Context,
   call: DeletionCall,
   checkId: string,
 ): Promise<DeletionReceipt> {
-  const { owned, receipt } = await context.database.transaction((tx) =>
-    eraseConfirmed(context, tx, call, checkId),
+  const { owned, receipt, owner } = await context.database.transaction(
+    async (tx) => {
+      const erased = await eraseConfirmed(context, tx, call, checkId);
+      const [owner] = await tx
+        .select({ language: users.language })
+        .from(users)
+        .where(eq(users.emailHash, found(erased.owned).emailHash ?? ""));
+      return { ...erased, owner };
+    },
   );
-  finish(
-    context,
-    call.bidder,
-    deletionMail("check", call.bidder, owned, receipt),
-  );
+  const { sample, sealedEmail } = found(owned);
+  const mail = deletionMail("check", owner?.language ?? null, owned, receipt);
+  // A sample's address may be made up, unless someone has signed in with it.
+  finish(context, sample && !owner ? null : sealedEmail, mail);
   return receipt;
 }

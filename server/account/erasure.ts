@@ -1,25 +1,48 @@
-import { and, inArray, isNull, lte } from "drizzle-orm";
+import { and, inArray, isNull, lte, sql } from "drizzle-orm";
 import { recordDeletions } from "../check-record/deletionRecord";
-import {
-  type CheckRow,
-  checks,
-  documentRequests,
-} from "../check-record/tables";
+import { type CheckRow, checks } from "../check-record/tables";
 import { removeExtracts } from "../documents/extracts";
 import { documents } from "../documents/tables";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
+import { rowsOf } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
 import { queueRemoval } from "../infra/objects/removals";
-import { notificationEvents } from "../notifications/tables";
 import { findings, reports } from "../reports/tables";
 import { isRetained } from "./holdings";
+import { tablesThatAre } from "./tableFates";
+
+/** Returns the objects that the rows pointed to. */
+async function eraseDeclaredRows(
+  tx: Queries,
+  checkIds: string[],
+): Promise<string[]> {
+  const theirRows = tablesThatAre("erased").map(
+    (table) =>
+      sql`from ${sql.identifier(table)} where check_id = any(${sql.param(checkIds)})`,
+  );
+  const objects: string[] = [];
+  // All are read first, since deleting from one table may empty another.
+  for (const rows of theirRows) {
+    const named = await rowsOf<{ value: string }>(
+      tx,
+      sql`
+        select field.value from (select * ${rows}) one, json_each_text(row_to_json(one)) field
+        where field.key like '%storage_key' and field.value is not null`,
+    );
+    for (const { value } of named) objects.push(value);
+  }
+  for (const rows of theirRows) await tx.execute(sql`delete ${rows}`);
+  return objects;
+}
 
 /** Removes checks that are locked in `tx`, down to the bare record where the law asks for one. */
 export async function eraseChecks(
   context: Context,
   tx: Queries,
+  actor: Actor,
   owned: CheckRow[],
   now: Date,
 ): Promise<void> {
@@ -28,9 +51,9 @@ export async function eraseChecks(
 
   await removeExtracts(context, tx, isAnyOf(documents.checkId, ids));
   const files = await tx
-    .delete(documents)
-    .where(isAnyOf(documents.checkId, ids))
-    .returning();
+    .select()
+    .from(documents)
+    .where(isAnyOf(documents.checkId, ids));
   const pdfs = await tx
     .select({ storageKey: reports.pdfStorageKey })
     .from(reports)
@@ -43,12 +66,7 @@ export async function eraseChecks(
         tx.select({ id: reports.id }).from(reports).where(theirReports),
       ),
     );
-  await tx
-    .delete(documentRequests)
-    .where(isAnyOf(documentRequests.checkId, ids));
-  await tx
-    .delete(notificationEvents)
-    .where(isAnyOf(notificationEvents.checkId, ids));
+  const objects = await eraseDeclaredRows(tx, ids);
   await tx.delete(checks).where(
     isAnyOf(
       checks.id,
@@ -77,9 +95,13 @@ export async function eraseChecks(
 
   await queueRemoval(context, tx, [
     ...ids.map(keyObjectOf),
-    ...[...files, ...pdfs].flatMap(({ storageKey }) => storageKey ?? []),
+    ...objects,
+    ...pdfs.flatMap(({ storageKey }) => storageKey ?? []),
   ]);
-  await recordDeletions(context, tx, { checks: owned, documents: files });
+  await recordDeletions(context, tx, actor, {
+    checks: owned,
+    documents: files,
+  });
 }
 
 export async function removeLapsedRecords({ db, now }: Context): Promise<void> {

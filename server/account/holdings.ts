@@ -8,6 +8,7 @@ import { type CheckRow, checks } from "../check-record/tables";
 import { writeDeadline } from "../check-record/tenderTime";
 import { isStillHeld } from "../documents/records";
 import { documents } from "../documents/tables";
+import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
@@ -90,9 +91,9 @@ export async function lockAccount(
   if (!user) throw accountDeleted();
 }
 
-/** All of the bidder's checks, or the one named. */
-export function ownChecks(bidder: Bidder, checkId?: string): SQL | undefined {
-  return and(visibleTo(bidder), checkId ? eq(checks.id, checkId) : undefined);
+/** All of the checks that the actor reaches, or the one named. */
+export function ownChecks(actor: Actor, checkId?: string): SQL | undefined {
+  return and(visibleTo(actor), checkId ? eq(checks.id, checkId) : undefined);
 }
 
 export function readHoldings(

@@ -8,6 +8,7 @@ import * as z from "zod";
 import { listDeletions } from "../check-record/deletionRecord";
 import { sendDownload } from "../infra/http/download";
 import {
+  ADMIN_ONLY,
   afterQuery,
   answering,
   fileAnswer,
@@ -98,11 +99,21 @@ export const accountRoutes: Routes = {
   },
 
   provider(router, context) {
+    router.delete(
+      "/checks/:id",
+      answering(deletionReceiptSchema, "Delete a check for its owner", {
+        ...ADMIN_ONLY,
+        params: idParams,
+      }),
+      ({ actor, headers, params }) =>
+        deleteCheck(context, { actor, headers, query: {} }, params.id),
+    );
+
     router.get(
       "/deletions",
       answering(
         deletionListSchema,
-        "Checks and files that their owners deleted, oldest first",
+        "Checks and files that were deleted, oldest first",
         { querystring: afterQuery },
       ),
       ({ query }) => listDeletions(context, query.after),

@@ -4,7 +4,7 @@
 export type OnRestore =
   /** The backup's rows replace the present ones. */
   | "rolled back"
-  /** The present rows stay beside the backup's, as long as what they refer to is there. */
+  /** The present rows stay beside the backup's, as long as their check is there. */
   | "merged"
   /** It stays as it is. Where the database was lost, it gets the backup's rows. */
   | "kept"

@@ -1,8 +1,11 @@
 // What a restore does about all that happened after its backup.
+
 import { RETENTION_DAYS } from "@bidcheck/contract";
-import { sql } from "drizzle-orm";
+import { type Name, sql } from "drizzle-orm";
+import { tablesThatAre } from "../account/tableFates";
 import { isExtract } from "../documents/extracts";
 import type { Context } from "../infra/context";
+import { describeTables } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
 import { MARKER_OBJECT } from "../infra/installation";
@@ -12,19 +15,23 @@ import { DAY_MS, later } from "../infra/time";
 import { keysInUse } from "./objectKeys";
 import { advanceSequences } from "./rows";
 
-/** Runs `replace`, then puts back the deletions, addresses and retention dates that were current. */
+const presentRowsOf = (table: string): Name =>
+  sql.identifier(`present_${table}`);
+
+/** Runs `replace`, then puts back the merged tables' rows, and the addresses and retention dates that were current. */
 export async function keepingLaterChanges(
   context: Context,
   tx: Queries,
   replace: () => Promise<void>,
 ): Promise<void> {
   const usedBefore = [...(await keysInUse(tx))];
-  await tx.execute(
-    sql`create temp table present_deletions on commit drop as table deletions`,
+  const merged = (await describeTables(tx)).filter(({ name }) =>
+    tablesThatAre("merged").includes(name),
   );
-  await tx.execute(
-    sql`create temp table present_removals on commit drop as table object_removals`,
-  );
+  for (const { name } of merged)
+    await tx.execute(
+      sql`create temp table ${presentRowsOf(name)} on commit drop as table ${sql.identifier(name)}`,
+    );
   await tx.execute(sql`
     create temp table present_checks on commit drop as select id, email_hash, sealed_email, retain_until from checks`);
 
@@ -33,9 +40,13 @@ export async function keepingLaterChanges(
   // After the backup's entries and in their own order, so a provider who pages on misses none.
   await tx.execute(sql`
     update present_deletions set position = position + (select coalesce(max(position), 0) from deletions)`);
-  await tx.execute(
-    sql`insert into deletions table present_deletions on conflict do nothing`,
-  );
+  for (const { name, parents } of merged) {
+    const hasPlace = parents.includes("checks")
+      ? sql`check_id in (select id from checks where email_hash is not null)`
+      : sql`true`;
+    await tx.execute(sql`
+      insert into ${sql.identifier(name)} select * from ${presentRowsOf(name)} where ${hasPlace} on conflict do nothing`);
+  }
   await advanceSequences(tx);
 
   // A corrected address stays corrected, and the law keeps only the records that it keeps now.
@@ -44,12 +55,9 @@ export async function keepingLaterChanges(
   await tx.execute(sql`
     update checks set retain_until = present.retain_until,
       email_hash = coalesce(present.email_hash, checks.email_hash),
-      sealed_email = coalesce(present.sealed_email, checks.sealed_email)
+      sealed_email = case when present.email_hash is null then checks.sealed_email else present.sealed_email end
     from present_checks present where present.id = checks.id and checks.email_hash is not null`);
 
-  await tx.execute(
-    sql`insert into object_removals table present_removals on conflict do nothing`,
-  );
   // The backup may know one of these as an upload under way, which is due within hours.
   await tx
     .delete(objectRemovals)

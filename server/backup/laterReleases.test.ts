@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { sql } from "drizzle-orm";
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { TABLE_FATES } from "../account/tableFates";
 import { rowsOf } from "../infra/database/catalog";
 import {
   aBidderWithReport,
@@ -58,8 +59,10 @@ test("the next release restores today's backup to what migrating would have made
   expect(existsSync(elsewhere.DATA_DIR)).toBe(false);
 });
 
-test("later tables and objects need no code in the backup", () =>
+test("later tables and objects need only their line among the fates", () =>
   withLaterMigration(NEXT_RELEASE, async () => {
+    TABLE_FATES.later_preferences = ["kept", "follows"];
+    onTestFinished(() => void delete TABLE_FATES.later_preferences);
     const [env, fresh] = [await newPlace(), await newPlace()];
     const key = `texts/${randomUUID()}`;
     const leaving = await withServer(env, async (server) => {

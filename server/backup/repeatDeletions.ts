@@ -10,6 +10,7 @@ import { recordDeletions } from "../check-record/deletionRecord";
 import { checks, deletions } from "../check-record/tables";
 import { removeDocuments } from "../documents/removal";
 import { documents, extracts } from "../documents/tables";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { keyObjectOf } from "../infra/crypto/checkKeys";
 import type { Queries } from "../infra/database/database";
@@ -49,7 +50,7 @@ export async function repeatDeletions(
         or(inArray(checks.id, recorded), isAnyOf(checks.id, keyless)),
       ),
     );
-  await eraseChecks(context, tx, erased, now);
+  await eraseChecks(context, tx, SYSTEM, erased, now);
 
   const named = await removeDocuments(
     context,
@@ -66,10 +67,10 @@ export async function repeatDeletions(
   const vanished = await removeDocuments(
     context,
     tx,
-    isAnyOf(documents.storageKey, [...gone]),
+    sql`(${isAnyOf(documents.storageKey, [...gone])} or ${isAnyOf(documents.envelopeStorageKey, [...gone])})`,
     "request",
   );
-  await recordDeletions(context, tx, { checks: [], documents: vanished });
+  await recordDeletions(context, tx, SYSTEM, { documents: vanished });
 
   await tx.delete(extracts).where(isAnyOf(extracts.storageKey, [...gone]));
 

@@ -1,11 +1,7 @@
-import { getTableName, sql } from "drizzle-orm";
-import {
-  networkAllowances,
-  sessions,
-  signInStates,
-  users,
-} from "../auth/tables";
-import { describeTables, type Table } from "../infra/database/catalog";
+import { sql } from "drizzle-orm";
+import { tablesThatAre } from "../account/tableFates";
+import { sessions, users } from "../auth/tables";
+import { describeTables } from "../infra/database/catalog";
 import type { Queries } from "../infra/database/database";
 import {
   latestMigrationLevel,
@@ -17,10 +13,6 @@ import { advanceSequences, copyRows, identifiers, insertRows } from "./rows";
 
 /** A schema that exists only inside the restore's transaction. */
 const STAGING = sql`bidcheck_restore`;
-
-const ACCOUNT_ROOTS: string[] = [users, signInStates, networkAllowances].map(
-  (table) => getTableName(table),
-);
 
 /** Builds the tables as the backup's release had them, fills them, and migrates them to today's. */
 async function stageBackup(
@@ -48,15 +40,6 @@ async function stageBackup(
   await tx.execute(sql`set local search_path to default`);
 }
 
-/** The roots, and every table that refers to account tables and to nothing else. */
-function accountTablesAmong(tables: Table[]): Set<string> {
-  const found = new Set(ACCOUNT_ROOTS);
-  for (const { name, parents } of tables)
-    if (parents.length > 0 && parents.every((parent) => found.has(parent)))
-      found.add(name);
-  return found;
-}
-
 /** The foreign keys then do to the staged rows what they did when each account or session ended. */
 async function dropEndedAccounts(tx: Queries): Promise<void> {
   for (const table of [users, sessions])
@@ -76,12 +59,14 @@ export async function replaceRows(
   { keepAccounts }: { keepAccounts: boolean },
 ): Promise<void> {
   await stageBackup(tx, archive);
-  let tables = await describeTables(tx);
-  if (keepAccounts) {
-    const kept = accountTablesAmong(tables);
-    tables = tables.filter(({ name }) => !kept.has(name));
-    await dropEndedAccounts(tx);
-  }
+  const neverRestored = tablesThatAre("never restored");
+  for (const name of neverRestored)
+    await tx.execute(sql`delete from ${STAGING}.${sql.identifier(name)}`);
+  if (keepAccounts) await dropEndedAccounts(tx);
+  const kept = keepAccounts ? [...tablesThatAre("kept"), ...neverRestored] : [];
+  const tables = (await describeTables(tx)).filter(
+    ({ name }) => !kept.includes(name),
+  );
   await tx.execute(
     sql`truncate ${identifiers(tables.map(({ name }) => name))}`,
   );

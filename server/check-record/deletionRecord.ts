@@ -1,4 +1,5 @@
 import { asc, eq, gt } from "drizzle-orm";
+import { type Actor, nameOfActor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Keyring } from "../infra/crypto/keyring";
 import type { Queries } from "../infra/database/database";
@@ -10,29 +11,34 @@ import { deletions } from "./tables";
 const PAGE = 500;
 
 interface Deleted {
-  checks: { id: string; orderRef: string }[];
+  checks?: { id: string; orderRef: string }[];
   documents: { id: string; checkId: string }[];
 }
 
 export async function recordDeletions(
   { keyring, now }: Context,
   tx: Queries,
-  deleted: Deleted,
+  actor: Actor,
+  { checks = [], documents }: Deleted,
 ): Promise<void> {
-  const deletedAt = now();
+  const deed = {
+    deletedAt: now(),
+    actorKind: actor.kind,
+    actorName: nameOfActor(actor),
+  };
   const rows = [
-    ...deleted.checks.map(({ id, orderRef }) => ({
+    ...checks.map(({ id, orderRef }) => ({
       id,
       kind: "check" as const,
       checkId: id,
       orderHash: keyring.hash("order", orderRef),
-      deletedAt,
+      ...deed,
     })),
-    ...deleted.documents.map(({ id, checkId }) => ({
+    ...documents.map(({ id, checkId }) => ({
       id,
       kind: "document" as const,
       checkId,
-      deletedAt,
+      ...deed,
     })),
   ];
   // A provider who pages on from the last entry must not miss one that commits late.
@@ -73,11 +79,12 @@ export async function listDeletions(
     .where(gt(deletions.position, cursor?.position ?? 0))
     .orderBy(asc(deletions.position))
     .limit(PAGE + 1);
-  const page = rows.slice(0, PAGE).map(({ id, kind, checkId, deletedAt }) => ({
-    id,
-    kind,
-    checkId,
-    deletedAt: deletedAt.toISOString(),
+  const page = rows.slice(0, PAGE).map((row) => ({
+    id: row.id,
+    kind: row.kind,
+    checkId: row.checkId,
+    deletedAt: row.deletedAt.toISOString(),
+    actor: { kind: row.actorKind, name: row.actorName },
   }));
   return {
     deletions: page,

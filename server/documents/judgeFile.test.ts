@@ -114,7 +114,6 @@ describe.each(["bidder", "provider"])("sent by the %s", (sender) => {
       "heic_photo",
       () => Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic"),
     ],
-    ["semnat.pdf", "signed_envelope", () => after("0\x82\x01\x00 signed ")],
     ["OFERTA.DOC", "other_document", () => oldContainer("WordDocument")],
     ["deviz.xls", "other_spreadsheet", () => oldContainer("Workbook")],
     ["parola.xlsx", "encrypted", () => oldContainer("EncryptedPackage")],

@@ -13,9 +13,9 @@ import { fileTypeFromBuffer } from "file-type";
 import type { Context } from "../infra/context";
 import { unavailable } from "../infra/errors";
 import { type LentFile, lendOnce } from "../infra/workers/scratchFile";
+import { asEnvelope } from "../reading/envelope/encoding";
 import type { Container } from "../reading/office/identify";
 import { readingIn } from "../reading/reading";
-import { refuseFile } from "./refusals";
 import { openStoredFile, type StoredFile } from "./storedFile";
 
 export interface JudgedFile {
@@ -49,31 +49,25 @@ async function headOf(stream: Readable): Promise<Buffer> {
   return head.subarray(0, HEAD_BYTES);
 }
 
-/** A signed envelope holds its PDF near its start too, and no viewer is meant to open it so. */
-function isSignedEnvelope(head: Buffer): boolean {
-  const [tag, length = 0] = head;
-  return tag === 0x30 && length >= 0x80 && length <= 0x84;
-}
-
 function hasPdfHeader(head: Buffer): boolean {
   const at = head.toString("latin1").search(/%PDF-[12]\.\d/);
   return at >= 0 && at <= PDF_HEADER_WITHIN;
 }
 
 /** No working copy is kept, since the file has no row yet and may be refused. */
-function lent(context: Context, file: StoredFile): LentFile {
+export function lent(context: Context, file: StoredFile): LentFile {
   return lendOnce(() => openStoredFile(context, file));
 }
 
 async function judgePdf(
   context: Context,
   file: StoredFile,
-): Promise<JudgedFile> {
+): Promise<JudgedFile | FileRefusal> {
   const { pageCount, problem } = await readingIn(context.workers).inspect({
     mimeType: PDF_TYPE,
     lend: lent(context, file),
   });
-  if (pageCount > MAX_PDF_PAGES) throw refuseFile("too_many_pages");
+  if (pageCount > MAX_PDF_PAGES) return "too_many_pages";
   // A dynamic form cannot be drawn here, but the reviewer's reader opens it.
   return {
     mimeType: PDF_TYPE,
@@ -86,8 +80,10 @@ export async function judgeFile(
   context: Context,
   file: StoredFile,
   fileName: string,
-): Promise<JudgedFile> {
+): Promise<JudgedFile | FileRefusal> {
   const head = await headOf(await openStoredFile(context, file));
+  // First, since an envelope holds its PDF's header near its start too.
+  if (asEnvelope(head)) return "signed_envelope";
   const named = extensionOf(fileName);
   // Only a ZIP's end tells what it holds, and unzipping is for the workers.
   const seen = head.toString("latin1").startsWith(ZIP_START)
@@ -105,16 +101,15 @@ export async function judgeFile(
     const mimeType = ACCEPTED_TYPES[container];
     if (mimeType) return { mimeType, pageCount: 0, problem: null };
     const refusal = CONTAINER_REFUSALS[container];
-    if (refusal) throw refuseFile(refusal);
+    if (refusal) return refusal;
     // OpenDocument files are ZIPs too, and unpacking one would not help.
-    throw refuseFile(refusalOfExtension(named, seen));
+    return refusalOfExtension(named, seen);
   }
 
   if (seen === "" && hasPdfHeader(head)) {
-    if (isSignedEnvelope(head)) throw refuseFile("signed_envelope");
     // Any text may mention a PDF's header, so this one must open.
     const pdf = await judgePdf(context, file);
-    if (pdf.problem !== "damaged") return pdf;
+    if (typeof pdf === "string" || pdf.problem !== "damaged") return pdf;
   }
-  throw refuseFile(refusalOfExtension(seen, named));
+  return refusalOfExtension(seen, named);
 }

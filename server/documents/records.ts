@@ -7,6 +7,11 @@ import {
 } from "@bidcheck/contract";
 import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
 import { found, visibleTo } from "../check-record/access";
+import {
+  type Deed,
+  recordChange,
+  recordReading,
+} from "../check-record/history";
 import { checks } from "../check-record/tables";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
@@ -96,6 +101,37 @@ export async function findPresentDocument(
   id: string,
 ): Promise<DocumentRow> {
   return requirePresent(await findDocument(db, actor, id), now());
+}
+
+/** As `findPresentDocument`, for a caller who is about to be shown its content. */
+export async function findDocumentToRead(
+  context: Context,
+  actor: Actor,
+  id: string,
+): Promise<DocumentRow> {
+  const row = await findPresentDocument(context, actor, id);
+  await recordReading(context, {
+    actor,
+    checkId: row.checkId,
+    action: "document_read",
+    documentId: row.id,
+  });
+  return row;
+}
+
+/** The check is locked in `tx`. No notification tells of a file, so devices go by the check's time. */
+export async function recordFileChange(
+  context: Context,
+  tx: Queries,
+  actor: Actor,
+  action: Deed["action"],
+  { id: documentId, checkId }: DocumentRow,
+): Promise<void> {
+  await tx
+    .update(checks)
+    .set({ updatedAt: context.now() })
+    .where(eq(checks.id, checkId));
+  await recordChange(context, tx, { actor, checkId, action, documentId });
 }
 
 export async function countFilesOfRequest(

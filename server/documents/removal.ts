@@ -10,19 +10,22 @@ import {
 } from "drizzle-orm";
 import { lockCheck } from "../check-record/access";
 import { recordDeletions } from "../check-record/deletionRecord";
+import { recordChange } from "../check-record/history";
 import { documentRequests } from "../check-record/tables";
 import { unfulfilRequests } from "../check-status/requests";
+import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
 import { assertInTime, type Call } from "../infra/http/actBefore";
 import type { Bidder } from "../infra/http/routes";
 import { queueRemoval } from "../infra/objects/removals";
+import { tellStaff } from "../notifications/staffMail";
 import { removeExtracts } from "./extracts";
-import { findDocument, isStillHeld } from "./records";
+import { findDocument, isStillHeld, recordFileChange } from "./records";
 import { type DocumentRow, documents } from "./tables";
 
-const BATCH = 1_000;
+const BATCH = 200;
 
 /** The requests that these files were the last ones of. */
 function emptiedBy(
@@ -47,13 +50,15 @@ export async function removeDocuments(
 ): Promise<DocumentRow[]> {
   const removed = await tx
     .update(documents)
-    .set({ deletedAt: context.now(), removalReason })
+    .set({ deletedAt: context.now(), removalReason, sealedSignatures: null })
     .where(and(which, isNull(documents.deletedAt)))
     .returning();
   await queueRemoval(
     context,
     tx,
-    removed.map(({ storageKey }) => storageKey),
+    removed.flatMap((row) =>
+      [row.storageKey, row.envelopeStorageKey ?? []].flat(),
+    ),
   );
   await removeExtracts(
     context,
@@ -63,7 +68,7 @@ export async function removeDocuments(
       removed.map(({ id }) => id),
     ),
   );
-  if (removalReason === "request")
+  if (removalReason !== "retention")
     await unfulfilRequests(tx, emptiedBy(tx, removed, context.now()));
   return removed;
 }
@@ -84,8 +89,11 @@ export async function deleteOwnDocument(
       eq(documents.id, id),
       reason,
     );
+    if (removed.length === 0) return;
+    await recordFileChange(context, tx, call.bidder, "document_removed", file);
     if (reason !== "request") return;
-    await recordDeletions(context, tx, { checks: [], documents: removed });
+    await recordDeletions(context, tx, call.bidder, { documents: removed });
+    await tellStaff(context, tx, file.checkId, "file_deleted");
   });
   context.jobs.wake("remove-objects");
 }
@@ -103,14 +111,20 @@ export async function removeExpiredDocuments(context: Context): Promise<void> {
           ),
         )
         .limit(BATCH);
-      return (
-        await removeDocuments(
-          context,
-          tx,
-          inArray(documents.id, expired),
-          "retention",
-        )
-      ).length;
+      const rows = await removeDocuments(
+        context,
+        tx,
+        inArray(documents.id, expired),
+        "retention",
+      );
+      for (const { id: documentId, checkId } of rows)
+        await recordChange(context, tx, {
+          actor: SYSTEM,
+          checkId,
+          action: "document_removed",
+          documentId,
+        });
+      return rows.length;
     });
   }
 }

@@ -1,4 +1,8 @@
-import { documentRequestSchema, documentSchema } from "@bidcheck/contract";
+import {
+  documentRequestSchema,
+  documentRoleSchema,
+  documentSchema,
+} from "@bidcheck/contract";
 import * as z from "zod";
 import { idField } from "../infra/fields";
 import { sendDownload } from "../infra/http/download";
@@ -11,11 +15,11 @@ import {
 } from "../infra/http/routes";
 import { onBehalfOf } from "../infra/workers/callers";
 import { pictureOfPage } from "./pages";
-import { findPresentDocument } from "./records";
+import { findDocumentToRead } from "./records";
 import { deleteOwnDocument } from "./removal";
 import { downloadDocument } from "./storedFile";
 import { UPLOAD_DESCRIPTION } from "./uploadForm";
-import { addDocument, completeRequest } from "./uploads";
+import { addDocument, changeRole, completeRequest } from "./uploads";
 
 const requestParams = idParams.extend({ rid: idField });
 
@@ -28,6 +32,12 @@ const uploadSchema = {
 const downloadSchema = {
   summary: "A file's bytes",
   params: idParams,
+  querystring: z.object({
+    content: z
+      .enum(["original", "document"])
+      .optional()
+      .describe("Of a signed envelope, `document` gives what is inside"),
+  }),
   response: { 200: fileAnswer("*/*") },
 };
 
@@ -60,8 +70,11 @@ export const documentRoutes: Routes = {
     router.get(
       "/documents/:id",
       { schema: downloadSchema },
-      async ({ bidder, params }, reply) =>
-        sendDownload(reply, await downloadDocument(context, bidder, params.id)),
+      async ({ bidder, params, query }, reply) =>
+        sendDownload(
+          reply,
+          await downloadDocument(context, bidder, params.id, query.content),
+        ),
     );
 
     router.get(
@@ -75,7 +88,7 @@ export const documentRoutes: Routes = {
       async (request, reply) => {
         const { bidder, params, query } = request;
         const asBidder = onBehalfOf(context, request);
-        const row = await findPresentDocument(context, bidder, params.id);
+        const row = await findDocumentToRead(context, bidder, params.id);
         return reply
           .type("image/jpeg")
           .send(await pictureOfPage(asBidder, row, params.n, query.size));
@@ -117,8 +130,25 @@ export const documentRoutes: Routes = {
     router.get(
       "/documents/:id",
       { schema: downloadSchema },
-      async ({ actor, params: { id } }, reply) =>
-        sendDownload(reply, await downloadDocument(context, actor, id)),
+      async ({ actor, params: { id }, query }, reply) =>
+        sendDownload(
+          reply,
+          await downloadDocument(context, actor, id, query.content),
+        ),
+    );
+
+    router.patch(
+      "/documents/:id",
+      answering(
+        documentSchema,
+        "Say whether a file is the bid's or the tender's",
+        {
+          params: idParams,
+          body: z.strictObject({ role: documentRoleSchema }),
+        },
+      ),
+      ({ actor, params, body }) =>
+        changeRole(context, actor, params.id, body.role),
     );
   },
 };

@@ -1,4 +1,5 @@
 import { pipeline, type Readable } from "node:stream";
+import { nameInsideEnvelope } from "@bidcheck/contract";
 import { and, eq } from "drizzle-orm";
 import { type Actor, SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
@@ -7,7 +8,12 @@ import type { Download } from "../infra/http/download";
 import { openObject } from "../infra/objects/openObject";
 import type { LentFile } from "../infra/workers/scratchFile";
 import type { FileToRead } from "../reading/reading";
-import { findPresentDocument, isStillHeld, nameOf } from "./records";
+import {
+  findDocumentToRead,
+  findPresentDocument,
+  isStillHeld,
+  nameOf,
+} from "./records";
 import { type DocumentRow, documents } from "./tables";
 
 /** An object encrypted under its check's key. */
@@ -33,16 +39,29 @@ export async function openStoredFile(
   );
 }
 
+/** A signed envelope as it came, unless the `document` inside is asked for. */
 export async function downloadDocument(
   context: Context,
   actor: Actor,
   id: string,
+  content: "original" | "document" = "original",
 ): Promise<Download> {
   const recheck = () => findPresentDocument(context, actor, id);
-  const row = await recheck();
+  const row = await findDocumentToRead(context, actor, id);
   const fileName = nameOf(await context.checkKeys.get(row.checkId), row);
-  const body = await openStoredFile(context, row, recheck);
-  return { body, mimeType: row.mimeType, fileName, recheck };
+  const { envelopeStorageKey: storageKey, envelopeCipherHeader: cipherHeader } =
+    row;
+  if (storageKey && cipherHeader && content === "original") {
+    const envelope = { ...row, storageKey, cipherHeader };
+    const body = await openStoredFile(context, envelope, recheck);
+    return { body, mimeType: "application/pkcs7-mime", fileName, recheck };
+  }
+  return {
+    body: await openStoredFile(context, row, recheck),
+    mimeType: row.mimeType,
+    fileName: storageKey ? nameInsideEnvelope(fileName) : fileName,
+    recheck,
+  };
 }
 
 /** The file as workers read it. Nothing is fetched until a job's turn has come. */

@@ -1,4 +1,5 @@
 import type { Readable } from "node:stream";
+import { type DocumentRole, documentRoleSchema } from "@bidcheck/contract";
 import type { MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import * as z from "zod";
@@ -9,17 +10,18 @@ export interface UploadForm {
   fileName: string;
   /** More files follow for the same request. */
   more: boolean;
+  role: DocumentRole;
   sizeBytes: number;
 }
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
-const MAX_NAME_LENGTH = 255;
+export const MAX_NAME_LENGTH = 255;
 // Control characters, and the direction overrides that disguise an extension.
 const UNPRINTABLE = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 
 /** For the OpenAPI document. The form itself is read as a stream. */
 export const UPLOAD_DESCRIPTION =
-  "multipart/form-data: optional `fileName` and `more`, then `file`.";
+  "multipart/form-data: optional `fileName`, a bidder's `more` or the provider's `role`, then `file`.";
 
 function tooLarge(maxBytes: number): ApiError {
   return new ApiError(
@@ -40,8 +42,12 @@ export function refuseDeclaredOversize(
     throw tooLarge(maxBytes);
 }
 
+export function printable(name: string): string {
+  return name.replace(UNPRINTABLE, "").normalize().trim();
+}
+
 function cleanName(given: string): string {
-  const name = given.replace(UNPRINTABLE, "").normalize().trim();
+  const name = printable(given);
   if (name.length > MAX_NAME_LENGTH)
     throw invalidField(
       "fileName",
@@ -107,7 +113,12 @@ export async function readUploadForm(
     throw new ApiError("empty_file", "The file is empty.");
   const more = z.stringbool().safeParse(fields.get("more")?.trim() || "false");
   if (!more.success) throw invalidField("more", "Must be true or false");
+  const role = documentRoleSchema.safeParse(
+    fields.get("role")?.trim().toLowerCase() || "bid",
+  );
+  if (!role.success) throw invalidField("role", "Must be bid or tender");
   return {
+    role: role.data,
     fileName: cleanName(fields.get("fileName") || received.partName),
     more: more.data,
     sizeBytes: received.sizeBytes,

@@ -1,5 +1,6 @@
 import {
   type DocumentRequest,
+  type DocumentRole,
   MAX_ATTACHMENT_BYTES,
   MAX_FILES_PER_REQUEST,
   MAX_UPLOAD_BYTES,
@@ -15,6 +16,7 @@ import {
   lockCheck,
   requireLinked,
 } from "../check-record/access";
+import { recordChange } from "../check-record/history";
 import type { CheckRow } from "../check-record/tables";
 import {
   endRequest,
@@ -32,10 +34,28 @@ import { DAY_MS, later } from "../infra/time";
 import { receiveFile } from "./intake";
 import {
   countFilesOfRequest,
+  findDocument,
   presentDocument,
+  recordFileChange,
   requirePresent,
+  sealSignatures,
 } from "./records";
 import { type DocumentRow, documents } from "./tables";
+
+async function fulfil(
+  context: Context,
+  tx: Queries,
+  actor: Actor,
+  check: CheckRow,
+  requestId: string,
+): Promise<void> {
+  await recordChange(context, tx, {
+    actor,
+    checkId: check.id,
+    action: "request_fulfilled",
+  });
+  await endRequest(context, tx, check, requestId, "fulfilled");
+}
 
 /** Without `rid`, the request that it answers, it is a file that came with the order. */
 export async function addDocument(
@@ -85,8 +105,8 @@ export async function addDocument(
   const stored = await receiveFile(
     context,
     request,
-    { checkId, maxBytes },
-    async (tx, { fileName, more, ...file }, keep) => {
+    { checkId, maxBytes, opensEnvelopes: !requestId },
+    async (tx, { fileName, more, role, envelope, ...file }, keep) => {
       const check = await lockCheck(tx, actor, checkId);
       const earlier = await admit(tx, check);
       if (earlier) return earlier;
@@ -102,14 +122,20 @@ export async function addDocument(
             requestId: requestId ?? null,
             idempotencyHash,
             sealedName: seal(key, id, fileName),
+            role: requestId ? "bid" : role,
+            envelopeStorageKey: envelope?.storageKey,
+            envelopeCipherHeader: envelope?.cipherHeader,
+            sealedSignatures:
+              envelope && sealSignatures(key, id, envelope.signatures),
             uploadedAt,
             deleteAfter: later(uploadedAt, RETENTION_DAYS * DAY_MS),
           })
           .returning(),
       );
       await keep();
+      await recordFileChange(context, tx, actor, "document_added", row);
       if (requestId && !more)
-        await endRequest(context, tx, check, requestId, "fulfilled");
+        await fulfil(context, tx, actor, check, requestId);
       return row;
     },
   );
@@ -131,8 +157,27 @@ export async function completeRequest(
     if ((await countFilesOfRequest(tx, requestId, context.now())) === 0) {
       throw new ApiError("no_files", "Send a file for this request first.");
     }
-    await endRequest(context, tx, check, requestId, "fulfilled");
+    await fulfil(context, tx, bidder, check, requestId);
     return { ...request, fulfilled: true };
   });
   return presentRequest(await context.checkKeys.get(checkId), row);
+}
+
+export async function changeRole(
+  context: Context,
+  actor: Actor,
+  id: string,
+  role: DocumentRole,
+): Promise<UploadedDocument> {
+  const { db, database, checkKeys, now } = context;
+  const { checkId } = await findDocument(db, actor, id);
+  const changed = await database.transaction(async (tx) => {
+    await lockCheck(tx, actor, checkId);
+    const row = await findDocument(tx, actor, id);
+    if (row.role === role) return row;
+    await tx.update(documents).set({ role }).where(eq(documents.id, id));
+    await recordFileChange(context, tx, actor, "document_role_changed", row);
+    return { ...row, role };
+  });
+  return presentDocument(await checkKeys.get(checkId), changed, now());
 }

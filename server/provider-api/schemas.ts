@@ -6,6 +6,7 @@ import {
   MAX_PASSAGE_LENGTH,
   MAX_TITLE_LENGTH,
 } from "@bidcheck/contract";
+import { namedActorSchema } from "@bidcheck/contract/desk/history";
 import * as z from "zod";
 import { emailField } from "../infra/fields";
 import { filledText, text } from "./text";
@@ -52,6 +53,7 @@ export const deletionListSchema = z.object({
       kind: z.enum(["check", "document"]),
       checkId: idSchema,
       deletedAt: instantSchema,
+      actor: namedActorSchema,
     }),
   ),
   next: idSchema.nullable(),

@@ -4,7 +4,7 @@ import { randomBytes } from "node:crypto";
 import { readSync } from "node:fs";
 import { open, readdir, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import type { Readable } from "node:stream";
+import { Readable } from "node:stream";
 import { HEADER_BYTES, KEY_BYTES, seal, unseal } from "../crypto/cipher";
 import { temporaryPath } from "../temporary";
 
@@ -65,6 +65,20 @@ export function lendOnce(openContent: () => Promise<Readable>): LentFile {
     const file = await writeScratchFile(await openContent(), key);
     return use({ ...file, key }).finally(() => rm(file.path, { force: true }));
   };
+}
+
+/** Streams a scratch file that a worker wrote, and then removes it. */
+export function drainScratchFile<T>(
+  file: ScratchFile,
+  use: (content: Readable) => Promise<T>,
+): Promise<T> {
+  function* inOrder({ length, read }: FileInPieces): Generator<Uint8Array> {
+    for (let at = 0; at < length; at += PIECE_BYTES)
+      yield read(at, PIECE_BYTES);
+  }
+  return readScratchFile(file, (pieces) =>
+    use(Readable.from(inOrder(pieces))),
+  ).finally(() => rm(file.path, { force: true }));
 }
 
 /** What a killed server left. Nobody can read it, since its key ended with that server. */
