@@ -2,77 +2,17 @@
 import { heightOf, inset, overlap, type Rect, type Word } from "../quotes/page";
 import { CROSSED_BOX, EMPTY_BOX, UNREAD } from "../quotes/symbols";
 import { type Drawing, darkShare, type Glyph } from "./ink";
-import { PATH_OBJECT, type PageObject } from "./objects";
-import type { OpenPage } from "./pdfium";
+import type { Square } from "./squares";
 
-// In points.
-const MIN_SIDE = 5;
-const MAX_SIDE = 20;
+/** In points. */
 const LINE = 1;
-
-const MIN_SQUARENESS = 0.75;
 const MIN_CROSSED_SHARE = 0.05;
-const MOVE_TO = 2;
 /** With the codes that ZapfDingbats and Wingdings have for them. */
 const TICK = /^[xXхХ×√✓✔✕✖✗✘ûü\p{Co}]$/u;
 
-function isSquare({ left, top, right, bottom }: Rect): boolean {
-  const sides = [right - left, Math.abs(bottom - top)];
-  const [short, long] = [Math.min(...sides), Math.max(...sides)];
-  return (
-    short >= MIN_SIDE && long <= MAX_SIDE && short >= long * MIN_SQUARENESS
-  );
-}
-
-function squaresIn(
-  { lib, scratch }: OpenPage,
-  { object, groups }: PageObject,
-): Rect[] {
-  const floats = (count: number): Float32Array =>
-    lib.pdfium.HEAPF32.slice(scratch / 4, scratch / 4 + count);
-  const count = lib.FPDFPath_CountSegments(object);
-  lib.FPDFPath_GetDrawMode(object, scratch + 4, scratch);
-  const isStroked = lib.pdfium.HEAPU8[scratch] !== 0;
-  if (!isStroked || count < 4) return [];
-
-  const matrices = [object, ...groups].map((one) => {
-    lib.FPDFPageObj_GetMatrix(one, scratch);
-    return floats(6);
-  });
-  const outlines: (Rect & { points: number })[] = [];
-  for (let index = 0; index < count; index++) {
-    const segment = lib.FPDFPath_GetPathSegment(object, index);
-    lib.FPDFPathSegment_GetPoint(segment, scratch, scratch + 4);
-    let [x = 0, y = 0] = floats(2);
-    for (const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] of matrices)
-      [x, y] = [a * x + c * y + e, b * x + d * y + f];
-    const last =
-      lib.FPDFPathSegment_GetType(segment) === MOVE_TO
-        ? undefined
-        : outlines.pop();
-    outlines.push({
-      left: Math.min(x, last?.left ?? x),
-      top: Math.max(y, last?.top ?? y),
-      right: Math.max(x, last?.right ?? x),
-      bottom: Math.min(y, last?.bottom ?? y),
-      points: (last?.points ?? 0) + 1,
-    });
-  }
-  return outlines.filter((outline) => outline.points >= 4 && isSquare(outline));
-}
-
-/** The bounds of stroked outlines of a tick box's size, in the page's own space. */
-export function strokedSquares(open: OpenPage, objects: PageObject[]): Rect[] {
-  return objects.flatMap((path) =>
-    path.type === PATH_OBJECT ? squaresIn(open, path) : [],
-  );
-}
-
-/** Rules out circles, diamonds and boxes that are painted over. */
-function showsFourSides(
-  drawing: Drawing,
-  { left, top, right, bottom }: Rect,
-): boolean {
+/** Rules out circles, diamonds, boxes that are painted over, and a table's small cells. */
+function looksLikeBox(drawing: Drawing, square: Square): boolean {
+  const { left, top, right, bottom } = square;
   const isInked = (x: number, y: number): boolean =>
     darkShare(drawing, {
       left: x - LINE / 2,
@@ -80,7 +20,7 @@ function showsFourSides(
       right: x + LINE / 2,
       bottom: y + LINE / 2,
     }) > 0;
-  return [0.1, 0.5, 0.9].every((share) => {
+  const hasSides = [0.1, 0.5, 0.9].every((share) => {
     const x = left + (right - left) * share;
     const y = top + (bottom - top) * share;
     return (
@@ -90,6 +30,11 @@ function showsFourSides(
       isInked(right, y)
     );
   });
+  if (!hasSides || square.isFrame) return hasSides;
+  const linesRunOn = [left - 2 * LINE, right + 2 * LINE].some(
+    (x) => isInked(x, top) && isInked(x, bottom),
+  );
+  return !linesRunOn && darkShare(drawing, inset(square, 0.25)) < 1;
 }
 
 /** Such squares are a small table, or the cells for a number's digits. */
@@ -109,7 +54,7 @@ function touchAtSide(a: Rect, b: Rect): boolean {
 /** The squares that are tick boxes, and the characters that tick them. `fields` are boxes already known. */
 export function readDrawnBoxes(
   drawing: Drawing,
-  squares: Rect[],
+  squares: Square[],
   glyphs: Glyph[],
   fields: Rect[],
 ): { boxes: Word[]; ticks: Set<Glyph> } {
@@ -121,7 +66,7 @@ export function readDrawnBoxes(
     if (
       !frames.some(holdsIt) &&
       !fields.some(holdsIt) &&
-      showsFourSides(drawing, square)
+      looksLikeBox(drawing, square)
     )
       frames.push(square);
   }

@@ -125,15 +125,24 @@ describe("tick boxes drawn with lines", () => {
     textAt(214, 700, "da") +
     textAt(314, 700, "nu");
   const FRAMES = "200 699 10 10 re 300 699 10 10 re S\n";
+  const twice = (box) =>
+    [200, 300].map((x) => `q 1 0 0 1 ${x} 699 cm ${box} Q\n`).join("");
   const CROSS = "300 699 m 310 709 l 300 709 m 310 699 l S\n";
 
   test.each([
     ["a cross", FRAMES + CROSS],
-    ["a typed X", FRAMES + textAt(301, 700, "X")],
     [
-      "scaled frames",
-      `q 10 0 0 10 200 699 cm 0.1 w 0 0 1 1 re 10 0 1 1 re S Q ${CROSS}`,
+      "loose lines",
+      twice("0 0 m 10 0 l S 0 10 m 10 10 l S 0 0 m 0 10 l 10 0 m 10 10 l S") +
+        CROSS,
     ],
+    [
+      "filled bars",
+      twice("0 0 10 .6 re 0 9.4 10 .6 re 0 0 .6 10 re 9.4 0 .6 10 re f") +
+        CROSS,
+    ],
+    ["a typed X", FRAMES + textAt(301, 700, "X")],
+    ["scaled frames", twice("10 0 0 10 0 0 cm 0.1 w 0 0 1 1 re S") + CROSS],
   ])("are read with %s", (_, boxes) =>
     expectOutcomes(page(ROW + boxes), {
       "In insolventa ☐ da ☒ nu": "found",
@@ -147,6 +156,10 @@ describe("tick boxes drawn with lines", () => {
   test.each([
     ["shaded squares", "0.5 g 200 699 10 10 re f"],
     ["cells side by side", "180 699 10 10 re 190 699 10 10 re S"],
+    [
+      "a table's shaded cell",
+      "0.9 g 190 699 10 10 re f 160 699 30 10 re 160 699 40 10 re S",
+    ],
     ["diamonds", "205 699 m 210 704 l 205 709 l 200 704 l h S"],
     ["white frames", `1 G ${FRAMES}`],
   ])("are not %s", (_, shapes) =>

@@ -25,7 +25,10 @@ export interface Glyph extends Rect {
 
 /** The page as it is turned for reading, a number for each pixel. */
 export interface Drawing {
-  pixels: Uint32Array;
+  /** To be destroyed after use. */
+  bitmap: number;
+  /** A view of PDFium's memory, which holds until PDFium next needs more. */
+  pixels: Int32Array;
   width: number;
   height: number;
   scale: number;
@@ -60,35 +63,41 @@ export function darkShare(drawing: Drawing, rect: Rect): number {
   return dark && dark / ((right - left) * (bottom - top));
 }
 
+/** Whether enough of the rows differ, or with the steps swapped, of the columns. */
+function linesDiffer(
+  a: Int32Array,
+  b: Int32Array,
+  corner: number,
+  [lines, lineStep]: [number, number],
+  [length, step]: [number, number],
+): boolean {
+  // The outermost pixels are only touched.
+  let wanted = Math.max(1, (lines - 2) * MIN_INKED_SHARE);
+  for (let line = 0; line < lines && wanted > 0; line++) {
+    const start = corner + line * lineStep;
+    for (let at = start; at < start + length * step; at += step) {
+      if (contrast(a[at] ?? 0, b[at] ?? 0) < MIN_CONTRAST) continue;
+      wanted--;
+      break;
+    }
+  }
+  return wanted <= 0;
+}
+
 function leavesInk(
   glyph: Glyph,
   drawing: Drawing,
-  without: Uint32Array,
+  without: Int32Array,
 ): boolean {
   const { pixels, width } = drawing;
   const { left, top, right, bottom } = inPixels(glyph, drawing);
-  const isInked = (
-    lines: number,
-    lineStep: number,
-    length: number,
-    step: number,
-  ): boolean => {
-    // The outermost pixels are only touched.
-    let wanted = Math.max(1, (lines - 2) * MIN_INKED_SHARE);
-    for (let line = 0; line < lines && wanted > 0; line++) {
-      const start = top * width + left + line * lineStep;
-      for (let at = start; at < start + length * step; at += step) {
-        if (pixels[at] === without[at]) continue;
-        if (contrast(pixels[at] ?? 0, without[at] ?? 0) < MIN_CONTRAST)
-          continue;
-        wanted--;
-        break;
-      }
-    }
-    return wanted <= 0;
-  };
-  const [columns, rows] = [right - left, bottom - top];
-  return isInked(rows, width, columns, 1) && isInked(columns, 1, rows, width);
+  const corner = top * width + left;
+  const rows: [number, number] = [bottom - top, width];
+  const columns: [number, number] = [right - left, 1];
+  return (
+    linesDiffer(pixels, without, corner, rows, columns) &&
+    linesDiffer(pixels, without, corner, columns, rows)
+  );
 }
 
 /** Text objects in groups that do not overlap. Switched off together, a retyped value would vouch for the old one. */
@@ -140,9 +149,17 @@ export function findInk(
   const [width = 1, height = 1] = sides.map((side) =>
     Math.max(1, Math.round(side * scale)),
   );
-  const bitmap = lib.FPDFBitmap_Create(width, height, 0);
-  if (!bitmap) throw new RangeError("PDFium has no memory for the page");
-  const drawWithout = (objects: number[]): Uint32Array => {
+  const whole = lib.FPDFBitmap_Create(width, height, 0);
+  const partial = lib.FPDFBitmap_Create(width, height, 0);
+  if (!whole || !partial)
+    throw new RangeError("PDFium has no memory for the page");
+  const pixelsOf = (bitmap: number): Int32Array =>
+    new Int32Array(
+      lib.pdfium.HEAPU8.buffer,
+      lib.FPDFBitmap_GetBuffer(bitmap),
+      width * height,
+    );
+  const drawWithout = (objects: number[], bitmap: number): Int32Array => {
     for (const object of objects) lib.FPDFPageObj_SetIsActive(object, false);
     lib.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
     lib.FPDF_RenderPageBitmap(
@@ -156,18 +173,24 @@ export function findInk(
       WITH_ANNOTATIONS,
     );
     for (const object of objects) lib.FPDFPageObj_SetIsActive(object, true);
-    const start = lib.FPDFBitmap_GetBuffer(bitmap);
-    return new Uint32Array(lib.pdfium.HEAPU8.buffer, start, width * height);
+    return pixelsOf(bitmap);
   };
 
-  const drawing = { pixels: drawWithout([]).slice(), width, height, scale };
+  const drawing = {
+    bitmap: whole,
+    pixels: drawWithout([], whole),
+    width,
+    height,
+    scale,
+  };
   const unseen = new Set(glyphs);
   for (const layer of layersOf(glyphs, drawing)) {
-    const without = drawWithout([...layer, ...repeats]);
+    const without = drawWithout([...layer, ...repeats], partial);
+    drawing.pixels = pixelsOf(whole);
     for (const glyph of glyphs)
       if (layer.has(glyph.object) && leavesInk(glyph, drawing, without))
         unseen.delete(glyph);
   }
-  lib.FPDFBitmap_Destroy(bitmap);
+  lib.FPDFBitmap_Destroy(partial);
   return { drawing, unseen };
 }

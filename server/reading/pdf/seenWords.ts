@@ -1,11 +1,12 @@
 // Turns the words that a page stores into those that a person sees on it.
 import { inset, overlap, type Rect, type Word } from "../quotes/page";
 import { UNREAD } from "../quotes/symbols";
-import { readDrawnBoxes, strokedSquares } from "./drawnBoxes";
+import { readDrawnBoxes } from "./drawnBoxes";
 import { darkShare, findInk, type Glyph } from "./ink";
 import { isPrintedText, type PageObject, TEXT_OBJECT } from "./objects";
 import type { Placing } from "./pageWords";
 import type { OpenPage } from "./pdfium";
+import { squaresOf } from "./squares";
 
 /** Hidden, these leave no gap in the sense: a form's dots under what was typed on them, say. */
 const FILLER = /^(?![%‰§])[\p{P}\p{M}\p{C}\p{Sk}\p{Lm}]$/u;
@@ -80,9 +81,9 @@ export function seenWords(
   const repeats = objects
     .filter(({ object, type }) => type === TEXT_OBJECT && !inText.has(object))
     .map(({ object }) => object);
+  const squares = squaresOf(open, objects, place);
   const { drawing, unseen } = findInk(open, glyphs, repeats);
   const seen = glyphs.filter((glyph) => !unseen.has(glyph));
-  const squares = strokedSquares(open, objects).map(place);
   const { boxes, ticks } = readDrawnBoxes(drawing, squares, seen, fields);
   mergeRetyped(words, unseen);
 
@@ -99,5 +100,6 @@ export function seenWords(
       !own.some((glyph) => lieOn(glyph, seen));
     return hidden(word, !isBlackedOut);
   });
+  open.lib.FPDFBitmap_Destroy(drawing.bitmap);
   return { words: shown, boxes };
 }
