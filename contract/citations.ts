@@ -15,7 +15,11 @@ export type Box = z.infer<typeof boxSchema>;
 export const quoteAtSchema = z.union([
   boxSchema.pick({ x: true, y: true }),
   z.object({ sheet: z.string(), cell: z.string() }),
-  z.object({ block: z.int() }),
+  z.object({
+    block: z.int(),
+    /** In characters, for words that a block holds twice. */
+    offset: z.int().optional(),
+  }),
 ]);
 export type QuoteAt = z.infer<typeof quoteAtSchema>;
 

@@ -12,6 +12,11 @@ const blockSchema = z.object({
 });
 export type TextBlock = z.infer<typeof blockSchema>;
 
+/** As `at.offset` counts: in characters of the block, with one between its cells. */
+export function startOfCell(cells: string[], cell: number): number {
+  return cells.slice(0, cell).reduce((sum, text) => sum + text.length + 1, 0);
+}
+
 const rowSchema = z.object({
   number: z.int(),
   /** Those that show something, in order, each with its position in the sheet's `columns`. */
@@ -22,8 +27,8 @@ export type GridRow = z.infer<typeof rowSchema>;
 /** Without its empty and hidden rows and columns. */
 const sheetSchema = z.object({
   name: z.string(),
-  /** `width` is in digits. */
-  columns: z.array(z.object({ letters: z.string(), width: z.number() })),
+  /** Their letters. */
+  columns: z.array(z.string()),
   rows: z.array(rowSchema),
 });
 export type GridSheet = z.infer<typeof sheetSchema>;
@@ -32,7 +37,5 @@ export type GridSheet = z.infer<typeof sheetSchema>;
 export const officeTextSchema = z.object({
   blocks: z.array(blockSchema),
   sheets: z.array(sheetSchema),
-  /** The file shows more than could be read. */
-  hidesText: z.boolean(),
 });
 export type OfficeText = z.infer<typeof officeTextSchema>;

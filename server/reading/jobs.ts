@@ -101,6 +101,16 @@ export function makeExcerpts(
   );
 }
 
+export function readOfficeText(
+  file: ScratchFile,
+  how: Opening,
+  country: Country,
+): Promise<string> {
+  return withDocument(file, how, async (document) =>
+    JSON.stringify((await document.readOfficeText?.(country)) ?? null),
+  );
+}
+
 export function drawPage(
   file: ScratchFile,
   how: Opening,

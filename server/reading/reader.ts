@@ -1,4 +1,5 @@
 import type { Box, Country, Excerpt, QuoteAt } from "@bidcheck/contract";
+import type { OfficeText } from "@bidcheck/contract/desk/office";
 import type { PageWords } from "@bidcheck/contract/desk/reading";
 import type { FileInPieces } from "../infra/workers/scratchFile";
 import type { PageText } from "./quotes/page";
@@ -86,6 +87,8 @@ export interface OpenDocument extends FileFacts {
     quotes: PlacedQuote[],
     country: Country,
   ): Promise<(Excerpt | null)[]>;
+  /** Likewise. Null for a damaged file. */
+  readOfficeText?(country: Country): Promise<OfficeText | null>;
 }
 
 /** Each format has one. It runs in a worker, and gets `stepMs` for opening and for each page. */

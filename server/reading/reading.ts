@@ -30,6 +30,8 @@ export interface Reading {
     quotes: PlacedQuote[],
     country: Country,
   ): Promise<(Excerpt | null)[]>;
+  /** An `OfficeText` or null, as JSON. */
+  readOfficeText(file: FileToRead, country: Country): Promise<string>;
   drawPage(
     file: FileToRead,
     page: number,
@@ -73,6 +75,8 @@ export function readingIn(workers: WorkerPool): Reading {
     identify: (lend, format) => run("identify", lend, format),
     makeExcerpts: ({ lend, mimeType }, quotes, country) =>
       run("makeExcerpts", lend, { mimeType, stepMs }, quotes, country),
+    readOfficeText: ({ lend, mimeType }, country) =>
+      run("readOfficeText", lend, { mimeType, stepMs }, country),
     drawPage: ({ lend, mimeType }, page, size = "normal") =>
       run("drawPage", lend, { mimeType, stepMs }, page, size),
     locateQuotes: ({ lend, mimeType }, quotes, country = "RO") =>

@@ -1,5 +1,5 @@
 // Text that a spreadsheet program made, and that no reviewer means to send.
-import { STROKE } from "../../reading/office/symbols";
+import { STROKE } from "@bidcheck/contract";
 import { categoryNamed } from "./draft";
 
 /** In any language: #REF!, #DIV/0!, #NUME?, #N/A, LibreOffice's Err:502, and #### for a narrow column. */

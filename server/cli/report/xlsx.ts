@@ -1,6 +1,6 @@
 import writeExcelFile, { type Cell } from "write-excel-file/node";
 import { OperatorError } from "../../infra/errors";
-import { formatValue } from "../../reading/xlsx/styles";
+import { formatValue } from "../../reading/xlsx/formats";
 import { sheetsOf } from "../../reading/xlsx/workbook";
 import { COLUMNS, type Sheet, type Value } from "./columns";
 

@@ -1,26 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { paragraph, run, tableRow, writeDocx } from "../testing/wordFiles";
+import {
+  expectQuotes,
+  paragraph,
+  run,
+  tableRow,
+  writeDocx,
+} from "../testing/wordFiles";
 import { readDocx } from "./reader";
-
-async function outcomes(file, ...quotes) {
-  const document = await readDocx(file, 10_000);
-  const locations = await document.locateQuotes(
-    quotes.map((quote) => ({ quote, page: 99 })),
-  );
-  return locations.map((location) => location.reason ?? location.outcome);
-}
-
-async function expectQuotes(file, standing, absent = []) {
-  const quotes = [...standing, ...absent];
-  const results = await outcomes(file, ...quotes);
-  expect(quotes.map((quote, at) => [quote, results[at]])).toEqual(
-    quotes.map((quote, at) => [
-      quote,
-      at < standing.length ? "found" : "not_found",
-    ]),
-  );
-}
 
 /** Its rows as text, with the marks in brackets. */
 async function excerpt(file, quote) {
@@ -192,9 +179,7 @@ describe("the text as Word shows it", () => {
       paragraph("<w:r><w:drawing/></w:r>"),
       `${paragraph("Anexă")}<w:altChunk/>`,
     ])
-      expect(await outcomes(writeDocx(body), "garanție")).toEqual([
-        "not_recognised",
-      ]);
+      await expectQuotes(writeDocx(body), [], [], ["garanție"]);
   });
 });
 

@@ -3,8 +3,9 @@ import {
   type ExcerptRow,
   MAX_PASSAGE_LENGTH,
 } from "@bidcheck/contract";
-import { openPackage } from "../office/package";
-import { findInPassages, type Mark, type Passage } from "../office/passages";
+import { startOfCell } from "@bidcheck/contract/desk/office";
+import { MAX_CHARACTERS, openPackage } from "../office/package";
+import type { Mark, Passage } from "../office/passages";
 import { officeReader } from "../office/reader";
 import { around, spansOf } from "../office/spans";
 import { NOTE_MARK } from "./runs";
@@ -67,7 +68,7 @@ function endAfter(blocks: Block[], from: number, characters: number): number {
   return end;
 }
 
-function* passagesOf(story: Story): Generator<Passage> {
+function* passagesOf(story: Story, blocksBefore: number): Generator<Passage> {
   const { blocks } = story;
   for (let from = 0; from < blocks.length; ) {
     const next = endAfter(blocks, from, STRETCH_CHARACTERS);
@@ -87,15 +88,32 @@ function* passagesOf(story: Story): Generator<Passage> {
         ...cells[mark.text],
         ...mark,
       }));
-      return { excerpt: () => excerptOf(story, placed) };
+      const { block = 0, cell = 0, start = 0 } = placed[0] ?? {};
+      return {
+        excerpt: () => excerptOf(story, placed),
+        distanceFrom(at) {
+          if (!("block" in at)) return 0;
+          const offset = startOfCell(blocks[block]?.cells ?? [], cell) + start;
+          return (
+            Math.abs(blocksBefore + block - at.block) * MAX_CHARACTERS +
+            Math.abs(offset - (at.offset ?? offset))
+          );
+        },
+      };
     };
     const texts = cells.map(({ content }) => content);
-    yield { texts, describe };
+    const lineEnds = new Set(
+      cells.flatMap(({ block }, text) =>
+        cells[text + 1]?.block === block ? [] : text,
+      ),
+    );
+    yield { texts, lineEnds, describe };
     if (texts.some((text) => text.includes(NOTE_MARK))) {
       // Blanked, not cut, so that positions stay as they are.
       const blank = (number: string): string => NOTE_MARK.repeat(number.length);
       yield {
         texts: texts.map((text) => text.replace(NOTE_NUMBER, blank)),
+        lineEnds,
         describe,
       };
     }
@@ -103,10 +121,21 @@ function* passagesOf(story: Story): Generator<Passage> {
   }
 }
 
-export const readDocx = officeReader(async (file, quotes) => {
-  const { stories, hidesText } = await readWordText(await openPackage(file));
-  return {
-    places: await findInPassages(stories.map(passagesOf), quotes),
-    hidesText,
-  };
+export const readDocx = officeReader({
+  async *passagesIn(file) {
+    let blocksBefore = 0;
+    for (const story of await readWordText(await openPackage(file))) {
+      yield passagesOf(story, blocksBefore);
+      blocksBefore += story.blocks.length;
+    }
+  },
+  async textOf(file) {
+    const stories = await readWordText(await openPackage(file));
+    return {
+      blocks: stories.flatMap(({ place, blocks }, story) =>
+        blocks.map((block) => ({ story, place, ...block })),
+      ),
+      sheets: [],
+    };
+  },
 });

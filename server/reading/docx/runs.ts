@@ -1,4 +1,12 @@
 // The words of one paragraph, as Word shows them with every change accepted.
+import {
+  BLACK,
+  BLANK,
+  type Colour,
+  coverOf,
+  UNKNOWN_GROUND,
+  WHITE,
+} from "../office/colours";
 import { raised, shownIn, styled, tickBox } from "../office/symbols";
 import {
   attribute,
@@ -10,10 +18,16 @@ import {
   type XmlNode,
 } from "../office/xml";
 import { UNREAD } from "../quotes/symbols";
+import type { ShowsOwnText } from "./boundData";
+import { fillOf, liesBehindText } from "./colours";
+import { equationText } from "./equations";
 import type { Look, Styles } from "./styles";
 
 /** Stands before a note's number, which a quote may leave out. It has no width. */
 export const NOTE_MARK = "\u2060";
+
+/** Stands for white words on the bare page, until it is known whether a picture may lie behind them. XML cannot hold it. */
+export const WHITE_WORDS = "\uffff";
 
 const CHARACTERS = new Map([
   ["tab", "\t"],
@@ -25,11 +39,12 @@ const CHARACTERS = new Map([
 
 export interface RunContext {
   styles: Styles;
+  showsOwnText: ShowsOwnText;
   /** Gives the note its number. */
   onNote(reference: XmlNode): string;
-  onTextBox(content: XmlNode): void;
-  /** Something is shown whose words or state we cannot read. */
-  onUnreadable(): void;
+  onTextBox(content: XmlNode, ground: Colour): void;
+  /** A picture or a shape lies behind the text. */
+  onBackdrop(): void;
 }
 
 function characterAt(hex: string | undefined): string {
@@ -51,10 +66,28 @@ function formFieldText(field: XmlNode | undefined): string {
   return valueAt(children(list, "listEntry")[chosen]) ?? "";
 }
 
-/** A check box control shows its state, whichever sign it is drawn with. */
-function withCheckBox(node: XmlNode, text: string): string {
-  const box = node.name === "sdt" && child(node, "sdtPr", "checkbox");
-  return box && text ? tickBox(switchAt(box, "checked") ?? false) : text;
+function controlText(
+  node: XmlNode,
+  text: string,
+  { showsOwnText }: RunContext,
+): string {
+  const control = child(node, "sdtPr");
+  if (!showsOwnText(node)) return UNREAD;
+  // A check box shows its state, whichever sign it is drawn with.
+  const box = child(control, "checkbox");
+  return box && text.replaceAll(WHITE_WORDS, "").trim()
+    ? tickBox(switchAt(box, "checked") ?? false)
+    : text;
+}
+
+/** What is seen of the text in its colour. */
+export function inked(text: string, look: Look): string {
+  // The automatic colour stands out from any shading, but not from a highlight.
+  const ink = look.ink || (look.highlight && BLACK);
+  if (!ink || !text.trim()) return text;
+  const ground = look.highlight || look.shading || look.ground;
+  const cover = coverOf(ink, ground || WHITE);
+  return cover === BLANK && !ground ? WHITE_WORDS : (cover ?? text);
 }
 
 /** Without the elements that hold properties. */
@@ -104,10 +137,14 @@ export function paragraphText(
       case "drawing":
       case "pict":
       case "object":
-        descendants(item, "txbxContent").forEach(context.onTextBox);
-        if (!child(item, "control")) return "";
-        context.onUnreadable();
-        return UNREAD;
+        if (liesBehindText(item)) context.onBackdrop();
+        for (const shape of descendants(item, "wsp", "txbxContent"))
+          if (shape.name === "txbxContent")
+            context.onTextBox(shape, UNKNOWN_GROUND);
+          else
+            for (const content of descendants(shape, "txbxContent"))
+              context.onTextBox(content, fillOf(shape));
+        return child(item, "control") ? UNREAD : "";
       default:
         return CHARACTERS.get(item.name) ?? runText(item, look);
     }
@@ -121,12 +158,15 @@ export function paragraphText(
 
   /** Runs lie in links, fields, insertions and controls, at any depth. */
   function textOf(node: XmlNode): string {
-    if (node.name === "r")
-      return runText(
-        node,
-        context.styles.ofRun(paragraphLook, child(node, "rPr")),
-      );
-    return withCheckBox(node, contentOf(node).map(textOf).join(""));
+    if (node.name === "r") {
+      // In an equation, the run's mathematical properties come first, under the same name.
+      const formatting = children(node, "rPr").at(-1);
+      const look = context.styles.ofRun(paragraphLook, formatting);
+      return inked(runText(node, look), look);
+    }
+    const text =
+      equationText(node, textOf) ?? contentOf(node).map(textOf).join("");
+    return node.name === "sdt" ? controlText(node, text, context) : text;
   }
 
   return textOf(paragraph);

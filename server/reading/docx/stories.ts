@@ -1,4 +1,5 @@
 import type { ExcerptPlace } from "@bidcheck/contract";
+import { BLANK, type Colour, lookAlike, WHITE } from "../office/colours";
 import {
   allowance,
   MAX_CHARACTERS,
@@ -9,15 +10,18 @@ import {
 import {
   attribute,
   child,
-  children,
   descendants,
   switchAt,
   valueAt,
   type XmlHandlers,
   type XmlNode,
 } from "../office/xml";
+import { UNREAD } from "../quotes/symbols";
+import { readBoundData } from "./boundData";
+import { shadingOf } from "./colours";
 import { readLists } from "./lists";
-import { paragraphText, type RunContext } from "./runs";
+import { shownMargins } from "./margins";
+import { inked, paragraphText, type RunContext, WHITE_WORDS } from "./runs";
 import { readStyles } from "./styles";
 
 /** A paragraph, which has one cell, or a table row. */
@@ -32,69 +36,58 @@ export interface Story {
   blocks: Block[];
 }
 
-export interface WordText {
-  stories: Story[];
-  /** Word shows more than `stories` hold, so a quote that is missing may still be right. */
-  hidesText: boolean;
-}
-
 const MAX_BLOCKS = 1_000_000;
 
-/** The headers and footers that some page shows. A section without its own takes the one before. */
-function shownMargins(
-  sections: XmlNode[],
-  evenDiffers: boolean,
-): Map<string, ExcerptPlace> {
-  const shown = new Map<string, ExcerptPlace>();
-  for (const place of ["header", "footer"] as const) {
-    const current = new Map<string | undefined, string | undefined>();
-    for (const section of sections) {
-      for (const one of children(section, `${place}Reference`))
-        current.set(attribute(one, "type") ?? "default", attribute(one, "id"));
-      const types = [
-        "default",
-        switchAt(section, "titlePg") && "first",
-        evenDiffers && "even",
-      ];
-      for (const type of types) {
-        const id = type && current.get(type);
-        if (id) shown.set(id, place);
-      }
-    }
-  }
-  return shown;
+function hasText({ cells }: Block): boolean {
+  return cells.some((cell) => cell.trim());
 }
 
-export async function readWordText(office: OfficePackage): Promise<WordText> {
+function settleWhiteWords(stories: Story[], standIn: string): Story[] {
+  const whiteWords = new RegExp(`${WHITE_WORDS}+`, "g");
+  for (const story of stories) {
+    for (const block of story.blocks)
+      block.cells = block.cells.map((cell) =>
+        cell.replace(whiteWords, standIn),
+      );
+    story.blocks = story.blocks.filter(hasText);
+  }
+  return stories.filter(({ blocks }) => blocks.length > 0);
+}
+
+export async function readWordText(office: OfficePackage): Promise<Story[]> {
   const main = await mainPartOf(office);
   const links = await office.linksOf(main);
   const styles = await readStyles(office, partOfType(links, "styles"));
   const nextLabel = await readLists(office, partOfType(links, "numbering"));
   const spendCharacters = allowance(MAX_CHARACTERS);
   const spendBlocks = allowance(MAX_BLOCKS);
-  const text: WordText = { stories: [], hidesText: false };
+  const stories: Story[] = [];
   const sections: XmlNode[] = [];
   const notes = { footnote: new Set<string>(), endnote: new Set<string>() };
 
+  let hasBackdrop = false;
+
   const context: RunContext = {
     styles,
+    showsOwnText: await readBoundData(office, links),
     onNote(reference) {
       const cited =
         notes[reference.name === "endnoteReference" ? "endnote" : "footnote"];
       cited.add(attribute(reference, "id") ?? "");
       return cited === notes.footnote ? String(cited.size) : "";
     },
-    onTextBox: (content) => addAll(content, startStory("text_box")),
-    onUnreadable() {
-      text.hidesText = true;
+    onTextBox: (content, ground) =>
+      addAll(content, startStory("text_box", ground)),
+    onBackdrop() {
+      hasBackdrop = true;
     },
   };
 
-  function startStory(place: ExcerptPlace): XmlHandlers {
+  function startStory(place: ExcerptPlace, ground?: Colour): XmlHandlers {
     const blocks: Block[] = [];
     spendBlocks(1);
-    text.stories.push({ place, blocks });
-    return collectInto(blocks);
+    stories.push({ place, blocks });
+    return collectInto(blocks, ground);
   }
 
   function addSection(section: XmlNode): void {
@@ -107,7 +100,7 @@ export async function readWordText(office: OfficePackage): Promise<WordText> {
       handlers[node.name]?.(node);
   }
 
-  function cellText(cell: XmlNode): string {
+  function cellText(cell: XmlNode, ground?: Colour): string {
     const merge = child(cell, "tcPr", "vMerge");
     if (
       child(cell, "tcPr", "cellDel") ||
@@ -115,28 +108,30 @@ export async function readWordText(office: OfficePackage): Promise<WordText> {
     )
       return "";
     const inner: Block[] = [];
-    addAll(cell, collectInto(inner));
+    addAll(cell, collectInto(inner, shadingOf(child(cell, "tcPr")) || ground));
     return inner.map(({ cells }) => cells.join("\t")).join("\n");
   }
 
-  function collectInto(blocks: Block[]): XmlHandlers {
+  function collectInto(blocks: Block[], ground?: Colour): XmlHandlers {
     const add = (block: Block): void => {
-      if (!block.cells.some((cell) => cell.trim())) return;
+      if (!hasText(block)) return;
       spendBlocks(block.cells.length / 10 + 1);
       blocks.push(block);
     };
     // Set where a paragraph's mark is deleted or hidden, so that the next one continues it.
     let unfinished: Block | undefined;
-    return {
+    let tableGround: Colour | undefined;
+    const handlers: XmlHandlers = {
       p(paragraph) {
+        tableGround = undefined;
         const properties = child(paragraph, "pPr");
         const styleId = valueAt(properties, "pStyle");
         const look = styles.ofParagraph(styleId);
+        look.ground = (shadingOf(properties) ?? look.ground) || ground;
         const mark = child(properties, "rPr");
+        const markLook = styles.ofRun(look, mark);
         const runsOn =
-          child(mark, "del") ||
-          child(mark, "moveFrom") ||
-          styles.ofRun(look, mark).hidden;
+          child(mark, "del") || child(mark, "moveFrom") || markLook.hidden;
         const words = paragraphText(paragraph, look, context);
         const label =
           unfinished || (runsOn && !words.trim())
@@ -149,7 +144,7 @@ export async function readWordText(office: OfficePackage): Promise<WordText> {
         spendCharacters(label.length + words.length);
         const block = unfinished ?? {
           isRow: false,
-          cells: [label && `${label}\t`],
+          cells: [label && `${inked(label, markLook)}\t`],
         };
         block.cells[0] += words;
         if (!unfinished) add(block);
@@ -157,14 +152,32 @@ export async function readWordText(office: OfficePackage): Promise<WordText> {
         const section = child(properties, "sectPr");
         if (section) addSection(section);
       },
+      tblPr(properties) {
+        tableGround = styles.groundOfTable(properties);
+      },
       tr(row) {
         unfinished = undefined;
         if (child(row, "trPr", "del")) return;
-        add({ isRow: true, cells: descendants(row, "tc").map(cellText) });
+        const under = shadingOf(child(row, "tblPrEx")) || tableGround || ground;
+        const cellsIn = (node: XmlNode): string[] =>
+          descendants(node, "tc", "sdt").flatMap((one) => {
+            if (one.name === "tc") return cellText(one, under);
+            return context.showsOwnText(one) ? cellsIn(one) : UNREAD;
+          });
+        add({ isRow: true, cells: cellsIn(row) });
+      },
+      sdt(control) {
+        if (context.showsOwnText(control)) addAll(control, handlers);
+        else add({ isRow: false, cells: [UNREAD] });
       },
       sectPr: addSection,
-      altChunk: context.onUnreadable,
+      altChunk: () => add({ isRow: false, cells: [UNREAD] }),
+      background(page) {
+        const colour = attribute(page, "color") ?? WHITE;
+        hasBackdrop ||= page.children.length > 0 || !lookAlike(colour, WHITE);
+      },
     };
+    return handlers;
   }
 
   await office.read(main, startStory("body"));
@@ -184,7 +197,5 @@ export async function readWordText(office: OfficePackage): Promise<WordText> {
       },
     });
 
-  // A file of pictures alone is a scan.
-  text.hidesText ||= text.stories.every(({ blocks }) => blocks.length === 0);
-  return text;
+  return settleWhiteWords(stories, hasBackdrop ? UNREAD : BLANK);
 }

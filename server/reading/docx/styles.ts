@@ -1,12 +1,15 @@
+import { type Colour, UNKNOWN_GROUND } from "../office/colours";
 import type { OfficePackage } from "../office/package";
 import {
   attribute,
   child,
+  descendants,
   isTrue,
   switchAt,
   valueAt,
   type XmlNode,
 } from "../office/xml";
+import { highlightOf, inkOf, shadingOf } from "./colours";
 
 /** What a style or a run's own formatting does to the words that a reader sees. */
 export interface Look {
@@ -14,12 +17,18 @@ export interface Look {
   struck?: boolean;
   raised?: boolean;
   font?: string;
+  ink?: Colour;
+  highlight?: Colour;
+  shading?: Colour;
+  /** The shading of the paragraph, or of what it stands in. */
+  ground?: Colour;
   listId?: string;
   listLevel?: string;
 }
 
 export interface Styles {
   ofParagraph(id: string | undefined): Look;
+  groundOfTable(properties: XmlNode): Colour | undefined;
   ofRun(paragraph: Look, formatting: XmlNode | undefined): Look;
 }
 
@@ -32,6 +41,10 @@ function over(base: Look, own: Look): Look {
     struck: own.struck ?? base.struck,
     raised: own.raised ?? base.raised,
     font: own.font ?? base.font,
+    ink: own.ink ?? base.ink,
+    highlight: own.highlight ?? base.highlight,
+    shading: own.shading ?? base.shading,
+    ground: own.ground ?? base.ground,
     listId: own.listId ?? base.listId,
     listLevel: own.listLevel ?? base.listLevel,
   };
@@ -47,6 +60,10 @@ export function lookOf(run: XmlNode | undefined, paragraph?: XmlNode): Look {
       (switchAt(run, "dstrike") ?? switchAt(run, "strike")),
     raised: position === undefined ? undefined : position === "superscript",
     font: attribute(fonts, "ascii") ?? attribute(fonts, "asciiTheme"),
+    ink: inkOf(run),
+    highlight: highlightOf(run),
+    shading: shadingOf(run),
+    ground: shadingOf(paragraph),
     listId: valueAt(paragraph, "numPr", "numId"),
     listLevel: valueAt(paragraph, "numPr", "ilvl"),
   };
@@ -65,10 +82,10 @@ export async function readStyles(
     },
     style(node) {
       const id = attribute(node, "styleId") ?? "";
-      declared.set(id, {
-        own: lookOf(child(node, "rPr"), child(node, "pPr")),
-        base: valueAt(node, "basedOn"),
-      });
+      const own = lookOf(child(node, "rPr"), child(node, "pPr"));
+      if (descendants(node, "tcPr", "tblPr").some(shadingOf))
+        own.ground = UNKNOWN_GROUND;
+      declared.set(id, { own, base: valueAt(node, "basedOn") });
       const isDefault = isTrue(attribute(node, "default"));
       if (isDefault && attribute(node, "type") === "paragraph") usual = id;
     },
@@ -84,6 +101,9 @@ export async function readStyles(
   return {
     ofParagraph: (id) =>
       over(defaults, looks.get(id) ?? looks.get(usual) ?? {}),
+    groundOfTable: (properties) =>
+      looks.get(valueAt(properties, "tblStyle"))?.ground ||
+      shadingOf(properties),
     ofRun(paragraph, formatting) {
       if (!formatting) return paragraph;
       const style = looks.get(valueAt(formatting, "rStyle")) ?? {};

@@ -1,13 +1,17 @@
 // Quotes in text that has no pages. Folding and matching are those of a PDF.
-import type { Excerpt } from "@bidcheck/contract";
+import type { Excerpt, QuoteAt } from "@bidcheck/contract";
 import { LRUCache } from "lru-cache";
-import { foldCharacters, quoteParts, toComparable } from "../quotes/comparable";
-import { findRanges } from "../quotes/match";
-import { indexOpenings } from "../quotes/openings";
+import {
+  type Comparable,
+  foldCharacters,
+  toComparable,
+} from "../quotes/comparable";
+import { wordRange } from "../quotes/match";
 import { allowance } from "./package";
 
 const MAX_PASSAGE_CHARACTERS = 3_000_000;
 const WORD = /[^\s|]+/g;
+const LINE_END = /[^\S\n]*\n/y;
 const ONE_SPACE = /^[ \u00a0\u2009\u202f][^\s|]/;
 
 /** The characters of one of a passage's texts that a quote covers. */
@@ -18,8 +22,9 @@ export interface Mark {
 }
 
 export interface QuotePlace {
-  sheet?: string;
-  cell?: string;
+  address?: { sheet: string; cell: string };
+  /** 0 at that very place, and for a place in another kind of file. */
+  distanceFrom(at: QuoteAt): number;
   excerpt(): Excerpt;
 }
 
@@ -27,7 +32,19 @@ export interface QuotePlace {
 export interface Passage {
   /** Paragraphs or cells, in reading order. */
   texts: string[];
-  describe(marks: Mark[]): QuotePlace;
+  /** Those of them that end a line. */
+  lineEnds?: Set<number>;
+  /** Null where it is in doubt that a reader sees these words. */
+  describe(marks: Mark[]): QuotePlace | null;
+}
+
+/** A story or a sheet at a time. */
+export type Passages = AsyncIterable<Iterable<Passage>>;
+
+export interface FoldedPassage extends Passage {
+  text: Comparable;
+  /** The whole words between two positions of the folded text. */
+  marksOf(range: [number, number]): Mark[];
 }
 
 interface FoldedText {
@@ -37,7 +54,17 @@ interface FoldedText {
   offsets: number[];
 }
 
-function fold(texts: string[], foldWord: (word: string) => string): FoldedText {
+/** Anything but one space parts two numbers, as the gap between cells does on a page. Lines tell a tick box's label. */
+function gapAt(content: string, at: number): string {
+  if (ONE_SPACE.test(content.slice(at, at + 2))) return " ";
+  LINE_END.lastIndex = at;
+  return LINE_END.test(content) ? "\t\n" : "\t";
+}
+
+function fold(
+  { texts, lineEnds }: Passage,
+  foldWord: (word: string) => string,
+): FoldedText {
   const spend = allowance(MAX_PASSAGE_CHARACTERS);
   const words: Mark[] = [];
   const offsets: number[] = [];
@@ -48,10 +75,9 @@ function fold(texts: string[], foldWord: (word: string) => string): FoldedText {
       const end = start + word.length;
       words.push({ text, start, end });
       offsets.push(folded.length);
-      // Anything but one space parts two numbers, as the gap between cells does on a page.
-      const gap = ONE_SPACE.test(content.slice(end, end + 2)) ? " " : "\t";
-      folded += foldWord(word) + gap;
+      folded += foldWord(word) + gapAt(content, end);
     }
+    if (lineEnds?.has(text)) folded += "\n";
   });
   return { folded, words, offsets };
 }
@@ -67,40 +93,24 @@ function joined(words: Mark[]): Mark[] {
   return marks;
 }
 
-/** Each quote's first place, in one pass that ends when all are found. */
-export async function findInPassages(
-  passages: AsyncIterable<Iterable<Passage>> | Iterable<Passage>[],
-  quotes: string[],
-): Promise<Map<string, QuotePlace>> {
-  const searches = [...new Set(quotes)].map((quote) => ({
-    quote,
-    parts: quoteParts(quote.replaceAll("|", " ")),
-  }));
-  const candidatesIn = indexOpenings(searches);
+export async function* foldAll(
+  passages: Passages,
+): AsyncGenerator<FoldedPassage> {
   // Most words recur, and folding them is a third of the work.
   const recent = new LRUCache<string, string>({
     max: 20_000,
     memoMethod: (word) => foldCharacters(word),
   });
-  const places = new Map<string, QuotePlace>();
-  for await (const batch of passages) {
-    for (const { texts, describe } of batch) {
-      const { folded, words, offsets } = fold(texts, (word) =>
+  for await (const batch of passages)
+    for (const passage of batch) {
+      const { folded, words, offsets } = fold(passage, (word) =>
         recent.memo(word),
       );
-      const text = toComparable(folded);
-      const wordAt = (offset: number): number =>
-        offsets.findLastIndex((start) => start <= offset);
-      for (const { quote, parts } of candidatesIn(text)) {
-        const match = !places.has(quote) && findRanges(text, parts);
-        if (!match) continue;
-        const marks = match.ranges.flatMap(([start, end]) =>
-          joined(words.slice(wordAt(start), wordAt(end - 1) + 1)),
-        );
-        places.set(quote, describe(marks));
-      }
-      if (places.size === searches.length) return places;
+      yield {
+        ...passage,
+        text: toComparable(folded),
+        marksOf: ([start, end]) =>
+          joined(words.slice(...wordRange({ offsets }, start, end))),
+      };
     }
-  }
-  return places;
 }

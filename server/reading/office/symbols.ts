@@ -1,4 +1,5 @@
 // Symbol fonts put pictures in the slots of letters: þ in Wingdings is a ticked box.
+import { STROKE } from "@bidcheck/contract";
 import {
   CROSSED_BOX,
   EMPTY_BOX,
@@ -46,11 +47,9 @@ export function raised(text: string): string {
   return text.replace(/\d/g, (digit) => "⁰¹²³⁴⁵⁶⁷⁸⁹"[Number(digit)] ?? digit);
 }
 
-export const STROKE = "\u0336";
-
 /** Struck-out words must not pass for standing ones. Matching ignores the stroke. */
 export function struckOut(text: string): string {
-  return text.replace(/[\p{L}\p{N}\p{P}]/gu, `$&${STROKE}`);
+  return text.replace(/[\p{L}\p{N}\p{P}\p{Sc}]/gu, `$&${STROKE}`);
 }
 
 export interface TextLook {

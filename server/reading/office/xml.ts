@@ -11,6 +11,9 @@ export interface XmlNode {
 /** By name. Each gets the outermost elements of that name, one at a time, so no part is held whole. */
 export type XmlHandlers = Record<string, (node: XmlNode) => void>;
 
+/** As a handler's name, the outermost element, whatever it is called. */
+export const ROOT = "/";
+
 const MAX_DEPTH = 500;
 const MAX_NODES_IN_ELEMENT = 1_000_000;
 
@@ -41,7 +44,7 @@ export async function parseXml(
     const name = withoutPrefix(prefixed);
     if (UNSHOWN.has(name)) unshownFrom = depth;
     const parent = open.at(-1);
-    if (!parent && !handlerOf.has(name)) return;
+    if (!parent && !handlerOf.has(name) && !handlerOf.has(ROOT)) return;
     const node: XmlNode = { name, attributes, children: [], text: "" };
     nodes = parent ? nodes + 1 : 0;
     parent?.children.push(node);
@@ -51,7 +54,8 @@ export async function parseXml(
     if (depth-- > unshownFrom) return;
     unshownFrom = Number.POSITIVE_INFINITY;
     const node = open.pop();
-    if (node && open.length === 0) handlerOf.get(node.name)?.(node);
+    if (node && open.length === 0)
+      (handlerOf.get(node.name) ?? handlerOf.get(ROOT))?.(node);
   });
   const addText = (text: string): void => {
     const node = open.at(-1);

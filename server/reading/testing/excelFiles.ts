@@ -1,6 +1,9 @@
+import assert from "node:assert/strict";
+import type { Country } from "@bidcheck/contract";
 import { linksXml, zipOfficeFile } from "../../samples/officeFile";
 import { columnLetters } from "../xlsx/address";
-import { formatValue } from "../xlsx/styles";
+import { formatValue } from "../xlsx/formats";
+import { readXlsx } from "../xlsx/reader";
 import { sheetsOf } from "../xlsx/workbook";
 
 /** By address, as a computer set to Romanian shows them. */
@@ -40,4 +43,27 @@ export function writeRawXlsx({
     "xl/strings.xml": `<sst>${strings}</sst>`,
     "xl/styles.xml": `<styleSheet>${styles}</styleSheet>`,
   });
+}
+
+/** `expected` gives each quote's cell, null for one that is refused, or "?" for one left unverified. */
+export async function expectCells(
+  file: Uint8Array,
+  expected: Record<string, string | null>,
+  country: Country = "RO",
+): Promise<void> {
+  const quotes = Object.keys(expected);
+  const document = await readXlsx(file, 10_000);
+  const locations = await document.locateQuotes(
+    quotes.map((quote) => ({ quote, page: null })),
+    country,
+  );
+  const cells = locations.map((one) => {
+    if (one.outcome === "found") return one.cell;
+    if (one.reason === "damaged") return one.reason;
+    return one.outcome === "problem" ? null : "?";
+  });
+  assert.deepEqual(
+    Object.fromEntries(quotes.map((quote, at) => [quote, cells[at]])),
+    expected,
+  );
 }

@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import {
   escapeXml,
   LINK_SCHEMA,
@@ -5,6 +6,7 @@ import {
   SCHEMAS,
   zipOfficeFile,
 } from "../../samples/officeFile";
+import { readDocx } from "../docx/reader";
 
 const NAMESPACES = `xmlns:w="${SCHEMAS}/wordprocessingml/2006/main" xmlns:r="${LINK_SCHEMA}"`;
 
@@ -38,4 +40,29 @@ export function writeDocx(
       names.map((name) => [name.replace(/\d/, ""), `${name}.xml`]),
     ),
   });
+}
+
+export async function expectQuotes(
+  file: Uint8Array,
+  verified: string[],
+  refused: string[] = [],
+  unverified: string[] = [],
+): Promise<void> {
+  const quotes = [...verified, ...refused, ...unverified];
+  const document = await readDocx(file, 10_000);
+  const locations = await document.locateQuotes(
+    quotes.map((quote) => ({ quote, page: 99 })),
+    "RO",
+  );
+  const those = (outcome: string) =>
+    quotes.filter((_, at) => locations[at]?.outcome === outcome);
+  assert.doesNotMatch(JSON.stringify(locations), /damaged/);
+  assert.deepEqual(
+    {
+      verified: those("found"),
+      refused: those("problem"),
+      unverified: those("unreadable"),
+    },
+    { verified, refused, unverified },
+  );
 }

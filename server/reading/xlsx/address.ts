@@ -14,3 +14,14 @@ export function columnLetters(column: number): string {
   const last = String.fromCharCode(65 + ((column - 1) % 26));
   return columnLetters(Math.floor((column - 1) / 26)) + last;
 }
+
+export type Range = Record<"first" | "last", ReturnType<typeof parseAddress>>;
+
+/** "B2:C7", or one cell. */
+export function parseRange(range = ""): Range {
+  const [first, last = first] = range.split(":");
+  return {
+    first: parseAddress(first),
+    last: parseAddress(last),
+  };
+}

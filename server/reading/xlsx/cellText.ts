@@ -1,4 +1,5 @@
 import { dateToSerial, isDateFormat } from "numfmt";
+import { BLACK, type Colour } from "../office/colours";
 import { styled, tickBox } from "../office/symbols";
 import {
   attribute,
@@ -8,7 +9,8 @@ import {
   valueAt,
   type XmlNode,
 } from "../office/xml";
-import type { CellStyle } from "./styles";
+import type { ColourOf } from "./colours";
+import type { BookStyles, CellStyle } from "./styles";
 
 const DAYS_FROM_1900_TO_1904 = 1_462;
 const BUILT_IN_DATES = [14, 15, 16, 17, 22];
@@ -20,30 +22,34 @@ function unescaped(text = ""): string {
   );
 }
 
-/** A run with a font of its own is resolved here. The others take the font of each cell that shows them. */
-export type RichText = string | (string | { shown: string })[];
+export interface Run {
+  text: string;
+  /** Set where the run has a font of its own. The others take that of each cell that shows them. */
+  ink?: Colour;
+}
 
-export function richTextOf(item: XmlNode | undefined): RichText {
-  if (!item || !child(item, "r")) return unescaped(child(item, "t")?.text);
-  return item.children.map((run) => {
-    if (run.name !== "r") return run.name === "t" ? unescaped(run.text) : "";
+export type RichText = string | Run[];
+
+export function richTextOf(item: XmlNode, colourOf: ColourOf): RichText {
+  if (!child(item, "r")) return unescaped(child(item, "t")?.text);
+  return item.children.flatMap((run) => {
+    if (run.name !== "r")
+      return run.name === "t" ? { text: unescaped(run.text) } : [];
     const text = unescaped(child(run, "t")?.text);
     const look = child(run, "rPr");
-    if (!look) return text;
+    if (!look) return { text };
     const shown = styled(text, {
       font: valueAt(look, "rFont"),
       raised: valueAt(look, "vertAlign") === "superscript",
       struck: switchAt(look, "strike"),
     });
-    return { shown };
+    return { text: shown, ink: colourOf(child(look, "color")) ?? BLACK };
   });
 }
 
-function inStyle(text: RichText, style: CellStyle): string {
+function inStyle(text: RichText, style: CellStyle): RichText {
   if (typeof text === "string") return styled(text, style);
-  return text
-    .map((run) => (typeof run === "string" ? styled(run, style) : run.shown))
-    .join("");
+  return text.map((run) => (run.ink ? run : { text: styled(run.text, style) }));
 }
 
 function showsDate({ format }: CellStyle): boolean {
@@ -52,7 +58,7 @@ function showsDate({ format }: CellStyle): boolean {
     : /[dy]/i.test(format) && isDateFormat(format);
 }
 
-export interface BookSettings {
+export interface BookSettings extends BookStyles {
   strings: RichText[];
   countsFrom1904: boolean;
 }
@@ -61,11 +67,11 @@ export interface BookSettings {
 export function valueOfCell(
   cell: XmlNode,
   style: CellStyle,
-  { strings, countsFrom1904 }: BookSettings,
-): string | number {
+  { strings, countsFrom1904, colourOf }: BookSettings,
+): RichText | number {
   const type = attribute(cell, "t") ?? "n";
   const inline = child(cell, "is");
-  if (inline) return inStyle(richTextOf(inline), style);
+  if (inline) return inStyle(richTextOf(inline, colourOf), style);
   const stored = child(cell, "v")?.text ?? "";
   if (stored === "") return "";
   const number = Number(stored);

@@ -1,104 +1,113 @@
-import type { Excerpt, ExcerptRow } from "@bidcheck/contract";
-import { findInPassages, type Mark, type Passage } from "../office/passages";
+import type { Country, QuoteAt } from "@bidcheck/contract";
+import type { GridSheet } from "@bidcheck/contract/desk/office";
+import type { Passage } from "../office/passages";
 import { officeReader } from "../office/reader";
-import { around, spansOf } from "../office/spans";
-import { columnLetters } from "./address";
-import type { Row } from "./sheet";
-import { formatValue, LOCALES, type Locale } from "./styles";
+import { columnLetters, MAX_COLUMN, parseAddress } from "./address";
+import { excerptOf, isAllText, isHeader } from "./excerpt";
+import { isShortDate, LOCALES, type Locale, misleads } from "./formats";
+import { type Display, type ShownRow, shownRows, textOf } from "./shown";
 import { type Sheet, sheetsOf } from "./workbook";
 
-const SHOWN_COLUMNS = 8;
 const NEIGHBOUR_ROWS = 2;
+const LOCALE_OF: Record<Country, Locale> = { RO: "ro", RS: "sr" };
+/** A number as its column rounds it, and in full, as a wider column shows it. */
+const SURE_SLACKS = [0, Infinity];
+/** How many digits fit also depends on the font, the screen and the zoom. */
+const DOUBTFUL_SLACKS = [-1, 1, 2];
+const ANOTHER_SHEET = 2 ** 40;
 
-function textsOf({ cells }: Row, locale: Locale): string[] {
-  return cells.map(({ value, style }) => formatValue(value, style, locale));
-}
-
-function visibleRows({ hidden, rows, hiddenColumns }: Sheet): Row[] {
-  if (hidden) return [];
-  for (const row of rows)
-    row.cells = row.cells.filter(
-      ({ column, value }) => value !== "" && !hiddenColumns[column],
-    );
-  return rows.filter((row) => !row.hidden && row.cells.length > 0);
-}
-
-function isAllText(row: Row | undefined): boolean {
-  return row?.cells.every(({ value }) => typeof value === "string") ?? true;
-}
-
-/** A row of labels that is wider than the header so far, or that opens a new table after an empty row. */
-function isHeader(rows: Row[], at: number, header: Row | undefined): boolean {
-  const row = rows[at];
-  if (!row || !isAllText(row)) return false;
-  if (row.cells.length > (header?.cells.length ?? 1)) return true;
-  const followsGap = rows[at - 1]?.number !== row.number - 1;
-  return followsGap && row.cells.length > 2 && !isAllText(rows[at + 1]);
-}
-
-interface Hit {
-  row: Row;
-  neighbours: Row[];
-  header: Row | undefined;
-  marks: Mark[];
-  locale: Locale;
-}
-
-function excerptOf({ row, neighbours, header, marks, locale }: Hit): Excerpt {
-  const shown =
-    header && !neighbours.includes(header)
-      ? [header, ...neighbours]
-      : neighbours;
-  const columns = around(
-    shown.flatMap(({ cells }) => cells.map(({ column }) => column)),
-    marks.map(({ text }) => row.cells[text]?.column ?? 0),
-    SHOWN_COLUMNS,
+/** Those that may differ for this row, the country's own first. */
+function* displaysOf(
+  row: ShownRow,
+  own: Locale,
+): Generator<Display & { isSure: boolean }> {
+  const isRounded = row.cells.some(({ room }) => room !== undefined);
+  const dependsOnProgram = row.cells.some(({ style }) =>
+    /\/|\[\$/.test(String(style.format)),
   );
-  const rows = shown.map(
-    (one, at): ExcerptRow => ({
-      kind: one === header ? "header" : "row",
-      number: one.number,
-      afterGap: one.number > (shown[at - 1] ?? one).number + 1,
-      cells: columns.map((column) => {
-        const position = one.cells.findIndex((cell) => cell.column === column);
-        const cell = one.cells[position];
-        if (!cell) return [];
-        return spansOf(
-          formatValue(cell.value, cell.style, locale),
-          one === row ? marks.filter(({ text }) => text === position) : [],
-        );
-      }),
-    }),
+  for (const slack of isRounded ? [...SURE_SLACKS, ...DOUBTFUL_SLACKS] : [0])
+    for (const asWritten of dependsOnProgram ? [false, true] : [false])
+      for (const locale of isAllText(row) ? [own] : new Set([own, ...LOCALES]))
+        yield { locale, asWritten, slack, isSure: SURE_SLACKS.includes(slack) };
+  if (row.cells.some(({ style }) => isShortDate(style)))
+    for (const slack of SURE_SLACKS)
+      yield { locale: own, slack, shortYear: true, isSure: false };
+}
+
+/** Rows count before columns, since a quote runs along its row. */
+function distanceOf(
+  sheet: string,
+  row: number,
+  column: number,
+  at: QuoteAt,
+): number {
+  if (!("cell" in at)) return 0;
+  const wanted = parseAddress(at.cell);
+  return (
+    (at.sheet.trim().toLowerCase() === sheet.trim().toLowerCase()
+      ? 0
+      : ANOTHER_SHEET) +
+    Math.abs(row - wanted.row) * MAX_COLUMN +
+    Math.abs(column - wanted.column)
   );
-  return { place: "sheet", columns: columns.map(columnLetters), rows };
 }
 
 /** Each row, in every way that a computer may show it. */
-function* passagesOf(sheet: Sheet): Generator<Passage> {
-  const rows = visibleRows(sheet);
-  let latestHeader: Row | undefined;
-  for (const [at, row] of rows.entries()) {
-    if (isHeader(rows, at, latestHeader)) latestHeader = row;
+function* passagesOf(sheet: Sheet, locale: Locale): Generator<Passage> {
+  const rows = shownRows(sheet);
+  let latestHeader: ShownRow | undefined;
+  for (const [position, row] of rows.entries()) {
+    if (isHeader(rows, position, latestHeader)) latestHeader = row;
     const header = latestHeader;
+    const textsIn = (display: Display): string[] =>
+      row.cells.map((cell) => textOf(cell, display));
     const seen = new Set<string>();
-    for (const locale of isAllText(row) ? LOCALES.slice(0, 1) : LOCALES) {
-      const texts = textsOf(row, locale);
+    for (const display of displaysOf(row, locale)) {
+      const texts = textsIn(display);
       const joined = texts.join("\t");
       if (seen.has(joined)) continue;
       seen.add(joined);
+      const isMisleading = (text: number): boolean => {
+        const cell = row.cells[text];
+        return (
+          !cell ||
+          misleads(
+            texts[text] ?? "",
+            textOf(cell, { locale, slack: display.slack }),
+          )
+        );
+      };
       yield {
         texts,
         describe(marks) {
+          if (!display.isSure) return null;
+          if (marks.some(({ text }) => isMisleading(text))) return null;
           const column = row.cells[marks[0]?.text ?? 0]?.column ?? 1;
-          const neighbours = rows.slice(
-            Math.max(0, at - NEIGHBOUR_ROWS),
-            at + NEIGHBOUR_ROWS + 1,
-          );
           return {
-            sheet: sheet.name,
-            cell: `${columnLetters(column)}${row.number}`,
-            excerpt: () =>
-              excerptOf({ row, neighbours, header, marks, locale }),
+            address: {
+              sheet: sheet.name,
+              cell: `${columnLetters(column)}${row.number}`,
+            },
+            distanceFrom: (at) =>
+              distanceOf(sheet.name, row.number, column, at),
+            excerpt() {
+              const own = textsIn({ locale });
+              return excerptOf({
+                row,
+                header,
+                locale,
+                neighbours: rows.slice(
+                  Math.max(0, position - NEIGHBOUR_ROWS),
+                  position + NEIGHBOUR_ROWS + 1,
+                ),
+                // A cell that the country spells otherwise is marked whole.
+                marks: marks.map((mark) =>
+                  own[mark.text] === texts[mark.text]
+                    ? mark
+                    : { ...mark, start: 0, end: own[mark.text]?.length ?? 0 },
+                ),
+              });
+            },
           };
         },
       };
@@ -106,9 +115,36 @@ function* passagesOf(sheet: Sheet): Generator<Passage> {
   }
 }
 
-export const readXlsx = officeReader(async (file, quotes) => {
-  async function* sheets(): AsyncGenerator<Iterable<Passage>> {
-    for await (const sheet of sheetsOf(file)) yield passagesOf(sheet);
-  }
-  return { places: await findInPassages(sheets(), quotes) };
+function gridOf(sheet: Sheet, locale: Locale): GridSheet {
+  const rows = shownRows(sheet);
+  const columns = [
+    ...new Set(rows.flatMap(({ cells }) => cells.map(({ column }) => column))),
+  ].sort((a, b) => a - b);
+  const positions = new Map(
+    columns.map((column, position) => [column, position]),
+  );
+  return {
+    name: sheet.name,
+    columns: columns.map(columnLetters),
+    rows: rows.map(({ number, cells }) => ({
+      number,
+      cells: cells.map((cell) => [
+        positions.get(cell.column) ?? 0,
+        textOf(cell, { locale }),
+      ]),
+    })),
+  };
+}
+
+export const readXlsx = officeReader({
+  async *passagesIn(file, country) {
+    for await (const sheet of sheetsOf(file))
+      yield passagesOf(sheet, LOCALE_OF[country]);
+  },
+  async textOf(file, country) {
+    const sheets: GridSheet[] = [];
+    for await (const sheet of sheetsOf(file))
+      sheets.push(gridOf(sheet, LOCALE_OF[country]));
+    return { blocks: [], sheets: sheets.filter(({ rows }) => rows.length > 0) };
+  },
 });

@@ -1,4 +1,4 @@
-import type { OfficePackage } from "../office/package";
+import type { Link, OfficePackage } from "../office/package";
 import { tickBox } from "../office/symbols";
 import {
   attribute,
@@ -7,8 +7,9 @@ import {
   isTrue,
   type XmlNode,
 } from "../office/xml";
-import { MAX_COLUMN, parseAddress } from "./address";
-import { type BookSettings, valueOfCell } from "./cellText";
+import { MAX_COLUMN, parseAddress, parseRange, type Range } from "./address";
+import { type BookSettings, type Run, valueOfCell } from "./cellText";
+import { conditionalOverlays, type Overlay, tableOverlay } from "./overlays";
 import { type CellStyle, PLAIN } from "./styles";
 
 export interface Cell {
@@ -17,6 +18,8 @@ export interface Cell {
   /** Empty only for a formula that was saved without its result. */
   value: string | number;
   style: CellStyle;
+  /** The value again, where it is text in several fonts. */
+  runs?: Run[];
 }
 
 /** Only rows and cells that hold something are listed, in order. */
@@ -26,17 +29,20 @@ export interface Row {
   cells: Cell[];
 }
 
-type Range = Record<"first" | "last", ReturnType<typeof parseAddress>>;
-
 export interface Grid {
   rows: Row[];
-  /** 1 at each hidden column. */
-  hiddenColumns: Uint8Array;
+  /** Of each column, in digits. 0 for a hidden one. */
+  widths: Float32Array;
   merges: Range[];
+  overlays: Overlay[];
+  hidesZeros: boolean;
 }
 
+const USUAL_DIGITS = 8;
+/** What Excel adds to that number for a column's whole width. */
+const USUAL_MARGIN = 8 / 7;
+
 export interface Book extends BookSettings {
-  styles: CellStyle[];
   spendCells(count: number): void;
   spendCharacters(count: number): void;
 }
@@ -48,7 +54,7 @@ function allText(node: XmlNode | undefined): string {
 /** Check boxes float above the grid. Each is read, with its label, in the cell under its middle. */
 async function readCheckBoxes(
   office: OfficePackage,
-  part: string,
+  links: Link[],
 ): Promise<Row[]> {
   const rows: Row[] = [];
   const shape = (node: XmlNode): void => {
@@ -72,7 +78,7 @@ async function readCheckBoxes(
     });
   };
   // Excel leaves the <br> in these open.
-  for (const link of (await office.linksOf(part)).values())
+  for (const link of links)
     if (link.type === "vmlDrawing")
       await office.read(link.part, { shape }, true);
   return rows;
@@ -127,13 +133,27 @@ export async function readGrid(
 ): Promise<Grid> {
   const rows: Row[] = [];
   const merges: Range[] = [];
-  const hiddenColumns = new Uint8Array(MAX_COLUMN + 1);
+  const overlays: Overlay[] = [];
+  const widths = new Float32Array(MAX_COLUMN + 1).fill(Number.NaN);
+  let usualWidth = USUAL_DIGITS + USUAL_MARGIN;
+  let hidesZeros = false;
   let number = 0;
   await office.read(part, {
+    sheetView(node) {
+      hidesZeros ||= !isTrue(attribute(node, "showZeros") ?? "1");
+    },
+    sheetFormatPr(node) {
+      usualWidth =
+        Number(attribute(node, "defaultColWidth")) ||
+        (Number(attribute(node, "baseColWidth")) || USUAL_DIGITS) +
+          USUAL_MARGIN;
+    },
     col(node) {
-      if (!isTrue(attribute(node, "hidden"))) return;
+      const width = isTrue(attribute(node, "hidden"))
+        ? 0
+        : attribute(node, "width");
       const [min, max] = [attribute(node, "min"), attribute(node, "max")];
-      hiddenColumns.fill(1, Number(min), Number(max) + 1);
+      widths.fill(Number(width), Number(min), Number(max) + 1);
     },
     row(node) {
       // Rows and cells may leave out their address, and then follow the one before.
@@ -144,30 +164,56 @@ export async function readGrid(
         column = parseAddress(attribute(cell, "r")).column || column + 1;
         if (cell.children.length === 0) continue;
         const style = book.styles[Number(attribute(cell, "s") ?? 0)] ?? PLAIN;
-        const value = valueOfCell(cell, style, book);
+        const content = valueOfCell(cell, style, book);
+        const isRich = Array.isArray(content);
+        if (isRich) book.spendCharacters(content.length);
+        const value = isRich
+          ? content.map(({ text }) => text).join("")
+          : content;
         if (typeof value === "string") book.spendCharacters(value.length);
         if (
           value !== "" ||
           (child(cell, "f") && attribute(cell, "t") !== "str")
         )
-          cells.push({ column, value, style });
+          cells.push({
+            column,
+            value,
+            style,
+            ...(isRich && { runs: content }),
+          });
       }
-      const hidden = isTrue(attribute(node, "hidden"));
+      const hidden =
+        isTrue(attribute(node, "hidden")) || attribute(node, "ht") === "0";
       book.spendCells(cells.length || Number(hidden));
       if (cells.length > 0 || hidden) rows.push({ number, hidden, cells });
     },
     mergeCell(node) {
       book.spendCells(1);
-      const [first, last] = attribute(node, "ref")?.split(":") ?? [];
-      merges.push({ first: parseAddress(first), last: parseAddress(last) });
+      merges.push(parseRange(attribute(node, "ref")));
+    },
+    conditionalFormatting(node) {
+      for (const overlay of conditionalOverlays(node, book)) {
+        book.spendCells(1);
+        overlays.push(overlay);
+      }
     },
   });
+  const links = [...(await office.linksOf(part)).values()];
+  for (const link of links)
+    if (link.type === "table")
+      await office.read(link.part, {
+        table: (node) => void overlays.push(tableOverlay(node)),
+      });
   const stored = inOrder(rows);
   dropCovered(stored, merges, book);
-  const all = inOrder((await readCheckBoxes(office, part)).concat(stored));
+  const all = inOrder((await readCheckBoxes(office, links)).concat(stored));
   return {
     rows: all.filter(({ cells }) => cells.length > 0),
-    hiddenColumns,
+    widths: widths.map((width) =>
+      Number.isFinite(width) ? width : usualWidth,
+    ),
     merges,
+    overlays,
+    hidesZeros,
   };
 }

@@ -9,7 +9,7 @@ import {
 import { attribute, isTrue, type XmlNode } from "../office/xml";
 import { richTextOf } from "./cellText";
 import { type Book, type Grid, readGrid } from "./sheet";
-import { readCellStyles } from "./styles";
+import { readStyles } from "./styles";
 
 const MAX_CELLS = 2_000_000;
 
@@ -28,7 +28,7 @@ export async function* sheetsOf(
   const book: Book = {
     strings: [],
     countsFrom1904: false,
-    styles: await readCellStyles(office, partOfType(links, "styles")),
+    ...(await readStyles(office, links)),
     spendCells: allowance(MAX_CELLS),
     spendCharacters: allowance(MAX_CHARACTERS),
   };
@@ -40,7 +40,7 @@ export async function* sheetsOf(
     sheets: (node) => void listed.push(...node.children),
   });
   await office.read(partOfType(links, "sharedStrings"), {
-    si: (node) => void book.strings.push(richTextOf(node)),
+    si: (node) => void book.strings.push(richTextOf(node, book.colourOf)),
   });
   for (const node of listed) {
     const link = links.get(attribute(node, "id") ?? "");

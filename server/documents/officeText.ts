@@ -1,0 +1,77 @@
+import { ACCEPTED_TYPES } from "@bidcheck/contract";
+import {
+  type OfficeText,
+  officeTextSchema,
+} from "@bidcheck/contract/desk/office";
+import { findCheck } from "../check-record/access";
+import { recordReading } from "../check-record/history";
+import { SYSTEM } from "../infra/actor";
+import type { Context } from "../infra/context";
+import { notFound } from "../infra/errors";
+import { answering, idParams, type Routes } from "../infra/http/routes";
+import { onBehalfOf, shareWork } from "../infra/workers/callers";
+import { readingIn } from "../reading/reading";
+import { READING_VERSION } from "../reading/version";
+import { keepExtract, readExtract } from "./extracts";
+import { findPresentDocument } from "./records";
+import { workingCopyOf } from "./storedFile";
+import type { DocumentRow } from "./tables";
+
+/** It stays JSON from the worker to the answer, since parsing a large sheet would hold up other calls. */
+async function readAsJson(
+  context: Context,
+  file: DocumentRow,
+): Promise<Buffer> {
+  const { country } = await findCheck(context.db, SYSTEM, file.checkId);
+  const name = `text as in ${country}, version ${READING_VERSION}`;
+  return shareWork(context, `${file.id}/${name}`, async (shared) => {
+    const kept = await readExtract(shared, file, name);
+    if (kept) return kept;
+    const json = await readingIn(shared.workers).readOfficeText(
+      workingCopyOf(shared, file),
+      country,
+    );
+    await keepExtract(shared, file, name, json);
+    return Buffer.from(json);
+  });
+}
+
+/** Null for a file that is damaged. Check access first. */
+export async function readOfficeText(
+  context: Context,
+  file: DocumentRow,
+): Promise<OfficeText | null> {
+  return JSON.parse(String(await readAsJson(context, file)));
+}
+
+export const officeTextRoutes: Routes = {
+  provider(router, context) {
+    router.get(
+      "/documents/:id/text",
+      answering(
+        officeTextSchema.nullable(),
+        "What a DOCX or XLSX shows, or null if it is damaged",
+        { params: idParams },
+      ),
+      async (request, reply) => {
+        const { actor, params } = request;
+        const asReviewer = onBehalfOf(context, request);
+        const file = await findPresentDocument(context, actor, params.id);
+        if (
+          file.mimeType !== ACCEPTED_TYPES.docx &&
+          file.mimeType !== ACCEPTED_TYPES.xlsx
+        )
+          throw notFound();
+        await recordReading(context, {
+          actor,
+          checkId: file.checkId,
+          action: "document_read",
+          documentId: file.id,
+        });
+        return reply
+          .type("application/json")
+          .send((await readAsJson(asReviewer, file)) as never);
+      },
+    );
+  },
+};
