@@ -1,4 +1,13 @@
-import { and, eq, inArray, isNotNull, lte, notExists, or } from "drizzle-orm";
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  lte,
+  notExists,
+  or,
+  sql,
+} from "drizzle-orm";
 import { eraseChecks } from "../account/erasure";
 import {
   networkAllowances,
