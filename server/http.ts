@@ -24,6 +24,7 @@ import { staffRoutes } from "./auth/staffRoutes";
 import { orderRoutes } from "./check-routes/routes";
 import { teamRoutes } from "./check-routes/teamRoutes";
 import { documentRoutes } from "./documents/routes";
+import { draftRoutes } from "./drafts/routes";
 import type { Context } from "./infra/context";
 import { notFound } from "./infra/errors";
 import { assertInTime } from "./infra/http/actBefore";
@@ -76,6 +77,7 @@ const FEATURES = [
   teamRoutes,
   documentRoutes,
   reportRoutes,
+  draftRoutes,
   notificationRoutes,
 ];
 

@@ -10,6 +10,7 @@ import {
   type CheckRow,
   checks,
   documentRequests,
+  drafts,
   statusChanges,
 } from "../check-record/tables";
 import { type Actor, SYSTEM } from "../infra/actor";
@@ -63,6 +64,8 @@ export async function moveCheck(
           eq(documentRequests.fulfilled, false),
         ),
       );
+  if (to === "refunded")
+    await tx.delete(drafts).where(eq(drafts.checkId, check.id));
   const type = NOTIFICATION_ON[to];
   if (type) await recordEvent(context, tx, check, type);
 }

@@ -77,9 +77,9 @@ function numbersCiting({ findings }: Revision, isOfFile: IsOfFile): number[] {
 }
 
 /** Takes names and quotes out of the reviewer's own words, where those repeat them as written. */
-function blanking(
+export function blanking(
   names: string[],
-  citations: Citation[],
+  citations: Pick<Citation, "quote">[],
 ): (text: string) => string {
   const quotes = citations.flatMap(({ quote }) =>
     quote && quote.length >= TELLING_LENGTH ? quote : [],
