@@ -24,6 +24,7 @@ const SERVER_ORDER = [
   "check-routes",
   "drafts",
   "reports",
+  "contents",
   "documents",
   "check-status",
   "notifications",

@@ -46,9 +46,9 @@ export async function closeContext({
   objects,
   database,
 }: Context): Promise<void> {
-  await jobs.stop();
+  // Ending the workers cuts reading ahead short, which the jobs would wait for.
+  await Promise.all([jobs.stop(), workers.close()]);
   await Promise.all([
-    workers.close(),
     workingCopies.close(),
     push?.close(),
     mailer.close?.(),

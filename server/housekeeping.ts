@@ -1,6 +1,7 @@
 import { removeLapsedRecords } from "./account/erasure";
 import { forgetExpiredCodes, forgetExpiredSessions } from "./auth/expiry";
 import { remindOfDeadlines } from "./check-routes/reminders";
+import { readAhead } from "./contents/readAhead";
 import { removeExpiredDocuments } from "./documents/removal";
 import type { Context } from "./infra/context";
 import type { JobHandlers } from "./infra/jobs";
@@ -25,6 +26,8 @@ export function jobHandlers(context: Context): JobHandlers {
       "staffId" in job
         ? deliverStaffMail(context, job)
         : deliverMail(context, job.checkId, job.eventId),
+    "read-ahead": ({ documentId, firstPage }) =>
+      readAhead(context, documentId, firstPage),
     sweep,
     async daily() {
       await removeExpiredDocuments(context);

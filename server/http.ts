@@ -23,6 +23,8 @@ import { authRoutes } from "./auth/routes";
 import { staffRoutes } from "./auth/staffRoutes";
 import { orderRoutes } from "./check-routes/routes";
 import { teamRoutes } from "./check-routes/teamRoutes";
+import { contentRoutes } from "./contents/routes";
+import { officeTextRoutes } from "./documents/officeText";
 import { documentRoutes } from "./documents/routes";
 import { draftRoutes } from "./drafts/routes";
 import type { Context } from "./infra/context";
@@ -76,6 +78,8 @@ const FEATURES = [
   orderRoutes,
   teamRoutes,
   documentRoutes,
+  contentRoutes,
+  officeTextRoutes,
   reportRoutes,
   draftRoutes,
   notificationRoutes,

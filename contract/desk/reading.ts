@@ -1,11 +1,8 @@
 import * as z from "zod";
-import { boxSchema } from "../citations";
+import { boxSchema, quoteAtSchema } from "../citations";
 import { idSchema } from "../common";
 
 export const MAX_QUERY_LENGTH = 200;
-
-/** 0 where no page can be drawn. */
-export const pageListSchema = z.object({ pageCount: z.int() });
 
 export const pageWordSchema = z.object({
   /** As written, or as recognition read it. "�" stands for ink that nothing could read. */
@@ -38,12 +35,7 @@ export const searchHitSchema = z.object({
   /** Where the found words start and end in `text`. */
   marked: z.object({ start: z.int(), end: z.int() }),
   boxes: z.array(boxSchema),
-  at: z
-    .union([
-      z.object({ sheet: z.string(), cell: z.string() }),
-      z.object({ block: z.int() }),
-    ])
-    .optional(),
+  at: quoteAtSchema.optional(),
 });
 export type SearchHit = z.infer<typeof searchHitSchema>;
 

@@ -41,6 +41,8 @@ test("deletion leaves only the listed traces, and another account as it was", as
   ];
   const { bidder, secrets, retained, finished, waiting } =
     await fillAccount(server);
+  for (const { check } of [retained, finished])
+    expect((await server.search(check.id, secrets.quote)).hits).toHaveLength(1);
   const emptyTables = Object.entries(
     await allRows(server.context, "public"),
   ).filter(([, rows]) => rows.length === 0);

@@ -28,6 +28,7 @@ async function newInstallation(database = {}) {
   const env = {
     ...database,
     PORT: "0",
+    READ_AHEAD: "off",
     DATA_DIR: folder,
     // So that the working copies are searched too.
     TMPDIR: temporary,
@@ -95,6 +96,8 @@ test("neither the data folder's bytes nor the output hold an address, quote, fil
   );
   expect([pictures.length, typeof excerpts]).toEqual([2, "string"]);
   expect(scratchFiles()).toHaveLength(3);
+  for (const { id } of [contract, finished.check])
+    expect((await server.search(id, secrets.quote)).hits).toHaveLength(1);
   const findAll = (texts) => {
     const haystacks = [
       ...filesIn(".").map((path) => readFileSync(path)),

@@ -3,7 +3,7 @@ import type { Context } from "../infra/context";
 import { ApiError } from "../infra/errors";
 import { logError } from "../infra/log";
 import { shareWork } from "../infra/workers/callers";
-import type { PictureSize } from "../reading/reader";
+import type { PictureSize, WhyUnreadable } from "../reading/reader";
 import { readingIn } from "../reading/reading";
 import { keepExtract, readExtract } from "./extracts";
 import { workingCopyOf } from "./storedFile";
@@ -14,6 +14,17 @@ const PLACES: Record<PictureSize, number> = { normal: 250, large: 25 };
 /** A kept picture starts with its page's number. */
 const NUMBER_BYTES = 4;
 
+export function requirePage(file: DocumentRow, page: number): void {
+  if (page > file.pageCount)
+    throw new ApiError("not_found", "There is no such page to draw.", {
+      detail: "no_such_page",
+    });
+}
+
+export function unreadablePage(detail: WhyUnreadable): ApiError {
+  return new ApiError("not_found", "This page cannot be drawn.", { detail });
+}
+
 /** A JPEG. Check access first. */
 export async function pictureOfPage(
   context: Context,
@@ -21,10 +32,7 @@ export async function pictureOfPage(
   page: number,
   size: PictureSize,
 ): Promise<Uint8Array> {
-  if (page > file.pageCount)
-    throw new ApiError("not_found", "There is no such page to draw.", {
-      detail: "no_such_page",
-    });
+  requirePage(file, page);
   const name = `pictures/${size}/${page % PLACES[size]}, format 1`;
   const kept = await readExtract(context, file, name);
   if (kept?.readUInt32BE() === page) return kept.subarray(NUMBER_BYTES);
@@ -35,10 +43,7 @@ export async function pictureOfPage(
       page,
       size,
     );
-    if (typeof picture === "string")
-      throw new ApiError("not_found", "This page cannot be drawn.", {
-        detail: picture,
-      });
+    if (typeof picture === "string") throw unreadablePage(picture);
     const numbered = Buffer.concat([Buffer.alloc(NUMBER_BYTES), picture.bytes]);
     numbered.writeUInt32BE(page);
     await keepExtract(context, file, name, numbered).catch((error: unknown) =>

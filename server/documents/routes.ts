@@ -13,9 +13,6 @@ import {
   noContent,
   type Routes,
 } from "../infra/http/routes";
-import { onBehalfOf } from "../infra/workers/callers";
-import { pictureOfPage } from "./pages";
-import { findDocumentToRead } from "./records";
 import { deleteOwnDocument } from "./removal";
 import { downloadDocument } from "./storedFile";
 import { UPLOAD_DESCRIPTION } from "./uploadForm";
@@ -75,24 +72,6 @@ export const documentRoutes: Routes = {
           reply,
           await downloadDocument(context, bidder, params.id, query.content),
         ),
-    );
-
-    router.get(
-      "/documents/:id/pages/:n",
-      answering(fileAnswer("image/*"), "A picture of one page", {
-        params: idParams.extend({ n: z.coerce.number().int().min(1) }),
-        querystring: z.object({
-          size: z.enum(["normal", "large"]).default("normal"),
-        }),
-      }),
-      async (request, reply) => {
-        const { bidder, params, query } = request;
-        const asBidder = onBehalfOf(context, request);
-        const row = await findDocumentToRead(context, bidder, params.id);
-        return reply
-          .type("image/jpeg")
-          .send(await pictureOfPage(asBidder, row, params.n, query.size));
-      },
     );
 
     router.delete(

@@ -134,6 +134,11 @@ export async function addDocument(
       );
       await keep();
       await recordFileChange(context, tx, actor, "document_added", row);
+      if (context.settings.readAhead)
+        await context.jobs.enqueue(tx, "read-ahead", {
+          documentId: row.id,
+          firstPage: 1,
+        });
       if (requestId && !more)
         await fulfil(context, tx, actor, check, requestId);
       return row;

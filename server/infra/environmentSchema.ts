@@ -62,6 +62,7 @@ export const environmentSchema = z.object({
     .transform(({ origin }) => origin)
     .optional(),
   NOTIFY_BY_MAIL: z.stringbool("must be on or off").default(true),
+  READ_AHEAD: z.stringbool("must be on or off").default(true),
   MASTER_KEY: z
     .string()
     .regex(

@@ -16,6 +16,7 @@ interface JobPayloads {
   "remove-objects": Record<string, never>;
   push: { eventId: string; deviceId: string };
   mail: { checkId: string; eventId: string } | StaffMailJob;
+  "read-ahead": { documentId: string; firstPage: number };
   sweep: Record<string, never>;
   daily: Record<string, never>;
 }
@@ -42,7 +43,14 @@ export interface Jobs {
 // Every server offers these each minute and the queue takes one per period, also after downtime.
 const PERIOD_SECONDS = { sweep: 5 * 60, daily: 24 * 60 * 60 } as const;
 
-const BATCH_SIZES: Partial<Record<JobName, number>> = { push: 10, mail: 10 };
+const BATCH_SIZES: Partial<Record<JobName, number>> = {
+  "read-ahead": 1,
+  push: 10,
+  mail: 10,
+};
+
+/** Of these, each file has at most one that waits and one that runs. */
+const ONE_PER_FILE = "read-ahead";
 
 const QUEUE_RULES = {
   retryLimit: 30,
@@ -129,6 +137,7 @@ export function createJobs(database: Database, log: Logger): Jobs {
     async enqueue(tx, name, payload, delaySeconds) {
       await boss.send(name, payload, {
         startAfter: delaySeconds,
+        singletonKey: "documentId" in payload ? payload.documentId : undefined,
         db: fromDrizzle(tx as DrizzleTransactionLike, sql),
       });
     },
@@ -140,7 +149,11 @@ export function createJobs(database: Database, log: Logger): Jobs {
       const names = Object.keys(handlers) as JobName[];
       await database.exclusively(async () => {
         await boss.start();
-        for (const name of names) await boss.createQueue(name, QUEUE_RULES);
+        for (const name of names)
+          await boss.createQueue(name, {
+            ...QUEUE_RULES,
+            policy: name === ONE_PER_FILE ? "stately" : "standard",
+          });
       });
       await offerPeriodicJobs();
       // A server killed during a clean-up resumes it now, not when the heartbeat is missed.

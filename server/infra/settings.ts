@@ -60,6 +60,8 @@ export interface Settings {
   smtpUrl?: string;
   mailFrom: string;
   notifyByMail: boolean;
+  /** Otherwise a file is read when it is first searched. */
+  readAhead: boolean;
   providerName?: string;
   supportEmail?: string;
   /** Without a closing slash. */
@@ -129,6 +131,7 @@ export function readSettings(environment: Environment): Settings {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     notifyByMail: data.NOTIFY_BY_MAIL,
+    readAhead: data.READ_AHEAD,
     providerName: data.PROVIDER_NAME,
     supportEmail: data.SUPPORT_EMAIL,
     publicUrl: data.PUBLIC_URL,

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 
 export const newEmail = () => `bids-${randomUUID().slice(0, 8)}@example.com`;
 
@@ -88,6 +89,15 @@ export function clientFor(url, providerToken, lastCode) {
       onCheck(checkId, "documents", fileForm(bytes, fileName)),
     start: (checkId) => onCheck(checkId, "start"),
     refund: (checkId) => onCheck(checkId, "refund"),
+
+    /** Asks until all of the check's files are read. */
+    async search(checkId, q) {
+      const path = `/provider/checks/${checkId}/search?${new URLSearchParams({ q })}`;
+      for (; ; await sleep(200)) {
+        const answer = await ok(provider("GET", path));
+        if (answer.complete) return answer;
+      }
+    },
 
     /** Starts the check and publishes. Each finding's fields are laid over a plain one. */
     async publish(checkId, findings = [{}]) {

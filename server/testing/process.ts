@@ -40,7 +40,7 @@ export function launchBidcheck(env, args) {
   const { PATH, TMPDIR } = process.env;
   // Optimising the database's WebAssembly costs more than a short life gains from it.
   return launch(process.execPath, ["--liftoff-only", BIDCHECK, ...args], {
-    env: { PATH, TMPDIR, PORT: "0", ...env },
+    env: { PATH, TMPDIR, PORT: "0", READ_AHEAD: "off", ...env },
   });
 }
 

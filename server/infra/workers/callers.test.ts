@@ -1,5 +1,6 @@
 import { expect, test, vi } from "vitest";
-import { shareWork } from "./callers";
+import { aheadOfNeed, shareWork } from "./callers";
+import { createQueue } from "./queue";
 
 /** The first caller goes, and then a second asks for the same work. */
 function joinAbandoned(work) {
@@ -27,3 +28,42 @@ test("abandoned work that is finished all the same serves a caller who joins it"
   expect(await joinAbandoned(work)[1]).toBe("words");
   expect(work).toHaveBeenCalledOnce();
 });
+
+test.each([
+  [false, ["running", "publishing", "page"]],
+  [true, ["running", "page", "publishing"]],
+])(
+  "work ahead of need goes last, unless someone asks for it: %s",
+  async (isAskedFor, order) => {
+    const queue = createQueue(1, 10);
+    const underWay = new Map();
+    const { signal } = new AbortController();
+    const as = (owner) => ({
+      workers: { underWay, caller: { owner, isWaiting: false, signal } },
+    });
+    const started = [];
+    const ask = (context, name) =>
+      shareWork(
+        context,
+        name,
+        ({ workers: { caller } }) =>
+          new Promise((resolve) =>
+            queue.add({
+              caller,
+              isLong: true,
+              start(_, leave) {
+                started.push(name);
+                setImmediate(() => resolve(leave()));
+              },
+            }),
+          ),
+      );
+    await Promise.all([
+      ask(as("check x"), "running"),
+      ask(aheadOfNeed(as("")), "page"),
+      ask(as("check y"), "publishing"),
+      isAskedFor && ask(as("reviewer"), "page"),
+    ]);
+    expect(started).toEqual(order);
+  },
+);

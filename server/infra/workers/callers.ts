@@ -8,13 +8,30 @@ function withCaller(context: Context, caller: Caller): Context {
   return { ...context, workers: { ...context.workers, caller } };
 }
 
-/** The context for a call that may need a worker. The provider's work is told apart by the record in its path. */
-export function onBehalfOf(context: Context, request: FastifyRequest): Context {
-  const { bidder, params } = request;
+/**
+ * The context for a call that may need a worker. A bidder always waits for it. The provider's other work
+ * is told apart by the record in its path.
+ */
+export function onBehalfOf(
+  context: Context,
+  request: FastifyRequest,
+  { isWaiting = Boolean(request.bidder) } = {},
+): Context {
+  const { actor, bidder, params } = request;
+  const reader = actor.kind === "staff" ? actor.id : bidder?.userId;
   return withCaller(context, {
-    owner: bidder?.userId ?? (params as { id: string }).id,
-    isWaiting: Boolean(bidder),
+    owner: isWaiting ? (reader ?? actor.kind) : (params as { id: string }).id,
+    isWaiting,
     signal: hangUpOf(request),
+  });
+}
+
+/** The context for work that nobody has asked for yet. */
+export function aheadOfNeed(context: Context): Context {
+  return withCaller(context, {
+    ...context.workers.caller,
+    owner: "ahead",
+    isAhead: () => true,
   });
 }
 
@@ -27,16 +44,22 @@ export async function shareWork<T>(
   const { caller, underWay } = context.workers;
   caller.signal.throwIfAborted();
   const unwanted = new AbortController();
-  const forAll = withCaller(context, { ...caller, signal: unwanted.signal });
+  const { callers = [] } = underWay.get(key) ?? {};
+  callers.push(caller);
+  const forAll = withCaller(context, {
+    ...caller,
+    isAhead: () => callers.every((one) => one.isAhead?.()),
+    signal: unwanted.signal,
+  });
   const shared = underWay.get(key) ?? {
-    callers: 0,
+    callers,
     unwanted,
     result: work(forAll).finally(() => underWay.delete(key)),
   };
   underWay.set(key, shared);
-  shared.callers++;
   const listening = addAbortListener(caller.signal, () => {
-    if (--shared.callers === 0) shared.unwanted.abort(caller.signal.reason);
+    callers.splice(callers.indexOf(caller), 1);
+    if (callers.length === 0) shared.unwanted.abort(caller.signal.reason);
   });
   try {
     return (await shared.result) as T;

@@ -38,14 +38,14 @@ const CANNOT_PROCESS =
   "Documents cannot be processed right now. Try again shortly.";
 
 export interface SharedWork {
-  /** How many callers have not gone. */
-  callers: number;
+  /** Those that have not gone. */
+  callers: Caller[];
   unwanted: AbortController;
   result: Promise<unknown>;
 }
 
 export interface JobOptions {
-  /** It takes seconds. All work that no bidder waits for counts as long. */
+  /** It takes seconds. All work that nobody waits for counts as long. */
   isLong?: boolean;
   /** Its result serves the next call, so once begun it is finished for a caller who has gone. */
   isWorthFinishing?: boolean;
@@ -101,7 +101,9 @@ export function createWorkerPool(given: Partial<PoolLimits> = {}): WorkerPool {
     const lend = typeof args[0] === "function" && (args[0] as LentFile);
     // Not `AbortSignal.timeout`: Node 20 collects one that only `any` refers to, and it never fires.
     const overdue = new AbortController();
-    const deadline = setTimeout(() => overdue.abort(), limits.jobMs);
+    const startClock = () => setTimeout(() => overdue.abort(), limits.jobMs);
+    // Work ahead of need may wait as long as it takes.
+    let deadline = caller.isAhead?.() ? undefined : startClock();
     const signal = AbortSignal.any([caller.signal, overdue.signal]);
 
     async function runIn(number: number, allArgs: unknown[]): Promise<unknown> {
@@ -121,6 +123,7 @@ export function createWorkerPool(given: Partial<PoolLimits> = {}): WorkerPool {
           isLong: isLong || !caller.isWaiting,
           drop,
           start(number, leave) {
+            deadline ??= startClock();
             const result = lend
               ? lend((file) => runIn(number, args.with(0, file)))
               : runIn(number, args);

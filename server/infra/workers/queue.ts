@@ -1,10 +1,12 @@
 // Who gets the next free worker. It knows nothing of processes or time.
 
 export interface Caller {
-  /** Whose work it is: a bidder, or the check that the provider is working on. */
+  /** Whose work it is: a bidder, a reviewer, or the check that the provider is working on. */
   owner: string;
-  /** A bidder is looking at a spinner. */
+  /** Someone is looking at a spinner. */
   isWaiting: boolean;
+  /** While nobody has asked for its result, it goes behind all other work. */
+  isAhead?(): boolean;
   signal: AbortSignal;
 }
 
@@ -21,6 +23,10 @@ export interface Queue {
   add(entry: Entry): void;
   /** Drops what nobody waits for any more. Every other change does so too. */
   review(): void;
+}
+
+function urgencyOf({ caller }: Entry): number {
+  return caller.isAhead?.() ? -1 : Number(caller.isWaiting);
 }
 
 export function createQueue(workers: number, maxWaiting: number): Queue {
@@ -57,7 +63,7 @@ export function createQueue(workers: number, maxWaiting: number): Queue {
 
   function inOrder(): Entry[] {
     const all = [...line].flatMap((owner) => entriesOf(owner, waiting));
-    return all.sort((a, b) => +b.caller.isWaiting - +a.caller.isWaiting);
+    return all.sort((a, b) => urgencyOf(b) - urgencyOf(a));
   }
 
   function startNext(): boolean {
