@@ -25,7 +25,7 @@ export const print = {
   withoutPage: "{document}  ·  no page",
   noQuote: "There is no passage to quote.",
   markedInApp:
-    "The reviewer marked the place on this page. Open the finding in the app to see it.",
+    "The reviewer marked the place on that page. Open the finding in the app to see it.",
   files: "Files on this check",
   filesHint: "What the check held when the report was written.",
   roles: { bid: "Your bid", tender: "Tender documents" },

@@ -29,7 +29,7 @@ export const print: Topic<"print"> = {
   withoutPage: "{document}  ·  fără pagină",
   noQuote: "Nu există un pasaj de citat.",
   markedInApp:
-    "Verificatorul a marcat locul pe această pagină. Deschideți constatarea în aplicație pentru a-l vedea.",
+    "Verificatorul a marcat locul pe pagina indicată. Deschideți constatarea în aplicație pentru a-l vedea.",
   files: "Fișierele verificării",
   filesHint: "Fișierele existente la întocmirea raportului.",
   roles: { bid: "Oferta dumneavoastră", tender: "Documentația de atribuire" },

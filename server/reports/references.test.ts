@@ -114,7 +114,7 @@ test("a reference is refused for all that a finding's own citation is", async ()
     );
 });
 
-test.skip("a near miss is refused with the closest text", async () => {
+test("a near miss is refused with the closest text", async () => {
   const { publish } = await started();
   const quote = "Garanția participare acoperă cel puțin 120 de zile";
   const { body } = await publish([{ references: [{ ...requirement, quote }] }]);
@@ -149,7 +149,7 @@ test("a name without its diacritics or ending finds the one file that fits", asy
   );
 });
 
-test.skip("`at` chooses the occurrence, in the excerpt too, and moving it keeps the tick", async () => {
+test("`at` chooses the occurrence, in the excerpt too, and moving it keeps the tick", async () => {
   const { id, publish, tick, get } = await started();
   const placed = (y, cell) => ({
     quote: "60 de zile",

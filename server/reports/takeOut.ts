@@ -5,7 +5,7 @@ import { eq } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import type { NewCitation } from "../provider-api/schemas";
-import { asSent, citationsAmong, isSameName } from "./citations";
+import { asSent, citationsAmong } from "./citations";
 import { filesOfCheck } from "./files";
 import { openFindings, type StoredFinding } from "./storedFindings";
 import { openPreface, type Revision } from "./storedPreface";
@@ -30,7 +30,7 @@ const TAKEN_OUT: Citation = {
   fileRemoved: true,
   evidence: null,
 };
-/** A shorter quote, such as "Da" or "60", may stand in the reviewer's words by chance. */
+/** A shorter name or quote, such as "1.pdf" or "Da", may stand in the reviewer's words by chance. */
 const TELLING_LENGTH = 8;
 
 async function openReport(
@@ -81,12 +81,10 @@ export function blanking(
   names: string[],
   citations: Pick<Citation, "quote">[],
 ): (text: string) => string {
-  const quotes = citations.flatMap(({ quote }) =>
-    quote && quote.length >= TELLING_LENGTH ? quote : [],
-  );
+  const quotes = citations.flatMap(({ quote }) => quote ?? []);
   const phrases = [...new Set([...names, ...quotes])]
     .map((phrase) => phrase.trim().normalize())
-    .filter(Boolean)
+    .filter(({ length }) => length >= TELLING_LENGTH)
     .sort((a, b) => b.length - a.length);
   return (text) => {
     const composed = text.normalize();
@@ -161,7 +159,7 @@ export async function takeFileOutOfReport(
   const { row, report } = opened;
   const files = await filesOfCheck(tx, key, checkId, context.now());
   const hasNamesake = files.some(
-    ({ id, fileName }) => id !== file.id && isSameName(fileName, file.fileName),
+    ({ id, fileName }) => id !== file.id && fileName.includes(file.fileName),
   );
   const isOfFile = isOf(file);
   const next = without(report, isOfFile, hasNamesake ? [] : [file.fileName]);

@@ -101,7 +101,7 @@ test("neither a saved file nor a program that knows only 1.1's fields drops anyt
   );
 });
 
-test.skip("a sheet edits a finding's first requirement, and leaves its other references", async () => {
+test("a sheet edits a finding's first requirement, and leaves its other references", async () => {
   const { call, saved, read } = await started();
   const cite = (kind, quote) => ({
     kind,
