@@ -240,6 +240,9 @@ describe("bad input", () => {
       ...Object.keys(aFinding()),
       "documentId",
       "unverified",
+      "references",
+      "at",
+      "area",
     ]).map((finding) => ({ findings: [finding] }));
     const fitting =
       valid instanceof FormData

@@ -10,6 +10,8 @@ import { MARKER_OBJECT, writeMarker } from "../infra/installation";
 import { removeDueObjects } from "../infra/objects/removals";
 import { readSettings } from "../infra/settings";
 import { readKeyring } from "../parts";
+import { isOutdated } from "../reports/storedFindings";
+import { reports } from "../reports/tables";
 import {
   backupOf,
   everyRow,
@@ -129,6 +131,9 @@ test("a correction checks 1.1's evidence again, and what nobody can see becomes 
   const before = await ok(
     server.provider("GET", `/provider/checks/${id}/report`),
   );
+  // Upgraded once, and not at every read.
+  const rows = await server.context.db.select().from(reports);
+  expect(isOutdated(rows.find((row) => row.checkId === id))).toBe(false);
   const same = before.findings.map((finding) =>
     Object.fromEntries(
       ["number", ...Object.keys(aFinding())].map((field) => [

@@ -1,11 +1,16 @@
 import { changeOf } from "@bidcheck/contract";
+import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
+import { documents } from "../documents/tables";
+import { SYSTEM } from "../infra/actor";
 import { writeBidPdf } from "../samples/bidPdf";
 import { aFinding, fileForm, newEmail, ok } from "../testing/harness";
 import { firstPageOf } from "../testing/pdfText";
 import { overlap } from "../testing/races";
 import { HAS_SERVICES } from "../testing/services";
+import { historyOf, signInStaff } from "../testing/staff";
 import { refusal, serverSuite } from "../testing/suite";
+import { correctReport } from "./correct";
 import { reports } from "./tables";
 
 const server = serverSuite();
@@ -301,6 +306,42 @@ test("a dry run writes nothing, and gives the draft PDF when asked", async () =>
   expect(await firstPageOf(Buffer.from(first.draftPdf, "base64"))).toMatch(
     /DRAFT.*1\. Garanția/,
   );
+});
+
+test("a report names the staff member who published it, through corrections too", async () => {
+  const { id } = await server.createCheck();
+  await server.attach(id, bid, "Oferta.pdf");
+  await server.start(id);
+  const { call, name } = await signInStaff(server);
+  await ok(
+    call("POST", `/provider/checks/${id}/report`, { findings: [aFinding()] }),
+  );
+  expect((await server.correct(id, [])).reviewer).toBe(name);
+  expect(
+    (await historyOf(server, id)).map(({ action, actor }) => [
+      action,
+      actor.kind,
+    ]),
+  ).toEqual(
+    expect.arrayContaining([
+      ["document_read", "staff"],
+      ["report_published", "staff"],
+      ["report_corrected", "integration"],
+    ]),
+  );
+});
+
+test("quotes of a file that was removed while they were checked are not stored", async () => {
+  const { check, document } = await published([], { withBid: true });
+  const request = { revision: 1, note: null, findings: [aFinding()] };
+  await expect(
+    correctReport(server.context, SYSTEM, check.id, request, (tx) =>
+      tx
+        .update(documents)
+        .set({ removalReason: "provider" })
+        .where(eq(documents.id, document.id)),
+    ),
+  ).rejects.toThrow("has just been removed");
 });
 
 test("only a report that stands can be read back or corrected", async () => {

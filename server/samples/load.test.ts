@@ -39,6 +39,10 @@ test("the samples show every status, an urgent report and a passed deadline", as
     (check) => check.status === "waiting_for_documents",
   );
   expect((await get(`/checks/${waiting.id}`)).documentRequests).toHaveLength(2);
+  const { documents } = await get(
+    `/checks/${checks.find(({ orderRef }) => orderRef === "BC-10482").id}`,
+  );
+  expect(documents.map(({ role }) => role)).toEqual(["bid", "bid", "tender"]);
 });
 
 test("every sample quote is verified on a page that can be shown", async () => {
