@@ -1,9 +1,88 @@
-import { useParams } from "@tanstack/react-router";
-import type { ReactElement } from "react";
+import { removalReasonOf } from "@bidcheck/contract";
+import type { ProviderCheckDetail } from "@bidcheck/contract/desk/checks";
+import { useQuery } from "@tanstack/react-query";
+import { useBlocker, useParams } from "@tanstack/react-router";
+import { Ban } from "lucide-react";
+import { type ReactElement, useEffect, useMemo } from "react";
+import { useStore } from "zustand";
+import { describeError } from "@/api/errors";
 import { CheckHeader } from "@/components/checks/CheckHeader";
+import { EmptyState } from "@/components/common/EmptyState";
+import { QueryState } from "@/components/common/QueryState";
+import { UnsavedDialog } from "@/components/common/UnsavedDialog";
+import { DocumentPanes } from "@/components/documents/DocumentPanes";
+import { DraftPanel } from "@/components/draft/DraftPanel";
+import { FilesPanel } from "@/components/files/FilesPanel";
+import { queryKeys } from "@/constants/queryKeys";
 import { useCheck } from "@/hooks/queries/useChecks";
+import { ReviewContext } from "@/hooks/useReview";
+import { useWords } from "@/hooks/useWords";
+import { endOf } from "@/services/draft/sync";
+import { openReview, type Review, saveReviews } from "@/services/reviews";
+
+const shouldBlockFn = async (): Promise<boolean> => !(await saveReviews());
+
+function Workspace({
+  review,
+  check,
+}: {
+  review: Review;
+  check: ProviderCheckDetail;
+}): ReactElement {
+  const words = useWords();
+  const end = useStore(review.draft.store, endOf);
+  const leaving = useBlocker({
+    shouldBlockFn,
+    withResolver: true,
+    enableBeforeUnload: false,
+  });
+  const open = useMemo(() => {
+    const files = check.documents.filter(
+      (file) => !removalReasonOf(file, Date.now()),
+    );
+    return { ...review, check, files };
+  }, [review, check]);
+
+  useEffect(() => review.verdicts.setFiles(open.files), [review, open]);
+  useEffect(() => review.watch(), [review]);
+
+  if (end) return <EmptyState icon={Ban} title={describeError(words, end)} />;
+  return (
+    <ReviewContext value={open}>
+      <FilesPanel />
+      <DocumentPanes />
+      <DraftPanel />
+      {leaving.status === "blocked" && (
+        <UnsavedDialog onStay={leaving.reset} onLeave={leaving.proceed} />
+      )}
+    </ReviewContext>
+  );
+}
 
 export function ReviewScreen(): ReactElement {
   const { checkId } = useParams({ from: "/checks/$checkId" });
-  return <CheckHeader check={useCheck(checkId).data} />;
+  const check = useCheck(checkId);
+  const review = useQuery({
+    queryKey: queryKeys.review(checkId),
+    queryFn: () => openReview(checkId),
+    staleTime: "static",
+    gcTime: 0,
+    structuralSharing: false,
+  });
+  return (
+    <>
+      <CheckHeader check={check.data} />
+      <main className="flex min-h-0 flex-1 gap-2 px-3 pb-3">
+        <QueryState query={check}>
+          {(loaded) => (
+            <QueryState query={review}>
+              {(opened) => (
+                <Workspace key={checkId} review={opened} check={loaded} />
+              )}
+            </QueryState>
+          )}
+        </QueryState>
+      </main>
+    </>
+  );
 }

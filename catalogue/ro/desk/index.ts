@@ -1,1 +1,6 @@
 export { desk } from "./desk";
+export { publishing } from "./publishing";
+export { reading } from "./reading";
+export { saving } from "./saving";
+export { verdicts } from "./verdicts";
+export { writing } from "./writing";

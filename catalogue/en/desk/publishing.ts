@@ -1,0 +1,30 @@
+export const publishing = {
+  begin: "Review and publish",
+  title: "Before you publish",
+  preparing: "Checking every quote and making the PDF…",
+  unfinished: "Finish these first",
+  mismatched: "Mend these quotes first",
+  stillWaiting:
+    "This check is still waiting for documents. Going on closes its open requests.",
+  stopWaiting: "Go on without them",
+  noSummary: "You have written no summary.",
+  allFound: "Every quote was found in its file.",
+  unverified: "Unverified quotes",
+  unopened: "Files that nobody opened",
+  added: "New",
+  changed: "Changed",
+  withdrawn: "Withdrawn",
+  ticksLost: "Ticks that the bidder loses",
+  pdfDropped: "The provider's own PDF gives way to the one shown here.",
+  pdf: "The report as a PDF",
+  goesTo: "The report is for {email}.",
+  back: "Back to the draft",
+  publish: "Publish the report",
+  correct: "Publish the correction",
+  notConfirmed:
+    "We couldn't confirm that it was published, and keep asking. Trying again cannot publish it twice.",
+  discard: "Discard the draft",
+  discardTitle: "Discard this draft?",
+  discardHint:
+    "All that is not published is deleted, your colleagues' changes included, and cannot be brought back.",
+} as const;

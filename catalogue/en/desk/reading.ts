@@ -1,0 +1,36 @@
+export const reading = {
+  files: "Files and search",
+  hideFiles: "Hide the files",
+  showFiles: "Show the files and the search",
+  roles: {
+    bid: "Bid",
+    tender: "Tender",
+  },
+  pageCount: {
+    one: "{count} page",
+    other: "{count} pages",
+  },
+  problems: {
+    locked: "Locked with a password",
+    damaged: "Damaged file",
+  },
+  openBeside: "Open as a second document: {name}",
+  closeFile: "Close {name}",
+  noFiles: "This check has no files",
+  typeInstead: "You can still type findings.",
+  pages: "Pages",
+  markArea: "Mark an area",
+  areaHint: "Drag a box, such as around a stamp or a missing signature.",
+  keys: "← → move, Shift + arrows select, Enter cites, Esc cancels.",
+  recognising: "Reading page {page}…",
+  wordsFailed: "This page's words did not load. Select again, or mark an area.",
+  search: "Search all files",
+  hitCount: {
+    one: "{count} hit.",
+    other: "{count} hits.",
+  },
+  moreHits: "There are more: add a word.",
+  stillReading: "Pages read so far: {pagesRead} of {pagesToRead}",
+  moreMayCome: "Hits on the others will appear here.",
+  notSearched: "Some or all of this file cannot be searched.",
+} as const;

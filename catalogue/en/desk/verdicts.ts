@@ -1,0 +1,38 @@
+export const verdicts = {
+  checking: "Checking the quote…",
+  found: "Quote found in the file",
+  area: "Area marked on the page",
+  mismatch: "Does not match its file",
+  unverified: "Unverified quote",
+  bidderIsTold:
+    "It can be published. The bidder is told that it was not checked.",
+  staysAsArea:
+    "It is published unverified, and its highlight stays as a marked area.",
+  closest: "The file says: “{text}”",
+  takeClosest: "Use these words",
+  takePage: "Use page {page}",
+  keepUnverified: "Keep it unverified",
+  checkAgain: "Check it",
+  problems: {
+    unknown_document: "No file of this check has that name.",
+    ambiguous_document: "Several files have that name. Choose one.",
+    page_missing: "The page number is missing.",
+    page_out_of_range: "The file has no such page.",
+    wrong_page: "These words are on another page.",
+    not_found: "These words were not found in the file.",
+    no_page_to_mark: "This file has no page to mark.",
+  },
+  reasons: {
+    marked_unverified: "This quote is kept unverified.",
+    no_document: "Its file is not on the check.",
+    file_removed: "Its file has been removed.",
+    locked: "Its file is locked with a password.",
+    damaged: "Its file is damaged.",
+    dynamic_form: "Its file is a form that only Adobe Reader can show.",
+    page_missing: "A quote from a scan needs its page number.",
+    not_recognised: "These words could not be read there with certainty.",
+    incomplete: "The quote leaves out something that may change its meaning.",
+    carried_over: "It was already unverified in the published report.",
+    no_longer_found: "It was confirmed earlier, but is no longer found.",
+  },
+} as const;
