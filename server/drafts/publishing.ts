@@ -4,7 +4,7 @@ import {
   type Preview,
 } from "@bidcheck/contract/desk/drafts";
 import { isSame } from "@bidcheck/contract/desk/mergeDrafts";
-import { filesReadBy } from "../check-record/history";
+import { filesReadBy, recordReading } from "../check-record/history";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { ReportCorrection } from "../provider-api/reports";
@@ -39,6 +39,7 @@ export async function previewDraft(
     checkId,
     version,
   );
+  await recordReading(context, { actor, checkId, action: "report_read" });
   const opened = await filesReadBy(context.db, checkId, "staff");
   const tryOut = request.revision === 0 ? tryPublishing : tryCorrecting;
   const outcome: Omit<Preview, "opened" | "ticksLost" | "reworded"> =
