@@ -113,13 +113,14 @@ async function expectToWorkOn(server, { recording, contents }) {
 }
 
 test("a correction checks 1.1's evidence again, and what nobody can see becomes unverified", async () => {
-  const { restoredParts, recording } = openRelease("1.1");
+  const { restoredParts } = openRelease("1.1");
   const server = await startTestServer({ parts: await restoredParts() });
   onTestFinished(server.close);
   const { checks } = await ok(server.provider("GET", "/provider/checks"));
-  for (const { report } of checks.filter((check) => check.report)) {
-    const { body } = recording.answers.find(
-      ({ path }) => path === `/reports/${report.id}`,
+  for (const { id, report } of checks.filter((check) => check.report)) {
+    const { body } = await server.provider(
+      "GET",
+      `/provider/checks/${id}/report`,
     );
     const open = body.findings.filter(
       (one) => one.category === "to_check" && !one.tick?.fixed,
