@@ -5,6 +5,8 @@ import { idSchema, instantSchema } from "../common";
 const providerFields = {
   /** Null once its owner has deleted their data and only the legal record remains. */
   email: z.string().nullable(),
+  /** A restore hid it from all bidders. `email` is null until it is given again. */
+  addressNeeded: z.boolean(),
   retainUntil: instantSchema.nullable(),
   takenBy: z.object({ id: idSchema, name: z.string() }).nullable(),
 };

@@ -4,6 +4,7 @@ import {
   meSchema,
   ZIP_TYPE,
 } from "@bidcheck/contract";
+import { fileRemovalSchema } from "@bidcheck/contract/desk/fileRemoval";
 import * as z from "zod";
 import { listDeletions } from "../check-record/deletionRecord";
 import { sendDownload } from "../infra/http/download";
@@ -18,6 +19,7 @@ import {
 import { deletionListSchema } from "../provider-api/schemas";
 import { deleteAccount, deleteCheck } from "./deletion";
 import { exportAccount } from "./export";
+import { removeFile } from "./fileRemoval";
 import { readHoldings } from "./holdings";
 import {
   changePreferences,
@@ -99,6 +101,20 @@ export const accountRoutes: Routes = {
   },
 
   provider(router, context) {
+    router.delete(
+      "/documents/:id",
+      answering(
+        fileRemovalSchema,
+        "Take a file away, with its name and quotes",
+        {
+          params: idParams,
+          querystring: z.strictObject({ dryRun: z.stringbool().optional() }),
+        },
+      ),
+      ({ actor, params, query }) =>
+        removeFile(context, actor, params.id, query),
+    );
+
     router.delete(
       "/checks/:id",
       answering(deletionReceiptSchema, "Delete a check for its owner", {

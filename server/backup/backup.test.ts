@@ -43,7 +43,7 @@ test("the commands carry an embedded installation to new storage whole", async (
   const made = await runBidcheck(from, ["backup", path]);
   expect(JSON.parse(made.stdout)).toEqual({
     checks: 1,
-    objects: 3,
+    objects: 4,
     missingObjects: 0,
   });
   expect(await runBidcheck(from, ["backup", path])).toMatchObject({
@@ -136,7 +136,7 @@ describe("what was deleted since the backup stays deleted", () => {
       for (const name of ["leaving", "retained", "empty"])
         await ok(as(accounts[name])("DELETE", "/me"));
       await vi.waitUntil(
-        async () => (await storedKeys(env)).length === 3,
+        async () => (await storedKeys(env)).length === 4,
         30_000,
       );
     });

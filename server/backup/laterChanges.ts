@@ -19,11 +19,11 @@ const presentRowsOf = (table: string): Name =>
   sql.identifier(`present_${table}`);
 
 /** Runs `replace`, then puts back the merged tables' rows, and the addresses and retention dates that were current. */
-export async function keepingLaterChanges(
+export async function keepingLaterChanges<T>(
   context: Context,
   tx: Queries,
-  replace: () => Promise<void>,
-): Promise<void> {
+  replace: () => Promise<T>,
+): Promise<T> {
   const usedBefore = [...(await keysInUse(tx))];
   const merged = (await describeTables(tx)).filter(({ name }) =>
     tablesThatAre("merged").includes(name),
@@ -35,7 +35,7 @@ export async function keepingLaterChanges(
   await tx.execute(sql`
     create temp table present_checks on commit drop as select id, email_hash, sealed_email, retain_until from checks`);
 
-  await replace();
+  const result = await replace();
 
   // After the backup's entries and in their own order, so a provider who pages on misses none.
   await tx.execute(sql`
@@ -63,6 +63,7 @@ export async function keepingLaterChanges(
     .delete(objectRemovals)
     .where(isAnyOf(objectRemovals.key, usedBefore));
   await recordUnusedObjects(context, tx, usedBefore);
+  return result;
 }
 
 /** Records for removal those of `keys` that no row points to. Not at once, so that a newer backup can undo this restore. */

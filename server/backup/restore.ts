@@ -1,6 +1,7 @@
 import { open } from "node:fs/promises";
 import { Readable } from "node:stream";
 import { closeContext, createContext } from "../assemble";
+import { noteMissingAddresses, noteNamed } from "../check-record/storeNotes";
 import { checks } from "../check-record/tables";
 import { isExtract } from "../documents/extracts";
 import type { Context } from "../infra/context";
@@ -25,6 +26,12 @@ import { openDatabase, openObjectStore } from "../infra/storage";
 import { partsOn, readKeyring } from "../parts";
 import { type Archive, type Frame, openArchive } from "./archive";
 import { keepingLaterChanges, recordUnusedObjects } from "./laterChanges";
+import {
+  adoptNotes,
+  listHiddenOrders,
+  putLostNotes,
+  repeatRemovals,
+} from "./notedChanges";
 import { keysInUse, keysToRemove } from "./objectKeys";
 import {
   dropUnprovenAccounts,
@@ -32,6 +39,11 @@ import {
   repeatDeletions,
 } from "./repeatDeletions";
 import { replaceRows } from "./replaceRows";
+import {
+  readStandings,
+  type UndoneOrder,
+  undoneBetween,
+} from "./undoneChanges";
 
 export interface RestoreOptions {
   overwrite?: boolean;
@@ -42,6 +54,9 @@ export interface RestoreSummary {
   backupOf: string;
   checks: number;
   staysDeleted: RepeatedDeletions;
+  /** The orders that no bidder sees until their address is given again. */
+  hidden: string[];
+  undone: UndoneOrder[];
 }
 
 /** Reads all of it, so that damage is found before anything changes. Returns its objects' keys. */
@@ -135,22 +150,27 @@ async function restoreInto(
   if (databaseSurvives && storeIsWhole) await refuseUnexplainedGaps(db, stored);
   const isToCopy = (key: string): boolean =>
     !storeIsWhole && inBackup.has(key) && !stored.has(key);
+  const isAvailable = (key: string): boolean =>
+    stored.has(key) || isToCopy(key);
 
   await database.migrate();
-  const staysDeleted = await database.transaction(async (tx) => {
-    await keepingLaterChanges(context, tx, () =>
-      replaceRows(tx, archive, { keepAccounts: databaseSurvives }),
-    );
-    const deleted = await repeatDeletions(
+  const outcome = await database.transaction(async (tx) => {
+    const present = await readStandings(tx);
+    const undone = await keepingLaterChanges(context, tx, async () => {
+      await replaceRows(tx, archive, { keepAccounts: databaseSurvives });
+      return undoneBetween(present, await readStandings(tx));
+    });
+    await adoptNotes(context, tx, stored, new Set(present.keys()));
+    const staysDeleted = await repeatDeletions(
       context,
       tx,
-      (key) => stored.has(key) || isToCopy(key),
+      (key) => isAvailable(key) || noteNamed(key) !== null,
     );
     if (storeSurvives && !databaseSurvives) await dropUnprovenAccounts(tx);
     await recordUnusedObjects(context, tx, [
       // A store without our marker may hold somebody else's objects.
       ...(storeSurvives ? stored : []),
-      ...[...inBackup].filter((key) => stored.has(key) || isToCopy(key)),
+      ...[...inBackup].filter(isAvailable),
     ]);
     const due = await keysToRemove(tx, context.now());
     await copyObjects(
@@ -158,15 +178,18 @@ async function restoreInto(
       objects,
       (key) => isToCopy(key) && !due.has(key),
     );
-    return deleted;
+    await putLostNotes(context, tx, isAvailable);
+    await repeatRemovals(context, tx);
+    return { staysDeleted, undone, hidden: await listHiddenOrders(tx) };
   });
   // Last, so that a half-filled store is never taken for a whole one.
   if (!storeSurvives) await writeMarker(objects, archive.head.installation);
+  await noteMissingAddresses(context);
   await removeDueObjects(context);
   return {
     backupOf: archive.head.createdAt,
     checks: await db.$count(checks),
-    staysDeleted,
+    ...outcome,
   };
 }
 

@@ -5,6 +5,9 @@ import { ApiError, notFound } from "../infra/errors";
 import { type CheckRow, checks } from "./tables";
 
 /** The provider reaches every check, a bidder only those of their address. */
+/** In place of an address's hash, so no bidder reaches the check. A restore sets it where the address is out of date. */
+export const ADDRESS_NEEDED = "address needed";
+
 export function visibleTo(actor: Actor): SQL | undefined {
   return actor.kind === "bidder"
     ? eq(checks.emailHash, actor.emailHash)
@@ -58,6 +61,6 @@ export function requireLinked(check: CheckRow): CheckRow {
   if (check.emailHash) return check;
   throw new ApiError(
     "invalid_transition",
-    "Its owner deleted this check. The record kept by law takes only a refund.",
+    "This check was deleted. The record kept by law takes only a refund.",
   );
 }

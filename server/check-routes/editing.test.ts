@@ -45,7 +45,7 @@ describe("an order", () => {
     );
   });
 
-  test("sent many times at once makes one check and one key", async () => {
+  test("sent many times at once makes one check, one key and one note", async () => {
     const order = anOrder();
     const countObjects = async () => (await objectKeys(server.context)).length;
     const before = await countObjects();
@@ -56,7 +56,7 @@ describe("an order", () => {
       200, 200, 200, 200, 200, 201,
     ]);
     expect(new Set(answers.map(({ body }) => body.id)).size).toBe(1);
-    expect(await countObjects()).toBe(before + 1);
+    expect(await countObjects()).toBe(before + 2);
     expect(await create({ ...order, email: newEmail() })).toMatchObject(
       refusal(409, "order_exists"),
     );

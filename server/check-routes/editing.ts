@@ -6,6 +6,7 @@ import { v7 as timeOrderedId } from "uuid";
 import { found, lockCheck, requireLinked } from "../check-record/access";
 import { wasOrderDeleted } from "../check-record/deletionRecord";
 import { recordChange } from "../check-record/history";
+import { notingAddress } from "../check-record/storeNotes";
 import { type CheckRow, checks, statusChanges } from "../check-record/tables";
 import { readTenderTime } from "../check-record/tenderTime";
 import { hasOpenRequest } from "../check-status/requests";
@@ -107,7 +108,7 @@ export async function createCheck(
   actor: Actor,
   order: NewCheck,
 ): Promise<{ id: string; created: boolean }> {
-  const { database, keyring, checkKeys, now } = context;
+  const { keyring, checkKeys, now } = context;
   const { email, estimatedReadyAt, retainUntil, ...tender } = order;
   const row = {
     ...tender,
@@ -125,7 +126,7 @@ export async function createCheck(
 
   return withNewObject(context, keyObjectOf(row.id), async (keep) => {
     await checkKeys.create(row.id);
-    return database.transaction(async (tx) => {
+    return notingAddress(context, row, async (tx) => {
       const inserted = await tx
         .insert(checks)
         .values(row)
@@ -156,13 +157,13 @@ export async function createCheck(
   });
 }
 
-export function correctCheck(
+export async function correctCheck(
   context: Context,
   actor: Actor,
   id: string,
   correction: CheckCorrection,
 ): Promise<void> {
-  const { database, keyring, now } = context;
+  const { jobs, keyring, now } = context;
   const {
     email,
     submissionDeadline,
@@ -170,7 +171,9 @@ export function correctCheck(
     retainUntil,
     ...tender
   } = correction;
-  return database.transaction(async (tx) => {
+  const owner = email ? ownerColumns(keyring, email) : null;
+  const emailHash = owner?.emailHash ?? null;
+  await notingAddress(context, { id, emailHash }, async (tx) => {
     const check = requireLinked(await lockCheck(tx, actor, id));
     const country = tender.country ?? check.country;
     if (country !== check.country && !submissionDeadline) {
@@ -179,7 +182,6 @@ export function correctCheck(
         "Send it with a new country, whose clocks differ by an hour",
       );
     }
-    const owner = email ? ownerColumns(keyring, email) : null;
     const deadline = submissionDeadline
       ? readTenderTime("submissionDeadline", submissionDeadline, country)
       : check.submissionDeadline;
@@ -208,4 +210,5 @@ export function correctCheck(
       ownerChanged,
     });
   });
+  if (owner) jobs.wake("remove-objects");
 }

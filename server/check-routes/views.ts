@@ -6,7 +6,7 @@ import type {
 } from "@bidcheck/contract";
 import { and, asc, eq, gt, type SQL, sql } from "drizzle-orm";
 import type { PgSelect } from "drizzle-orm/pg-core";
-import { found, visibleTo } from "../check-record/access";
+import { ADDRESS_NEEDED, found, visibleTo } from "../check-record/access";
 import { type Takers, takersOf } from "../check-record/assignments";
 import {
   type CheckRow,
@@ -90,6 +90,7 @@ function presentToProvider(
   return {
     ...presentCheck(listed),
     email: sealedEmail && keyring.unseal("address", sealedEmail).toString(),
+    addressNeeded: listed.check.emailHash === ADDRESS_NEEDED,
     retainUntil: retainUntil?.toISOString() ?? null,
     takenBy: takers?.get(listed.check.id) ?? null,
   };
@@ -181,7 +182,7 @@ export async function readCheckDetail(
     status,
     at: at.toISOString(),
   }));
-  if (check.email === null)
+  if (check.email === null && !check.addressNeeded)
     return { ...check, timeline, documentRequests: [], documents: [] };
 
   const key = await checkKeys.get(id);

@@ -2,7 +2,7 @@ import { backUp } from "../backup/backup";
 import { type RestoreOptions, restore } from "../backup/restore";
 import { readSettings } from "../infra/settings";
 import { explainingStorageFaults } from "./storageFaults";
-import { printJson, printProblem } from "./terminal";
+import { printJson, printNote, printProblem } from "./terminal";
 
 export async function runBackup(file: string): Promise<void> {
   const summary = await explainingStorageFaults(() =>
@@ -20,9 +20,16 @@ export async function runRestore(
   file: string,
   options: RestoreOptions,
 ): Promise<void> {
-  printJson(
-    await explainingStorageFaults(() =>
-      restore(readSettings(process.env), file, options),
-    ),
+  const summary = await explainingStorageFaults(() =>
+    restore(readSettings(process.env), file, options),
   );
+  printJson(summary);
+  if (summary.hidden.length > 0)
+    printNote(
+      'The orders under "hidden" got another address after the backup. No bidder sees them until you give it again with `bidcheck update`.',
+    );
+  if (summary.undone.length > 0)
+    printNote(
+      'The changes under "undone" were newer than the backup. Make them again.',
+    );
 }

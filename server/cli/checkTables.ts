@@ -31,6 +31,12 @@ const REMOVALS = {
   provider: "Removed by the provider",
   other: "Removed",
 };
+const ADDRESS_NEEDED = "Hidden: give the address again";
+const SINCE_SIGNING = {
+  true: "Unchanged",
+  false: "CHANGED",
+  null: "Not checked",
+};
 const FILE_PROBLEMS = { locked: "Locked", damaged: "Damaged" };
 
 export const wallTime = (written: string): string =>
@@ -40,10 +46,15 @@ function isRemoved(file: UploadedDocument): boolean {
   return removalReasonOf(file, Date.now()) !== null;
 }
 
-function attention({ documentRequests, documents }: CheckDetail): string {
+function attention({
+  addressNeeded,
+  documentRequests,
+  documents,
+}: CheckDetail & ProviderCheck): string {
   const open = documentRequests.filter((request) => request.open).length;
   const removed = documents.filter(isRemoved).length;
   return [
+    addressNeeded && ADDRESS_NEEDED,
     open > 0 && `${open} open request${open === 1 ? "" : "s"}`,
     removed > 0 && `${removed} removed file${removed === 1 ? "" : "s"}`,
   ]
@@ -64,7 +75,7 @@ export async function listTable(
     all ? undefined : running + ENDED_SHOWN,
   );
   const details = await pLimit(CALLS_AT_ONCE).map(shown, ({ id }) =>
-    client.json<CheckDetail>("GET", `/checks/${id}`),
+    client.json<CheckDetail & ProviderCheck>("GET", `/checks/${id}`),
   );
   const tableWith = (titleWidth: number): string =>
     table([
@@ -113,7 +124,11 @@ export function checkTable(check: CheckDetail & ProviderCheck): string {
   const facts = [
     ["Order", check.orderRef],
     ["Id", check.id],
-    ["Bidder", check.email ?? "Deleted their data"],
+    [
+      "Bidder",
+      check.email ??
+        (check.addressNeeded ? ADDRESS_NEEDED : "Deleted their data"),
+    ],
     ["Tender", `${check.tenderTitle} (${check.tenderRef})`],
     ["Authority", check.authority],
     ["Deadline", `${wallTime(check.submissionDeadline)} ${zone}`],
@@ -134,11 +149,21 @@ export function checkTable(check: CheckDetail & ProviderCheck): string {
     file.fileName,
     fileState(file),
     file.id,
+    file.role,
   ]);
+  const signatures = documents.flatMap(({ fileName, signatures }) =>
+    signatures.map(({ name, intact }) => [
+      fileName,
+      name ?? "Not named",
+      SINCE_SIGNING[`${intact}`],
+    ]),
+  );
   return [
     table(facts),
     requests.length > 0 && table([["REQUEST", "STATE", "ID"], ...requests]),
-    files.length > 0 && table([["FILE", "STATE", "ID"], ...files]),
+    files.length > 0 && table([["FILE", "STATE", "ID", "ROLE"], ...files]),
+    signatures.length > 0 &&
+      `${table([["SIGNED FILE", "SIGNER", "SINCE SIGNING"], ...signatures])}\nThe certificates themselves are not checked.`,
   ]
     .filter(Boolean)
     .join("\n\n");

@@ -2,9 +2,10 @@ import { basename } from "node:path";
 import {
   type CheckDetail,
   checkStatusSchema,
+  documentRoleSchema,
   foldText,
 } from "@bidcheck/contract";
-import { type Command, Option } from "commander";
+import { Argument, type Command, Option } from "commander";
 import { OperatorError } from "../infra/errors";
 import type { ProviderCheck } from "../provider-api/schemas";
 import { checkTable, listTable } from "./checkTables";
@@ -26,6 +27,7 @@ import { openFile, readJsonFile, saveNewFile } from "./files";
 import { recordName, sendEach } from "./records";
 import { addReportCommands } from "./reportCommands";
 import { JSON_OPTION, oneLine, printAnswer, printJson } from "./terminal";
+import { addUndoCommands } from "./undoCommands";
 
 async function show({ client, path }: CheckCall, json = false): Promise<void> {
   const check = await client.json<CheckDetail & ProviderCheck>("GET", path);
@@ -101,8 +103,16 @@ function addOrderCommands(program: Command): void {
 
 function addDocumentCommands(program: Command): void {
   checkCommand(program, "attach", "attach the files that came with the order")
-    .argument("<files...>", "PDF, DOCX, XLSX, JPG or PNG, up to 100 MB each")
-    .action(async (check: string, names: string[]) => {
+    .argument(
+      "<files...>",
+      "PDF, DOCX, XLSX, JPG or PNG, also signed as .p7s or .p7m, up to 100 MB each",
+    )
+    .addOption(
+      new Option("--role <role>", "whose papers they are")
+        .choices(documentRoleSchema.options)
+        .default("bid"),
+    )
+    .action(async (check: string, names: string[], { role }) => {
       const { client, path } = await reachCheck(check);
       const files = await Promise.all(
         names.map(async (name) => ({ name, blob: await openFile(name) })),
@@ -111,9 +121,24 @@ function addDocumentCommands(program: Command): void {
         files,
         ({ name }) => name,
         ({ name, blob }) =>
-          client.upload("POST", `${path}/documents`, blob, basename(name)),
+          client.upload(
+            "POST",
+            `${path}/documents`,
+            blob,
+            basename(name),
+            role,
+          ),
       );
     });
+
+  program
+    .command("role")
+    .description("say whether a file is the bid's or the tender's")
+    .argument("<document>", "the file's id, from `show`", asId)
+    .addArgument(new Argument("<role>").choices(documentRoleSchema.options))
+    .action(async (id: string, role: string) =>
+      printJson(await connect().json("PATCH", `/documents/${id}`, { role })),
+    );
 
   program
     .command("download")
@@ -143,21 +168,20 @@ function addDocumentCommands(program: Command): void {
 
 export function addProviderCommands(program: Command): void {
   program.commandsGroup("Provider:").addHelpText("after", CONNECTION_HELP);
-  const addMove = (name: string, description: string): Command =>
-    checkCommand(program, name, description).action(async (check: string) => {
-      const { client, path } = await reachCheck(check);
-      printJson(await client.json("POST", `${path}/${name}`));
-    });
-
   addOrderCommands(program);
   addDocumentCommands(program);
-  addMove("start", "start checking");
+  checkCommand(program, "start", "start checking").action(
+    async (check: string) => {
+      const { client, path } = await reachCheck(check);
+      printJson(await client.json("POST", `${path}/start`));
+    },
+  );
   addReportCommands(program);
-  addMove("refund", "refund the order and withdraw its report");
+  addUndoCommands(program);
 
   program
     .command("deletions")
-    .description("list the checks and files that their owners deleted")
+    .description("list the checks and files that were deleted")
     .option("--after <id>", "only those after this entry", asId)
     .action(async (filter: Record<string, string>) =>
       printJson(await allPages(connect(), "deletions", filter)),

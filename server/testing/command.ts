@@ -31,6 +31,25 @@ export function commandSuite(server) {
     PROVIDER_TOKEN: server.providerToken,
   });
   const run = (...args) => runBidcheck(env(), args);
+  /** At a terminal, where `keys` answers a question. */
+  async function typing(keys, ...args) {
+    const line = [process.execPath, BIDCHECK, ...args].map(
+      (word) => `'${word}'`,
+    );
+    const { child, exited, output } = launch(
+      "script",
+      ["-qec", line.join(" "), "/dev/null"],
+      {
+        env: { PATH: process.env.PATH, ...env() },
+        stdio: "pipe",
+      },
+    );
+    child.stdout.on(
+      "data",
+      () => output().endsWith("[y/N] ") && child.stdin.write(keys),
+    );
+    return { code: await exited, output: output() };
+  }
   return {
     ...scratchFiles(),
     run,
@@ -39,19 +58,11 @@ export function commandSuite(server) {
       expect(code, stderr).toBe(0);
       return JSON.parse(stdout);
     },
+    typing,
     async atTerminal(...args) {
-      const line = [process.execPath, BIDCHECK, ...args].map(
-        (word) => `'${word}'`,
-      );
-      const { exited, output } = launch(
-        "script",
-        ["-qec", line.join(" "), "/dev/null"],
-        {
-          env: { PATH: process.env.PATH, ...env() },
-        },
-      );
-      expect(await exited, output()).toBe(0);
-      return output();
+      const { code, output } = await typing("", ...args);
+      expect(code, output).toBe(0);
+      return output;
     },
   };
 }

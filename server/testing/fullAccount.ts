@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { keepExtract } from "../documents/extracts";
 import { writeBidPdf } from "../samples/bidPdf";
 import { fileForm, newEmail, ok } from "./client";
+import { signedEnvelope } from "./envelopes";
 
 /** An account that holds every kind of data: one check kept by law, one finished, one waiting. */
 export async function fillAccount(server, email = newEmail()) {
@@ -15,6 +16,7 @@ export async function fillAccount(server, email = newEmail()) {
     reference: secret("reference"),
     earlierAdvice: secret("advice"),
     summary: secret("summary"),
+    signer: secret("signer"),
     pushToken: secret("token"),
   };
   const bidder = await server.signIn(secrets.email);
@@ -93,7 +95,11 @@ export async function fillAccount(server, email = newEmail()) {
   const waiting = {
     check,
     request: await server.requestDocument(check.id),
-    document: await server.attach(check.id, bid, secrets.fileName),
+    document: await server.attach(
+      check.id,
+      signedEnvelope(bid, { names: [secrets.signer] }),
+      secrets.fileName,
+    ),
   };
   return { bidder, secrets, bid, retained, finished, waiting };
 }

@@ -14,6 +14,7 @@ type HashPurpose =
   | "sign-out"
   | "provider"
   | "order"
+  | "owner"
   | "upload"
   | "extract"
   | "device"

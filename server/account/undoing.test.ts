@@ -1,0 +1,168 @@
+import { expect, test } from "vitest";
+import { writeBidPdf } from "../samples/bidPdf";
+import { signedEnvelope } from "../testing/envelopes";
+import { fillAccount } from "../testing/fullAccount";
+import { fileForm, newEmail, ok } from "../testing/harness";
+import { allRows, cleanedUp, objectKeys } from "../testing/inventory";
+import { signInStaff } from "../testing/staff";
+import { refusal, serverSuite } from "../testing/suite";
+
+const server = serverSuite({ env: { NOTIFY_BY_MAIL: "off" } });
+const quote = "Prețul concurentului este 900 de lei";
+const pdf = Buffer.from(await writeBidPdf([quote]));
+const remove = ({ id }, query = "") =>
+  server.provider("DELETE", `/provider/documents/${id}${query}`);
+const recordOf = async ({ id }) =>
+  (await ok(server.provider("GET", "/provider/deletions"))).deletions.find(
+    (entry) => entry.id === id,
+  );
+
+test("a removed file goes with its name, its quotes and all that was made from it", async () => {
+  const { call, email } = await server.signIn(newEmail());
+  const { id, orderRef } = await server.createCheck({ email });
+  const before = await objectKeys(server.context);
+  const file = await server.attach(
+    id,
+    signedEnvelope(pdf),
+    "Concurent.pdf.p7s",
+  );
+  const cited = { documentName: file.fileName, quote };
+  await server.publish(id, [{}, cited, cited]);
+  const report = await server.correct(id, [
+    { number: 1 },
+    { number: 2, ...cited },
+    { number: 3 },
+  ]);
+  expect(await ok(remove(file, "?dryRun=true"))).toEqual({
+    citedBy: [2, 3],
+    openedByBidder: false,
+    fileName: file.fileName,
+    orderRef,
+  });
+  expect(await remove(file, "?dryrun=true")).toMatchObject(
+    refusal(400, "invalid_request"),
+  );
+  await ok(call("GET", `/documents/${file.id}/pages/1`));
+  const { updatedAt } = await ok(call("GET", `/checks/${id}`));
+  server.clock.advance(1_000);
+
+  expect(await ok(remove(file))).toEqual({
+    citedBy: [2, 3],
+    openedByBidder: true,
+  });
+  const check = await ok(call("GET", `/checks/${id}`));
+  expect(check).toMatchObject({ documents: [], report: { revision: 3 } });
+  expect(check.updatedAt > updatedAt).toBe(true);
+  expect(
+    JSON.stringify(await ok(call("GET", `/reports/${report.id}`))),
+  ).not.toMatch(/concurent/i);
+  for (const answer of [
+    await call("GET", `/documents/${file.id}/pages/1`),
+    await remove(file),
+  ])
+    expect(answer).toMatchObject(refusal(404, "not_found"));
+  expect(await recordOf(file)).toMatchObject({
+    kind: "document",
+    actor: { kind: "integration" },
+  });
+  await cleanedUp(server.context);
+  expect(
+    (await objectKeys(server.context)).filter((key) => !before.includes(key)),
+  ).toEqual([expect.stringContaining(`notes/${id}.removed.${file.id}`)]);
+});
+
+test("a file that the bidder has deleted can still lose its name and quotes", async () => {
+  const { call, email } = await server.signIn(newEmail());
+  const { id } = await server.createCheck({ email });
+  const file = await server.attach(id, pdf, "Concurent.pdf");
+  const report = await server.publish(id, [
+    { documentName: file.fileName, quote },
+  ]);
+  await ok(call("DELETE", `/documents/${file.id}`));
+  expect((await ok(remove(file))).citedBy).toEqual([1]);
+  for (const path of [`/checks/${id}`, `/reports/${report.id}`])
+    expect(JSON.stringify(await ok(call("GET", path)))).not.toMatch(
+      /concurent/i,
+    );
+  expect((await recordOf(file)).actor).toEqual({ kind: "bidder", name: null });
+});
+
+test("a bidder's own upload stays listed as removed by the provider, and its request opens again", async () => {
+  const { call, email } = await server.signIn(newEmail());
+  const { id } = await server.createCheck({ email });
+  const request = await server.requestDocument(id);
+  await server.requestDocument(id);
+  const file = await ok(
+    call(
+      "POST",
+      `/checks/${id}/requests/${request.id}/documents`,
+      fileForm(pdf, "Cazier.pdf"),
+    ),
+  );
+  for (const _twice of [1, 2])
+    expect(await ok(remove(file))).toEqual({
+      citedBy: [],
+      openedByBidder: false,
+    });
+  expect(await ok(call("GET", `/checks/${id}`))).toMatchObject({
+    documents: [{ fileName: "Cazier.pdf", removalReason: "provider" }],
+    documentRequests: [{ fulfilled: false, open: true }, { open: true }],
+  });
+  expect(await call("GET", `/documents/${file.id}`)).toMatchObject(
+    refusal(410, "removed", { reason: "provider" }),
+  );
+  const { entries } = await ok(
+    server.provider("GET", `/provider/checks/${id}/history`),
+  );
+  expect(
+    entries.filter(({ documentId }) => documentId === file.id),
+  ).toMatchObject([
+    { action: "document_added", actor: { kind: "bidder" } },
+    { action: "document_removed", actor: { kind: "integration" } },
+  ]);
+});
+
+test("only an admin erases a check, with the bidder's own receipt and mail, and the record names them", async () => {
+  const { bidder, retained, finished } = await fillAccount(server);
+  await ok(bidder.call("PATCH", "/me", { language: "en" }));
+  const erase = ({ call }, { check }) =>
+    call("DELETE", `/provider/checks/${check.id}`);
+  const admin = await signInStaff(server, { role: "admin", name: "Admin" });
+  expect(
+    await erase(await signInStaff(server, { role: "reviewer" }), retained),
+  ).toMatchObject(refusal(403, "not_allowed"));
+
+  expect(await ok(erase(admin, retained))).toMatchObject({
+    deleted: { checks: 0, documents: 1, ticks: 1 },
+    retained: [{ orderRef: retained.check.orderRef }],
+  });
+  const mail = server.mails.at(-1);
+  await ok(bidder.call("DELETE", `/checks/${finished.check.id}`));
+  expect(mail).toMatchObject({
+    to: bidder.email,
+    subject: server.mails.at(-1).subject,
+  });
+  expect(JSON.stringify(mail)).toContain(retained.check.orderRef);
+  expect((await recordOf(retained.check)).actor).toEqual({
+    kind: "staff",
+    name: "Admin",
+  });
+  expect((await ok(bidder.call("GET", "/checks"))).checks).toHaveLength(1);
+  expect(await erase(admin, retained)).toMatchObject(
+    refusal(409, "invalid_transition"),
+  );
+
+  await cleanedUp(server.context);
+  const holding = Object.entries(await allRows(server.context, "public"))
+    .filter(([, rows]) => rows.join().includes(retained.check.id))
+    .map(([table]) => table.replace("public.", ""));
+  expect(holding.sort()).toEqual([
+    "checks",
+    "deletions",
+    "reports",
+    "status_changes",
+  ]);
+  expect((await objectKeys(server.context)).join()).not.toContain(
+    retained.check.id,
+  );
+});
