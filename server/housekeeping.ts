@@ -1,5 +1,6 @@
 import { removeLapsedRecords } from "./account/erasure";
 import { forgetExpiredCodes, forgetExpiredSessions } from "./auth/expiry";
+import { noteMissingAddresses } from "./check-record/storeNotes";
 import { remindOfDeadlines } from "./check-routes/reminders";
 import { readAhead } from "./contents/readAhead";
 import { removeExpiredDocuments } from "./documents/removal";
@@ -17,6 +18,7 @@ export function jobHandlers(context: Context): JobHandlers {
     await remindOfDeadlines(context);
     await forgetExpiredCodes(context);
     await removeDueObjects(context);
+    await noteMissingAddresses(context);
   }
 
   return {

@@ -1,4 +1,5 @@
 // The provider takes back a file that the bidder should never have seen.
+
 import type { FileRemoval } from "@bidcheck/contract/desk/fileRemoval";
 import { eq } from "drizzle-orm";
 import { findCheck, lockCheck } from "../check-record/access";
@@ -8,6 +9,7 @@ import { withNote } from "../check-record/storeNotes";
 import { findDocument, nameOf, recordFileChange } from "../documents/records";
 import { removeDocuments } from "../documents/removal";
 import { type DocumentRow, documents } from "../documents/tables";
+import { takeFileOutOfDraft } from "../drafts/fileRemoval";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
@@ -25,6 +27,7 @@ export async function takeFileAway(
   const file = { id: row.id, fileName: nameOf(key, row) };
   const check = { id: row.checkId };
   const citedBy = await takeFileOutOfReport(context, tx, key, check, file);
+  await takeFileOutOfDraft(tx, key, check.id, file);
   const thisFile = eq(documents.id, row.id);
   await removeDocuments(context, tx, thisFile, "provider");
   // A bidder's own upload stays listed. It may have been gone already, for another reason.

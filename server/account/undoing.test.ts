@@ -27,11 +27,11 @@ test("a removed file goes with its name, its quotes and all that was made from i
     "Concurent.pdf.p7s",
   );
   const cited = { documentName: file.fileName, quote };
-  await server.publish(id, [{}, cited, cited]);
+  await server.publish(id, [{ quote: null }, cited, cited]);
   const report = await server.correct(id, [
-    { number: 1 },
+    { number: 1, quote: null },
     { number: 2, ...cited },
-    { number: 3 },
+    { number: 3, quote: null },
   ]);
   expect(await ok(remove(file, "?dryRun=true"))).toEqual({
     citedBy: [2, 3],

@@ -58,7 +58,7 @@ async function changeAfterBackup(env) {
         submissionDeadline: "2040-03-15 15:00",
       }),
     );
-    await server.correct(story.refunded.check.id, [{ number: 1 }]);
+    await server.correct(story.refunded.check.id, [{ number: 1, quote: null }]);
     await server.refund(story.refunded.check.id);
     await server.createCheck({ orderRef: "D" });
     await cleanedUp(context);

@@ -30,7 +30,7 @@ test("a signed tender file is attached, shown, given another role and removed af
   );
 
   await server.publish(check.id, [
-    {},
+    { quote: null },
     { documentName: "Caiet.jpg.p7s", quote: null },
   ]);
   const { code, output } = await typing("y\n", "remove", id);
