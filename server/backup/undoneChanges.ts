@@ -22,7 +22,7 @@ export interface UndoneOrder {
 
 /** A file's removal makes a revision too, but a restore repeats that. Earlier releases kept no history. */
 const correction = sql<string | null>`(
-  select case when bool_or(${history.action} in ('report_corrected', 'document_removed'))
+  select case when bool_or(${history.action} in ('report_published', 'report_corrected', 'document_removed'))
     then max(${history.at}) filter (where ${history.action} = 'report_corrected')
     else ${reports.revisedAt} end
   from ${history} where ${history.checkId} = ${checks.id} and ${history.actorKind} in ('staff', 'integration'))`;
