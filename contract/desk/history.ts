@@ -30,7 +30,6 @@ const historyActionSchema = z.enum([
   "report_corrected",
   "report_pdf_replaced",
   "report_read",
-  "evidence_rechecked",
   "mail_sent",
   "mail_failed",
 ]);
