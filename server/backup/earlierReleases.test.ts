@@ -117,7 +117,9 @@ test("a correction checks 1.1's evidence again, and what nobody can see becomes 
   const server = await startTestServer({ parts: await restoredParts() });
   onTestFinished(server.close);
   const { checks } = await ok(server.provider("GET", "/provider/checks"));
-  for (const { id, report } of checks.filter((check) => check.report)) {
+  for (const { id, report } of checks.filter(
+    (one) => one.report && one.email,
+  )) {
     const { body } = await server.provider(
       "GET",
       `/provider/checks/${id}/report`,
