@@ -12,11 +12,20 @@ export const checks = {
     refunded: "Refunded",
   },
   order: "Order {orderRef}",
-  openRisks: {
-    one: "{count} open rejection risk",
-    other: "{count} open rejection risks",
+  open: {
+    rejection_risk: {
+      one: "{count} open rejection risk",
+      other: "{count} open rejection risks",
+    },
+    to_check: {
+      one: "{count} item to check",
+      other: "{count} items to check",
+    },
   },
-  noOpenRisks: "No open rejection risks",
+  noneOpen: {
+    rejection_risk: "No open rejection risks",
+    to_check: "Nothing left to check",
+  },
 
   uploadState: { sending: "Sending…", unfinished: "Upload not finished" },
   search: "Search checks",
@@ -60,8 +69,17 @@ export const checks = {
   refunded: "This order was refunded",
   refundedHint: "The check has ended, and no report is available for it.",
 
-  files: "Your files",
+  files: { bid: "Your files", tender: "Tender documents" },
   keptUntil: "{size} · Kept until {date}",
+  signedBy: "Signed in the name of {name}",
+  signerUnknown: "Signed, but no name could be read",
+  sinceSigning: {
+    intact: "Unchanged since it was signed",
+    changed: "Changed since it was signed",
+    unknown: "It is not known whether it has changed since",
+  },
+  certificateUnchecked:
+    "A signer's name comes from their certificate. The certificate itself is not checked.",
   deleteFile: "Delete file",
   deleteNamed: "Delete {name}",
   deleteFileTitle: "Delete this file?",

@@ -7,6 +7,9 @@ export const correction = {
   withdrawnHint: "It no longer applies. Stop any work on it.",
   allWithdrawn: "Show all {count}",
   changedHint: "The reviewer changed this finding after publishing the report.",
+  wasUnder: "It was under “{tab}” before.",
+  before: "Before the change",
+  noLongerCited: "No longer cited",
   newHint: "The reviewer added this finding after publishing the report.",
   ticksDropped: {
     one: "Your tick was not kept, because the reviewer changed or withdrew that finding.",

@@ -1,4 +1,5 @@
 export const excerpt = {
+  title: "Excerpt",
   found: "Quote found in the document",
   foundInCell: "Quote found in cell {cell}",
   pageUnchecked:
@@ -14,6 +15,7 @@ export const excerpt = {
   },
   spokenCell: "Cell {address}: {text}",
   spokenQuote: "Holds the quote: {text}",
+  spokenStruck: "(struck out: {text})",
   moreColumns: "Scroll sideways for more columns",
   leftOut: "Some lines are left out",
   offline: "The excerpt needs a connection the first time.",

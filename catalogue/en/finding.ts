@@ -4,6 +4,9 @@ export const finding = {
   quoted: "“{quote}”",
   recommends: "Recommendation: {text}",
   noQuote: "There is no passage to quote for this finding.",
+  takenOutHint: "Its name and quotes were taken out of the report.",
+  ask: "Ask about this finding",
+  askSubject: "Order {orderRef}, finding {number}",
   neverChanged: "Not marked yet",
   waitingSince: "Changed {when} · Waiting to sync",
   position: "{place} of {total}",
@@ -27,6 +30,7 @@ export const finding = {
   pageOf: "Page {page} of {total}",
   pagePicture: "Page {page}",
   pagePictureMarked: "Page {page}, with the quote highlighted",
+  pagePictureArea: "Page {page}, with the reviewer's mark",
   noPages: "This file has no pages to show",
   pageUndrawable: "This page cannot be shown",
   notDrawn: {
@@ -53,5 +57,6 @@ export const finding = {
   nextPlace: "Next place",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",
+  backToMark: "Back to the mark",
   backToQuote: "Back to the quote",
 } as const;

@@ -14,12 +14,22 @@ export const checks: Topic<"checks"> = {
     refunded: "Rambursată",
   },
   order: "Comanda {orderRef}",
-  openRisks: {
-    one: "{count} risc de respingere neremediat",
-    few: "{count} riscuri de respingere neremediate",
-    other: "{count} de riscuri de respingere neremediate",
+  open: {
+    rejection_risk: {
+      one: "{count} risc de respingere neremediat",
+      few: "{count} riscuri de respingere neremediate",
+      other: "{count} de riscuri de respingere neremediate",
+    },
+    to_check: {
+      one: "{count} punct de verificat",
+      few: "{count} puncte de verificat",
+      other: "{count} de puncte de verificat",
+    },
   },
-  noOpenRisks: "Niciun risc de respingere neremediat",
+  noneOpen: {
+    rejection_risk: "Niciun risc de respingere neremediat",
+    to_check: "Nimic rămas de verificat",
+  },
 
   uploadState: { sending: "Se trimite…", unfinished: "Încărcare nefinalizată" },
   search: "Căutare în verificări",
@@ -65,8 +75,20 @@ export const checks: Topic<"checks"> = {
   refunded: "Această comandă a fost rambursată",
   refundedHint: "Verificarea s-a încheiat și nu are un raport disponibil.",
 
-  files: "Fișierele dumneavoastră",
+  files: {
+    bid: "Fișierele dumneavoastră",
+    tender: "Documentația de atribuire",
+  },
   keptUntil: "{size} · Se păstrează până la {date}",
+  signedBy: "Semnat pe numele {name}",
+  signerUnknown: "Semnat, dar numele nu a putut fi citit",
+  sinceSigning: {
+    intact: "Nemodificat după semnare",
+    changed: "Modificat după semnare",
+    unknown: "Nu se știe dacă a fost modificat după semnare",
+  },
+  certificateUnchecked:
+    "Numele semnatarului provine din certificat. Certificatul în sine nu este verificat.",
   deleteFile: "Ștergeți fișierul",
   deleteNamed: "Ștergeți {name}",
   deleteFileTitle: "Ștergeți acest fișier?",

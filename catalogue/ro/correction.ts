@@ -10,6 +10,9 @@ export const correction: Topic<"correction"> = {
   allWithdrawn: "Afișați toate ({count})",
   changedHint:
     "Verificatorul a modificat această constatare după publicarea raportului.",
+  wasUnder: "Înainte se afla la „{tab}”.",
+  before: "Înainte de modificare",
+  noLongerCited: "Nu se mai citează",
   newHint:
     "Verificatorul a adăugat această constatare după publicarea raportului.",
   ticksDropped: {

@@ -1,6 +1,7 @@
 import type { Topic } from "../words";
 
 export const excerpt: Topic<"excerpt"> = {
+  title: "Fragment",
   found: "Citat găsit în document",
   foundInCell: "Citat găsit în celula {cell}",
   pageUnchecked:
@@ -16,6 +17,7 @@ export const excerpt: Topic<"excerpt"> = {
   },
   spokenCell: "Celula {address}: {text}",
   spokenQuote: "Conține citatul: {text}",
+  spokenStruck: "(text tăiat: {text})",
   moreColumns: "Derulați lateral pentru celelalte coloane",
   leftOut: "Unele rânduri sunt omise",
   offline: "Prima afișare a fragmentului necesită conexiune.",

@@ -6,6 +6,9 @@ export const finding: Topic<"finding"> = {
   quoted: "„{quote}”",
   recommends: "Recomandare: {text}",
   noQuote: "Pentru această constatare nu există un pasaj de citat.",
+  takenOutHint: "Numele și citatele sale au fost scoase din raport.",
+  ask: "Întrebați despre această constatare",
+  askSubject: "Comanda {orderRef}, constatarea {number}",
   neverChanged: "Încă nemarcată",
   waitingSince: "Modificată: {when} · Așteaptă sincronizarea",
   position: "{place} din {total}",
@@ -34,6 +37,7 @@ export const finding: Topic<"finding"> = {
   pageOf: "Pagina {page} din {total}",
   pagePicture: "Pagina {page}",
   pagePictureMarked: "Pagina {page}, cu citatul evidențiat",
+  pagePictureArea: "Pagina {page}, cu zona marcată de verificator",
   noPages: "Fișierul nu are pagini de afișat",
   pageUndrawable: "Pagina nu poate fi afișată",
   notDrawn: {
@@ -61,5 +65,6 @@ export const finding: Topic<"finding"> = {
   nextPlace: "Apariția următoare",
   zoomIn: "Măriți",
   zoomOut: "Micșorați",
+  backToMark: "Înapoi la zona marcată",
   backToQuote: "Înapoi la citat",
 };

@@ -14,12 +14,22 @@ export const checks: Topic<"checks"> = {
     refunded: "Новац враћен",
   },
   order: "Поруџбина {orderRef}",
-  openRisks: {
-    one: "{count} неотклоњен ризик од одбијања",
-    few: "{count} неотклоњена ризика од одбијања",
-    other: "{count} неотклоњених ризика од одбијања",
+  open: {
+    rejection_risk: {
+      one: "{count} неотклоњен ризик од одбијања",
+      few: "{count} неотклоњена ризика од одбијања",
+      other: "{count} неотклоњених ризика од одбијања",
+    },
+    to_check: {
+      one: "{count} ставка за проверу",
+      few: "{count} ставке за проверу",
+      other: "{count} ставки за проверу",
+    },
   },
-  noOpenRisks: "Нема неотклоњених ризика од одбијања",
+  noneOpen: {
+    rejection_risk: "Нема неотклоњених ризика од одбијања",
+    to_check: "Нема ставки за проверу",
+  },
 
   uploadState: { sending: "Слање…", unfinished: "Отпремање није завршено" },
   search: "Претрага провера",
@@ -64,8 +74,17 @@ export const checks: Topic<"checks"> = {
   refunded: "Новац за ову поруџбину је враћен",
   refundedHint: "Провера је окончана и извештај за њу није доступан.",
 
-  files: "Ваше датотеке",
+  files: { bid: "Ваше датотеке", tender: "Конкурсна документација" },
   keptUntil: "{size} · Чува се до {date}",
+  signedBy: "Потписано на име: {name}",
+  signerUnknown: "Потписано, али име није могуће прочитати",
+  sinceSigning: {
+    intact: "Није мењано после потписивања",
+    changed: "Измењено после потписивања",
+    unknown: "Није познато да ли је мењано после потписивања",
+  },
+  certificateUnchecked:
+    "Име потписника је преузето из сертификата. Сам сертификат се не проверава.",
   deleteFile: "Обриши датотеку",
   deleteNamed: "Обриши {name}",
   deleteFileTitle: "Обрисати ову датотеку?",

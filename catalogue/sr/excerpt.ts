@@ -1,6 +1,7 @@
 import type { Topic } from "../words";
 
 export const excerpt: Topic<"excerpt"> = {
+  title: "Одломак",
   found: "Цитат је пронађен у документу",
   foundInCell: "Цитат је пронађен у ћелији {cell}",
   pageUnchecked:
@@ -16,6 +17,7 @@ export const excerpt: Topic<"excerpt"> = {
   },
   spokenCell: "Ћелија {address}: {text}",
   spokenQuote: "Садржи цитат: {text}",
+  spokenStruck: "(прецртано: {text})",
   moreColumns: "Превуците бочно да видите остале колоне",
   leftOut: "Неки редови су изостављени",
   offline: "За први приказ одломка потребна је веза са интернетом.",

@@ -6,6 +6,9 @@ export const finding: Topic<"finding"> = {
   quoted: "„{quote}“",
   recommends: "Препорука: {text}",
   noQuote: "За овај налаз нема дела текста који би се цитирао.",
+  takenOutHint: "Њен назив и цитати су уклоњени из извештаја.",
+  ask: "Постави питање о овом налазу",
+  askSubject: "Поруџбина {orderRef}, налаз {number}",
   neverChanged: "Још није означено",
   waitingSince: "Измењено: {when} · Чека синхронизацију",
   position: "{place} од {total}",
@@ -33,6 +36,7 @@ export const finding: Topic<"finding"> = {
   pageOf: "Страна {page}\u00a0од\u00a0{total}",
   pagePicture: "Страна {page}",
   pagePictureMarked: "Страна {page}, са истакнутим цитатом",
+  pagePictureArea: "Страна {page}, са местом које је означио стручњак",
   noPages: "Ова датотека нема страна за приказ",
   pageUndrawable: "Ову страну није могуће приказати",
   notDrawn: {
@@ -60,5 +64,6 @@ export const finding: Topic<"finding"> = {
   nextPlace: "Следеће место",
   zoomIn: "Увећај",
   zoomOut: "Умањи",
+  backToMark: "Назад на означено место",
   backToQuote: "Назад на цитат",
 };

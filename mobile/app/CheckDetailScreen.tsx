@@ -1,3 +1,4 @@
+import { documentRoleSchema } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { describeFailedLoad, hasCode } from "@/api/errors";
 import { Documents } from "@/components/check-detail/Documents";
@@ -58,11 +59,14 @@ export function CheckDetailScreen({
         <>
           <Requests check={current} />
           <Timeline check={current} />
-          <Documents
-            title={text.files}
-            checkId={checkId}
-            documents={current.documents}
-          />
+          {documentRoleSchema.options.map((role) => (
+            <Documents
+              key={role}
+              title={text.files[role]}
+              checkId={checkId}
+              documents={current.documents.filter((file) => file.role === role)}
+            />
+          ))}
         </>
       )}
     </Screen>

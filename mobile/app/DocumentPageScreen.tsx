@@ -1,21 +1,25 @@
+import { hasExcerpt } from "@bidcheck/contract";
 import type { ReactElement } from "react";
+import { Card } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Screen } from "@/components/common/Screen";
-import {
-  citationOf,
-  DocumentPages,
-} from "@/components/document-page/DocumentPages";
+import { Text } from "@/components/common/Text";
+import { DocumentPages } from "@/components/document-page/DocumentPages";
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
+import { ExcerptView } from "@/components/excerpt/ExcerptView";
 import { NoFinding } from "@/components/finding/NoFinding";
 import type { ScreenProps } from "@/constants/routes";
 import { useFinding } from "@/hooks/queries/useReport";
 import { useWords } from "@/hooks/useWords";
+import { placeOf } from "@/services/reports/place";
+import { inReadingOrder, viewerKey } from "@/utils/citations";
 
 export function DocumentPageScreen({
   route,
 }: ScreenProps<"DocumentPage">): ReactElement {
-  const text = useWords().finding;
-  const { checkId } = route.params;
+  const words = useWords();
+  const text = words.finding;
+  const { checkId, reference } = route.params;
   const { query, finding } = useFinding(route.params);
   if (!finding) {
     return (
@@ -27,19 +31,44 @@ export function DocumentPageScreen({
       />
     );
   }
-  if (!finding.evidence?.pageCount) {
+
+  const cited = inReadingOrder(finding).find(
+    (one) => one.reference?.toString() === reference,
+  );
+  const evidence = cited?.citation.evidence ?? null;
+  if (cited && evidence?.pageCount) {
     return (
-      <Screen title={text.pageTitle}>
-        <EmptyState icon="slash" title={text.noPages} />
+      <DocumentPages
+        key={viewerKey(cited)}
+        checkId={checkId}
+        citation={cited.citation}
+        evidence={evidence}
+      />
+    );
+  }
+  if (cited && hasExcerpt(evidence)) {
+    return (
+      <Screen
+        title={words.excerpt.title}
+        subtitle={cited.citation.documentName}
+      >
+        <Card className="gap-3">
+          {evidence?.cell && (
+            <Text variant="smallStrong">{placeOf(words, cited.citation)}</Text>
+          )}
+          <ExcerptView checkId={checkId} cited={cited} />
+        </Card>
       </Screen>
     );
   }
   return (
-    <DocumentPages
-      key={citationOf(finding)}
-      checkId={checkId}
-      finding={finding}
-      evidence={finding.evidence}
-    />
+    <Screen title={text.pageTitle}>
+      <EmptyState
+        icon="slash"
+        title={
+          cited?.citation.fileRemoved ? words.terms.removedFile : text.noPages
+        }
+      />
+    </Screen>
   );
 }

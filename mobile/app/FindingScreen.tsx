@@ -4,17 +4,17 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { StaleNotice } from "@/components/common/QueryState";
-import { Screen, Scroll } from "@/components/common/Screen";
+import { Screen } from "@/components/common/Screen";
 import { Bone, Skeleton } from "@/components/common/Skeleton";
-import { EvidenceCard } from "@/components/finding/EvidenceCard";
 import { FindingFooter } from "@/components/finding/FindingFooter";
-import { FindingText } from "@/components/finding/FindingText";
+import { FindingView } from "@/components/finding/FindingView";
 import { NoFinding } from "@/components/finding/NoFinding";
 import { SendButtons } from "@/components/finding/SendButtons";
 import type { ScreenProps } from "@/constants/routes";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useFinding } from "@/hooks/queries/useReport";
 import { useOpenBesideList } from "@/hooks/useOpenBesideList";
+import { useOpenSource, useSavedSources } from "@/hooks/useSources";
 import { useWords } from "@/hooks/useWords";
 
 function FindingSkeleton(): ReactElement {
@@ -54,7 +54,9 @@ export function FindingScreen({
   const { checkId } = route.params;
   const { query, finding } = useFinding(route.params);
   const tender = useCheck(checkId).check?.tenderTitle;
+  const open = useOpenSource(checkId);
   useOpenBesideList(checkId, finding);
+  useSavedSources(query.data, finding);
   if (!query.data || !finding) {
     return (
       <NoFinding
@@ -88,17 +90,13 @@ export function FindingScreen({
         <FindingFooter report={query.data} finding={finding} onMove={moveTo} />
       }
     >
-      {/* Each finding opens at its top, while the footer keeps the keyboard's focus. */}
-      <Scroll key={finding.number} onRefresh={query.refetch}>
-        <View className="gap-4 px-4 pt-1 pb-6">
-          <FindingText finding={finding} />
-          <EvidenceCard
-            checkId={checkId}
-            finding={finding}
-            onOpen={() => navigation.navigate("DocumentPage", route.params)}
-          />
-        </View>
-      </Scroll>
+      <FindingView
+        checkId={checkId}
+        finding={finding}
+        className="px-4 pt-1 pb-6"
+        opener={(cited) => () => open(cited)}
+        onRefresh={query.refetch}
+      />
     </Screen>
   );
 }

@@ -18,7 +18,8 @@ export type Routes = {
   SentFile: { checkId: string; documentId: string };
   Report: { checkId: string };
   Finding: FindingAddress;
-  DocumentPage: FindingAddress;
+  /** `reference` is a position among the finding's references. Without it, its own citation opens. */
+  DocumentPage: FindingAddress & { reference?: string };
   ReportPdf: { checkId: string };
   Settings: undefined;
   Devices: undefined;

@@ -1,7 +1,7 @@
-import type { Box, Evidence, Finding } from "@bidcheck/contract";
+import type { Box, Citation, Evidence } from "@bidcheck/contract";
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { type PageImage, pageQuery } from "@/services/pages";
-import { openingPage, placesOn } from "@/utils/highlight";
+import { openingPage, placesOn, ratioOf } from "@/utils/highlight";
 import {
   clamp,
   focusOf,
@@ -9,7 +9,6 @@ import {
   maxZoom,
   readableZoom,
   type Size,
-  turned,
   type Viewport,
   viewOn,
 } from "@/utils/viewport";
@@ -24,6 +23,7 @@ interface Aim {
 
 export interface PageView {
   checkId: string;
+  citation: Citation;
   evidence: Evidence;
   page: number;
   /** Clockwise quarter turns. */
@@ -49,16 +49,16 @@ export interface PageView {
 
 export function usePageView(
   checkId: string,
-  finding: Finding,
+  citation: Citation,
   evidence: Evidence,
 ): PageView {
-  const cited = openingPage(finding);
+  const cited = openingPage(citation);
   const [aim, setAim] = useState<Aim>({ page: cited });
   const [turnsOf, setTurnsOf] = useState<Record<number, number>>({});
   const [citedPlace, setCitedPlace] = useState(0);
   const [frame, setFrame] = useState<Size>();
   const { page } = aim;
-  const turns = turnsOf[page] ?? 0;
+  const turns = { [cited]: evidence.turns, ...turnsOf }[page] ?? 0;
   const place = page === cited ? citedPlace : 0;
   const { documentId } = evidence;
   const query = pageQuery({ checkId, documentId, page });
@@ -66,16 +66,12 @@ export function usePageView(
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a tick makes a new finding, and must not move the page
   const places = useMemo(
-    () =>
-      placesOn(finding, page).map((boxes) =>
-        boxes.map((box) => turned(box, turns)),
-      ),
+    () => placesOn(citation, page, turns),
     [evidence, page, turns],
   );
   const shown = useMemo(() => {
     if (!image || !frame) return undefined;
-    const ratio = (image.width / image.height) ** (turns % 2 ? -1 : 1);
-    const layout = { frame, ratio };
+    const layout = { frame, ratio: ratioOf(image, turns) };
     const quote = places[place] ?? [];
     const wanted = aim.zoom ?? readableZoom(quote, layout);
     const zoom = clamp(wanted, 1, maxZoom(layout));
@@ -103,12 +99,13 @@ export function usePageView(
 
   return {
     checkId,
+    citation,
     evidence,
     page,
     turns,
     places,
     place,
-    hasQuote: placesOn(finding, cited).length > 0,
+    hasQuote: placesOn(citation, cited).length > 0,
     ...load,
     shown,
     zoom,

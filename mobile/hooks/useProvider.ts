@@ -6,13 +6,18 @@ import { useService } from "./queries/useAccount";
 
 export interface Provider {
   name?: string;
-  support?: { address: string; write(): void };
+  support?: {
+    address: string;
+    write(): void;
+    writeAbout(subject: string): void;
+  };
 }
 
-async function writeTo(address: string): Promise<void> {
+async function writeTo(address: string, subject?: string): Promise<void> {
   const encoded = address.split("@").map(encodeURIComponent).join("@");
+  const query = subject ? `?subject=${encodeURIComponent(subject)}` : "";
   try {
-    await Linking.openURL(`mailto:${encoded}`);
+    await Linking.openURL(`mailto:${encoded}${query}`);
   } catch {
     await setStringAsync(address);
     showToast((words) => words.support.addressCopied);
@@ -29,6 +34,7 @@ export function useProvider(): Provider | undefined {
       ? {
           address: readableEmail(supportEmail),
           write: () => void writeTo(supportEmail),
+          writeAbout: (subject) => void writeTo(supportEmail, subject),
         }
       : undefined,
   };

@@ -19,12 +19,22 @@ export function useProgress(
  * Counted from the report wherever it is on the device, so the two cannot disagree. A summary that
  * differs from the report makes the report load again: see `services/reports/offlineReports`.
  */
-export function useOpenRejections(check: Check): number {
-  const { data } = useCachedReport(check.id);
-  const { fixed, total } = useProgress(data?.findings ?? [], "rejection_risk");
-  if (!check.report) return 0;
+export function useOpenCounts({
+  id,
+  report,
+}: Check): Record<"rejection_risk" | "to_check", number> {
+  const { data } = useCachedReport(id);
+  const findings = data?.findings ?? [];
+  const risks = useProgress(findings, "rejection_risk");
+  const toCheck = useProgress(findings, "to_check");
   // Until a correction has loaded, only the summary knows of it.
-  return data && data.revision >= check.report.revision
-    ? total - fixed
-    : check.report.openRejection;
+  return data && report && data.revision >= report.revision
+    ? {
+        rejection_risk: risks.total - risks.fixed,
+        to_check: toCheck.total - toCheck.fixed,
+      }
+    : {
+        rejection_risk: report?.openRejection ?? 0,
+        to_check: report?.openToCheck ?? 0,
+      };
 }

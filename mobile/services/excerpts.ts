@@ -1,22 +1,30 @@
-import { type Excerpt, excerptSchema, type Finding } from "@bidcheck/contract";
+import { type Excerpt, excerptSchema, foldText } from "@bidcheck/contract";
 import type { FetchQueryOptions } from "@tanstack/react-query";
 import { reportsApi } from "@/api/endpoints/reports";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
+import type { Cited } from "@/utils/citations";
 import { parseStored } from "@/utils/parseStored";
 import { saveFile } from "./savedFiles";
 import { downloadPart } from "./savedFiles/documentParts";
 import { fileStore } from "./savedFiles/fileStore";
 import type { Source } from "./savedFiles/types";
 
+/** A correction can choose another occurrence without changing the finding, so `at` is part of the name. */
+function nameOf({ finding, reference, citation: { at } }: Cited): string {
+  const place = foldText(JSON.stringify({ at, reference })).match(/\w+/g) ?? [];
+  const parts = [finding.id, finding.revision, place.join("-").slice(-100)];
+  return `${parts.filter(Boolean).join("-")}.json`;
+}
+
 /** The copy lies with the document's pages, and so goes when they do. */
 export function excerptQuery(
   checkId: string,
   reportId: string,
-  finding: Finding,
+  cited: Cited,
 ): FetchQueryOptions<Excerpt> {
-  const documentId = finding.evidence?.documentId ?? "";
+  const documentId = cited.citation.evidence?.documentId ?? "";
   const source: Source = { checkId, kind: "document", id: documentId };
-  const name = `${finding.id}-${finding.revision}.json`;
+  const name = nameOf(cited);
   return {
     queryKey: reportKeys.excerpt(checkId, name),
     async queryFn() {
@@ -25,7 +33,7 @@ export function excerptQuery(
       if (saved) return saved;
       const excerpt = await downloadPart(
         source,
-        reportsApi.excerpt(reportId, finding),
+        reportsApi.excerpt(reportId, cited.finding, cited.reference),
       );
       await saveFile(
         source,

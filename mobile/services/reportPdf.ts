@@ -68,6 +68,29 @@ export async function downloadPdf(
   return { ...saved, edition };
 }
 
+function downloadUnasked(checkId: string, reportId: string): Promise<void> {
+  return queryClient.prefetchQuery({
+    queryKey: pdfKeys.fresh(checkId, reportId),
+    queryFn: () => downloadPdf(checkId, reportId),
+    gcTime: 0,
+  });
+}
+
+/** A copy that names or quotes a removed file goes at once, whether or not another can be had. */
+export async function withdrawSavedPdf({ id, report }: Check): Promise<void> {
+  if (!report || !(await findSavedPdf(report.id))) return;
+  await fileStore.remove((source) => isPdfOf(source, report.id));
+  queryClient.setQueryData(
+    pdfKeys.saved(id, report.id),
+    (shown) => shown && null,
+  );
+  queryClient
+    .getQueryCache()
+    .find({ queryKey: pdfKeys.fresh(id, report.id) })
+    ?.setState({ data: undefined, status: "pending" });
+  void downloadUnasked(id, report.id);
+}
+
 /** Replaces each saved PDF that has fallen behind, so that the right one is there when the signal is not. */
 export async function refreshSavedPdfs(checks: Check[]): Promise<void> {
   // A download loads its check, which must not ask for another download.
@@ -87,11 +110,7 @@ export async function refreshSavedPdfs(checks: Check[]): Promise<void> {
         (saved) => isPdfOf(saved, reportId) && lagOf(saved.edition, current),
       )
     ) {
-      await queryClient.prefetchQuery({
-        queryKey: pdfKeys.fresh(check.id, reportId),
-        queryFn: () => downloadPdf(check.id, reportId),
-        gcTime: 0,
-      });
+      await downloadUnasked(check.id, reportId);
     }
   }
 }

@@ -1,17 +1,22 @@
-import type { Box, Finding } from "@bidcheck/contract";
-import { clamp } from "./viewport";
+import type { Box, Citation } from "@bidcheck/contract";
+import { clamp, type Size, turned } from "./viewport";
 
 /** The page to open: the cited one, or the nearest that the file has. */
-export function openingPage({ page, evidence }: Finding): number {
+export function openingPage({ page, evidence }: Citation): number {
   return clamp(page ?? 1, 1, evidence?.pageCount ?? 1);
 }
 
-/** Each place where the quote stands on a page, as the boxes of its lines. */
-export function placesOn(finding: Finding, page: number): Box[][] {
-  const { evidence } = finding;
-  if (!evidence?.verified) return [];
-  const { boxes, otherPlaces = [], nextPageBoxes } = evidence;
+/** Each place that is marked on a page, as the boxes of its lines once the page is turned. */
+export function placesOn(citation: Citation, page: number, turns = 0): Box[][] {
+  if (!citation.evidence) return [];
+  const { boxes, otherPlaces = [], nextPageBoxes } = citation.evidence;
   const fromCitedPage = [[boxes, ...otherPlaces], [nextPageBoxes]];
-  const places = fromCitedPage[page - openingPage(finding)] ?? [];
-  return places.filter((place) => place.length > 0);
+  return (fromCitedPage[page - openingPage(citation)] ?? [])
+    .filter((place) => place.length > 0)
+    .map((place) => place.map((box) => turned(box, turns)));
+}
+
+/** A picture's width over its height, once it is turned. */
+export function ratioOf({ width, height }: Size, turns: number): number {
+  return turns % 2 ? height / width : width / height;
 }

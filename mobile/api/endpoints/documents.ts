@@ -48,8 +48,9 @@ export const documentsApi = {
       method: "post",
     }),
 
+  /** Of a signed envelope, the document inside. */
   download: (documentId: string): Promise<Uint8Array<ArrayBuffer>> =>
-    call(`documents/${encodeURIComponent(documentId)}`, bytes),
+    call(`documents/${encodeURIComponent(documentId)}?content=document`, bytes),
 
   remove: (
     documentId: string,

@@ -54,9 +54,13 @@ export const reportsApi = {
       bytes,
     ),
 
-  excerpt: (reportId: string, { id, revision }: Finding): Promise<Excerpt> =>
+  excerpt: (
+    reportId: string,
+    { id, revision }: Finding,
+    reference?: number,
+  ): Promise<Excerpt> =>
     call(
-      `reports/${encodeURIComponent(reportId)}/findings/${encodeURIComponent(id)}/excerpt?revision=${revision}`,
+      `reports/${encodeURIComponent(reportId)}/findings/${encodeURIComponent(id)}/excerpt?revision=${revision}${reference === undefined ? "" : `&reference=${reference}`}`,
       json(excerptSchema),
     ),
 };

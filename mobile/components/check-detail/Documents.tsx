@@ -11,6 +11,7 @@ import { useWords } from "@/hooks/useWords";
 import { formatDate } from "@/utils/dates";
 import { formatSize } from "@/utils/formatSize";
 import { FileRow } from "./FileRow";
+import { Signatures } from "./Signatures";
 
 interface RowProps {
   checkId: string;
@@ -70,6 +71,7 @@ function DocumentRow({
         />
       }
     >
+      <Signatures signatures={document.signatures} />
       {problem && (
         <Text variant="small" tone="accent">
           {words.upload.problems[problem]}
@@ -91,6 +93,7 @@ export function Documents({
   checkId,
   documents,
 }: Props): ReactElement | null {
+  const text = useWords().checks;
   const now = useNow();
   // The file stays chosen while its sheet fades out.
   const [sheet, setSheet] = useState<{
@@ -99,9 +102,15 @@ export function Documents({
   }>();
 
   if (documents.length === 0) return null;
+  const signed = documents.some(
+    (file) => file.signatures.length > 0 && !removalReasonOf(file, now),
+  );
   return (
     <>
-      <Group title={title}>
+      <Group
+        title={title}
+        footnote={signed ? text.certificateUnchecked : undefined}
+      >
         {documents.map((file) => (
           <DocumentRow
             key={file.id}

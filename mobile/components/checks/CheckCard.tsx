@@ -8,7 +8,7 @@ import { useLargeText } from "@/hooks/useLargeText";
 import { useUploadState } from "@/hooks/useOutbox";
 import { useWords } from "@/hooks/useWords";
 import { CheckBadges } from "./CheckBadges";
-import { OpenRisks } from "./OpenRisks";
+import { OpenCounts } from "./OpenCounts";
 
 interface Props {
   check: Check;
@@ -42,7 +42,7 @@ export function CheckCard({ check, onPress }: Props): ReactElement {
           )}
         </View>
       </View>
-      {check.report && <OpenRisks check={check} />}
+      {check.report && <OpenCounts check={check} />}
       <Divider />
       <Deadline check={check} />
     </Card>

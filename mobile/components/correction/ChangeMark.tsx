@@ -28,8 +28,13 @@ export function ChangeMark({ finding }: Props): ReactElement | null {
 /** The same on the finding's own screen, where it may appear while the bidder reads. */
 export function ChangeBanner({ finding }: Props): ReactElement | null {
   const words = useWords();
-  const { marks } = words.terms;
-  const { newHint, changedHint } = words.correction;
+  const { marks, categories } = words.terms;
+  const text = words.correction;
+  const was = finding.previous?.category ?? finding.category;
+  const changedHint =
+    was === finding.category
+      ? text.changedHint
+      : `${text.changedHint} ${text.wasUnder({ tab: categories[was].name })}`;
   const change = changeOf(finding);
   return (
     change && (
@@ -39,7 +44,7 @@ export function ChangeBanner({ finding }: Props): ReactElement | null {
         tone="progress"
         icon={ICONS[change]}
         title={marks[change]}
-        message={change === "new" ? newHint : changedHint}
+        message={change === "new" ? text.newHint : changedHint}
       />
     )
   );

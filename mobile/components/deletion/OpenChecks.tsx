@@ -1,7 +1,7 @@
 import { type Check, isUnfinished, sortByDeadline } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { OpenRisks } from "@/components/checks/OpenRisks";
+import { OpenCounts } from "@/components/checks/OpenCounts";
 import { Deadline } from "@/components/common/Deadline";
 import { Group } from "@/components/common/Row";
 import { Hint, Text } from "@/components/common/Text";
@@ -43,7 +43,7 @@ export function OpenChecks({
               })}
             </Hint>
           </View>
-          {check.report && <OpenRisks check={check} />}
+          {check.report && <OpenCounts check={check} />}
           <Deadline check={check} />
         </View>
       ))}

@@ -1,4 +1,4 @@
-import type { Evidence, Finding } from "@bidcheck/contract";
+import type { Citation, Evidence } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { hasCode } from "@/api/errors";
 import { Screen } from "@/components/common/Screen";
@@ -8,29 +8,24 @@ import { useWords } from "@/hooks/useWords";
 import { PageCanvas } from "./PageCanvas";
 import { PageActions, PageControls, QuotePlaces } from "./PageControls";
 
-export interface PagesProps {
+interface Props {
   checkId: string;
-  finding: Finding;
+  citation: Citation;
   evidence: Evidence;
-}
-
-/** The `key` of a viewer, which starts anew when the finding points elsewhere. */
-export function citationOf({ number, evidence, page }: Finding): string {
-  return `${number} ${evidence?.documentId} ${page}`;
 }
 
 export function DocumentPages({
   checkId,
-  finding,
+  citation,
   evidence,
-}: PagesProps): ReactElement {
+}: Props): ReactElement {
   const words = useWords();
-  const view = usePageView(checkId, finding, evidence);
+  const view = usePageView(checkId, citation, evidence);
   const there = !hasCode(view.error, "removed");
   return (
     <Screen
       title={words.finding.pageTitle}
-      subtitle={finding.documentName}
+      subtitle={citation.documentName}
       scroll={false}
       wide={useWide()}
       action={there && <PageActions view={view} variant="tile" />}

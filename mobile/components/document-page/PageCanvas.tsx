@@ -7,7 +7,7 @@ import { Scroll } from "@/components/common/Screen";
 import { useSharperImage } from "@/hooks/queries/useDocumentPart";
 import type { PageView } from "@/hooks/usePageView";
 import { useWords } from "@/hooks/useWords";
-import { whyNotDrawn } from "@/services/reports/place";
+import { pictureLabel, whyNotDrawn } from "@/services/reports/place";
 import { pageSize } from "@/utils/viewport";
 import { PageSheet } from "./PageSheet";
 import { PageSkeleton } from "./PageSkeleton";
@@ -68,11 +68,7 @@ export function PageCanvas({ view }: { view: PageView }): ReactElement {
               turns={turns}
               places={places}
               place={view.place}
-              label={
-                places.length > 0
-                  ? words.finding.pagePictureMarked({ page })
-                  : words.finding.pagePicture({ page })
-              }
+              label={pictureLabel(words, view.citation, page)}
             />
           )}
         </ZoomSurface>

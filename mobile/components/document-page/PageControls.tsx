@@ -1,3 +1,4 @@
+import { isMarkedByReviewer } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
@@ -36,7 +37,11 @@ export function PageActions({
         <IconButton
           icon="crosshair"
           variant={variant}
-          label={text.backToQuote}
+          label={
+            isMarkedByReviewer(view.citation)
+              ? text.backToMark
+              : text.backToQuote
+          }
           onPress={() => view.toQuote()}
         />
       )}
@@ -44,10 +49,12 @@ export function PageActions({
   );
 }
 
-/** Says that the quote stands on this page more than once, and leads from place to place. */
+/** Says that the highlight is the reviewer's, or leads from place to place where a quote has several on this page. */
 export function QuotePlaces({ view }: Props): ReactElement | null {
-  const text = useWords().finding;
+  const { finding: text, terms } = useWords();
   const { place, places } = view;
+  if (places.length > 0 && isMarkedByReviewer(view.citation))
+    return <Notice icon="edit-3" title={terms.markedByReviewer} />;
   if (places.length < 2) return null;
   return (
     <Notice

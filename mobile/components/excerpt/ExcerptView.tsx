@@ -1,4 +1,4 @@
-import type { Excerpt, ExcerptRow, Finding } from "@bidcheck/contract";
+import type { Excerpt, ExcerptRow } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { describeError, hasCode } from "@/api/errors";
@@ -9,8 +9,10 @@ import { useDocumentPart } from "@/hooks/queries/useDocumentPart";
 import { useCachedReport } from "@/hooks/queries/useReport";
 import { useWords } from "@/hooks/useWords";
 import { excerptQuery } from "@/services/excerpts";
+import type { Cited } from "@/utils/citations";
 import { ExcerptTable } from "./ExcerptTable";
 import { isMarked, MarkedText } from "./MarkedText";
+import { revealQuote } from "./revealQuote";
 
 /** Each paragraph alone, and the rows of a table together. */
 function grouped(rows: ExcerptRow[]): [ExcerptRow, ...ExcerptRow[]][] {
@@ -60,25 +62,34 @@ function DocumentText({ place, rows }: Excerpt): ReactElement {
 
 interface Props {
   checkId: string;
-  finding: Finding;
+  cited: Cited;
+  /** In a pane of its own, which then scrolls to the quote. */
+  reveal?: boolean;
 }
 
-/** The quote among its neighbours, for a finding that `hasExcerpt`. It is as tall as its content. */
-export function ExcerptView({ checkId, finding }: Props): ReactElement {
+/** The quote among its neighbours, for a citation that `hasExcerpt`. It is as tall as its content. */
+export function ExcerptView({ checkId, cited, reveal }: Props): ReactElement {
   const words = useWords();
   const text = words.excerpt;
+  const { finding, citation } = cited;
   const reportId = useCachedReport(checkId).data?.id;
-  const part = useDocumentPart(checkId, finding.evidence?.documentId ?? "", {
-    ...excerptQuery(checkId, reportId ?? "", finding),
+  const part = useDocumentPart(checkId, citation.evidence?.documentId ?? "", {
+    ...excerptQuery(checkId, reportId ?? "", cited),
     enabled: reportId !== undefined,
   });
   const { data: excerpt, error, retry } = part;
   if (excerpt) {
-    const key = `${finding.id} ${finding.revision}`;
-    return excerpt.place === "sheet" ? (
-      <ExcerptTable key={key} rows={excerpt.rows} columns={excerpt.columns} />
-    ) : (
-      <DocumentText key={key} {...excerpt} />
+    return (
+      <View
+        key={`${finding.id} ${finding.revision}`}
+        ref={reveal ? revealQuote : undefined}
+      >
+        {excerpt.place === "sheet" ? (
+          <ExcerptTable rows={excerpt.rows} columns={excerpt.columns} />
+        ) : (
+          <DocumentText {...excerpt} />
+        )}
+      </View>
     );
   }
   if (!error) {

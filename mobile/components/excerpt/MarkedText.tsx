@@ -1,6 +1,7 @@
-import type { ExcerptSpan } from "@bidcheck/contract";
+import { type ExcerptSpan, struckRuns } from "@bidcheck/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { Text as NativeText, Platform } from "react-native";
+import { StruckText } from "@/components/common/StruckText";
 import { Text } from "@/components/common/Text";
 import { MARKER_INK } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
@@ -23,9 +24,14 @@ export function MarkedText({
   ...look
 }: Props): ReactElement {
   const words = useWords();
+  const said = struckRuns(spoken)
+    .map(({ text, struck }) =>
+      struck ? words.excerpt.spokenStruck({ text }) : text,
+    )
+    .join("");
   const label = isMarked(spans)
-    ? words.excerpt.spokenQuote({ text: spoken })
-    : spoken;
+    ? words.excerpt.spokenQuote({ text: said })
+    : said;
   return (
     <Text
       variant="small"
@@ -35,7 +41,9 @@ export function MarkedText({
     >
       {[...spans.entries()].map(([at, { text, marked }]) => {
         // A tab is drawn with no width or a great one, by platform.
-        const shown = text.replace(/\t/g, "\u2002");
+        const shown = (
+          <StruckText key={at} text={text.replace(/\t/g, "\u2002")} />
+        );
         return marked ? (
           <NativeText
             key={at}

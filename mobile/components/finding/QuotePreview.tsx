@@ -1,4 +1,4 @@
-import type { Evidence } from "@bidcheck/contract";
+import type { Citation, Evidence } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
 import { Pressable, useWindowDimensions } from "react-native";
 import { hasCode } from "@/api/errors";
@@ -11,7 +11,8 @@ import {
 } from "@/hooks/queries/useDocumentPart";
 import { useWords } from "@/hooks/useWords";
 import { pageQuery } from "@/services/pages";
-import { whyNotDrawn } from "@/services/reports/place";
+import { pictureLabel, whyNotDrawn } from "@/services/reports/place";
+import { openingPage, placesOn, ratioOf } from "@/utils/highlight";
 import { pageSize, readableZoom, viewOn } from "@/utils/viewport";
 
 // Fixed, so that nothing jumps when the page arrives.
@@ -19,25 +20,28 @@ const HEIGHT = 128;
 
 interface Props {
   checkId: string;
+  citation: Citation;
   evidence: Evidence;
-  page: number;
   onOpen: () => void;
 }
 
 export function QuotePreview({
   checkId,
-  evidence: { documentId, boxes, otherPlaces = [] },
-  page,
+  citation,
+  evidence: { documentId, turns = 0 },
   onOpen,
 }: Props): ReactElement {
   const words = useWords();
   const text = words.finding;
   const [width, setWidth] = useState(useWindowDimensions().width);
+  const page = openingPage(citation);
+  const places = placesOn(citation, page, turns);
+  const [boxes = []] = places;
   const query = pageQuery({ checkId, documentId, page });
   const { data: image, error } = useDocumentPart(checkId, documentId, query);
   const layout = {
     frame: { width, height: HEIGHT },
-    ratio: image ? image.width / image.height : 1,
+    ratio: image ? ratioOf(image, turns) : 1,
   };
   const view = viewOn(boxes, readableZoom(boxes, layout), layout);
   const size = pageSize(layout, view.zoom);
@@ -69,8 +73,9 @@ export function QuotePreview({
             image={image}
             sharper={sharper}
             size={size}
-            places={[boxes, ...otherPlaces]}
-            label={text.pagePictureMarked({ page })}
+            turns={turns}
+            places={places}
+            label={pictureLabel(words, citation, page)}
             style={{
               position: "absolute",
               left: -view.x * size.width,
@@ -81,8 +86,8 @@ export function QuotePreview({
           <Spinner label={words.common.loading} />
         )}
       </Pressable>
-      {otherPlaces.length > 0 && (
-        <Hint>{text.placeCount({ count: otherPlaces.length + 1 })}</Hint>
+      {places.length > 1 && (
+        <Hint>{text.placeCount({ count: places.length })}</Hint>
       )}
     </>
   );

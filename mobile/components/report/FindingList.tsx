@@ -20,6 +20,7 @@ import { useCachedReport } from "@/hooks/queries/useReport";
 import { useReportView } from "@/hooks/useReportView";
 import { useWords } from "@/hooks/useWords";
 import { inSameDocument } from "@/services/reports/arrange";
+import { fileNameOf } from "@/services/reports/place";
 import { tickQueue } from "@/services/ticks";
 import { FilterBar } from "./FilterBar";
 import { FindingRow } from "./FindingRow";
@@ -90,6 +91,7 @@ export function FindingList({
   onOpen,
   onRefreshed,
 }: Props): ReactElement {
+  const words = useWords();
   const { checkId, findings } = report;
   const { refetch } = useCachedReport(checkId);
   const view = useReportView(checkId);
@@ -144,7 +146,7 @@ export function FindingList({
             level={2}
             className="flex-1 py-1"
           >
-            {item.firstOfDocument.documentName}
+            {fileNameOf(words, item.firstOfDocument)}
           </Text>
           <SendList
             checkId={checkId}
@@ -153,7 +155,7 @@ export function FindingList({
           />
         </View>
       ),
-    [checkId, category, onOpen, wide, current, stop],
+    [checkId, category, onOpen, wide, current, stop, words],
   );
 
   return (

@@ -17,7 +17,7 @@ import { colors } from "@/constants/theme";
 import { useLargeText } from "@/hooks/useLargeText";
 import { type TickState, useTick } from "@/hooks/useTick";
 import { useWords } from "@/hooks/useWords";
-import { placeOf } from "@/services/reports/place";
+import { sourceOf } from "@/services/reports/place";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
 import { openRowRef } from "./rowFocus";
@@ -89,7 +89,9 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
         variant={dense || large ? "caption" : "small"}
         tone="muted"
         numberOfLines={dense ? 1 : lines - 1}
-      >{`${placeOf(words, row.finding)} · ${row.finding.documentName}`}</Text>
+      >
+        {sourceOf(words, row.finding)}
+      </Text>
     </>
   );
 }

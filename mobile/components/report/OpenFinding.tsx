@@ -1,23 +1,19 @@
-import { type Finding, hasExcerpt } from "@bidcheck/contract";
+import type { Finding } from "@bidcheck/contract";
 import { useIsFocused } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
-import { Divider, LIFT } from "@/components/common/Card";
+import { LIFT } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
-import { Scroll } from "@/components/common/Screen";
-import { Text } from "@/components/common/Text";
 import { AbsentFinding } from "@/components/correction/AbsentFinding";
-import { citationOf } from "@/components/document-page/DocumentPages";
-import { PagePane } from "@/components/document-page/PagePane";
-import { ExcerptView } from "@/components/excerpt/ExcerptView";
-import { EvidenceCard } from "@/components/finding/EvidenceCard";
+import { SourcePane } from "@/components/document-page/SourcePane";
 import { FixedSwitch } from "@/components/finding/FindingFooter";
-import { FindingText } from "@/components/finding/FindingText";
+import { FindingView } from "@/components/finding/FindingView";
 import { SendButtons } from "@/components/finding/SendButtons";
 import { useCachedReport } from "@/hooks/queries/useReport";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { useTick } from "@/hooks/useTick";
 import { useWords } from "@/hooks/useWords";
+import { hasSource, inReadingOrder, viewerKey } from "@/utils/citations";
 
 export const PANE = "overflow-hidden rounded-2xl bg-paper";
 
@@ -33,63 +29,73 @@ function TickOnSpace({ checkId, finding }: Props): null {
   return null;
 }
 
-function FindingPane({ checkId, finding }: Props): ReactElement {
+/** The finding, and beside it two of its places at once: its own, and the reference that was chosen. */
+function FindingPanes({ checkId, finding }: Props): ReactElement {
   const words = useWords();
+  const text = words.report;
+  const [chosen, choose] = useState<string>();
+  const sources = inReadingOrder(finding).filter(hasSource);
+  const steady = sources.find(({ kind }) => kind === "own") ?? sources[0];
+  const others = sources.filter((one) => one !== steady);
+  const other = others.find((one) => viewerKey(one) === chosen) ?? others[0];
+  const shown = sources.filter((one) => one === steady || one === other);
 
   return (
-    <View
-      role="region"
-      aria-label={words.finding.title}
-      className="max-w-[560px] flex-[3.2] gap-2"
-    >
-      <Scroll key={finding.number}>
-        <View className="gap-4 p-1">
-          <FindingText
-            finding={finding}
-            action={<SendButtons checkId={checkId} findings={[finding]} />}
-          />
-          <EvidenceCard checkId={checkId} finding={finding} />
+    <>
+      <View
+        role="region"
+        aria-label={words.finding.title}
+        className="max-w-[560px] flex-[3.2] gap-2"
+      >
+        <FindingView
+          checkId={checkId}
+          finding={finding}
+          className="p-1"
+          action={<SendButtons checkId={checkId} findings={[finding]} />}
+          opener={(cited) =>
+            others.length > 1 && cited.citation !== steady?.citation
+              ? () => choose(viewerKey(cited))
+              : undefined
+          }
+        />
+        <View className="px-1">
+          <FixedSwitch checkId={checkId} finding={finding} />
         </View>
-      </Scroll>
-      <View className="px-1">
-        <FixedSwitch checkId={checkId} finding={finding} />
+        <TickOnSpace checkId={checkId} finding={finding} />
       </View>
-      <TickOnSpace checkId={checkId} finding={finding} />
-    </View>
-  );
-}
-
-function Source({ checkId, finding }: Props): ReactElement {
-  const words = useWords();
-  const { evidence } = finding;
-  if (evidence?.pageCount) {
-    return <PagePane checkId={checkId} finding={finding} evidence={evidence} />;
-  }
-  if (hasExcerpt(evidence)) {
-    return (
-      <>
-        <Text variant="smallStrong" numberOfLines={1} className="p-4">
-          {finding.documentName}
-        </Text>
-        <Divider />
-        <Scroll>
-          <View className="p-4">
-            <ExcerptView checkId={checkId} finding={finding} />
+      <View
+        role="region"
+        aria-label={text.sourcePane}
+        className="flex-[4.8] gap-3"
+      >
+        {shown.map((cited) => (
+          <View
+            key={viewerKey(cited)}
+            className={`${PANE} flex-1`}
+            style={LIFT}
+          >
+            <SourcePane
+              checkId={checkId}
+              cited={cited}
+              halved={shown.length > 1}
+            />
           </View>
-        </Scroll>
-      </>
-    );
-  }
-  return (
-    <EmptyState
-      icon="file-text"
-      title={words.report.noPage}
-      message={words.report.noPageHint}
-    />
+        ))}
+        {!steady && (
+          <View className={`${PANE} flex-1`} style={LIFT}>
+            <EmptyState
+              icon="file-text"
+              title={text.noPage}
+              message={text.noPageHint}
+            />
+          </View>
+        )}
+      </View>
+    </>
   );
 }
 
-/** The two panes beside the list. Like a finding's own screen, they follow a correction at once. */
+/** The panes beside the list. Like a finding's own screen, they follow a correction at once. */
 export const OpenFinding = memo(function OpenFinding({
   checkId,
   named,
@@ -115,17 +121,5 @@ export const OpenFinding = memo(function OpenFinding({
       </View>
     );
   }
-  return (
-    <>
-      <FindingPane checkId={checkId} finding={finding} />
-      <View
-        role="region"
-        aria-label={text.sourcePane}
-        className={`${PANE} flex-[4.8]`}
-        style={LIFT}
-      >
-        <Source key={citationOf(finding)} checkId={checkId} finding={finding} />
-      </View>
-    </>
-  );
+  return <FindingPanes checkId={checkId} finding={finding} />;
 });

@@ -11,6 +11,7 @@ import { Hint, Text } from "@/components/common/Text";
 import { SendButtons } from "@/components/finding/SendButtons";
 import { useWords } from "@/hooks/useWords";
 import { inSameDocument } from "@/services/reports/arrange";
+import { fileNameOf } from "@/services/reports/place";
 import { cachedReport } from "@/services/reports/query";
 import { shownOn } from "@/services/reports/shown";
 
@@ -35,10 +36,11 @@ function scopesOf({ checkId, category, documentOf }: Props): Scope[] {
 
 /** The button and the sheet for sending what the filter shows, of this tab or of all. */
 export const SendList = memo(function SendList(props: Props): ReactElement {
-  const { terms, report: text } = useWords();
+  const words = useWords();
+  const { terms, report: text } = words;
   const nameOf = (tab?: Category): string =>
     tab ? terms.categories[tab].name : text.allTabs;
-  const document = props.documentOf?.documentName;
+  const document = props.documentOf && fileNameOf(words, props.documentOf);
   const [scopes, setScopes] = useState<Scope[]>();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);

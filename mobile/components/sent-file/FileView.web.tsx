@@ -5,6 +5,9 @@ import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { useWords } from "@/hooks/useWords";
 
+/** What is shown of an envelope is the document inside. */
+const ENVELOPE = /(\.p7[sm])+$/i;
+
 interface Props {
   file: UploadedDocument;
   uri: string;
@@ -26,7 +29,7 @@ export function FileView({ file, uri }: Props): ReactElement {
   if (mimeType === PDF_TYPE && navigator.pdfViewerEnabled) {
     return <iframe title={fileName} src={uri} style={{ flex: 1, border: 0 }} />;
   }
-  const link = { href: uri, download: fileName };
+  const link = { href: uri, download: fileName.replace(ENVELOPE, "") };
   return (
     <EmptyState
       icon="download"

@@ -42,9 +42,6 @@ export function useCheck(checkId: string): {
   }, [listBehind]);
   const detailBehind =
     detail.data && listed && listed.updatedAt > detail.data.updatedAt;
-  useEffect(() => {
-    if (detailBehind) void queryClient.prefetchQuery(detailQuery(checkId));
-  }, [detailBehind, checkId]);
 
   if (hasCode(detail.error, "not_found")) return { detail };
   const outdated = !detail.data || detailBehind;

@@ -8,6 +8,7 @@ export type WhyGone = (checkId: string) => GoneReason | undefined;
 interface CheckListener {
   checksChanged(checks: (Check | CheckDetail)[]): void;
   dropChecks(whyGone: WhyGone): void;
+  fileTakenBack(check: CheckDetail): Promise<void>;
 }
 
 /** Tells a check's detail from its entry in the list. */
@@ -28,6 +29,21 @@ export function checkIsGone(checkId: string, reason: GoneReason): void {
 export function checkChanged(check: CheckDetail): void {
   if (check.status === "refunded") checkIsGone(check.id, "refunded");
   listener?.checksChanged([check]);
+}
+
+const notTakenBack = ({ documents }: CheckDetail): string[] =>
+  documents
+    .filter((file) => file.removalReason !== "provider")
+    .map(({ id }) => id);
+
+/** A file that the provider attached leaves no trace when it is removed, so only a comparison tells. */
+export async function compareFiles(
+  before: CheckDetail,
+  check: CheckDetail,
+): Promise<void> {
+  const still = new Set(notTakenBack(check));
+  if (notTakenBack(before).some((id) => !still.has(id)))
+    await listener?.fileTakenBack(check);
 }
 
 /** The list is complete, so any check that it leaves out is gone. */

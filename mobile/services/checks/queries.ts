@@ -4,7 +4,7 @@ import { checksApi } from "@/api/endpoints/checks";
 import { hasCode } from "@/api/errors";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { queryClient } from "@/services/queryClient";
-import { checkChanged, checkIsGone, listChanged } from "./events";
+import { checkChanged, checkIsGone, compareFiles, listChanged } from "./events";
 
 export const listQuery: FetchQueryOptions<Check[]> = {
   queryKey: checkKeys.list,
@@ -15,7 +15,11 @@ export const listQuery: FetchQueryOptions<Check[]> = {
 export function detailQuery(checkId: string): FetchQueryOptions<CheckDetail> {
   return {
     queryKey: checkKeys.detail(checkId),
-    queryFn: () => checksApi.detail(checkId),
+    async queryFn() {
+      const check = await checksApi.detail(checkId);
+      await compareFiles(cachedDetail(checkId) ?? check, check);
+      return check;
+    },
     meta: {
       onLoaded: checkChanged,
       onFailed(error) {

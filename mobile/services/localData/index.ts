@@ -48,6 +48,8 @@ export function followChecks(): void {
   setCheckListener({
     checksChanged: (checks) =>
       inEveryStore((store) => store.checksChanged?.(checks)),
+    fileTakenBack: (check) =>
+      inEveryStore((store) => store.fileTakenBack?.(check)),
     dropChecks: (whyGone) =>
       inEveryStore((store) => store.dropChecks?.(whyGone)),
   });

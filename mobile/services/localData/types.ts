@@ -12,6 +12,8 @@ export interface LocalData {
   wipe(reason: WipeReason): Promise<void> | void;
   /** The query cache has just taken news of these checks: the list's summaries, or one detail. */
   checksChanged?(checks: (Check | CheckDetail)[]): Promise<void> | void;
+  /** The provider has removed one of its files. The cache takes the news only after this, so a kill cannot skip it. */
+  fileTakenBack?(check: CheckDetail): Promise<void>;
   /** After each freshly loaded list, and when a single check turns out refunded or gone. */
   dropChecks?(whyGone: WhyGone): Promise<void> | void;
 }

@@ -1,4 +1,9 @@
-import { type Category, type Finding, foldText } from "@bidcheck/contract";
+import {
+  type Category,
+  citationsOf,
+  type Finding,
+  foldText,
+} from "@bidcheck/contract";
 import { holdsAll, searchable, searchWords } from "@/utils/search";
 
 const WARM_UP_BATCH = 40;
@@ -19,9 +24,13 @@ const folded = new WeakMap<Finding, Folded>();
 function fold(finding: Finding): Folded {
   const known = folded.get(finding);
   if (known) return known;
-  const { title, quote, recommendation, documentName } = finding;
+  const { title, recommendation, documentName } = finding;
+  const cited = citationsOf(finding).flatMap((one) => [
+    one.quote,
+    one.documentName,
+  ]);
   const fresh = {
-    text: searchable(title, quote, recommendation, documentName),
+    text: searchable(title, recommendation, ...cited),
     document: foldText(documentName)
       .replace(/\d+/g, (digits) => digits.padStart(12, "0"))
       .replace(EXTENSION, " $1"),

@@ -2,9 +2,10 @@ import type { Check } from "@bidcheck/contract";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { serverNow } from "@/lib/serverClock";
 import { wordsStore } from "@/lib/wordsStore";
+import { cachedDetail, detailQuery } from "@/services/checks/queries";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
-import { refreshSavedPdfs } from "@/services/reportPdf";
+import { refreshSavedPdfs, withdrawSavedPdf } from "@/services/reportPdf";
 import { tickQueue } from "@/services/ticks";
 import { cachedReport, reportQuery } from "./query";
 
@@ -45,16 +46,28 @@ async function loadReports(checks: Check[]): Promise<void> {
   }
 }
 
+/** A saved detail that is behind may name a file that has been removed. */
+function refreshDetails(checks: Check[]): void {
+  for (const { id, updatedAt } of checks) {
+    const saved = cachedDetail(id);
+    if (saved && saved.updatedAt < updatedAt)
+      void queryClient.prefetchQuery(detailQuery(id));
+  }
+}
+
 wordsStore.subscribe(() => {
   const checks = queryClient.getQueryData<Check[]>(checkKeys.list);
   if (checks) refreshSavedPdfs(checks).catch(() => {});
 });
 
-/** Keeps reports and saved PDFs current before they are opened, so that they open offline. */
+/** Keeps details, reports and saved PDFs current before they are opened, so that they open offline. */
 export const offlineReports: LocalData = {
   async checksChanged(checks) {
+    refreshDetails(checks);
     await Promise.all([loadReports(checks), refreshSavedPdfs(checks)]);
   },
+
+  fileTakenBack: withdrawSavedPdf,
 
   wipe() {
     wipes += 1;
