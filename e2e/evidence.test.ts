@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { createProviderClient } from "../server/provider-client/providerClient";
 import { writeBidPdf } from "../server/samples/bidPdf";
 import { loadSamples, SAMPLE_EMAIL } from "../server/samples/load";
+import { writeScan } from "../server/samples/scan";
 import {
   button,
   cutOffApi,
@@ -115,6 +116,34 @@ test("a picture is shown with no claim that the quote was found", async () => {
   await button(page, "See the document").click();
   const { width, height } = await picture(page, "Page 1").boundingBox();
   expect(width / height).toBeCloseTo(1.5);
+});
+
+test("a photo that was taken sideways is page 1, and stands upright", async () => {
+  const text = `Banca se obligă să plătească la prima cerere scrisă a autorității contractante.\n\n${QUOTE} de la data depunerii ofertei.`;
+  const photo = await sharp(await writeScan(text, 0.3))
+    .rotate(90)
+    .toBuffer();
+  const { atFinding } = await publishReport(
+    suite.server,
+    [{ documentName: "Garanție.jpg", page: null }],
+    { files: { "Garanție.jpg": photo } },
+  );
+  const page = await suite.open(atFinding(0));
+  async function expectUpright(name) {
+    await expect.poll(() => highlightInView(page)).toBe(true);
+    for (const part of [highlighted(page, 1), highlight(page)]) {
+      const { width, height } = await part.boundingBox();
+      expect(width).toBeGreaterThan(height);
+    }
+    await screenshot(page, name);
+  }
+  await see(page, "Quote found on page 1");
+  expect(await shown(page, "No page").count()).toBe(0);
+  await button(page, "See the document").scrollIntoViewIfNeeded();
+  await expectUpright("finding-photo");
+  await button(page, "See the document").click();
+  await see(page, "Page 1 of 1");
+  await expectUpright("document-page-photo");
 });
 
 async function openWithSavedPage() {

@@ -2,6 +2,7 @@ import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
 import {
   paragraph,
+  run,
   tableRow,
   writeDocx,
 } from "../server/reading/testing/wordFiles";
@@ -28,7 +29,9 @@ const contract = writeDocx(
   [
     "Art. 6. Executantul răspunde pentru calitatea materialelor puse în operă.",
     "Art. 7. Garanția de bună execuție se constituie în cinci zile și este valabilă 60 de zile de la recepția <b>lucrărilor</b>.",
-    "Члан 8. Наручилац задржава право да наплати средство обезбеђења.",
+    run("Члан 8. Наручилац задржава право да наплати ") +
+      run("120.000 динара", "<w:strike/>") +
+      run(" 90.000 динара."),
   ]
     .map((text) => paragraph(text))
     .join("") +
@@ -124,6 +127,7 @@ test("a quote in a Word file shows among its neighbours, as text", async () => {
   await see(page, "Наручилац задржава право");
   await see(page, "recepția <b>lucrărilor</b>");
   expect(await marks(page).allTextContents()).toEqual(["valabilă 60 de zile"]);
+  expect(await page.getByTestId("struck").textContent()).toBe("120.000 динара");
   await marks(page).scrollIntoViewIfNeeded();
   await inspect(page, "excerpt-paragraph");
 

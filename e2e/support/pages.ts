@@ -11,12 +11,12 @@ export const picture = (page: Page, name: string) =>
 export const highlighted = (page: Page, number: number) =>
   picture(page, `Page ${number}, with the quote highlighted`);
 
-export const highlight = (page: Page) =>
-  page.getByTestId("highlight").filter({ visible: true }).first();
+export const highlight = (page: Page, nth = 0) =>
+  page.getByTestId("highlight").filter({ visible: true }).nth(nth);
 
 /** Whether the middle of the highlight is on the screen, uncovered and unclipped. */
-export const highlightInView = (page: Page) =>
-  highlight(page).evaluate((mark) => {
+export const highlightInView = (page: Page, nth = 0) =>
+  highlight(page, nth).evaluate((mark) => {
     const { x, y, width, height } = mark.getBoundingClientRect();
     return document.elementFromPoint(x + width / 2, y + height / 2) === mark;
   });

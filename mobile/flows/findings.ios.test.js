@@ -3,7 +3,9 @@ const { storedFiles } = require("@/testing/fakeFiles");
 const { phone, setAppState, setOnline } = require("@/testing/phone");
 const { newEmail, standInSuite, WITH_SAMPLES } = require("@/testing/standIn");
 
-const server = standInSuite(WITH_SAMPLES);
+const server = standInSuite(WITH_SAMPLES, {
+  SUPPORT_EMAIL: "help@example.com",
+});
 
 // The server answers in its own time, outside any act().
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -57,12 +59,79 @@ test("a finding goes to the clipboard and the share sheet as the same plain text
       `1. ${TITLE}`,
       "Rejection risk · Понуда.pdf · Page 12",
       "“<b>20.000</b> lei\n=1+1”",
+      "The quote could not be checked against this file.",
       "Recommendation: Cereți un amendament.",
     ].join("\n"),
   );
   fireEvent.press(screen.getByLabelText("Share as text"));
   expect(Share.share).toHaveBeenCalledWith({ message: phone.clipboard });
   expect(screen.getByText("Cereți un amendament.").props.selectable).toBe(true);
+});
+
+test("a finding's references are shown, copied and opened, with what changed, and a question names only its number", async () => {
+  const web = await server.otherDevice(SAMPLE);
+  const { checks } = (await web("GET", "/checks")).body;
+  const check = checks.find(({ orderRef }) => orderRef === "BC-10467");
+  const report = (await web("GET", `/reports/${check.report.id}`)).body;
+  const inSheet = report.findings.find(({ evidence }) => evidence?.cell);
+  const onPage = report.findings.find(
+    ({ evidence }) => evidence?.verified && evidence.pageCount > 1,
+  );
+  const cite = ({ documentName, page, quote }) => ({
+    documentName,
+    page,
+    quote,
+  });
+  const { number, category, title } = inSheet;
+  for (const [step, months] of [36, 48].entries()) {
+    const { status } = await server.provider(
+      "PUT",
+      `/provider/checks/${check.id}/report`,
+      {
+        revision: report.revision + step,
+        findings: [
+          {
+            number,
+            category,
+            title,
+            ...cite(inSheet),
+            references: [{ kind: "requirement", ...cite(onPage) }],
+            recommendation: `Понудите ${months} месеци.`,
+          },
+        ],
+      },
+    );
+    expect(status).toBe(200);
+  }
+  await signInAs(SAMPLE);
+  const { screen, fireEvent, within } = await openAt("Finding", {
+    checkId: check.id,
+    finding: String(number),
+  });
+  const { Linking } = require("react-native");
+
+  fireEvent.press(await screen.findByLabelText("Copy as text"));
+  await screen.findByText("Finding copied");
+  expect(phone.clipboard).toContain(
+    `The tender requires: ${onPage.documentName} · Page ${onPage.page}\n“${onPage.quote}”\nYour bid says: ${inSheet.documentName}`,
+  );
+  screen.getByText("The tender requires");
+  screen.getByText("Your bid says");
+  within(screen.getByTestId("changed-before")).getByText("36");
+  within(screen.getByTestId("changed-after")).getByText("48");
+
+  fireEvent.press(await screen.findByLabelText("Ask about this finding"));
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    `mailto:help@example.com?subject=Order%20BC-10467%2C%20finding%20${number}`,
+  );
+
+  fireEvent.press(screen.getByText(onPage.documentName));
+  fireEvent(await screen.findByTestId("page-frame"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+  await screen.findByLabelText(
+    `Page ${onPage.page}, with the quote highlighted`,
+  );
 });
 
 test("a tick survives a kill during its call and an offline restart, and arrives as the app's", async () => {

@@ -1,4 +1,4 @@
-import type { ExcerptRow } from "@bidcheck/contract";
+import { type ExcerptRow, STROKE } from "@bidcheck/contract";
 
 // In points at the usual text size.
 const CHARACTER_WIDTH = 8.6;
@@ -39,7 +39,9 @@ export function layOutColumns(
   const count = Math.max(...rows.map(({ cells }) => cells.length));
   const columns = [...Array(count).keys()].map((column) => {
     const texts = rows.map(({ cells }) =>
-      (cells[column] ?? []).map(({ text }) => text).join(""),
+      (cells[column] ?? [])
+        .map(({ text }) => text.replaceAll(STROKE, ""))
+        .join(""),
     );
     const least = widthOf(
       texts.flatMap((text) => text.split(/\s/)),
