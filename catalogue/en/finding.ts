@@ -20,7 +20,7 @@ export const finding = {
   notShared: "Couldn't open sharing. Copy the text instead.",
   found: "Quote found on page {page}",
   foundAcross: "It continues on page {page}.",
-  notVerifiedHint: "It may still be right. Compare it with your document.",
+  notVerifiedHint: "It may still be right. Compare it with the document.",
   seeOnPage: "See on the page",
   seeDocument: "See the document",
   removedHint: "The quote can no longer be shown in its place.",

@@ -32,7 +32,7 @@ export const errors: Topic<"errors"> = {
   removed: {
     retention: `Șters după ${RETENTION_DAYS} de zile`,
     request: "Șters la cererea dumneavoastră",
-    provider: "Șters de furnizor",
+    provider: "Eliminat de furnizor",
     other: "Șters",
   },
   codeIncorrect: {

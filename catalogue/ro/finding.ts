@@ -26,8 +26,7 @@ export const finding: Topic<"finding"> = {
   notShared: "Partajarea nu s-a putut deschide. Copiați textul.",
   found: "Citat găsit la pagina {page}",
   foundAcross: "Continuă la pagina {page}.",
-  notVerifiedHint:
-    "Poate fi totuși corect. Comparați-l cu documentul dumneavoastră.",
+  notVerifiedHint: "Poate fi totuși corect. Comparați-l cu documentul.",
   seeOnPage: "Vedeți în pagină",
   seeDocument: "Vedeți documentul",
   removedHint: "Citatul nu mai poate fi afișat în context.",

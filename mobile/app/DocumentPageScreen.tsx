@@ -47,17 +47,22 @@ export function DocumentPageScreen({
     );
   }
   if (cited && hasExcerpt(evidence)) {
+    const excerpt = <ExcerptView checkId={checkId} cited={cited} />;
     return (
       <Screen
         title={words.excerpt.title}
         subtitle={cited.citation.documentName}
       >
-        <Card className="gap-3">
-          {evidence?.cell && (
-            <Text variant="smallStrong">{placeOf(words, cited.citation)}</Text>
-          )}
-          <ExcerptView checkId={checkId} cited={cited} />
-        </Card>
+        {evidence?.cell ? (
+          <>
+            <Text variant="label" className="-mb-2 px-1">
+              {placeOf(words, cited.citation)}
+            </Text>
+            {excerpt}
+          </>
+        ) : (
+          <Card>{excerpt}</Card>
+        )}
       </Screen>
     );
   }

@@ -1,5 +1,6 @@
 import { hasExcerpt, isMarkedByReviewer } from "@bidcheck/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { ExcerptView } from "@/components/excerpt/ExcerptView";
@@ -28,15 +29,17 @@ export function EvidenceCard({
   const removal = useRemoval(checkId, evidence?.documentId ?? "");
   const open = removal ? undefined : onOpen;
   const hasPages = open && evidence && evidence.pageCount > 0;
-  if (!(quote || removal || hasPages || isMarkedByReviewer(citation)))
-    return null;
+  const hasText = open && hasExcerpt(evidence);
+  const verdicts = <Verdicts citation={citation} removal={removal} />;
+  if (!hasPages && !hasText) {
+    const says = quote || removal || isMarkedByReviewer(citation);
+    return says ? <View className="gap-3">{verdicts}</View> : null;
+  }
 
   return (
     <Card className="gap-3">
-      <Verdicts citation={citation} removal={removal} />
-      {open && hasExcerpt(evidence) && (
-        <ExcerptView checkId={checkId} cited={cited} />
-      )}
+      {verdicts}
+      {hasText && <ExcerptView checkId={checkId} cited={cited} />}
       {hasPages && evidence.boxes.length > 0 && (
         <QuotePreview
           checkId={checkId}

@@ -53,9 +53,9 @@ function FindingPanes({ checkId, finding }: Props): ReactElement {
           className="p-1"
           action={<SendButtons checkId={checkId} findings={[finding]} />}
           opener={(cited) =>
-            others.length > 1 && cited.citation !== steady?.citation
-              ? () => choose(viewerKey(cited))
-              : undefined
+            shown.some(({ citation }) => citation === cited.citation)
+              ? undefined
+              : () => choose(viewerKey(cited))
           }
         />
         <View className="px-1">
