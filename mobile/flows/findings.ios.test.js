@@ -13,6 +13,14 @@ globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 const TITLE = "Garanția de participare este sub suma cerută";
 const SAMPLE = "bidder@example.com";
 
+// Shared, since an address gets only a few codes.
+let web;
+let checks;
+beforeAll(async () => {
+  web = await server.otherDevice(SAMPLE);
+  ({ checks } = (await web("GET", "/checks")).body);
+});
+
 /** Launches the app and goes straight to a screen. */
 async function openAt(name, params) {
   const app = await startApp();
@@ -69,8 +77,6 @@ test("a finding goes to the clipboard and the share sheet as the same plain text
 });
 
 test("a finding's references are shown, copied and opened, with what changed, and a question names only its number", async () => {
-  const web = await server.otherDevice(SAMPLE);
-  const { checks } = (await web("GET", "/checks")).body;
   const check = checks.find(({ orderRef }) => orderRef === "BC-10467");
   const report = (await web("GET", `/reports/${check.report.id}`)).body;
   const inSheet = report.findings.find(({ evidence }) => evidence?.cell);
@@ -157,8 +163,6 @@ test("a tick survives a kill during its call and an offline restart, and arrives
 });
 
 test("a pinch and the zoom buttons share the scroll view's zoom, and the page keeps its size", async () => {
-  const web = await server.otherDevice(SAMPLE);
-  const { checks } = (await web("GET", "/checks")).body;
   const check = checks.find(({ orderRef }) => orderRef === "BC-10482");
   await signInAs(SAMPLE);
   const { screen, fireEvent } = await openAt("DocumentPage", {
@@ -194,8 +198,6 @@ test("a pinch and the zoom buttons share the scroll view's zoom, and the page ke
 });
 
 test("a page is kept as a file, opens offline, and goes with the file's removal or the wipe", async () => {
-  const web = await server.otherDevice(SAMPLE);
-  const { checks } = (await web("GET", "/checks")).body;
   const check = checks.find(({ orderRef }) => orderRef === "BC-10482");
   const { findings } = (await web("GET", `/reports/${check.report.id}`)).body;
   const [guarantee, validity] = findings;
