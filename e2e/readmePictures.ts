@@ -57,7 +57,7 @@ await page.getByRole("checkbox").nth(1).click();
 await tickAnswered;
 await picture();
 await press("Garanția de participare");
-await page.getByTestId("highlight").first().waitFor();
+await page.getByText(words.terms.citations.requirement).waitFor();
 await picture();
 
 const step = SCREEN.width + GAP;

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 import { drawPdf } from "../server/reading/testing/fixtures";
 import { fileForm, ok } from "../server/testing/client";
-import { savedPdfs } from "./support/files";
+import { savedPdfs, wholePdf } from "./support/files";
 import {
   button,
   cutOffApi,
@@ -12,6 +12,7 @@ import {
   newEmail,
   see,
 } from "./support/page";
+import { publishReport } from "./support/report";
 import { browserSuite } from "./support/suite";
 
 const suite = browserSuite();
@@ -123,6 +124,27 @@ test("with no copy, a failure offers a retry and a 410 gives the removal text", 
   await see(page, "Removed after 90 days");
   await inspect(page, "pdf-removed");
   expect(await savedPdfs(page)).toEqual([]);
+});
+
+test("a PDF that names a removed file is replaced while it is on the screen", async () => {
+  const files = { "Străin.pdf": wholePdf(900) };
+  const { atCheck, check, documents } = await publishReport(suite.server, [], {
+    files,
+  });
+  const page = await suite.open(atCheck);
+  await openPdf(page);
+  const naming = await onScreen(page);
+  await ok(
+    suite.server.provider(
+      "DELETE",
+      `/provider/documents/${documents["Străin.pdf"].id}`,
+    ),
+  );
+  await foreground(page);
+  await expect
+    .poll(async () => (await onScreen(page)).length)
+    .toBeLessThan(naming.length);
+  expect(await savedPdfs(page)).toEqual([check.id]);
 });
 
 test("a refund takes the PDF off the screen and the device", async () => {

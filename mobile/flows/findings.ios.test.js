@@ -200,7 +200,9 @@ test("a pinch and the zoom buttons share the scroll view's zoom, and the page ke
 test("a page is kept as a file, opens offline, and goes with the file's removal or the wipe", async () => {
   const check = checks.find(({ orderRef }) => orderRef === "BC-10482");
   const { findings } = (await web("GET", `/reports/${check.report.id}`)).body;
-  const [guarantee, validity] = findings;
+  const validity = findings[1];
+  // It has no references, so it previews its page.
+  const guarantee = findings.find(({ title }) => title.includes("acoperă"));
   const open = ({ number }) =>
     openAt("DocumentPage", { checkId: check.id, finding: String(number) });
   const pageOf = ({ evidence, page }) =>
