@@ -1,29 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { locate, locateAll, typed } from "../testing/typed";
 import { locateQuotes } from "./locate";
-
-/** Sets text as on a typewriter: each character 5 points wide, each line 12 below the last. */
-function typed(text) {
-  const words = text.split("\n").flatMap((line, row) =>
-    [...line.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
-      text: word,
-      left: 20 + index * 5,
-      right: 20 + (index + word.length) * 5,
-      top: 20 + row * 12,
-      bottom: 30 + row * 12,
-    })),
-  );
-  return { words, width: 1000, height: 800, turns: 0, hidesText: false };
-}
-
-function locateAll(pages, quotes) {
-  const readPage = async (page) => typed(pages[page - 1]);
-  return locateQuotes({ pageCount: pages.length, readPage }, quotes);
-}
-
-async function locate(pages, quote, page = 1) {
-  return (await locateAll([pages].flat(), [{ page, quote }]))[0];
-}
 
 describe("what copying and typing change is forgiven", () => {
   test.each([
@@ -130,67 +108,6 @@ describe("a different meaning is never forgiven", () => {
       foundOnPages: [],
     });
   });
-});
-
-test.each([
-  ["produs non-conform", ["non conform"], ["conform", "produs non"]],
-  ["☐ Da ☒ Nu", ["☐ Da", "☒ Nu"], ["Da ☒", "☐ Da ☒", "Da ☒ Nu", "Da"]],
-  ["Mic ☐ Mare ☒", ["Mic ☐", "Mare ☒"], ["☐ Mare", "Mic"]],
-  ["Insolvență? Da ☐ Nu ☒ (bifați)", ["Nu ☒"], ["Insolvență? Da", "☐ Nu"]],
-  ["Varijante ☐ da ☒\nne", ["Varijante", "☒ ne"], ["Varijante ☐ da ☒"]],
-  ["Tip: ☐ Mic ☒ Mare", ["☒ Mare"], ["Mic ☒", "Tip … Mic"]],
-  ["Vrsta    ☒ Radovi    ☐ Dobra", ["☒ Radovi"], ["Radovi ☐"]],
-  ["Tip ☐ Mic ☒ Mare", ["Tip ☐ Mic ☒ Mare"], ["Mic ☒", "☒ Mare"]],
-  ["Acord\n☐ Da\n☒ Nu", ["☒ Nu", "Nu"], ["Da ☒", "Acord … Da"]],
-  ["Acord\nDa ☐\nNu ☒", ["Da ☐", "Nu ☒"], ["Acord Da", "☐ Nu"]],
-  ["❑ lapte praf\n❑ unt", ["lapte praf"], ["lapte praf ❑"]],
-])(
-  "a quote parts nothing that belongs together in %j",
-  async (page, whole, cut) => {
-    for (const quote of whole)
-      expect((await locate(page, quote)).outcome, quote).toBe("found");
-    for (const quote of cut) {
-      const { outcome, reason, closest } = await locate(page, quote);
-      expect([outcome, reason], quote).toEqual(["unreadable", "incomplete"]);
-      expect((await locate(page, closest.text)).outcome, quote).toBe("found");
-    }
-  },
-);
-
-test.each([
-  [
-    "garantia este valabila 60 zile",
-    { page: 1, text: "Garanția este valabilă 60 de zile" },
-  ],
-  ["rok isporuke je 15 dana", { page: 2, text: "Рок испоруке је 150 дана," }],
-  ["Garantia … 90 de zile", { page: 1, text: "Garanția … 60 de zile" }],
-  ["cu totul altceva", undefined],
-])("the closest text to %j is offered as written", async (quote, closest) => {
-  const pages = [
-    "Garanția este\nvalabilă 60 de zile de azi",
-    "Члан 2. Рок испоруке је 150 дана, најдуже",
-  ];
-  expect(await locate(pages, quote)).toEqual({
-    outcome: "problem",
-    reason: "not_found",
-    foundOnPages: [],
-    closest,
-  });
-});
-
-test("a search looks closely only at pages that may hold the quote, and changes no word", async () => {
-  const pages = Array.from({ length: 30 }, (_, index) =>
-    typed(index === 19 ? "Prețul TOTAL" : "Altceva"),
-  );
-  const read = [];
-  const skimPage = async (page) => pages[page - 1];
-  const readPage = (page) => read.push(page) && skimPage(page);
-  const [{ foundOnPages }] = await locateQuotes(
-    { pageCount: 30, readPage, skimPage },
-    [{ page: 3, quote: "pretul total" }],
-  );
-  expect([foundOnPages, read]).toEqual([[20], [3, 4, 20]]);
-  expect(pages[19]).toEqual(typed("Prețul TOTAL"));
 });
 
 test.each([
@@ -381,4 +298,22 @@ test("each further place of a quote on its page has its boxes", async () => {
   ).toEqual([[20], [32, 44], [44]]);
   expect(await locate(pages, "130 de zile")).not.toHaveProperty("otherPlaces");
   expect((await locate("da ".repeat(80), "da")).otherPlaces).toHaveLength(50);
+});
+
+test("a typewriter's wide spaces part no cells", async () => {
+  const page = typed("oferta depusă nu\neste valabilă\n\nsuma 1 500 000");
+  for (const word of page.words)
+    Object.assign(word, { top: word.top * 0.65, bottom: word.bottom * 0.65 });
+  const quotes = ["depusă este", "500 000"].map((quote) => ({
+    page: 1,
+    quote,
+  }));
+  const locations = await locateQuotes(
+    { pageCount: 1, readPage: async () => page },
+    quotes,
+  );
+  expect(locations.map(({ reason }) => reason)).toEqual([
+    "not_found",
+    "not_found",
+  ]);
 });

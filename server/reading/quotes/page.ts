@@ -52,12 +52,16 @@ export function onOneLine(a: Rect, b: Rect): boolean {
   return shared > Math.min(heightOf(a), heightOf(b)) / 2;
 }
 
-/** Whether `next` follows on the same line, no further off than `lineHeights`. */
-export function follows(rect: Rect, next: Rect, lineHeights: number): boolean {
+/** Whether `next` follows on the same line, no further off than `lineHeights` or one space. */
+export function follows(rect: Rect, next: Word, lineHeights: number): boolean {
+  const height = heightOf(next);
+  // A typewriter's space is as wide as its letters.
+  const letter = (next.right - next.left) / (next.written ?? next.text).length;
+  const space = Math.min(height, letter * 1.1);
   return (
     onOneLine(rect, next) &&
     next.right > rect.left &&
-    next.left - rect.right < heightOf(next) * lineHeights
+    next.left - rect.right < Math.max(height * lineHeights, space)
   );
 }
 
