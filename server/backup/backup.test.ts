@@ -258,7 +258,7 @@ test("a restore keeps a corrected address, and a newer backup undoes it", async 
       (await ok(server.provider("GET", "/provider/checks"))).checks,
     ).toMatchObject([{ id: misaddressed.check.id, email }]);
   });
-  expect((await everyRow(env)).object_removals).toHaveLength(3);
+  expect((await everyRow(env)).object_removals).toHaveLength(4);
 
   await restoreAt(env, newer, { overwrite: true });
   await withServer(env, (server) => expectWhole(server.as(later), later));

@@ -37,7 +37,7 @@ async function loseNewerCheck() {
   const later = await withServer(first, aBidderWithReport);
   const newer = await backupOf(first);
   const all = await storedKeys(first);
-  expect(all).toHaveLength(inBackup.length + 3);
+  expect(all).toHaveLength(inBackup.length + 4);
   const env = await loseDatabase(first);
   return { env, account, path, inBackup, later, newer, all };
 }

@@ -2,6 +2,7 @@ import { request as httpRequest } from "node:http";
 import { MAX_PDF_PAGES, MAX_UPLOAD_BYTES } from "@bidcheck/contract";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
+import { noteNamed } from "../check-record/storeNotes";
 import { paragraph, writeDocx } from "../reading/testing/wordFiles";
 import { writeBidPdf } from "../samples/bidPdf";
 import { pdfOfSize, picture } from "../testing/files";
@@ -129,7 +130,9 @@ test.each([
   );
   expect(
     (await objectKeys(server.context)).filter(
-      (key) => !/^(\w+\/[0-9a-f-]{36}|installation.json)$/.test(key),
+      (key) =>
+        !/^(\w+\/[0-9a-f-]{36}|installation.json)$/.test(key) &&
+        !noteNamed(key),
     ),
   ).toEqual([]);
 });
@@ -214,6 +217,7 @@ test("a deleted file answers 410 to everyone, leaves the store and is reported t
     kind: "document",
     checkId,
     deletedAt: expect.any(String),
+    actor: { kind: "bidder", name: null },
   });
   await expect
     .poll(
