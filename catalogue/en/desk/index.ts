@@ -1,4 +1,5 @@
 export { desk } from "./desk";
+export { office } from "./office";
 export { publishing } from "./publishing";
 export { reading } from "./reading";
 export { saving } from "./saving";

@@ -1,4 +1,5 @@
 import type { UploadedDocument } from "@bidcheck/contract";
+import { ACCEPTED_TYPES } from "@bidcheck/contract";
 import { citationsOf } from "@bidcheck/contract/desk/drafts";
 import { FileWarning, X } from "lucide-react";
 import {
@@ -10,6 +11,8 @@ import {
 import { Chip } from "@/components/common/Chip";
 import { EmptyState } from "@/components/common/EmptyState";
 import { IconButton } from "@/components/common/IconButton";
+import { DocxView } from "@/components/office/DocxView";
+import { XlsxView } from "@/components/office/XlsxView";
 import { useCitationPlaces } from "@/hooks/useCitationPlaces";
 import {
   useDraft,
@@ -106,6 +109,8 @@ export function DocumentPane({ file, target, onClose }: Props): ReactElement {
           hint={reading.typeInstead}
         />
       );
+    if (file.mimeType === ACCEPTED_TYPES.docx) return <DocxView {...view} />;
+    if (file.mimeType === ACCEPTED_TYPES.xlsx) return <XlsxView {...view} />;
     return (
       <EmptyState
         icon={FileWarning}
