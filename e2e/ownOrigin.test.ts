@@ -46,7 +46,7 @@ test("through every screen, the app contacts no origin but its own", async () =>
   await press("Back", /Cu raport/, "Open report");
   await row(page, "Garanția").click();
   await switchNamed(page, "Fixed").click();
-  await page.getByRole("button", { name: "Page" }).first().click();
+  await press("See on the page");
   await see(page, "Page 1 of 1");
   await press("Back", "Back", "Back", "Download PDF", "Share", "Back", "Back");
 

@@ -340,7 +340,7 @@ test.each(LOCALES)(
     await foreground(page);
     await expect.poll(traces).toEqual([]);
     await expect.poll(() => storedFiles(page)).toEqual({ pages: 2 });
-    await press(check.tenderTitle, checks.openReport, LATE.title);
+    await press(checks.status.report_ready, checks.openReport, LATE.title);
     await see(page, terms.removedFile);
     expect(await page.getByRole("blockquote").allTextContents()).toEqual([
       LATE.quote,
