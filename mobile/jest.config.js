@@ -15,6 +15,8 @@ module.exports = {
     ),
     ...alsoIgnored,
   ],
+  globalSetup: "<rootDir>/testing/startStandIns.js",
+  globalTeardown: "<rootDir>/testing/stopStandIns.js",
   setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
   // With an empty cache, a file's first test also compiles the whole app, while the web build runs.
   testTimeout: 600_000,

@@ -32,7 +32,7 @@ export function createContext({ masterKey, ...parts }: Parts): Context {
       hasOwner(parts.database.db, checkId),
     ),
     jobs: createJobs(parts.database, parts.log),
-    workers: createWorkerPool(),
+    workers: parts.workers ?? createWorkerPool(),
     workingCopies: createWorkingCopies(),
   };
 }

@@ -100,8 +100,11 @@ export async function screenshot(page: Page, name: string) {
 
 export async function expectAccessible(page: Page) {
   // Evaluated, because the content security policy refuses an injected script tag.
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
+  if (!(await page.evaluate(() => "axe" in window)))
+    await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ resultTypes: ["violations"], reporter: "no-passes" }),
+  );
   expect(
     violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`),

@@ -10,6 +10,8 @@ import { findBrowser } from "./findBrowser.js";
 const DISABLED_FEATURES = [
   // Each context would spend a second of processor time on an address bar that nobody sees.
   "WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+  // It would also start a renderer that no page uses.
+  "SpareRendererForSitePerProcess",
   // Our list replaces Playwright's, which turns off what disturbs automation,
   "AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose",
   "HttpsFirstBalancedModeAutoEnable,HttpsUpgrades,PaintHolding,ThirdPartyStoragePartitioning",

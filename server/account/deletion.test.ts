@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { openEmbeddedDatabase } from "../infra/database/embedded";
+import { openMemoryDatabase } from "../stand-in/memoryDatabase";
 import { fillAccount } from "../testing/fullAccount";
 import {
   aFinding,
@@ -344,8 +344,7 @@ test("an earlier copy of the database, with the master key and today's store, op
   await ok(bidder.call("DELETE", "/me"));
   await cleanedUp(server.context);
 
-  const database = await openEmbeddedDatabase();
-  await database.migrate();
+  const database = await openMemoryDatabase();
   await database.db.execute("set session_replication_role = replica");
   for (const [table, rows] of Object.entries(copy)) {
     await database.run(

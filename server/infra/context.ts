@@ -19,6 +19,8 @@ export interface Parts {
   objects: ObjectStore;
   mailer: Mailer;
   push: PushChannel | null;
+  /** For servers that share one. */
+  workers?: WorkerPool;
   log: Logger;
   now(): Date;
   generateCode(digits: number): string;

@@ -2,6 +2,7 @@ import { ACCEPTED_TYPES } from "@bidcheck/contract";
 import fc from "fast-check";
 import sharp from "sharp";
 import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { jobsOf } from "../infra/workers/pool";
 import { addEndlessPage, asPdf, drawPdf, write } from "./testing/fixtures";
 import { startReading } from "./testing/startReading";
 
@@ -216,14 +217,12 @@ describe("limits", async () => {
   });
 
   test("idle workers end, and new ones start when needed", async () => {
-    const processes = () =>
-      process.getActiveResourcesInfo().filter((kind) => kind === "ProcessWrap")
-        .length;
-    await vi.waitFor(() => expect(processes()).toBe(0), 10_000);
     const reading = readingWith({ idleMs: 50 });
-    await pagesOfOffer(reading);
-    expect(processes()).toBe(1);
-    await vi.waitFor(() => expect(processes()).toBe(0), 10_000);
+    const job = "data:text/javascript,export const pid = () => process.pid";
+    const pid = await jobsOf(reading.workers, new URL(job))("pid");
+    const probe = () => process.kill(pid, 0);
+    expect(probe).not.toThrow();
+    await vi.waitFor(() => expect(probe).toThrow("ESRCH"), 10_000);
     expect(await pagesOfOffer(reading)).toBe(1);
   });
 

@@ -7,6 +7,7 @@ import { createLogger } from "../infra/log";
 import { createSmtpMailer } from "../infra/mail";
 import { openS3Store } from "../infra/objects/s3";
 import { readSettings } from "../infra/settings";
+import { createWorkerPool } from "../infra/workers/pool";
 import { addFaultSwitch } from "../stand-in/faults";
 import { openMemoryDatabase } from "../stand-in/memoryDatabase";
 import { createMemoryStore } from "../stand-in/memoryStore";
@@ -18,6 +19,11 @@ export { aFinding, anOrder, caller, fileForm, newEmail, ok } from "./client";
 
 /** True in the work for an HTTP call, to tell it from a background job's. */
 export const inCall = new AsyncLocalStorage();
+
+// A worker process takes seconds to start, so one file's serve the next.
+const sharedWorkers = { ...createWorkerPool(), close: async () => {} };
+// SeaweedFS stalls for seconds while it makes room for another file's bucket.
+const BUCKET_SILENCE_MS = 60_000;
 
 /**
  * The real server in this process, on a free loopback port, with a clock that tests can move.
@@ -55,7 +61,9 @@ export async function startTestServer({
       (settings.databaseUrl
         ? openPostgres(settings.databaseUrl)
         : await openMemoryDatabase()),
-    objects: settings.s3 ? await openS3Store(settings.s3) : createMemoryStore(),
+    objects: settings.s3
+      ? openS3Store(settings.s3, BUCKET_SILENCE_MS)
+      : createMemoryStore(),
     mailer: smtpServer
       ? createSmtpMailer(
           { ...settings, smtpUrl: smtpServer.url },
@@ -64,6 +72,7 @@ export async function startTestServer({
         )
       : mailerInto(mails),
     push: null,
+    workers: sharedWorkers,
     log,
     now: clock.now,
     generateCode: randomCode,

@@ -1,0 +1,2 @@
+module.exports = () =>
+  Promise.all(globalThis.standIns.map(({ stop }) => stop()));
