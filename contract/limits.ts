@@ -8,7 +8,8 @@ export const RESEND_COOLDOWN_SECONDS = 60;
 
 export const MAX_UPLOAD_MB = 25;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MB * MEGABYTE;
-export const MAX_ATTACHMENT_BYTES = 100 * MEGABYTE;
+export const MAX_ATTACHMENT_MB = 100;
+export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MB * MEGABYTE;
 /** The XML inside a DOCX or XLSX. Its pictures do not count. */
 export const MAX_UNZIPPED_BYTES = 100 * MEGABYTE;
 export const MAX_ENVELOPE_LAYERS = 5;

@@ -19,6 +19,11 @@ export function isRefusal(
   return error instanceof Refusal && codes.includes(error.body.code);
 }
 
+/** The field of a form that the server would not take. */
+export function refusedField(error: unknown): string | undefined {
+  return isRefusal(error, "invalid_request") ? error.body.field : undefined;
+}
+
 /** The call may succeed later, and may even have taken effect. */
 export function isTransient(error: unknown): boolean {
   return !(error instanceof Refusal) || ERROR_STATUS[error.body.code] >= 500;

@@ -1,12 +1,13 @@
 import { removalReasonOf } from "@bidcheck/contract";
 import type { ProviderCheckDetail } from "@bidcheck/contract/desk/checks";
 import { useQuery } from "@tanstack/react-query";
-import { useBlocker, useParams } from "@tanstack/react-router";
-import { Ban } from "lucide-react";
+import { Link, useBlocker, useParams } from "@tanstack/react-router";
+import { Ban, FolderOpen } from "lucide-react";
 import { type ReactElement, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import { describeError } from "@/api/errors";
 import { CheckHeader } from "@/components/checks/CheckHeader";
+import { BUTTON_LOOKS } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { QueryState } from "@/components/common/QueryState";
 import { UnsavedDialog } from "@/components/common/UnsavedDialog";
@@ -71,7 +72,16 @@ export function ReviewScreen(): ReactElement {
   });
   return (
     <>
-      <CheckHeader check={check.data} />
+      <CheckHeader check={check.data}>
+        <Link
+          to="/checks/$checkId/order"
+          params={{ checkId }}
+          className={BUTTON_LOOKS.secondary}
+        >
+          <FolderOpen size={16} />
+          {useWords().order.title}
+        </Link>
+      </CheckHeader>
       <main className="flex min-h-0 flex-1 gap-2 px-3 pb-3">
         <QueryState query={check}>
           {(loaded) => (

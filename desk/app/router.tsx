@@ -4,8 +4,11 @@ import {
   createRouter,
   Navigate,
 } from "@tanstack/react-router";
+import { EditOrderScreen, NewOrderScreen } from "./OrderFormScreen";
+import { OrderScreen } from "./OrderScreen";
 import { QueueScreen } from "./QueueScreen";
 import { ReviewScreen } from "./ReviewScreen";
+import { StaffScreen } from "./StaffScreen";
 
 const root = createRootRoute({
   notFoundComponent: () => <Navigate to="/" replace />,
@@ -21,6 +24,18 @@ export const router = createRouter({
       path: "/checks/$checkId",
       component: ReviewScreen,
     }),
+    createRoute({
+      getParentRoute,
+      path: "/checks/$checkId/order",
+      component: OrderScreen,
+    }),
+    createRoute({
+      getParentRoute,
+      path: "/checks/$checkId/edit",
+      component: EditOrderScreen,
+    }),
+    createRoute({ getParentRoute, path: "/new", component: NewOrderScreen }),
+    createRoute({ getParentRoute, path: "/staff", component: StaffScreen }),
   ]),
 });
 

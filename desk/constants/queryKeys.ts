@@ -2,6 +2,10 @@ export const queryKeys = {
   me: ["me"],
   checks: ["checks"],
   check: (id: string) => ["check", id],
+  history: (checkId: string) => ["history", checkId],
+  staff: ["staff"],
+  mail: ["mail"],
+  time: (...typed: string[]) => ["time", ...typed],
   report: (checkId: string, tickVersion?: number) => [
     "report",
     checkId,

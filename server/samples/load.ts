@@ -11,6 +11,7 @@ import { set } from "date-fns/set";
 import type { ProviderClient } from "../provider-client/providerClient";
 import { writeBidPdf } from "./bidPdf";
 import type { SampleOrder } from "./order";
+import { forReview } from "./orders/forReview";
 import { kindergartenFood } from "./orders/kindergartenFood";
 import { schoolRenovation } from "./orders/schoolRenovation";
 import { streetLighting } from "./orders/streetLighting";
@@ -19,6 +20,7 @@ import { writeScan } from "./scan";
 import { writeXlsx } from "./workbook";
 
 export const SAMPLE_EMAIL = "bidder@example.com";
+export const SAMPLE_REVIEWER = "reviewer@example.com";
 
 const ORDERS = [
   schoolRenovation,
@@ -47,6 +49,8 @@ interface Recipient {
   email: string;
   refPrefix: string;
 }
+
+const SAMPLE_BIDDER: Recipient = { email: SAMPLE_EMAIL, refPrefix: "" };
 
 async function loadOrder(
   provider: ProviderClient,
@@ -99,10 +103,22 @@ async function loadOrder(
 /** Places the sample orders as a provider would. Their references must be new to the server. */
 export async function loadSamples(
   provider: ProviderClient,
-  recipient: Recipient = { email: SAMPLE_EMAIL, refPrefix: "" },
+  recipient: Recipient = SAMPLE_BIDDER,
 ): Promise<void> {
   // Side by side, so that the others do not wait while a scan is recognised.
   await Promise.all(
     ORDERS.map((order) => loadOrder(provider, order, recipient)),
   );
+}
+
+/** Only for the demo, since staff open every bid on the server. */
+export async function loadReviewerSample(
+  provider: ProviderClient,
+): Promise<void> {
+  await provider.json("POST", "/staff", {
+    email: SAMPLE_REVIEWER,
+    name: "Sample reviewer",
+    role: "admin",
+  });
+  await loadOrder(provider, forReview, SAMPLE_BIDDER);
 }

@@ -15,6 +15,8 @@ export const desk = {
     not_allowed: "Only an admin may do this.",
     not_found: "This does not exist, or has been deleted.",
     removed: "This file has been removed.",
+    order_exists:
+      "An order with this reference exists already, or has been deleted.",
     invalid_transition: "The check's status does not allow this.",
     stale_revision: "Someone has changed this meanwhile. Look at it again.",
     body_too_large: "This is too large to be saved.",

@@ -16,6 +16,7 @@ export const desk: Topic<"desk"> = {
     not_allowed: "Doar un administrator poate face acest lucru.",
     not_found: "Acest element nu există sau a fost șters.",
     removed: "Acest fișier a fost șters.",
+    order_exists: "O comandă cu acest număr există deja sau a fost ștearsă.",
     invalid_transition: "Starea verificării nu permite acest lucru.",
     stale_revision:
       "Cineva a făcut între timp o modificare. Verificați din nou.",

@@ -1,7 +1,12 @@
+export { attaching } from "./attaching";
 export { desk } from "./desk";
+export { history } from "./history";
 export { office } from "./office";
+export { order } from "./order";
 export { publishing } from "./publishing";
+export { queue } from "./queue";
 export { reading } from "./reading";
 export { saving } from "./saving";
+export { team } from "./team";
 export { verdicts } from "./verdicts";
 export { writing } from "./writing";

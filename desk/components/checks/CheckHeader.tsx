@@ -1,13 +1,15 @@
 import type { ProviderCheck } from "@bidcheck/contract/desk/checks";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Header } from "@/components/common/Header";
 import { useWords } from "@/hooks/useWords";
 import { Deadline, StatusChip } from "./CheckFacts";
 
 export function CheckHeader({
   check,
+  children,
 }: {
   check?: ProviderCheck;
+  children: ReactNode;
 }): ReactElement {
   const { desk, checks } = useWords();
   if (!check) return <Header title={desk.title} back={{ to: "/" }} />;
@@ -25,6 +27,7 @@ export function CheckHeader({
       }
     >
       <StatusChip check={check} />
+      {children}
     </Header>
   );
 }

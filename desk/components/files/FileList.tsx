@@ -13,6 +13,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { TONES } from "@/constants/theme";
 import { useReview } from "@/hooks/useReview";
 import { useWords } from "@/hooks/useWords";
+import { FileFacts } from "./FileFacts";
 
 function iconOf({ mimeType, signatures }: UploadedDocument): LucideIcon {
   if (signatures.length > 0) return FilePenLine;
@@ -27,7 +28,7 @@ function FileRow({ file }: { file: UploadedDocument }): ReactElement {
     open.some((pane) => pane.file.id === file.id),
   );
   const Icon = iconOf(file);
-  const { fileName: name, pageCount, problem } = file;
+  const name = file.fileName;
   return (
     <li
       className={`group relative rounded-xl ${isOpen ? "bg-canvas" : "hover:bg-canvas"}`}
@@ -45,14 +46,7 @@ function FileRow({ file }: { file: UploadedDocument }): ReactElement {
         </span>
         <span className="flex min-w-0 flex-col self-center text-xs text-muted [overflow-wrap:anywhere]">
           <span className="text-[13px] font-semibold text-ink">{name}</span>
-          {pageCount > 0 && (
-            <span>{reading.pageCount({ count: pageCount })}</span>
-          )}
-          {problem && (
-            <span className="text-waiting-deep">
-              {reading.problems[problem]}
-            </span>
-          )}
+          <FileFacts file={file} />
         </span>
       </button>
       {!isOpen && (

@@ -1,0 +1,38 @@
+import type { Topic } from "../../words";
+
+export const history: Topic<"history"> = {
+  title: "Istoric",
+  actors: {
+    staff: "Personal",
+    integration: "Site-ul de comenzi sau linia de comandă",
+    bidder: "Ofertant",
+    system: "Automat",
+  },
+  actions: {
+    check_created: "Comandă creată",
+    check_corrected: "Comandă modificată",
+    address_changed: "Adresă schimbată",
+    deadline_changed: "Termen schimbat",
+    check_started: "Verificare începută",
+    check_refunded: "Comandă rambursată",
+    check_taken: "Verificare preluată",
+    check_released: "Verificare eliberată",
+    document_requested: "Document solicitat",
+    request_closed: "Solicitare închisă",
+    request_fulfilled: "Solicitare îndeplinită",
+    document_added: "Fișier adăugat",
+    document_role_changed: "Rol schimbat",
+    document_removed: "Fișier eliminat",
+    document_read: "Fișier deschis",
+    searched: "Căutare în fișiere",
+    draft_saved: "Ciornă salvată",
+    draft_discarded: "Ciornă abandonată",
+    report_published: "Raport publicat",
+    report_corrected: "Raport corectat",
+    report_pdf_replaced: "PDF-ul raportului a fost înlocuit",
+    report_read: "Raport deschis",
+    evidence_rechecked: "Citate verificate din nou",
+    mail_sent: "E-mail trimis ofertantului",
+    mail_failed: "E-mailul către ofertant nu a plecat",
+  },
+};

@@ -1,0 +1,38 @@
+import type { Topic } from "../../words";
+
+export const history: Topic<"history"> = {
+  title: "Историја",
+  actors: {
+    staff: "Особље",
+    integration: "Сајт за поруџбине или командна линија",
+    bidder: "Понуђач",
+    system: "Аутоматски",
+  },
+  actions: {
+    check_created: "Поруџбина је унета",
+    check_corrected: "Поруџбина је измењена",
+    address_changed: "Адреса је промењена",
+    deadline_changed: "Рок је промењен",
+    check_started: "Провера је започета",
+    check_refunded: "Новац је враћен",
+    check_taken: "Провера је преузета",
+    check_released: "Провера је ослобођена",
+    document_requested: "Документ је затражен",
+    request_closed: "Захтев је затворен",
+    request_fulfilled: "Захтев је испуњен",
+    document_added: "Датотека је додата",
+    document_role_changed: "Улога је промењена",
+    document_removed: "Датотека је уклоњена",
+    document_read: "Датотека је отворена",
+    searched: "Датотеке су претражене",
+    draft_saved: "Нацрт је сачуван",
+    draft_discarded: "Нацрт је одбачен",
+    report_published: "Извештај је објављен",
+    report_corrected: "Извештај је исправљен",
+    report_pdf_replaced: "PDF извештаја је замењен",
+    report_read: "Извештај је отворен",
+    evidence_rechecked: "Цитати су поново проверени",
+    mail_sent: "Имејл је послат понуђачу",
+    mail_failed: "Имејл понуђачу није послат",
+  },
+};
