@@ -1,4 +1,5 @@
 // What has been read ahead is kept in batches of pages, so that a search fetches few objects.
+import { deserialize, serialize } from "node:v8";
 import { keepExtract, readExtract } from "../documents/extracts";
 import type { DocumentRow } from "../documents/tables";
 import type { Context } from "../infra/context";
@@ -39,18 +40,14 @@ export async function readBatch(
   batch: Batch,
 ): Promise<BatchContent> {
   const kept = await readExtract(context, batch.file, nameOf(batch));
-  return kept ? JSON.parse(kept.toString()) : { pages: [], failures: 0 };
+  return kept ? deserialize(kept) : { pages: [], failures: 0 };
 }
 
+/** Not as JSON, whose decoding would take longer than the search. */
 export function keepBatch(
   context: Context,
   batch: Batch,
   content: BatchContent,
 ): Promise<void> {
-  return keepExtract(
-    context,
-    batch.file,
-    nameOf(batch),
-    JSON.stringify(content),
-  );
+  return keepExtract(context, batch.file, nameOf(batch), serialize(content));
 }

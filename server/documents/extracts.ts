@@ -1,7 +1,6 @@
 // Whatever is derived from a file: recognised words, excerpts, drawn pages. Each is an object under
 // the check's key, not a database value, which an old copy of the database would keep readable.
 import { randomUUID } from "node:crypto";
-import { buffer } from "node:stream/consumers";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { lockCheckIfThere } from "../check-record/access";
 import type { Context } from "../infra/context";
@@ -49,11 +48,11 @@ export async function readExtract(
   const key = await context.checkKeys.get(file.checkId);
   const stored = await context.objects.get(row.storageKey);
   if (!stored) return null;
-  const sealed = await buffer(stored).catch((error: unknown) => {
+  const chunks = await stored.toArray().catch((error: unknown) => {
     throw unavailable(error);
   });
   try {
-    return unseal(key, row.storageKey, sealed);
+    return unseal(key, row.storageKey, Buffer.concat(chunks));
   } catch {
     return null;
   }

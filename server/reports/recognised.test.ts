@@ -62,7 +62,14 @@ test("a photo is recognised once and turned upright, a miss is published unverif
     { page: null, quote: `${QUOTE} 60 de zile` },
     { page: 1, quote: `${QUOTE} 90 de zile` },
   ];
-  const unverified = [{ index: 1, reason: "not_recognised" }];
+  const unverified = [
+    {
+      index: 1,
+      reason: "not_recognised",
+      reference: null,
+      closest: { page: 1, text: `${QUOTE} 60 de zile` },
+    },
+  ];
   const answers = await Promise.all([
     ok(publish(findings)),
     ok(publish(findings)),
@@ -125,8 +132,8 @@ test("a dynamic form has no known end, so a page past its placeholder is publish
     { page: 3, quote: null },
   ];
   expect((await ok(publish(findings, ""))).unverified).toMatchObject([
-    { index: 0, reason: "dynamic_form" },
-    { index: 1, reason: "marked_unverified" },
+    { index: 0, reason: "dynamic_form", reference: null, closest: null },
+    { index: 1, reason: "marked_unverified", reference: null, closest: null },
   ]);
 });
 
