@@ -4,7 +4,6 @@ import {
   officeTextSchema,
 } from "@bidcheck/contract/desk/office";
 import { findCheck } from "../check-record/access";
-import { recordReading } from "../check-record/history";
 import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { notFound } from "../infra/errors";
@@ -13,7 +12,7 @@ import { onBehalfOf, shareWork } from "../infra/workers/callers";
 import { readingIn } from "../reading/reading";
 import { READING_VERSION } from "../reading/version";
 import { keepExtract, readExtract } from "./extracts";
-import { findPresentDocument } from "./records";
+import { findDocumentToRead } from "./records";
 import { workingCopyOf } from "./storedFile";
 import type { DocumentRow } from "./tables";
 
@@ -56,18 +55,12 @@ export const officeTextRoutes: Routes = {
       async (request, reply) => {
         const { actor, params } = request;
         const asReviewer = onBehalfOf(context, request);
-        const file = await findPresentDocument(context, actor, params.id);
+        const file = await findDocumentToRead(context, actor, params.id);
         if (
           file.mimeType !== ACCEPTED_TYPES.docx &&
           file.mimeType !== ACCEPTED_TYPES.xlsx
         )
           throw notFound();
-        await recordReading(context, {
-          actor,
-          checkId: file.checkId,
-          action: "document_read",
-          documentId: file.id,
-        });
         return reply
           .type("application/json")
           .send((await readAsJson(asReviewer, file)) as never);

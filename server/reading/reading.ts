@@ -40,7 +40,7 @@ export interface Reading {
   locateQuotes(
     file: FileToRead,
     quotes: CitedQuote[],
-    country?: Country,
+    country: Country,
   ): Promise<LocatedQuotes>;
   readWords(
     file: FileToRead,
@@ -79,7 +79,7 @@ export function readingIn(workers: WorkerPool): Reading {
       run("readOfficeText", lend, { mimeType, stepMs }, country),
     drawPage: ({ lend, mimeType }, page, size = "normal") =>
       run("drawPage", lend, { mimeType, stepMs }, page, size),
-    locateQuotes: ({ lend, mimeType }, quotes, country = "RO") =>
+    locateQuotes: ({ lend, mimeType }, quotes, country) =>
       run("locateQuotes", lend, { mimeType, stepMs }, quotes, country),
     readWords: ({ lend, mimeType }, page) =>
       run("readWords", lend, { mimeType, stepMs }, page),

@@ -29,7 +29,7 @@ export function SheetGrid({
   const grid = { gridTemplateColumns: `${tracks.join("ch ")}ch 1fr` };
 
   return (
-    <div className="flex min-h-0 flex-1 flex-col text-xs leading-5 tabular-nums">
+    <div className="flex min-h-0 flex-1 flex-col text-xs leading-5">
       <LineList
         {...props}
         range={range}
@@ -81,7 +81,7 @@ export function SheetGrid({
                   <UnitText
                     unit={unit}
                     paint={paint}
-                    className={`max-w-[70ch] whitespace-pre-line px-1.5 py-1 [overflow-wrap:anywhere] ${isAmount ? "text-right" : ""}`}
+                    className={`max-w-[70ch] whitespace-pre-line px-1.5 py-1 [overflow-wrap:anywhere] ${isAmount ? "text-right tabular-nums" : ""}`}
                   />
                 </span>
               );

@@ -2,35 +2,37 @@
 import type { Line } from "./lines";
 
 export interface ColumnWidth {
-  /** In characters: of its longest word, and of its longest text. */
+  /** In characters: of its longest word, and what nearly all its texts need. */
   least: number;
   wanted: number;
 }
 
 const MOST_FOR_WORD = 16;
 const MOST_FOR_TEXT = 36;
-const SAMPLED_ROWS = 500;
+const SAMPLED_CELLS = 2_000;
+const WRAPPED_SHARE = 0.05;
+
+function widthFor(texts: string[]): ColumnWidth {
+  const lengths = (all: string[]): number[] =>
+    all.map(({ length }) => length).sort((a, b) => b - a);
+  const [longestWord = 0] = lengths(texts.flatMap((text) => text.split(/\s/)));
+  const least = Math.max(2, Math.min(longestWord, MOST_FOR_WORD));
+  const usual = lengths(texts)[Math.floor(texts.length * WRAPPED_SHARE)] ?? 0;
+  return { least, wanted: Math.max(least, Math.min(usual, MOST_FOR_TEXT)) };
+}
 
 export function widthsOf(rows: Line[], count: number): ColumnWidth[] {
-  const widths = Array.from({ length: count }, () => ({ least: 2, wanted: 4 }));
-  const step = Math.ceil(rows.length / SAMPLED_ROWS);
+  const columns = Array.from({ length: count }, (): string[] => []);
   // From the last row, which holds the totals.
-  for (let at = rows.length - 1; at >= 0; at -= at > SAMPLED_ROWS ? step : 1) {
-    const { cells = [], inSheet } = rows[at] ?? {};
+  for (const { cells, inSheet } of rows.toReversed()) {
     // A title runs on over the columns beside it.
     if (cells.length === 1 && count > 1) continue;
     cells.forEach((text, cell) => {
-      const width = widths[inSheet?.columns[cell] ?? cell];
-      if (!width) return;
-      width.wanted = Math.max(
-        width.wanted,
-        Math.min(text.length, MOST_FOR_TEXT),
-      );
-      for (const { length } of text.split(/\s/))
-        width.least = Math.max(width.least, Math.min(length, MOST_FOR_WORD));
+      const texts = columns[inSheet?.columns[cell] ?? cell];
+      if (texts && texts.length < SAMPLED_CELLS) texts.push(text);
     });
   }
-  return widths;
+  return columns.map(widthFor);
 }
 
 /** For each line of a DOCX. Rows in a run with as many cells are taken for one table. */

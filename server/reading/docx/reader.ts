@@ -114,6 +114,7 @@ function* passagesOf(story: Story, blocksBefore: number): Generator<Passage> {
       yield {
         texts: texts.map((text) => text.replace(NOTE_NUMBER, blank)),
         lineEnds,
+        isVariant: true,
         describe,
       };
     }

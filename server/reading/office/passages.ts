@@ -34,12 +34,14 @@ export interface Passage {
   texts: string[];
   /** Those of them that end a line. */
   lineEnds?: Set<number>;
+  /** Another way to read the passage before it. Nothing is suggested from it. */
+  isVariant?: boolean;
   /** Null where it is in doubt that a reader sees these words. */
   describe(marks: Mark[]): QuotePlace | null;
 }
 
 /** A story or a sheet at a time. */
-export type Passages = AsyncIterable<Iterable<Passage>>;
+export type Passages = AsyncIterable<Iterable<Passage>> | Passage[][];
 
 export interface FoldedPassage extends Passage {
   text: Comparable;

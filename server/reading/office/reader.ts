@@ -1,7 +1,7 @@
 import type { Country } from "@bidcheck/contract";
 import type { OfficeText } from "@bidcheck/contract/desk/office";
 import type { FileInPieces } from "../../infra/workers/scratchFile";
-import { type Reader, unreadable } from "../reader";
+import { type PlacedQuote, type Reader, unreadable } from "../reader";
 import type { Passages } from "./passages";
 import { findInPassages, locateInPassages } from "./search";
 
@@ -9,7 +9,7 @@ type File = Uint8Array | FileInPieces;
 
 /** Both throw for a file that is damaged or too large. */
 interface OfficeFormat {
-  passagesIn(file: File, country: Country): Passages;
+  passagesIn(file: File, country: Country, quotes: PlacedQuote[]): Passages;
   textOf(file: File, country: Country): Promise<OfficeText>;
 }
 
@@ -20,11 +20,11 @@ export function officeReader({ passagesIn, textOf }: OfficeFormat): Reader {
     problem: null,
     drawPage: async () => null,
     locateQuotes: (quotes, country) =>
-      locateInPassages(() => passagesIn(file, country), quotes).catch(() =>
+      locateInPassages(passagesIn(file, country, quotes), quotes).catch(() =>
         unreadable().locateQuotes(quotes, country),
       ),
     makeExcerpts: (quotes, country) =>
-      findInPassages(passagesIn(file, country), quotes).then(
+      findInPassages(passagesIn(file, country, quotes), quotes).then(
         (searches) => searches.map(({ place }) => place?.excerpt() ?? null),
         () => quotes.map(() => null),
       ),

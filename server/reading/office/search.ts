@@ -26,6 +26,9 @@ export interface Search extends Pick<PlacedQuote, "at"> {
   miss?: NearMiss;
 }
 
+/** Looking for near misses is slow, so it ends there. */
+const SUGGESTED_FROM_CHARACTERS = 500_000;
+
 /** Only a quote that stands there, cut out of what it belongs to, comes closer than this. */
 const NO_ERROR: NearMiss = { errors: 0, closest: { page: null, text: "" } };
 
@@ -47,19 +50,17 @@ function noteMiss(
   passage: FoldedPassage,
   toBeat = search.miss,
 ): void {
-  let isSeen = true;
   const miss = nearerMiss(toBeat, search.parts, {
     text: passage.text,
     page: null,
     written(from, to) {
       const marks = passage.marksOf([from, to]);
-      isSeen &&= passage.describe(marks) !== null;
       return marks
         .map(({ text, start, end }) => passage.texts[text]?.slice(start, end))
         .join(" ");
     },
   });
-  if (isSeen && miss !== toBeat) search.miss = miss;
+  if (miss !== toBeat) search.miss = miss;
 }
 
 function lookIn(passage: FoldedPassage, search: Search): void {
@@ -78,6 +79,7 @@ function lookIn(passage: FoldedPassage, search: Search): void {
 export async function findInPassages(
   passages: Passages,
   quotes: PlacedQuote[],
+  onRead?: (passage: FoldedPassage) => void,
 ): Promise<Search[]> {
   const searches = quotes.map(
     ({ quote, at }): Search => ({
@@ -89,6 +91,7 @@ export async function findInPassages(
   const candidatesIn = indexOpenings(searches);
   const unsettled = new Set(searches);
   for await (const passage of foldAll(passages)) {
+    onRead?.(passage);
     for (const search of candidatesIn(passage.text)) {
       if (unsettled.has(search)) lookIn(passage, search);
       if (search.distance === 0) unsettled.delete(search);
@@ -98,23 +101,31 @@ export async function findInPassages(
   return searches;
 }
 
-/** If a quote is missing, the file is read once more for what comes closest. */
 export async function locateInPassages(
-  read: () => Passages,
+  passages: Passages,
   quotes: PlacedQuote[],
 ): Promise<QuoteLocation[]> {
-  const searches = await findInPassages(read(), quotes);
+  const toSuggestFrom: Passage[] = [];
+  let characters = 0;
+  let hasUnread = false;
+  const searches = await findInPassages(
+    passages,
+    quotes,
+    ({ text, marksOf: _, ...passage }) => {
+      if (passage.isVariant) return;
+      hasUnread ||= text.key.includes(UNREAD);
+      if (characters < SUGGESTED_FROM_CHARACTERS) toSuggestFrom.push(passage);
+      characters += text.key.length;
+    },
+  );
   const missing = searches
     .filter(({ place }) => !place)
     .slice(0, MAX_SUGGESTIONS);
+  if (missing.length > 0)
+    for await (const passage of foldAll([toSuggestFrom]))
+      for (const search of missing) noteMiss(search, passage);
   // A file of pictures alone is a scan.
-  let hasText = false;
-  let hasUnread = false;
-  for await (const passage of missing.length > 0 ? foldAll(read()) : []) {
-    hasText = true;
-    hasUnread ||= passage.text.key.includes(UNREAD);
-    for (const search of missing) noteMiss(search, passage);
-  }
+  const hidesText = hasUnread || characters === 0;
   return searches.map(({ place, isDoubtful, miss }) => {
     if (place)
       return {
@@ -124,7 +135,7 @@ export async function locateInPassages(
         ...place.address,
       };
     return withNearMiss(
-      isDoubtful || hasUnread || !hasText
+      isDoubtful || hidesText
         ? { outcome: "unreadable", reason: "not_recognised" }
         : { outcome: "problem", reason: "not_found", foundOnPages: [] },
       miss,

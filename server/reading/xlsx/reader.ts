@@ -1,4 +1,4 @@
-import type { Country, QuoteAt } from "@bidcheck/contract";
+import { type Country, foldText, type QuoteAt } from "@bidcheck/contract";
 import type { GridSheet } from "@bidcheck/contract/desk/office";
 import type { Passage } from "../office/passages";
 import { officeReader } from "../office/reader";
@@ -10,28 +10,47 @@ import { type Sheet, sheetsOf } from "./workbook";
 
 const NEIGHBOUR_ROWS = 2;
 const LOCALE_OF: Record<Country, Locale> = { RO: "ro", RS: "sr" };
-/** A number as its column rounds it, and in full, as a wider column shows it. */
-const SURE_SLACKS = [0, Infinity];
 /** How many digits fit also depends on the font, the screen and the zoom. */
 const DOUBTFUL_SLACKS = [-1, 1, 2];
+/** A number also counts in full, as a wider column shows it. */
+const OTHER_SLACKS = [Infinity, ...DOUBTFUL_SLACKS];
+const ONLY_DIGITS = /^(?:[1-4]|49|General|[#0,.%@]+)$/;
 const ANOTHER_SHEET = 2 ** 40;
+
+function digitsOf(number: string): string {
+  return number.replace(/\D/g, "");
+}
 
 /** Those that may differ for this row, the country's own first. */
 function* displaysOf(
   row: ShownRow,
   own: Locale,
+  quotedNumbers: Set<string>,
 ): Generator<Display & { isSure: boolean }> {
-  const isRounded = row.cells.some(({ room }) => room !== undefined);
+  const rounded = row.cells.filter(({ room }) => room !== undefined);
+  // Reading every row in every rounding would take five times as long.
+  const isQuoted = (slack: number): boolean =>
+    rounded.some((cell) =>
+      quotedNumbers.has(digitsOf(textOf(cell, { locale: own, slack }))),
+    );
   const dependsOnProgram = row.cells.some(({ style }) =>
     /\/|\[\$/.test(String(style.format)),
   );
-  for (const slack of isRounded ? [...SURE_SLACKS, ...DOUBTFUL_SLACKS] : [0])
-    for (const asWritten of dependsOnProgram ? [false, true] : [false])
-      for (const locale of isAllText(row) ? [own] : new Set([own, ...LOCALES]))
-        yield { locale, asWritten, slack, isSure: SURE_SLACKS.includes(slack) };
-  if (row.cells.some(({ style }) => isShortDate(style)))
-    for (const slack of SURE_SLACKS)
-      yield { locale: own, slack, shortYear: true, isSure: false };
+  const hasShortDate = row.cells.some(({ style }) => isShortDate(style));
+  // Romanian and Serbian differ only in dates and in the built-in currency.
+  const isOnlyDigits = row.cells.every(({ style }) =>
+    ONLY_DIGITS.test(String(style.format)),
+  );
+  const locales = new Set<Locale>(
+    isOnlyDigits ? [own, "en"] : [own, ...LOCALES],
+  );
+  for (const slack of [0, ...OTHER_SLACKS.filter(isQuoted)])
+    for (const locale of isAllText(row) ? [own] : locales) {
+      const isSure = !DOUBTFUL_SLACKS.includes(slack);
+      yield { locale, slack, isSure };
+      if (dependsOnProgram) yield { locale, slack, asWritten: true, isSure };
+      if (hasShortDate) yield { locale, slack, shortYear: true, isSure: false };
+    }
 }
 
 /** Rows count before columns, since a quote runs along its row. */
@@ -53,7 +72,11 @@ function distanceOf(
 }
 
 /** Each row, in every way that a computer may show it. */
-function* passagesOf(sheet: Sheet, locale: Locale): Generator<Passage> {
+function* passagesOf(
+  sheet: Sheet,
+  locale: Locale,
+  quotedNumbers: Set<string>,
+): Generator<Passage> {
   const rows = shownRows(sheet);
   let latestHeader: ShownRow | undefined;
   for (const [position, row] of rows.entries()) {
@@ -62,7 +85,7 @@ function* passagesOf(sheet: Sheet, locale: Locale): Generator<Passage> {
     const textsIn = (display: Display): string[] =>
       row.cells.map((cell) => textOf(cell, display));
     const seen = new Set<string>();
-    for (const display of displaysOf(row, locale)) {
+    for (const display of displaysOf(row, locale, quotedNumbers)) {
       const texts = textsIn(display);
       const joined = texts.join("\t");
       if (seen.has(joined)) continue;
@@ -79,6 +102,7 @@ function* passagesOf(sheet: Sheet, locale: Locale): Generator<Passage> {
       };
       yield {
         texts,
+        isVariant: seen.size > 1,
         describe(marks) {
           if (!display.isSure) return null;
           if (marks.some(({ text }) => isMisleading(text))) return null;
@@ -137,9 +161,14 @@ function gridOf(sheet: Sheet, locale: Locale): GridSheet {
 }
 
 export const readXlsx = officeReader({
-  async *passagesIn(file, country) {
+  async *passagesIn(file, country, quotes) {
+    const numbers = new Set(
+      quotes
+        .flatMap(({ quote }) => foldText(quote).match(/\d[\d.,]*/g) ?? [])
+        .map(digitsOf),
+    );
     for await (const sheet of sheetsOf(file))
-      yield passagesOf(sheet, LOCALE_OF[country]);
+      yield passagesOf(sheet, LOCALE_OF[country], numbers);
   },
   async textOf(file, country) {
     const sheets: GridSheet[] = [];
