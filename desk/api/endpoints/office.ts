@@ -2,7 +2,7 @@ import {
   type OfficeText,
   officeTextSchema,
 } from "@bidcheck/contract/desk/office";
-import { call, PATIENT } from "../client";
+import { call, PATIENT } from "@/api/client";
 
 /** Null for a file that is damaged. */
 export function fetchOfficeText(

@@ -14,6 +14,14 @@ export const BUTTON_LOOKS = {
   quiet: `${BOX} min-h-8 rounded-lg px-2 text-accent-deep hover:bg-accent/5`,
 };
 
+// The library's own pending state leaves an announcement without a name once the button is gone.
+const WAITING: ButtonProps = {
+  "aria-disabled": true,
+  type: "button",
+  onPress: undefined,
+  onClick: undefined,
+};
+
 interface Props extends Omit<ButtonProps, "children" | "className"> {
   label: string;
   variant?: keyof typeof BUTTON_LOOKS;
@@ -26,11 +34,16 @@ export function Button({
   variant = "primary",
   icon: Icon,
   className = "",
+  isPending,
   ...rest
 }: Props): ReactElement {
   return (
-    <AriaButton className={`${BUTTON_LOOKS[variant]} ${className}`} {...rest}>
-      {rest.isPending ? (
+    <AriaButton
+      className={`${BUTTON_LOOKS[variant]} ${className}`}
+      {...rest}
+      {...(isPending && WAITING)}
+    >
+      {isPending ? (
         <Spinner />
       ) : (
         Icon && <Icon size={16} className="shrink-0" />

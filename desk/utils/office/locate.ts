@@ -1,6 +1,6 @@
 // Where to draw a citation or a search hit. Whether a quote holds is for the server to say.
 import { foldText, type QuoteAt } from "@bidcheck/contract";
-import type { Passage } from "../passage";
+import type { Passage } from "@/utils/passage";
 import {
   addressOf,
   type Line,

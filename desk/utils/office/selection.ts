@@ -1,5 +1,5 @@
 import { STROKE } from "@bidcheck/contract";
-import type { Passage } from "../passage";
+import type { Passage } from "@/utils/passage";
 import {
   addressOf,
   columnOf,
