@@ -18,7 +18,7 @@ const TURN_MS = 2_000;
 /** A page that has run out of time so often counts as unreadable, and no longer holds up the rest. */
 const MAX_FAILURES = 3;
 
-const OFFICE_TYPES: string[] = [ACCEPTED_TYPES.docx, ACCEPTED_TYPES.xlsx];
+const OFFICE_TYPES = [ACCEPTED_TYPES.docx, ACCEPTED_TYPES.xlsx];
 const INDEXING = new URL("wordIndex.ts", import.meta.url);
 
 async function findWanted(
