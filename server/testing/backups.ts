@@ -20,12 +20,13 @@ import { newBucket, newDatabase } from "./services";
 import { lastCodeIn, mailerInto } from "./smtp";
 
 export const secrets = newSecrets();
-// Without mailed news, whose job would change rows between two comparisons.
+// Without mailed news and reading ahead, whose jobs would change rows between two comparisons.
 export const embedded = () => ({
   ...secrets,
   ...newDataDir(),
   PORT: "0",
   NOTIFY_BY_MAIL: "off",
+  READ_AHEAD: "off",
 });
 export const newPlace = async () => ({
   ...embedded(),
