@@ -82,9 +82,9 @@ test("citations are judged one by one, and a wrong or unfinished draft stays unp
   const { finding, save, post, rows } = await drafted();
   const { own } = finding;
   const wrong = { ...own, page: 1 };
-  expect(
-    (await ok(post("citations", { citations: [own, wrong] }))).verdicts,
-  ).toMatchObject([
+  const citations = [{ ...own, quote: QUOTE.repeat(300) }, own, wrong];
+  expect((await ok(post("citations", { citations }))).verdicts).toMatchObject([
+    { evidence: null },
     { evidence: { verified: true }, problem: null },
     { problem: "wrong_page", foundOnPages: [2] },
   ]);

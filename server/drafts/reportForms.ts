@@ -91,8 +91,11 @@ function fieldsOf({
   };
 }
 
+/** One that breaks a limit cites nothing, so that the others still get their verdicts. */
 export function toNewCitation(citation: DraftCitation): NewCitation {
-  return parsed(newCitationSchema, fieldsOf(citation));
+  return newCitationSchema
+    .catch({ documentName: "", page: null, quote: null })
+    .parse(fieldsOf(citation));
 }
 
 /** Under the rules of any other report. A first report is a correction of revision 0. */
