@@ -59,7 +59,8 @@ export function CitationCard({
         ) : (
           <h3 className="mr-auto text-xs font-semibold">{writing.kinds.own}</h3>
         )}
-        {!isTyped && (
+        {/* Retyping the page drops the scan's pictures, so the words are compared first. */}
+        {!isTyped && !unconfirmed && (
           <IconButton
             icon={Pencil}
             label={writing.changePlace}

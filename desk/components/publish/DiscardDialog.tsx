@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Dialog } from "@/components/common/Dialog";
 import { ErrorNotice } from "@/components/common/Notice";
@@ -10,7 +10,12 @@ import { isUnsaved } from "@/services/draft/sync";
 export function DiscardDialog({ onClose }: { onClose(): void }): ReactElement {
   const { publishing, common } = useWords();
   const { draft } = useReview();
-  const version = useDraft(({ saved }) => saved.version);
+  const atRest = useDraft((state) =>
+    isUnsaved(state) ? "" : state.saved.version,
+  );
+  // The first saved version stays, so that what a colleague saves meanwhile is not discarded unseen.
+  const [version, setVersion] = useState(atRest);
+  if (!version && atRest) setVersion(atRest);
   const discarding = useMutation({
     mutationFn: () => draft.end(version, "discard"),
     onSuccess: onClose,
@@ -24,7 +29,7 @@ export function DiscardDialog({ onClose }: { onClose(): void }): ReactElement {
           <Button variant="secondary" label={common.cancel} onPress={onClose} />
           <Button
             label={publishing.discard}
-            isPending={useDraft(isUnsaved) || discarding.isPending}
+            isPending={!version || discarding.isPending}
             onPress={() => discarding.mutate()}
           />
         </>
