@@ -105,7 +105,7 @@ export function LineList(props: Props): ReactElement {
         aria-describedby={hintId}
         // biome-ignore lint/a11y/noNoninteractiveTabindex: the arrow keys select in it
         tabIndex={0}
-        className="group min-h-0 flex-1 select-none scroll-p-16 overflow-auto bg-paper [overflow-anchor:none]"
+        className="group m-0.5 min-h-0 flex-1 select-none scroll-p-16 overflow-auto bg-paper [overflow-anchor:none] focus-visible:outline-offset-0"
         {...handlers}
       >
         <div className="relative min-h-full" style={props.style}>

@@ -12,6 +12,7 @@ import type { PlacedQuote, QuoteLocation } from "../reader";
 import {
   type FoldedPassage,
   foldAll,
+  type Passage,
   type Passages,
   type QuotePlace,
 } from "./passages";
