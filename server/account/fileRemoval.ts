@@ -27,7 +27,7 @@ export async function takeFileAway(
   const file = { id: row.id, fileName: nameOf(key, row) };
   const check = { id: row.checkId };
   const citedBy = await takeFileOutOfReport(context, tx, key, check, file);
-  await takeFileOutOfDraft(tx, key, check.id, file);
+  await takeFileOutOfDraft(context, tx, key, check.id, file);
   const thisFile = eq(documents.id, row.id);
   await removeDocuments(context, tx, thisFile, "provider");
   // A bidder's own upload stays listed. It may have been gone already, for another reason.

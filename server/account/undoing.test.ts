@@ -1,8 +1,11 @@
 import { expect, test } from "vitest";
+import { INTEGRATION } from "../infra/actor";
+import { publishReport } from "../reports/publish";
 import { writeBidPdf } from "../samples/bidPdf";
+import { aDraftFinding, saveDraft } from "../testing/drafts";
 import { signedEnvelope } from "../testing/envelopes";
 import { fillAccount } from "../testing/fullAccount";
-import { fileForm, newEmail, ok } from "../testing/harness";
+import { aFinding, fileForm, newEmail, ok } from "../testing/harness";
 import { allRows, cleanedUp, objectKeys } from "../testing/inventory";
 import { signInStaff } from "../testing/staff";
 import { refusal, serverSuite } from "../testing/suite";
@@ -69,6 +72,60 @@ test("a removed file goes with its name, its quotes and all that was made from i
   expect(
     (await objectKeys(server.context)).filter((key) => !before.includes(key)),
   ).toEqual([expect.stringContaining(`notes/${id}.removed.${file.id}`)]);
+});
+
+test("a file that is removed while its quotes are being checked is not published", async () => {
+  const { id } = await server.createCheck();
+  const file = await server.attach(id, pdf, "Concurent.pdf");
+  await server.start(id);
+  const { context } = server;
+  const database = {
+    ...context.database,
+    async transaction(work) {
+      await ok(remove(file));
+      return context.database.transaction(work);
+    },
+  };
+  const findings = [
+    aFinding({ documentName: file.fileName, quote, unverified: true }),
+  ];
+  await expect(
+    publishReport({ ...context, database }, INTEGRATION, id, { findings }),
+  ).rejects.toMatchObject({ body: { code: "removed" } });
+});
+
+test("a correction that was drafted before a removal brings none of the file back, and costs no tick", async () => {
+  const { id } = await server.createCheck();
+  const file = await server.attach(
+    id,
+    signedEnvelope(pdf),
+    "Concurent.pdf.p7s",
+  );
+  const first = await server.publish(id, [
+    { documentName: file.fileName, quote, recommendation: `Vezi „${quote}”` },
+    { quote: null, recommendation: "Comparați cu Concurent.pdf." },
+  ]);
+  const path = `/provider/checks/${id}/draft`;
+  const [citing, naming] = (await ok(server.provider("GET", path))).content
+    .findings;
+  await saveDraft(server.provider, id, {
+    summary: "Am citit Concurent.pdf.p7s.",
+    findings: [
+      { ...citing, own: naming.own },
+      naming,
+      aDraftFinding(naming.own, { title: "Lipsește din Concurent.pdf" }),
+    ],
+  });
+
+  await ok(remove(file));
+  const { version } = await ok(server.provider("GET", path));
+  await ok(server.provider("POST", `${path}/publish`, { version }));
+  const report = await ok(
+    server.provider("GET", `/provider/checks/${id}/report`),
+  );
+  expect(JSON.stringify(report).match(/concurent\S*/gi)).toBeNull();
+  expect(report.findings).toHaveLength(3);
+  expect(report.findings[1].id).toBe(first.findings[1].id);
 });
 
 test("a file that the bidder has deleted can still lose its name and quotes", async () => {

@@ -14,6 +14,7 @@ import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { isAnyOf } from "../infra/database/sql";
+import { isCitable } from "../reports/files";
 
 /**
  * The database knew the present address of the `known` checks. For any other, the store's notes
@@ -76,12 +77,7 @@ export async function repeatRemovals(
     .selectDistinctOn([documents.id], { file: documents })
     .from(storeNotes)
     .innerJoin(documents, sql`${documents.id}::text = ${storeNotes.value}`)
-    .where(
-      and(
-        eq(storeNotes.kind, "removed"),
-        sql`${documents.removalReason} is distinct from 'provider'`,
-      ),
-    );
+    .where(and(eq(storeNotes.kind, "removed"), isCitable));
   for (const { file } of back) {
     const key = await context.checkKeys.get(file.checkId);
     await takeFileAway(context, tx, SYSTEM, key, file);

@@ -4,10 +4,10 @@ import type { Queries } from "../infra/database/database";
 import { ApiError, notFound } from "../infra/errors";
 import { type CheckRow, checks } from "./tables";
 
-/** The provider reaches every check, a bidder only those of their address. */
 /** In place of an address's hash, so no bidder reaches the check. A restore sets it where the address is out of date. */
 export const ADDRESS_NEEDED = "address needed";
 
+/** The provider reaches every check, a bidder only those of their address. */
 export function visibleTo(actor: Actor): SQL | undefined {
   return actor.kind === "bidder"
     ? eq(checks.emailHash, actor.emailHash)

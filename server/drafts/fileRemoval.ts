@@ -5,35 +5,44 @@ import {
   type DraftFinding,
   NOTHING_CITED,
 } from "@bidcheck/contract/desk/drafts";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { documents } from "../documents/tables";
+import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
-import { blanking, GAP, namesFile } from "../reports/takeOut";
+import { isCitable } from "../reports/files";
+import {
+  blanking,
+  GAP,
+  namesFile,
+  namesOnlyOf,
+  type RemovedFile,
+} from "../reports/takeOut";
 import { readStored, writeStored } from "./storedDraft";
 
-/** As in a published report, its name and quotes also leave the reviewer's own words. */
+/**
+ * As in a published report, its name and quotes also leave the reviewer's own words. Those may
+ * repeat what a finding cited only as it was `published`.
+ */
 function without(
   content: DraftContent,
   isRemoved: (citation: DraftCitation) => boolean,
+  names: string[],
+  published: DraftFinding[] = [],
 ): DraftContent {
   const clean = (citation: DraftCitation): DraftCitation =>
     isRemoved(citation)
       ? { ...citation, ...NOTHING_CITED, documentName: GAP }
       : citation;
-  function blankFor(findings: DraftFinding[]): (text: string) => string {
-    const removed = findings.flatMap(citationsOf).filter(isRemoved);
-    return blanking(
-      removed.map(({ documentName }) => documentName),
-      removed,
-    );
-  }
+  const blankFor = (findings: DraftFinding[]): ((text: string) => string) =>
+    blanking(names, findings.flatMap(citationsOf).filter(isRemoved));
+  const earlier = new Map(published.map((one) => [one.key, one]));
 
-  const blankAll = blankFor(content.findings);
+  const blankAll = blankFor([...content.findings, ...published]);
   return {
     summary: blankAll(content.summary),
     note: blankAll(content.note),
     findings: content.findings.map((finding) => {
-      const blank = blankFor([finding]);
+      const blank = blankFor([finding, earlier.get(finding.key) ?? finding]);
       return {
         ...finding,
         title: blank(finding.title),
@@ -52,31 +61,33 @@ export async function withoutRemovedFiles(
   content: DraftContent,
 ): Promise<DraftContent> {
   const files = await tx
-    .select({ id: documents.id, reason: documents.removalReason })
+    .select({ id: documents.id })
     .from(documents)
-    .where(eq(documents.checkId, checkId));
-  const citable = new Set(
-    files.filter(({ reason }) => reason !== "provider").map(({ id }) => id),
-  );
-  return without(
-    content,
-    ({ documentId }) => documentId !== null && !citable.has(documentId),
-  );
+    .where(and(eq(documents.checkId, checkId), isCitable));
+  const citable = new Set(files.map(({ id }) => id));
+  const isRemoved = ({ documentId }: DraftCitation): boolean =>
+    documentId !== null && !citable.has(documentId);
+  const removed = content.findings.flatMap(citationsOf).filter(isRemoved);
+  const names = new Set(removed.map(({ documentName }) => documentName));
+  return without(content, isRemoved, [...names]);
 }
 
 /** The check is locked in `tx`. */
 export async function takeFileOutOfDraft(
+  context: Context,
   tx: Queries,
   key: Uint8Array,
   checkId: string,
-  file: { id: string; fileName: string },
+  file: RemovedFile,
 ): Promise<void> {
   const stored = await readStored(tx, key, checkId);
   if (!stored) return;
-  const citesIt = namesFile(file);
+  const names = await namesOnlyOf(context, tx, key, checkId, file);
+  const cleaned = (content: DraftContent): DraftContent =>
+    without(content, namesFile(file), names, stored.origin.findings);
   await writeStored(tx, key, checkId, {
     ...stored,
-    content: without(stored.content, citesIt),
-    origin: without(stored.origin, citesIt),
+    content: cleaned(stored.content),
+    origin: cleaned(stored.origin),
   });
 }

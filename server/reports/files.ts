@@ -1,5 +1,5 @@
 import { citationsOf, removalReasonOf } from "@bidcheck/contract";
-import { and, asc, eq } from "drizzle-orm";
+import { and, asc, eq, sql } from "drizzle-orm";
 import { nameOf } from "../documents/records";
 import { type DocumentRow, documents } from "../documents/tables";
 import type { Queries } from "../infra/database/database";
@@ -9,6 +9,9 @@ import type { CitableFile } from "./citations";
 import type { StoredFinding } from "./storedFindings";
 
 export type NamedFile = DocumentRow & CitableFile;
+
+/** A file that the provider removed has no row, unless the bidder uploaded it. */
+export const isCitable = sql`${documents.removalReason} is distinct from 'provider'`;
 
 /** All that a check has or had, in the order of their arrival. */
 export async function filesOfCheck(
@@ -20,15 +23,13 @@ export async function filesOfCheck(
   const rows = await db
     .select()
     .from(documents)
-    .where(eq(documents.checkId, checkId))
+    .where(and(eq(documents.checkId, checkId), isCitable))
     .orderBy(asc(documents.id));
-  return rows
-    .filter(({ removalReason }) => removalReason !== "provider")
-    .map((row) => ({
-      ...row,
-      fileName: nameOf(key, row),
-      removalReason: removalReasonOf(row, now),
-    }));
+  return rows.map((row) => ({
+    ...row,
+    fileName: nameOf(key, row),
+    removalReason: removalReasonOf(row, now),
+  }));
 }
 
 /** Under the check's lock: the provider may have removed a file while its quotes were being checked. */
@@ -36,14 +37,13 @@ export async function refuseRemovedFiles(
   tx: Queries,
   findings: StoredFinding[],
 ): Promise<void> {
-  const cited = findings
-    .flatMap(citationsOf)
-    .flatMap(({ evidence }) => evidence?.documentId ?? []);
-  const removed = and(
-    isAnyOf(documents.id, [...new Set(cited)]),
-    eq(documents.removalReason, "provider"),
+  const cited = new Set(
+    findings
+      .flatMap(citationsOf)
+      .flatMap(({ evidence }) => evidence?.documentId ?? []),
   );
-  if (await tx.$count(documents, removed))
+  const left = and(isAnyOf(documents.id, [...cited]), isCitable);
+  if ((await tx.$count(documents, left)) < cited.size)
     throw new ApiError(
       "removed",
       "Nothing was changed: a file that the findings cite has just been removed.",

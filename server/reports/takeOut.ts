@@ -1,6 +1,11 @@
 // When the provider removes a file, its name and its words leave the report.
 import { isDeepStrictEqual } from "node:util";
-import { type Advice, type Citation, citationsOf } from "@bidcheck/contract";
+import {
+  type Advice,
+  type Citation,
+  citationsOf,
+  nameInsideEnvelope,
+} from "@bidcheck/contract";
 import { eq } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
@@ -12,7 +17,7 @@ import { openPreface, type Revision } from "./storedPreface";
 import { type ReportRow, reports } from "./tables";
 import { writeRevision } from "./writeRevision";
 
-interface RemovedFile {
+export interface RemovedFile {
   id: string;
   fileName: string;
 }
@@ -74,6 +79,21 @@ function numbersCiting({ findings }: Revision, isOfFile: IsOfFile): number[] {
     .filter((finding) => everCitedBy(finding).some(isOfFile))
     .map(({ number }) => number)
     .sort((a, b) => a - b);
+}
+
+/** What a reviewer may have called the file, and no other file of the check. */
+export async function namesOnlyOf(
+  { now }: Context,
+  tx: Queries,
+  key: Uint8Array,
+  checkId: string,
+  file: RemovedFile,
+): Promise<string[]> {
+  const files = await filesOfCheck(tx, key, checkId, now());
+  const others = files.filter(({ id }) => id !== file.id);
+  return [file.fileName, nameInsideEnvelope(file.fileName)].filter(
+    (name) => !others.some(({ fileName }) => fileName.includes(name)),
+  );
 }
 
 /** Takes names and quotes out of the reviewer's own words, where those repeat them as written. */
@@ -157,12 +177,9 @@ export async function takeFileOutOfReport(
   const opened = await openReport(tx, key, checkId);
   if (!opened) return [];
   const { row, report } = opened;
-  const files = await filesOfCheck(tx, key, checkId, context.now());
-  const hasNamesake = files.some(
-    ({ id, fileName }) => id !== file.id && fileName.includes(file.fileName),
-  );
+  const names = await namesOnlyOf(context, tx, key, checkId, file);
   const isOfFile = isOf(file);
-  const next = without(report, isOfFile, hasNamesake ? [] : [file.fileName]);
+  const next = without(report, isOfFile, names);
   if (!isDeepStrictEqual(next, report)) {
     const revision = { ...next, revision: report.revision + 1 };
     // The receipt may hold the file's text, as what was closest to a quote.
