@@ -50,8 +50,8 @@ ${escaped(mail.title ?? mail.subject)}</h1>`,
     // One run of digits next to the word "code", which is what iOS offers for autofill.
     mail.code &&
       `<p style="margin:16px 0 0;padding:14px;border-radius:16px;
-background:${colors.canvas};font-size:${isLongCode ? 24 : 34}px;font-weight:700;
-letter-spacing:${isLongCode ? 2 : 6}px;text-align:center">${escaped(mail.code)}</p>`,
+background:${colors.canvas};font-size:${isLongCode ? 22 : 34}px;font-weight:700;
+letter-spacing:${isLongCode ? 1 : 6}px;text-align:center">${escaped(mail.code)}</p>`,
     ...mail.paragraphs.map(
       (paragraph) => `<p style="margin:16px 0 0">\n${escaped(paragraph)}</p>`,
     ),
