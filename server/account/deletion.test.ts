@@ -15,6 +15,7 @@ import {
   cleanedUp,
   objectKeys,
 } from "../testing/inventory";
+import { signInStaff } from "../testing/staff";
 import { refusal, serverSuite } from "../testing/suite";
 
 // Mailing the news would change rows between two comparisons.
@@ -35,14 +36,17 @@ function addedRows(before, after) {
 test("deletion leaves only the listed traces, and another account as it was", async () => {
   await cleanedUp(server.context);
   const neighbour = await fillAccount(server);
+  const reviewer = await signInStaff(server);
   const [rowsBefore, objectsBefore] = [
     await allRows(server.context),
     await allObjects(server.context),
   ];
   const { bidder, secrets, retained, finished, waiting } =
     await fillAccount(server);
-  for (const { check } of [retained, finished])
+  for (const { check } of [retained, finished]) {
+    await ok(reviewer.call("POST", `/provider/checks/${check.id}/take`));
     expect((await server.search(check.id, secrets.quote)).hits).toHaveLength(1);
+  }
   const emptyTables = Object.entries(
     await allRows(server.context, "public"),
   ).filter(([, rows]) => rows.length === 0);

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { keepExtract } from "../documents/extracts";
 import { writeBidPdf } from "../samples/bidPdf";
 import { fileForm, newEmail, ok } from "./client";
+import { saveDraft } from "./drafts";
 import { signedEnvelope } from "./envelopes";
 
 /** An account that holds every kind of data: one check kept by law, one finished, one waiting. */
@@ -16,6 +17,7 @@ export async function fillAccount(server, email = newEmail()) {
     reference: secret("reference"),
     earlierAdvice: secret("advice"),
     summary: secret("summary"),
+    draft: secret("draft"),
     signer: secret("signer"),
     pushToken: secret("token"),
   };
@@ -76,6 +78,7 @@ export async function fillAccount(server, email = newEmail()) {
       }),
     );
     await ok(bidder.call("GET", `/documents/${document.id}/pages/1`));
+    await saveDraft(server.provider, check.id, { summary: secrets.draft });
     // A server in a process of its own has no context here.
     if (server.context)
       await keepExtract(
