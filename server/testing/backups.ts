@@ -9,6 +9,7 @@ import { listTables, rowsOf } from "../infra/database/catalog";
 import { readSettings } from "../infra/settings";
 import { openParts } from "../parts";
 import { caller, clientFor, newEmail, ok } from "./client";
+import { copyEmptyDatabase } from "./emptyDatabase";
 import {
   aPicture,
   newDataDir,
@@ -28,11 +29,15 @@ export const embedded = () => ({
   NOTIFY_BY_MAIL: "off",
   READ_AHEAD: "off",
 });
-export const newPlace = async () => ({
-  ...embedded(),
-  ...(await newDatabase()),
-  ...(await newBucket()),
-});
+
+async function withEmptyDatabase(env) {
+  const database = await newDatabase();
+  if (!database.DATABASE_URL) await copyEmptyDatabase(env.DATA_DIR);
+  return { ...env, ...database };
+}
+
+export const newPlace = async () =>
+  withEmptyDatabase({ ...embedded(), ...(await newBucket()) });
 export const newPath = () => join(newFolder(), "backup");
 export const restoreAt = (env, path, options = {}, now?) =>
   restore(readSettings(env), path, options, now);
@@ -119,5 +124,5 @@ export function everyRow(env) {
 
 export async function loseDatabase(env) {
   rmSync(join(env.DATA_DIR, "database"), { recursive: true, force: true });
-  return { ...env, ...(await newDatabase()) };
+  return withEmptyDatabase(env);
 }
