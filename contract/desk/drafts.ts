@@ -8,6 +8,7 @@ import {
   referenceKindSchema,
 } from "../citations";
 import { idSchema } from "../common";
+import { MAX_PASSAGE_LENGTH } from "../limits";
 import { categorySchema } from "../reports";
 import { correctionDryRunSchema, unverifiedQuoteSchema } from "./publishing";
 import { pageWordsSchema } from "./reading";
@@ -132,7 +133,12 @@ export function findingsToPublish({ findings }: DraftContent): DraftFinding[] {
 }
 
 export type Gap =
-  "contested" | "title" | "document" | "unconfirmed" | "recommendation";
+  | "contested"
+  | "title"
+  | "document"
+  | "unconfirmed"
+  | "tooLong"
+  | "recommendation";
 
 /** The first thing that a finding still needs before it can be published. */
 export function gapOf(finding: DraftFinding): Gap | null {
@@ -142,5 +148,7 @@ export function gapOf(finding: DraftFinding): Gap | null {
   if (citations.some(({ documentName }) => !documentName.trim()))
     return "document";
   if (citations.some(({ unconfirmed }) => unconfirmed)) return "unconfirmed";
+  if (citations.some(({ quote }) => quote.length > MAX_PASSAGE_LENGTH))
+    return "tooLong";
   return finding.recommendation.trim() ? null : "recommendation";
 }

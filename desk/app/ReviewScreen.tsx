@@ -19,7 +19,12 @@ import { useCheck } from "@/hooks/queries/useChecks";
 import { ReviewContext } from "@/hooks/useReview";
 import { useWords } from "@/hooks/useWords";
 import { endOf } from "@/services/draft/sync";
-import { openReview, type Review, saveReviews } from "@/services/reviews";
+import {
+  forgetReviews,
+  openReview,
+  type Review,
+  saveReviews,
+} from "@/services/reviews";
 
 const shouldBlockFn = async (): Promise<boolean> => !(await saveReviews());
 
@@ -54,7 +59,13 @@ function Workspace({
       <DocumentPanes />
       <DraftPanel />
       {leaving.status === "blocked" && (
-        <UnsavedDialog onStay={leaving.reset} onLeave={leaving.proceed} />
+        <UnsavedDialog
+          onStay={leaving.reset}
+          onLeave={() => {
+            forgetReviews();
+            leaving.proceed();
+          }}
+        />
       )}
     </ReviewContext>
   );

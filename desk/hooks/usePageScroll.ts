@@ -50,6 +50,7 @@ export function usePageScroll(
     across: 0.5,
     inView: 0,
   });
+  const movedTo = useRef<number>(null);
   const [view, setView] = useState({ width: 0, height: 0 });
   const [scrollTop, setScrollTop] = useState(0);
   const width = Math.round(
@@ -74,6 +75,7 @@ export function usePageScroll(
         to.across * element.scrollWidth - element.clientWidth / 2,
         offsetOf(tops, to.position) - to.inView * view.height,
       );
+      movedTo.current = element.scrollTop;
       setScrollTop(element.scrollTop);
     },
     [tops, view.height],
@@ -84,7 +86,8 @@ export function usePageScroll(
     const element = scroller.current as HTMLElement;
     const across =
       (element.scrollLeft + element.clientWidth / 2) / element.scrollWidth;
-    const wasMovedHere = element.scrollTop === scrollTop;
+    const wasMovedHere = element.scrollTop === movedTo.current;
+    if (!wasMovedHere) movedTo.current = null;
     anchor.current = wasMovedHere
       ? { ...anchor.current, across }
       : { position: positionAt(tops, element.scrollTop), across, inView: 0 };

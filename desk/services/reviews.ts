@@ -69,6 +69,7 @@ function createReview(checkId: string, first: Draft): Review {
       state.content !== before.content || state.saved !== before.saved;
     if (hasChanged && isUnsaved(state))
       saving ??= window.setTimeout(exchange, SAVE_AFTER_MS);
+    if (state.saved !== before.saved) verdicts.fill();
     const isGone = endOf(state) !== null;
     if (isGone) reviews.delete(checkId);
     if (isGone || state.saved.revision !== before.saved.revision)
@@ -87,7 +88,8 @@ function createReview(checkId: string, first: Draft): Review {
       const citation = citationOf(file, passage);
       review.selectedBoxes.set(citation.key, passage.boxes);
       review.edit(cite(citation));
-      exchange();
+      // After the form is painted, since saving serialises the whole draft.
+      requestAnimationFrame(() => setTimeout(exchange));
     },
     show: (file, target = null, beside) =>
       review.panes.setState(

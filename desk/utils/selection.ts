@@ -162,22 +162,55 @@ function leapsAcross(run: PlacedWord[]): boolean {
   });
 }
 
+interface Run {
+  words: PlacedWord[];
+  /** The word by which the server tells this run from others with the same text. */
+  anchor: PlacedWord | undefined;
+}
+
+/** In a table of like rows, an order that the server tries earlier may lead from the same word into another row. */
+function anchorOf(
+  run: PlacedWord[],
+  earlier: PlacedWord[][],
+): PlacedWord | undefined {
+  const taken = earlier.flatMap((order) =>
+    order.flatMap((_, start) => {
+      const isRival =
+        run.every(({ text }, at) => order[start + at]?.text === text) &&
+        run.some((word, at) => order[start + at] !== word);
+      return isRival ? order.slice(start, start + run.length) : [];
+    }),
+  );
+  return run.find(
+    (word) =>
+      SAYS_SOMETHING.test(word.text) &&
+      !UNREAD_WORD.test(word.text) &&
+      !taken.includes(word),
+  );
+}
+
 /** The file's own order, unless it strays above or below the two words, or into another column. Then the shortest. */
-export function runBetween(
-  page: SelectablePage,
+function runBetween(
+  { orders }: SelectablePage,
   a: PlacedWord,
   b: PlacedWord,
-): PlacedWord[] {
-  const runs = page.orders
-    .map((order) => runIn(order, [a, b]))
-    .filter((run) => run.length > 0);
+): Run {
+  const runs = orders.map((order, at) => {
+    const words = runIn(order, [a, b]);
+    return { words, anchor: anchorOf(words, orders.slice(0, at)) };
+  });
   const slack = Math.max(heightOf(a), heightOf(b)) * MAX_STRAY;
   const staysBetween = ({ top, bottom }: PlacedWord): boolean =>
     top > Math.min(a.top, b.top) - slack &&
     bottom < Math.max(a.bottom, b.bottom) + slack;
-  const [own = []] = runs;
-  if (own.every(staysBetween) && !leapsAcross(own)) return own;
-  return least(runs, (run) => run.length) ?? own;
+  const own = runs[0] as Run;
+  if (own.words.every(staysBetween) && !leapsAcross(own.words)) return own;
+  return (
+    least(
+      runs.filter(({ anchor }) => anchor),
+      ({ words }) => words.length,
+    ) ?? own
+  );
 }
 
 const around = (words: PlacedWord[]): Box =>
@@ -197,11 +230,11 @@ function areaOf(area: Box): Selection | null {
     : { quote: null, area, boxes: [area] };
 }
 
-function quoteOf(page: SelectablePage, run: PlacedWord[]): Selection | null {
-  const first = run.find(
-    ({ text }) => SAYS_SOMETHING.test(text) && !text.includes("\ufffd"),
-  );
-  if (!first) return areaOf(around(run));
+function quoteOf(
+  page: SelectablePage,
+  { words: run, anchor }: Run,
+): Selection | null {
+  if (!anchor) return areaOf(around(run));
   return {
     quote: run
       .map(({ text }) => text)
@@ -209,7 +242,7 @@ function quoteOf(page: SelectablePage, run: PlacedWord[]): Selection | null {
       .split(UNREAD_WORD)
       .filter(Boolean)
       .join(" … "),
-    at: centreOf(first.box),
+    at: centreOf(anchor.box),
     boxes: lineBoxesOf(run),
     // Recognition may have misread the words. Once they are mended, the area is their highlight.
     ...(page.recognised && {

@@ -7,6 +7,7 @@ export const saving = {
   willRetry:
     "Keep this tab open and carry on. They are saved as soon as the server answers.",
   news: {
+    discarded: "The draft was discarded elsewhere. The history says by whom.",
     published: "Published. The bidder can read the report now.",
     reportChanged:
       "The report was published or corrected elsewhere meanwhile. You now see it, with any changes of yours on top.",

@@ -45,6 +45,7 @@ export const writing = {
   doubtful: "doubtful",
   confirmScan: "The quote matches the picture",
   gaps: {
+    tooLong: "Too long: shorten the text",
     contested: "Changed by two people at once",
     title: "Needs a title",
     document: "Needs a document",

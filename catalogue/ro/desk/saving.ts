@@ -9,6 +9,8 @@ export const saving: Topic<"saving"> = {
   willRetry:
     "Lăsați fila deschisă și continuați. Se salvează imediat ce serverul răspunde.",
   news: {
+    discarded:
+      "S-a renunțat la ciornă din altă parte. Istoricul arată cine a făcut-o.",
     published: "Publicat. Ofertantul poate citi acum raportul.",
     reportChanged:
       "Raportul a fost publicat sau corectat între timp din altă parte. Îl vedeți acum împreună cu eventualele dumneavoastră modificări.",

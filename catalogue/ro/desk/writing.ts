@@ -48,6 +48,7 @@ export const writing: Topic<"writing"> = {
   doubtful: "nesigur",
   confirmScan: "Citatul corespunde imaginii",
   gaps: {
+    tooLong: "Text prea lung: scurtați-l",
     contested: "Modificată simultan de două persoane",
     title: "Lipsește titlul",
     document: "Lipsește documentul",

@@ -48,6 +48,7 @@ export const writing: Topic<"writing"> = {
   doubtful: "несигурно",
   confirmScan: "Цитат одговара слици",
   gaps: {
+    tooLong: "Текст је предугачак: скратите га",
     contested: "Истовремено мењале две особе",
     title: "Недостаје наслов",
     document: "Недостаје документ",

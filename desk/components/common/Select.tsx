@@ -27,7 +27,7 @@ export function Select<Value extends string>({
         aria-label={label}
         value={value}
         onChange={({ target }) => onChange(target.value as Value)}
-        className={`w-full truncate ${bare ? "h-8 rounded-lg bg-transparent px-1 hover:bg-ink/5" : "field h-[2.125rem]"}`}
+        className={`w-full truncate ${bare ? "h-8 rounded-lg bg-transparent px-1 [field-sizing:content] hover:bg-ink/5" : "field h-[2.125rem]"}`}
       >
         {options.map(([option, name]) => (
           <option key={option} value={option}>

@@ -50,7 +50,7 @@ export function TextField({
           placeholder={placeholder}
           rows={lines + 1}
           style={{ minHeight: `calc(${lines}lh + 0.875rem)` }}
-          className={`${look} max-h-72 [field-sizing:content]`}
+          className={`${look} max-h-72 supports-[field-sizing:content]:resize-none [field-sizing:content]`}
         />
       ) : (
         <Input placeholder={placeholder} className={look} />

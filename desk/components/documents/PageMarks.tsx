@@ -27,7 +27,7 @@ export function Highlight({
     <mark
       key={line}
       style={placeOf(box, turns)}
-      className={`absolute rounded-sm ${look}`}
+      className={`absolute rounded-sm mix-blend-multiply ${look}`}
     />
   ));
 }
@@ -40,25 +40,25 @@ export function PageMarks({
   marks: Mark[];
   turns: number;
 }): ReactNode {
-  return marks.map(({ key, label, category, active, boxes }) => {
-    const looks = MARK_LOOKS[category];
+  const topOf = ({ boxes: [box] }: Mark): number =>
+    box ? Math.round(turnBox(box, turns).y * 200) / 2 : Number.NaN;
+  return marks.map((mark, at) => {
+    const looks = MARK_LOOKS[mark.category];
+    const top = topOf(mark);
+    const before = marks.slice(0, at).filter((one) => topOf(one) === top);
     return (
-      boxes[0] && (
-        <Fragment key={key}>
+      mark.boxes.length > 0 && (
+        <Fragment key={mark.key}>
           <Highlight
-            boxes={boxes}
+            boxes={mark.boxes}
             turns={turns}
-            look={`cursor-pointer ${active ? looks.active : looks.tint}`}
+            look={`cursor-pointer ${mark.active ? looks.active : looks.tint}`}
           />
           <span
-            style={placeOf(boxes[0], turns)}
-            className="pointer-events-none absolute"
+            style={{ top: `${top}%`, left: 4 + before.length * 20 }}
+            className={`absolute min-w-4 rounded-full px-1 text-center text-[10px] font-bold leading-4 ${looks.badge}`}
           >
-            <span
-              className={`absolute bottom-[85%] right-full min-w-4 translate-x-1 rounded-full px-1 text-center text-[10px] font-bold leading-4 ${looks.badge}`}
-            >
-              {label}
-            </span>
+            {mark.label}
           </span>
         </Fragment>
       )

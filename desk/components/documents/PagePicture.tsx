@@ -1,4 +1,11 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
+import { useWords } from "@/hooks/useWords";
 
 interface Props {
   picture: Blob | undefined;
@@ -10,6 +17,8 @@ interface Props {
 /** A canvas, because a browser keeps the decoded pixels of an <img> long after it is gone. */
 export function PagePicture({ picture, width, onAspect }: Props): ReactElement {
   const canvas = useRef<HTMLCanvasElement>(null);
+  const { finding } = useWords();
+  const [hasFailed, setFailed] = useState(false);
   const report = useEffectEvent(onAspect);
 
   useEffect(() => {
@@ -18,16 +27,20 @@ export function PagePicture({ picture, width, onAspect }: Props): ReactElement {
     createImageBitmap(picture, {
       resizeWidth: width,
       resizeQuality: "high",
-    }).then((bitmap) => {
-      const { height } = bitmap;
-      if (isWanted && canvas.current) {
-        Object.assign(canvas.current, { width, height })
-          .getContext("2d")
-          ?.drawImage(bitmap, 0, 0);
-        report(width / height);
-      }
-      bitmap.close();
-    });
+    }).then(
+      (bitmap) => {
+        const { height } = bitmap;
+        if (isWanted && canvas.current) {
+          Object.assign(canvas.current, { width, height })
+            .getContext("2d")
+            ?.drawImage(bitmap, 0, 0);
+          setFailed(false);
+          report(width / height);
+        }
+        bitmap.close();
+      },
+      () => setFailed(true),
+    );
     return () => {
       isWanted = false;
     };
@@ -40,5 +53,14 @@ export function PagePicture({ picture, width, onAspect }: Props): ReactElement {
     };
   }, []);
 
-  return <canvas ref={canvas} width={0} className="size-full" />;
+  return (
+    <>
+      {hasFailed && (
+        <p className="absolute inset-x-0 top-12 text-center font-semibold">
+          {finding.pageUndrawable}
+        </p>
+      )}
+      <canvas ref={canvas} width={0} className="size-full" />
+    </>
+  );
 }

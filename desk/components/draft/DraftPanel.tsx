@@ -17,12 +17,15 @@ import { DeletedFindings, FindingList } from "./FindingList";
 
 function ReportText({ field }: { field: "summary" | "note" }): ReactElement {
   const { edit } = useReview();
+  const { texts, gaps } = useWords().writing;
+  const value = useDraft(({ content }) => content[field]);
   return (
     <TextField
-      {...useWords().writing.texts[field]}
+      {...texts[field]}
+      error={value.length > MAX_PASSAGE_LENGTH ? gaps.tooLong : undefined}
       lines={2}
       maxLength={MAX_PASSAGE_LENGTH}
-      value={useDraft(({ content }) => content[field])}
+      value={value}
       onChange={(text) => edit(setText(field, text))}
     />
   );
@@ -75,6 +78,7 @@ function Overview(): ReactElement {
         ) : (
           <Button
             icon={Send}
+            variant={hasDraft ? "primary" : "secondary"}
             label={publishing.begin}
             onPress={() => setDialog("publish")}
           />

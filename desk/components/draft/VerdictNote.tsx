@@ -31,7 +31,10 @@ export function VerdictNote({ citation, onChange }: Props): ReactNode {
   if (!verdict)
     return citation.quote && caption(<Spinner size={14} />, verdicts.checking);
 
-  const { evidence, problem, unverified, closest, foundOnPages } = verdict;
+  const { evidence, problem, unverified, foundOnPages } = verdict;
+  // On a scan, the closest text is the misreading that the reviewer has just mended.
+  const closest =
+    citation.area && unverified !== "incomplete" ? null : verdict.closest;
   const reason = problem
     ? verdicts.problems[problem]
     : unverified && verdicts.reasons[unverified];

@@ -7,6 +7,7 @@ import { useReport } from "@/hooks/queries/useReport";
 import { useObjectUrl } from "@/hooks/useObjectUrl";
 import { useDraft, useFindings, useReview } from "@/hooks/useReview";
 import { useWords } from "@/hooks/useWords";
+import { describeChange } from "@/utils/describeChange";
 import { type LabelledFinding, withRemarks } from "@/utils/findingLabels";
 import { Group, Remarks } from "./Remarks";
 
@@ -45,7 +46,8 @@ function Changes({
   preview: { changes, ticksLost, reworded, pdfDropped },
   onOpen,
 }: Props): ReactElement {
-  const { publishing, report, writing } = useWords();
+  const words = useWords();
+  const { publishing, report, writing } = words;
   const published = useReport(useReview().check)?.findings ?? [];
   const findings = useFindings();
   const note = useDraft(({ content }) => content.note.trim());
@@ -63,7 +65,10 @@ function Changes({
       <Remarks title={publishing.added} rows={among([null])} onOpen={onOpen} />
       <Remarks
         title={publishing.changed}
-        rows={among(reworded)}
+        rows={among(reworded).map((row) => ({
+          ...row,
+          remark: describeChange(words, row.finding, published),
+        }))}
         onOpen={onOpen}
       />
       <Group

@@ -18,7 +18,7 @@ export interface DraftState {
   /** Why the last exchange with the server failed. */
   failure: unknown;
   /** What has happened, until the reviewer has seen it. */
-  news: "published" | "reportChanged" | "draftChanged" | null;
+  news: "published" | "reportChanged" | "draftChanged" | "discarded" | null;
   /** Who made the last change that was not this tab's. */
   changedBy?: string | null;
 }
@@ -89,6 +89,8 @@ export function createDraftSync(first: Draft, server: DraftServer): DraftSync {
     const isMine = maybePublished === saved.version && !theirs.stored;
     if (theirs.revision !== saved.revision)
       store.setState({ news: isMine ? "published" : "reportChanged" });
+    else if (saved.stored && !theirs.stored)
+      store.setState({ news: "discarded" });
     else if (news !== "reportChanged" && !isSame(theirs.content, mine))
       store.setState({ news: "draftChanged", changedBy: theirs.savedBy });
     adopt(
