@@ -11,6 +11,8 @@ export const queue = {
     "Orders from your site appear here. You can also add one yourself.",
   more: "Show more",
   onlyRecord: "Deleted: only the record is kept",
+  addressNeeded:
+    "Hidden after a restore: an admin must enter the address again",
   untaken: "Nobody has taken it",
   take: "Take it",
   release: "Give it up",

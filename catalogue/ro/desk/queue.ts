@@ -13,6 +13,8 @@ export const queue: Topic<"queue"> = {
     "Comenzile de pe site apar aici. Puteți adăuga și dumneavoastră una.",
   more: "Afișați mai multe",
   onlyRecord: "Ștearsă: se păstrează doar evidența",
+  addressNeeded:
+    "Ascunsă după o restaurare: un administrator trebuie să reintroducă adresa",
   untaken: "Nepreluată",
   take: "Preluați",
   release: "Eliberați",

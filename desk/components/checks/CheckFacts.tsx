@@ -1,6 +1,7 @@
 import { type Check, isOver, timeLeft } from "@bidcheck/contract";
+import type { ProviderCheck } from "@bidcheck/contract/desk/checks";
 import { Clock } from "lucide-react";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Chip } from "@/components/common/Chip";
 import { STATUS_TONES } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
@@ -36,5 +37,13 @@ export function Deadline({ check }: { check: Check }): ReactElement {
       </b>
       {formatTenderTime(words, check.country, check.submissionDeadline)}
     </span>
+  );
+}
+
+export function BidderAddress({ check }: { check: ProviderCheck }): ReactNode {
+  const { queue } = useWords();
+  return (
+    check.email ??
+    (check.addressNeeded ? queue.addressNeeded : queue.onlyRecord)
   );
 }

@@ -1,7 +1,8 @@
 import type { ProviderCheck } from "@bidcheck/contract/desk/checks";
 import { Link } from "@tanstack/react-router";
 import { Pencil } from "lucide-react";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { BidderAddress } from "@/components/checks/CheckFacts";
 import { Taker } from "@/components/checks/Taker";
 import { BUTTON_LOOKS, Button } from "@/components/common/Button";
 import { Section } from "@/components/common/Section";
@@ -17,11 +18,11 @@ export function OrderFacts({
   check: ProviderCheck;
   onMove(move: Move): void;
 }): ReactElement {
-  const { order, terms, queue, checks } = useWords();
+  const { order, terms, checks } = useWords();
   const isAdmin = useMe()?.role === "admin";
   const { email, status } = check;
-  const facts = [
-    [order.fields.email, email ?? queue.onlyRecord],
+  const facts: [string, ReactNode][] = [
+    [order.fields.email, <BidderAddress key="address" check={check} />],
     [order.fields.tenderTitle, check.tenderTitle],
     [terms.authority, check.authority],
     [terms.tenderRef, `${check.tenderRef} · ${terms.countries[check.country]}`],
@@ -38,7 +39,7 @@ export function OrderFacts({
     <Section
       title={checks.order(check)}
       action={
-        email && (
+        (email || check.addressNeeded) && (
           <Link
             to="/checks/$checkId/edit"
             params={{ checkId: check.id }}

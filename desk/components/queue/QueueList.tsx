@@ -1,7 +1,11 @@
 import type { ProviderCheck } from "@bidcheck/contract/desk/checks";
 import { Link } from "@tanstack/react-router";
 import { type ReactElement, useState } from "react";
-import { Deadline, StatusChip } from "@/components/checks/CheckFacts";
+import {
+  BidderAddress,
+  Deadline,
+  StatusChip,
+} from "@/components/checks/CheckFacts";
 import { Taker } from "@/components/checks/Taker";
 import { Button } from "@/components/common/Button";
 import { useWords } from "@/hooks/useWords";
@@ -10,7 +14,7 @@ import type { QueueGroup } from "@/utils/queue";
 const ROWS_AT_ONCE = 50;
 
 function Row({ check }: { check: ProviderCheck }): ReactElement {
-  const { checks, queue } = useWords();
+  const { checks } = useWords();
   const isLive = check.email !== null && check.status !== "refunded";
   const isInReview = isLive && check.status !== "waiting_for_documents";
   return (
@@ -24,7 +28,7 @@ function Row({ check }: { check: ProviderCheck }): ReactElement {
           {check.tenderTitle}
         </Link>
         <span className="text-xs text-muted">
-          {checks.order(check)} · {check.email ?? queue.onlyRecord} ·{" "}
+          {checks.order(check)} · <BidderAddress check={check} /> ·{" "}
           {check.authority}
         </span>
         <Deadline check={check} />
