@@ -180,3 +180,15 @@ test("a refund or a deletion ends the draft for good, also under legal retention
     expect(await rows()).toEqual([]);
   }
 });
+
+test("a removed file leaves the draft, and a tab that still holds its words cannot bring them back", async () => {
+  const { file, finding, save, read } = await drafted();
+  const { content } = await save({
+    findings: [{ ...finding, recommendation: `Ștergeți „${QUOTE}”.` }],
+  });
+  await ok(server.provider("DELETE", `/provider/documents/${file.id}`));
+  for (const draft of [await read(), await save(content)]) {
+    expect(JSON.stringify(draft)).not.toMatch(/75 de zile|Oferta\.pdf/);
+    expect(draft.content.findings).toMatchObject([{ title: finding.title }]);
+  }
+});
