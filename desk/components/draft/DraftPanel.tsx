@@ -95,7 +95,9 @@ function Editing({ children }: { children: ReactNode }): ReactElement {
   const open = useDraft(openFindingOf);
   return (
     <div className="relative min-h-0 flex-1">
-      <div className={`flex h-full flex-col ${open ? "invisible" : ""}`}>
+      <div
+        className={`flex h-full flex-col ${open ? "[content-visibility:hidden]" : ""}`}
+      >
         {children}
       </div>
       {open && <FindingEditor key={uncontestedKey(open.key)} finding={open} />}

@@ -4,6 +4,7 @@ import {
   type DOMAttributes,
   type ReactElement,
   type ReactNode,
+  useDeferredValue,
   useRef,
   useState,
 } from "react";
@@ -50,7 +51,8 @@ export function FindingList(): ReactElement | ReactElement[] {
   const { writing, terms } = useWords();
   const { check, edit } = useReview();
   const { open } = useCitationPlaces();
-  const findings = useFindings();
+  // Deferred, so that the open finding never waits for a long list behind it.
+  const findings = useDeferredValue(useFindings());
   const ticked = tickedIn(useReport(check));
   const dragged = useRef<string>(null);
   const [over, setOver] = useState<string>();
