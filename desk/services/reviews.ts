@@ -70,6 +70,8 @@ function createReview(checkId: string, first: Draft): Review {
     if (hasChanged && isUnsaved(state))
       saving ??= window.setTimeout(exchange, SAVE_AFTER_MS);
     if (state.saved !== before.saved) verdicts.fill();
+    if (state.news === "published" && isUnsaved(state))
+      draft.store.setState({ news: null });
     const isGone = endOf(state) !== null;
     if (isGone) reviews.delete(checkId);
     if (isGone || state.saved.revision !== before.saved.revision)

@@ -52,13 +52,23 @@ export function FindingEditor({
     opener?.focus({ preventScroll: true });
   }
 
+  // Words that were selected in the tender must not hide below an empty form.
+  const [ownIsLast] = useState(
+    !finding.own.documentId && references.length > 0,
+  );
+  const citations = ownIsLast
+    ? [...references, finding.own]
+    : citationsOf(finding);
+  const lastReference = references.length - Number(ownIsLast);
   const cards = useRef<HTMLDivElement>(null);
   const shownCount = useRef(references.length);
   useEffect(() => {
     if (references.length > shownCount.current)
-      cards.current?.lastElementChild?.scrollIntoView({ block: "nearest" });
+      cards.current?.children[lastReference]?.scrollIntoView({
+        block: "nearest",
+      });
     shownCount.current = references.length;
-  }, [references.length]);
+  }, [references.length, lastReference]);
 
   function moving(step: number): { isDisabled: boolean; onPress(): void } {
     const other = alike[place + step]?.finding.key;
@@ -144,7 +154,7 @@ export function FindingEditor({
           </Notice>
         )}
         <div ref={cards} className="flex flex-col gap-2">
-          {citationsOf(finding).map((citation) => (
+          {citations.map((citation) => (
             <CitationCard
               key={citation.key}
               finding={finding}
