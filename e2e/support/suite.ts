@@ -30,14 +30,17 @@ interface OpenOptions extends BrowserContextOptions {
  * Call at the top of a test file: one real server and one browser for the file, and fresh browser
  * contexts for each test. A page error or a breach of the content security policy fails the test.
  */
-export function browserSuite(options?: Parameters<typeof startTestServer>[0]) {
+export function browserSuite(
+  options?: Parameters<typeof startTestServer>[0],
+  start = startTestServer,
+) {
   let server: Awaited<ReturnType<typeof startTestServer>>;
   let browser: Browser;
   const faults: string[] = [];
 
   beforeAll(async () => {
     [server, browser] = await Promise.all([
-      startTestServer(options),
+      start(options),
       chromium.launch({
         executablePath: findBrowser(),
         args: [
@@ -51,7 +54,7 @@ export function browserSuite(options?: Parameters<typeof startTestServer>[0]) {
   });
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()));
-    await server.setFaults([]);
+    await server.setFaults?.([]);
     expect(faults.splice(0)).toEqual([]);
   });
   afterAll(async () => {

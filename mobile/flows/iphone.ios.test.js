@@ -62,7 +62,7 @@ test("the spinner of a quote's page is named, and the PDF's leaves the word to i
     ({ report, tenderTitle }) => report && tenderTitle.includes("Școl"),
   );
   const { navigationRef } = require("@/lib/navigation");
-  app.act(() => navigationRef.navigate("Finding", { checkId, finding: "1" }));
+  app.act(() => navigationRef.navigate("Finding", { checkId, finding: "7" }));
   await app.waitFor(() => expect(spokenAtSpinners(app)).toEqual(["Loading"]));
 
   holdBack("/pdf");
