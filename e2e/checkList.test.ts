@@ -122,7 +122,7 @@ test("above eight checks the list has a search, and folds the passed and refunde
 
   await create("Lot 6", -200);
   await page.reload();
-  const heading = button(page, "Passed and refunded (8)");
+  const heading = button(page, "Past deadline or refunded (8)");
   await heading.waitFor();
   expect(await shown(page, "autobuze").count()).toBe(0);
   await inspect(page, "checks-folded");

@@ -118,7 +118,7 @@ test("every place of a quote is marked, and Next place visits each", async () =>
   expect(tops.size).toBe(3);
   await inspect(page, "document-page-places");
   await button(page, "Back").click();
-  await see(page, "The quote stands 3 times on this page.");
+  await see(page, "The quote appears 3 times on this page.");
 });
 
 test("a sheet closes when dragged far, and springs back from a nudge", async () => {

@@ -141,7 +141,7 @@ test("acceptance 12: deleting with the typed confirmation returns to Sign-in, an
     await confirmField(page).fill(typed);
     expect(await deleteButton(page).isDisabled()).toBe(true);
   }
-  await see(page, "Type it in capital letters");
+  await see(page, "Type it in capital Latin letters");
   await confirmField(page).fill("  DELETE ");
   await deleteButton(page).scrollIntoViewIfNeeded();
   await inspect(page, "delete-confirmed");

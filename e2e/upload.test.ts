@@ -342,10 +342,10 @@ test("a stalled upload fails, and after a reload the file that did not arrive is
   await see(page, "Изјава подизвођача.pdf did not arrive");
   await inspect(page, "upload-lost");
   await button(page, "Leave it out").click();
-  await see(page, "One tap is left");
+  await see(page, "One more step");
   await inspect(page, "upload-last-tap");
   await button(page, "Back").click();
-  await see(page, "Files received, but one tap is left");
+  await see(page, "Files received, waiting for your confirmation");
   await button(page, "Back").click();
   await see(page, "Upload not finished");
   await inspect(page, "checks-unfinished-upload");

@@ -32,7 +32,7 @@ export const checks = {
   searchHint: "Tender, authority or reference",
   noMatch: "No check matches this search",
   noMatchHint: "Try fewer words, or part of a reference.",
-  past: "Passed and refunded ({count})",
+  past: "Past deadline or refunded ({count})",
 
   detailTitle: "Check",
   partlyLoaded: "Requests, files and the status history are not loaded yet.",
@@ -46,7 +46,7 @@ export const checks = {
     removed: "Its file was removed",
     closed: "No longer needed",
   },
-  lastTapMissing: "Files received, but one tap is left",
+  lastTapMissing: "Files received, waiting for your confirmation",
   upload: "Upload",
   uploadFor: "Upload: {label}",
   unsent: {
@@ -76,7 +76,7 @@ export const checks = {
   sinceSigning: {
     intact: "Unchanged since it was signed",
     changed: "Changed since it was signed",
-    unknown: "It is not known whether it has changed since",
+    unknown: "Not known whether it was changed after signing",
   },
   certificateUnchecked:
     "A signer's name comes from their certificate. The certificate itself is not checked.",

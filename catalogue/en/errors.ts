@@ -9,7 +9,7 @@ export const errors = {
   codes: {
     unreachable:
       "Couldn't reach the server. Check your connection and try again.",
-    address_refused: "No mailbox has this name. Check the address.",
+    address_refused: "This e-mail address does not exist. Check its spelling.",
     code_incorrect: "Code incorrect",
     code_expired: "Code expired, send a new one",
     too_many_failures: "Too many wrong tries. A new code is required.",
@@ -20,7 +20,7 @@ export const errors = {
     refunded: "This order was refunded, so its report was withdrawn.",
     empty_file: "This file is empty.",
     file_too_large: `This file is larger than ${MAX_UPLOAD_MB} MB.`,
-    too_many_files: `A request takes at most ${MAX_FILES_PER_REQUEST} files.`,
+    too_many_files: `You can send at most ${MAX_FILES_PER_REQUEST} files for one request.`,
     not_waiting: "This check is no longer waiting for documents.",
     too_late: "This did not reach the server in time. Try again.",
     no_files: "Add a file first.",

@@ -3,7 +3,7 @@ export const excerpt = {
   found: "Quote found in the document",
   foundInCell: "Quote found in cell {cell}",
   pageUnchecked:
-    "Word files have no fixed pages, so the page is the reviewer's.",
+    "Word files have no fixed pages, so the page number comes from the reviewer and is not checked.",
   cell: "Sheet {sheet}, cell {cell}",
   places: {
     body: "In the text",

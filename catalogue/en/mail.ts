@@ -9,14 +9,14 @@ export const mail = {
       other: "Enter this code in Bid Checker within {count} minutes.",
     },
     keepSecret:
-      "Tell it to nobody. If you did not ask for it, ignore this mail.",
+      "Do not share it with anyone. If you did not ask for it, ignore this e-mail.",
   },
   /** The news itself is in `terms`. */
   news: {
     open: "Open the check",
     signIn: "To see it, sign in to Bid Checker with this e-mail address.",
     turnOff:
-      "To stop these mails, turn off Notifications in Bid Checker's Settings.",
+      "To stop these e-mails, turn off Notifications in Bid Checker's Settings.",
   },
   deletion: {
     accountSubject: "Your Bid Checker data was deleted",

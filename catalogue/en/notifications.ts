@@ -1,6 +1,6 @@
 export const notifications = {
   title: "Notifications",
-  hint: "Reports, document requests, deadlines and refunds. Covers e-mails too.",
+  hint: "Reports, document requests, deadlines and refunds. Also applies to e-mails.",
   denied: "Notifications are off",
   deniedHint:
     "This phone won't alert you when a report is ready or documents are needed. Pull down to see the latest status.",

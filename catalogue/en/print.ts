@@ -16,7 +16,7 @@ export const print = {
   meanings: {
     rejection_risk: "These can get the bid rejected.",
     to_check: "Look at these before you submit.",
-    in_order: "Checked, with nothing to correct.",
+    in_order: "Checked, with nothing to fix.",
   },
   none: "None.",
   fixedCount: { one: "{count} fixed", other: "{count} fixed" },
@@ -27,7 +27,7 @@ export const print = {
   markedInApp:
     "The reviewer marked the place on that page. Open the finding in the app to see it.",
   files: "Files on this check",
-  filesHint: "What the check held when the report was written.",
+  filesHint: "The files that were there when the report was written.",
   roles: { bid: "Your bid", tender: "Tender documents" },
   withdrawn: "Withdrawn by the reviewer",
   withdrawnHint: "These no longer apply. Stop any work on them.",

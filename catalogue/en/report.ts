@@ -38,7 +38,7 @@ export const report = {
   sendDocument: "Copy or share the findings in {name}",
   sendTitle: "Send to a colleague",
   sendHint:
-    "As plain text, with each finding's number, quote and recommendation. Only what the search and Hide fixed leave is sent.",
+    "As plain text, with each finding's number, quote and recommendation. Findings hidden by the search or by “Hide fixed” are left out.",
   allTabs: "All tabs",
   findingCount: { one: "{count} finding", other: "{count} findings" },
   copyScope: "Copy: {scope}",

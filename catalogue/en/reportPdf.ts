@@ -12,7 +12,7 @@ export const reportPdf = {
   lags: {
     revision: "The reviewer has corrected the report since it was saved.",
     deadline: "The deadline has changed since it was saved.",
-    ticks: "It lacks the latest changes to what is marked fixed.",
+    ticks: "It does not show the latest ticks.",
     details: "The check has changed since it was saved.",
     language: "It was saved in another language.",
   },

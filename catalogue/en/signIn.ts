@@ -43,11 +43,12 @@ export const signIn = {
     other: "{count} ticks are waiting to be sent.",
   },
   filesWaiting: {
-    one: "{count} file waits while the app stays open.",
-    other: "{count} files wait while the app stays open.",
+    one: "{count} file is waiting to be sent, as long as the app stays open.",
+    other:
+      "{count} files are waiting to be sent, as long as the app stays open.",
   },
   signInAs:
-    "Sign in as {email} to keep this work. Another address discards it.",
+    "Sign in as {email} to keep this work. It is lost if you sign in with another address.",
   filesLost: {
     one: "{count} file was not sent, and must be added again.",
     other: "{count} files were not sent, and must be added again.",

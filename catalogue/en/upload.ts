@@ -27,7 +27,7 @@ export const upload = {
     "{name} has already been received. To replace it, delete it first.",
   unreadable: "This file could not be read. Choose it again.",
   unreadablePhoto: "This picture could not be read. Save the photo as JPG.",
-  pickerFailed: "That could not be opened. Try again.",
+  pickerFailed: "Your files or photos could not be opened. Try again.",
 
   toSend: "To send",
   received: "Received",
@@ -40,13 +40,13 @@ export const upload = {
   finishWithout: "Finish without the missing files",
   sendAnyway: "Send anyway",
   lastTap:
-    "One tap is left: the reviewer waits until you say that this is everything.",
+    "One more step: the reviewer waits until you confirm that you have sent everything.",
   problems: {
     locked: "This PDF is locked with a password.",
     damaged: "This file is damaged or cut off.",
   },
   problemHint:
-    "The reviewer may not be able to open a file. Delete it and add a good copy, or send it anyway.",
+    "The reviewer may not be able to open one of these files. Delete it and add a good copy, or send it anyway.",
   notConfirmed:
     "Your files arrived, but the server has not confirmed the last step. Try again.",
   unfinished: "An upload did not finish. Open the check to complete it.",
@@ -77,7 +77,8 @@ export const upload = {
   cameraDeniedHint:
     "Bid Checker needs the camera to photograph a signed form. Allow it in the system settings, or choose a file instead.",
   cameraHint: "Fit the whole page in the frame, with the signature.",
-  cameraFailed: "The camera gave no picture. Try again, or choose a file.",
+  cameraFailed:
+    "The camera could not take the photo. Try again, or choose a file.",
   shutter: "Take picture",
   photoTaken: "The photo you took",
   usePhoto: "Use photo",

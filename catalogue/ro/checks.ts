@@ -33,7 +33,7 @@ export const checks: Topic<"checks"> = {
 
   uploadState: { sending: "Se trimite…", unfinished: "Încărcare nefinalizată" },
   search: "Căutare în verificări",
-  searchHint: "Licitație, autoritate sau număr",
+  searchHint: "Procedură, autoritate sau număr",
   noMatch: "Nicio verificare nu corespunde căutării",
   noMatchHint: "Încercați mai puține cuvinte sau o parte din număr.",
   past: "Expirate sau rambursate ({count})",

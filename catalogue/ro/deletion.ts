@@ -26,9 +26,8 @@ export const deletion: Topic<"deletion"> = {
     other: "{count} de bife",
   },
   ticksHint: "Ce ați marcat ca remediat",
-  access: "Accesul dumneavoastră",
-  accessHint:
-    "Accesul încetează aici, pe web și pe toate celelalte dispozitive",
+  access: "Contul dumneavoastră",
+  accessHint: "Vă deconectăm aici și pe toate celelalte dispozitive",
 
   open: "V-ar mai putea fi necesare",
   standing: "Comanda {orderRef} · {status}",
@@ -43,11 +42,11 @@ export const deletion: Topic<"deletion"> = {
   keptOrder: "Comanda {orderRef}",
   keptUntil: "Până la {date}",
   keptHint:
-    "Rămâne doar evidența comenzii: numărul ei, licitația, datele calendaristice, stadiul și numărul de constatări. Ea nu este legată de adresa dumneavoastră de e-mail, iar fișierele și constatările comenzii se șterg și ele.",
+    "Rămâne doar evidența comenzii: numărul ei, procedura de atribuire, datele calendaristice, stadiul și numărul de constatări. Ea nu este legată de adresa dumneavoastră de e-mail. Fișierele și constatările comenzii se șterg.",
   nothingKept: "Legea nu impune păstrarea evidenței niciunei comenzi.",
 
   confirmLabel: `Scrieți ${DELETION_WORD} pentru a confirma`,
-  needsCapitals: `Scrieți cu majuscule: ${DELETION_WORD}`,
+  needsCapitals: `Scrieți cu majuscule latine: ${DELETION_WORD}`,
   confirm: { account: "Ștergeți tot", check: "Ștergeți verificarea" },
   deleting: "Se șterge…",
   checking: "Întrebăm serverul…",
@@ -76,7 +75,7 @@ export const deletion: Topic<"deletion"> = {
   acknowledge: "OK",
 
   chooseTitle: "Ștergerea unei verificări",
-  chooseHint: "Celelalte verificări și accesul dumneavoastră rămân",
+  chooseHint: "Contul și celelalte verificări rămân",
   search: "Căutare în verificări",
   noMatch: "Nicio verificare nu corespunde",
   noChecks: "Nu aveți verificări de șters",

@@ -5,7 +5,7 @@ export const excerpt: Topic<"excerpt"> = {
   found: "Citat găsit în document",
   foundInCell: "Citat găsit în celula {cell}",
   pageUnchecked:
-    "Fișierele Word nu au pagini fixe, așa că pagina este cea indicată de verificator.",
+    "Fișierele Word nu au pagini fixe, așa că numărul paginii este cel indicat de verificator și nu este verificat.",
   cell: "Foaia {sheet}, celula {cell}",
   places: {
     body: "În text",

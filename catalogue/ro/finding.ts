@@ -29,7 +29,7 @@ export const finding: Topic<"finding"> = {
   notVerifiedHint: "Poate fi totuși corect. Comparați-l cu documentul.",
   seeOnPage: "Vedeți în pagină",
   seeDocument: "Vedeți documentul",
-  removedHint: "Citatul nu mai poate fi afișat în context.",
+  removedHint: "Citatul nu mai poate fi afișat în document.",
   previewOffline: "Prima previzualizare necesită conexiune.",
   previewFailed: "Previzualizarea nu a putut fi încărcată.",
   pageTitle: "Pagină",

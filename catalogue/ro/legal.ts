@@ -38,7 +38,7 @@ export const legal: Topic<"legal"> = {
     sections: {
       stored: {
         heading: "Ce se stochează",
-        body: "Adresa dumneavoastră de e-mail, numărul și licitația fiecărei comenzi, documentele dumneavoastră și textul extras din ele pentru verificarea citatelor, rapoartele cu citatele și corecturile lor, bifele, limba dumneavoastră și, dacă notificările sunt activate, un token de notificare pentru acest telefon. Despre fiecare conectare reținem dacă este din aplicație sau de pe web, când a început și când a fost folosită ultima dată, dar nu și adresa de rețea sau numele dispozitivului. Pentru a împiedica ghicirea codurilor, încercările sunt numărate după adresa de e-mail și adresa de rețea, într-o formă codificată, timp de cel mult o zi.",
+        body: "Adresa dumneavoastră de e-mail, numărul și procedura de atribuire ale fiecărei comenzi, documentele dumneavoastră și textul extras din ele pentru verificarea citatelor, rapoartele cu citatele și corecturile lor, bifele, limba dumneavoastră și, dacă notificările sunt activate, un token de notificare pentru acest telefon. Despre fiecare conectare reținem dacă este din aplicație sau de pe web, când a început și când a fost folosită ultima dată, dar nu și adresa de rețea sau numele dispozitivului. Pentru a împiedica ghicirea codurilor, încercările sunt numărate după adresa de e-mail și adresa de rețea, într-o formă codificată, timp de cel mult o zi.",
       },
       readers: {
         heading: "Cine are acces",
@@ -46,7 +46,7 @@ export const legal: Topic<"legal"> = {
       },
       tracking: {
         heading: "Fără urmărire",
-        body: "Nu există reclame, analize de utilizare sau rapoarte de erori. Aplicația comunică numai cu serverul furnizorului. O notificare poate trece prin Apple sau poate sosi prin e-mail și conține doar identificatorul verificării și tipul evenimentului, niciodată informații din licitația dumneavoastră.",
+        body: "Nu există reclame, analize de utilizare sau rapoarte de erori. Aplicația comunică numai cu serverul furnizorului. O notificare poate trece prin Apple sau poate sosi prin e-mail și conține doar identificatorul verificării și tipul evenimentului, niciodată informații din procedura de atribuire.",
       },
       device: {
         heading: "Pe acest dispozitiv",
@@ -83,7 +83,7 @@ export const legal: Topic<"legal"> = {
       },
       deadlines: {
         heading: "Termenele",
-        body: "Termenul-limită de depunere provine din comanda dumneavoastră și este afișat după ora țării în care are loc licitația. Autoritatea contractantă îl poate modifica, așa că verificați-l în anunțul oficial. Notificările pot întârzia sau pot să nu ajungă.",
+        body: "Termenul-limită de depunere provine din comanda dumneavoastră și este afișat după ora țării în care se desfășoară procedura de atribuire. Autoritatea contractantă îl poate modifica, așa că verificați-l în anunțul oficial. Notificările pot întârzia sau pot să nu ajungă.",
       },
     },
   },

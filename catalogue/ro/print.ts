@@ -16,7 +16,7 @@ export const print: Topic<"print"> = {
   meanings: {
     rejection_risk: "Aceste aspecte pot duce la respingerea ofertei.",
     to_check: "Analizați aceste aspecte înainte de a depune oferta.",
-    in_order: "Aspecte verificate, care nu necesită corecturi.",
+    in_order: "Aspecte verificate, care nu necesită remedieri.",
   },
   none: "Nicio constatare.",
   fixedCount: {

@@ -49,7 +49,7 @@ export const report: Topic<"report"> = {
   sendDocument: "Copiați sau partajați constatările din {name}",
   sendTitle: "Trimiteți unui coleg",
   sendHint:
-    "Ca text simplu, cu numărul, citatul și recomandarea fiecărei constatări. Se trimite doar ce rămâne după căutare și după filtrul „Neremediate”.",
+    "Ca text simplu, cu numărul, citatul și recomandarea fiecărei constatări. Constatările ascunse de căutare sau de filtrul „Neremediate” nu se trimit.",
   allTabs: "Toate filele",
   findingCount: {
     one: "{count} constatare",

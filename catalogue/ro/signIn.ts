@@ -47,9 +47,10 @@ export const signIn: Topic<"signIn"> = {
     other: "{count} de bife așteaptă să fie trimise.",
   },
   filesWaiting: {
-    one: "{count} fișier așteaptă cât timp aplicația rămâne deschisă.",
-    few: "{count} fișiere așteaptă cât timp aplicația rămâne deschisă.",
-    other: "{count} de fișiere așteaptă cât timp aplicația rămâne deschisă.",
+    one: "{count} fișier așteaptă să fie trimis, cât timp aplicația rămâne deschisă.",
+    few: "{count} fișiere așteaptă să fie trimise, cât timp aplicația rămâne deschisă.",
+    other:
+      "{count} de fișiere așteaptă să fie trimise, cât timp aplicația rămâne deschisă.",
   },
   signInAs:
     "Conectați-vă cu adresa {email} pentru a păstra ce ați lucrat. Dacă folosiți altă adresă, ce nu s-a trimis se pierde.",

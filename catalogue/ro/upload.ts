@@ -30,7 +30,8 @@ export const upload: Topic<"upload"> = {
     "Fișierul {name} a fost deja primit. Pentru a-l înlocui, ștergeți-l mai întâi.",
   unreadable: "Fișierul nu a putut fi citit. Alegeți-l din nou.",
   unreadablePhoto: "Imaginea nu a putut fi citită. Salvați fotografia ca JPG.",
-  pickerFailed: "Nu s-a putut deschide. Reîncercați.",
+  pickerFailed:
+    "Fișierele sau fotografiile nu au putut fi deschise. Reîncercați.",
 
   toSend: "De trimis",
   received: "Primite",
@@ -53,7 +54,7 @@ export const upload: Topic<"upload"> = {
     damaged: "Fișierul este deteriorat sau incomplet.",
   },
   problemHint:
-    "Este posibil ca verificatorul să nu poată deschide un fișier. Ștergeți-l și adăugați o copie bună sau trimiteți-l oricum.",
+    "Este posibil ca verificatorul să nu poată deschide unul dintre aceste fișiere. Ștergeți-l și adăugați o copie bună sau trimiteți-l oricum.",
   notConfirmed:
     "Fișierele au ajuns, dar serverul nu a confirmat ultimul pas. Reîncercați.",
   unfinished:

@@ -213,7 +213,7 @@ test.each([
     async (app) => {
       await TARGETS.check.open(app);
       await app.press("Delete this check");
-      await app.see("Your other checks and your sign-in stay");
+      await app.see("Your account and your other checks stay");
     },
   ],
   [

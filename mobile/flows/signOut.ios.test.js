@@ -127,7 +127,7 @@ describe("a session that ends with a picked file unsent", () => {
       refreshToken: tokens.refreshToken,
     });
     await app.press("Send 1 file");
-    await app.screen.findByText(/^1 file waits while the app stays open/);
+    await app.screen.findByText(/^1 file is waiting to be sent/);
     return app;
   }
 

@@ -130,7 +130,7 @@ test("when the last step cannot be confirmed, the app says so, also after a rest
   const { screen, press } = await first.restart((list) =>
     list.findByText("Upload not finished"),
   );
-  await screen.findByText(/One tap is left/);
+  await screen.findByText(/One more step/);
   await press("That's everything");
   await screen.findByText(STARTED);
 });
