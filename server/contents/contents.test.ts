@@ -200,13 +200,16 @@ test("a scan is read from the moment it arrives and never again, and its words g
   expect(await extractKeys()).toEqual(before);
 });
 
-test("reading ahead stops at a refund or a removal", async () => {
+test("reading ahead stops at a refund or a removal, and a search does not wait for it", async () => {
   const [checkId, refunded, removed] = await checkWith([scan, scan]);
   const jobs = watchJobs();
   await ok(bidder.call("DELETE", `/documents/${removed}`));
   await readAhead(server.context, removed, 1);
   await server.refund(checkId);
   await readAhead(server.context, refunded, 1);
+  expect(
+    await ok(server.provider("GET", `/provider/checks/${checkId}/search?q=a`)),
+  ).toMatchObject({ complete: true, unreadable: [refunded] });
   expect(jobs()).toEqual([]);
 });
 

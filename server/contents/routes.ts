@@ -73,9 +73,10 @@ export const contentRoutes: Routes = {
         }),
       }),
       async ({ actor, params, query }) => {
-        const { id: checkId } = await findCheck(context.db, actor, params.id);
+        const check = await findCheck(context.db, actor, params.id);
+        const checkId = check.id;
         await recordReading(context, { actor, checkId, action: "searched" });
-        return searchCheck(context, checkId, query.q);
+        return searchCheck(context, check, query.q);
       },
     );
   },

@@ -1,5 +1,6 @@
 import type { SearchAnswer, SearchHit } from "@bidcheck/contract/desk/reading";
 import { and, asc, eq } from "drizzle-orm";
+import type { CheckRow } from "../check-record/tables";
 import { isStillHeld } from "../documents/records";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";
@@ -39,10 +40,10 @@ function hitsOnPage(
   return found.sort((a, b) => b.length - a.length)[0] ?? [];
 }
 
-/** Searches what has been read, and has the rest read. Check access first. */
+/** Searches what has been read, and has the rest read, which a refund has ruled out. Check access first. */
 export async function searchCheck(
   context: Context,
-  checkId: string,
+  check: CheckRow,
   query: string,
 ): Promise<SearchAnswer> {
   const pattern = patternOf(query);
@@ -51,11 +52,13 @@ export async function searchCheck(
   const unreadable = new Set<string>();
   const unfinished = new Set<string>();
 
-  for await (const batch of batchesOfCheck(context, checkId)) {
+  for await (const batch of batchesOfCheck(context, check.id)) {
     const { file, firstPage, pageCount, pages } = batch;
     progress.pagesRead += pages.length;
     progress.pagesToRead += pageCount;
-    if (pages.length < pageCount && !unfinished.has(file.id)) {
+    const isUnread = pages.length < pageCount;
+    if (isUnread && check.status === "refunded") unreadable.add(file.id);
+    else if (isUnread && !unfinished.has(file.id)) {
       unfinished.add(file.id);
       await queueReading(context, batch);
     }
