@@ -72,13 +72,8 @@ export async function keepExtract(
     await context.objects.put(storageKey, seal(key, storageKey, value));
     await context.database.transaction(async (tx) => {
       await lockCheckIfThere(tx, file.checkId);
-      // The 90 days' clean-up locks the file's row and not the check's.
-      const [held] = await tx
-        .select({ id: documents.id })
-        .from(documents)
-        .where(and(eq(documents.id, file.id), isStillHeld(context.now())))
-        .for("update");
-      if (!held) return;
+      const held = and(eq(documents.id, file.id), isStillHeld(context.now()));
+      if ((await tx.$count(documents, held)) === 0) return;
       await remove(context, tx, isNamed(file, nameHash));
       await tx
         .insert(extracts)
@@ -101,16 +96,12 @@ async function remove(
   );
 }
 
-/** `ofFiles` is a condition on `documents`. Their rows are locked first, as everywhere else. */
+/** `ofFiles` is a condition on `documents`. Their checks are locked in `tx`. */
 export async function removeExtracts(
   context: Context,
   tx: Queries,
   ofFiles: SQL,
 ): Promise<void> {
-  const locked = tx
-    .select({ id: documents.id })
-    .from(documents)
-    .where(ofFiles)
-    .for("update");
-  await remove(context, tx, inArray(extracts.documentId, locked));
+  const files = tx.select({ id: documents.id }).from(documents).where(ofFiles);
+  await remove(context, tx, inArray(extracts.documentId, files));
 }

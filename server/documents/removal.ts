@@ -1,14 +1,6 @@
 import { type RemovalReason, removalReasonOf } from "@bidcheck/contract";
-import {
-  and,
-  eq,
-  inArray,
-  isNull,
-  lte,
-  notExists,
-  type SQL,
-} from "drizzle-orm";
-import { lockCheck } from "../check-record/access";
+import { and, eq, isNull, lte, notExists, type SQL, sql } from "drizzle-orm";
+import { lockCheck, lockCheckIfThere } from "../check-record/access";
 import { recordDeletions } from "../check-record/deletionRecord";
 import { recordChange } from "../check-record/history";
 import { documentRequests } from "../check-record/tables";
@@ -25,8 +17,6 @@ import { removeExtracts } from "./extracts";
 import { findDocument, isStillHeld, recordFileChange } from "./records";
 import { type DocumentRow, documents } from "./tables";
 
-const BATCH = 200;
-
 /** The requests that these files were the last ones of. */
 function emptiedBy(
   tx: Queries,
@@ -41,7 +31,7 @@ function emptiedBy(
   return and(isAnyOf(documentRequests.id, ids), notExists(stillHeld));
 }
 
-/** The rows stay, to tell the bidder what became of each file. */
+/** Their checks are locked in `tx`. The rows stay, to tell the bidder what became of each file. */
 export async function removeDocuments(
   context: Context,
   tx: Queries,
@@ -99,32 +89,21 @@ export async function deleteOwnDocument(
 }
 
 export async function removeExpiredDocuments(context: Context): Promise<void> {
-  for (let removed = BATCH; removed === BATCH; ) {
-    removed = await context.database.transaction(async (tx) => {
-      const expired = tx
-        .select({ id: documents.id })
-        .from(documents)
-        .where(
-          and(
-            lte(documents.deleteAfter, context.now()),
-            isNull(documents.deletedAt),
-          ),
-        )
-        .limit(BATCH);
-      const rows = await removeDocuments(
-        context,
-        tx,
-        inArray(documents.id, expired),
-        "retention",
-      );
-      for (const { id: documentId, checkId } of rows)
+  const isExpired = lte(documents.deleteAfter, context.now());
+  const due = await context.db
+    .selectDistinct({ checkId: documents.checkId })
+    .from(documents)
+    .where(and(isExpired, isNull(documents.deletedAt)));
+  for (const { checkId } of due)
+    await context.database.transaction(async (tx) => {
+      await lockCheckIfThere(tx, checkId);
+      const its = sql`${eq(documents.checkId, checkId)} and ${isExpired}`;
+      for (const { id } of await removeDocuments(context, tx, its, "retention"))
         await recordChange(context, tx, {
           actor: SYSTEM,
           checkId,
           action: "document_removed",
-          documentId,
+          documentId: id,
         });
-      return rows.length;
     });
-  }
 }

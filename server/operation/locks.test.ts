@@ -1,8 +1,12 @@
 // Each test fails when the row lock that it names is taken away.
 import { describe, expect, onTestFinished, test } from "vitest";
 import { lockCheck } from "../check-record/access";
+import { isExtract, keepExtract } from "../documents/extracts";
+import { removeExpiredDocuments } from "../documents/removal";
 import { SYSTEM } from "../infra/actor";
 import { openPostgres } from "../infra/database/postgres";
+import { removeDueObjects } from "../infra/objects/removals";
+import { DAY_MS } from "../infra/time";
 import { fillAccount } from "../testing/fullAccount";
 import { fileForm, newEmail, ok, startTestServer } from "../testing/harness";
 import { aPicture } from "../testing/installation";
@@ -105,6 +109,22 @@ describe.runIf(HAS_SERVICES)("overlapping calls", () => {
     await expect
       .poll(() => objectKeys(server.context), { timeout: 30_000 })
       .toEqual(before);
+  });
+
+  test("the clean-up's lock on a check: an extract that is being kept as its file expires goes too", async () => {
+    const { context, clock } = server;
+    const { id: checkId } = await server.createCheck();
+    const { id } = await server.attach(checkId, aPicture(), "a.jpg");
+    await overlap(
+      server,
+      () => keepExtract(context, { id, checkId }, "words", "Garanția"),
+      () => {
+        clock.advance(91 * DAY_MS);
+        return removeExpiredDocuments(context);
+      },
+    );
+    await removeDueObjects(context);
+    expect((await objectKeys(context)).filter(isExtract)).toEqual([]);
   });
 });
 
