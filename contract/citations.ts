@@ -104,3 +104,15 @@ export function isMarkedByReviewer({
 }: Pick<Citation, "evidence">): boolean {
   return evidence?.verified === false && evidence.boxes.length > 0;
 }
+
+/** The page to open: the cited one, or the nearest that the file has. */
+export function openingPage({ page, evidence }: Citation): number {
+  return Math.max(1, Math.min(page ?? 1, evidence?.pageCount ?? 1));
+}
+
+/** That page, and the next if the quote runs on. None where no page can be drawn. */
+export function citedPages(citation: Citation): number[] {
+  if (!citation.evidence?.pageCount) return [];
+  const page = openingPage(citation);
+  return citation.evidence.nextPageBoxes.length > 0 ? [page, page + 1] : [page];
+}
