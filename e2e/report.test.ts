@@ -146,15 +146,19 @@ test("previous and next follow the list's order and filter", async () => {
   await expect.poll(() => rowTitles(page)).toEqual(["Preț", "Garanție"]);
 });
 
-test("Next offers the next tab that has findings, and Back then leads to that tab", async () => {
+test("Next and Previous cross to the nearest tab that has findings, and Back then leads to that tab", async () => {
   const { atReport } = await publish([MIXED[0], MIXED[5]]);
   const page = await suite.open(atReport);
+  await switchNamed(page, "Hide fixed").click();
   await row(page, "1. Garanție").click();
-  await button(page, "Next tab: In order").waitFor();
+  await switchNamed(page, "Fixed").click();
   await inspect(page, "finding-last-of-tab");
   await button(page, "Next tab: In order").click();
   await heading(page, "2. Cazier").waitFor();
   expect(await button(page, "Next finding").isDisabled()).toBe(true);
+  await button(page, "Previous tab: Rejection risks").click();
+  await heading(page, "1. Garanție").waitFor();
+  await button(page, "Next tab: In order").click();
   await button(page, "Back").click();
   await expect.poll(() => rowTitles(page)).toEqual(["Cazier"]);
 });

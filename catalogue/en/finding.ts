@@ -12,6 +12,7 @@ export const finding = {
   position: "{place} of {total}",
   previous: "Previous finding",
   next: "Next finding",
+  previousTab: "Previous tab: {tab}",
   nextTab: "Next tab: {tab}",
   copy: "Copy as text",
   share: "Share as text",

@@ -14,6 +14,7 @@ export const finding: Topic<"finding"> = {
   position: "{place} din {total}",
   previous: "Constatarea anterioară",
   next: "Constatarea următoare",
+  previousTab: "Fila anterioară: {tab}",
   nextTab: "Fila următoare: {tab}",
   copy: "Copiați ca text",
   share: "Partajați ca text",

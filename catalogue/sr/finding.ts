@@ -14,6 +14,7 @@ export const finding: Topic<"finding"> = {
   position: "{place} од {total}",
   previous: "Претходни налаз",
   next: "Следећи налаз",
+  previousTab: "Претходна картица: {tab}",
   nextTab: "Следећа картица: {tab}",
   copy: "Копирај као текст",
   share: "Подели као текст",

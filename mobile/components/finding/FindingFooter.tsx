@@ -1,16 +1,14 @@
 import type { Words } from "@bidcheck/catalogue";
 import type { Finding, Report } from "@bidcheck/contract";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { PinnedText } from "@/components/common/PinnedText";
 import { Toggle } from "@/components/common/Toggle";
 import { TONES } from "@/constants/theme";
-import { useReportView, useShownFindings } from "@/hooks/useReportView";
 import { type TickState, useTick } from "@/hooks/useTick";
 import { useWords } from "@/hooks/useWords";
-import { beyondTab } from "@/services/reports/shown";
 import { formatMoment } from "@/utils/dates";
-import { Stepper } from "./Stepper";
+import { FindingStepper } from "./FindingStepper";
 
 function lastChange(words: Words, { waitingSince, saved }: TickState): string {
   const { finding, report } = words;
@@ -54,22 +52,6 @@ export function FixedSwitch({
   );
 }
 
-/** The list that Previous and Next walk. A finding seen on the way stays in it when it is ticked. */
-function useSiblings(
-  { checkId, findings }: Report,
-  finding: Finding,
-): Finding[] {
-  const [seen, setSeen] = useState<ReadonlySet<number>>(new Set());
-  if (!seen.has(finding.number)) setSeen(new Set(seen).add(finding.number));
-  const view = useReportView(checkId);
-  const all = useShownFindings(findings, finding.category, {
-    ...view,
-    hideFixed: false,
-  });
-  const shown = new Set(useShownFindings(findings, finding.category, view));
-  return all.filter((one) => shown.has(one) || seen.has(one.number));
-}
-
 interface Props {
   report: Report;
   finding: Finding;
@@ -81,35 +63,10 @@ export function FindingFooter({
   finding,
   onMove,
 }: Props): ReactElement {
-  const { finding: text, terms } = useWords();
-  const siblings = useSiblings(report, finding);
-  const place = siblings.indexOf(finding) + 1;
-  const beyond = beyondTab(report, finding.category, 1);
-  const tab = beyond && terms.categories[beyond.category].name;
   return (
     <>
       <FixedSwitch checkId={report.checkId} finding={finding} />
-      {place > 0 && (
-        <Stepper
-          place={place}
-          total={siblings.length}
-          labels={{
-            previous: text.previous,
-            current: text.position({ place, total: siblings.length }),
-            next: text.next,
-          }}
-          onMove={(to) => onMove(siblings[to - 1] ?? finding)}
-          onward={
-            tab
-              ? {
-                  label: tab,
-                  spokenLabel: text.nextTab({ tab }),
-                  onPress: () => onMove(beyond),
-                }
-              : undefined
-          }
-        />
-      )}
+      <FindingStepper report={report} finding={finding} onMove={onMove} />
     </>
   );
 }

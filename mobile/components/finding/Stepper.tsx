@@ -1,10 +1,46 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
-import { IconButton } from "@/components/common/IconButton";
 import { PinnedText } from "@/components/common/PinnedText";
 import { colors } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+export interface Step {
+  /** Shown beside the arrow. */
+  label?: string;
+  spokenLabel: string;
+  /** Without it, the button is disabled. */
+  onPress?: () => void;
+}
+
+/** The same button with and without a label, so that it keeps the keyboard's focus. */
+function StepButton({
+  side,
+  label,
+  spokenLabel,
+  onPress,
+}: Step & { side: "left" | "right" }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      disabled={!onPress}
+      onPress={onPress}
+      className={`min-h-11 min-w-11 max-w-[42%] items-center justify-center rounded-full bg-ink/5 px-2 active:opacity-60 ${side === "left" ? "flex-row" : "flex-row-reverse"}`}
+    >
+      <Icon
+        name={`chevron-${side}`}
+        size={20}
+        color={onPress ? colors.ink : colors.outline}
+      />
+      {label ? (
+        <PinnedText variant="captionStrong" className="shrink px-1 text-center">
+          {label}
+        </PinnedText>
+      ) : null}
+    </Pressable>
+  );
+}
 
 interface Props {
   /** Counted from 1. */
@@ -14,8 +50,9 @@ interface Props {
   onMove: (place: number) => void;
   /** Makes the current place a button. */
   jump?: { hint: string; onPress: () => void };
-  /** Where Next leads from the last place. */
-  onward?: { label: string; spokenLabel: string; onPress: () => void };
+  /** Where Previous leads from the first place, and Next from the last. */
+  before?: Step;
+  after?: Step;
 }
 
 export function Stepper({
@@ -24,11 +61,14 @@ export function Stepper({
   labels,
   onMove,
   jump,
-  onward,
+  before = { spokenLabel: labels.previous },
+  after = { spokenLabel: labels.next },
 }: Props): ReactElement {
   useAnnouncement(labels.current);
-  const beyond = place >= total ? onward : undefined;
-  const stuck = place >= total && !beyond;
+  const to = (next: number, spokenLabel: string): Step => ({
+    spokenLabel,
+    onPress: () => onMove(next),
+  });
   const current = (
     <PinnedText
       variant="smallStrong"
@@ -40,12 +80,9 @@ export function Stepper({
   );
   return (
     <View className="shrink grow flex-row items-center gap-1">
-      <IconButton
-        icon="chevron-left"
-        variant="round"
-        label={labels.previous}
-        disabled={place <= 1}
-        onPress={() => onMove(place - 1)}
+      <StepButton
+        side="left"
+        {...(place > 1 ? to(place - 1, labels.previous) : before)}
       />
       {jump ? (
         <Pressable
@@ -59,25 +96,10 @@ export function Stepper({
       ) : (
         <View className="flex-1">{current}</View>
       )}
-      {/* One button for both, so that it keeps the keyboard's focus. */}
-      <Pressable
-        role="button"
-        aria-label={beyond?.spokenLabel ?? labels.next}
-        disabled={stuck}
-        onPress={beyond?.onPress ?? (() => onMove(place + 1))}
-        className="h-11 min-w-11 flex-row items-center justify-center rounded-full bg-ink/5 px-3 active:opacity-60"
-      >
-        {beyond && (
-          <PinnedText variant="smallStrong" className="px-1">
-            {beyond.label}
-          </PinnedText>
-        )}
-        <Icon
-          name="chevron-right"
-          size={20}
-          color={stuck ? colors.outline : colors.ink}
-        />
-      </Pressable>
+      <StepButton
+        side="right"
+        {...(place < total ? to(place + 1, labels.next) : after)}
+      />
     </View>
   );
 }
