@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
 const TEXT_FIELD = "input:not([type=checkbox]), textarea";
@@ -19,13 +20,16 @@ function needs(target: Element, key: string): boolean {
 
 export function useShortcuts(
   actions: Record<string, () => void>,
-  enabled: boolean,
+  enabled = true,
 ): void {
+  const navigation = useNavigation();
   useEffect(() => {
     if (!enabled) return;
     const onKey = (event: KeyboardEvent): void => {
       const action = actions[event.key];
       if (!action || event.ctrlKey || event.metaKey || event.altKey) return;
+      // Asked at each key, because a covered screen is frozen and runs no effect's clean-up.
+      if (!navigation.isFocused() || event.defaultPrevented) return;
       if (needs(event.target as Element, event.key)) return;
       event.preventDefault();
       event.stopPropagation();
@@ -35,5 +39,5 @@ export function useShortcuts(
     // On the way down, because react-native-web stops the keys of fields and buttons.
     document.addEventListener("keydown", onKey, true);
     return () => document.removeEventListener("keydown", onKey, true);
-  }, [actions, enabled]);
+  }, [actions, enabled, navigation]);
 }
