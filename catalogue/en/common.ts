@@ -6,6 +6,7 @@ export const common = {
   retry: "Try again",
   show: "Show",
   loading: "Loading",
+  expanded: "Expanded",
   updating: "Updating…",
   noConnection: "No connection",
   loadFailed: "Couldn't load, try again",
@@ -25,6 +26,7 @@ export const common = {
   lastHour: "Less than an hour left",
   viewerStopped: "This file could not be shown",
   viewerStoppedHint: "The phone may be short of memory. The file is not lost.",
+  viewerFailedHint: "Share it to open it in another app.",
   crashed: "Something went wrong",
   crashedHint: "Your ticks are safe. No details were sent anywhere.",
 } as const;

@@ -55,6 +55,7 @@ export const finding = {
     other: "The quote appears {count} times on this page.",
   },
   placeOf: "Place {place} of {total} on this page",
+  highlightContinues: "The highlight continues",
   nextPlace: "Next place",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",

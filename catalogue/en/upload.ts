@@ -50,6 +50,8 @@ export const upload = {
   notConfirmed:
     "Your files arrived, but the server has not confirmed the last step. Try again.",
   unfinished: "An upload did not finish. Open the check to complete it.",
+  unfinishedAndClosed:
+    "An upload did not finish, and its request is now closed.",
   previewOf: "Preview of {name}",
   sending: "Sending…",
   sendingHint: "Keep the app open.",
@@ -69,7 +71,10 @@ export const upload = {
 
   sentFile: "File",
   openHint: "Opens the file",
-  noViewer: "This browser cannot show this file",
+  save: { web: "Download the file", app: "Share or save the file" },
+  downloading: "Downloading the file",
+  notDownloaded: "The file was not downloaded",
+  noViewer: "This file cannot be shown here",
   noViewerHint: "Download it to open it in another program.",
   download: "Download",
 

@@ -8,6 +8,7 @@ export const common: Topic<"common"> = {
   retry: "Reîncercați",
   show: "Afișați",
   loading: "Se încarcă",
+  expanded: "Extins",
   updating: "Se actualizează…",
   noConnection: "Fără conexiune",
   loadFailed: "Nu am putut prelua datele, reîncercați",
@@ -36,6 +37,7 @@ export const common: Topic<"common"> = {
   viewerStopped: "Fișierul nu a putut fi afișat",
   viewerStoppedHint:
     "Este posibil ca telefonul să nu aibă suficientă memorie. Fișierul nu s-a pierdut.",
+  viewerFailedHint: "Partajați-l pentru a-l deschide în altă aplicație.",
   crashed: "A apărut o eroare",
   crashedHint: "Bifele sunt în siguranță. Nu s-au trimis detalii nicăieri.",
 };

@@ -62,6 +62,7 @@ export const finding: Topic<"finding"> = {
     other: "Citatul apare de {count} de ori pe această pagină.",
   },
   placeOf: "Apariția {place} din {total} pe această pagină",
+  highlightContinues: "Evidențierea continuă",
   nextPlace: "Apariția următoare",
   zoomIn: "Măriți",
   zoomOut: "Micșorați",

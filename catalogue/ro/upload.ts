@@ -59,6 +59,8 @@ export const upload: Topic<"upload"> = {
     "Fișierele au ajuns, dar serverul nu a confirmat ultimul pas. Reîncercați.",
   unfinished:
     "O încărcare nu s-a finalizat. Deschideți verificarea pentru a o încheia.",
+  unfinishedAndClosed:
+    "O încărcare nu s-a finalizat, iar solicitarea a fost între timp închisă.",
   previewOf: "Previzualizare: {name}",
   sending: "Se trimite…",
   sendingHint: "Țineți aplicația deschisă.",
@@ -79,7 +81,10 @@ export const upload: Topic<"upload"> = {
 
   sentFile: "Fișier",
   openHint: "Deschide fișierul",
-  noViewer: "Browserul nu poate afișa acest fișier",
+  save: { web: "Descărcați fișierul", app: "Partajați sau salvați fișierul" },
+  downloading: "Se descarcă fișierul",
+  notDownloaded: "Fișierul nu a fost descărcat",
+  noViewer: "Fișierul nu poate fi afișat aici",
   noViewerHint: "Descărcați-l pentru a-l deschide în alt program.",
   download: "Descărcați",
 

@@ -8,6 +8,7 @@ export const common: Topic<"common"> = {
   retry: "Покушај поново",
   show: "Прикажи",
   loading: "Учитавање",
+  expanded: "Проширено",
   updating: "Ажурирање…",
   noConnection: "Нема везе са интернетом",
   loadFailed: "Учитавање није успело, покушајте поново",
@@ -37,6 +38,7 @@ export const common: Topic<"common"> = {
   viewerStopped: "Датотеку није могуће приказати",
   viewerStoppedHint:
     "Телефон можда нема довољно меморије. Датотека није изгубљена.",
+  viewerFailedHint: "Поделите је да бисте је отворили у другој апликацији.",
   crashed: "Дошло је до грешке",
   crashedHint: "Ваше ознаке су сачуване. Никакви подаци о грешци нису послати.",
 };

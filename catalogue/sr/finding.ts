@@ -62,6 +62,7 @@ export const finding: Topic<"finding"> = {
     other: "Цитат се на овој страни појављује {count} пута.",
   },
   placeOf: "Место {place} од {total} на овој страни",
+  highlightContinues: "Истакнути део се наставља",
   nextPlace: "Следеће место",
   zoomIn: "Увећај",
   zoomOut: "Умањи",
