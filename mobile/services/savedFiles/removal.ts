@@ -14,12 +14,13 @@ export function removalOf(
   return (document && removalReasonOf(document, now)) ?? undefined;
 }
 
-/** Whether the check has its report and this file. A restore on the server can take either away without a word. */
+/** Whether the check has this file, and is not refunded. A restore on the server can take a file away without a word. */
 export function isListed(
   check: CheckDetail | undefined,
   documentId: string,
 ): boolean {
   return Boolean(
-    check?.report && check.documents.some(({ id }) => id === documentId),
+    check?.documents.some(({ id }) => id === documentId) &&
+      check.status !== "refunded",
   );
 }
