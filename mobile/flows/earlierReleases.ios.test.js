@@ -70,11 +70,11 @@ describe.each(VERSIONS)("release %s", (version) => {
 
     go("Report");
     for (const { number, title } of unsent)
-      await screen.findByRole("checkbox", {
+      await screen.findByRole("switch", {
         name: `Fixed: ${title}`,
         checked: ticks[number],
       });
-    screen.getByRole("checkbox", {
+    screen.getByRole("switch", {
       name: `Fixed: ${onPage.title}`,
       checked: false,
     });

@@ -162,16 +162,15 @@ test("a tick survives a kill during its call and an offline restart, and arrives
   expect(body.findings[0].tick).toMatchObject({ fixed: true, source: "app" });
 });
 
-test("a pinch and the zoom buttons share the scroll view's zoom, and the page keeps its size", async () => {
+test("a pinch and the zoom buttons share the scroll view's zoom, with no animation, and the page keeps its size", async () => {
   const check = checks.find(({ orderRef }) => orderRef === "BC-10482");
   await signInAs(SAMPLE);
   const { screen, fireEvent } = await openAt("DocumentPage", {
     checkId: check.id,
     finding: "1",
   });
-  const { ScrollView, StyleSheet } = require("react-native");
-  const zoomTo = ScrollView.prototype.scrollResponderZoomTo;
-  const zoom = () => 390 / zoomTo.mock.lastCall[0].width;
+  const { StyleSheet } = require("react-native");
+  const zoom = () => 390 / phone.zooms.at(-1).width;
   const sheetWidth = () =>
     StyleSheet.flatten(screen.getByLabelText(/quote highlighted/).props.style)
       .width;
@@ -188,13 +187,14 @@ test("a pinch and the zoom buttons share the scroll view's zoom, and the page ke
   });
   fireEvent.press(screen.getByLabelText("Zoom in"));
   expect(zoom()).toBeCloseTo(6);
-  const { x, y, width, height } = zoomTo.mock.lastCall[0];
+  const { x, y, width, height } = phone.zooms.at(-1);
   expect(x + width / 2).toBeCloseTo((390 + 195) / 4);
   expect(y + height / 2).toBeCloseTo((1_600 + 300) / 4);
 
   fireEvent.press(screen.getByLabelText("Back to the quote"));
   expect(zoom()).toBeCloseTo(6);
   expect(sheetWidth()).toBe(390);
+  expect(phone.zooms.filter(({ animated }) => animated)).toEqual([]);
 });
 
 test("a page is kept as a file, opens offline, and goes with the file's removal or the wipe", async () => {

@@ -1,5 +1,11 @@
 const { signInAs, startApp } = require("@/testing/app");
-const { endWebProcess, phone, setAppState } = require("@/testing/phone");
+const { wordedByReactNative } = require("@/testing/fakeViews");
+const {
+  endWebProcess,
+  failWebViews,
+  phone,
+  setAppState,
+} = require("@/testing/phone");
 const { newEmail, standInSuite, WITH_SAMPLES } = require("@/testing/standIn");
 
 const server = standInSuite(WITH_SAMPLES);
@@ -72,7 +78,7 @@ test("the spinner of a quote's page is named, and the PDF's leaves the word to i
   expect(spokenAtSpinners(app)).toEqual([""]);
 });
 
-test("the PDF is drawn again after iOS ends the viewer's process, but not in a loop", async () => {
+test("the PDF is drawn again after iOS ends the viewer's process, but not in a loop, and a failed load is told in our words", async () => {
   const { screen, act, fireEvent } = await launchAt("ReportPdf");
   const { source } = (await screen.findByLabelText("Report PDF")).props;
 
@@ -84,6 +90,45 @@ test("the PDF is drawn again after iOS ends the viewer's process, but not in a l
   expect(screen.getByRole("button", { name: "Share" })).toBeTruthy();
   fireEvent.press(screen.getByRole("button", { name: "Try again" }));
   expect(screen.getByLabelText("Report PDF").props.source).toEqual(source);
+
+  act(failWebViews);
+  expect(screen.getByText("Share it to open it in another app.")).toBeTruthy();
+  expect(screen.queryByText(/Error loading page|memory/)).toBeNull();
+});
+
+test("in Serbian, VoiceOver gets no English word for a fold, a tick, a choice or a busy button", async () => {
+  phone.languages = ["sr-Cyrl-RS"];
+  const email = newEmail();
+  const { id: checkId } = await server.createCheck(email);
+  await server.publish(checkId);
+  // Only a long list folds.
+  for (let count = 0; count < 7; count++) await server.createCheck(email);
+  const past = await server.createCheck(email);
+  await server.provider("POST", `/provider/checks/${past.id}/refund`);
+  const expectSpoken = async ({ screen }, role, state) => {
+    await screen.findByRole(role, state);
+    expect(wordedByReactNative(screen)).toEqual([]);
+  };
+  const press = async ({ screen, fireEvent }, name) =>
+    fireEvent.press(await screen.findByRole("button", { name }));
+
+  const signedOut = await startApp();
+  const words = require("@/lib/wordsStore").wordsStore.getState();
+  holdBack("/auth/code");
+  signedOut.fireEvent.changeText(signedOut.screen.getByDisplayValue(""), email);
+  await press(signedOut, "Пошаљи код");
+  await expectSpoken(signedOut, "button", { value: { text: "Учитавање" } });
+  await press(signedOut, /^Језик/);
+  await expectSpoken(signedOut, "button", { selected: true });
+
+  phone.intercept = undefined;
+  await signInAs(email);
+  const app = await startApp();
+  await press(app, words.checks.past({ count: 1 }));
+  await expectSpoken(app, "button", { value: { text: "Проширено" } });
+  const { navigationRef } = require("@/lib/navigation");
+  app.act(() => navigationRef.navigate("Report", { checkId }));
+  await expectSpoken(app, "switch", { name: /Garanția/, checked: false });
 });
 
 test("the whole window is covered while the app is not active, and the screen is kept beneath", async () => {

@@ -25,23 +25,68 @@ exports.activityIndicatorModule = () => ({
   default: (props) => createElement("ActivityIndicator", withoutAria(props)),
 });
 
-/** Once its process has ended, it shows no source until it is mounted anew. */
-function WebView({ source, onContentProcessDidTerminate, ...props }) {
+/** As in ScrollView.js, `animated` in the rectangle only silences a warning. */
+exports.scrollViewModule = () => {
+  const ScrollView = jest.requireActual(
+    "@react-native/jest-preset/jest/mocks/ScrollView",
+  ).default;
+  return {
+    __esModule: true,
+    default: class extends ScrollView {
+      scrollResponderZoomTo = (rectangle, animated) => {
+        if (animated !== undefined && !("animated" in rectangle))
+          throw new Error("The `animated` argument is deprecated");
+        phone.zooms.push({ ...rectangle, animated: animated !== false });
+      };
+    },
+  };
+};
+
+/**
+ * Once its process has ended, it shows no source until it is mounted anew. After a failed load it
+ * shows the library's debug text, also when it has an `onError`.
+ */
+function WebView({ source, onContentProcessDidTerminate, onError, ...props }) {
   const [blank, setBlank] = useState(false);
+  const [failed, setFailed] = useState(false);
   useEffect(() => {
-    const { onWebProcessEnd } = phone.process;
-    const end = () => {
-      setBlank(true);
-      onContentProcessDidTerminate?.({ nativeEvent: {} });
+    const view = {
+      end() {
+        setBlank(true);
+        onContentProcessDidTerminate?.({ nativeEvent: {} });
+      },
+      fail() {
+        onError?.({ nativeEvent: { domain: "NSURLErrorDomain", code: -1100 } });
+        setFailed(true);
+      },
     };
-    onWebProcessEnd.add(end);
-    return () => onWebProcessEnd.delete(end);
+    const { webViews } = phone.process;
+    webViews.add(view);
+    return () => webViews.delete(view);
   });
-  return createElement("RNCWebView", {
-    ...withoutAria(props),
-    source: blank ? undefined : source,
-  });
+  return createElement(
+    "RNCWebView",
+    { ...withoutAria(props), source: blank ? undefined : source },
+    failed && createElement("Text", null, "Error loading page"),
+  );
 }
+
+/** The words that RCTViewComponentView.mm would give VoiceOver on this screen. It has none in Serbian. */
+exports.wordedByReactNative = (screen) =>
+  screen.UNSAFE_root.findAll(({ type }) => type === "View").flatMap(
+    ({ props }) => {
+      const role = props.role ?? props.accessibilityRole;
+      const state = (name) =>
+        props[`aria-${name}`] ?? props.accessibilityState?.[name];
+      const checkable = state("checked") !== undefined;
+      if (role === "switch" && checkable) return [];
+      return [
+        ["checkbox", "radio"].includes(role) && role,
+        checkable && "checked",
+        ...["expanded", "busy"].filter(state),
+      ].filter(Boolean);
+    },
+  );
 
 exports.webView = () => ({ WebView });
 

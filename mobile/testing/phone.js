@@ -17,6 +17,8 @@ function newPhone() {
     announcements: [],
     splashHidden: false,
     keyboardFlashed: false,
+    /** The rectangles that scroll views were zoomed to, each with `animated`. */
+    zooms: [],
     /** By address, as `{bytes, at}`. */
     files: new Map(),
     /** What the user chooses in the next picker, as `{name, bytes}`. */
@@ -54,7 +56,7 @@ function newProcess() {
     appState: "active",
     onNetwork: new Set(),
     onAppState: new Set(),
-    onWebProcessEnd: new Set(),
+    webViews: new Set(),
   };
 }
 
@@ -94,7 +96,11 @@ function setOnline(online) {
 
 /** Ends the process behind every web view, as iOS does when memory is short. */
 function endWebProcess() {
-  for (const listener of [...phone.process.onWebProcessEnd]) listener();
+  for (const view of [...phone.process.webViews]) view.end();
+}
+
+function failWebViews() {
+  for (const view of [...phone.process.webViews]) view.fail();
 }
 
 /** "active", "inactive" or "background". */
@@ -112,6 +118,7 @@ function comeBack() {
 module.exports = {
   comeBack,
   endWebProcess,
+  failWebViews,
   newProcess,
   phone,
   resetPhone,

@@ -21,6 +21,9 @@ jest.mock("expo-sharing", () => require("./fakeMedia").sharing());
 jest.mock("expo-linking", () => require("./fakeMedia").linking());
 jest.mock("expo-notifications", () => require("./fakeNotifications").library());
 jest.mock("react-native-webview", () => require("./fakeViews").webView());
+jest.mock("react-native/Libraries/Components/ScrollView/ScrollView", () =>
+  require("./fakeViews").scrollViewModule(),
+);
 jest.mock("react-native/Libraries/Components/Switch/Switch", () =>
   require("./fakeViews").switchModule(),
 );

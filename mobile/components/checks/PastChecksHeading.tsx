@@ -4,6 +4,7 @@ import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { colors } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
+import { spoken } from "@/utils/spokenStates";
 
 interface Props {
   count: number;
@@ -20,7 +21,7 @@ export function PastChecksHeading({
   return (
     <Pressable
       role="button"
-      aria-expanded={unfolded}
+      {...spoken.expanded(unfolded, words)}
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-2 px-1 active:opacity-60"
     >

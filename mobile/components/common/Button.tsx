@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 import { colors } from "@/constants/theme";
+import { useWords } from "@/hooks/useWords";
 import { haptics } from "@/utils/haptics";
+import { spoken } from "@/utils/spokenStates";
 import { Icon, type IconName } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
@@ -37,6 +39,7 @@ export function Button({
   busy = false,
   spokenLabel = label,
 }: Props): ReactElement {
+  const words = useWords();
   const { box, tone, color } = disabled
     ? {
         box: variant === "quiet" ? LOOKS.quiet.box : "min-h-14 bg-hairline",
@@ -48,7 +51,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={spokenLabel}
-      aria-busy={busy}
+      {...spoken.busy(busy, words)}
       disabled={disabled || busy}
       onPress={() => {
         haptics.press();

@@ -17,20 +17,22 @@ interface Props {
 export function LocalFileView({ uri, label }: Props): ReactElement {
   const words = useWords();
   const [reopenedAt, setReopenedAt] = useState(0);
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState<
+    "viewerStoppedHint" | "viewerFailedHint"
+  >();
 
-  if (failed) {
+  if (failure) {
     return (
       <EmptyState
         icon="alert-triangle"
         title={words.common.viewerStopped}
-        message={words.common.viewerStoppedHint}
+        message={words.common[failure]}
       >
         <Button
           variant="secondary"
           icon="refresh-cw"
           label={words.common.retry}
-          onPress={() => setFailed(false)}
+          onPress={() => setFailure(undefined)}
         />
       </EmptyState>
     );
@@ -40,9 +42,10 @@ export function LocalFileView({ uri, label }: Props): ReactElement {
       // iOS ends the view's process when memory is short, which leaves the view blank.
       key={reopenedAt}
       onContentProcessDidTerminate={() => {
-        setFailed(Date.now() - reopenedAt < SOON_MS);
+        if (Date.now() - reopenedAt < SOON_MS) setFailure("viewerStoppedHint");
         setReopenedAt(Date.now());
       }}
+      onError={() => setFailure("viewerFailedHint")}
       accessibilityLabel={label}
       source={{ uri }}
       // Local files are not allowed by default. Any other link in the file goes to the browser.

@@ -20,13 +20,15 @@ export function ZoomSurface({
   useEffect(() => {
     if (!measured) return;
     const { width, height } = pageSize(layout, 1);
-    scroller.current?.scrollResponderZoomTo({
+    const rectangle = {
       x: target.x * width,
       y: target.y * height,
       width: layout.frame.width / target.zoom,
       height: layout.frame.height / target.zoom,
       animated: false,
-    });
+    };
+    // React Native obeys only the second argument, and warns unless the rectangle says it too.
+    scroller.current?.scrollResponderZoomTo(rectangle, false);
   }, [measured, layout, target]);
 
   return (

@@ -13,6 +13,7 @@ import { useWords } from "@/hooks/useWords";
 import { chooseLanguage, languageStore } from "@/services/language";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
+import { spoken } from "@/utils/spokenStates";
 
 interface OptionProps {
   /** None for the device's own. */
@@ -30,8 +31,7 @@ function Option({ language, onChosen }: OptionProps): ReactElement {
   };
   return (
     <Pressable
-      role="radio"
-      aria-checked={checked}
+      {...spoken.radio(checked)}
       // So that a screen reader says each name in its own language.
       accessibilityLanguage={language}
       {...{ lang: language }}

@@ -20,6 +20,7 @@ import { useWords } from "@/hooks/useWords";
 import { sourceOf } from "@/services/reports/place";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
+import { spoken } from "@/utils/spokenStates";
 import { openRowRef } from "./rowFocus";
 
 interface Look {
@@ -54,9 +55,8 @@ function RowTick({ dense, tabStop }: Look): ReactElement | null {
   };
   return (
     <Pressable
-      role="checkbox"
+      {...spoken.checkbox(fixed)}
       aria-label={words.report.tick(finding)}
-      aria-checked={fixed}
       accessibilityHint={waiting ? words.report.waiting : undefined}
       onPress={toggle}
       tabIndex={tabStop ? 0 : -1}
