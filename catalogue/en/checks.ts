@@ -2,6 +2,7 @@ export const checks = {
   title: "Your checks",
   settings: "Settings",
   changed: "Your checks have changed",
+  gone: "This check is no longer available",
   emptyTitle: "No checks for this e-mail yet.",
   emptyHint: "Checks you order on the web appear here.",
   emptyAddress: "Signed in as {email}",

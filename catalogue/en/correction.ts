@@ -1,6 +1,7 @@
 export const correction = {
   corrected: "Corrected by the reviewer on {when}",
   arrived: "The reviewer has corrected this report",
+  correctedAgain: "There is a newer correction",
   readAll: "Read the whole note",
   readLess: "Show less",
   withdrawn: "Withdrawn by the reviewer",
@@ -8,6 +9,7 @@ export const correction = {
   allWithdrawn: "Show all {count}",
   changedHint: "The reviewer changed this finding after publishing the report.",
   wasUnder: "It was under “{tab}” before.",
+  movedTo: "Moved to “{tab}”",
   before: "Before the change",
   noLongerCited: "No longer cited",
   newHint: "The reviewer added this finding after publishing the report.",

@@ -4,6 +4,7 @@ export const checks: Topic<"checks"> = {
   title: "Verificările dvs.",
   settings: "Setări",
   changed: "Lista verificărilor s-a schimbat",
+  gone: "Această verificare nu mai este disponibilă",
   emptyTitle: "Încă nu există verificări pentru această adresă.",
   emptyHint: "Verificările comandate pe site apar aici.",
   emptyAddress: "V-ați conectat cu adresa {email}",

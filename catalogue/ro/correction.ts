@@ -3,6 +3,7 @@ import type { Topic } from "../words";
 export const correction: Topic<"correction"> = {
   corrected: "Corectat de verificator la {when}",
   arrived: "Verificatorul a corectat acest raport",
+  correctedAgain: "Există o corectură mai nouă",
   readAll: "Citiți toată nota",
   readLess: "Restrângeți",
   withdrawn: "Retrasă de verificator",
@@ -11,6 +12,7 @@ export const correction: Topic<"correction"> = {
   changedHint:
     "Verificatorul a modificat această constatare după publicarea raportului.",
   wasUnder: "Înainte se afla la „{tab}”.",
+  movedTo: "Mutată la „{tab}”",
   before: "Înainte de modificare",
   noLongerCited: "Nu se mai citează",
   newHint:

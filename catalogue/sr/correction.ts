@@ -3,6 +3,7 @@ import type { Topic } from "../words";
 export const correction: Topic<"correction"> = {
   corrected: "Исправка стручњака: {when}",
   arrived: "Стручњак је исправио овај извештај",
+  correctedAgain: "Постоји новија исправка",
   readAll: "Прочитај целу напомену",
   readLess: "Прикажи мање",
   withdrawn: "Повукао стручњак",
@@ -10,6 +11,7 @@ export const correction: Topic<"correction"> = {
   allWithdrawn: "Прикажи све ({count})",
   changedHint: "Стручњак је изменио овај налаз након објављивања извештаја.",
   wasUnder: "Раније је био на картици „{tab}“.",
+  movedTo: "Премештен на картицу „{tab}“",
   before: "Пре измене",
   noLongerCited: "Више се не наводи",
   newHint: "Стручњак је додао овај налаз након објављивања извештаја.",

@@ -1,12 +1,13 @@
-import { hoursLeft } from "@bidcheck/contract";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import { type Check, hoursLeft, isOver } from "@bidcheck/contract";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useRef, useState } from "react";
 import { View } from "react-native";
 import { CheckCard } from "@/components/checks/CheckCard";
 import { ChecksSkeleton } from "@/components/checks/CheckSkeletons";
 import { PastChecksHeading } from "@/components/checks/PastChecksHeading";
 import { Banner } from "@/components/common/Banner";
 import { EmptyState } from "@/components/common/EmptyState";
+import { GoneRow } from "@/components/common/GoneRow";
 import { IconButton } from "@/components/common/IconButton";
 import { Notice } from "@/components/common/Notice";
 import { QueryState, StaleNotice } from "@/components/common/QueryState";
@@ -18,25 +19,22 @@ import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
 import { useAccountLanguage } from "@/hooks/queries/useAccountLanguage";
 import { useChecks } from "@/hooks/queries/useChecks";
+import { useHeldOrder } from "@/hooks/useHeldOrder";
 import { useNotifications } from "@/hooks/useNotifications";
 import { useNow } from "@/hooks/useNow";
 import { useSession } from "@/hooks/useSession";
-import { useSteadyList } from "@/hooks/useSteadyList";
 import { useWords } from "@/hooks/useWords";
 import { openSystemSettings } from "@/services/systemSettings";
-import { type CheckRow, checkRows, SHORT_LIST } from "@/utils/checkRows";
+import { checkRows, PAST, SHORT_LIST } from "@/utils/checkRows";
 
-/** What sets a card's place and height. */
-const shapeOf = (row: CheckRow, now: number): string =>
-  "count" in row
-    ? row.id
-    : [
-        row.id,
-        row.status,
-        row.tenderTitle,
-        row.authority,
-        hoursLeft(row, now) !== undefined,
-      ].join();
+/** What sets a card's height. */
+const sizeOf = (check: Check, now: number): string =>
+  [
+    check.status,
+    check.tenderTitle,
+    check.authority,
+    hoursLeft(check, now) !== undefined,
+  ].join();
 
 function BlockedBanner(): ReactElement {
   const text = useWords().notifications;
@@ -62,14 +60,44 @@ export function ChecksScreen({
   const now = useNow();
   const [search, setSearch] = useState("");
   const [unfolded, setUnfolded] = useState(false);
-  const long = (checks.data?.length ?? 0) > SHORT_LIST;
-  const rows = checkRows(checks.data ?? [], now, { search, unfolded });
-  const list = useSteadyList(
-    { rows, blocked, long },
-    rows.map((row) => shapeOf(row, now) + blocked + long).join(),
-    `${unfolded} ${search}`,
+  const all = checks.data ?? [];
+  const long = all.length > SHORT_LIST;
+  const list = useHeldOrder(
+    {
+      keys: checkRows(all, now, { search, unfolded }),
+      above: { blocked, long },
+    },
+    {
+      view: `${unfolded} ${search}`,
+      sizes: all.map((check) => sizeOf(check, now)).join(),
+    },
   );
   const pull = usePullToRefresh(() => checks.refetch().finally(list.catchUp));
+
+  const cards = useRef<FlashListRef<string>>(null);
+  function rowAt(key: string, index: number): ReactElement {
+    const check = all.find(({ id }) => id === key);
+    if (!check && key !== PAST) {
+      const height = cards.current?.getLayout(index)?.height;
+      return <GoneRow title={text.gone} height={height} className="pt-3" />;
+    }
+    return (
+      <View className="pt-3">
+        {check ? (
+          <CheckCard
+            check={check}
+            onPress={() => navigation.navigate("CheckDetail", { checkId: key })}
+          />
+        ) : (
+          <PastChecksHeading
+            count={all.filter((one) => isOver(one, now)).length}
+            unfolded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        )}
+      </View>
+    );
+  }
 
   return (
     <Screen
@@ -98,7 +126,7 @@ export function ChecksScreen({
         />
       }
     >
-      {list.shown.long && (
+      {list.above.long && (
         <View className="px-4 pb-1">
           <SearchField
             label={text.search}
@@ -111,8 +139,9 @@ export function ChecksScreen({
       <WhileVisible>
         <View {...list.surface}>
           <FlashList
-            data={list.shown.rows}
-            keyExtractor={(row) => row.id}
+            ref={cards}
+            data={list.keys}
+            keyExtractor={(key) => key}
             keyboardShouldPersistTaps="handled"
             // Otherwise a new check, with the nearest deadline, would arrive out of sight above the first.
             maintainVisibleContentPosition={{ disabled: true }}
@@ -123,7 +152,7 @@ export function ChecksScreen({
             ListHeaderComponent={
               <>
                 <QueryState query={checks} skeleton={<ChecksSkeleton />} />
-                {list.shown.blocked && <BlockedBanner />}
+                {list.above.blocked && <BlockedBanner />}
               </>
             }
             ListEmptyComponent={
@@ -155,24 +184,7 @@ export function ChecksScreen({
                 )
               )
             }
-            renderItem={({ item }) => (
-              <View className="pt-3">
-                {"count" in item ? (
-                  <PastChecksHeading
-                    count={item.count}
-                    unfolded={unfolded}
-                    onPress={() => setUnfolded(!unfolded)}
-                  />
-                ) : (
-                  <CheckCard
-                    check={item}
-                    onPress={() =>
-                      navigation.navigate("CheckDetail", { checkId: item.id })
-                    }
-                  />
-                )}
-              </View>
-            )}
+            renderItem={({ item, index }) => rowAt(item, index)}
             {...pull}
           />
         </View>

@@ -11,7 +11,6 @@ import { ReportTabs } from "@/components/report/ReportTabs";
 import type { ScreenProps } from "@/constants/routes";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReport } from "@/hooks/queries/useReport";
-import { useSettledReport } from "@/hooks/useSettledReport";
 import { useWide } from "@/hooks/useWide";
 import { useWords } from "@/hooks/useWords";
 import { forgetView } from "@/services/reports/view";
@@ -43,12 +42,11 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
   const { checkId } = route.params;
   const query = useReport(checkId);
   const { check } = useCheck(checkId);
-  const { shown, behind, catchUp, surface } = useSettledReport(query.data);
   const wide = useWide();
   useEffect(() => () => forgetView(checkId), [checkId]);
 
   const frame = { title: text.title, subtitle: check?.tenderTitle };
-  if (shown) {
+  if (query.data) {
     const deadline = check && (
       <View className={wide ? "max-w-form px-1" : "px-5 pb-2"}>
         <Deadline check={check} />
@@ -57,9 +55,7 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
     return (
       <Screen {...frame} scroll={false} wide={wide} action={wide && deadline}>
         {!wide && deadline}
-        <View {...surface}>
-          <ReportTabs report={shown} behind={behind} catchUp={catchUp} />
-        </View>
+        <ReportTabs report={query.data} />
       </Screen>
     );
   }

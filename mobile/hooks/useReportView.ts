@@ -1,4 +1,4 @@
-import type { Category, Finding, Report } from "@bidcheck/contract";
+import type { Category, Finding } from "@bidcheck/contract";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -10,7 +10,6 @@ import {
 } from "@/services/reports/view";
 import { tickQueue } from "@/services/ticks";
 import { isFixed } from "@/services/ticks/overlay";
-import { useHeld } from "./useHeld";
 
 export function useReportView(checkId: string): ReportView {
   return useStore(reportViews, (views) => views[checkId] ?? PLAIN_VIEW);
@@ -33,36 +32,4 @@ export function useShownFindings(
     ),
   );
   return unfixed ?? arranged;
-}
-
-/**
- * The same, but no tick adds or removes a row, whoever made it, until the view, the report's
- * revision or `visit` changes. `reopened` counts the rows that are kept out meanwhile.
- */
-export function useSteadyFindings(
-  { findings, revision }: Report,
-  category: Category,
-  view: ReportView,
-  visit: unknown,
-): { rows: Finding[]; reopened: number } {
-  const all = useShownFindings(findings, category, {
-    ...view,
-    hideFixed: false,
-  });
-  const open = useShownFindings(findings, category, view);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a new key for a change in any of them
-  const resetKey = useMemo(() => ({}), [view, category, revision, visit]);
-  const [held] = useHeld(open, view.hideFixed, resetKey);
-
-  const { hideFixed } = view;
-  const listed = useMemo(
-    () => (hideFixed ? new Set(held.map(({ number }) => number)) : undefined),
-    [hideFixed, held],
-  );
-  const rows = useMemo(
-    () => (listed ? all.filter(({ number }) => listed.has(number)) : all),
-    [all, listed],
-  );
-  const reopened = listed && open.filter(({ number }) => !listed.has(number));
-  return { rows, reopened: reopened?.length ?? 0 };
 }

@@ -4,8 +4,10 @@ import { holdsAll, searchable, searchWords } from "./search";
 /** Above this many checks the list offers a search and folds the past ones. */
 export const SHORT_LIST = 8;
 
-/** A check, or the heading that stands for this many passed and refunded ones. */
-export type CheckRow = Check | { id: "past"; count: number };
+/** The key of the heading over the passed and refunded checks. A check's key is its id. */
+export const PAST = "past";
+
+const idOf = ({ id }: Check): string => id;
 
 const textOf = (check: Check): string =>
   searchable(
@@ -24,18 +26,14 @@ export function checkRows(
   checks: readonly Check[],
   now: number,
   { search, unfolded }: { search: string; unfolded: boolean },
-): CheckRow[] {
+): string[] {
   const sorted = sortByDeadline(checks, now);
-  if (checks.length <= SHORT_LIST) return sorted;
+  if (checks.length <= SHORT_LIST) return sorted.map(idOf);
   const words = searchWords(search);
-  if (words.length > 0) return matchingChecks(sorted, words);
+  if (words.length > 0) return matchingChecks(sorted, words).map(idOf);
 
-  const current = sorted.filter((check) => !isOver(check, now));
-  const past = sorted.slice(current.length);
+  const current = sorted.filter((check) => !isOver(check, now)).map(idOf);
+  const past = sorted.slice(current.length).map(idOf);
   if (past.length === 0) return current;
-  return [
-    ...current,
-    { id: "past", count: past.length },
-    ...(unfolded ? past : []),
-  ];
+  return [...current, PAST, ...(unfolded ? past : [])];
 }

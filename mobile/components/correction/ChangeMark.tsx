@@ -1,5 +1,6 @@
 import { changeOf, type Finding } from "@bidcheck/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Chip } from "@/components/common/Chip";
 import { useWords } from "@/hooks/useWords";
@@ -11,16 +12,21 @@ interface Props {
 }
 
 /** "New" or "Changed" in a finding's row. */
-export function ChangeMark({ finding }: Props): ReactElement | null {
+export function ChangeMark({
+  finding,
+  className,
+}: Props & { className: string }): ReactElement | null {
   const words = useWords();
   const change = changeOf(finding);
   return (
     change && (
-      <Chip
-        tone="progress"
-        icon={ICONS[change]}
-        label={words.terms.marks[change]}
-      />
+      <View className={`max-w-full rounded-2xl bg-paper ${className}`}>
+        <Chip
+          tone="progress"
+          icon={ICONS[change]}
+          label={words.terms.marks[change]}
+        />
+      </View>
     )
   );
 }

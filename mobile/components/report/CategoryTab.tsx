@@ -2,36 +2,47 @@ import type { Finding, Report } from "@bidcheck/contract";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useCallback, useEffect, useMemo } from "react";
-import { Notice } from "@/components/common/Notice";
+import { View } from "react-native";
 import { WhileVisible } from "@/components/common/WhileVisible";
-import { useReportView, useSteadyFindings } from "@/hooks/useReportView";
+import { useHeldOrder } from "@/hooks/useHeldOrder";
+import { useReportView, useShownFindings } from "@/hooks/useReportView";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { useWide } from "@/hooks/useWide";
-import { useWords } from "@/hooks/useWords";
+import { isFinding, itemKeys, itemsAt } from "@/services/reports/listItems";
 import { beyondTab } from "@/services/reports/shown";
-import { setFilter } from "@/services/reports/view";
 import { FindingList } from "./FindingList";
+import { HeldBackNotice } from "./HeldBackNotice";
 import { focusNextOpenRow } from "./rowFocus";
 import type { TabRoutes } from "./tabRoutes";
 
 interface Props extends BottomTabScreenProps<TabRoutes> {
   report: Report;
-  catchUp: () => void;
 }
 
 function Rows({
   report,
   route: { name: category, params },
   navigation,
-  catchUp,
-  visit,
-}: Props & { visit: object }): ReactElement {
-  const words = useWords();
-  const { checkId } = report;
+}: Props): ReactElement {
+  const { checkId, findings, revision } = report;
   const wide = useWide();
   const focused = useIsFocused();
   const view = useReportView(checkId);
-  const { rows, reopened } = useSteadyFindings(report, category, view, visit);
+  const shown = useShownFindings(findings, category, view);
+  const keys = useMemo(
+    () => itemKeys(shown, view.byDocument),
+    [shown, view.byDocument],
+  );
+  const list = useHeldOrder(
+    { keys, above: revision },
+    { view, sizes: revision, inUse: view.hideFixed },
+  );
+  const items = useMemo(
+    () => itemsAt(list.keys, findings, category),
+    [list.keys, findings, category],
+  );
+  const rows = useMemo(() => items.filter(isFinding), [items]);
+  const corrected = list.above !== revision;
   const named = params?.finding;
 
   const open = useCallback(
@@ -76,27 +87,24 @@ function Rows({
 
   return (
     <>
-      <FindingList
-        report={report}
-        category={category}
-        rows={rows}
-        wide={wide}
-        current={wide ? rows[place]?.number : undefined}
-        onOpen={open}
-        onRefreshed={() => {
-          catchUp();
-          setFilter(checkId, {});
-        }}
-      />
-      {reopened > 0 && (
-        <Notice
-          icon="rotate-ccw"
-          tone="progress"
-          title={words.report.reopened({ count: reopened })}
-          action={{
-            label: words.common.show,
-            onPress: () => setFilter(checkId, {}),
-          }}
+      <View {...list.surface}>
+        <FindingList
+          report={report}
+          category={category}
+          items={items}
+          corrected={corrected}
+          wide={wide}
+          current={wide ? rows[place]?.number : undefined}
+          onOpen={open}
+          onRefreshed={list.catchUp}
+        />
+      </View>
+      {list.behind && (
+        <HeldBackNotice
+          corrected={corrected}
+          held={list.keys}
+          latest={shown}
+          onShow={list.catchUp}
         />
       )}
     </>
@@ -105,12 +113,9 @@ function Rows({
 
 /** One tab's list, and what opening a row does. */
 export function CategoryTab(props: Props): ReactElement {
-  // Noted out here, because a covered list is frozen and would not see that it was left.
-  const focused = useIsFocused();
-  const visit = useMemo(() => ({ focused }), [focused]);
   return (
     <WhileVisible>
-      <Rows {...props} visit={visit} />
+      <Rows {...props} />
     </WhileVisible>
   );
 }

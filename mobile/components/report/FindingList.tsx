@@ -1,34 +1,37 @@
-import type { Category, Finding, Report } from "@bidcheck/contract";
+import type { Category, Report } from "@bidcheck/contract";
 import {
   FlashList,
   type FlashListRef,
   type ListRenderItem,
 } from "@shopify/flash-list";
+import { notifyManager } from "@tanstack/react-query";
 import {
   type ReactElement,
   useCallback,
   useEffect,
-  useMemo,
   useRef,
   useState,
 } from "react";
 import { View } from "react-native";
+import { GoneRow } from "@/components/common/GoneRow";
 import { usePullToRefresh } from "@/components/common/Screen";
 import { Caption, Text } from "@/components/common/Text";
-import { CorrectionSummary } from "@/components/correction/CorrectionSummary";
 import { useCachedReport } from "@/hooks/queries/useReport";
 import { useReportView } from "@/hooks/useReportView";
 import { useWords } from "@/hooks/useWords";
-import { inSameDocument } from "@/services/reports/arrange";
+import {
+  isFinding,
+  keyOf,
+  type ListItem,
+  whyGone,
+} from "@/services/reports/listItems";
 import { fileNameOf } from "@/services/reports/place";
 import { tickQueue } from "@/services/ticks";
 import { FilterBar } from "./FilterBar";
 import { FindingRow } from "./FindingRow";
 import { NoFindings } from "./NoFindings";
 import { SendList } from "./SendList";
-
-/** A finding, or the heading of its document. */
-type Item = Finding | { firstOfDocument: Finding };
+import { SummaryPlace } from "./SummaryPlace";
 
 const PADDING = { paddingHorizontal: 16 };
 // A search redraws every row, so rows below the screen are drawn only once the list is scrolled.
@@ -36,18 +39,8 @@ const DRAW_AHEAD = { atTop: 20, scrolled: 250 };
 // A new filter would otherwise scroll the search field away to hold a row in place.
 const NO_ANCHOR = { disabled: true };
 
-const keyOf = (item: Item): string =>
-  "number" in item ? String(item.number) : item.firstOfDocument.id;
-const typeOf = (item: Item): string => ("number" in item ? "row" : "heading");
-
-function withHeadings(findings: Finding[]): Item[] {
-  return findings.flatMap((finding, index) => {
-    const above = findings[index - 1];
-    return above && inSameDocument(above, finding)
-      ? [finding]
-      : [{ firstOfDocument: finding }, finding];
-  });
-}
+const nameOf = (item: ListItem): string => JSON.stringify(keyOf(item));
+const typeOf = (item: ListItem): string => (isFinding(item) ? "row" : "other");
 
 function Disclaimer(): ReactElement {
   const words = useWords();
@@ -59,7 +52,7 @@ function Disclaimer(): ReactElement {
 }
 
 /** Scrolls no further than it takes to show the whole row. */
-function reveal(list: FlashListRef<Item> | null, index: number): void {
+function reveal(list: FlashListRef<ListItem> | null, index: number): void {
   if (!list || index < 0) return;
   const row = list.getLayout(index);
   if (!row) return;
@@ -73,7 +66,9 @@ function reveal(list: FlashListRef<Item> | null, index: number): void {
 interface Props {
   report: Report;
   category: Category;
-  rows: Finding[];
+  items: ListItem[];
+  /** They stand as before a correction, whose summary would move them. */
+  corrected: boolean;
   wide: boolean;
   /** The number of the row that is open beside the list. */
   current: number | undefined;
@@ -85,7 +80,8 @@ interface Props {
 export function FindingList({
   report,
   category,
-  rows,
+  items,
+  corrected,
   wide,
   current,
   onOpen,
@@ -96,23 +92,20 @@ export function FindingList({
   const { refetch } = useCachedReport(checkId);
   const view = useReportView(checkId);
   const hasFindings = findings.some((one) => one.category === category);
-  const items = useMemo(
-    () => (view.byDocument ? withHeadings(rows) : rows),
-    [view.byDocument, rows],
-  );
   const pull = usePullToRefresh(() => {
     void tickQueue.flush();
-    return refetch().finally(onRefreshed);
+    // Queued behind the answer, which reaches the screen a moment after the promise.
+    return refetch().finally(notifyManager.batchCalls(onRefreshed));
   });
 
   const [scrolled, setScrolled] = useState(false);
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlashListRef<ListItem>>(null);
   const filter = `${view.hideFixed} ${view.byDocument} ${view.search}`;
   const before = useRef(filter);
   const revealCurrent = (): void =>
     reveal(
       list.current,
-      items.findIndex((item) => keyOf(item) === String(current)),
+      items.findIndex((item) => keyOf(item) === current),
     );
   // biome-ignore lint/correctness/useExhaustiveDependencies: other changes must leave the position alone
   useEffect(() => {
@@ -124,10 +117,10 @@ export function FindingList({
   }, [filter, current]);
 
   // Recycled rows stand in the page in any order, so beside the finding Tab stops at one row only.
-  const stop = wide ? (current ?? rows[0]?.number) : undefined;
-  const renderItem = useCallback<ListRenderItem<Item>>(
-    ({ item }) =>
-      "number" in item ? (
+  const stop = wide ? (current ?? items.find(isFinding)?.number) : undefined;
+  const renderItem = useCallback<ListRenderItem<ListItem>>(
+    ({ item, index }) =>
+      isFinding(item) ? (
         <FindingRow
           checkId={checkId}
           finding={item}
@@ -135,6 +128,12 @@ export function FindingList({
           dense={wide}
           current={item.number === current}
           tabStop={!wide || item.number === stop}
+        />
+      ) : "gone" in item ? (
+        <GoneRow
+          {...whyGone(words, report, item.key)}
+          height={list.current?.getLayout(index)?.height}
+          className={wide ? "p-1" : "pt-2.5"}
         />
       ) : (
         <View
@@ -155,7 +154,7 @@ export function FindingList({
           />
         </View>
       ),
-    [checkId, category, onOpen, wide, current, stop, words],
+    [report, checkId, category, onOpen, wide, current, stop, words],
   );
 
   return (
@@ -163,7 +162,7 @@ export function FindingList({
       ref={list}
       data={items}
       renderItem={renderItem}
-      keyExtractor={keyOf}
+      keyExtractor={nameOf}
       getItemType={typeOf}
       drawDistance={scrolled ? DRAW_AHEAD.scrolled : DRAW_AHEAD.atTop}
       onScroll={({ nativeEvent }) =>
@@ -178,15 +177,7 @@ export function FindingList({
       ListHeaderComponent={
         <>
           {!wide && <FilterBar report={report} category={category} />}
-          {report.revisedAt && (
-            <View
-              className={
-                wide ? "border-b border-b-hairline bg-canvas p-2" : "pt-3"
-              }
-            >
-              <CorrectionSummary report={report} />
-            </View>
-          )}
+          <SummaryPlace report={report} wide={wide} held={corrected} />
         </>
       }
       ListEmptyComponent={

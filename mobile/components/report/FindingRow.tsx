@@ -75,23 +75,32 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
   const large = useLargeText();
   const lines = large ? 6 : 3;
   if (!row) return null;
+  const small = dense || large;
+  // Where it takes no height, so that a correction's mark moves no row. Large text leaves no such place.
+  const mark = (place: string): ReactElement => (
+    <ChangeMark finding={row.finding} className={place} />
+  );
   return (
     <>
-      <ChangeMark finding={row.finding} />
+      {!dense && mark(large ? "self-start" : "absolute -top-2 right-3")}
       <Text
-        variant={dense || large ? "smallStrong" : "label"}
+        variant={small ? "smallStrong" : "label"}
         tone={row.tick.fixed ? "muted" : "ink"}
         numberOfLines={dense ? 2 : lines}
       >
         {words.report.numbered(row.finding)}
       </Text>
-      <Text
-        variant={dense || large ? "caption" : "small"}
-        tone="muted"
-        numberOfLines={dense ? 1 : lines - 1}
-      >
-        {sourceOf(words, row.finding)}
-      </Text>
+      <View className="flex-row items-center gap-2">
+        <Text
+          variant={small ? "caption" : "small"}
+          tone="muted"
+          numberOfLines={dense ? 1 : lines - 1}
+          className="flex-1"
+        >
+          {sourceOf(words, row.finding)}
+        </Text>
+        {dense && mark("-mt-0.5 -mb-1.5")}
+      </View>
     </>
   );
 }

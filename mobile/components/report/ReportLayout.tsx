@@ -49,7 +49,6 @@ interface Props {
   category: Category;
   /** The number of the finding that is open beside the list. */
   named: string | undefined;
-  notice: ReactNode;
   onTab: (category: Category) => void;
   /** The list. It keeps its place in the tree, and so its position, when the window is resized. */
   children: ReactNode;
@@ -59,7 +58,6 @@ export function ReportLayout({
   report,
   category,
   named,
-  notice,
   onTab,
   children,
 }: Props): ReactElement {
@@ -105,7 +103,6 @@ export function ReportLayout({
         </View>
         {wide && <OpenFinding checkId={report.checkId} named={named} />}
       </View>
-      {notice}
       <ReportNotice checkId={report.checkId} />
       {!wide && (
         <View

@@ -53,8 +53,10 @@ export function prepareSearch(findings: readonly Finding[]): () => void {
   return () => clearTimeout(timer);
 }
 
+export const documentKey = (finding: Finding): string => fold(finding).document;
+
 export function inSameDocument(a: Finding, b: Finding): boolean {
-  return fold(a).document === fold(b).document;
+  return documentKey(a) === documentKey(b);
 }
 
 function byDocumentAndPage(a: Finding, b: Finding): number {

@@ -17,7 +17,6 @@ export const reportViews = createStore<Record<string, ReportView | undefined>>(
   () => ({}),
 );
 
-/** Even an empty change makes a new view, by which a list lets go of the rows that it held. */
 export function setFilter(checkId: string, filter: Partial<ReportView>): void {
   reportViews.setState((views) => ({
     [checkId]: { ...(views[checkId] ?? PLAIN_VIEW), ...filter },
