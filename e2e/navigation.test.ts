@@ -84,7 +84,7 @@ test("a link opened while signed out is followed after sign-in", async () => {
 test("someone else's check is not shown by its address", async () => {
   const { check } = await aCheck();
   const page = await suite.open({ as: newEmail(), path: `checks/${check.id}` });
-  await see(page, "This is no longer available for your e-mail.");
+  await see(page, "Not available for this address");
   expect(await page.content()).not.toContain(TITLE);
 });
 

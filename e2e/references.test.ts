@@ -311,7 +311,7 @@ test.each(LOCALES)(
       terms,
       checks,
       reportPdf,
-      errors,
+      signIn,
       common: { back },
     } = WORDS[locale];
     const { atFinding, check, documents, tenderPath } = await publish();
@@ -350,7 +350,7 @@ test.each(LOCALES)(
 
     await ok(suite.server.provider("DELETE", `/provider/checks/${check.id}`));
     await foreground(page);
-    await see(page, errors.codes.not_found);
+    await see(page, signIn.notForAddress);
     await expect.poll(stored).not.toContain(check.id);
   },
 );

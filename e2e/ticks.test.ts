@@ -171,7 +171,7 @@ test("a check that leaves the list takes its report and unsent ticks along", asy
     email: newEmail(),
   });
   await foreground(page);
-  await see(page, "This is no longer available for your e-mail.");
+  await see(page, "Not available for this address");
   await expect
     .poll(async () => JSON.stringify(await storage(page)))
     .not.toContain(check.id);

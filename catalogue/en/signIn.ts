@@ -36,6 +36,13 @@ export const signIn = {
   sendNew: "Send a new code",
   resent: "New code sent. Earlier ones no longer work.",
 
+  notForAddress: "Not available for this address",
+  notForAddressHint:
+    "You are signed in as {email}. This may belong to an order with another address, or it may have been deleted.",
+  switchAddress: "Use another address",
+  switching: "Sign in with the address on the order",
+  switchingHint: "You will then return to where you were.",
+
   expired: "Your session has ended",
   signInAgain: "Sign in again to go on.",
   ticksWaiting: {

@@ -10,10 +10,14 @@ export const devices: Topic<"devices"> = {
     web: "Browser web",
     unknown: "Aplicație sau browser",
   },
+  browserOn: "{browser} pe {system}",
   since: "Conectare: {when}",
   lastUsed: "Ultima utilizare: aprox. {when}",
   signOut: "Deconectați",
   signOutSpoken: "Deconectați: {client}, conectare: {since}",
+  confirmTitle: "Deconectați acel dispozitiv?",
+  confirmHint:
+    "Pierde accesul imediat și are nevoie de un cod nou pentru a se reconecta. Aici rămâneți în cont.",
   unconfirmed: "Încă neconfirmat",
   unconfirmedHint:
     "Este posibil să fi rămas conectat. Reîncercăm cât timp aplicația este deschisă.",

@@ -39,6 +39,13 @@ export const signIn: Topic<"signIn"> = {
   sendNew: "Trimiteți un cod nou",
   resent: "Am trimis un cod nou. Cele anterioare nu mai sunt valabile.",
 
+  notForAddress: "Indisponibil pentru această adresă",
+  notForAddressHint:
+    "V-ați conectat cu {email}. Este posibil ca acest conținut să țină de o comandă cu altă adresă sau să fi fost șters.",
+  switchAddress: "Folosiți altă adresă",
+  switching: "Conectați-vă cu adresa din comandă",
+  switchingHint: "Apoi veți reveni unde ați rămas.",
+
   expired: "Sesiunea s-a încheiat",
   signInAgain: "Conectați-vă din nou pentru a continua.",
   ticksWaiting: {

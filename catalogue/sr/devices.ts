@@ -10,10 +10,14 @@ export const devices: Topic<"devices"> = {
     web: "Веб-прегледач",
     unknown: "Апликација или прегледач",
   },
+  browserOn: "{browser} на систему {system}",
   since: "Пријава: {when}",
   lastUsed: "Последње коришћење: око {when}",
   signOut: "Одјави",
   signOutSpoken: "Одјави: {client}, пријава: {since}",
+  confirmTitle: "Желите да одјавите тај уређај?",
+  confirmHint:
+    "Одмах губи приступ, а за нову пријаву му треба нови код. Овде остајете пријављени.",
   unconfirmed: "Још није потврђено",
   unconfirmedHint:
     "Можда је и даље пријављен. Покушавамо док год је апликација отворена.",

@@ -5,6 +5,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
 import { Backdrop } from "@/components/sign-in/Backdrop";
 import { CodeForm } from "@/components/sign-in/CodeForm";
+import { SessionEndBanner } from "@/components/sign-in/SessionEndBanner";
 import { SupportLine } from "@/components/support/SupportLine";
 import type { ScreenProps } from "@/constants/routes";
 import { useSession } from "@/hooks/useSession";
@@ -15,7 +16,8 @@ export function CodeEntryScreen({
   navigation,
 }: ScreenProps<"CodeEntry">): ReactElement | null {
   const { signIn: text, common, support } = useWords();
-  const { phase, email, code } = useSession();
+  const { phase, email, code, ended } = useSession();
+  const discardsWork = ended?.reason === "expiry" && ended.email !== email;
   const back = (): void => navigation.popTo("SignIn");
 
   // The browser's Forward can lead here when no code was asked for.
@@ -50,6 +52,7 @@ export function CodeEntryScreen({
         </Text>
         <Button variant="quiet" label={text.changeEmail} onPress={back} />
       </View>
+      {discardsWork && <SessionEndBanner />}
       <CodeForm email={email} code={code} />
       <SupportLine question={support.noCode} />
     </Backdrop>

@@ -35,7 +35,7 @@ export function SignInScreen({
   navigation,
 }: ScreenProps<"SignIn">): ReactElement {
   const words = useWords();
-  const { email, ended } = useSession();
+  const { email } = useSession();
   return (
     <Backdrop keyboardGap={220}>
       {/* Not centred: the field would move under the finger as messages come and go. */}
@@ -44,11 +44,7 @@ export function SignInScreen({
           <LanguageSwitch as="button" />
         </View>
         <Welcome />
-        {ended && (
-          <View className="rounded-2xl bg-paper">
-            <SessionEndBanner email={email} ended={ended} />
-          </View>
-        )}
+        <SessionEndBanner />
         <EmailForm
           initialEmail={email}
           onCodeExpected={() => navigation.navigate("CodeEntry")}

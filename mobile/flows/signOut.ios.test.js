@@ -92,19 +92,22 @@ test("after an expiry another address finds nothing of the tick", async () => {
   expect(phone.requests.join()).not.toContain("/tick");
 });
 
-test("the expiry banner names the waiting tick, to its own address alone", async () => {
+test("the expiry banner names the waiting tick, also after a mistyped address", async () => {
   const { email } = await withUnsentTick();
   await expire();
   const { screen, fireEvent } = await startApp();
-  screen.getByText(new RegExp(`^1 tick is waiting.* as ${email} `));
+  const warning = new RegExp(`^1 tick is waiting.* as ${email} `);
+  screen.getByText(warning);
 
   fireEvent.changeText(screen.getByLabelText("E-mail"), newEmail());
   fireEvent.press(screen.getByRole("button", { name: "Send code" }));
-  fireEvent.press(await screen.findByRole("button", { name: "Change e-mail" }));
+  await screen.findByLabelText("6-digit code");
+  screen.getByText(warning);
+  fireEvent.press(screen.getByRole("button", { name: "Change e-mail" }));
   await until(() => !JSON.parse(phone.keychain.get("session")).code);
   const restarted = (await startApp()).screen;
   restarted.getByLabelText("E-mail");
-  expect(restarted.queryByText(/tick|session has ended/)).toBeNull();
+  restarted.getByText(warning);
 });
 
 test("with nothing unsent, the expiry banner speaks of no ticks", async () => {

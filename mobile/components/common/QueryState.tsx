@@ -1,12 +1,14 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { describeFailedLoad, hasCode } from "@/api/errors";
+import { SignOutSheet } from "@/components/settings/SignOutSheet";
 import { CLIENT } from "@/constants/client";
 import { useLasting } from "@/hooks/useLasting";
 import { useOnline } from "@/hooks/useOnline";
 import { useWords } from "@/hooks/useWords";
 import { formatMoment } from "@/utils/dates";
 import { ErrorState } from "./ErrorState";
+import { NotForThisAddress } from "./NotForThisAddress";
 import { Notice } from "./Notice";
 
 export type Query = Pick<
@@ -25,11 +27,22 @@ export function QueryState({
   query: Query;
   skeleton: ReactElement;
 }): ReactElement | null {
-  if (query.data !== undefined) return null;
-  return query.error ? (
-    <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+  // Here, because each new try clears the error for a moment, which must not close the sheet.
+  const [switching, setSwitching] = useState(false);
+  const { data, error } = query;
+  if (data !== undefined) return null;
+  const failure = hasCode(error, "not_found") ? (
+    <NotForThisAddress onSwitch={() => setSwitching(true)} />
   ) : (
-    skeleton
+    <ErrorState error={error} onRetry={() => void query.refetch()} />
+  );
+  return (
+    <>
+      {error ? failure : skeleton}
+      {switching && (
+        <SignOutSheet visible toSwitch onClose={() => setSwitching(false)} />
+      )}
+    </>
   );
 }
 

@@ -13,9 +13,15 @@ import { countUnsentFiles, outboxes } from "@/services/uploads/outbox";
 interface Props {
   visible: boolean;
   onClose: () => void;
+  /** The user means to come back to this screen under another address. */
+  toSwitch?: boolean;
 }
 
-export function SignOutSheet({ visible, onClose }: Props): ReactElement {
+export function SignOutSheet({
+  visible,
+  onClose,
+  toSwitch,
+}: Props): ReactElement {
   const text = useWords().settings;
   const unsent = useStore(tickQueue.changes, (all) => pendingIn(all).length);
   const files = useStore(outboxes, countUnsentFiles);
@@ -46,7 +52,7 @@ export function SignOutSheet({ visible, onClose }: Props): ReactElement {
         label={unsent + files > 0 ? text.signOutAnyway : text.signOut}
         onPress={() => {
           onClose();
-          void signOut();
+          void signOut(toSwitch ? { reason: "switch" } : undefined);
         }}
       />
       <Button variant="secondary" label={text.staySignedIn} onPress={onClose} />

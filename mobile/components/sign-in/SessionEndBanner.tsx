@@ -1,7 +1,9 @@
 import type { Words } from "@bidcheck/catalogue";
 import type { DeletionReceipt } from "@bidcheck/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Banner } from "@/components/common/Banner";
+import { useSession } from "@/hooks/useSession";
 import { useWords } from "@/hooks/useWords";
 import type { SessionEnd } from "@/services/session/state";
 import type { UnsentWork } from "@/services/session/stored";
@@ -66,17 +68,18 @@ function summaryOf(
   return `${gone} ${kept}`;
 }
 
-export function SessionEndBanner({
-  email,
-  ended,
-}: {
-  email: string;
-  ended: SessionEnd;
-}): ReactElement {
+function EndBanner({ ended }: { ended: SessionEnd }): ReactElement {
   const words = useWords();
   const text = words.signIn;
-  return ended.reason === "expiry" ? (
-    <ExpiryBanner email={email} unsent={ended.unsent} />
+  if (ended.reason === "expiry") return <ExpiryBanner {...ended} />;
+  return ended.reason === "switch" ? (
+    <Banner
+      announce
+      icon="link"
+      tone="progress"
+      title={text.switching}
+      message={text.switchingHint}
+    />
   ) : (
     <Banner
       announce
@@ -87,5 +90,16 @@ export function SessionEndBanner({
         ended.receipt ? summaryOf(words, ended.receipt) : text.deletedUnseen
       }
     />
+  );
+}
+
+export function SessionEndBanner(): ReactElement | undefined {
+  const { ended } = useSession();
+  return (
+    ended && (
+      <View className="rounded-2xl bg-paper">
+        <EndBanner ended={ended} />
+      </View>
+    )
   );
 }

@@ -38,15 +38,22 @@ async function save(next: StoredSession): Promise<void> {
   );
 }
 
+/** An expiry is no news for another address, unless signing in with it would discard work. */
+function expiryToTell(): SessionEnd | undefined {
+  const { email, expiredEmail, unsent } = session;
+  return expiredEmail && (unsent || expiredEmail === email)
+    ? { reason: "expiry", email: readableEmail(expiredEmail), unsent }
+    : undefined;
+}
+
 function show(ended?: SessionEnd): void {
-  const { email, code, tokens, expiredEmail, unsent } = session;
+  const { email, code, tokens } = session;
   sessionStore.setState(
     {
       phase: tokens ? "signedIn" : "signedOut",
       email: readableEmail(email),
       code,
-      // An expiry is no news for another address.
-      ended: expiredEmail === email ? { reason: "expiry", unsent } : ended,
+      ended: expiryToTell() ?? ended,
     },
     true,
   );

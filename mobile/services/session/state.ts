@@ -2,9 +2,10 @@ import type { DeletionReceipt } from "@bidcheck/contract";
 import { createStore } from "zustand/vanilla";
 import type { PendingCode, UnsentWork } from "./stored";
 
-/** Why the user is looking at Sign-in, when it was not their own Sign out. */
+/** Why the user is looking at Sign-in, when it was not a plain Sign out. */
 export type SessionEnd =
-  | { reason: "expiry"; unsent?: UnsentWork }
+  | { reason: "expiry"; email: string; unsent?: UnsentWork }
+  | { reason: "switch" }
   | { reason: "deletion"; receipt?: DeletionReceipt };
 
 export interface SessionState {
