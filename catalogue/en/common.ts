@@ -21,6 +21,8 @@ export const common = {
   deadlinePassed: "Deadline passed",
   dueToday: "Due today",
   daysLeft: { one: "{count} day left", other: "{count} days left" },
+  timeIn: "{when} ({country})",
+  deadlineToday: "Today, {time}",
   deadlineTomorrow: "Tomorrow, {time}",
   hoursLeft: { one: "{count} hour left", other: "{count} hours left" },
   lastHour: "Less than an hour left",

@@ -6,6 +6,10 @@ export const correction = {
   readLess: "Show less",
   withdrawn: "Withdrawn by the reviewer",
   withdrawnHint: "It no longer applies. Stop any work on it.",
+  withdrawnCount: {
+    one: "{count} finding withdrawn",
+    other: "{count} findings withdrawn",
+  },
   allWithdrawn: "Show all {count}",
   changedHint: "The reviewer changed this finding after publishing the report.",
   wasUnder: "It was under “{tab}” before.",

@@ -27,6 +27,8 @@ export const common: Topic<"common"> = {
     few: "Au mai rămas {count} zile",
     other: "Au mai rămas {count} de zile",
   },
+  timeIn: "{when} ({country})",
+  deadlineToday: "Azi, {time}",
   deadlineTomorrow: "Mâine, {time}",
   hoursLeft: {
     one: "A mai rămas {count} oră",

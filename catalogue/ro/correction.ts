@@ -8,6 +8,11 @@ export const correction: Topic<"correction"> = {
   readLess: "Restrângeți",
   withdrawn: "Retrasă de verificator",
   withdrawnHint: "Nu se mai aplică. Nu mai lucrați la ea.",
+  withdrawnCount: {
+    one: "{count} constatare retrasă",
+    few: "{count} constatări retrase",
+    other: "{count} de constatări retrase",
+  },
   allWithdrawn: "Afișați toate ({count})",
   changedHint:
     "Verificatorul a modificat această constatare după publicarea raportului.",

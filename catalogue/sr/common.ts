@@ -28,6 +28,8 @@ export const common: Topic<"common"> = {
     few: "Још {count} дана",
     other: "Још {count} дана",
   },
+  timeIn: "{when} ({country})",
+  deadlineToday: "Данас, {time}",
   deadlineTomorrow: "Сутра, {time}",
   hoursLeft: {
     one: "Још {count} сат",

@@ -8,6 +8,11 @@ export const correction: Topic<"correction"> = {
   readLess: "Прикажи мање",
   withdrawn: "Повукао стручњак",
   withdrawnHint: "Овај налаз више не важи. Прекините рад на њему.",
+  withdrawnCount: {
+    one: "Повучен је {count} налаз",
+    few: "Повучена су {count} налаза",
+    other: "Повучено је {count} налаза",
+  },
   allWithdrawn: "Прикажи све ({count})",
   changedHint: "Стручњак је изменио овај налаз након објављивања извештаја.",
   wasUnder: "Раније је био на картици „{tab}“.",
