@@ -30,6 +30,7 @@ import { draftRoutes } from "./drafts/routes";
 import type { Context } from "./infra/context";
 import { notFound } from "./infra/errors";
 import { assertInTime } from "./infra/http/actBefore";
+import { appLinkRoutes } from "./infra/http/appLinks";
 import { createErrorHandler } from "./infra/http/errorHandler";
 import { acceptJsonBodies } from "./infra/http/jsonBody";
 import { answering, type Router, type Routes } from "./infra/http/routes";
@@ -72,6 +73,7 @@ const serviceRoutes: Routes = {
 
 const FEATURES = [
   serviceRoutes,
+  appLinkRoutes,
   authRoutes,
   staffRoutes,
   accountRoutes,

@@ -61,6 +61,13 @@ export const environmentSchema = z.object({
     )
     .transform(({ origin }) => origin)
     .optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}(\.[A-Za-z\d-]+)+$/,
+      "must be the team id, a dot and the bundle id, such as A1B2C3D4E5.ro.yourcompany.bidchecker",
+    )
+    .optional(),
   NOTIFY_BY_MAIL: z.stringbool("must be on or off").default(true),
   READ_AHEAD: z.stringbool("must be on or off").default(true),
   MASTER_KEY: z

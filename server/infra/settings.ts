@@ -66,6 +66,7 @@ export interface Settings {
   supportEmail?: string;
   /** Without a closing slash. */
   publicUrl?: string;
+  iosAppId?: string;
   masterKey?: string;
   providerToken?: string;
   codesPerIpPerHour: number;
@@ -135,6 +136,7 @@ export function readSettings(environment: Environment): Settings {
     providerName: data.PROVIDER_NAME,
     supportEmail: data.SUPPORT_EMAIL,
     publicUrl: data.PUBLIC_URL,
+    iosAppId: data.IOS_APP_ID,
     masterKey: data.MASTER_KEY,
     providerToken: data.PROVIDER_TOKEN,
     codesPerIpPerHour: data.CODES_PER_IP_PER_HOUR,

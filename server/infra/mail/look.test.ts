@@ -5,12 +5,14 @@ import { readSettings } from "../settings";
 import { textOf } from "./look";
 
 const NAME = "Licitații <Sigure> & Понуде SRL";
+const APP_ID = "A1B2C3D4E5.ro.provider.bid-checker";
 const server = serverSuite({
   smtp: true,
   env: {
     PROVIDER_NAME: NAME,
     SUPPORT_EMAIL: " Help@Example.com",
     PUBLIC_URL: "https://Checks.example.com/",
+    IOS_APP_ID: APP_ID,
   },
 });
 const news = {
@@ -43,6 +45,31 @@ test("a link starts with PUBLIC_URL or is left out, and text stays text", async 
   expect(textOf(news, {})).toBe(`${news.paragraphs[0]}\n`);
 });
 
+test("iOS is told to open a bidder's links in the app, and no others", async () => {
+  const answer = await fetch(
+    `${server.url}/.well-known/apple-app-site-association`,
+    { redirect: "error" },
+  );
+  expect(answer.headers.get("content-type")).toMatch(/^application\/json/);
+  const [{ appIDs, components }] = (await answer.json()).applinks.details;
+  expect(appIDs).toEqual([APP_ID]);
+  const opensApp = (path) => {
+    const rule = components.find((one) =>
+      new RegExp(`^${one["/"].replaceAll("*", ".*")}$`).test(path),
+    );
+    return rule && !rule.exclude;
+  };
+  const ours = [news.link.path, "/app/checks/1/report/to-check", "/app/"];
+  const others = [
+    "/desk/checks/1",
+    "/checks/1",
+    "/provider/checks",
+    "/app/legal/privacy",
+    "/",
+  ];
+  expect([...ours, ...others].filter(opensApp)).toEqual(ours);
+});
+
 test("the app learns who to turn to", async () => {
   expect(await ok(server.call("GET", "/service"))).toMatchObject({
     providerName: NAME,
@@ -53,6 +80,7 @@ test("the app learns who to turn to", async () => {
 test.each([
   ["PUBLIC_URL", "checks.example.com"],
   ["PUBLIC_URL", "https://example.com/checks"],
+  ["IOS_APP_ID", "ro.provider.bids"],
   ["SUPPORT_EMAIL", "help"],
   ["PROVIDER_NAME", "Two\nlines"],
 ])("%s=%j is refused by name", (name, value) => {
