@@ -28,6 +28,9 @@ export const signedInDeviceSchema = z.object({
   id: idSchema,
   /** Null for a session from 1.0, until it is used again. */
   client: sessionClientSchema.nullable(),
+  /** Such as "Firefox" and "Windows". Null for the app, and where it is not known. */
+  browser: z.string().nullable(),
+  system: z.string().nullable(),
   createdAt: instantSchema,
   /** To within 15 minutes. */
   lastUsedAt: instantSchema,

@@ -145,6 +145,8 @@ export const receivedDeviceListSchema = z.object({
   sessions: z.array(
     signedInDeviceSchema.extend({
       client: signedInDeviceSchema.shape.client.catch(null),
+      browser: signedInDeviceSchema.shape.browser.catch(null),
+      system: signedInDeviceSchema.shape.system.catch(null),
     }),
   ),
 });

@@ -1,6 +1,5 @@
 import {
   CODE_LIFETIME_MINUTES,
-  type SessionClient,
   signedInDeviceSchema,
   tokensSchema,
 } from "@bidcheck/contract";
@@ -14,6 +13,7 @@ import {
 } from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
 import { sendCode } from "./codes";
+import { deviceKindOf } from "./deviceKind";
 import { SIGN_IN_RULES } from "./rules";
 import { refreshSession } from "./sessions";
 import { listDevices, signOutDevice } from "./signedInDevices";
@@ -51,11 +51,6 @@ const signOutRequestSchema = z
     error: "Give this or signOutToken",
   });
 
-/** Every browser's name starts so, and the iPhone app's does not. Nothing else of it is kept. */
-function clientOf(userAgent = ""): SessionClient {
-  return userAgent.startsWith("Mozilla/") ? "web" : "app";
-}
-
 export const authRoutes: Routes = {
   open(router, context) {
     router.post(
@@ -84,7 +79,6 @@ export const authRoutes: Routes = {
           ...body,
           ip,
           headers: raw.headers,
-          client: clientOf(raw.headers["user-agent"]),
           idempotencyKey: headers["idempotency-key"],
         }),
     );
@@ -98,7 +92,7 @@ export const authRoutes: Routes = {
         refreshSession(
           context,
           body.refreshToken,
-          clientOf(headers["user-agent"]),
+          deviceKindOf(headers["user-agent"]),
         ),
     );
 

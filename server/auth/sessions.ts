@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import type { SessionClient, Tokens } from "@bidcheck/contract";
+import type { Tokens } from "@bidcheck/contract";
 import { min } from "date-fns/min";
 import { eq } from "drizzle-orm";
 import type { Context } from "../infra/context";
@@ -7,6 +7,7 @@ import type { Keyring } from "../infra/crypto/keyring";
 import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { DAY_MS, later } from "../infra/time";
+import type { DeviceKind } from "./deviceKind";
 import { SIGN_IN_RULES, type SignInAs } from "./rules";
 import { signOutTokenFor } from "./signOut";
 import { sessions, tokens } from "./tables";
@@ -91,7 +92,7 @@ export function reissueTokens(
 export async function refreshSession(
   { database, keyring, now }: Context,
   refreshToken: string,
-  client: SessionClient,
+  kind: DeviceKind,
 ): Promise<Tokens> {
   const hash = keyring.hash("refresh", refreshToken);
   const renewed = await database.transaction(async (tx) => {
@@ -120,7 +121,10 @@ export async function refreshSession(
     await tx
       .update(sessions)
       .set({
-        client: session.client ?? client,
+        // A session of an earlier release gets now what that did not note.
+        client: session.client ?? kind.client,
+        browser: session.browser ?? kind.browser,
+        system: session.system ?? kind.system,
         lastUsedRefreshHash: hash,
         refreshedAt: now(),
         expiresAt: issued.sessionExpiresAt,

@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from "../infra/time";
 import { caller, newEmail, ok, startTestServer } from "../testing/harness";
 import { openRelease } from "../testing/releases";
 import { refusal, serverSuite } from "../testing/suite";
+import { deviceKindOf } from "./deviceKind";
 import { forgetExpiredSessions } from "./expiry";
 
 const server = serverSuite();
@@ -59,8 +60,8 @@ describe("signed-in devices", () => {
     await server.signIn(newEmail());
     const [mine, left, ...more] = await devices(await server.signIn(email));
     expect([mine, left, more]).toMatchObject([
-      { client: "app", current: true },
-      { client: "web", current: false },
+      { client: "app", browser: null, system: null, current: true },
+      { client: "web", browser: "Firefox", system: "Windows", current: false },
       [],
     ]);
     const used = Date.parse(left.lastUsedAt) - Date.parse(left.createdAt);
@@ -69,6 +70,30 @@ describe("signed-in devices", () => {
     server.clock.advance(59 * DAY_MS + MINUTE_MS);
     const later = await devices(await server.signIn(email));
     expect(later.map(({ client }) => client)).toEqual(["app", "app"]);
+  });
+
+  const WEBKIT = "AppleWebKit/537.36 (KHTML, like Gecko)";
+  const CHROME = `${WEBKIT} Chrome/140.0.0.0 Safari/537.36`;
+  const IPHONE = `(iPhone; CPU iPhone OS 18_6 like Mac OS X) ${WEBKIT}`;
+  test.each([
+    ["Edge", "Windows", `(Windows NT 10.0; Win64) ${CHROME} Edg/140.0.0.0`],
+    ["Chrome", "macOS", `(Macintosh; Intel Mac OS X 10_15_7) ${CHROME}`],
+    ["Chrome", "Chrome OS", `(X11; CrOS x86_64 14541.0.0) ${CHROME}`],
+    ["Safari", "iOS", `${IPHONE} Version/18.6 Mobile/15E148 Safari/604.1`],
+    ["Chrome", "iOS", `${IPHONE} CriOS/140.0 Mobile/15E148 Safari/604.1`],
+    [
+      "Samsung Internet",
+      "Android",
+      `(Linux; Android 15; SM-S931B) SamsungBrowser/28.0 ${CHROME}`,
+    ],
+    [null, "Linux", "(X11; Linux x86_64) Laptop-of-Ana/1.0"],
+    [null, null, ""],
+  ])("are told apart as %s on %s", (browser, system, rest) => {
+    expect(deviceKindOf(`Mozilla/5.0 ${rest}`)).toEqual({
+      client: "web",
+      browser,
+      system,
+    });
   });
 
   test("can be signed out at once, by their owner alone", async () => {
@@ -88,7 +113,7 @@ describe("signed-in devices", () => {
     expect(await devices(phone)).toHaveLength(1);
   });
 
-  test("cost an ordinary call no write, and store nothing of the browser", async () => {
+  test("cost an ordinary call no write, and store no version or IP address", async () => {
     const office = await signInFromBrowser(newEmail());
     const rows = async () =>
       (
@@ -100,7 +125,9 @@ describe("signed-in devices", () => {
     server.clock.advance(10 * MINUTE_MS);
     await devices(office);
     expect(await rows()).toEqual(before);
-    expect(JSON.stringify(before)).not.toMatch(/Firefox|Windows|127\.0\.0\.1/);
+    expect(JSON.stringify(before)).not.toMatch(
+      /Mozilla|Firefox\/|NT 10|127\.0\.0\.1/,
+    );
   });
 });
 
@@ -112,7 +139,11 @@ test("sessions from 1.0 are listed, and end by their lapsed access token", async
   await forgetExpiredSessions(old.context);
 
   const listed = await devices(await ok(refresh(bidder, old, BROWSER)), old);
-  expect(listed[0]).toMatchObject({ client: "web", current: true });
+  expect(listed[0]).toMatchObject({
+    client: "web",
+    browser: "Firefox",
+    current: true,
+  });
   expect(listed[1]).toMatchObject({
     client: null,
     lastUsedAt: listed[1].createdAt,

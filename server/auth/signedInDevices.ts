@@ -28,6 +28,8 @@ export async function listDevices(
       return {
         id: session.id,
         client: session.client,
+        browser: session.browser,
+        system: session.system,
         createdAt: session.createdAt.toISOString(),
         lastUsedAt: (current ? now() : lastUse(session)).toISOString(),
         current,

@@ -55,16 +55,22 @@ describe("signing in", () => {
       expect(kept).not.toContain(secret);
   });
 
-  test("tells only the holder of a mailbox that it is not staff", async () => {
+  test("tells only the holder of a mailbox that it is not staff, again if the answer was lost", async () => {
     const [{ email }, stranger] = [await ok(add()), newEmail()];
     await codeFor(email);
     const code = await codeFor(stranger);
     expect((await verify(stranger, WRONG)).body).toEqual(
       (await verify(email, WRONG)).body,
     );
-    expect(await verify(stranger, code)).toMatchObject(
-      refusal(403, "not_staff"),
+    const keyed = { ...from(), "idempotency-key": "one try" };
+    for (const _ of ["first", "repeated"])
+      expect(await verify(stranger, code, keyed)).toMatchObject(
+        refusal(403, "not_staff"),
+      );
+    expect((await verify(stranger, WRONG, keyed)).body.code).toBe(
+      "code_incorrect",
     );
+    expect((await verify(stranger, code)).body.code).toBe("code_expired");
   });
 
   test("keeps codes, limits and sessions apart from the same address's as a bidder", async () => {

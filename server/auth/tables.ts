@@ -42,6 +42,8 @@ export const sessions = pgTable(
     staffId: uuid().references(() => staff.id, { onDelete: "cascade" }),
     /** Null for a session from 1.0, until its next refresh. */
     client: text().$type<SessionClient>(),
+    browser: text(),
+    system: text(),
     lastUsedRefreshHash: text(),
     refreshedAt: instant(),
     createdAt: instant().notNull(),

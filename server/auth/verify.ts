@@ -1,10 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
-import {
-  type SessionClient,
-  type Tokens,
-  TRIES_PER_CODE,
-} from "@bidcheck/contract";
+import { type Tokens, TRIES_PER_CODE } from "@bidcheck/contract";
 import { eq } from "drizzle-orm";
 import type { Context } from "../infra/context";
 import type { Statement } from "../infra/database/database";
@@ -12,15 +8,15 @@ import { ApiError } from "../infra/errors";
 import { askedLanguage } from "../infra/language";
 import { type Caller, reserveTry } from "./allowance";
 import { hashCode, identifyCaller } from "./codes";
+import { deviceKindOf } from "./deviceKind";
 import type { Applicant, SignInAs } from "./rules";
 import { issueTokens, reissueTokens } from "./sessions";
-import { signInStates } from "./tables";
+import { signInStates, staff } from "./tables";
 import { barredUntil, mayTry, rateLimited, recentWrong } from "./wrongTries";
 
 export interface Try extends Applicant {
   code: string;
   headers: IncomingHttpHeaders;
-  client: SessionClient;
   idempotencyKey?: string;
 }
 
@@ -30,7 +26,7 @@ const RIGHT = "coalesce(code_hash, used_code_hash) = $2";
 // Comparing and counting are one update, so simultaneous tries take turns on the row.
 // $1 address, $2 code, $3 client, $4 now, $5 what a first sign-in stores, $6 session end,
 // $7 access token, $8 its end, $9 refresh token, $10 session, $11 idempotency key,
-// and for a bidder $12 network.
+// $12 browser, $13 system, and for a bidder $14 network.
 function judgeTry(parts: {
   counting: string;
   limits: string;
@@ -49,7 +45,8 @@ function judgeTry(parts: {
       returning case when used_code_hash = $2 then session_id end as session_id, tries
     ), account as (${parts.account} returning id
     ), session as (
-      insert into sessions (id, ${parts.holder}, client, created_at, expires_at) select $10, id, $3, $4, $6 from account returning id
+      insert into sessions (id, ${parts.holder}, client, browser, system, created_at, expires_at)
+      select $10, id, $3, $12, $13, $4, $6 from account returning id
     ), issued as (
       insert into tokens (hash, session_id, expires_at)
       select token.hash, session.id, token.expires_at
@@ -65,9 +62,9 @@ const JUDGE_TRY: Record<SignInAs, Statement> = {
       counting: `
         tries = tries + case when ${RIGHT} then 0 else 1 end,
         wrong_at = array(select at from ${recentWrong("$4")}) || case when not ${RIGHT} then array[$4] end,
-        wrong_from = array(select network from ${recentWrong("$4")}) || case when not ${RIGHT} then array[$12::text] end,
+        wrong_from = array(select network from ${recentWrong("$4")}) || case when not ${RIGHT} then array[$14::text] end,
         forget_at = case when ${RIGHT} then forget_at else $4 + interval '24 hours' end,`,
-      limits: `and tries < ${TRIES_PER_CODE} and ${mayTry("$4", "$12")}`,
+      limits: `and tries < ${TRIES_PER_CODE} and ${mayTry("$4", "$14")}`,
       account: `
         insert into users (email_hash, sealed_email, created_at) select $1, $5, $4 from attempt where session_id = $10
         on conflict (email_hash) do update set sealed_email = users.sealed_email`,
@@ -98,6 +95,13 @@ function codeExpired(): ApiError {
   return new ApiError("code_expired", "Code expired, send a new one.");
 }
 
+function notStaff(): ApiError {
+  return new ApiError(
+    "not_staff",
+    "This address is not on the staff list. Ask an admin to add it.",
+  );
+}
+
 async function whyNotCompared(
   { db }: Context,
   caller: Caller,
@@ -116,14 +120,15 @@ async function whyNotCompared(
 
 export async function verifyCode(
   context: Context,
-  { code, headers, client, idempotencyKey, ...applicant }: Try,
+  { code, headers, idempotencyKey, ...applicant }: Try,
 ): Promise<Tokens> {
-  const { database, keyring, now } = context;
+  const { database, db, keyring, now } = context;
   const at = now();
   const { as, email } = applicant;
   const isStaff = as === "staff";
   const caller = identifyCaller(keyring, applicant);
   const returnTry = isStaff ? await reserveTry(context, caller) : null;
+  const { client, browser, system } = deviceKindOf(headers["user-agent"]);
   const session = { id: randomUUID(), createdAt: at };
   const issued = issueTokens(keyring, at, session, as);
   const [attempt] = await database.run<{
@@ -142,21 +147,22 @@ export async function verifyCode(
     issued.refreshHash,
     session.id,
     idempotencyKey ? keyring.hash("repeat", idempotencyKey) : null,
+    browser,
+    system,
     ...(isStaff ? [] : [caller.networkHash]),
   ]);
   const wasWrong = attempt?.sessionId === null;
   if (returnTry && !wasWrong) await returnTry();
   if (!attempt) throw await whyNotCompared(context, caller, at);
   if (attempt.admitted) return issued.tokens;
-  if (attempt.sessionId === session.id)
-    throw new ApiError(
-      "not_staff",
-      "This address is not on the staff list. Ask an admin to add it.",
-    );
+  if (attempt.sessionId === session.id) throw notStaff();
   if (attempt.sessionId) {
     const again = await reissueTokens(context, attempt.sessionId);
-    if (!again) throw codeExpired();
-    return again;
+    if (again) return again;
+    const onStaffList = eq(staff.emailHash, caller.emailHash);
+    throw isStaff && (await db.$count(staff, onStaffList)) === 0
+      ? notStaff()
+      : codeExpired();
   }
   if (isStaff) throw new ApiError("code_incorrect", "Code incorrect.");
   const triesLeft = TRIES_PER_CODE - attempt.tries;
