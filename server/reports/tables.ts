@@ -4,6 +4,7 @@ import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uuid,
@@ -42,7 +43,14 @@ export const reports = pgTable("reports", {
 });
 export type ReportRow = typeof reports.$inferSelect;
 
-/** What a tick needs to know of a finding. */
+export interface ExcerptSources {
+  number: number;
+  revision: number;
+  /** For each citation its file, or null if it has no excerpt. */
+  documentIds: (string | null)[];
+}
+
+/** What a tick or an excerpt needs to know of a finding. */
 export const findings = pgTable(
   "findings",
   {
@@ -51,6 +59,8 @@ export const findings = pgTable(
       .notNull()
       .references(() => reports.id, { onDelete: "cascade" }),
     category: text().$type<Category>().notNull(),
+    /** Null for a finding without excerpts, and for one that an earlier release wrote. */
+    excerptSources: jsonb().$type<ExcerptSources>(),
   },
   (table) => [index().on(table.reportId)],
 );
