@@ -2,7 +2,7 @@ import { isUnfinished } from "@bidcheck/contract";
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/common/Card";
-import { Deadline } from "@/components/common/Deadline";
+import { DeadlineLine } from "@/components/common/Deadline";
 import { EmptyState } from "@/components/common/EmptyState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
@@ -45,11 +45,15 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
   const wide = useWide();
   useEffect(() => () => forgetView(checkId), [checkId]);
 
-  const frame = { title: text.title, subtitle: check?.tenderTitle };
+  const frame = {
+    longTitle: true,
+    title: check?.tenderTitle ?? text.title,
+    subtitle: check && text.title,
+  };
   if (query.data) {
     const deadline = check && (
       <View className={wide ? "max-w-form px-1" : "px-5 pb-2"}>
-        <Deadline check={check} />
+        <DeadlineLine check={check} />
       </View>
     );
     return (

@@ -53,9 +53,10 @@ export function formatWallTime(
   words: Words,
   iso: string,
   now = Date.now(),
+  pattern: "weekday" | "day" = "weekday",
 ): string {
   const [year = 0, month = 1, day] = iso.slice(0, 10).split("-").map(Number);
   const noon = new Date(year, month - 1, day, 12);
   const thisYear = year === new Date(now).getFullYear();
-  return `${write(words, noon, thisYear ? "weekday" : "weekdayInYear")}, ${iso.slice(11, 16)}`;
+  return `${write(words, noon, thisYear ? pattern : `${pattern}InYear`)}, ${iso.slice(11, 16)}`;
 }

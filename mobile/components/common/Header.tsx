@@ -8,6 +8,8 @@ import { Text } from "./Text";
 
 export interface HeaderProps {
   title: string;
+  /** The title is a tender's name, which may be of any length: it is smaller, and cut after two lines. */
+  longTitle?: boolean;
   /** One line; what does not fit is cut. */
   subtitle?: string;
   /** False on the first screen of a stack. */
@@ -18,6 +20,7 @@ export interface HeaderProps {
 
 export function Header({
   title,
+  longTitle = false,
   subtitle,
   back = true,
   action,
@@ -25,7 +28,9 @@ export function Header({
   const words = useWords();
   const navigation = useNavigation();
   return (
-    <View className="flex-row items-center gap-3 px-4 py-3">
+    <View
+      className={`flex-row items-center gap-3 px-4 ${longTitle ? "min-h-[68px] py-1.5" : "py-3"}`}
+    >
       {back && (
         <IconButton
           icon="arrow-left"
@@ -36,10 +41,15 @@ export function Header({
       {/* It never scrolls away, so its text grows less than the content's. */}
       <View className="flex-1">
         <Text
-          variant="title"
+          variant={longTitle ? "name" : "title"}
           level={1}
           maxFontSizeMultiplier={1.25}
-          className="web:text-[min(1.5rem,30px)] web:leading-[1.3]"
+          numberOfLines={longTitle ? 2 : undefined}
+          className={
+            longTitle
+              ? "web:text-[min(1rem,20px)] web:leading-[1.25]"
+              : "web:text-[min(1.5rem,30px)] web:leading-[1.3]"
+          }
         >
           {title}
         </Text>

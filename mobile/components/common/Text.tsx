@@ -6,6 +6,7 @@ const VARIANTS = {
   display: "font-heavy text-3xl tracking-tight",
   title: "font-heavy text-2xl tracking-tight",
   heading: "font-heavy text-lg",
+  name: "font-heavy text-base/5",
   label: "font-strong text-base",
   body: "font-regular text-base",
   small: "font-regular text-sm",

@@ -89,7 +89,7 @@ function Tab({
       })}
       onPress={onPress}
       {...pressOnSpace(onPress)}
-      className={`items-center justify-center rounded-2xl active:opacity-70 ${wide ? "min-h-12 flex-row gap-2.5 px-3.5" : "min-h-14 grow flex-col-reverse px-2 py-1.5"} ${shrink}`}
+      className={`items-center justify-center rounded-2xl active:opacity-70 ${wide ? "min-h-11 flex-row gap-2.5 px-3.5" : "min-h-12 grow flex-col-reverse px-1.5 py-1"} ${shrink}`}
       style={{
         backgroundColor: active ? color : colors[wide ? "paper" : "canvas"],
       }}
