@@ -10,6 +10,7 @@ import {
   shown,
 } from "./support/page";
 import {
+  inView,
   publishReport,
   row,
   rowTitles,
@@ -161,6 +162,66 @@ test("Next and Previous cross to the nearest tab that has findings, and Back the
   await button(page, "Next tab: In order").click();
   await button(page, "Back").click();
   await expect.poll(() => rowTitles(page)).toEqual(["Cazier"]);
+});
+
+test("after many times Next, the app's Back and the browser's lead to the last finding", async () => {
+  const { atReport } = await publish(
+    Array.from({ length: 50 }, (_, at) => ({
+      title: `Tema ${at + 1}.`,
+      category: at < 17 ? "rejection_risk" : "to_check",
+    })),
+  );
+  const page = await suite.open(atReport);
+  async function walk(from, to) {
+    await row(page, `Tema ${from}.`).click();
+    await button(page, /^Next/).focus();
+    for (let at = from; at < to; at++) await page.keyboard.press("Enter");
+    await heading(page, `${to}. Tema ${to}.`).waitFor();
+  }
+  await switchNamed(page, "Hide fixed").click();
+  await walk(1, 16);
+  await button(page, "Back").click();
+  await expect.poll(() => inView(row(page, "Tema 16."))).toBe(true);
+  expect(await row(page, "Tema 16.").getAttribute("aria-current")).toBe("true");
+
+  await walk(16, 32);
+  await switchNamed(page, "Fixed").click();
+  await page.goBack();
+  await expect.poll(() => inView(row(page, "Tema 33."))).toBe(true);
+  await tab(page, "Rejection risks").click();
+  await see(page, "fixed 0/17");
+});
+
+test("on a small phone in Serbian the tender's name leads, the deadline has one line, and the filters scroll away", async () => {
+  const tenderTitle =
+    "Набавка услуге превоза ученика основних школа на територији општине";
+  const { atReport } = await publish(
+    Array.from({ length: 20 }, (_, at) => ({ title: `Налаз ${at + 1}.` })),
+    {
+      country: "RS",
+      tenderTitle,
+      submissionDeadline: new Date(Date.now() + 37.5 * 3_600_000).toISOString(),
+    },
+  );
+  const viewport = { width: 320, height: 640 };
+  const page = await suite.open({ ...atReport, viewport, locale: "sr-RS" });
+  await heading(page, tenderTitle).waitFor();
+  const left = await shown(page, "Још 37 сати").boundingBox();
+  expect((await shown(page, /\d:\d\d \(Србија\)/).boundingBox()).y).toBe(
+    left.y,
+  );
+
+  await row(page, "Налаз 1.").hover();
+  await page.mouse.wheel(0, 200);
+  for (const control of [
+    page.getByRole("textbox"),
+    page.getByRole("switch").last(),
+  ])
+    await expect.poll(() => inView(control)).toBe(false);
+  const progress = await shown(page, "отклоњено 0/20").boundingBox();
+  expect(progress.y - left.y - left.height).toBeGreaterThan(
+    0.7 * viewport.height,
+  );
 });
 
 test("what the filter shows is copied with its numbers, for a tab, all tabs or one document", async () => {

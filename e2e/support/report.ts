@@ -1,4 +1,4 @@
-import type { Page } from "playwright-core";
+import type { Locator, Page } from "playwright-core";
 import { ok } from "../../server/testing/client";
 import { newEmail, storage } from "./page";
 
@@ -25,6 +25,17 @@ export const rowTitles = (page: Page) =>
         )
         .map((box) => box.ariaLabel.replace("Fixed: ", "")),
     );
+
+/** Whether all of it shows, with nothing scrolled out of its list. */
+export const inView = (part: Locator) =>
+  part.evaluate(
+    (node) =>
+      new Promise((resolve) =>
+        new IntersectionObserver(([seen]) =>
+          resolve(seen.intersectionRatio > 0.99),
+        ).observe(node),
+      ),
+  );
 
 export const switchNamed = (page: Page, name: string, checked?: boolean) =>
   page.getByRole("switch", { name, exact: true, checked });

@@ -1,6 +1,5 @@
 import type { Finding } from "@bidcheck/contract";
-import { CommonActions } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { StaleNotice } from "@/components/common/QueryState";
@@ -16,6 +15,7 @@ import { useFinding } from "@/hooks/queries/useReport";
 import { useOpenBesideList } from "@/hooks/useOpenBesideList";
 import { useOpenSource, useSavedSources } from "@/hooks/useSources";
 import { useWords } from "@/hooks/useWords";
+import { setLastRead } from "@/services/reports/view";
 
 function FindingSkeleton(): ReactElement {
   return (
@@ -57,6 +57,10 @@ export function FindingScreen({
   const open = useOpenSource(checkId);
   useOpenBesideList(checkId, finding);
   useSavedSources(query.data, finding);
+  const { number, category } = finding ?? {};
+  useEffect(() => {
+    if (number && category) setLastRead(checkId, { number, category });
+  }, [checkId, number, category]);
   if (!query.data || !finding) {
     return (
       <NoFinding
@@ -68,16 +72,8 @@ export function FindingScreen({
     );
   }
 
-  const moveTo = ({ number, category }: Finding): void => {
-    navigation.setParams({ finding: String(number) });
-    const list = navigation.getState().routes.at(-2);
-    if (category === finding.category || list?.name !== "Report") return;
-    // Back then leads to the tab that the bidder has moved on to.
-    navigation.dispatch({
-      ...CommonActions.setParams({ screen: category, params: undefined }),
-      source: list.key,
-    });
-  };
+  const moveTo = (to: Finding): void =>
+    navigation.setParams({ finding: String(to.number) });
 
   return (
     <Screen

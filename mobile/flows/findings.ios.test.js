@@ -31,7 +31,7 @@ async function openAt(name, params) {
   return app;
 }
 
-async function publishReport() {
+async function publishReport(others = []) {
   const email = newEmail();
   const check = await server.createCheck(email);
   const path = `/provider/checks/${check.id}`;
@@ -45,7 +45,7 @@ async function publishReport() {
     recommendation: "Cereți un amendament.",
   };
   const { body: report } = await server.provider("POST", `${path}/report`, {
-    findings: [finding],
+    findings: [finding, ...others.map((one) => ({ ...finding, ...one }))],
   });
   await signInAs(email);
   const params = { checkId: check.id, finding: "1" };
@@ -138,6 +138,25 @@ test("a finding's references are shown, copied and opened, with what changed, an
   await screen.findByLabelText(
     `Page ${onPage.page}, with the quote highlighted`,
   );
+});
+
+test("the list under a finding moves to its tab while covered, so that a swipe back shows it", async () => {
+  const { params } = await publishReport([
+    { category: "in_order", title: "Cazier" },
+  ]);
+  const { screen, fireEvent, waitFor } = await openAt("Report", {
+    checkId: params.checkId,
+  });
+  const { navigationRef } = require("@/lib/navigation");
+  fireEvent.press(await screen.findByText(`1. ${TITLE}`));
+  fireEvent.press(await screen.findByLabelText("Next tab: In order"));
+  await waitFor(() => {
+    const [{ state }, top] = navigationRef.getRootState().routes.slice(-2);
+    expect([state.routes[state.index].name, top.name]).toEqual([
+      "in_order",
+      "Finding",
+    ]);
+  });
 });
 
 test("a tick survives a kill during its call and an offline restart, and arrives as the app's", async () => {

@@ -4,15 +4,22 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { arrange } from "@/services/reports/arrange";
 import {
+  type LastRead,
+  lastRead,
   PLAIN_VIEW,
   type ReportView,
   reportViews,
 } from "@/services/reports/view";
 import { tickQueue } from "@/services/ticks";
 import { isFixed } from "@/services/ticks/overlay";
+import { useWords } from "./useWords";
 
 export function useReportView(checkId: string): ReportView {
   return useStore(reportViews, (views) => views[checkId] ?? PLAIN_VIEW);
+}
+
+export function useLastRead(checkId: string): LastRead | undefined {
+  return useStore(lastRead, (all) => all[checkId]);
 }
 
 /** One tab's findings under a view. The array changes only when its rows do, not with every tick. */
@@ -21,9 +28,10 @@ export function useShownFindings(
   category: Category,
   { search, byDocument, hideFixed }: ReportView,
 ): Finding[] {
+  const words = useWords();
   const arranged = useMemo(
-    () => arrange(findings, category, { search, byDocument }),
-    [findings, category, search, byDocument],
+    () => arrange(words, findings, category, { search, byDocument }),
+    [words, findings, category, search, byDocument],
   );
   const unfixed = useStore(
     tickQueue.changes,

@@ -8,8 +8,7 @@ const PRESSED_BY_SPACE =
 
 /** Whether the focused element has its own use for the key. */
 function needs(target: Element, key: string): boolean {
-  if (target.closest("[aria-modal]")) return true;
-  if (target.matches(TEXT_FIELD)) return key !== "ArrowDown";
+  if (target.closest("[aria-modal]") || target.matches(TEXT_FIELD)) return true;
   if (key === " ") return target.matches(PRESSED_BY_SPACE);
   const scrolls =
     getComputedStyle(target).overflowY === "auto" &&

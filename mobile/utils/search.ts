@@ -4,7 +4,7 @@ const DASHES = /[\u2010-\u2015\u2212]/g;
 const SPACED_RANGE = /(\d) ?- ?(?=\d)/g;
 const SPACED_INITIAL = /\b([a-z])\. (?=[a-z]\.)/g;
 /** Dots, commas, quotation marks of any kind, and characters that do not show. */
-const IGNORED = /[.,"'`«»‹›\u2018-\u201f\u00ad\u200b-\u200d\ufeff]/g;
+const IGNORED = /[.·,"'`«»‹›\u2018-\u201f\u00ad\u200b-\u200d\ufeff]/g;
 
 /** Far looser than `foldText` alone, by which the server decides whether a quote is true. */
 function loosen(text: string): string {

@@ -13,10 +13,14 @@ import { type Step, Stepper } from "./Stepper";
 function useWalk({ checkId, findings }: Report, finding: Finding): Finding[] {
   const [seen, setSeen] = useState<ReadonlySet<number>>(new Set());
   if (!seen.has(finding.number)) setSeen(new Set(seen).add(finding.number));
+  const words = useWords();
   const view = useReportView(checkId);
   const all = useMemo(
-    () => categorySchema.options.flatMap((tab) => arrange(findings, tab, view)),
-    [findings, view],
+    () =>
+      categorySchema.options.flatMap((tab) =>
+        arrange(words, findings, tab, view),
+      ),
+    [words, findings, view],
   );
   return useStore(
     tickQueue.changes,

@@ -1,17 +1,15 @@
 import type { Category, Report } from "@bidcheck/contract";
-import { useIsFocused } from "@react-navigation/native";
-import { memo, type ReactElement, useRef } from "react";
-import { Pressable, type TextInput, View } from "react-native";
+import { memo, type ReactElement } from "react";
+import { Pressable, View } from "react-native";
 import { Icon, type IconName } from "@/components/common/Icon";
-import { SearchField } from "@/components/common/SearchField";
 import { Text } from "@/components/common/Text";
 import { colors } from "@/constants/theme";
 import { useReportView } from "@/hooks/useReportView";
-import { useShortcuts } from "@/hooks/useShortcuts";
 import { useWords } from "@/hooks/useWords";
 import { setFilter } from "@/services/reports/view";
 import { haptics } from "@/utils/haptics";
 import { pressOnSpace } from "@/utils/pressOnSpace";
+import { FindingSearch } from "./FindingSearch";
 import { SendList } from "./SendList";
 
 interface PillProps {
@@ -42,11 +40,11 @@ const Pill = memo(function Pill({
       className="min-h-11 max-w-full justify-center active:opacity-60"
     >
       <View
-        className={`flex-row items-center gap-1.5 rounded-3xl border px-3 py-1.5 ${on ? "border-ink bg-ink" : "border-hairline bg-paper"}`}
+        className={`flex-row items-center gap-1.5 rounded-3xl border px-2.5 py-1.5 ${on ? "border-ink bg-ink" : "border-hairline bg-paper"}`}
       >
         <Icon name={icon} size={14} color={on ? colors.paper : colors.ink} />
         <Text
-          variant="smallStrong"
+          variant="captionStrong"
           tone={on ? "paper" : "ink"}
           className="shrink"
         >
@@ -60,7 +58,7 @@ const Pill = memo(function Pill({
 interface Props {
   report: Report;
   category: Category;
-  /** All on one line, and `/` goes to the search. */
+  /** One line, without the search, which then stands above the list. */
   wide?: boolean;
 }
 
@@ -69,46 +67,38 @@ export function FilterBar({
   category,
   wide = false,
 }: Props): ReactElement {
-  const text = useWords().report;
-  const { search, hideFixed, byDocument } = useReportView(checkId);
-  const field = useRef<TextInput>(null);
-  useShortcuts({ "/": () => field.current?.focus() }, useIsFocused() && wide);
+  const { hideFixed, byDocument } = useReportView(checkId);
   const send = <SendList checkId={checkId} category={category} />;
-  return (
-    <View
-      className={
-        wide
-          ? "min-w-[460px] flex-1 flex-row items-center gap-2"
-          : "-mb-2 gap-1 pt-1"
-      }
-    >
-      <View className={`flex-row items-center gap-2 ${wide ? "flex-1" : ""}`}>
+  const pills = (
+    <View className="shrink flex-row flex-wrap gap-x-2">
+      <Pill
+        checkId={checkId}
+        filter="hideFixed"
+        icon="eye-off"
+        on={hideFixed}
+      />
+      <Pill
+        checkId={checkId}
+        filter="byDocument"
+        icon="file-text"
+        on={byDocument}
+      />
+    </View>
+  );
+  return wide ? (
+    <View className="flex-row items-center gap-2">
+      {pills}
+      {send}
+    </View>
+  ) : (
+    <View className="-mb-2">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <SearchField
-            ref={field}
-            label={text.search}
-            placeholder={text.searchHint}
-            value={search}
-            onChangeText={(typed) => setFilter(checkId, { search: typed })}
-          />
+          <FindingSearch checkId={checkId} />
         </View>
-        {!wide && send}
+        {send}
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
-        <Pill
-          checkId={checkId}
-          filter="hideFixed"
-          icon="eye-off"
-          on={hideFixed}
-        />
-        <Pill
-          checkId={checkId}
-          filter="byDocument"
-          icon="file-text"
-          on={byDocument}
-        />
-      </View>
-      {wide && send}
+      {pills}
     </View>
   );
 }

@@ -5,19 +5,13 @@ import {
   type ListRenderItem,
 } from "@shopify/flash-list";
 import { notifyManager } from "@tanstack/react-query";
-import {
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from "react";
+import { type ReactElement, useCallback, useRef, useState } from "react";
 import { View } from "react-native";
 import { GoneRow } from "@/components/common/GoneRow";
 import { usePullToRefresh } from "@/components/common/Screen";
 import { Caption, Text } from "@/components/common/Text";
 import { useCachedReport } from "@/hooks/queries/useReport";
-import { useReportView } from "@/hooks/useReportView";
+import { useLastRead } from "@/hooks/useReportView";
 import { useWords } from "@/hooks/useWords";
 import {
   isFinding,
@@ -32,6 +26,7 @@ import { FindingRow } from "./FindingRow";
 import { NoFindings } from "./NoFindings";
 import { SendList } from "./SendList";
 import { SummaryPlace } from "./SummaryPlace";
+import { useListPosition } from "./useListPosition";
 
 const PADDING = { paddingHorizontal: 16 };
 // A search redraws every row, so rows below the screen are drawn only once the list is scrolled.
@@ -49,18 +44,6 @@ function Disclaimer(): ReactElement {
       {words.terms.disclaimer}
     </Caption>
   );
-}
-
-/** Scrolls no further than it takes to show the whole row. */
-function reveal(list: FlashListRef<ListItem> | null, index: number): void {
-  if (!list || index < 0) return;
-  const row = list.getLayout(index);
-  if (!row) return;
-  const top =
-    row.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  const below = top + row.height > list.getWindowSize().height;
-  if (top >= 0 && !below) return;
-  void list.scrollToIndex({ index, viewPosition: below ? 1 : 0 });
 }
 
 interface Props {
@@ -90,7 +73,6 @@ export function FindingList({
   const words = useWords();
   const { checkId, findings } = report;
   const { refetch } = useCachedReport(checkId);
-  const view = useReportView(checkId);
   const hasFindings = findings.some((one) => one.category === category);
   const pull = usePullToRefresh(() => {
     void tickQueue.flush();
@@ -100,21 +82,10 @@ export function FindingList({
 
   const [scrolled, setScrolled] = useState(false);
   const list = useRef<FlashListRef<ListItem>>(null);
-  const filter = `${view.hideFixed} ${view.byDocument} ${view.search}`;
-  const before = useRef(filter);
-  const revealCurrent = (): void =>
-    reveal(
-      list.current,
-      items.findIndex((item) => keyOf(item) === current),
-    );
-  // biome-ignore lint/correctness/useExhaustiveDependencies: other changes must leave the position alone
-  useEffect(() => {
-    // A filter set on one tab starts every tab at its top.
-    if (before.current !== filter) {
-      list.current?.scrollToOffset({ offset: 0, animated: false });
-    } else if (current) revealCurrent();
-    before.current = filter;
-  }, [filter, current]);
+  const lastRead = useLastRead(checkId);
+  const read = !wide && lastRead?.category === category ? lastRead : undefined;
+  const marked = current ?? read?.number;
+  const revealMarked = useListPosition(list, { report, items, current, read });
 
   // Recycled rows stand in the page in any order, so beside the finding Tab stops at one row only.
   const stop = wide ? (current ?? items.find(isFinding)?.number) : undefined;
@@ -126,7 +97,7 @@ export function FindingList({
           finding={item}
           onOpen={onOpen}
           dense={wide}
-          current={item.number === current}
+          current={item.number === marked}
           tabStop={!wide || item.number === stop}
         />
       ) : "gone" in item ? (
@@ -154,7 +125,7 @@ export function FindingList({
           />
         </View>
       ),
-    [report, checkId, category, onOpen, wide, current, stop, words],
+    [report, checkId, category, onOpen, wide, marked, stop, words],
   );
 
   return (
@@ -168,7 +139,7 @@ export function FindingList({
       onScroll={({ nativeEvent }) =>
         setScrolled(nativeEvent.contentOffset.y > 0)
       }
-      onLoad={revealCurrent}
+      onLoad={revealMarked}
       contentContainerStyle={wide ? undefined : PADDING}
       maintainVisibleContentPosition={NO_ANCHOR}
       automaticallyAdjustKeyboardInsets

@@ -9,7 +9,7 @@ import {
   useRef,
 } from "react";
 import { Pressable, View } from "react-native";
-import { Card } from "@/components/common/Card";
+import { Card, LIFT } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { Text } from "@/components/common/Text";
 import { ChangeMark } from "@/components/correction/ChangeMark";
@@ -33,6 +33,7 @@ const RowContent = createContext<{ finding: Finding; tick: TickState } | null>(
   null,
 );
 
+const RING = { boxShadow: `0 0 0 1.5px ${colors.outline}` };
 const CIRCLE = "h-6 w-6 items-center justify-center rounded-full border-2";
 // Shared elements, so that a recycled row redraws its mark only when that differs.
 const UNTICKED = <View className={`${CIRCLE} border-outline bg-paper`} />;
@@ -106,7 +107,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
 }
 
 interface Props extends Look {
-  /** It is open beside the list. */
+  /** It is open beside the list, or was the last one open over it. */
   current: boolean;
   checkId: string;
   finding: Finding;
@@ -157,7 +158,7 @@ export const FindingRow = memo(function FindingRow({
         {parts}
       </View>
     ) : (
-      <Card flush className="mt-2.5 flex-row">
+      <Card flush className="mt-2.5 flex-row" style={current ? RING : LIFT}>
         {parts}
       </Card>
     );

@@ -1,5 +1,4 @@
 import type { Finding } from "@bidcheck/contract";
-import { useIsFocused } from "@react-navigation/native";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { LIFT } from "@/components/common/Card";
@@ -13,6 +12,8 @@ import { useCachedReport } from "@/hooks/queries/useReport";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { useTick } from "@/hooks/useTick";
 import { useWords } from "@/hooks/useWords";
+import { matching } from "@/services/reports/matching";
+import { viewOf } from "@/services/reports/view";
 import { hasSource, inReadingOrder, viewerKey } from "@/utils/citations";
 
 export const PANE = "overflow-hidden rounded-2xl bg-paper";
@@ -25,7 +26,13 @@ interface Props {
 /** Draws nothing, so that a tick does not redraw the pane. */
 function TickOnSpace({ checkId, finding }: Props): null {
   const tick = useTick(checkId, finding);
-  useShortcuts({ " ": () => tick.set(!tick.fixed) }, useIsFocused());
+  const words = useWords();
+  const toggle = (): void => {
+    // Whoever has searched for another finding does not mean this one.
+    const matches = matching(words, [finding], viewOf(checkId).search);
+    if (matches.length > 0) tick.set(!tick.fixed);
+  };
+  useShortcuts({ " ": toggle });
   return null;
 }
 
@@ -45,7 +52,7 @@ function FindingPanes({ checkId, finding }: Props): ReactElement {
       <View
         role="region"
         aria-label={words.finding.title}
-        className="max-w-[560px] flex-[3.2] gap-2"
+        className="min-w-[280px] max-w-[560px] flex-[3.2] gap-2"
       >
         <FindingView
           checkId={checkId}
@@ -66,7 +73,7 @@ function FindingPanes({ checkId, finding }: Props): ReactElement {
       <View
         role="region"
         aria-label={text.sourcePane}
-        className="flex-[4.8] gap-3"
+        className="flex-[5] gap-3"
       >
         {shown.map((cited) => (
           <View
@@ -108,7 +115,7 @@ export const OpenFinding = memo(function OpenFinding({
   const finding = report?.findings.find((one) => String(one.number) === named);
   if (!finding) {
     return (
-      <View className="flex-[8]">
+      <View className="flex-[8.2]">
         {report && named ? (
           <AbsentFinding report={report} finding={named} />
         ) : (

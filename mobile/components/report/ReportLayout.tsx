@@ -1,4 +1,4 @@
-import type { Category, Report } from "@bidcheck/contract";
+import type { Report } from "@bidcheck/contract";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,8 +9,10 @@ import { useCachedReport } from "@/hooks/queries/useReport";
 import { useWide } from "@/hooks/useWide";
 import { useWords } from "@/hooks/useWords";
 import { FilterBar } from "./FilterBar";
+import { FindingSearch } from "./FindingSearch";
 import { OpenFinding, PANE } from "./OpenFinding";
 import { ReportTabBar, TabProgress } from "./ReportTabBar";
+import { type Tabs, useTabMoves } from "./useTabMoves";
 
 function KeyHints(): ReactElement {
   const { move, tick, search, space } = useWords().report.keys;
@@ -46,29 +48,24 @@ function ReportNotice({ checkId }: { checkId: string }): ReactElement {
 
 interface Props {
   report: Report;
-  category: Category;
-  /** The number of the finding that is open beside the list. */
-  named: string | undefined;
-  onTab: (category: Category) => void;
+  tabs: Tabs;
   /** The list. It keeps its place in the tree, and so its position, when the window is resized. */
   children: ReactNode;
 }
 
-export function ReportLayout({
-  report,
-  category,
-  named,
-  onTab,
-  children,
-}: Props): ReactElement {
+export function ReportLayout({ report, tabs, children }: Props): ReactElement {
   const words = useWords();
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
-  const tabs = (
+  const { category, named, paused, chooseTab, leaveSearch } = useTabMoves(
+    report,
+    tabs,
+  );
+  const tabBar = (
     <ReportTabBar
       report={report}
       current={category}
-      onTab={onTab}
+      onTab={chooseTab}
       wide={wide}
     />
   );
@@ -76,8 +73,8 @@ export function ReportLayout({
   return (
     <View className="flex-1">
       {wide && (
-        <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2 px-4 pb-3">
-          {tabs}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2 px-4 pb-3">
+          {tabBar}
           <FilterBar report={report} category={category} wide />
         </View>
       )}
@@ -86,11 +83,17 @@ export function ReportLayout({
           role={wide ? "region" : undefined}
           aria-label={wide ? words.report.listPane : undefined}
           className={
-            wide ? `${PANE} min-w-[300px] max-w-[460px] flex-[3]` : "flex-1"
+            wide ? `${PANE} min-w-[260px] max-w-[460px] flex-[2.8]` : "flex-1"
           }
           style={wide ? LIFT : undefined}
         >
+          {wide && (
+            <View className="border-b border-b-hairline p-2">
+              <FindingSearch checkId={report.checkId} onSubmit={leaveSearch} />
+            </View>
+          )}
           {children}
+          {paused && <View className="absolute inset-0" />}
           {wide && (
             <>
               <Divider />
@@ -106,11 +109,11 @@ export function ReportLayout({
       <ReportNotice checkId={report.checkId} />
       {!wide && (
         <View
-          className="gap-2.5 rounded-t-3xl border border-hairline border-b-0 bg-paper px-3 pt-3"
-          style={{ paddingBottom: Math.max(bottom, 12) }}
+          className="gap-1.5 rounded-t-3xl border border-hairline border-b-0 bg-paper px-3 pt-2"
+          style={{ paddingBottom: Math.max(bottom, 8) }}
         >
           {progress}
-          {tabs}
+          {tabBar}
         </View>
       )}
     </View>

@@ -1,9 +1,10 @@
-import { type Category, categorySchema, type Report } from "@bidcheck/contract";
+import { categorySchema, type Report } from "@bidcheck/contract";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { memo, type ReactElement, useEffect } from "react";
 import { colors } from "@/constants/theme";
 import { useWide } from "@/hooks/useWide";
-import { prepareSearch } from "@/services/reports/arrange";
+import { useWords } from "@/hooks/useWords";
+import { prepareSearch } from "@/services/reports/matching";
 import { CategoryTab } from "./CategoryTab";
 import { ReportLayout } from "./ReportLayout";
 import type { TabRoutes } from "./tabRoutes";
@@ -16,7 +17,11 @@ export const ReportTabs = memo(function ReportTabs({
   report: Report;
 }): ReactElement {
   const wide = useWide();
-  useEffect(() => prepareSearch(report.findings), [report.findings]);
+  const words = useWords();
+  useEffect(
+    () => prepareSearch(words, report.findings),
+    [words, report.findings],
+  );
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -27,21 +32,11 @@ export const ReportTabs = memo(function ReportTabs({
       }}
       // The layout places the tabs: below the list on a phone, above it on a laptop.
       tabBar={() => null}
-      layout={({ state, navigation, children }) => {
-        const tab = state.routes[state.index];
-        return (
-          <ReportLayout
-            report={report}
-            category={tab?.name as Category}
-            named={tab?.params?.finding}
-            onTab={(name) =>
-              navigation.navigate(name, undefined, { merge: wide })
-            }
-          >
-            {children}
-          </ReportLayout>
-        );
-      }}
+      layout={({ children, ...tabs }) => (
+        <ReportLayout report={report} tabs={tabs}>
+          {children}
+        </ReportLayout>
+      )}
     >
       {categorySchema.options.map((category) => (
         <Tabs.Screen key={category} name={category}>

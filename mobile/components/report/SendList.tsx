@@ -1,8 +1,5 @@
-import {
-  type Category,
-  categorySchema,
-  type Finding,
-} from "@bidcheck/contract";
+import type { Words } from "@bidcheck/catalogue";
+import type { Category, Finding } from "@bidcheck/contract";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
@@ -25,11 +22,14 @@ interface Props {
 /** Of one tab, or of all. */
 type Scope = { tab?: Category; findings: Finding[] };
 
-function scopesOf({ checkId, category, documentOf }: Props): Scope[] {
+function scopesOf(
+  words: Words,
+  { checkId, category, documentOf }: Props,
+): Scope[] {
   const report = cachedReport(checkId);
-  const all = categorySchema.options
-    .flatMap((tab) => (report ? shownOn(report, tab) : []))
-    .filter((one) => !documentOf || inSameDocument(one, documentOf));
+  const all = (report ? shownOn(words, report) : []).filter(
+    (one) => !documentOf || inSameDocument(one, documentOf),
+  );
   const onTab = all.filter((one) => one.category === category);
   return [{ tab: category, findings: onTab }, { findings: all }];
 }
@@ -51,7 +51,7 @@ export const SendList = memo(function SendList(props: Props): ReactElement {
         variant={document ? "bare" : "tile"}
         label={document ? text.sendDocument({ name: document }) : text.send}
         onPress={() => {
-          setScopes(scopesOf(props));
+          setScopes(scopesOf(words, props));
           setOpen(true);
         }}
       />
