@@ -1,5 +1,6 @@
 export * from "./account";
 export * from "./auth";
+export * from "./busy";
 export * from "./categories";
 export * from "./checks";
 export * from "./citations";

@@ -1,4 +1,4 @@
-import { errorBodySchema } from "@bidcheck/contract";
+import { askWhileBusy, errorBodySchema } from "@bidcheck/contract";
 import ky, { type Options } from "ky";
 import type * as z from "zod";
 import { preferences } from "@/lib/preferences";
@@ -14,7 +14,7 @@ const currentToken = (): string | undefined =>
 /** `path` has no leading slash. Throws a `Refusal` where our server says no. */
 export async function send(path: string, options?: Options): Promise<Response> {
   const token = currentToken();
-  const response = await ky.create({
+  const server = ky.create({
     prefixUrl: "/",
     // Whatever a proxy makes of the server's headers, no bid may stay in the browser's cache.
     cache: "no-store",
@@ -25,7 +25,8 @@ export async function send(path: string, options?: Options): Promise<Response> {
       authorization: token ? `Bearer ${token}` : undefined,
       "accept-language": preferences.getState().language,
     },
-  })(path, options);
+  });
+  const response = await askWhileBusy(() => server(path, options));
   if (response.ok) return response;
 
   const refusal = new Refusal(errorBodySchema.parse(await response.json()));

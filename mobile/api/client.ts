@@ -1,4 +1,4 @@
-import { SERVER_TIME_HEADER } from "@bidcheck/contract";
+import { askWhileBusy, SERVER_TIME_HEADER } from "@bidcheck/contract";
 import ky, { type Options } from "ky";
 import * as z from "zod";
 import { SERVER_URL } from "@/constants/server";
@@ -65,9 +65,12 @@ export async function callPublic<T>(
 ): Promise<T> {
   // ky's own timeout ends with the headers; a body can stall too.
   const stall = new AbortController();
-  const timer = setTimeout(() => stall.abort(), WHOLE_ANSWER_MS);
-  const sentAt = Date.now();
-  try {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function ask(): Promise<Response> {
+    clearTimeout(timer);
+    timer = setTimeout(() => stall.abort(), WHOLE_ANSWER_MS);
+    const sentAt = Date.now();
     const response = await ky(serverUrl(path), {
       timeout: FIRST_BYTE_MS,
       retry: 0,
@@ -78,6 +81,11 @@ export async function callPublic<T>(
     });
     const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
     if (serverTime) noteServerTime(serverTime, sentAt, Date.now());
+    return response;
+  }
+
+  try {
+    const response = await askWhileBusy(ask);
     if (response.status >= 400) {
       throw errorFromAnswer(
         response.status,
