@@ -11,6 +11,7 @@ import { loadWords } from "./loadWords";
 
 // A setting of the device and not of whoever is signed in, so no wipe takes it.
 const KEY = "language";
+const LONGEST_WAIT_MS = 3_000;
 
 interface LanguageState {
   /** None while the app follows the device. */
@@ -40,22 +41,33 @@ async function speak(choice?: Language): Promise<boolean> {
   return true;
 }
 
+/** Rejects if the translation hangs. It is still taken up if it arrives after all. */
+function inTime(speaking: Promise<unknown>): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(reject, LONGEST_WAIT_MS);
+    void speaking.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 /** At launch. Never rejects. */
 export async function restoreLanguage(): Promise<void> {
   const stored = await AsyncStorage.getItem(KEY).catch(() => null);
-  await speak(languageSchema.safeParse(stored).data).catch(() =>
+  await inTime(speak(languageSchema.safeParse(stored).data)).catch(() =>
     languageStore.setState({ standingIn: true }),
   );
 }
 
-/** Without a choice, the app follows the device again. */
-export async function chooseLanguage(choice?: Language): Promise<void> {
-  const changed = await speak(choice).catch(() =>
-    showToast((words) => words.languageSwitch.notLoaded),
-  );
-  if (!changed) return;
+async function speakFromNowOn(choice?: Language): Promise<void> {
+  if (!(await speak(choice))) return;
   // On a full disk the choice still holds until the app is closed.
   await withRoom(() =>
     choice ? AsyncStorage.setItem(KEY, choice) : AsyncStorage.removeItem(KEY),
   ).catch(() => {});
+}
+
+/** Without a choice, the app follows the device again. */
+export async function chooseLanguage(choice?: Language): Promise<void> {
+  await inTime(speakFromNowOn(choice)).catch(() => {
+    if (latest === choice) showToast((words) => words.languageSwitch.notLoaded);
+  });
 }
