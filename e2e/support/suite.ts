@@ -80,6 +80,8 @@ export function browserSuite(
         viewport: { width: 390, height: 844 },
         reducedMotion: "reduce",
         locale: "en-GB",
+        // A worker would store the whole app for each test, and hide its files from `route`.
+        serviceWorkers: "block",
         storageState: as ? await storageOf(as) : undefined,
         ...contextOptions,
       });

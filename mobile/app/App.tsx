@@ -16,6 +16,7 @@ import { LockedNotice } from "@/components/sign-in/LockedNotice";
 import { useFontsSettled } from "@/hooks/useFontsSettled";
 import { useSession } from "@/hooks/useSession";
 import { KeyboardProvider } from "@/lib/keyboard";
+import { ownFiles } from "@/services/offline/ownFiles";
 import { queryClient } from "@/services/queryClient";
 import { Navigation } from "./Navigation";
 
@@ -25,7 +26,10 @@ export function App(): ReactElement | null {
   const { phase } = useSession();
   const ready = phase !== "starting" && fontsSettled;
   useEffect(() => {
-    if (ready) hideSplash();
+    if (!ready) return;
+    hideSplash();
+    // Only now, so that it takes nothing from the first screen's share of the line.
+    void ownFiles.store();
   }, [ready]);
 
   if (!ready) return null;

@@ -1,0 +1,12 @@
+/** The app's own files, without which it would not open offline. */
+export interface OwnFiles {
+  areStored(): Promise<boolean>;
+  /** Never rejects: ask `areStored` how it went. */
+  store(): Promise<void>;
+}
+
+/** They were installed with the app. */
+export const ownFiles: OwnFiles = {
+  areStored: async () => true,
+  async store() {},
+};
