@@ -31,22 +31,30 @@ function measure({ uri }: SavedFile): Promise<PageImage> {
   );
 }
 
-async function loadPage({
+const sourceOf = ({ checkId, documentId }: PageAddress): Source => ({
   checkId,
-  documentId,
-  page,
-  large,
-}: PageAddress): Promise<PageImage> {
-  const source: Source = { checkId, kind: "document", id: documentId };
-  const name = `${page}${large ? "-large" : ""}.jpg`;
-  const saved = await fileStore.find(source, name).catch(() => undefined);
-  if (saved) return measure(saved);
+  kind: "document",
+  id: documentId,
+});
 
+export const pageName = ({ page, large }: PageAddress): string =>
+  `${page}${large ? "-large" : ""}.jpg`;
+
+export async function downloadPage(address: PageAddress): Promise<SavedFile> {
+  const { documentId, page, large } = address;
+  const source = sourceOf(address);
   const bytes = await downloadPart(
     source,
     reportsApi.page(documentId, page, large),
   );
-  return measure(await saveFile(source, name, bytes));
+  return saveFile(source, pageName(address), bytes);
+}
+
+async function loadPage(address: PageAddress): Promise<PageImage> {
+  const saved = await fileStore
+    .find(sourceOf(address), pageName(address))
+    .catch(() => undefined);
+  return measure(saved ?? (await downloadPage(address)));
 }
 
 export function pageQuery(address: PageAddress): FetchQueryOptions<PageImage> {

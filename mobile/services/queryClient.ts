@@ -13,7 +13,7 @@ declare module "@tanstack/react-query" {
   }
 }
 
-const RECOVERY_MS = 15_000;
+export const RECOVERY_MS = 15_000;
 
 /** No event announces that a server is back, or that a Wi-Fi login was completed. */
 export const recoveryInterval = (error: unknown): number | false =>

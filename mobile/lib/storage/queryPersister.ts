@@ -20,6 +20,7 @@ type Entry = z.infer<typeof entrySchema>;
 
 /** What storage holds, as far as this launch knows. */
 const saved = new Map<string, { data: unknown; dataUpdatedAt: number }>();
+let writing: Promise<unknown> = Promise.resolve();
 
 function forget(hash: string): Promise<void> {
   saved.delete(hash);
@@ -50,6 +51,15 @@ async function save({
     // Storage is full. The older copy stays with its own date, and the next save tries again.
     version.data = undefined;
   }
+}
+
+/** Whether the next launch would find what this query was last saved with. If not, the next save tries again. */
+export async function isStored(hash: string): Promise<boolean> {
+  await writing;
+  const version = saved.get(hash);
+  if (version && (await localStore.get(LOADED_AT + hash)) === null)
+    version.data = undefined;
+  return version?.data !== undefined;
 }
 
 function revive(
@@ -96,7 +106,9 @@ export const createQueryPersister = (parse: ParseData): Persister => ({
   async persistClient({ clientState: { queries } }) {
     const present = new Set(queries.map((query) => query.queryHash));
     const gone = [...saved.keys()].filter((hash) => !present.has(hash));
-    await Promise.all([...gone.map(forget), ...queries.map(save)]);
+    const writes = [...gone.map(forget), ...queries.map(save)];
+    writing = Promise.allSettled([writing, ...writes]).then(() => {});
+    await Promise.all(writes);
   },
 
   async restoreClient() {

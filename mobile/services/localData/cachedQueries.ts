@@ -1,4 +1,4 @@
-import { hashKey } from "@tanstack/react-query";
+import { hashKey, type QueryKey } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -6,7 +6,7 @@ import {
 import { ApiError } from "@/api/errors";
 import { accountKeys } from "@/constants/queryKeys/accountKeys";
 import { checkIdOf, checkKeys } from "@/constants/queryKeys/checkKeys";
-import { createQueryPersister } from "@/lib/storage/queryPersister";
+import { createQueryPersister, isStored } from "@/lib/storage/queryPersister";
 import { queryClient } from "@/services/queryClient";
 import { onBackground } from "@/services/signals";
 import { parserOf } from "./storedQueries";
@@ -36,6 +36,13 @@ export async function saveCachedQueries(): Promise<void> {
         state.data !== undefined && parserOf(queryKey) !== undefined,
     },
   }).catch(() => {});
+}
+
+/** Whether these queries would be there after a restart. Storage may be full, or have given way to a tick. */
+export async function areSaved(queryKeys: QueryKey[]): Promise<boolean> {
+  await saveCachedQueries();
+  const stored = await Promise.all(queryKeys.map(hashKey).map(isStored));
+  return stored.every(Boolean);
 }
 
 /** Fills the cache from storage, and saves its changes from then on. Never rejects. */

@@ -2,6 +2,7 @@ import { localStore } from "@/lib/storage/localStore";
 import { setCheckListener } from "@/services/checks/events";
 import { exportedData } from "@/services/dataExport";
 import { pendingDeletions } from "@/services/deletion/pending";
+import { keptReports } from "@/services/offline";
 import { deliveredNotifications } from "@/services/push";
 import { offlineReports } from "@/services/reports/offlineReports";
 import { savedFiles } from "@/services/savedFiles";
@@ -16,6 +17,7 @@ const LOCAL_STORES: readonly LocalData[] = [
   cachedQueries,
   deliveredNotifications,
   exportedData,
+  keptReports,
   offlineReports,
   pendingDeletions,
   queuedTicks,

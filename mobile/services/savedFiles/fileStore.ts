@@ -51,6 +51,11 @@ export const fileStore: FileStore = {
     return file.exists ? file.text() : undefined;
   },
 
+  async sizeOf(source, name) {
+    const file = new File(folderOf(source), name);
+    return file.exists ? file.size : undefined;
+  },
+
   async save(source, name, bytes) {
     // Named only once it is whole, so that a kill leaves no half file.
     const file = new File(madeFolder(source), UNFINISHED);

@@ -1,5 +1,12 @@
 import { PDF_TYPE } from "@bidcheck/contract";
-import { createStore, delMany, get, keys, set } from "idb-keyval";
+import {
+  createStore,
+  delMany,
+  get,
+  keys,
+  promisifyRequest,
+  set,
+} from "idb-keyval";
 import { folderName, sourceOfFolder } from "./folderName";
 import type { FileStore, SavedFile, Source } from "./types";
 
@@ -11,18 +18,21 @@ export interface FileRecord {
 const records = createStore("files", "files");
 /** The copies that have an address, by key and newest first. */
 const opened = new Map<string, (SavedFile & { file: File })[]>();
+/** By key. A record tells its size only when all of it is read. */
+const sizes = new Map<string, number | undefined>();
 
 const keyOf = (source: Source, name: string): string =>
   `${folderName(source)}/${name}`;
 const sourceOf = (key: string): Source =>
   sourceOfFolder(key.slice(0, key.indexOf("/")));
 
-export function putRecord(
+export async function putRecord(
   source: Source,
   name: string,
   record: FileRecord,
 ): Promise<void> {
-  return set(keyOf(source, name), record, records);
+  await set(keyOf(source, name), record, records);
+  sizes.set(keyOf(source, name), record.bytes.length);
 }
 
 function open(key: string, name: string, record: FileRecord): SavedFile {
@@ -61,6 +71,17 @@ export const fileStore: FileStore = {
     return record && new TextDecoder().decode(record.bytes);
   },
 
+  async sizeOf(source, name) {
+    const key = keyOf(source, name);
+    const count = await records("readonly", (store) =>
+      promisifyRequest(store.count(key)),
+    );
+    if (count === 0) return undefined;
+    if (sizes.get(key) === undefined)
+      sizes.set(key, (await get<FileRecord>(key, records))?.bytes.length);
+    return sizes.get(key);
+  },
+
   async save(source, name, bytes) {
     const record = { bytes, savedAt: Date.now() };
     const saved = open(keyOf(source, name), name, record);
@@ -76,6 +97,7 @@ export const fileStore: FileStore = {
       opened.delete(key);
       for (const { uri } of copies) URL.revokeObjectURL(uri);
     }
+    for (const key of [...sizes.keys()].filter(leaves)) sizes.delete(key);
     await delMany((await keys<string>(records)).filter(leaves), records);
   },
 

@@ -21,6 +21,8 @@ export interface FileStore {
   names(source: Source): Promise<string[]>;
   find(source: Source, name: string): Promise<SavedFile | undefined>;
   readText(source: Source, name: string): Promise<string | undefined>;
+  /** In bytes. Undefined unless the file would still be there after a restart. */
+  sizeOf(source: Source, name: string): Promise<number | undefined>;
   /** Replaces a file of the same name. */
   save(
     source: Source,
