@@ -2,6 +2,7 @@ import {
   type Check,
   type CheckDetail,
   type CheckStatus,
+  type Country,
   type DocumentRequest,
   isOver,
   removalReasonOf,
@@ -10,15 +11,15 @@ import {
 } from "@bidcheck/contract";
 import pLimit from "p-limit";
 import { cityOf } from "../check-record/tenderTime";
-import type { ProviderCheck } from "../provider-api/schemas";
+import type { Deletion, ProviderCheck } from "../provider-api/schemas";
 import type { ProviderClient } from "../provider-client/providerClient";
-import { oneLine, table } from "./terminal";
+import { counted, oneLine, table } from "./terminal";
 
 const ENDED_SHOWN = 10;
 const LEAST_TITLE_WIDTH = 12;
 const CALLS_AT_ONCE = 8;
 
-const STATUSES: Record<CheckStatus, string> = {
+export const STATUSES: Record<CheckStatus, string> = {
   waiting_for_documents: "Waiting",
   being_checked: "Being checked",
   report_ready: "Report ready",
@@ -38,9 +39,22 @@ const SINCE_SIGNING = {
   null: "Not checked",
 };
 const FILE_PROBLEMS = { locked: "Locked", damaged: "Damaged" };
+const UNNAMED = {
+  staff: "Staff",
+  integration: "(token)",
+  bidder: "(bidder)",
+  system: "(server)",
+};
+
+export const actorName = ({ kind, name }: Deletion["actor"]): string =>
+  name ?? UNNAMED[kind];
 
 export const wallTime = (written: string): string =>
   written.slice(0, 16).replace("T", " ");
+
+export function timeInCity(written: string, country: Country): string {
+  return `${wallTime(written)} ${cityOf(country)} time`;
+}
 
 function isRemoved(file: UploadedDocument): boolean {
   return removalReasonOf(file, Date.now()) !== null;
@@ -55,8 +69,8 @@ function attention({
   const removed = documents.filter(isRemoved).length;
   return [
     addressNeeded && ADDRESS_NEEDED,
-    open > 0 && `${open} open request${open === 1 ? "" : "s"}`,
-    removed > 0 && `${removed} removed file${removed === 1 ? "" : "s"}`,
+    open > 0 && counted(open, "open request"),
+    removed > 0 && counted(removed, "removed file"),
   ]
     .filter(Boolean)
     .join(", ");
@@ -112,7 +126,7 @@ function requestState(
   return request.fulfilled ? "Fulfilled" : "Closed";
 }
 
-function fileState(file: UploadedDocument): string {
+export function fileState(file: UploadedDocument): string {
   const removal = removalReasonOf(file, Date.now());
   if (removal) return REMOVALS[removal];
   return file.problem ? FILE_PROBLEMS[file.problem] : "Stored";
@@ -120,7 +134,6 @@ function fileState(file: UploadedDocument): string {
 
 export function checkTable(check: CheckDetail & ProviderCheck): string {
   const { report, previousDeadline, documentRequests, documents } = check;
-  const zone = `${cityOf(check.country)} time`;
   const facts = [
     ["Order", check.orderRef],
     ["Id", check.id],
@@ -131,8 +144,11 @@ export function checkTable(check: CheckDetail & ProviderCheck): string {
     ],
     ["Tender", `${check.tenderTitle} (${check.tenderRef})`],
     ["Authority", check.authority],
-    ["Deadline", `${wallTime(check.submissionDeadline)} ${zone}`],
-    ["Earlier", previousDeadline && `${wallTime(previousDeadline)} ${zone}`],
+    ["Deadline", timeInCity(check.submissionDeadline, check.country)],
+    [
+      "Earlier",
+      previousDeadline && timeInCity(previousDeadline, check.country),
+    ],
     ["Status", STATUSES[check.status]],
     [
       "Findings",
@@ -167,4 +183,17 @@ export function checkTable(check: CheckDetail & ProviderCheck): string {
   ]
     .filter(Boolean)
     .join("\n\n");
+}
+
+export function deletionTable(deletions: Deletion[]): string {
+  if (deletions.length === 0) return "No deletions.";
+  return table([
+    ["UTC TIME", "WHO", "WHAT", "ID"],
+    ...deletions.map(({ deletedAt, actor, kind, id }) => [
+      wallTime(deletedAt),
+      actorName(actor),
+      kind,
+      id,
+    ]),
+  ]);
 }

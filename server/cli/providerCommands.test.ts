@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { expect, test } from "vitest";
 import { writeBidPdf } from "../samples/bidPdf";
 import { commandSuite } from "../testing/command";
+import { signedEnvelope } from "../testing/envelopes";
 import { aFinding, anOrder, ok } from "../testing/harness";
 import { runBidcheck } from "../testing/process";
 import { startSmtp } from "../testing/smtp";
@@ -179,5 +180,40 @@ test.runIf(process.platform === "linux")(
     expect(shown).toMatch(/Cazier fiscal +Open/);
     expect(shown).toMatch(/Oferta\.pdf +Removed by the bidder/);
     expect(list + shown).not.toContain("\u001b");
+  },
+);
+
+test.runIf(process.platform === "linux")(
+  "a terminal gets a line for each change, and JSON if it asks",
+  { timeout: 60_000 },
+  async () => {
+    const linesOf = async (...args) =>
+      (await atTerminal(...args)).trimEnd().split("\r\n");
+    const orders = ["L-1", "L-2\nL-3"].map((orderRef) =>
+      anOrder({
+        orderRef,
+        email: "a@example.com",
+        submissionDeadline: "15.03.2090, ora 15",
+      }),
+    );
+    const facts =
+      "Waiting, for a@example.com, due 2090-03-15 15:00 Bucharest time";
+    expect(await linesOf("create", file("two.json", orders))).toEqual([
+      `L-1: ${facts}`,
+      `L-2 L-3: ${facts}`,
+    ]);
+    const altered = signedEnvelope(Buffer.from("signed"), {
+      holding: await writeBidPdf(["a", "b"]),
+    });
+    expect(await linesOf("attach", "L-1", file("a.pdf.p7s", altered))).toEqual([
+      expect.stringMatching(
+        /^a.pdf.p7s: Stored, bid, 2 pages, 1 signature, CHANGED since signing, id \S{36}$/,
+      ),
+    ]);
+    const request = ["request", "L-1", file("one.json", { label: "DUAE" })];
+    expect(await linesOf(...request)).toEqual(["Requested: DUAE"]);
+    expect(JSON.parse(await atTerminal(...request, "--json"))).toMatchObject({
+      label: "DUAE",
+    });
   },
 );

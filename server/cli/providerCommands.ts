@@ -2,13 +2,16 @@ import { basename } from "node:path";
 import {
   type CheckDetail,
   checkStatusSchema,
+  type DocumentRequest,
   documentRoleSchema,
   foldText,
+  type UploadedDocument,
 } from "@bidcheck/contract";
 import { Argument, type Command, Option } from "commander";
 import { OperatorError } from "../infra/errors";
-import type { ProviderCheck } from "../provider-api/schemas";
-import { checkTable, listTable } from "./checkTables";
+import type { Deletion, ProviderCheck } from "../provider-api/schemas";
+import { checkLine, fileLine } from "./answerLines";
+import { checkTable, deletionTable, listTable } from "./checkTables";
 import {
   allPages,
   asId,
@@ -26,15 +29,19 @@ import {
 import { openFile, readJsonFile, saveNewFile } from "./files";
 import { recordName, sendEach } from "./records";
 import { addReportCommands } from "./reportCommands";
-import { JSON_OPTION, oneLine, printAnswer, printJson } from "./terminal";
+import { JSON_OPTION, oneLine, printAnswer } from "./terminal";
 import { addUndoCommands } from "./undoCommands";
 
 async function show({ client, path }: CheckCall, json = false): Promise<void> {
   const check = await client.json<CheckDetail & ProviderCheck>("GET", path);
-  await printAnswer(check, () => checkTable(check), json);
+  await printAnswer(check, checkTable, json);
 }
 
-async function closeRequest(typedCheck: string, typed: string): Promise<void> {
+async function closeRequest(
+  typedCheck: string,
+  typed: string,
+  { json }: { json?: boolean },
+): Promise<void> {
   const call = await reachCheck(typedCheck);
   const { client, path } = call;
   const { documentRequests } = await client.json<CheckDetail>("GET", path);
@@ -49,7 +56,7 @@ async function closeRequest(typedCheck: string, typed: string): Promise<void> {
       `${request ? "Several open requests have" : "No request has"} the label "${oneLine(typed)}". Take its id from \`bidcheck show\`.`,
     );
   await client.remove(`${path}/requests/${request.id}`);
-  await show(call);
+  await show(call, json);
 }
 
 function addOrderCommands(program: Command): void {
@@ -57,13 +64,16 @@ function addOrderCommands(program: Command): void {
     .command("create <orders.json>")
     .description("create a check for each order")
     .addHelpText("after", ORDER_HELP)
-    .action(async (file: string) => {
+    .option(...JSON_OPTION)
+    .action(async (file: string, { json }) => {
       const client = connect();
-      await sendEach(
-        await readJsonFile(file),
-        (order, number) => recordName("Order", number, order, "orderRef"),
-        (order) => client.json("POST", "/checks", order),
-      );
+      await sendEach(await readJsonFile(file), {
+        nameOf: (order, number) =>
+          recordName("Order", number, order, "orderRef"),
+        send: (order) => client.json<ProviderCheck>("POST", "/checks", order),
+        lineOf: checkLine,
+        json,
+      });
     });
 
   program
@@ -95,9 +105,12 @@ function addOrderCommands(program: Command): void {
   )
     .argument("<fields.json>")
     .addHelpText("after", UPDATE_HELP)
-    .action(async (check: string, file: string) => {
-      const { client, path } = await reachCheck(check);
-      printJson(await client.json("PATCH", path, await readJsonFile(file)));
+    .option(...JSON_OPTION)
+    .action(async (typed: string, file: string, { json }) => {
+      const { client, path } = await reachCheck(typed);
+      const fields = await readJsonFile(file);
+      const check = await client.json<ProviderCheck>("PATCH", path, fields);
+      await printAnswer(check, checkLine, json);
     });
 }
 
@@ -112,23 +125,25 @@ function addDocumentCommands(program: Command): void {
         .choices(documentRoleSchema.options)
         .default("bid"),
     )
-    .action(async (check: string, names: string[], { role }) => {
+    .option(...JSON_OPTION)
+    .action(async (check: string, names: string[], { role, json }) => {
       const { client, path } = await reachCheck(check);
       const files = await Promise.all(
         names.map(async (name) => ({ name, blob: await openFile(name) })),
       );
-      await sendEach(
-        files,
-        ({ name }) => name,
-        ({ name, blob }) =>
-          client.upload(
+      await sendEach(files, {
+        nameOf: ({ name }) => name,
+        send: ({ name, blob }) =>
+          client.upload<UploadedDocument>(
             "POST",
             `${path}/documents`,
             blob,
             basename(name),
             role,
           ),
-      );
+        lineOf: fileLine,
+        json,
+      });
     });
 
   program
@@ -136,8 +151,15 @@ function addDocumentCommands(program: Command): void {
     .description("say whether a file is the bid's or the tender's")
     .argument("<document>", "the file's id, from `show`", asId)
     .addArgument(new Argument("<role>").choices(documentRoleSchema.options))
-    .action(async (id: string, role: string) =>
-      printJson(await connect().json("PATCH", `/documents/${id}`, { role })),
+    .option(...JSON_OPTION)
+    .action(async (id: string, role: string, { json }) =>
+      printAnswer(
+        await connect().json<UploadedDocument>("PATCH", `/documents/${id}`, {
+          role,
+        }),
+        fileLine,
+        json,
+      ),
     );
 
   program
@@ -152,13 +174,17 @@ function addDocumentCommands(program: Command): void {
   checkCommand(program, "request", "ask the bidder for documents")
     .argument("<requests.json>")
     .addHelpText("after", REQUEST_HELP)
-    .action(async (check: string, file: string) => {
+    .option(...JSON_OPTION)
+    .action(async (check: string, file: string, { json }) => {
       const { client, path } = await reachCheck(check);
-      await sendEach(
-        await readJsonFile(file),
-        (request, number) => recordName("Request", number, request, "label"),
-        (request) => client.json("POST", `${path}/requests`, request),
-      );
+      await sendEach(await readJsonFile(file), {
+        nameOf: (request, number) =>
+          recordName("Request", number, request, "label"),
+        send: (request) =>
+          client.json<DocumentRequest>("POST", `${path}/requests`, request),
+        lineOf: ({ label }) => `Requested: ${oneLine(label, 60)}`,
+        json,
+      });
     });
 
   checkCommand(program, "close", "close a request that is no longer needed")
@@ -170,12 +196,13 @@ export function addProviderCommands(program: Command): void {
   program.commandsGroup("Provider:").addHelpText("after", CONNECTION_HELP);
   addOrderCommands(program);
   addDocumentCommands(program);
-  checkCommand(program, "start", "start checking").action(
-    async (check: string) => {
-      const { client, path } = await reachCheck(check);
-      printJson(await client.json("POST", `${path}/start`));
-    },
-  );
+  checkCommand(program, "start", "start checking")
+    .option(...JSON_OPTION)
+    .action(async (typed: string, { json }) => {
+      const { client, path } = await reachCheck(typed);
+      const check = await client.json<ProviderCheck>("POST", `${path}/start`);
+      await printAnswer(check, checkLine, json);
+    });
   addReportCommands(program);
   addUndoCommands(program);
 
@@ -183,7 +210,12 @@ export function addProviderCommands(program: Command): void {
     .command("deletions")
     .description("list the checks and files that were deleted")
     .option("--after <id>", "only those after this entry", asId)
-    .action(async (filter: Record<string, string>) =>
-      printJson(await allPages(connect(), "deletions", filter)),
+    .option(...JSON_OPTION)
+    .action(async ({ json, ...filter }) =>
+      printAnswer(
+        await allPages<Deletion>(connect(), "deletions", filter),
+        deletionTable,
+        json,
+      ),
     );
 }

@@ -1,13 +1,24 @@
 import { ApiError } from "../infra/errors";
-import { describeRefusal, oneLine, printJson, printProblem } from "./terminal";
+import {
+  describeRefusal,
+  oneLine,
+  printAnswer,
+  printProblem,
+} from "./terminal";
+
+interface Sending<Input, Answer> {
+  nameOf(record: Input, number: number): string;
+  send(record: Input): Promise<Answer>;
+  lineOf(answer: Answer): string;
+  json?: boolean;
+}
 
 /** Sends each record and names those refused, going on with the rest. Prints a list for a list. */
-export async function sendEach<Input>(
+export async function sendEach<Input, Answer>(
   input: Input | Input[],
-  nameOf: (record: Input, number: number) => string,
-  send: (record: Input) => Promise<unknown>,
+  { nameOf, send, lineOf, json }: Sending<Input, Answer>,
 ): Promise<void> {
-  const answers: unknown[] = [];
+  const answers: Answer[] = [];
   try {
     for (const [index, record] of (Array.isArray(input)
       ? input
@@ -23,7 +34,11 @@ export async function sendEach<Input>(
     }
   } finally {
     if (answers.length > 0)
-      printJson(Array.isArray(input) ? answers : answers[0]);
+      await printAnswer(
+        Array.isArray(input) ? answers : answers[0],
+        () => answers.map(lineOf).join("\n"),
+        json,
+      );
   }
 }
 

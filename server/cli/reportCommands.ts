@@ -5,20 +5,26 @@ import { checkCommand, connect, findOrder, reachCheck } from "./connection";
 import { CORRECTION_HELP, REPORT_HELP } from "./examples";
 import { openFile } from "./files";
 import type { SendOptions } from "./report/send";
-import { printJson } from "./terminal";
+import { JSON_OPTION, printAnswer } from "./terminal";
 
-async function replacePdf(typed: string, path: string): Promise<void> {
+async function replacePdf(
+  typed: string,
+  path: string,
+  { json }: { json?: boolean },
+): Promise<void> {
   const client = connect();
   const { order, id } = await findOrder(client, typed);
   if (order && !order.report)
     throw new OperatorError("This order has no report.");
-  printJson(
+  await printAnswer(
     await client.upload(
       "PUT",
       `/reports/${order?.report?.id ?? id}/pdf`,
       await openFile(path),
       basename(path),
     ),
+    () => "The bidder now gets this PDF, until a correction.",
+    json,
   );
 }
 
@@ -35,7 +41,7 @@ export function addReportCommands(program: Command): void {
           "only check, and save the draft PDF",
         ).implies({ dryRun: true }),
       )
-      .option("--json", "print JSON also at a terminal")
+      .option(...JSON_OPTION)
       .action(async (check: string, file: string, options: SendOptions) =>
         (await import("./report/send"))[name](
           await reachCheck(check),
@@ -68,5 +74,6 @@ export function addReportCommands(program: Command): void {
     .description("replace a report's generated PDF with your own")
     .argument("<report>", "the order reference, or the report's id")
     .argument("<file.pdf>")
+    .option(...JSON_OPTION)
     .action(replacePdf);
 }

@@ -8,22 +8,10 @@ import { type Command, Option } from "commander";
 import { cityOf, writeDeadline } from "../check-record/tenderTime";
 import { OperatorError } from "../infra/errors";
 import { emailField } from "../infra/fields";
-import { wallTime } from "./checkTables";
+import { memberLine } from "./answerLines";
+import { actorName, wallTime } from "./checkTables";
 import { allPages, checkCommand, connect, reachCheck } from "./connection";
-import {
-  JSON_OPTION,
-  oneLine,
-  printAnswer,
-  printJson,
-  table,
-} from "./terminal";
-
-const UNNAMED = {
-  staff: "Staff",
-  integration: "(token)",
-  bidder: "(bidder)",
-  system: "(server)",
-};
+import { JSON_OPTION, oneLine, printAnswer, table } from "./terminal";
 
 async function allStaff(): Promise<StaffMember[]> {
   return (await connect().json<{ staff: StaffMember[] }>("GET", "/staff"))
@@ -39,7 +27,10 @@ function staffTable(members: StaffMember[]): string {
   ]);
 }
 
-async function removeMember(typed: string): Promise<void> {
+async function removeMember(
+  typed: string,
+  { json }: { json?: boolean },
+): Promise<void> {
   const address = emailField.safeParse(typed).data;
   const member = (await allStaff()).find(
     ({ id, email }) => email === address || id === typed.trim(),
@@ -52,6 +43,7 @@ async function removeMember(typed: string): Promise<void> {
   await printAnswer(
     member,
     () => `${oneLine(member.name)} is removed and signed out.`,
+    json,
   );
 }
 
@@ -65,7 +57,7 @@ export function historyTable(
     [`${cityOf(country).toUpperCase()} TIME`, "WHO", "WHAT", "FILE"],
     ...entries.map(({ at, actor, action, documentId }) => [
       wallTime(writeDeadline(new Date(at), country).submissionDeadline),
-      actor.name ?? UNNAMED[actor.kind],
+      actorName(actor),
       action.replaceAll("_", " "),
       documentId ? names.get(documentId) || documentId : "",
     ]),
@@ -108,13 +100,16 @@ export function addStaffCommands(program: Command): void {
         .choices(staffRoleSchema.options)
         .default("reviewer"),
     )
-    .action(async (email: string, name: string[], { role }) =>
-      printJson(
-        await connect().json("POST", "/staff", {
+    .option(...JSON_OPTION)
+    .action(async (email: string, name: string[], { role, json }) =>
+      printAnswer(
+        await connect().json<StaffMember>("POST", "/staff", {
           email,
           name: name.join(" "),
           role,
         }),
+        memberLine,
+        json,
       ),
     );
   staff
@@ -123,11 +118,12 @@ export function addStaffCommands(program: Command): void {
     .option(...JSON_OPTION)
     .action(async ({ json }) => {
       const members = await allStaff();
-      await printAnswer(members, () => staffTable(members), json);
+      await printAnswer(members, staffTable, json);
     });
   staff
     .command("remove")
     .description("remove a member, whose access ends at once")
     .argument("<member>", "their address or id")
+    .option(...JSON_OPTION)
     .action(removeMember);
 }

@@ -24,6 +24,10 @@ export function oneLine(
   );
 }
 
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
+}
+
 export function table(rows: string[][]): string {
   const lines = rows.map((row) => row.map((cell) => oneLine(cell)));
   const widths = (lines[0] ?? []).map((_, column) =>
@@ -50,12 +54,12 @@ export function printJson(value: unknown): void {
 export const JSON_OPTION = ["--json", "print JSON also at a terminal"] as const;
 
 /** A person at a terminal gets the summary, and a program the JSON. */
-export async function printAnswer(
-  answer: unknown,
-  summary: () => string | Promise<string>,
+export async function printAnswer<Answer>(
+  answer: Answer,
+  summary: (answer: Answer) => string | Promise<string>,
   json = false,
 ): Promise<void> {
-  if (process.stdout.isTTY && !json) printText(await summary());
+  if (process.stdout.isTTY && !json) printText(await summary(answer));
   else printJson(answer);
 }
 

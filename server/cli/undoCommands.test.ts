@@ -53,8 +53,8 @@ test("without a yes at a terminal nothing happens, and --yes or a pipe asks noth
     );
     expect([code, (await ok(read(check))).status]).toEqual([1, check.status]);
   }
-  expect(await atTerminal("refund", check.orderRef, "--yes")).toContain(
-    '"refunded"',
+  expect(await atTerminal("refund", check.orderRef, "--yes")).toMatch(
+    /^ORD-\w+: Refunded, .*\s+$/,
   );
   expect(await answerOf("erase", check.orderRef)).toMatchObject({
     deleted: { checks: 1 },

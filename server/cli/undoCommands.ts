@@ -1,17 +1,13 @@
 // The commands that cannot be taken back. At a terminal each asks first.
 import { createInterface } from "node:readline";
+import type { DeletionReceipt } from "@bidcheck/contract";
 import type { ProviderCheck } from "@bidcheck/contract/desk/checks";
 import type { FileRemoval } from "@bidcheck/contract/desk/fileRemoval";
 import type { Command } from "commander";
 import { OperatorError } from "../infra/errors";
+import { checkLine, erasureLine } from "./answerLines";
 import { asId, checkCommand, connect, reachCheck } from "./connection";
-import {
-  JSON_OPTION,
-  oneLine,
-  printAnswer,
-  printJson,
-  printText,
-} from "./terminal";
+import { JSON_OPTION, oneLine, printAnswer, printText } from "./terminal";
 
 interface Options {
   yes?: boolean;
@@ -56,7 +52,7 @@ async function remove(id: string, options: Options): Promise<void> {
   const send = (query = ""): Promise<FileRemoval> =>
     connect().json("DELETE", `/documents/${id}${query}`);
   const named = ({ fileName, orderRef }: FileRemoval): string =>
-    oneLine(`"${fileName}" from ${orderRef}`);
+    orderRef ? oneLine(`"${fileName}" from ${orderRef}`) : "it again";
   await confirm(options, async () => {
     const planned = await send("?dryRun=true");
     return `Remove ${named(planned)}.\n${removalInWords(planned)}`;
@@ -75,7 +71,8 @@ async function erase(typed: string, options: Options): Promise<void> {
     const check = await client.json<ProviderCheck>("GET", path);
     return `Erase ${orderInWords(check)}, with its files and report.`;
   });
-  printJson(await client.json("DELETE", path));
+  const receipt = await client.json<DeletionReceipt>("DELETE", path);
+  await printAnswer(receipt, erasureLine, options.json);
 }
 
 async function refund(typed: string, options: Options): Promise<void> {
@@ -84,12 +81,14 @@ async function refund(typed: string, options: Options): Promise<void> {
     const check = await client.json<ProviderCheck>("GET", path);
     return `Refund ${orderInWords(check)}${check.report ? ", and withdraw its report" : ""}.`;
   });
-  printJson(await client.json("POST", `${path}/refund`));
+  const refunded = await client.json<ProviderCheck>("POST", `${path}/refund`);
+  await printAnswer(refunded, checkLine, options.json);
 }
 
 export function addUndoCommands(program: Command): void {
   checkCommand(program, "refund", "refund the order and withdraw its report")
     .option(...YES_OPTION)
+    .option(...JSON_OPTION)
     .action(refund);
   program
     .command("remove")
@@ -100,5 +99,6 @@ export function addUndoCommands(program: Command): void {
     .action(remove);
   checkCommand(program, "erase", "delete a check for a customer who asks")
     .option(...YES_OPTION)
+    .option(...JSON_OPTION)
     .action(erase);
 }

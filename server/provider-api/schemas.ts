@@ -59,6 +59,7 @@ export const deletionListSchema = z.object({
   next: idSchema.nullable(),
 });
 export type DeletionList = z.infer<typeof deletionListSchema>;
+export type Deletion = DeletionList["deletions"][number];
 
 export * from "@bidcheck/contract/desk/checks";
 export * from "@bidcheck/contract/desk/publishing";
