@@ -2,10 +2,11 @@
 
 import type { FileRemoval } from "@bidcheck/contract/desk/fileRemoval";
 import { eq } from "drizzle-orm";
-import { findCheck, lockCheck } from "../check-record/access";
+import { findCheck, found, lockCheck } from "../check-record/access";
 import { recordDeletions } from "../check-record/deletionRecord";
 import { filesReadBy } from "../check-record/history";
 import { withNote } from "../check-record/storeNotes";
+import { storeNotes } from "../check-record/tables";
 import { findDocument, nameOf, recordFileChange } from "../documents/records";
 import { removeDocuments } from "../documents/removal";
 import { type DocumentRow, documents } from "../documents/tables";
@@ -13,6 +14,7 @@ import { takeFileOutOfDraft } from "../drafts/fileRemoval";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
+import { ApiError, notFound } from "../infra/errors";
 import { recordEvent } from "../notifications/events";
 import { findingsCiting, takeFileOutOfReport } from "../reports/takeOut";
 
@@ -43,21 +45,31 @@ export async function takeFileAway(
 
 async function outcomeOf(
   db: Queries,
-  row: DocumentRow,
+  { id, checkId }: Pick<DocumentRow, "id" | "checkId">,
   citedBy: number[],
 ): Promise<FileRemoval> {
-  const fetched = await filesReadBy(db, row.checkId, "bidder");
-  return { citedBy, openedByBidder: fetched.includes(row.id) };
+  const fetched = await filesReadBy(db, checkId, "bidder");
+  return { citedBy, openedByBidder: fetched.includes(id) };
 }
 
-export async function removeFile(
+async function findUnremoved(
+  db: Queries,
+  actor: Actor,
+  id: string,
+): Promise<DocumentRow> {
+  const row = await findDocument(db, actor, id);
+  if (row.removalReason === "provider") throw notFound();
+  return row;
+}
+
+async function removeOnce(
   context: Context,
   actor: Actor,
   id: string,
-  { dryRun }: { dryRun?: boolean },
+  dryRun = false,
 ): Promise<FileRemoval> {
   const { db, checkKeys, jobs } = context;
-  const seen = await findDocument(db, actor, id);
+  const seen = await findUnremoved(db, actor, id);
   const { checkId } = seen;
   const key = await checkKeys.get(checkId);
   if (dryRun) {
@@ -74,10 +86,9 @@ export async function removeFile(
   const fact = { checkId, kind: "removed", value: seen.id } as const;
   const outcome = await withNote(context, fact, async (tx, keep) => {
     const check = await lockCheck(tx, actor, checkId);
-    const row = await findDocument(tx, actor, id);
-    if (row.removalReason === "provider") return outcomeOf(tx, row, []);
+    const row = await findUnremoved(tx, actor, id);
     const citedBy = await takeFileAway(context, tx, actor, key, row);
-    await keep();
+    await keep({ citedBy, idempotencyHash: row.idempotencyHash });
     await recordFileChange(context, tx, actor, "document_removed", row);
     if (citedBy.length > 0 && check.status === "report_ready")
       await recordEvent(context, tx, check, "report_corrected");
@@ -85,4 +96,24 @@ export async function removeFile(
   });
   jobs.wake("remove-objects");
   return outcome;
+}
+
+/** Safe to repeat: a caller whose answer was lost still learns which findings to read again. */
+export async function removeFile(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { dryRun }: { dryRun?: boolean },
+): Promise<FileRemoval> {
+  const { db } = context;
+  try {
+    return await removeOnce(context, actor, id, dryRun);
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.body.code !== "not_found")
+      throw error;
+    const { checkId, citedBy } = found(
+      await db.select().from(storeNotes).where(eq(storeNotes.value, id)),
+    );
+    return outcomeOf(db, { id, checkId }, citedBy ?? []);
+  }
 }

@@ -20,15 +20,18 @@ const recordOf = async ({ id }) =>
     (entry) => entry.id === id,
   );
 
-test("a removed file goes with its name, its quotes and all that was made from it", async () => {
+test("a removed file goes with its name, its quotes and all that was made from it, whatever is repeated", async () => {
   const { call, email } = await server.signIn(newEmail());
   const { id, orderRef } = await server.createCheck({ email });
   const before = await objectKeys(server.context);
-  const file = await server.attach(
-    id,
-    signedEnvelope(pdf),
-    "Concurent.pdf.p7s",
-  );
+  const attach = () =>
+    server.provider(
+      "POST",
+      `/provider/checks/${id}/documents`,
+      fileForm(signedEnvelope(pdf), "Concurent.pdf.p7s"),
+      { "idempotency-key": "once" },
+    );
+  const file = await ok(attach());
   const cited = { documentName: file.fileName, quote };
   await server.publish(id, [{ quote: null }, cited, cited]);
   const report = await server.correct(id, [
@@ -49,10 +52,12 @@ test("a removed file goes with its name, its quotes and all that was made from i
   const { updatedAt } = await ok(call("GET", `/checks/${id}`));
   server.clock.advance(1_000);
 
-  expect(await ok(remove(file))).toEqual({
-    citedBy: [2, 3],
-    openedByBidder: true,
-  });
+  const atOnce = await Promise.all([remove(file), remove(file)]);
+  for (const answer of [...atOnce, await remove(file)])
+    expect(answer.body).toEqual({ citedBy: [2, 3], openedByBidder: true });
+  expect(await attach()).toMatchObject(
+    refusal(410, "removed", { reason: "provider" }),
+  );
   const check = await ok(call("GET", `/checks/${id}`));
   expect(check).toMatchObject({ documents: [], report: { revision: 3 } });
   expect(check.updatedAt > updatedAt).toBe(true);
@@ -61,7 +66,7 @@ test("a removed file goes with its name, its quotes and all that was made from i
   ).not.toMatch(/concurent/i);
   for (const answer of [
     await call("GET", `/documents/${file.id}/pages/1`),
-    await remove(file),
+    await remove({ id: report.id }),
   ])
     expect(answer).toMatchObject(refusal(404, "not_found"));
   expect(await recordOf(file)).toMatchObject({

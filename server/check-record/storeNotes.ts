@@ -10,6 +10,7 @@ import { lockCheckIfThere } from "./access";
 import { type CheckRow, checks, type StoreNote, storeNotes } from "./tables";
 
 type Owned = Pick<CheckRow, "id" | "emailHash">;
+type ForRepeats = Pick<StoreNote, "idempotencyHash" | "citedBy">;
 
 const NAME = /^notes\/([\da-f-]{36})\.(owner|removed)\.([\w-]+)\.[\da-f-]{36}$/;
 const BATCH = 500;
@@ -48,15 +49,18 @@ export async function dropNotes(
 export function withNote<T>(
   context: Context,
   fact: Omit<StoreNote, "storageKey">,
-  commit: (tx: Queries, keep: () => Promise<void>) => Promise<T>,
+  commit: (
+    tx: Queries,
+    keep: (more?: ForRepeats) => Promise<void>,
+  ) => Promise<T>,
 ): Promise<T> {
   const storageKey = `notes/${fact.checkId}.${fact.kind}.${fact.value}.${randomUUID()}`;
   const note = { ...fact, storageKey };
   return withNewObject(context, storageKey, async (keep) => {
     await putNote(context, note);
     return context.database.transaction((tx) =>
-      commit(tx, async () => {
-        await tx.insert(storeNotes).values(note);
+      commit(tx, async (more) => {
+        await tx.insert(storeNotes).values({ ...note, ...more });
         await keep(tx);
       }),
     );

@@ -5,6 +5,7 @@ import {
   bigserial,
   boolean,
   index,
+  integer,
   pgTable,
   text,
   uuid,
@@ -125,10 +126,13 @@ export const storeNotes = pgTable(
     kind: text().$type<"owner" | "removed">().notNull(),
     /** A keyed hash of the check's address, or the id of a file that the provider removed. */
     value: text().notNull(),
+    /** Of a removed file, to answer a repeat of its upload or its removal. The object store has neither. */
+    idempotencyHash: text(),
+    citedBy: integer().array(),
   },
   (table) => [index().on(table.checkId)],
 );
-export type StoreNote = typeof storeNotes.$inferSelect;
+export type StoreNote = typeof storeNotes.$inferInsert;
 
 /** A report, or a correction of one, that staff are still writing. See drafts/storedDraft.ts. */
 export const drafts = pgTable("drafts", {

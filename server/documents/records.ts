@@ -12,7 +12,7 @@ import {
   recordChange,
   recordReading,
 } from "../check-record/history";
-import { checks } from "../check-record/tables";
+import { checks, storeNotes } from "../check-record/tables";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
@@ -89,10 +89,33 @@ const REMOVALS: Record<RemovalReason, string> = {
   other: "Removed.",
 };
 
+function removed(reason: RemovalReason): ApiError {
+  return new ApiError("removed", REMOVALS[reason], { reason });
+}
+
 export function requirePresent(row: DocumentRow, now: Date): DocumentRow {
   const reason = removalReasonOf(row, now);
-  if (!reason) return row;
-  throw new ApiError("removed", REMOVALS[reason], { reason });
+  if (reason) throw removed(reason);
+  return row;
+}
+
+/** The file that an upload with this key made. A repeat never brings back one that is gone. */
+export async function findEarlierUpload(
+  db: Queries,
+  checkId: string,
+  idempotencyHash: string,
+  now: Date,
+): Promise<DocumentRow | undefined> {
+  const [row] = await db
+    .select()
+    .from(documents)
+    .where(eq(documents.idempotencyHash, idempotencyHash));
+  if (row) return requirePresent(row, now);
+  const itsRemoval = and(
+    eq(storeNotes.checkId, checkId),
+    eq(storeNotes.idempotencyHash, idempotencyHash),
+  );
+  if ((await db.$count(storeNotes, itsRemoval)) > 0) throw removed("provider");
 }
 
 export async function findPresentDocument(

@@ -35,9 +35,9 @@ import { receiveFile } from "./intake";
 import {
   countFilesOfRequest,
   findDocument,
+  findEarlierUpload,
   presentDocument,
   recordFileChange,
-  requirePresent,
   sealSignatures,
 } from "./records";
 import { type DocumentRow, documents } from "./tables";
@@ -77,13 +77,10 @@ export async function addDocument(
   ): Promise<DocumentRow | undefined> {
     requireLinked(check);
     const asked = requestId && (await findRequest(queries, check, requestId));
-    const [earlier] = idempotencyHash
-      ? await queries
-          .select()
-          .from(documents)
-          .where(eq(documents.idempotencyHash, idempotencyHash))
-      : [];
-    if (earlier) return requirePresent(earlier, now());
+    const earlier =
+      idempotencyHash &&
+      (await findEarlierUpload(queries, checkId, idempotencyHash, now()));
+    if (earlier) return earlier;
     if (!asked) return;
     requireWaiting(check, asked);
     if (
