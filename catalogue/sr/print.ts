@@ -11,7 +11,7 @@ export const print: Topic<"print"> = {
   support: "Адреса за питања",
   published: "Извештај објављен",
   made: "PDF направљен",
-  fullTime: "EEEE, d. MMMM yyyy. 'у' HH:mm",
+  fullTime: "EEEE, d. LLLL yyyy. 'у' HH:mm",
   corrected: "Исправљено: {when}",
   meanings: {
     rejection_risk: "Због ових налаза понуда може бити одбијена.",

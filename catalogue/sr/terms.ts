@@ -41,7 +41,7 @@ export const terms: Topic<"terms"> = {
   dates: {
     day: "d.\u00a0MMM",
     dayInYear: "d. MMM yyyy.",
-    weekday: "EEE, d.\u00a0MMM",
-    weekdayInYear: "EEE, d. MMM yyyy.",
+    weekday: "EEE, d.\u00a0LLL",
+    weekdayInYear: "EEE, d. LLL yyyy.",
   },
 };

@@ -1,4 +1,5 @@
 import { english } from "@bidcheck/catalogue/en";
+import { serbianCyrillic, serbianLatin } from "@bidcheck/catalogue/sr";
 import { afterEach, expect, test, vi } from "vitest";
 import { formatDate, formatMoment, formatWallTime } from "./dates";
 
@@ -20,6 +21,17 @@ test.each(["Pacific/Kiritimati", "America/Los_Angeles", "Europe/London"])(
     );
   },
 );
+
+test("a Serbian date can follow „до“, and stays in the nominative after its weekday", () => {
+  const until = (words, day) =>
+    words.deletion.keptUntil({ date: formatDate(words, day) });
+  expect(until(serbianCyrillic, "2033-05-31")).toBe("До 31. маја 2033.");
+  expect(until(serbianLatin, "2033-07-01")).toBe("Do 1. jula 2033.");
+  expect(until(serbianLatin, "2033-08-01")).toBe("Do 1. avg 2033.");
+  expect(formatWallTime(serbianCyrillic, "2033-05-31T10:00:00+02:00")).toBe(
+    "уто, 31. мај 2033., 10:00",
+  );
+});
 
 test("a moment gains its date when it is not today, and its year when that differs", () => {
   const today = new Date(2027, 0, 6, 18).getTime();
