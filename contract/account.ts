@@ -28,11 +28,14 @@ export const holdingsSchema = z.object({
   version: z.string(),
   /** Roughly the size of the export. */
   exportBytes: z.number(),
+  /** Tells the account from one that the same address makes by signing in after a deletion. */
+  accountCreatedAt: instantSchema,
 });
 export type Holdings = z.infer<typeof holdingsSchema>;
 
 export const deletionReceiptSchema = z.object({
   deleted: z.object({
+    /** Also those whose order record is `retained`. */
     checks: z.int(),
     documents: z.int(),
     ticks: z.int(),
@@ -46,3 +49,9 @@ export const ZIP_TYPE = "application/zip";
 
 /** The last bytes of a whole export: the ZIP's comment. One that was cut off lacks them. */
 export const EXPORT_ENDING = "End of the Bid Checker export";
+
+/** With this `Prefer` header an export skips files that the store has lost, and then has this ending. */
+export const EXPORT_WITH_GAPS = {
+  preference: "handling=lenient",
+  ending: "End of the Bid Checker export, with files missing",
+};

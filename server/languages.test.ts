@@ -110,10 +110,10 @@ describe("a notification's mail", () => {
 
 describe("a deletion's mail", () => {
   test.each([
-    ["en", "RO", "was deleted", "Order {ref}, until 1 Aug 2033.\n"],
-    [null, "RO", "a fost ștearsă", "Comanda {ref}, până la 1 aug 2033.\n"],
-    [null, "RS", "je obrisana", "Porudžbina {ref}, do 1. avg 2033.\n"],
-    ["sr-Cyrl", "RO", "је обрисана", "Поруџбина {ref}, до 1. авг 2033.\n"],
+    ["en", "RO", "was deleted", "Order {ref}, until 31 May 2033.\n"],
+    [null, "RO", "a fost ștearsă", "Comanda {ref}, până la 31 mai 2033.\n"],
+    [null, "RS", "je obrisana", "Porudžbina {ref}, do 31. maja 2033.\n"],
+    ["sr-Cyrl", "RO", "је обрисана", "Поруџбина {ref}, до 31. маја 2033.\n"],
   ])(
     "of one check, with language %s in %s, keeps the order's reference as written",
     async (chosen, country, subject, kept) => {
@@ -123,7 +123,7 @@ describe("a deletion's mail", () => {
         email,
         country,
         orderRef,
-        retainUntil: "2033-08-01",
+        retainUntil: "2033-05-31",
       });
       const mail = await mailAfter(email, () =>
         call("DELETE", `/checks/${id}`),
@@ -153,6 +153,29 @@ describe("a deletion's mail", () => {
       expect(mail.subject).toBe(WORDS[language].mail.deletion.accountSubject);
     },
   );
+
+  test("follows the bidder's device and not an admin's, and counts checks whose record stays", async () => {
+    const { email, call } = await bidderSpeaking("en");
+    const retained = () =>
+      server.createCheck({ email, retainUntil: "2033-05-31" });
+    const [erased, deleted, last] = [
+      await retained(),
+      await retained(),
+      await retained(),
+    ];
+    const mails = [];
+    for (const [caller, path] of [
+      [server.provider, `/provider/checks/${erased.id}`],
+      [call, `/checks/${deleted.id}`],
+      [call, "/me"],
+    ]) {
+      const remove = () => caller("DELETE", path, undefined, asking("ro"));
+      mails.push(await mailAfter(email, remove));
+    }
+    expect(mails.map(languageOf)).toEqual(["en", "ro", "ro"]);
+    expect(mails[2].text).toContain("Verificări șterse: 1.");
+    expect(mails[2].text).toContain(`Comanda ${last.orderRef}, până la`);
+  });
 });
 
 describe("a generated PDF", () => {

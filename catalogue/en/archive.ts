@@ -6,4 +6,7 @@ export const archive = {
   findings: "findings.json",
   report: "report.pdf",
   files: "files",
+  missing: "missing files.txt",
+  missingNote:
+    "Our server could not find these files, so they are not in this archive:",
 } as const;

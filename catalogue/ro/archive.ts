@@ -7,4 +7,7 @@ export const archive: Topic<"archive"> = {
   findings: "constatări.json",
   report: "raport.pdf",
   files: "fișiere",
+  missing: "fișiere lipsă.txt",
+  missingNote:
+    "Serverul nostru nu a găsit aceste fișiere, așa că ele lipsesc din arhivă:",
 };

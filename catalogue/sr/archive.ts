@@ -7,4 +7,6 @@ export const archive: Topic<"archive"> = {
   findings: "налази.json",
   report: "извештај.pdf",
   files: "датотеке",
+  missing: "датотеке које недостају.txt",
+  missingNote: "Наш сервер није пронашао ове датотеке, па их нема у архиви:",
 };

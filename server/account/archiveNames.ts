@@ -1,22 +1,24 @@
-/** Leaves room for a number and the extension within the 255 bytes that file systems take. */
-const MAX_STEM_BYTES = 230;
+/**
+ * In UTF-16 units, before a number is added. Windows takes paths of 259 in all, so these leave about
+ * 100 for the place that the archive is unpacked to. A name also stays within 255 bytes.
+ */
+export const NAME_LENGTHS = { folder: 60, file: 80 };
 
 // What some system refuses or reads as a path, and the marks that make text read backwards.
 const UNSAFE = /[/\\:*?"<>|\p{Cc}\p{Cs}\p{Bidi_Control}]/gu;
 const WINDOWS_DEVICE = /^(?=(con|prn|aux|nul|com\d|lpt\d) *(\.|$))/i;
 
-function cut(text: string, bytes: number): string {
-  const { read } = new TextEncoder().encodeInto(text, new Uint8Array(bytes));
-  return text.slice(0, read);
-}
+/** A signed file keeps the type of the document inside. */
+const EXTENSION = /\.[a-z\d]{1,10}(\.p7[sm])?$/i;
+
+const cut = (text: string, length: number): string =>
+  text.slice(0, length).replace(/\p{Cs}$/u, "");
 
 const withoutEdges = (text: string): string =>
   text.replace(/^[\s.]+|[\s.]+$/g, "");
 
 /** Names the entries of one folder, so that each unpacks on any system and none replaces another. */
-export function folderNamer(
-  maxStemBytes = MAX_STEM_BYTES,
-): (wanted: string) => string {
+export function folderNamer(maxLength: number): (wanted: string) => string {
   const taken = new Set<string>();
   const nextNumber = new Map<string, number>();
   // macOS and Windows ignore case.
@@ -24,11 +26,13 @@ export function folderNamer(
 
   return (wanted) => {
     const safe = withoutEdges(wanted.normalize().replace(UNSAFE, "_"));
-    const extension = /\.[a-z\d]{1,10}$/i.exec(safe)?.[0] ?? "";
+    const extension = EXTENSION.exec(safe)?.[0] ?? "";
     const written = safe.slice(0, safe.length - extension.length);
     const stem =
-      withoutEdges(cut(written, maxStemBytes)).replace(WINDOWS_DEVICE, "_") ||
-      "_";
+      withoutEdges(cut(written, maxLength - extension.length)).replace(
+        WINDOWS_DEVICE,
+        "_",
+      ) || "_";
     const plain = stem + extension;
     let name = plain;
     let number = nextNumber.get(keyOf(plain)) ?? 2;

@@ -70,9 +70,10 @@ test("deletion leaves only the listed traces, and another account as it was", as
     retained: kept,
     version: expect.any(String),
     exportBytes: expect.any(Number),
+    accountCreatedAt: expect.any(String),
   });
   expect(await ok(bidder.call("DELETE", "/me"))).toEqual({
-    deleted: { checks: 2, documents: 3, ticks: 2, devices: 1 },
+    deleted: { checks: 3, documents: 3, ticks: 2, devices: 1 },
     retained: kept,
   });
   await cleanedUp(server.context);

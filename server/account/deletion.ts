@@ -9,6 +9,7 @@ import type { Queries } from "../infra/database/database";
 import { ApiError } from "../infra/errors";
 import { assertInTime, type Call } from "../infra/http/actBefore";
 import type { Bidder } from "../infra/http/routes";
+import { namedLanguage } from "../infra/language";
 import type { Mail } from "../infra/mail";
 import { devices } from "../notifications/tables";
 import { deletionMail } from "./deletionMail";
@@ -53,8 +54,7 @@ async function eraseConfirmed(
     );
   }
   await eraseChecks(context, tx, actor, owned, now);
-  const whole = owned.length - retained.length;
-  const deleted = { checks: whole, documents, ticks, devices: 0 };
+  const deleted = { checks: owned.length, documents, ticks, devices: 0 };
   return { owned, receipt: { deleted, retained } };
 }
 
@@ -89,7 +89,9 @@ export async function deleteAccount(
     const deleted = { ...receipt.deleted, devices: phones };
     return { owned, receipt: { ...receipt, deleted } };
   });
-  const mail = deletionMail("account", bidder.language, owned, receipt);
+  // Another device may have changed the account's language since this one set it.
+  const language = namedLanguage(call.headers) ?? bidder.language;
+  const mail = deletionMail("account", language, owned, receipt);
   finish(context, bidder.sealedEmail, mail);
   return receipt;
 }
@@ -111,7 +113,9 @@ export async function deleteCheck(
     },
   );
   const { sample, sealedEmail } = found(owned);
-  const mail = deletionMail("check", owner?.language ?? null, owned, receipt);
+  const named = call.actor.kind === "bidder" && namedLanguage(call.headers);
+  const language = named || (owner?.language ?? null);
+  const mail = deletionMail("check", language, owned, receipt);
   // A sample's address may be made up, unless someone has signed in with it.
   finish(context, sample && !owner ? null : sealedEmail, mail);
   return receipt;

@@ -1,7 +1,8 @@
 import { get } from "node:http";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
-import { EXPORT_ENDING } from "@bidcheck/contract";
+import { inflateRawSync } from "node:zlib";
+import { EXPORT_ENDING, EXPORT_WITH_GAPS } from "@bidcheck/contract";
 import fc from "fast-check";
 import { expect, onTestFinished, test } from "vitest";
 import { pdfOfSize } from "../testing/files";
@@ -9,7 +10,7 @@ import { fillAccount } from "../testing/fullAccount";
 import { newEmail, ok } from "../testing/harness";
 import { serverSuite } from "../testing/suite";
 import { unzip } from "../testing/unzip";
-import { folderNamer } from "./archiveNames";
+import { folderNamer, NAME_LENGTHS } from "./archiveNames";
 
 const server = serverSuite();
 const exportOf = async ({ call }) => unzip(await ok(call("GET", "/me/export")));
@@ -45,6 +46,19 @@ const startDownload = ({ accessToken }) =>
     get(`${server.url}/me/export`, { headers }, resolve).on("error", reject);
   });
 
+/** The paths, as a reader finds them that goes front to back and never sees the directory. */
+function pathsFrontToBack(zip) {
+  const paths = [];
+  for (let at = 0; zip.toString("latin1", at, at + 4) === "PK\x03\x04"; ) {
+    const nameEnd = at + 30 + zip.readUInt16LE(at + 26);
+    const data = nameEnd + zip.readUInt16LE(at + 28);
+    paths.push(zip.toString("utf8", at + 30, nameEnd));
+    const { engine } = inflateRawSync(zip.subarray(data), { info: true });
+    at = data + engine.bytesWritten + 16;
+  }
+  return paths;
+}
+
 test("has a folder for each check, with its report, findings, ticks and files, and nothing of anyone else", async () => {
   const neighbour = await fillAccount(server);
   const { bidder, secrets, bid, retained, finished, waiting } =
@@ -65,6 +79,7 @@ test("has a folder for each check, with its report, findings, ticks and files, a
       ...["check.json", file].map((name) => `${folder(waiting)}/${name}`),
     ].sort(),
   );
+  expect(pathsFrontToBack(zip).sort()).toEqual(Object.keys(files).sort());
   const json = (name) => JSON.parse(files[`${folder(retained)}/${name}`]);
   expect(files[`${folder(retained)}/${file}`]).toEqual(bid);
   expect(files[`${folder(retained)}/report.pdf`]).toEqual(bid);
@@ -110,23 +125,31 @@ test("prints a report that has no PDF of the provider's, and leaves out a withdr
   ).toHaveLength(2);
 });
 
-test("files keep their names and diacritics, and none replaces another or leaves its folder", async () => {
+test("files keep their names and diacritics, and none replaces another, leaves its folder or is too long for Windows", async () => {
   const bidder = await server.signIn(newEmail());
-  const { id } = await server.createCheck({ email: bidder.email });
+  const { id } = await server.createCheck({
+    email: bidder.email,
+    tenderTitle: "Reabilitare ".repeat(20),
+  });
   const names = {
     "Garanție.pdf": "Garanție.pdf",
     "GARANȚIE.pdf": "GARANȚIE (2).pdf",
     "Понуда 1/2: Đak?.pdf": "Понуда 1_2_ Đak_.pdf",
     "../../up.pdf": "_.._up.pdf",
     "con.pdf": "_con.pdf",
-    [`${"ш".repeat(250)}.pdf`]: `${"ш".repeat(115)}.pdf`,
+    [`${"a".repeat(240)}.pdf`]: `${"a".repeat(76)}.pdf`,
+    [`${"ш".repeat(250)}.pdf`]: `${"ш".repeat(76)}.pdf`,
   };
   for (const name of Object.keys(names))
     await server.attach(id, pdfOfSize(100), name);
-  const unpacked = Object.keys(await exportOf(bidder)).flatMap(
-    (name) => name.split("/files/")[1] ?? [],
-  );
+  const paths = Object.keys(await exportOf(bidder));
+  expect(Math.max(...paths.map(({ length }) => length))).toBeLessThan(150);
+  const unpacked = paths.flatMap((name) => name.split("/files/")[1] ?? []);
   expect(unpacked.sort()).toEqual(Object.values(names).sort());
+});
+
+test("a signed file that is cut keeps both of its extensions", () => {
+  expect(folderNamer(12)("Propunere tehnică.pdf.p7s")).toBe("Prop.pdf.p7s");
 });
 
 test("any names become distinct ones that every system takes", () => {
@@ -145,6 +168,8 @@ test("any names become distinct ones that every system takes", () => {
       "s\u0326",
       "\u202e",
       "я".repeat(120),
+      "€".repeat(120),
+      "😀".repeat(60),
     ),
     fc.string({ unit: "binary", maxLength: 3 }),
   );
@@ -153,20 +178,53 @@ test("any names become distinct ones that every system takes", () => {
     .map((pieces) => pieces.join(""));
   fc.assert(
     fc.property(fc.array(name, { maxLength: 30 }), (wanted) => {
-      const namer = folderNamer();
+      const namer = folderNamer(NAME_LENGTHS.file);
       const given = [...wanted, ...wanted].map((one) => namer(one));
       expect(
         new Set(given.map((one) => one.normalize().toUpperCase())).size,
       ).toBe(given.length);
       for (const one of given) {
         expect(one).not.toMatch(
-          /^$|^[. ]|[. ]$|[/\\:*?"<>|\p{Cc}\u202e]|^nul(\.|$)/iu,
+          /^$|^[. ]|[. ]$|[/\\:*?"<>|\p{Cc}\p{Cs}\u202e]|^nul(\.|$)/iu,
         );
         expect(Buffer.byteLength(one)).toBeLessThanOrEqual(255);
       }
     }),
     { seed: 16 },
   );
+});
+
+test("a lost file breaks the download, unless the caller takes the rest with a note of it", async () => {
+  const bidder = await bidderWithFiles(2, 1_000);
+  const lenient = () =>
+    bidder.call("GET", "/me/export", undefined, {
+      prefer: EXPORT_WITH_GAPS.preference,
+    });
+  const endsIn = (zip, ending) => zip.toString("latin1").endsWith(ending);
+  expect(endsIn(await ok(lenient()), EXPORT_ENDING)).toBe(true);
+
+  let lose = () => null;
+  const opened = watchFiles((stream) => (opened.length ? stream : lose()));
+  const zip = await ok(lenient());
+  const { "missing files.txt": note, ...rest } = await unzip(zip);
+  expect(String(note).match(/\d\.pdf/g)).toHaveLength(1);
+  expect(
+    [String(note), ...Object.keys(rest)]
+      .join()
+      .match(/\d\.pdf/g)
+      .sort(),
+  ).toEqual(["0.pdf", "1.pdf"]);
+  expect([
+    endsIn(zip, EXPORT_WITH_GAPS.ending),
+    endsIn(zip, EXPORT_ENDING),
+  ]).toEqual([true, false]);
+
+  opened.length = 0;
+  await expect(bidder.call("GET", "/me/export")).rejects.toThrow();
+  // A store that does not answer has lost nothing.
+  opened.length = 0;
+  lose = () => Promise.reject(new Error("Timed out"));
+  await expect(lenient()).rejects.toThrow();
 });
 
 test("a file that fails its integrity check breaks the download", async () => {

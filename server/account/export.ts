@@ -5,6 +5,7 @@ import { WORDS } from "@bidcheck/catalogue/server";
 import {
   checkDetailSchema,
   EXPORT_ENDING,
+  EXPORT_WITH_GAPS,
   type Language,
   ZIP_TYPE,
 } from "@bidcheck/contract";
@@ -23,13 +24,17 @@ import { hangUpOf } from "../infra/http/hangUp";
 import type { Bidder } from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
 import { logError } from "../infra/log";
+import { isMissingObject } from "../infra/objects/openObject";
 import { onBehalfOf } from "../infra/workers/callers";
 import { readReportPdf } from "../reports/pdf";
 import { readReport } from "../reports/read";
-import { folderNamer } from "./archiveNames";
+import { folderNamer, NAME_LENGTHS } from "./archiveNames";
 
-/** Short, since Windows limits the whole path. */
-const FOLDER_NAME_BYTES = 100;
+/**
+ * A reader that goes front to back finds the end of a streamed entry only if it is deflated.
+ * Level 0 does that at no cost, and documents are compressed already.
+ */
+const DEFLATING = { level: 0, chunkSize: 128 * 1024 };
 
 /** An entry without a mode counts as made on DOS, and `unzip` then garbles its diacritics. */
 const FILE_MODE = 0o644;
@@ -38,23 +43,34 @@ interface Entry {
   name: string;
   content: Readable | Uint8Array;
   date?: string;
-  /** Documents and PDFs are compressed already. */
-  compress?: boolean;
 }
 
 function asJson(name: string, value: unknown): Entry {
-  const content = Buffer.from(JSON.stringify(value, null, 2));
-  return { name, content, compress: true };
+  return { name, content: Buffer.from(JSON.stringify(value, null, 2)) };
 }
 
-/** Each part is read as the bidder when its turn comes. */
+/** Each part is read as the bidder when its turn comes. Lost files go to `gaps`, or else fail. */
 async function* entriesOf(
   context: Context,
   bidder: Bidder,
   language: Language,
   checkIds: string[],
+  gaps?: string[],
 ): AsyncGenerator<Entry> {
   const names = WORDS[language].archive;
+  async function* stored(
+    name: string,
+    download: Promise<Download>,
+    date?: string,
+  ): AsyncGenerator<Entry> {
+    try {
+      yield { name, content: (await download).body, date };
+    } catch (error) {
+      if (!gaps || !isMissingObject(error)) throw error;
+      gaps.push(name);
+    }
+  }
+
   const email = context.keyring.unseal("address", bidder.sealedEmail);
   yield asJson(names.account, {
     email: email.toString(),
@@ -63,7 +79,7 @@ async function* entriesOf(
     exportedAt: context.now(),
   });
 
-  const nameFolder = folderNamer(FOLDER_NAME_BYTES);
+  const nameFolder = folderNamer(NAME_LENGTHS.folder);
   for (const id of checkIds) {
     // The schema leaves out the provider's fields.
     const check = checkDetailSchema.parse(
@@ -78,21 +94,24 @@ async function* entriesOf(
         check.report.id,
       );
       yield asJson(`${folder}/${names.findings}`, JSON.parse(String(json)));
-      const { body } = await readReportPdf(
-        context,
-        bidder,
-        check.report.id,
-        language,
+      yield* stored(
+        `${folder}/${names.report}`,
+        readReportPdf(context, bidder, check.report.id, language),
       );
-      yield { name: `${folder}/${names.report}`, content: body };
     }
-    const nameFile = folderNamer();
+    const nameFile = folderNamer(NAME_LENGTHS.file);
     for (const file of check.documents) {
       if (file.deletedAt) continue;
-      const name = `${folder}/${names.files}/${nameFile(file.fileName)}`;
-      const { body } = await downloadDocument(context, bidder, file.id);
-      yield { name, content: body, date: file.uploadedAt };
+      yield* stored(
+        `${folder}/${names.files}/${nameFile(file.fileName)}`,
+        downloadDocument(context, bidder, file.id),
+        file.uploadedAt,
+      );
     }
+  }
+  if (gaps?.length) {
+    const note = [names.missingNote, "", ...gaps, ""].join("\r\n");
+    yield { name: names.missing, content: Buffer.from(note) };
   }
 }
 
@@ -121,23 +140,26 @@ export async function exportAccount(
     isAnyOf(deletions.checkId, ids),
   );
 
-  const zip = new ZipStream({ comment: EXPORT_ENDING });
+  const zip = new ZipStream({ zlib: DEFLATING });
   const add = promisify(zip.entry.bind(zip));
   const signal = hangUpOf(request);
   const asBidder = onBehalfOf(context, request);
-  const entries = entriesOf(asBidder, bidder, language, ids);
+  const gaps: string[] | undefined =
+    request.headers.prefer === EXPORT_WITH_GAPS.preference ? [] : undefined;
+  const entries = entriesOf(asBidder, bidder, language, ids, gaps);
   async function write(): Promise<void> {
-    for await (const { name, content, compress, date = now() } of entries) {
+    for await (const { name, content, date = now() } of entries) {
       const source =
         content instanceof Readable ? content : Readable.from([content]);
       // zip-stream hears only a source's first error, and answers only while it is read.
       await Promise.all([
         finished(addAbortSignal(signal, source)),
-        add(source, { name, date, mode: FILE_MODE, store: !compress }),
+        add(source, { name, date, mode: FILE_MODE, store: false }),
       ]);
       // So that nothing added after a sign-out gets in.
       await request.recheckSession();
     }
+    zip.setComment(gaps?.length ? EXPORT_WITH_GAPS.ending : EXPORT_ENDING);
     zip.finalize();
   }
   write().catch((error: Error) => {

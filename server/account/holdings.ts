@@ -31,7 +31,7 @@ export async function countHoldings(
   db: Queries,
   owned: CheckRow[],
   now: Date,
-): Promise<Holdings> {
+): Promise<Omit<Holdings, "accountCreatedAt">> {
   const ids = owned.map(({ id }) => id);
   const [ticked] = await db
     .select({ total: count() })
@@ -82,13 +82,14 @@ export async function lockAccount(
   tx: Queries,
   { userId }: Bidder,
   strength: "update" | "share",
-): Promise<void> {
+): Promise<{ createdAt: Date }> {
   const [user] = await tx
-    .select({ id: users.id })
+    .select({ createdAt: users.createdAt })
     .from(users)
     .where(eq(users.id, userId))
     .for(strength);
   if (!user) throw accountDeleted();
+  return user;
 }
 
 /** All of the checks that the actor reaches, or the one named. */
@@ -102,13 +103,14 @@ export function readHoldings(
   checkId?: string,
 ): Promise<Holdings> {
   return database.transaction(async (tx) => {
-    await lockAccount(tx, bidder, "share");
+    const { createdAt } = await lockAccount(tx, bidder, "share");
     const owned = await tx
       .select()
       .from(checks)
       .where(ownChecks(bidder, checkId))
       .orderBy(asc(checks.id));
     if (checkId && owned.length === 0) throw notFound();
-    return countHoldings(tx, owned, now());
+    const counted = await countHoldings(tx, owned, now());
+    return { ...counted, accountCreatedAt: createdAt.toISOString() };
   });
 }

@@ -51,7 +51,7 @@ test("deleting checks one by one leaves only the listed traces, and the account'
   expect(
     await ok(bidder.call("DELETE", `/checks/${retained.check.id}`)),
   ).toMatchObject({
-    deleted: { checks: 0, documents: 1 },
+    deleted: { checks: 1, documents: 1 },
     retained: [{ orderRef: retained.check.orderRef }],
   });
   await ok(bidder.call("DELETE", `/checks/${waiting.check.id}`));
