@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "playwright-core";
 import { expect, test } from "vitest";
 import { pdfOfSize } from "../server/testing/files";
+import { objectKeys } from "../server/testing/inventory";
 import { unzip } from "../server/testing/unzip";
 import {
   button,
@@ -104,7 +105,7 @@ test("the download shows progress and unpacks, and a broken one is not saved", a
     { times: 1 },
   );
   await button(page, /^Download my data/).click();
-  await see(page, "Not finished");
+  await see(page, "Your data was not downloaded");
   await inspect(page, "export-failed");
   expect(downloads).toEqual([]);
 
@@ -120,10 +121,29 @@ test("the download shows progress and unpacks, and a broken one is not saved", a
     /^Bid Checker data .+\.zip$/,
   );
   const files = await unzip(await readFile(await downloads[0].path()));
-  expect(
-    files[`${check.orderRef} ${DUE_SOON}/files/${FILE}`].equals(CONTENT),
-  ).toBe(true);
+  const folder = `${check.orderRef} ${DUE_SOON}`.slice(0, 60).trim();
+  expect(files[`${folder}/files/${FILE}`].equals(CONTENT)).toBe(true);
   expect(await storedFileKeys(page)).toEqual([]);
+});
+
+test("with a stored file lost, the rest is saved and the deletion form says so", async () => {
+  const { context } = suite.server;
+  const before = await objectKeys(context);
+  const { email } = await anAccount();
+  for (const key of await objectKeys(context)) {
+    if (key.startsWith("files/") && !before.includes(key))
+      await context.objects.remove(key);
+  }
+  const page = await suite.open({ as: email, path: "settings/delete" });
+  await confirmField(page).fill("DELETE");
+  const saved = page.waitForEvent("download");
+  await button(page, /^Download my data/).click();
+  const files = await unzip(await readFile(await (await saved).path()));
+  expect(String(files["missing files.txt"])).toContain(FILE);
+  await see(page, /could not find some of your files.*lost for good/);
+  expect(await confirmField(page).inputValue()).toBe("");
+  await button(page, "Delete everything").scrollIntoViewIfNeeded();
+  await inspect(page, "export-incomplete");
 });
 
 test("after a lost reply the app says that it does not know, also after a reload, and then finds out", async () => {

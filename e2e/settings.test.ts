@@ -127,7 +127,7 @@ test("acceptance 12: deleting with the typed confirmation returns to Sign-in, an
     "2 checks",
     "1 file",
     "1 tick",
-    "on the web",
+    "Your account",
     "1 check is not finished",
     WAITING,
     `Order ${kept.orderRef}`,
@@ -148,7 +148,7 @@ test("acceptance 12: deleting with the typed confirmation returns to Sign-in, an
   await deleteButton(page).click();
 
   await expectWiped(page);
-  await see(page, "1 check, 1 file and 1 tick are gone");
+  await see(page, "2 checks, 1 file and 1 tick are gone");
   await see(page, kept.orderRef);
   await inspect(page, "deleted");
   expect(await fetchFile()).toEqual([401, 404]);

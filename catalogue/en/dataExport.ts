@@ -6,7 +6,21 @@ export const dataExport = {
   preparing: "Preparing…",
   progress: "{received} so far",
   cancel: "Cancel the download",
-  failed: "The download did not finish, so nothing was saved.",
-  failedHint:
-    "Not finished. Check your connection and free space, and tap to try again.",
+  outcomes: {
+    failed: "Your data was not downloaded",
+    incomplete: "Your download is incomplete",
+  },
+  faults: {
+    interrupted:
+      "The connection was lost, or our server could not finish the download.",
+    noRoom: "This phone does not have enough free space.",
+    notOffered: "The ZIP could not be offered for saving.",
+  },
+  lacksFiles:
+    "Our server could not find some of your files. A note in the ZIP names them.",
+  lacksTicks: {
+    one: "It lacks {count} tick that this device could not send.",
+    other: "It lacks {count} ticks that this device could not send.",
+  },
+  again: "Download again",
 } as const;

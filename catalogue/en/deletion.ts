@@ -37,10 +37,15 @@ export const deletion = {
   offlineHint:
     "Deleting needs a connection. Nothing is deleted automatically when it returns.",
   waitForExport: "You can delete once your download has finished.",
+  withoutCopy: "What you delete without a copy is lost for good.",
   changed: "The summary has changed",
   changedHint: `Read it again above, then type ${DELETION_WORD} if you still want to go on.`,
 
-  done: { check: "The check was deleted", file: "The file was deleted" },
+  done: {
+    account: "Your data was deleted",
+    check: "The check was deleted",
+    file: "The file was deleted",
+  },
   unconfirmed: {
     account: "Not confirmed: your data may already be gone",
     check: "Not confirmed: the check may already be gone",

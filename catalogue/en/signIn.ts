@@ -64,14 +64,14 @@ export const signIn = {
   deletedUnseen: "It was removed from our server and from this device.",
   deletedCounts: "{checks}, {files} and {ticks} are gone.",
   retained: {
-    one: "Of {count} other check only the order record remains, kept by law without your address: {orders}.",
+    one: "The law makes us keep the record of {count} order, without your address, files or findings: {orders}.",
     other:
-      "Of {count} other checks only the order record remains, kept by law without your address: {orders}.",
+      "The law makes us keep the records of {count} orders, without your address, files or findings: {orders}.",
   },
   retainedSome: {
-    one: "Of {count} other check only the order record remains, kept by law without your address: {orders} and {more} more.",
+    one: "The law makes us keep the record of {count} order, without your address, files or findings: {orders} and {more} more.",
     other:
-      "Of {count} other checks only the order record remains, kept by law without your address: {orders} and {more} more.",
+      "The law makes us keep the records of {count} orders, without your address, files or findings: {orders} and {more} more.",
   },
   orderUntil: "{orderRef} until {date}",
 

@@ -8,7 +8,23 @@ export const dataExport: Topic<"dataExport"> = {
   preparing: "Se pregătește…",
   progress: "{received} până acum",
   cancel: "Anulați descărcarea",
-  failed: "Descărcarea nu s-a finalizat, așa că nu s-a salvat nimic.",
-  failedHint:
-    "Nu s-a finalizat. Verificați conexiunea și spațiul liber, apoi apăsați pentru a reîncerca.",
+  outcomes: {
+    failed: "Datele nu au fost descărcate",
+    incomplete: "Arhiva descărcată este incompletă",
+  },
+  faults: {
+    interrupted:
+      "Conexiunea s-a întrerupt sau serverul nostru nu a putut finaliza descărcarea.",
+    noRoom: "Telefonul nu are suficient spațiu liber.",
+    notOffered: "Arhiva nu a putut fi oferită pentru salvare.",
+  },
+  lacksFiles:
+    "Serverul nostru nu a găsit unele dintre fișierele dumneavoastră. Ele sunt enumerate într-o notă din arhivă.",
+  lacksTicks: {
+    one: "Lipsește {count} bifă pe care acest dispozitiv nu a putut-o trimite.",
+    few: "Lipsesc {count} bife pe care acest dispozitiv nu le-a putut trimite.",
+    other:
+      "Lipsesc {count} de bife pe care acest dispozitiv nu le-a putut trimite.",
+  },
+  again: "Descărcați din nou",
 };

@@ -53,10 +53,15 @@ export const deletion: Topic<"deletion"> = {
   offlineHint:
     "Ștergerea necesită conexiune. Nimic nu se va șterge automat mai târziu.",
   waitForExport: "Puteți șterge după ce se încheie descărcarea.",
+  withoutCopy: "Ce ștergeți fără să aveți o copie se pierde definitiv.",
   changed: "Rezumatul s-a schimbat",
   changedHint: `Recitiți-l mai sus, apoi scrieți ${DELETION_WORD} dacă doriți să continuați.`,
 
-  done: { check: "Verificarea a fost ștearsă", file: "Fișierul a fost șters" },
+  done: {
+    account: "Datele dumneavoastră au fost șterse",
+    check: "Verificarea a fost ștearsă",
+    file: "Fișierul a fost șters",
+  },
   unconfirmed: {
     account: "Neconfirmat: este posibil ca datele să fi fost deja șterse",
     check: "Neconfirmat: este posibil ca verificarea să fi fost deja ștearsă",

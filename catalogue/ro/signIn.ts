@@ -71,16 +71,16 @@ export const signIn: Topic<"signIn"> = {
     "Au fost șterse de pe serverul nostru și de pe acest dispozitiv.",
   deletedCounts: "Am șters {checks}, {files} și {ticks}.",
   retained: {
-    one: "Pentru încă {count} verificare rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
-    few: "Pentru alte {count} verificări rămâne doar evidența comenzilor, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
+    one: "Legea ne obligă să păstrăm evidența unei comenzi, fără adresa dumneavoastră, fișiere sau constatări: {orders}.",
+    few: "Legea ne obligă să păstrăm evidența a {count} comenzi, fără adresa dumneavoastră, fișiere sau constatări: {orders}.",
     other:
-      "Pentru alte {count} de verificări rămâne doar evidența comenzilor, păstrată conform legii, fără adresa dumneavoastră: {orders}.",
+      "Legea ne obligă să păstrăm evidența a {count} de comenzi, fără adresa dumneavoastră, fișiere sau constatări: {orders}.",
   },
   retainedSome: {
-    one: "Pentru încă {count} verificare rămâne doar evidența comenzii, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
-    few: "Pentru alte {count} verificări rămâne doar evidența comenzilor, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
+    one: "Legea ne obligă să păstrăm evidența unei comenzi, fără adresa dumneavoastră, fișiere sau constatări: {orders} și încă {more}.",
+    few: "Legea ne obligă să păstrăm evidența a {count} comenzi, fără adresa dumneavoastră, fișiere sau constatări: {orders} și încă {more}.",
     other:
-      "Pentru alte {count} de verificări rămâne doar evidența comenzilor, păstrată conform legii, fără adresa dumneavoastră: {orders} și încă {more}.",
+      "Legea ne obligă să păstrăm evidența a {count} de comenzi, fără adresa dumneavoastră, fișiere sau constatări: {orders} și încă {more}.",
   },
   orderUntil: "{orderRef} până la {date}",
 

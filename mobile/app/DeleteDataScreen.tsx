@@ -24,15 +24,15 @@ export function DeleteDataScreen({
 }: ScreenProps<"DeleteData" | "DeleteCheck">): ReactElement {
   const { deletion: text, checks } = useWords();
   const checkId = route.params?.checkId;
-  const target = summaryTarget(checkId);
   const { email } = useSession();
   const summary = useQuery(summaryQuery(checkId));
   const seen = summary.data;
+  const target = summaryTarget(checkId, seen?.holdings.accountCreatedAt);
   const underWay = isUnderWay(useDeletion(target));
   const only = checkId ? seen?.checks[0] : undefined;
 
   async function confirm(version: string): Promise<void> {
-    const outcome = await deleteAsSeen(version, checkId);
+    const outcome = await deleteAsSeen(version, target);
     if (checkId && outcome === "done" && navigation.isFocused())
       navigation.goBack();
   }

@@ -1,5 +1,6 @@
 const { killApp, signInAs, startApp, until } = require("@/testing/app");
 const { storedFiles } = require("@/testing/fakeFiles");
+const { tapDestination } = require("@/testing/fakeMedia");
 const { nodeFetch } = require("@/testing/fakes");
 const { phone, setAppState, setOnline } = require("@/testing/phone");
 const { newEmail, standInSuite } = require("@/testing/standIn");
@@ -34,12 +35,17 @@ async function launch() {
   const press = async (name) =>
     app.fireEvent.press(await app.screen.findByRole("button", { name }));
   const see = (text) => app.screen.findAllByText(text);
-  const type = async () =>
+  const type = async (word = "DELETE") =>
     app.fireEvent.changeText(
       await app.screen.findByLabelText("Type DELETE to confirm"),
-      "DELETE",
+      word,
     );
-  return { ...app, press, see, type };
+  const typed = () =>
+    app.screen.getByLabelText("Type DELETE to confirm").props.value;
+  const canDelete = () =>
+    !app.screen.getByRole("button", { name: "Delete everything" }).props
+      .accessibilityState.disabled;
+  return { ...app, press, see, type, typed, canDelete };
 }
 
 /** Signed in, with a ready check that has a file, and one other check. */
@@ -54,6 +60,11 @@ async function start() {
   const app = await launch();
   await until(() => onPhone().includes(QUOTE));
   return { ...app, email, check, web };
+}
+
+function endSessionOnServer() {
+  const { refreshToken } = JSON.parse(phone.keychain.get("session")).tokens;
+  return server.call("POST", "/auth/sign-out", { refreshToken });
 }
 
 const TARGETS = {
@@ -177,12 +188,82 @@ test("a failure is told after the bidder has gone back, and again after a restar
 test("a session that has ended lands on Sign-in, saying that nothing was deleted", async () => {
   const app = await start();
   await TARGETS.account.open(app);
-  const { refreshToken } = JSON.parse(phone.keychain.get("session")).tokens;
-  await server.call("POST", "/auth/sign-out", { refreshToken });
+  await endSessionOnServer();
   await app.press("Delete everything");
   await app.screen.findByLabelText("E-mail");
   await app.see("Nothing was deleted");
   expect((await app.web("GET", "/checks")).body.checks).toHaveLength(2);
+});
+
+test.each([
+  ["account", "reply lost", "done"],
+  ["account", "request lost", "refused"],
+  ["check", "reply lost", "done"],
+  ["check", "request lost", "of no concern to another address"],
+])(
+  "after the session ends, the %s's deletion with its %s turns out %s",
+  async (kind, fault, outcome) => {
+    const target = TARGETS[kind];
+    const app = await start();
+    await target.open(app);
+    const network = trouble(fault, target.call).staysDown();
+    await app.press(target.button);
+    await app.see(target.unconfirmed);
+    await require("@/services/session/lifecycle").endSession("expiry");
+    await app.press("OK");
+    network.reconnect();
+    network.outwait();
+
+    const { sendCode, verifyCode } = require("@/services/session");
+    const email = target[outcome] ? app.email : newEmail();
+    await sendCode(email);
+    await verifyCode(email, "123456");
+    await app.see(target[outcome] ?? "No checks for this e-mail yet.");
+    if (outcome !== "done")
+      expect(app.screen.queryByText(target.done)).toBeNull();
+    await until(() => !app.screen.queryByText(target.unconfirmed));
+    expect(network.sent).toBe(1);
+  },
+);
+
+test("a refusal keeps its reason over a restart, and goes when another deletion succeeds", async () => {
+  const first = await start();
+  await TARGETS.account.open(first);
+  await server.createCheck(first.email);
+  await first.press("Delete everything");
+  await until(() => onPhone().includes("summary_changed"));
+
+  const app = await launch();
+  await app.see("Something changed after you read the summary.");
+  await TARGETS.check.open(app);
+  await app.press("Delete this check");
+  await app.see("The check was deleted");
+  expect(app.screen.queryByText("Nothing was deleted")).toBeNull();
+  await until(() => !onPhone().includes("deletion:"));
+});
+
+test("a refunded order is not one to keep, ДЕЛЕТЕ gets a hint, and a check whose record stays counts as deleted", async () => {
+  const email = newEmail();
+  const { id, orderRef } = await server.createCheck(email, {
+    retainUntil: "2099-05-31",
+  });
+  await server.provider("POST", `/provider/checks/${id}/refund`);
+  await signInAs(email);
+  const app = await launch();
+  await TARGETS.account.open(app);
+  await app.see("1 check");
+  expect(app.screen.queryByText("You may still need")).toBeNull();
+
+  const hinted = [];
+  for (const word of ["ДЕЛЕТЕ", "DЕLЕТЕ", "delete", "DEL", "", "DELETE "]) {
+    await app.type(word);
+    if (app.screen.queryByText(/capital Latin letters/)) hinted.push(word);
+  }
+  expect(hinted).toEqual(["ДЕЛЕТЕ", "DЕLЕТЕ", "delete"]);
+  await app.press("Delete everything");
+  await app.see(
+    new RegExp(`^1 check, .* record of 1 order.*${orderRef} until 31 May 2099`),
+  );
 });
 
 test("an order that arrives meanwhile is shown before anything is deleted", async () => {
@@ -196,9 +277,7 @@ test("an order that arrives meanwhile is shown before anything is deleted", asyn
   await app.see("The summary has changed");
   await app.see("Comandă nouă");
   await app.see("3 checks");
-  expect(app.screen.getByLabelText("Type DELETE to confirm").props.value).toBe(
-    "",
-  );
+  expect(app.typed()).toBe("");
   expect((await app.web("GET", "/checks")).body.checks).toHaveLength(3);
 
   await app.type();
@@ -322,21 +401,80 @@ describe("the notifications switch", () => {
 });
 
 describe("Download my data", () => {
-  async function download(intercept) {
+  const passOn = (forward) => forward();
+  async function download(intercept, prepare) {
     const app = await start();
     await app.press("Settings");
     phone.intercept = (request, forward) =>
       request.url.endsWith("/export") ? intercept(forward) : forward();
+    await prepare?.(app);
     await app.press(/^Download my data/);
     return app;
   }
 
-  test("goes whole to the share sheet, and no copy stays", async () => {
-    await download((forward) => forward());
-    await until(() => phone.shared.length > 0 && storedFiles().length === 0);
-    const [{ name, bytes }] = phone.shared;
+  test("goes whole to the share sheet, outlasts a cancelled Mail, and is removed on the next screen", async () => {
+    const app = await download(passOn);
+    await until(() => phone.shared.length > 0 && phone.awake.size === 0);
+    tapDestination();
+    const [, { name, bytes }] = phone.shared;
     expect(name).toMatch(/^Bid Checker data .+\.zip$/);
     expect(bytes.includes(`${LEAVING}/files/Anexa.pdf`)).toBe(true);
+    await app.press("Back");
+    await until(() => storedFiles().length === 0);
+  });
+
+  test("names a tick that cannot be sent, and sends it first when it can", async () => {
+    let stuck = true;
+    const app = await download(passOn, async ({ check }) => {
+      phone.intercept = (request, forward) =>
+        stuck && request.url.endsWith("/tick")
+          ? new Response("", { status: 502 })
+          : forward();
+      const { cachedReport } = require("@/services/reports/query");
+      const [finding] = cachedReport(check.id).findings;
+      require("@/services/ticks").setFixed(check.id, finding, true);
+    });
+    await app.see(/incomplete. It lacks 1 tick/);
+    stuck = false;
+    await app.press(/^Download my data/);
+    await app.see(/^One ZIP with/);
+    expect(
+      phone.shared.map(({ bytes }) => bytes.includes('"fixed": true')),
+    ).toEqual([false, true]);
+  });
+
+  test("a full phone is named as the cause", async () => {
+    const { see } = await download(passOn, () => {
+      require("expo-file-system").Paths.availableDiskSpace = 100;
+    });
+    await see(/not downloaded. This phone does not have enough free space/);
+  });
+
+  test("a failure clears the typed word, and is told beside the button until a download succeeds", async () => {
+    let cut;
+    let answer = () =>
+      new Promise((_, reject) => {
+        cut = reject;
+      });
+    const app = await download((forward) => answer(forward));
+    await app.press(/^Delete my data/);
+    await app.type();
+    await until(() => cut);
+    cut(new Error("Lost"));
+    const warning = /could not finish the download. What you delete/;
+    await app.see(warning);
+    expect([app.typed(), app.canDelete()]).toEqual(["", false]);
+
+    await app.press("Download again");
+    await app.press("Cancel the download");
+    await app.type();
+    await app.see(warning);
+    expect(app.canDelete()).toBe(true);
+
+    answer = passOn;
+    await app.press("Download again");
+    await app.see(/^One ZIP with/);
+    expect(app.screen.queryByText(warning)).toBeNull();
   });
 
   test.each([
@@ -350,21 +488,19 @@ describe("Download my data", () => {
     ["a lost connection", () => Promise.reject(new Error("Lost"))],
   ])("%s is never offered", async (_, intercept) => {
     const { see } = await download(intercept);
-    await see(/Not finished/);
+    await see(/not downloaded. The connection was lost/);
     expect([phone.shared, storedFiles()]).toEqual([[], []]);
   });
 
-  test("holds back a deletion while it runs, and can be cancelled", async () => {
+  test("holds back a deletion while it runs, keeps the phone awake, and can be cancelled", async () => {
     const app = await download(() => new Promise(() => {}));
     await app.press(/^Delete my data/);
     await app.type();
     await app.see("You can delete once your download has finished.");
-    expect(
-      app.screen.getByRole("button", { name: "Delete everything" }).props
-        .accessibilityState.disabled,
-    ).toBe(true);
+    expect([app.canDelete(), phone.awake.size]).toEqual([false, 1]);
     await app.press("Cancel the download");
     await until(() => !app.screen.queryByText(/You can delete once/));
+    await until(() => phone.awake.size === 0);
     expect([phone.shared, storedFiles()]).toEqual([[], []]);
   });
 });

@@ -1,5 +1,6 @@
 const { signInAs, startApp, startServices, until } = require("@/testing/app");
 const { storedFiles } = require("@/testing/fakeFiles");
+const { tapDestination } = require("@/testing/fakeMedia");
 const { phone, setAppState } = require("@/testing/phone");
 const { newEmail, standInSuite } = require("@/testing/standIn");
 
@@ -24,13 +25,16 @@ async function signInWithReport() {
   return id;
 }
 
+const savedPdfs = () =>
+  storedFiles().filter((path) => path.startsWith("Documents/"));
+
 test("the PDF goes to the viewer and the share sheet under a readable name, also offline after a restart", async () => {
   const id = await signInWithReport();
   await server.setFaults([{ path: "/pdf", error: "unauthorized", times: 1 }]);
   const first = await launchAtPdf();
   await first.press("Share");
   expect(phone.requests).toContain("POST /auth/refresh");
-  expect(storedFiles()).toEqual([
+  expect(savedPdfs()).toEqual([
     expect.stringMatching(`^Documents/files/${id}_report_[^/]+/${NAME}$`),
   ]);
   expect(first.screen.getByLabelText("Report PDF").props).toMatchObject({
@@ -85,11 +89,14 @@ test("a copy that could not be replaced is marked outdated, also on the button t
 
   phone.intercept = undefined;
   await press("Update");
+  await screen.findByText("Share");
+  // A sheet that is still open keeps its file, though the saved copy was replaced.
+  tapDestination();
   await press("Share");
-  const [good, outdated, corrected] = phone.shared;
-  expect(outdated).toEqual(good);
+  const [good, outdated, late, corrected] = phone.shared;
+  expect([outdated, late]).toEqual([good, good]);
   expect(corrected.bytes).not.toEqual(good.bytes);
-  expect(storedFiles()).toHaveLength(1);
+  expect(savedPdfs()).toHaveLength(1);
 });
 
 test("a login page, half a file or a 410 never replaces a good copy", async () => {
@@ -119,7 +126,7 @@ test("a login page, half a file or a 410 never replaces a good copy", async () =
     await screen.findByText(notice);
     await press("Share");
     expect(phone.shared.at(-1)).toEqual(good);
-    expect(storedFiles()).toHaveLength(1);
+    expect(savedPdfs()).toHaveLength(1);
   }
 });
 

@@ -114,6 +114,8 @@ const network = () =>
       if (!response.ok)
         throw new Error(`response has status ${response.status}`);
       const bytes = Buffer.from(await response.arrayBuffer());
+      if (bytes.length > Paths.availableDiskSpace)
+        throw new Error("No space left on device");
       onProgress?.({ bytesWritten: bytes.length, totalBytes: -1 });
       if (file.exists && !idempotent) throw new Error("it already exists");
       file.write(bytes);
@@ -151,9 +153,12 @@ class File extends Entry {
       throw new Error("the folder doesn't exist");
     phone.files.set(this.uri, { bytes: Buffer.from(content), at: Date.now() });
   }
-  moveSync(target) {
+  copySync(target) {
     if (target.exists) throw new Error("it already exists");
     target.write(this.bytesSync());
+  }
+  moveSync(target) {
+    this.copySync(target);
     phone.files.get(target.uri).at = this.lastModified;
     this.delete();
     this.uri = target.uri;
@@ -182,6 +187,8 @@ class File extends Entry {
 const Paths = {
   document: new Directory(HOME, "Documents"),
   cache: new Directory(HOME, "Library", "Caches"),
+  /** Only downloads heed it. */
+  availableDiskSpace: 2 ** 30,
 };
 
 /** Writes a file as native code does, making its folder. Returns its address. */

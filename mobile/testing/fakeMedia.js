@@ -104,11 +104,15 @@ exports.camera = () => {
   };
 };
 
+/** The user taps a destination in the open share sheet. Only now is the file read. */
+exports.tapDestination = (uri = phone.shared.at(-1).uri) => {
+  const file = new File(uri);
+  phone.shared.push({ uri, name: file.name, bytes: file.bytesSync() });
+};
+
+/** It resolves after the first destination, also if that was cancelled and the sheet is still open. */
 exports.sharing = () => ({
-  async shareAsync(uri) {
-    const file = new File(uri);
-    phone.shared.push({ name: file.name, bytes: file.bytesSync() });
-  },
+  shareAsync: async (uri) => exports.tapDestination(uri),
 });
 
 exports.linking = () => ({

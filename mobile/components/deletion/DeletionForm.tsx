@@ -9,7 +9,7 @@ import { TextField } from "@/components/common/TextField";
 import { useDeletion } from "@/hooks/useDeletion";
 import { useOnline } from "@/hooks/useOnline";
 import { useWords } from "@/hooks/useWords";
-import { exportStore } from "@/services/dataExport";
+import { exportStore, startExport } from "@/services/dataExport";
 import { isUnderWay } from "@/services/deletion/pending";
 import type { TargetOf } from "@/services/deletion/targets";
 
@@ -25,18 +25,26 @@ export function DeletionForm({
   version,
   onConfirm,
 }: Props): ReactElement {
-  const { deletion: text, common } = useWords();
+  const words = useWords();
+  const { deletion: text, common, dataExport } = words;
   const online = useOnline();
   const deletion = useDeletion(target);
-  const exporting = useStore(exportStore).phase === "downloading";
+  const { progress, problem } = useStore(exportStore);
   const [entry, setEntry] = useState({ version, typed: "" });
+  const [knownProblem, setKnownProblem] = useState(problem);
+  // The word was typed in the belief that there would be a copy.
+  if (problem && problem !== knownProblem) {
+    setKnownProblem(problem);
+    setEntry({ ...entry, typed: "" });
+  }
 
+  const exporting = progress !== undefined;
   const busy = isUnderWay(deletion);
   const changed = entry.version !== version;
   const typed = changed ? "" : entry.typed;
   const word = typed.trim();
   const confirmed = word === DELETION_WORD;
-  const wrongCase = !confirmed && word.toUpperCase() === DELETION_WORD;
+  const mistyped = !DELETION_WORD.startsWith(word);
   const busyLabel =
     deletion?.phase === "unknown" ? text.checking : text.deleting;
 
@@ -54,7 +62,7 @@ export function DeletionForm({
       {/* Return only closes the keyboard: this step takes a press of its own. */}
       <TextField
         label={text.confirmLabel}
-        error={wrongCase ? text.needsCapitals : undefined}
+        error={mistyped ? text.needsCapitals : undefined}
         value={typed}
         onChangeText={(next) => setEntry({ version, typed: next })}
         autoCapitalize="characters"
@@ -71,6 +79,16 @@ export function DeletionForm({
         />
       )}
       {exporting && <Banner icon="download" title={text.waitForExport} />}
+      {problem && !exporting && (
+        <Banner
+          announce
+          icon="alert-triangle"
+          tone="accent"
+          title={dataExport.outcomes[problem.outcome]}
+          message={`${problem.cause(words)} ${text.withoutCopy}`}
+          action={{ label: dataExport.again, onPress: startExport }}
+        />
+      )}
       <Button
         icon="trash-2"
         label={busy ? busyLabel : text.confirm[target.kind]}

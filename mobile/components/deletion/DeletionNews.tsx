@@ -13,7 +13,12 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useSession } from "@/hooks/useSession";
 import { useWords } from "@/hooks/useWords";
 import { cachedCheck, cachedDetail } from "@/services/checks/queries";
-import { type Deletion, deletions, forget } from "@/services/deletion/pending";
+import {
+  type Deletion,
+  deletions,
+  forget,
+  hide,
+} from "@/services/deletion/pending";
 import type { Target } from "@/services/deletion/targets";
 
 function nameOf(words: Words, target: Target): string | undefined {
@@ -34,7 +39,7 @@ function explain(
   const text = words.deletion;
   if (phase === "unknown") return signedIn ? text.asking : text.signInToSee;
   if (!signedIn) return text.signInToRepeat;
-  if (!error || hasCode(error, "too_late")) return text.notCarriedOut;
+  if (hasCode(error, "too_late", "session_expired")) return text.notCarriedOut;
   return hasCode(error, "summary_changed")
     ? text.outdated
     : describeError(words, error);
@@ -54,7 +59,7 @@ function DeletionNotice({ deletion }: { deletion: Deletion }): ReactElement {
   useAnnouncement(`${title}. ${message}`);
   const dismiss = {
     label: text.acknowledge,
-    onPress: () => void forget(target),
+    onPress: () => void (refused ? forget : hide)(target),
   };
   return (
     <Notice

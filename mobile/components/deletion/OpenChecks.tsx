@@ -8,7 +8,7 @@ import { Hint, Text } from "@/components/common/Text";
 import { useNow } from "@/hooks/useNow";
 import { useWords } from "@/hooks/useWords";
 
-/** The checks that the bidder may still need: the deadline is ahead, or the work goes on. */
+/** The checks that the bidder may still need: the work goes on, or there is a report and the deadline is ahead. */
 export function OpenChecks({
   checks,
 }: {
@@ -19,7 +19,8 @@ export function OpenChecks({
   const now = useNow();
   const open = sortByDeadline(checks, now).filter(
     ({ status, submissionDeadline }) =>
-      isUnfinished(status) || Date.parse(submissionDeadline) > now,
+      isUnfinished(status) ||
+      (status === "report_ready" && Date.parse(submissionDeadline) > now),
   );
   const unfinished = open.filter(({ status }) => isUnfinished(status)).length;
   if (open.length === 0) return null;

@@ -14,20 +14,23 @@ const NEARLY_FULL = 0.95;
 export function ExportRow(): ReactElement {
   const words = useWords();
   const text = words.dataExport;
-  const state = useStore(exportStore);
-  if (state.phase !== "downloading") {
-    const failed = state.phase === "failed";
+  const { progress, problem } = useStore(exportStore);
+  if (!progress) {
     return (
       <Row
-        icon={failed ? "alert-circle" : "download"}
-        tone={failed ? "waiting" : undefined}
+        icon={problem ? "alert-circle" : "download"}
+        tone={problem ? "waiting" : undefined}
         label={text.title}
-        hint={failed ? text.failedHint : text.hint}
+        hint={
+          problem
+            ? `${text.outcomes[problem.outcome]}. ${problem.cause(words)}`
+            : text.hint
+        }
         onPress={() => void startExport()}
       />
     );
   }
-  const { bytes, expectedBytes } = state;
+  const { bytes, expectedBytes } = progress;
   return (
     <View>
       <Row

@@ -1,6 +1,6 @@
 import { ZIP_TYPE } from "@bidcheck/contract";
 import { Directory, File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
+import { shareFile } from "@/services/shareSheet";
 import type { ArchiveStore } from "./types";
 
 const folder = (): Directory => new Directory(Paths.cache, "export");
@@ -24,11 +24,12 @@ export const archiveStore: ArchiveStore = {
           handle.close();
         }
       },
-      // Resolves when the sheet closes, after the chosen app has taken its copy.
       handOver: () =>
-        shareAsync(file.uri, { mimeType: ZIP_TYPE, UTI: "public.zip-archive" }),
+        shareFile(file.uri, { mimeType: ZIP_TYPE, UTI: "public.zip-archive" }),
     };
   },
+
+  hasRoomFor: (bytes) => Paths.availableDiskSpace > bytes,
 
   discard() {
     if (folder().exists) folder().delete();

@@ -43,6 +43,9 @@ export const archiveStore: ArchiveStore = {
     };
   },
 
+  // A browser does not say.
+  hasRoomFor: () => true,
+
   // The blob is in no storage, and goes with its last reference.
   discard() {},
 };

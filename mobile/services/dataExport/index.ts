@@ -1,67 +1,115 @@
-import { EXPORT_ENDING } from "@bidcheck/contract";
+import type { Sentence } from "@bidcheck/catalogue";
+import { EXPORT_ENDING, EXPORT_WITH_GAPS } from "@bidcheck/contract";
 import { createStore } from "zustand/vanilla";
 import { authorized } from "@/api/authorized";
 import { acceptLanguage, serverUrl } from "@/api/client";
 import { accountApi } from "@/api/endpoints/account";
+import { ApiError, describeError } from "@/api/errors";
 import { serverNow } from "@/lib/serverClock";
+import { whileAwake } from "@/lib/whileAwake";
 import { wordsStore } from "@/lib/wordsStore";
 import type { LocalData } from "@/services/localData/types";
+import { tickQueue } from "@/services/ticks";
+import { pendingIn } from "@/services/ticks/change";
 import { hideToast, showToast } from "@/services/toast";
 import { formatDate } from "@/utils/dates";
 import { archiveStore } from "./archiveStore";
 import type { Archive } from "./types";
 
 const STALL_MS = 60_000;
+const ENDING_BYTES = 64;
 
-export type ExportState =
-  | { phase: "idle" | "failed" | "sharing" }
-  | { phase: "downloading"; bytes: number; expectedBytes?: number };
+/** Why the last download left the bidder without a whole copy. */
+export interface ExportProblem {
+  outcome: "failed" | "incomplete";
+  cause: Sentence;
+}
 
-export const exportStore = createStore<ExportState>(() => ({ phase: "idle" }));
+interface ExportState {
+  progress?: { bytes: number; expectedBytes?: number };
+  /** Stays until a download succeeds. */
+  problem?: ExportProblem;
+}
 
-const show = (state: ExportState): void => exportStore.setState(state, true);
+export const exportStore = createStore<ExportState>(() => ({}));
 
 let running: AbortController | undefined;
 
-async function downloadWhole(transfer: AbortController): Promise<Archive> {
+function download(
+  transfer: AbortController,
+  expectedBytes: number,
+): Promise<Archive> {
   const { signal } = transfer;
-  // Also renews the token, as a download cannot say why it was refused.
-  const { exportBytes: expectedBytes } = await accountApi.holdings();
   let stall: ReturnType<typeof setTimeout> | undefined;
   const onProgress = (bytes: number): void => {
     clearTimeout(stall);
+    if (signal.aborted) return;
     stall = setTimeout(() => transfer.abort(), STALL_MS);
-    if (!signal.aborted) show({ phase: "downloading", bytes, expectedBytes });
+    exportStore.setState({ progress: { bytes, expectedBytes } });
   };
   onProgress(0);
-  const url = serverUrl("me/export");
   const words = wordsStore.getState();
   // A Serbian date ends in a full stop, which would double before ".zip".
   const name = words.dataExport.fileName({
     date: formatDate(words, serverNow()).replace(/\.$/, ""),
   });
-  const archive = await authorized((bearer) =>
+  return authorized((bearer) =>
     archiveStore.download({
-      url,
+      url: serverUrl("me/export"),
       name,
-      headers: { ...acceptLanguage(), ...bearer },
+      headers: {
+        ...acceptLanguage(),
+        ...bearer,
+        Prefer: EXPORT_WITH_GAPS.preference,
+      },
       onProgress,
       signal,
     }),
   ).finally(() => clearTimeout(stall));
+}
 
-  // A proxy can end a broken answer cleanly, and a Wi-Fi login page answers 200.
-  const ending = await archive.lastBytes(EXPORT_ENDING.length);
-  if (signal.aborted || String.fromCharCode(...ending) !== EXPORT_ENDING) {
-    throw new Error("The archive is not whole");
+/** Resolves to what went wrong, if anything did. */
+async function exportOnce(
+  transfer: AbortController,
+): Promise<ExportProblem | undefined> {
+  let fault: "interrupted" | "noRoom" | "notOffered" = "interrupted";
+  try {
+    await tickQueue.flush();
+    const unsent = pendingIn(tickQueue.changes.getState()).length;
+    // Also renews the token, as a download cannot say why it was refused.
+    const { exportBytes } = await accountApi.holdings();
+    // Tried all the same, since iOS may make room.
+    if (!archiveStore.hasRoomFor(exportBytes)) fault = "noRoom";
+    const archive = await download(transfer, exportBytes);
+
+    // A proxy can end a broken answer cleanly, and a Wi-Fi login page answers 200.
+    const end = String.fromCharCode(...(await archive.lastBytes(ENDING_BYTES)));
+    const hasGaps = end.endsWith(EXPORT_WITH_GAPS.ending);
+    if (transfer.signal.aborted || !(hasGaps || end.endsWith(EXPORT_ENDING)))
+      throw new Error("The archive was cut off");
+
+    fault = "notOffered";
+    exportStore.setState({ progress: undefined });
+    await archive.handOver();
+    if (!hasGaps && unsent === 0) return undefined;
+    const cause: Sentence = ({ dataExport: { lacksFiles, lacksTicks } }) =>
+      [hasGaps && lacksFiles, unsent > 0 && lacksTicks({ count: unsent })]
+        .filter(Boolean)
+        .join(" ");
+    return { outcome: "incomplete", cause };
+  } catch (error) {
+    const cause: Sentence = (words) =>
+      error instanceof ApiError
+        ? describeError(words, error)
+        : words.dataExport.faults[fault];
+    return { outcome: "failed", cause };
   }
-  return archive;
 }
 
 export function cancelExport(): void {
   running?.abort();
   running = undefined;
-  show({ phase: "idle" });
+  exportStore.setState({ progress: undefined });
   archiveStore.discard();
 }
 
@@ -72,25 +120,21 @@ export async function startExport(): Promise<void> {
   running = transfer;
   // It may still speak of the last try.
   hideToast();
-  show({ phase: "downloading", bytes: 0 });
-  let phase: "idle" | "failed" = "idle";
-  try {
-    const archive = await downloadWhole(transfer);
-    show({ phase: "sharing" });
-    await archive.handOver();
-  } catch {
-    phase = "failed";
-  }
+  exportStore.setState({ progress: { bytes: 0 } });
+  const problem = await whileAwake(() => exportOnce(transfer));
   // After a cancellation the folder may belong to the next export.
   if (running === transfer || !running) archiveStore.discard();
   if (running !== transfer) return;
   running = undefined;
-  show({ phase });
-  if (phase === "failed") showToast((words) => words.dataExport.failed);
+  exportStore.setState({ problem }, true);
+  if (problem) showToast((words) => words.dataExport.outcomes[problem.outcome]);
 }
 
 export const exportedData: LocalData = {
   // What a launch that was killed left behind.
   load: () => archiveStore.discard(),
-  wipe: cancelExport,
+  wipe() {
+    exportStore.setState({ problem: undefined });
+    cancelExport();
+  },
 };

@@ -13,13 +13,14 @@ import { haptics } from "@/utils/haptics";
 import {
   conclude,
   deletions,
+  forget,
   isUnderWay,
   keyOf,
   note,
   remember,
 } from "./pending";
 import { summaryQuery } from "./summary";
-import { isGone, summaryTarget, type Target } from "./targets";
+import { isGone, type Target, type TargetOf } from "./targets";
 
 /** Sends a deletion once, and follows it to its end. */
 async function remove(
@@ -27,9 +28,13 @@ async function remove(
   send: OnceOnlyCall<unknown>["send"],
 ): Promise<Outcome<unknown>["kind"]> {
   if (isUnderWay(deletions.getState()[keyOf(target)])) return "unknown";
+  // An earlier "Nothing was deleted" would be read as the answer to this one.
+  for (const earlier of Object.values(deletions.getState())) {
+    if (earlier.phase === "refused") void forget(earlier.target);
+  }
   note({ target, phase: "sending" });
   const outcome = await makeChange({
-    beforeSending: (actBefore) => remember(target, actBefore),
+    beforeSending: (actBefore) => remember({ target, actBefore }),
     send: (headers) =>
       send(headers).catch((error: unknown) => {
         // Another device was first.
@@ -61,9 +66,10 @@ function leave(receipt: DeletionReceipt): Promise<void> {
 /** Deletes one check, or the whole account, unless it has changed since the bidder read this `version` of its summary. */
 export async function deleteAsSeen(
   version: string,
-  checkId?: string,
+  target: TargetOf<"account" | "check"> = { kind: "account" },
 ): Promise<Outcome<unknown>["kind"]> {
-  const kind = await remove(summaryTarget(checkId), async (headers) => {
+  const checkId = target.kind === "check" ? target.checkId : undefined;
+  const kind = await remove(target, async (headers) => {
     const receipt = await accountApi.remove(checkId, version, headers);
     if (!checkId) await leave(receipt);
   });

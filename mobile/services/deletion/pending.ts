@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
-import { hasCode } from "@/api/errors";
+import { ApiError, type FailureCode, hasCode } from "@/api/errors";
 import { localStore } from "@/lib/storage/localStore";
 import { type Outcome, settle } from "@/services/changes";
 import type { LocalData } from "@/services/localData/types";
@@ -11,8 +11,10 @@ import { isGone, showGone, type Target, targetSchema } from "./targets";
 const PREFIX = "deletion:";
 
 const storedSchema = z.object({
-  target: targetSchema /** Null once it is known to be refused. */,
+  target: targetSchema,
+  /** Null once it is known to be refused. */
   actBefore: z.number().nullable(),
+  refusal: z.custom<FailureCode>().optional(),
 });
 
 /** A deletion that is under way, or that failed and has not been acknowledged. */
@@ -39,17 +41,18 @@ export function note(deletion: Deletion): void {
 }
 
 /** Stored before the request leaves, and until the bidder has seen what became of it. */
-export function remember(
-  target: Target,
-  actBefore: number | null,
-): Promise<void> {
-  const stored = JSON.stringify({ target, actBefore });
-  return localStore.set(PREFIX + keyOf(target), stored);
+export function remember(stored: z.infer<typeof storedSchema>): Promise<void> {
+  return localStore.set(PREFIX + keyOf(stored.target), JSON.stringify(stored));
+}
+
+/** Takes its notice away. The next sign-in still asks what became of it. */
+export function hide(target: Target): void {
+  const { [keyOf(target)]: _, ...others } = deletions.getState();
+  deletions.setState(others, true);
 }
 
 export async function forget(target: Target): Promise<void> {
-  const { [keyOf(target)]: _, ...others } = deletions.getState();
-  deletions.setState(others, true);
+  hide(target);
   await localStore.remove(PREFIX + keyOf(target)).catch(() => {});
 }
 
@@ -58,20 +61,20 @@ export async function conclude(
   target: Target,
   outcome: Outcome<unknown>,
 ): Promise<void> {
-  // The account went meanwhile, or a new session has begun.
-  if (!deletions.getState()[keyOf(target)]) return;
-  if (outcome.kind !== "done") {
-    if (hasCode(outcome.error, "account_deleted")) return forget(target);
-    note({ target, phase: outcome.kind, error: outcome.error });
-    if (outcome.kind === "refused")
-      await remember(target, null).catch(() => {});
-    return;
-  }
-  if (target.kind !== "account") {
-    await showGone(target);
+  const known = deletions.getState()[keyOf(target)];
+  // The account went meanwhile, or a later session has found out.
+  if (!isUnderWay(known)) return;
+  if (outcome.kind === "done") {
+    if (target.kind !== "account") await showGone(target);
     showToast((words) => words.deletion.done[target.kind]);
+    return forget(target);
   }
-  await forget(target);
+  const { kind, error } = outcome;
+  if (hasCode(error, "account_deleted")) return forget(target);
+  note({ target, phase: kind, error });
+  if (kind === "unknown") return;
+  const refusal = error instanceof ApiError ? error.code : undefined;
+  await remember({ target, actBefore: null, refusal }).catch(() => {});
 }
 
 export const pendingDeletions: LocalData = {
@@ -81,9 +84,12 @@ export const pendingDeletions: LocalData = {
     for (const [, text] of await localStore.entries(PREFIX)) {
       const stored = parseStored(storedSchema, text);
       if (!stored) continue;
-      const { target, actBefore } = stored;
-      note({ target, phase: actBefore === null ? "refused" : "unknown" });
-      if (actBefore === null) continue;
+      const { target, actBefore, refusal = "too_late" } = stored;
+      if (actBefore === null) {
+        note({ target, phase: "refused", error: new ApiError(refusal) });
+        continue;
+      }
+      note({ target, phase: "unknown" });
       void settle(actBefore, () => isGone(target)).then((outcome) =>
         conclude(target, outcome),
       );
@@ -93,7 +99,7 @@ export const pendingDeletions: LocalData = {
   /** What is known stays in memory, for Sign-in to tell. It names nothing. */
   async wipe(reason) {
     if (reason === "deletion") deletions.setState({}, true);
-    await localStore.clear(PREFIX);
+    if (reason !== "expiry") await localStore.clear(PREFIX);
   },
 
   /** "Not deleted" is no longer true of a check that has gone since. */

@@ -11,7 +11,7 @@ import { saveCachedQueries } from "@/services/localData/cachedQueries";
 import { queryClient } from "@/services/queryClient";
 
 export const targetSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("account") }),
+  z.object({ kind: z.literal("account"), createdAt: z.string().optional() }),
   z.object({ kind: z.literal("check"), checkId: idSchema }),
   z.object({
     kind: z.literal("file"),
@@ -25,8 +25,11 @@ export type Target = z.infer<typeof targetSchema>;
 export type TargetOf<Kind> = Extract<Target, { kind: Kind }>;
 
 /** The whole account where no check is named. */
-export function summaryTarget(checkId?: string): TargetOf<"account" | "check"> {
-  return checkId ? { kind: "check", checkId } : { kind: "account" };
+export function summaryTarget(
+  checkId?: string,
+  createdAt?: string,
+): TargetOf<"account" | "check"> {
+  return checkId ? { kind: "check", checkId } : { kind: "account", createdAt };
 }
 
 /**
@@ -40,10 +43,14 @@ export async function isGone(target: Target): Promise<true | undefined> {
       const file = documents.find(({ id }) => id === target.documentId);
       return file?.deletedAt === null ? undefined : true;
     }
-    await accountApi.holdings(
-      target.kind === "check" ? target.checkId : undefined,
-    );
-    return undefined;
+    if (target.kind === "check") {
+      await accountApi.holdings(target.checkId);
+      return undefined;
+    }
+    // Signing in after a deletion makes a new account.
+    const { accountCreatedAt } = await accountApi.holdings();
+    const { createdAt = accountCreatedAt } = target;
+    return createdAt === accountCreatedAt ? undefined : true;
   } catch (error) {
     if (target.kind !== "account" && hasCode(error, "not_found")) return true;
     throw error;

@@ -1,6 +1,6 @@
 import { PDF_TYPE } from "@bidcheck/contract";
 import { Directory, File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
+import { shareFile } from "@/services/shareSheet";
 import { folderName, sourceOfFolder } from "./folderName";
 import type { FileStore, SavedFile, Source } from "./types";
 
@@ -71,5 +71,5 @@ export const fileStore: FileStore = {
   },
 
   sharePdf: ({ uri }) =>
-    shareAsync(uri, { mimeType: PDF_TYPE, UTI: "com.adobe.pdf" }),
+    shareFile(uri, { mimeType: PDF_TYPE, UTI: "com.adobe.pdf" }),
 };
