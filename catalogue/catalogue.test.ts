@@ -41,6 +41,19 @@ describe.each([
     expect([...catalogue.keys()].sort()).toEqual([...en.keys()].sort());
   });
 
+  test("has a privacy notice with each legal basis, period and authority", () => {
+    const textOf = (section) =>
+      [...catalogue]
+        .filter(([path]) =>
+          path.startsWith(`legal.privacy.sections.${section}`),
+        )
+        .map(([, text]) => text)
+        .join(" ");
+    expect(textOf("purposes")).toMatch(/\bb\).*\bf\).*\bc\)/);
+    expect(textOf("duration").match(/\d+/g)).toEqual(["90", "60", "180", "30"]);
+    expect(textOf("complaint")).toMatch(/ANSPDCP.*Повереник/);
+  });
+
   test("has every plural form, each with the English placeholders", () => {
     for (const [path, entry] of catalogue) {
       const english = en.get(path);
@@ -59,8 +72,10 @@ describe.each([
   });
 });
 
-test("Romanian has the comma under ș and ț, and no word of Serbian mixes the alphabets", () => {
-  expect(textsOf(ro).filter((text) => /[şţŞŢ]/.test(text))).toEqual([]);
+test("Romanian has the comma under ș and ț and never says „licitație”, and no word of Serbian mixes the alphabets", () => {
+  expect(textsOf(ro).filter((text) => /[şţŞŢ]|\blicitați/i.test(text))).toEqual(
+    [],
+  );
   expect(
     textsOf(sr).filter((text) => /[a-z][а-џ]|[а-џ][a-z]|[čćžšđ]/i.test(text)),
   ).toEqual([]);

@@ -5,6 +5,8 @@ export const CODE_LIFETIME_MINUTES = 10;
 export const CODES_PER_HOUR = 5;
 export const TRIES_PER_CODE = 5;
 export const RESEND_COOLDOWN_SECONDS = 60;
+export const SESSION_IDLE_DAYS = 60;
+export const SESSION_DAYS = 180;
 
 export const MAX_UPLOAD_MB = 25;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MB * MEGABYTE;
@@ -16,6 +18,7 @@ export const MAX_ENVELOPE_LAYERS = 5;
 export const MAX_SIGNERS_PER_LAYER = 20;
 export const MAX_FILES_PER_REQUEST = 20;
 export const RETENTION_DAYS = 90;
+export const NOTIFICATION_DAYS = 30;
 /** Typed to confirm a deletion, in every language. */
 export const DELETION_WORD = "DELETE";
 

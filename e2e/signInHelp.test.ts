@@ -42,11 +42,11 @@ test("the provider is named on Code entry, the empty list and Settings", async (
 });
 
 test.each([
-  ["terms", "Terms of use"],
-  ["privacy", "Privacy"],
+  ["terms", "Terms of use", "never submits a bid"],
+  ["privacy", "Privacy", "Their access is recorded"],
 ])(
   "%s opens signed out, from Sign-in and at its own address",
-  async (topic, title) => {
+  async (topic, title, phrase) => {
     const page = await suite.open();
     const email = newEmail();
     await emailField(page).fill(email);
@@ -59,6 +59,7 @@ test.each([
     const visitor = await suite.open({ path: `legal/${topic}` });
     await heading(visitor, title).waitFor();
     await expectProvider(visitor, `public-${topic}`);
+    await see(visitor, phrase);
     await button(visitor, "Back").click();
     await requestCode(visitor, email);
     await visitor.goto(page.url().replace("sign-in", `legal/${topic}`));

@@ -2,7 +2,10 @@ import {
   CODE_LIFETIME_MINUTES,
   MAX_FILES_PER_REQUEST,
   MAX_UPLOAD_MB,
+  NOTIFICATION_DAYS,
   RETENTION_DAYS,
+  SESSION_DAYS,
+  SESSION_IDLE_DAYS,
 } from "@bidcheck/contract";
 import { terms } from "./terms";
 
@@ -36,33 +39,111 @@ export const legal = {
   privacy: {
     title: "Privacy",
     sections: {
+      controller: {
+        heading: "Who is responsible",
+        body: "The controller of your data is the provider from which you ordered the check, called “we” below. With any question or request about your data, write to the address at the top of this page, which is also in each of our e-mails. This notice is given under Article 13 of the GDPR and Article 23 of Serbia's Law on Personal Data Protection (the Serbian law).",
+      },
       stored: {
         heading: "What is stored",
-        body: "Your e-mail address, each order's reference and tender, your documents and the text read from them to check quotes, the reports with their quotes and corrections, your ticks, your language and, with notifications on, a token for this phone. Of each sign-in we keep whether it is the app or the web, when it began and when it was last used, but no network address or device name. To stop code guessing, attempts are counted by e-mail and network address, in a scrambled form, for at most a day.",
+        body: "The data comes from your order, from you and from our work on the check. No law obliges you to give it, but you cannot sign in without an e-mail address, and we cannot check a bid without its documents.",
+        points: {
+          account:
+            "Your e-mail address, language and notification setting, and a token for sending notifications to your device.",
+          orders: "Each order's reference, tender, dates and status.",
+          documents:
+            "Your documents with any personal data in them, the text read from them, and the names of their signers.",
+          reports:
+            "Document requests, reports with their drafts, quotes and corrections, and your ticks.",
+          sessions:
+            "For each sign-in, the kind of device, such as “Firefox on Windows”, when it began and when it was last used. It has no network address or device name.",
+          attempts:
+            "Counts of codes and wrong tries, by e-mail and network address, both in a scrambled form.",
+          history:
+            "A history of who read or changed each check, and which notifications were sent.",
+        },
       },
-      readers: {
-        heading: "Who can see it",
-        body: "You, and the provider's staff who check your bid. Your address, documents, file names and findings are stored encrypted, and every check has its own key. Scans are read on the provider's own server.",
+      purposes: {
+        heading: "Why, and on what legal basis",
+        body: "People write every finding. The service makes no automated decision about you, and no profile. We use the data for these purposes:",
+        points: {
+          contract:
+            "To sign you in, check your bid, deliver the report and notify you. The basis is our contract with you: GDPR Article 6(1)(b), Serbian law Article 12(1)(2).",
+          others:
+            "To do the same where you act for a company or are named in its documents. The basis is its and our legitimate interest in having the bid checked: GDPR Article 6(1)(f), Serbian law Article 12(1)(6).",
+          security:
+            "To stop code guessing, record access and keep deleted data deleted. The basis is our legitimate interest in keeping bids safe, under the same articles.",
+          law: "To keep an order's record where the law requires it. The basis is that legal obligation: GDPR Article 6(1)(c), Serbian law Article 12(1)(3).",
+        },
       },
-      tracking: {
-        heading: "No tracking",
-        body: "There are no ads, no analytics and no crash reports. The app talks only to the provider's server. A notification may pass through Apple or come by e-mail, and holds only the check's id and the kind of news, never anything from your tender.",
+      recipients: {
+        heading: "Who receives it",
+        body: "Scans are read on our own server, by no outside service. Apart from you, data reaches:",
+        points: {
+          staff:
+            "Our staff and our order system, which can open every check. Their access is recorded: who read or changed your documents and reports, and when.",
+          mailbox:
+            "Anyone who can read your mailbox, since they can sign in as you.",
+          hosts:
+            "The companies that host our servers, storage and e-mail, if we use any. Our e-mails hold no document or finding.",
+          apple:
+            "Apple, if notifications go to your iPhone. It gets the device's token, the check's id and the kind of news, and may process them outside the EU and Serbia. Turning off Notifications in Settings stops this.",
+        },
       },
-      device: {
-        heading: "On this device",
-        body: "Your sign-in, and copies of your checks, reports and the pages, excerpts and PDFs that you opened, so that they work offline. Also ticks and files that wait to be sent. Signing out removes them; without a connection, one value stays that can only end that sign-in. Your choice of language stays too. A PDF or download that you shared or saved elsewhere stays where you put it.",
+      place: {
+        heading: "Where it is kept",
+        body: "The database and documents are stored in the EU, in the country shown in Settings. Serbian law regards EU countries as giving adequate protection. Your address, documents, file names and findings are stored encrypted, and every check has its own key.",
       },
       duration: {
         heading: "For how long",
-        body: `A file is deleted ${RETENTION_DAYS} days after upload, or earlier when you delete it from its check. The text read from it goes with it. Reports, with the passages they quote, stay until you delete their check or all your data.`,
+        body: "When you delete a check or all your data, access ends at once and the keys to the documents and findings are destroyed.",
+        points: {
+          files: `Files, and the text read from them: ${RETENTION_DAYS} days after upload, or less if you delete them.`,
+          checks:
+            "Checks with their reports, quotes, file names, ticks and history: until you delete the check or all your data.",
+          account: "Your address and settings: until you delete all your data.",
+          sessions: `A sign-in and its notification token: until you sign out or leave it unused for ${SESSION_IDLE_DAYS} days, and at most ${SESSION_DAYS} days.`,
+          attempts:
+            "Counts of codes and wrong tries: a day after the last one, at most.",
+          notifications: `The list of your notifications: ${NOTIFICATION_DAYS} days.`,
+          records:
+            "An order's record that the law makes us keep: until the date shown before you delete. It has no link to your address, and no files or findings.",
+          deletions:
+            "A list of what was deleted: for good. It has ids, dates and scrambled order references, but not your address, and tells us to remove our other copies.",
+          backups:
+            "Our backups: until they expire, so they can hold data for a time after you delete it. Ask us for that period.",
+        },
       },
-      portability: {
-        heading: "Taking your data with you",
-        body: "Download my data, in Settings, gives one ZIP with your reports, findings, ticks and files. It is not encrypted, and no copy stays in the app.",
+      device: {
+        heading: "On this device",
+        body: "The app keeps your sign-in, your checks and reports, and the pages, excerpts and PDFs that you opened or that were saved for offline use. It also keeps ticks and files that wait to be sent. In a browser these copies are not encrypted, so sign out on a shared computer. Signing out or deleting your data removes them, and after a deletion your other devices remove theirs when they next connect. Your choice of language stays. If you sign out offline, one value also stays until it has ended that sign-in. Anything that you shared or saved elsewhere stays where you put it.",
       },
-      erasure: {
-        heading: "When you delete your data",
-        body: "You can delete one check or everything. Access to it ends at once, and the keys to its documents and findings are destroyed. Your other devices remove their copies when they next connect. Where the law requires it, an order's bare record stays until the date shown, with no link to your e-mail. A list of deleted ids, without your address, tells the provider to remove its own copies. The provider's backups can hold earlier data until they expire.",
+      tracking: {
+        heading: "No tracking",
+        body: "There are no ads, no analytics and no crash reports. The app talks only to our server.",
+      },
+      rights: {
+        heading: "Your rights",
+        body: "You can use these rights free of charge, in Settings or by writing to us.",
+        points: {
+          access:
+            "Access and portability: “Download my data” gives one ZIP, not encrypted, with your reports, findings, ticks and files. Write to us for anything else that we hold about you.",
+          correction:
+            "Correction: tell us if your address or an order's details are wrong.",
+          erasure:
+            "Erasure: you can delete a file, a check or all your data at any time.",
+          restriction:
+            "Restriction: you can ask us to limit how we use your data.",
+          objection:
+            "Objection: you can object to any use that is based on a legitimate interest.",
+        },
+      },
+      complaint: {
+        heading: "Complaints",
+        body: "If you think that we handle your data unlawfully, you can complain to a supervisory authority. In the EU that can be the one where you live or work.",
+        points: {
+          RO: "Romania: the National Supervisory Authority for Personal Data Processing (ANSPDCP), dataprotection.ro",
+          RS: "Serbia: the Commissioner for Information of Public Importance and Personal Data Protection (Повереник), poverenik.rs",
+        },
       },
     },
   },

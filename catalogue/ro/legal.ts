@@ -2,7 +2,10 @@ import {
   CODE_LIFETIME_MINUTES,
   MAX_FILES_PER_REQUEST,
   MAX_UPLOAD_MB,
+  NOTIFICATION_DAYS,
   RETENTION_DAYS,
+  SESSION_DAYS,
+  SESSION_IDLE_DAYS,
 } from "@bidcheck/contract";
 import type { Topic } from "../words";
 import { terms } from "./terms";
@@ -36,33 +39,112 @@ export const legal: Topic<"legal"> = {
   privacy: {
     title: "Protecția datelor",
     sections: {
+      controller: {
+        heading: "Cine răspunde de date",
+        body: "Operatorul datelor dumneavoastră este furnizorul de la care ați comandat verificarea, numit în continuare „noi”. Pentru orice întrebare sau cerere privind datele, scrieți la adresa din partea de sus a paginii, care apare și în fiecare e-mail de la noi. Această informare este oferită în temeiul art. 13 din RGPD și al art. 23 din Legea Serbiei privind protecția datelor cu caracter personal (legea sârbă).",
+      },
       stored: {
         heading: "Ce se stochează",
-        body: "Adresa dumneavoastră de e-mail, numărul și procedura de atribuire ale fiecărei comenzi, documentele dumneavoastră și textul extras din ele pentru verificarea citatelor, rapoartele cu citatele și corecturile lor, bifele, limba dumneavoastră și, dacă notificările sunt activate, un token de notificare pentru acest telefon. Despre fiecare conectare reținem dacă este din aplicație sau de pe web, când a început și când a fost folosită ultima dată, dar nu și adresa de rețea sau numele dispozitivului. Pentru a împiedica ghicirea codurilor, încercările sunt numărate după adresa de e-mail și adresa de rețea, într-o formă codificată, timp de cel mult o zi.",
+        body: "Datele provin din comandă, de la dumneavoastră și din activitatea noastră de verificare. Nicio lege nu vă obligă să le furnizați, dar fără o adresă de e-mail nu vă puteți conecta, iar fără documente nu putem verifica oferta.",
+        points: {
+          account:
+            "Adresa de e-mail, limba, setarea notificărilor și un token pentru trimiterea notificărilor pe dispozitivul dumneavoastră.",
+          orders:
+            "Numărul, procedura de atribuire, datele calendaristice și stadiul fiecărei comenzi.",
+          documents:
+            "Documentele dumneavoastră, cu datele personale din ele, textul extras din ele și numele semnatarilor.",
+          reports:
+            "Solicitările de documente, rapoartele cu proiectele, citatele și corecturile lor, precum și bifele dumneavoastră.",
+          sessions:
+            "Pentru fiecare conectare, tipul dispozitivului, de exemplu „Firefox pe Windows”, când a început și când a fost folosită ultima dată. Nu reținem pentru ea adresa de rețea sau numele dispozitivului.",
+          attempts:
+            "Numărul de coduri și de încercări greșite, pe adresă de e-mail și pe adresă de rețea, ambele în formă codificată.",
+          history:
+            "Un istoric care arată cine a citit sau a modificat fiecare verificare și ce notificări s-au trimis.",
+        },
       },
-      readers: {
-        heading: "Cine are acces",
-        body: "Dumneavoastră și acei membri ai personalului furnizorului care vă verifică oferta. Adresa, documentele, numele fișierelor și constatările sunt stocate criptat, iar fiecare verificare are propria cheie. Documentele scanate sunt citite pe serverul propriu al furnizorului.",
+      purposes: {
+        heading: "Scopuri și temeiuri juridice",
+        body: "Fiecare constatare este scrisă de un om. Serviciul nu ia decizii automate în privința dumneavoastră și nu creează profiluri. Folosim datele în următoarele scopuri:",
+        points: {
+          contract:
+            "Pentru a vă conecta, a verifica oferta, a livra raportul și a vă notifica. Temeiul este contractul cu dumneavoastră: art. 6 alin. (1) lit. b) din RGPD, art. 12 alin. (1) pct. 2 din legea sârbă.",
+          others:
+            "În aceleași scopuri, dacă acționați pentru o firmă sau figurați în documentele ei. Temeiul este interesul legitim, al ei și al nostru, ca oferta să fie verificată: art. 6 alin. (1) lit. f) din RGPD, art. 12 alin. (1) pct. 6 din legea sârbă.",
+          security:
+            "Pentru a împiedica ghicirea codurilor, a înregistra accesul și a ne asigura că datele șterse rămân șterse. Temeiul este interesul nostru legitim de a proteja ofertele, conform acelorași articole.",
+          law: "Pentru a păstra evidența comenzii, acolo unde legea o cere. Temeiul este această obligație legală: art. 6 alin. (1) lit. c) din RGPD, art. 12 alin. (1) pct. 3 din legea sârbă.",
+        },
       },
-      tracking: {
-        heading: "Fără urmărire",
-        body: "Nu există reclame, analize de utilizare sau rapoarte de erori. Aplicația comunică numai cu serverul furnizorului. O notificare poate trece prin Apple sau poate sosi prin e-mail și conține doar identificatorul verificării și tipul evenimentului, niciodată informații din procedura de atribuire.",
+      recipients: {
+        heading: "Destinatarii datelor",
+        body: "Documentele scanate sunt citite pe serverul nostru, fără niciun serviciu extern. În afară de dumneavoastră, datele ajung la:",
+        points: {
+          staff:
+            "Personalul nostru și sistemul nostru de comenzi, care pot deschide orice verificare. Accesul lor este înregistrat: cine v-a citit sau modificat documentele și rapoartele și când.",
+          mailbox:
+            "Oricine vă poate citi e-mailurile, deoarece se poate conecta în locul dumneavoastră.",
+          hosts:
+            "Firmele care ne găzduiesc serverele, spațiul de stocare și e-mailul, dacă apelăm la ele. E-mailurile noastre nu conțin documente sau constatări.",
+          apple:
+            "Apple, dacă primiți notificări pe iPhone. Primește tokenul dispozitivului, identificatorul verificării și tipul evenimentului și le poate prelucra în afara UE și a Serbiei. Puteți opri acest lucru dezactivând „Notificări” din Setări.",
+        },
       },
-      device: {
-        heading: "Pe acest dispozitiv",
-        body: "Sesiunea dumneavoastră și copii ale verificărilor, ale rapoartelor și ale paginilor, fragmentelor și PDF-urilor pe care le-ați deschis, ca să fie disponibile offline. De asemenea, bifele și fișierele care așteaptă să fie trimise. Deconectarea le șterge; fără conexiune, rămâne o singură valoare, care poate doar să încheie acea sesiune. Rămâne și limba aleasă. PDF-urile și arhivele pe care le-ați partajat sau salvat în altă parte rămân acolo unde le-ați pus.",
+      place: {
+        heading: "Unde se păstrează",
+        body: "Baza de date și documentele sunt stocate în UE, în țara afișată în Setări. Legea sârbă consideră că țările UE asigură un nivel adecvat de protecție. Adresa, documentele, numele fișierelor și constatările sunt stocate criptat, iar fiecare verificare are propria cheie.",
       },
       duration: {
         heading: "Cât timp",
-        body: `Un fișier se șterge la ${RETENTION_DAYS} de zile de la încărcare sau, dacă îl ștergeți din verificarea respectivă, mai devreme. Textul extras din el se șterge odată cu el. Rapoartele, împreună cu pasajele citate, rămân până când ștergeți verificarea respectivă sau toate datele dumneavoastră.`,
+        body: "Când ștergeți o verificare sau toate datele, accesul încetează imediat, iar cheile documentelor și constatărilor sunt distruse.",
+        points: {
+          files: `Fișierele și textul extras din ele: ${RETENTION_DAYS} de zile de la încărcare sau mai puțin, dacă le ștergeți.`,
+          checks:
+            "Verificările, cu rapoartele, citatele, numele fișierelor, bifele și istoricul lor: până când ștergeți verificarea sau toate datele.",
+          account: "Adresa și setările: până când vă ștergeți toate datele.",
+          sessions: `O sesiune și tokenul ei de notificare: până vă deconectați sau până trec ${SESSION_IDLE_DAYS} de zile fără să o folosiți, dar cel mult ${SESSION_DAYS} de zile.`,
+          attempts:
+            "Numărul de coduri și de încercări greșite: cel mult o zi de la ultima încercare.",
+          notifications: `Lista notificărilor dumneavoastră: ${NOTIFICATION_DAYS} de zile.`,
+          records:
+            "Evidența unei comenzi pe care legea ne obligă să o păstrăm: până la data afișată înainte de ștergere. Nu este legată de adresa dumneavoastră și nu conține fișiere sau constatări.",
+          deletions:
+            "Lista ștergerilor: pe termen nelimitat. Conține identificatori, date calendaristice și numere de comandă codificate, dar nu și adresa dumneavoastră, și ne indică ce alte copii trebuie să ștergem.",
+          backups:
+            "Copiile noastre de siguranță: până la expirare, așa că pot conține date un timp după ce le ștergeți. Vă comunicăm această perioadă la cerere.",
+        },
       },
-      portability: {
-        heading: "Cum vă preluați datele",
-        body: "„Descărcarea datelor mele”, din Setări, vă oferă o arhivă ZIP cu rapoartele, constatările, bifele și fișierele dumneavoastră. Arhiva nu este criptată, iar în aplicație nu rămâne nicio copie a ei.",
+      device: {
+        heading: "Pe acest dispozitiv",
+        body: "Aplicația păstrează sesiunea, verificările și rapoartele dumneavoastră, precum și paginile, fragmentele și PDF-urile pe care le-ați deschis sau care au fost salvate pentru utilizare offline. Păstrează și bifele și fișierele care așteaptă să fie trimise. În browser, aceste copii nu sunt criptate, așa că deconectați-vă de pe calculatoarele folosite în comun. Deconectarea sau ștergerea datelor le elimină, iar după o ștergere celelalte dispozitive își elimină copiile când ajung din nou online. Limba aleasă rămâne. Dacă vă deconectați fără conexiune, mai rămâne o valoare, până când încheie acea sesiune. Ce ați partajat sau salvat în altă parte rămâne acolo.",
       },
-      erasure: {
-        heading: "Când vă ștergeți datele",
-        body: "Puteți șterge o singură verificare sau totul. Accesul la ce ați șters încetează imediat, iar cheile documentelor și constatărilor respective sunt distruse. Celelalte dispozitive ale dumneavoastră își șterg copiile când ajung din nou online. Acolo unde legea o cere, evidența minimă a comenzii rămâne până la data afișată, fără legătură cu adresa dumneavoastră de e-mail. O listă a identificatorilor șterși, fără adresa dumneavoastră, îi indică furnizorului să își șteargă propriile copii. Până la expirarea lor, copiile de siguranță ale furnizorului pot conține date anterioare ștergerii.",
+      tracking: {
+        heading: "Fără urmărire",
+        body: "Nu există reclame, analize de utilizare sau rapoarte de erori. Aplicația comunică numai cu serverul nostru.",
+      },
+      rights: {
+        heading: "Drepturile dumneavoastră",
+        body: "Vă puteți exercita gratuit aceste drepturi, din Setări sau scriindu-ne.",
+        points: {
+          access:
+            "Acces și portabilitate: „Descărcarea datelor mele” vă oferă o arhivă ZIP, necriptată, cu rapoartele, constatările, bifele și fișierele dumneavoastră. Scrieți-ne pentru orice alte date pe care le deținem despre dumneavoastră.",
+          correction:
+            "Rectificare: anunțați-ne dacă adresa sau detaliile unei comenzi sunt greșite.",
+          erasure:
+            "Ștergere: puteți șterge oricând un fișier, o verificare sau toate datele.",
+          restriction:
+            "Restricționare: ne puteți cere să limităm prelucrarea datelor.",
+          objection:
+            "Opoziție: vă puteți opune oricărei prelucrări întemeiate pe un interes legitim.",
+        },
+      },
+      complaint: {
+        heading: "Plângeri",
+        body: "Dacă considerați că vă prelucrăm datele nelegal, puteți depune o plângere la o autoritate de supraveghere. În UE, aceasta poate fi cea din țara în care locuiți sau lucrați.",
+        points: {
+          RO: "România: Autoritatea Națională de Supraveghere a Prelucrării Datelor cu Caracter Personal (ANSPDCP), dataprotection.ro",
+          RS: "Serbia: Comisarul pentru informații de interes public și protecția datelor cu caracter personal (Повереник), poverenik.rs",
+        },
       },
     },
   },

@@ -8,6 +8,35 @@ import type { ScreenProps } from "@/constants/routes";
 import { useLargeText } from "@/hooks/useLargeText";
 import { useWords } from "@/hooks/useWords";
 
+interface SectionProps {
+  heading: string;
+  body: string;
+  points?: Record<string, string>;
+}
+
+function Section({ heading, body, points = {} }: SectionProps): ReactElement {
+  return (
+    <View className="gap-1">
+      <Text variant="label" level={2}>
+        {heading}
+      </Text>
+      <Text tone="muted" selectable>
+        {body}
+      </Text>
+      {Object.values(points).map((point) => (
+        <View key={point} className="flex-row gap-2 pt-1">
+          <Text tone="muted" aria-hidden>
+            •
+          </Text>
+          <Text tone="muted" selectable className="flex-1">
+            {point}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
   const words = useWords();
   const padding = useLargeText() ? "px-2 py-4" : "p-5";
@@ -18,19 +47,12 @@ export function LegalScreen({ route }: ScreenProps<"Legal">): ReactElement {
     legal[Object.hasOwn(legal, topic) ? topic : "terms"];
   return (
     <Screen title={title}>
+      <SupportGroup title={words.support.legalHeading} />
       <Card flush className={`gap-5 ${padding}`}>
-        {Object.values(sections).map(({ heading, body }) => (
-          <View key={heading} className="gap-1">
-            <Text variant="label" level={2}>
-              {heading}
-            </Text>
-            <Text tone="muted" selectable>
-              {body}
-            </Text>
-          </View>
+        {Object.values(sections).map((section) => (
+          <Section key={section.heading} {...section} />
         ))}
       </Card>
-      <SupportGroup title={words.support.legalHeading} />
     </Screen>
   );
 }

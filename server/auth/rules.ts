@@ -1,4 +1,4 @@
-import { CODE_LENGTH } from "@bidcheck/contract";
+import { CODE_LENGTH, SESSION_DAYS } from "@bidcheck/contract";
 import {
   STAFF_CODE_LENGTH,
   STAFF_SESSION_HOURS,
@@ -10,7 +10,7 @@ export const SIGN_IN_RULES = {
   bidder: {
     codeLength: CODE_LENGTH,
     accessMs: 15 * MINUTE_MS,
-    sessionMs: 180 * DAY_MS,
+    sessionMs: SESSION_DAYS * DAY_MS,
     purposes: { address: "address", network: "network", access: "access" },
   },
   staff: {

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import type { Tokens } from "@bidcheck/contract";
+import { SESSION_IDLE_DAYS, type Tokens } from "@bidcheck/contract";
 import { min } from "date-fns/min";
 import { eq } from "drizzle-orm";
 import type { Context } from "../infra/context";
@@ -13,7 +13,7 @@ import { signOutTokenFor } from "./signOut";
 import { sessions, tokens } from "./tables";
 
 const TOKEN_BYTES = 32;
-export const IDLE_MS = 60 * DAY_MS;
+export const IDLE_MS = SESSION_IDLE_DAYS * DAY_MS;
 
 export type Session = typeof sessions.$inferSelect;
 

@@ -28,6 +28,9 @@ const PRODUCTION_NAMES = [
   "TRUST_PROXY",
   ...S3_NAMES,
   "STORAGE_COUNTRY",
+  // The privacy notice must name its controller, and a way to reach them.
+  "PROVIDER_NAME",
+  "SUPPORT_EMAIL",
 ];
 
 const MIN_PRODUCTION_TOKEN_LENGTH = 24;

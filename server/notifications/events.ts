@@ -1,4 +1,8 @@
-import type { NotificationEvent, NotificationType } from "@bidcheck/contract";
+import {
+  NOTIFICATION_DAYS,
+  type NotificationEvent,
+  type NotificationType,
+} from "@bidcheck/contract";
 import { and, asc, eq, gt, gte, isNull, lte, max, or } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { users } from "../auth/tables";
@@ -11,7 +15,7 @@ import { DAY_MS, later } from "../infra/time";
 import { MAIL_GATHERING_SECONDS } from "./mail";
 import { devices, notificationEvents as events } from "./tables";
 
-const KEPT_MS = 30 * DAY_MS;
+const KEPT_MS = NOTIFICATION_DAYS * DAY_MS;
 
 /** In the transaction of the change, which has locked the check, so there is never one without the other. */
 export async function recordEvent(

@@ -36,6 +36,8 @@ describe.runIf(HAS_SERVICES)("on PostgreSQL and S3", () => {
       SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
       TRUST_PROXY: "off",
       STORAGE_COUNTRY: "ro",
+      PROVIDER_NAME: "Verifica SRL",
+      SUPPORT_EMAIL: "help@example.com",
     };
     const one = {
       ...production,

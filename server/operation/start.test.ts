@@ -36,7 +36,7 @@ describe("settings", () => {
     const env = { ...newDataDir(), NODE_ENV: "production" };
     await expectRefusal(
       env,
-      /DATABASE_URL, SMTP_URL, MAIL_FROM, MASTER_KEY, PROVIDER_TOKEN, TRUST_PROXY, S3_ENDPOINT.*STORAGE_COUNTRY/,
+      /DATABASE_URL, SMTP_URL, MAIL_FROM, MASTER_KEY, PROVIDER_TOKEN, TRUST_PROXY, S3_ENDPOINT.*STORAGE_COUNTRY, PROVIDER_NAME, SUPPORT_EMAIL/,
     );
     expect(existsSync(env.DATA_DIR)).toBe(false);
   });
