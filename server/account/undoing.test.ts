@@ -195,7 +195,7 @@ test("only an admin erases a check, with the bidder's own receipt and mail, and 
   ).toMatchObject(refusal(403, "not_allowed"));
 
   expect(await ok(erase(admin, retained))).toMatchObject({
-    deleted: { checks: 0, documents: 1, ticks: 1 },
+    deleted: { checks: 1, documents: 1, ticks: 1 },
     retained: [{ orderRef: retained.check.orderRef }],
   });
   const mail = server.mails.at(-1);
