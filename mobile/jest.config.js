@@ -17,7 +17,10 @@ module.exports = {
   ],
   globalSetup: "<rootDir>/testing/startStandIns.js",
   globalTeardown: "<rootDir>/testing/stopStandIns.js",
-  setupFilesAfterEnv: ["<rootDir>/testing/setup.js"],
+  setupFilesAfterEnv: [
+    "<rootDir>/testing/loadOnce.js",
+    "<rootDir>/testing/setup.js",
+  ],
   // With an empty cache, a file's first test also compiles the whole app, while the web build runs.
   testTimeout: 600_000,
   maxWorkers: 2,

@@ -19,6 +19,7 @@ import {
 } from "./installation";
 import { newBucket, newDatabase } from "./services";
 import { lastCodeIn, mailerInto } from "./smtp";
+import { borrowWorkers } from "./workers";
 
 export const secrets = newSecrets();
 // Without mailed news and reading ahead, whose jobs would change rows between two comparisons.
@@ -55,6 +56,7 @@ export async function withServer(env, use, parts = {}) {
   const server = await startServer({
     ...(await openParts(readSettings(env))),
     mailer: mailerInto(mails),
+    workers: borrowWorkers(),
     ...parts,
   });
   const client = clientFor(server.url, env.PROVIDER_TOKEN, (email) =>

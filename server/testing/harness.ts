@@ -7,21 +7,19 @@ import { createLogger } from "../infra/log";
 import { createSmtpMailer } from "../infra/mail";
 import { openS3Store } from "../infra/objects/s3";
 import { readSettings } from "../infra/settings";
-import { createWorkerPool } from "../infra/workers/pool";
 import { addFaultSwitch } from "../stand-in/faults";
 import { openMemoryDatabase } from "../stand-in/memoryDatabase";
 import { createMemoryStore } from "../stand-in/memoryStore";
 import { clientFor } from "./client";
 import { newBucket, newDatabase } from "./services";
 import { lastCodeIn, mailerInto, startSmtp } from "./smtp";
+import { borrowWorkers } from "./workers";
 
 export { aFinding, anOrder, caller, fileForm, newEmail, ok } from "./client";
 
 /** True in the work for an HTTP call, to tell it from a background job's. */
 export const inCall = new AsyncLocalStorage();
 
-// A worker process takes seconds to start, so one file's serve the next.
-const sharedWorkers = { ...createWorkerPool(), close: async () => {} };
 // SeaweedFS stalls for seconds while it makes room for another file's bucket.
 const BUCKET_SILENCE_MS = 60_000;
 
@@ -72,7 +70,7 @@ export async function startTestServer({
         )
       : mailerInto(mails),
     push: null,
-    workers: sharedWorkers,
+    workers: parts.workers ?? borrowWorkers(),
     log,
     now: clock.now,
     generateCode: randomCode,

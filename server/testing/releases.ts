@@ -7,6 +7,7 @@ import { restore } from "../backup/restore";
 import { readSettings } from "../infra/settings";
 import { openDatabase, openObjectStore } from "../infra/storage";
 import { DAY_MS } from "../infra/time";
+import { copyEmptyDatabase } from "./emptyDatabase";
 
 export const VERSIONS = readdirSync(import.meta.dirname).flatMap(
   (name) => /^release-(.+)$/.exec(name)?.[1] ?? [],
@@ -32,6 +33,7 @@ export function openRelease(version) {
   /** The restored backup as parts for `startTestServer`, a day later, when its access tokens have run out. */
   async function restoredParts() {
     const folder = mkdtempSync(join(tmpdir(), "bidcheck-"));
+    await copyEmptyDatabase(folder);
     const { masterKey } = recording;
     const settings = readSettings({ DATA_DIR: folder, MASTER_KEY: masterKey });
     const now = clockAfterBackup(DAY_MS);
