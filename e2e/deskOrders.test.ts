@@ -6,7 +6,6 @@ import { ok } from "../server/testing/client";
 import { SIGNER, signedEnvelope } from "../server/testing/envelopes";
 import { zipOf } from "../server/testing/files";
 import { newFolder } from "../server/testing/installation";
-import { field, signInAtDesk } from "./support/desk";
 import {
   button,
   expectAccessible,
@@ -14,6 +13,7 @@ import {
   screenshot,
   see,
 } from "./support/page";
+import { field, signInAtDesk } from "./support/reviewing";
 import { browserSuite } from "./support/suite";
 
 const suite = browserSuite({ smtp: true });

@@ -99,6 +99,10 @@ export async function screenshot(page: Page, name: string) {
 }
 
 export async function expectAccessible(page: Page) {
+  // A sheet has its role and its full contrast only once it has faded in.
+  await expect
+    .poll(() => page.locator("[aria-modal]:not([role])").count())
+    .toBe(0);
   // Evaluated, because the content security policy refuses an injected script tag.
   if (!(await page.evaluate(() => "axe" in window)))
     await page.evaluate(axe.source);
