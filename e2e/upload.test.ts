@@ -10,6 +10,7 @@ import { browserSuite } from "./support/suite";
 
 const suite = browserSuite();
 const MEGABYTE = 1024 * 1024;
+const WITHOUT = "Finish without the missing files";
 const UPLOADS = "**/requests/*/documents";
 
 async function atUpload(options = {}) {
@@ -69,7 +70,9 @@ test("acceptance 5: a 2 MB PDF is sent with progress and fulfils the request, an
   });
   await button(page, "Send 1 file").click();
   await see(page, /^[1-9]\d?% of 2 MB$/);
-  await heading(page, "Check").waitFor();
+  await button(page, WITHOUT).waitFor();
+  await inspect(page, "upload-left-out");
+  await sendAll(page, WITHOUT);
   await see(page, /^Fulfilled$/);
   await see(page, "Your bid is being checked");
   expect((await contents())[0].equals(pdf)).toBe(true);
@@ -90,14 +93,9 @@ test("acceptance 6: with the camera denied, Take photo explains, offers the sett
   expect(await names()).toEqual([]);
 });
 
-test("a photo can be retaken, and goes as one JPEG", async () => {
+test("a photo can be retaken, and goes as one JPEG of the camera's full size", async () => {
   const { page, contents } = await atUpload({ permissions: ["camera"] });
-  const shoot = async () => {
-    await page.waitForFunction(
-      () => document.querySelector("video")?.readyState === 4,
-    );
-    await button(page, "Take picture").click();
-  };
+  const shoot = () => button(page, "Take picture").click();
   await button(page, /Take photo/).click();
   await shoot();
   await button(page, "Retake").click();
@@ -105,12 +103,21 @@ test("a photo can be retaken, and goes as one JPEG", async () => {
   await shoot();
   await button(page, "Use photo").waitFor();
   await inspect(page, "upload-photo");
+  const camera = await page.evaluateHandle(
+    () => document.querySelector("video").srcObject.getTracks()[0],
+  );
+  const offered = await camera.evaluate((track) => track.getCapabilities());
   await button(page, "Use photo").click();
   await see(page, /^Photo \d{4}.*\.jpg$/);
   await sendAll(page);
   const files = await contents();
   expect(files).toHaveLength(1);
-  expect((await sharp(files[0]).metadata()).format).toBe("jpeg");
+  expect(await sharp(files[0]).metadata()).toMatchObject({
+    format: "jpeg",
+    width: offered.width.max,
+    height: offered.height.max,
+  });
+  expect(await camera.evaluate((track) => track.readyState)).toBe("ended");
 });
 
 test("photos arrive upright as JPEG with no location, whatever they were named", async () => {
@@ -149,6 +156,7 @@ test("exactly 25 MB is sent and one byte more is not; names and bytes arrive int
     "peste.pdf": wholePdf(MAX_UPLOAD_BYTES + 1),
   });
   await see(page, "peste.pdf was not added");
+  await button(page, "Leave it out").click();
   await sendAll(page, "Send 4 files");
   expect(await names()).toEqual(
     Object.keys(files).map((name) => name.normalize()),
@@ -285,6 +293,7 @@ test("a transparent signature has a thumbnail, arrives on white, and opens once 
   await see(page, "Planșe.pdf was not added");
   await page.getByRole("img", { name: /^Preview of Потпис/ }).waitFor();
   await inspect(page, "upload-thumbnail");
+  await button(page, "Leave it out").click();
   await sendAll(page, "Send 2 files");
 
   const [photo] = await contents();

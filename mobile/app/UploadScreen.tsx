@@ -17,9 +17,9 @@ import type { ScreenProps } from "@/constants/routes";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
 import { useOutbox } from "@/hooks/useOutbox";
 import { useWords } from "@/hooks/useWords";
-import { dismissMissing } from "@/services/uploads/outbox";
+import { dismissMissing, hasArrived } from "@/services/uploads/outbox";
 import { whyNotAdded } from "@/services/uploads/refusal";
-import { filesOfRequest, isAmong } from "@/utils/requestFiles";
+import { filesOfRequest } from "@/utils/requestFiles";
 
 function MissingFiles({ requestId }: { requestId: string }): ReactElement {
   const words = useWords();
@@ -92,14 +92,16 @@ export function UploadScreen({
   const sending = Boolean(outbox?.transfer);
   // A file whose reply was lost is listed once, as received.
   const outgoing = (outbox?.files ?? []).filter(
-    (file) => !file.key || !isAmong(received, file),
+    (file) => !hasArrived(file, received),
   );
+  // The notice has a "Try again" of its own, which sends nothing.
+  const footerTells = open && (sending || outbox?.failure);
 
   return (
     <Screen
       title={text.title}
       subtitle={check.tenderTitle}
-      notice={<StaleNotice query={query} />}
+      notice={!footerTells && <StaleNotice query={query} />}
       footer={
         open ? (
           <SendControls to={to} received={received} />

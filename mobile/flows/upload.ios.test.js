@@ -202,6 +202,18 @@ test("the warning about a file that is too large stays until that file is replac
   await until(() => !screen.queryByText(/left out/));
 });
 
+test("a file that was left out holds the request open until the bidder finishes without it", async () => {
+  const { screen, press, pick, onServer } = await atUpload(server);
+  const bytes = Buffer.alloc(30 * 1024 * 1024);
+  await pick([pdf("a.pdf"), { name: "b.pdf", bytes }]);
+  await press("Send 1 file");
+  await screen.findByText("Finish without the missing files");
+  screen.getByText("1 file was left out. See why above.");
+  expect((await onServer()).status).toBe("waiting_for_documents");
+  await press("Finish without the missing files");
+  await screen.findByText("Your bid is being checked");
+});
+
 test("a cut-off PDF holds the request open until it is sent anyway", async () => {
   const { screen, press, pick, onServer } = await atUpload(server);
   await pick([{ name: "a.pdf", bytes: pdf("a").bytes.subarray(0, 60) }]);

@@ -75,24 +75,79 @@ test("after a lost reply and deleting the twin, Try again really sends the file"
   ]);
 });
 
-test("an upload that fails behind the list gives a message and marks the card", async () => {
-  const { screen, press } = await withOneFile();
-  let fail;
-  phone.intercept = (request, forward) =>
-    isUpload(request)
-      ? new Promise((_, reject) => {
-          fail = reject;
-        })
-      : forward();
+test("after a cut there is one Try again, and a file that is removed and picked again arrives once", async () => {
+  const { screen, press, pick, received, onServer } = await withOneFile();
+  const line = trouble("reply lost", UPLOAD).staysDown();
   await press("Send 1 file");
-  await press("Back");
-  await screen.findByText("Requested documents");
-  await press("Back");
-  await screen.findByText("Sending…");
-  fail(new Error("The network connection was lost."));
-  await screen.findByText(/An upload did not finish/);
-  await screen.findByText("Upload not finished");
+  await screen.findByText(/Couldn't reach the server/);
+  await require("@/services/checks/updates").reloadCheck((await onServer()).id);
+  // Of the screens beneath.
+  await screen.findAllByText("No connection", { includeHiddenElements: true });
+  expect(screen.getAllByRole("button", { name: "Try again" })).toHaveLength(1);
+
+  await press("Remove a.pdf");
+  await pick([pdf("a.pdf")]);
+  line.reconnect();
+  await press("Send 1 file");
+  await screen.findByText(STARTED);
+  expect(await received()).toHaveLength(1);
 });
+
+test("another file of a received one's name and size is taken, and missed when it does not arrive", async () => {
+  const first = await withOneFile();
+  const twin = pdf("a.pdf", "other");
+  await first.pick([pdf("b.pdf")]);
+  let count = 0;
+  phone.intercept = (request, forward) =>
+    isUpload(request) && ++count > 1
+      ? Promise.reject(new Error("Lost"))
+      : forward();
+  await first.press("Send 2 files");
+  await first.screen.findByText("Try again");
+  await first.press("Remove b.pdf");
+  await first.pick([twin]);
+  await first.press("Send 1 file");
+  await first.screen.findByText("Try again");
+  expect(first.screen.getAllByText("a.pdf")).toHaveLength(2);
+  phone.intercept = undefined;
+
+  const { screen, press, pick, received } = await first.restart();
+  await screen.findByText("a.pdf did not arrive");
+  await pick([twin]);
+  await press("Send 1 file");
+  await screen.findByText(STARTED);
+  expect(await received()).toEqual(
+    [pdf("a.pdf"), twin].map(({ name, bytes }) => [name, String(bytes)]),
+  );
+});
+
+test.each([
+  ["open", /Open the check to complete it/, 1],
+  ["closed", /its request is now closed/, 0],
+])(
+  "an upload that fails behind the list, with its request %s, gives the message %s",
+  async (state, message, marks) => {
+    const { screen, press, path, onServer } = await withOneFile();
+    let fail;
+    phone.intercept = (request, forward) =>
+      isUpload(request)
+        ? new Promise((_, reject) => {
+            fail = reject;
+          })
+        : forward();
+    await press("Send 1 file");
+    await press("Back");
+    await screen.findByText("Requested documents");
+    await press("Back");
+    await screen.findByText("Sending…");
+    const [{ id }] = (await onServer()).documentRequests;
+    if (state === "closed")
+      await server.provider("DELETE", `${path}/requests/${id}`);
+    fail(new Error("The network connection was lost."));
+    await screen.findByText(message);
+    expect(screen.queryAllByText("Upload not finished")).toHaveLength(marks);
+  },
+);
 
 test("after a restart, a file that was cut off is named, and picking both again adds only that one", async () => {
   const first = await atUpload(server);

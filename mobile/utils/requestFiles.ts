@@ -10,17 +10,6 @@ export function filesOfRequest(
   );
 }
 
-/** By name and size, which is all that the server tells of a file. */
-export function isAmong(
-  documents: UploadedDocument[],
-  file: { name: string; sizeBytes?: number },
-): boolean {
-  return documents.some(
-    ({ fileName, sizeBytes }) =>
-      fileName === file.name && sizeBytes === file.sizeBytes,
-  );
-}
-
 /** How a request that is no longer open ended. */
 export function endOfRequest(
   check: CheckDetail,

@@ -8,7 +8,8 @@ import { Group, Row } from "@/components/common/Row";
 import { Hint, Text } from "@/components/common/Text";
 import { useOutbox } from "@/hooks/useOutbox";
 import { useWords } from "@/hooks/useWords";
-import { endOfRequest, filesOfRequest, isAmong } from "@/utils/requestFiles";
+import { hasArrived } from "@/services/uploads/outbox";
+import { endOfRequest, filesOfRequest } from "@/utils/requestFiles";
 
 const END_LOOKS = {
   fulfilled: { icon: "check", tone: "done" },
@@ -27,7 +28,7 @@ function OpenRequest({ check, request }: Props): ReactElement {
   const { files = [], missing = [], transfer } = useOutbox(request.id) ?? {};
   const received = filesOfRequest(check, request.id);
   const unsent = [...files, ...missing].filter(
-    (file) => !isAmong(received, file),
+    (file) => !hasArrived(file, received),
   ).length;
   return (
     <View className="gap-3 p-4">

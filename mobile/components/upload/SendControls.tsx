@@ -8,8 +8,7 @@ import { PinnedText } from "@/components/common/PinnedText";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useOutbox } from "@/hooks/useOutbox";
 import { useWords } from "@/hooks/useWords";
-import { showToast } from "@/services/toast";
-import { sendOutbox } from "@/services/uploads/send";
+import { announceUnfinished, sendOutbox } from "@/services/uploads/send";
 
 interface Props {
   to: RequestAddress;
@@ -34,14 +33,16 @@ export function SendControls({ to, received }: Props): ReactElement {
   const anyway = finishing && received.some(({ problem }) => problem);
   const without = finishing && missing.length > 0;
   const warning = failure?.(words) ?? (anyway ? text.problemHint : undefined);
-  useAnnouncement(warning);
+  const leftOut =
+    missing.length > 0 ? text.leftOut({ count: missing.length }) : undefined;
+  useAnnouncement(warning ?? (without ? leftOut : undefined));
 
   async function send(): Promise<void> {
-    const { kind } = await sendOutbox(to, { anyway });
+    const { kind } = await sendOutbox(to, { anyway: anyway || without });
     if (navigation.isFocused()) {
       if (kind === "fulfilled") navigation.goBack();
     } else if (kind === "failed" || kind === "problem") {
-      showToast((words) => words.upload.unfinished);
+      await announceUnfinished(to);
     }
   }
 
@@ -64,9 +65,9 @@ export function SendControls({ to, received }: Props): ReactElement {
           {warning}
         </PinnedText>
       )}
-      {missing.length > 0 && files.length > 0 && (
+      {leftOut && (files.length > 0 || finishing) && (
         <PinnedText variant="smallStrong" tone="accent">
-          {text.leftOut({ count: missing.length })}
+          {leftOut}
         </PinnedText>
       )}
       {finishing && !warning && !without && (

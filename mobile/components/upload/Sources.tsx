@@ -1,4 +1,3 @@
-import { useCameraPermissions } from "expo-camera";
 import { type ReactElement, useState } from "react";
 import type { RequestAddress } from "@/api/endpoints/documents";
 import { Button } from "@/components/common/Button";
@@ -9,6 +8,7 @@ import { useWords } from "@/hooks/useWords";
 import { openSystemSettings } from "@/services/systemSettings";
 import { gather } from "@/services/uploads/gather";
 import { asPhoto, pickDocuments, pickPhotos } from "@/services/uploads/pickers";
+import { useCameraPermissions } from "./Camera";
 import { Viewfinder } from "./Viewfinder";
 
 export function Sources({ to }: { to: RequestAddress }): ReactElement {

@@ -1,4 +1,3 @@
-import { CameraView } from "expo-camera";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/common/Banner";
@@ -6,6 +5,7 @@ import { Button } from "@/components/common/Button";
 import { Hint } from "@/components/common/Text";
 import { useWords } from "@/hooks/useWords";
 import { pickedFiles } from "@/services/uploads/pickedFiles";
+import { CameraView } from "./Camera";
 
 type Phase = "starting" | "ready" | "taking" | "failed";
 

@@ -2,8 +2,7 @@ import { MAX_FILES_PER_REQUEST } from "@bidcheck/contract";
 import type { RequestAddress } from "@/api/endpoints/documents";
 import { cachedDetail } from "@/services/checks/queries";
 import { showToast } from "@/services/toast";
-import { filesOfRequest, isAmong } from "@/utils/requestFiles";
-import { uniqueName } from "@/utils/uniqueName";
+import { filesOfRequest } from "@/utils/requestFiles";
 import { openOutbox, outboxOf, updateOutbox } from "./outbox";
 import { pickedFiles } from "./pickedFiles";
 import { type Picked, type Prepared, prepare } from "./prepare";
@@ -11,16 +10,15 @@ import { Refusal } from "./refusal";
 
 /** False for a file that is there already. */
 async function admit(to: RequestAddress, file: Prepared): Promise<boolean> {
-  const gathered = outboxOf(to.requestId)?.files ?? [];
+  const { files: gathered = [], confirmed } = outboxOf(to.requestId) ?? {};
   const received = filesOfRequest(cachedDetail(to.checkId), to.requestId);
-  for (const { name, uri } of gathered) {
-    if (name === file.name && (await pickedFiles.areEqual(uri, file.uri))) {
-      showToast((words) => words.upload.alreadyAdded({ name }));
-      return false;
-    }
+  const { name } = file;
+  if (gathered.some(({ id }) => id === file.id)) {
+    showToast((words) => words.upload.alreadyAdded({ name }));
+    return false;
   }
-  if (isAmong(received, file)) {
-    showToast((words) => words.upload.alreadyReceived({ name: file.name }));
+  if (received.some(({ id }) => id === confirmed?.[file.id])) {
+    showToast((words) => words.upload.alreadyReceived({ name }));
     return false;
   }
   if (gathered.length + received.length >= MAX_FILES_PER_REQUEST) {
@@ -30,7 +28,6 @@ async function admit(to: RequestAddress, file: Prepared): Promise<boolean> {
 }
 
 async function add(to: RequestAddress, picked: Picked): Promise<void> {
-  const id = uniqueName();
   let file: Prepared | undefined;
   let added = false;
   let refusal: Refusal | undefined;
@@ -44,11 +41,18 @@ async function add(to: RequestAddress, picked: Picked): Promise<void> {
 
   const name = picked.name.normalize();
   updateOutbox(to.requestId, ({ files, missing }) => ({
-    files: file && added ? [...files, { ...file, id }] : files,
+    files: file && added ? [...files, { ...file, heldBefore: null }] : files,
     missing: [
       ...missing.filter((one) => one.name !== name && one.name !== file?.name),
       ...(refusal
-        ? [{ id, name, reason: refusal.reason, refusedBytes: refusal.bytes }]
+        ? [
+            {
+              id: name,
+              name,
+              reason: refusal.reason,
+              refusedBytes: refusal.bytes,
+            },
+          ]
         : []),
     ],
     failure: undefined,

@@ -1,13 +1,13 @@
 import type { Sentence } from "@bidcheck/catalogue";
+import type { UploadedDocument } from "@bidcheck/contract";
 import { createStore } from "zustand/vanilla";
 import type { RequestAddress } from "@/api/endpoints/documents";
 import { pickedFiles } from "./pickedFiles";
 import type { Prepared } from "./prepare";
 
 export interface OutgoingFile extends Prepared {
-  id: string;
-  /** Its idempotency key, once sending it has been tried. */
-  key?: string;
+  /** The ids of the request's files when this one was first tried. Null until then. */
+  heldBefore: string[] | null;
   /** From 0 to 1, while it is being sent. */
   progress?: number;
   /** The server's reason for not taking it. */
@@ -19,6 +19,7 @@ export interface MissingFile {
   id: string;
   name: string;
   sizeBytes?: number;
+  heldBefore?: OutgoingFile["heldBefore"];
   /** Why it was not added, as a code. None for a file that was lost when the app was closed. */
   reason?: string;
   /** The size of one that was too large. */
@@ -30,6 +31,8 @@ export interface Outbox {
   checkId: string;
   files: OutgoingFile[];
   missing: MissingFile[];
+  /** The server's id for each file that it has confirmed, by ours. */
+  confirmed?: Record<string, string>;
   /** How many picks are still being delivered, measured or re-encoded. */
   preparing: number;
   /** Send was tapped. */
@@ -85,6 +88,20 @@ export function closeOutbox(requestId: string): void {
   outboxes.setState(others, true);
   closed.transfer?.abort();
   for (const { uri } of closed.files) pickedFiles.discard(uri);
+}
+
+/** Whether a file whose reply was lost is there all the same: one of its name and size has come since it was tried. */
+export function hasArrived(
+  { name, sizeBytes, heldBefore }: OutgoingFile | MissingFile,
+  received: UploadedDocument[],
+): boolean {
+  if (!heldBefore) return false;
+  return received.some(
+    (one) =>
+      one.fileName === name &&
+      one.sizeBytes === sizeBytes &&
+      !heldBefore.includes(one.id),
+  );
 }
 
 /** The bidder has started on this request, and the check still waits for it. */

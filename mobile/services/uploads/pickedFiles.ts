@@ -52,9 +52,10 @@ export const pickedFiles = {
     }
   },
 
-  async areEqual(one: string, other: string): Promise<boolean> {
-    const { md5 } = new File(one);
-    return md5 !== null && md5 === new File(other).md5;
+  async checksumOf(uri: string): Promise<string> {
+    const { md5 } = new File(uri);
+    if (!md5) throw new Error("The picked file is gone");
+    return md5;
   },
 
   /** A copy of a sent file for as long as it is shown. The viewer goes by the extension. */

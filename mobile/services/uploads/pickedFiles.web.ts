@@ -1,3 +1,5 @@
+import { checksum } from "@/utils/checksum";
+
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
   new Uint8Array(await blob.arrayBuffer());
@@ -6,17 +8,12 @@ const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
 export const pickedFiles = {
   sizeOf: async (uri: string): Promise<number> => (await blobAt(uri)).size,
 
-  async headOf(uri: string, length: number): Promise<Uint8Array> {
-    // The camera gives a data address, which the page may draw but not fetch.
-    if (uri.startsWith("data:")) return new Uint8Array();
-    return bytesOf((await blobAt(uri)).slice(0, length));
-  },
+  headOf: async (uri: string, length: number): Promise<Uint8Array> =>
+    bytesOf((await blobAt(uri)).slice(0, length)),
 
-  async areEqual(one: string, other: string): Promise<boolean> {
-    const a = await bytesOf(await blobAt(one));
-    const b = await bytesOf(await blobAt(other));
-    return a.length === b.length && a.every((byte, index) => byte === b[index]);
-  },
+  // Browsers give `crypto.subtle` to HTTPS pages only.
+  checksumOf: async (uri: string): Promise<string> =>
+    checksum(await bytesOf(await blobAt(uri))),
 
   copyToShow: (bytes: Uint8Array<ArrayBuffer>, type: string): string =>
     URL.createObjectURL(new Blob([bytes], { type })),

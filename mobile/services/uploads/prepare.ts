@@ -5,6 +5,7 @@ import {
   refusalOfExtension,
 } from "@bidcheck/contract";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { checksum } from "@/utils/checksum";
 import { type FileKind, kindOf } from "./fileKind";
 import { onWhite } from "./onWhite";
 import { pickedFiles } from "./pickedFiles";
@@ -21,6 +22,8 @@ export interface Picked {
 }
 
 export interface Prepared {
+  /** Made from its name and content, so it is the same whenever the file is picked. */
+  id: string;
   uri: string;
   name: string;
   sizeBytes: number;
@@ -83,7 +86,12 @@ export async function prepare(picked: Picked): Promise<Prepared> {
     if (!isPhoto) refuseOtherTypes(name, kind);
     const sizeBytes = await measure(uri);
     const isPicture = isPhoto || kind === "png";
-    return { uri, name: name.normalize(), sizeBytes, isPicture };
+    const id = [
+      checksum(new TextEncoder().encode(name.normalize())),
+      sizeBytes,
+      await pickedFiles.checksumOf(uri),
+    ].join("-");
+    return { id, uri, name: name.normalize(), sizeBytes, isPicture };
   } catch (error) {
     pickedFiles.discard(uri);
     throw error;

@@ -4,12 +4,12 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { documentsApi, type RequestAddress } from "@/api/endpoints/documents";
 import { describeError, hasCode } from "@/api/errors";
 import { askUntilKnown, attempt, type Outcome } from "@/services/changes";
-import { cachedDetail } from "@/services/checks/queries";
+import { cachedDetail, detailQuery } from "@/services/checks/queries";
 import { amendCheck, reloadCheck } from "@/services/checks/updates";
+import { queryClient } from "@/services/queryClient";
 import { showToast } from "@/services/toast";
 import { haptics } from "@/utils/haptics";
 import { filesOfRequest } from "@/utils/requestFiles";
-import { uniqueName } from "@/utils/uniqueName";
 import {
   closeOutbox,
   type OutgoingFile,
@@ -32,33 +32,42 @@ function mark(
   }));
 }
 
-/** Tried once: repeating 25 MB on a poor signal is for the bidder to decide, and its key makes that safe. */
+/**
+ * Tried once: repeating 25 MB on a poor signal is for the bidder to decide, and its key makes that safe.
+ * The key of a copy that was deleted stays used, so the next copy has the next number.
+ */
 async function sendFile(
   to: RequestAddress,
   file: OutgoingFile,
   signal: AbortSignal,
+  copy = 0,
 ): Promise<Outcome<UploadedDocument>> {
-  const key = file.key ?? uniqueName();
-  mark(to, file, { key, progress: 0, refusal: undefined });
+  const check = cachedDetail(to.checkId);
+  const heldBefore =
+    file.heldBefore ?? filesOfRequest(check, to.requestId).map(({ id }) => id);
+  mark(to, file, { heldBefore, progress: 0, refusal: undefined });
   const outcome = await attempt(() =>
     documentsApi.upload(
       to,
-      { ...file, key },
+      { ...file, key: `${file.id}-${copy}` },
       { signal, onProgress: (progress) => mark(to, file, { progress }) },
     ),
   );
   mark(to, file, { progress: undefined });
 
-  // The copy from an earlier try has been deleted.
+  const deleted = check?.documents.filter(({ deletedAt }) => deletedAt) ?? [];
   if (
-    file.key &&
-    outcome.kind !== "done" &&
-    hasCode(outcome.error, "removed")
+    outcome.kind === "refused" &&
+    hasCode(outcome.error, "removed") &&
+    copy <= deleted.length
   ) {
-    return sendFile(to, { ...file, key: undefined }, signal);
+    return sendFile(to, file, signal, copy + 1);
   }
   if (outcome.kind === "done") {
     const received = outcome.value;
+    updateOutbox(to.requestId, ({ confirmed }) => ({
+      confirmed: { ...confirmed, [file.id]: received.id },
+    }));
     removeFile(to.requestId, file);
     amendCheck(to.checkId, ({ documents }) => ({
       documents: [
@@ -141,7 +150,8 @@ async function send(
     }
   }
   if (failure) return { kind: "failed", failure };
-  if (!anyway && held.some(({ problem }) => problem))
+  const leftOut = outboxOf(to.requestId)?.missing.length;
+  if (!anyway && (leftOut || held.some(({ problem }) => problem)))
     return { kind: "problem" };
 
   failure = await fulfil(to, signal);
@@ -150,7 +160,7 @@ async function send(
 
 /**
  * Sends what is gathered, and fulfils the request only once all of it has arrived. It stops short of
- * that at a locked or damaged file, unless the bidder has said to send `anyway`.
+ * that at a file that is locked, damaged or left out, unless the bidder has said to send `anyway`.
  */
 export async function sendOutbox(
   to: RequestAddress,
@@ -180,4 +190,14 @@ export async function sendOutbox(
   // Also after a failure: the status may have moved, or a file arrived whose reply did not.
   void reloadCheck(checkId);
   return result;
+}
+
+/** For an upload that stopped behind another screen. Its request may have been closed meanwhile. */
+export async function announceUnfinished(to: RequestAddress): Promise<void> {
+  await queryClient.prefetchQuery(detailQuery(to.checkId));
+  const outbox = outboxOf(to.requestId);
+  if (!outbox || outbox.transfer) return;
+  showToast(({ upload }) =>
+    outbox.over ? upload.unfinishedAndClosed : upload.unfinished,
+  );
 }

@@ -6,10 +6,11 @@ import { detailQuery } from "@/services/checks/queries";
 import type { LocalData } from "@/services/localData/types";
 import { queryClient } from "@/services/queryClient";
 import { parseStored } from "@/utils/parseStored";
-import { filesOfRequest, isAmong } from "@/utils/requestFiles";
+import { filesOfRequest } from "@/utils/requestFiles";
 import {
   closeOutbox,
   countUnsentFiles,
+  hasArrived,
   isUnfinished,
   type Outbox,
   openOutbox,
@@ -25,11 +26,13 @@ const PREFIX = "unsent:";
 const noteSchema = z.object({
   checkId: z.string(),
   begun: z.boolean().optional(),
+  confirmed: z.record(z.string(), z.string()).optional(),
   missing: z.array(
     z.object({
       id: z.string(),
       name: z.string(),
       sizeBytes: z.number().optional(),
+      heldBefore: z.array(z.string()).nullable().default([]),
       reason: z.string().optional(),
       refusedBytes: z.number().optional(),
     }),
@@ -68,13 +71,17 @@ function catchUp(requestId: string, outbox: Outbox, check: CheckDetail): void {
   const over = !check.documentRequests.find(({ id }) => id === requestId)?.open;
   const idle = !outbox.transfer && !outbox.preparing;
   const received = filesOfRequest(check, requestId);
-  if (over && idle && outbox.files.every((file) => isAmong(received, file))) {
+  if (
+    over &&
+    idle &&
+    outbox.files.every((file) => hasArrived(file, received))
+  ) {
     closeOutbox(requestId);
     return;
   }
   updateOutbox(requestId, ({ missing }) => ({
     over,
-    missing: missing.filter((file) => !isAmong(received, file)),
+    missing: missing.filter((file) => !hasArrived(file, received)),
   }));
 }
 
