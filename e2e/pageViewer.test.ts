@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { button, inspect, screenshot, see } from "./support/page";
+import { writeBidPdf } from "../server/samples/bidPdf";
+import { button, inspect, screenshot, see, shown } from "./support/page";
 import {
   highlight,
   highlighted,
@@ -13,6 +14,7 @@ import { browserSuite } from "./support/suite";
 const suite = browserSuite();
 const ONCE = "5,450,000.00";
 const THRICE = "Rok 60 dana";
+const CONTINUES = "The highlight continues";
 
 async function openFinding(index, rest = "/page") {
   const plan = await smallPrintPdf({
@@ -20,10 +22,18 @@ async function openFinding(index, rest = "/page") {
     "3,1": THRICE,
     "30,5": THRICE,
     "47,8": THRICE,
+    "20,1": "Prevoz učenika",
+    "20,2": "",
+    "20,3": "Otvoreni postupak",
   });
   const { atFinding } = await publishReport(
     suite.server,
-    [{ quote: ONCE }, { quote: THRICE }],
+    [
+      { quote: ONCE },
+      { quote: THRICE },
+      { quote: "Prevoz učenika Otvoreni postupak" },
+      { quote: "Poziția 49/9 Poziția 0/0" },
+    ],
     { files: { "Oferta.pdf": plan } },
   );
   const page = await suite.open(atFinding(index, rest));
@@ -79,6 +89,75 @@ test("small print opens readable, stays in view through every zoom, and turns sh
   await button(page, "Back to the quote").click();
   await inView(page);
   expect(await lineHeight(page)).toBeCloseTo(zoomed, 0);
+
+  await button(page, "Next page").click();
+  await button(page, "Previous page").click();
+  await inView(page);
+  expect(await lineHeight(page)).toBeCloseTo(opening, 0);
+  while (await button(page, "Zoom out").isEnabled())
+    await button(page, "Zoom out").click();
+  await button(page, "Back to the quote").click();
+  await inView(page);
+  expect(await lineHeight(page)).toBeCloseTo(opening, 0);
+});
+
+test("a row that is wider than the preview or the screen says that it continues, until all of it shows", async () => {
+  const page = await openFinding(2, "");
+  await see(page, CONTINUES);
+  await shown(page, CONTINUES).scrollIntoViewIfNeeded();
+  await inspect(page, "finding-wide-row");
+  await button(page, "See on the page").click();
+  await see(page, "Page 1 of 3");
+  await see(page, CONTINUES);
+  await inspect(page, "document-page-wide-row");
+  while (await button(page, "Zoom out").isEnabled())
+    await button(page, "Zoom out").click();
+  expect(await shown(page, CONTINUES).count()).toBe(0);
+});
+
+test("the page on which a quote continues opens at its rest, large enough to read", async () => {
+  const page = await openFinding(3);
+  await button(page, "Next page").click();
+  await highlighted(page, 2).waitFor();
+  await inView(page);
+  expect(await lineHeight(page)).toBeGreaterThan(12.5);
+});
+
+test("at 1024 px each of two panes shows all of its quote, and zooms by itself", async () => {
+  const quote =
+    "Ofertantul va constitui garanția de participare prin virament bancar sau printr-un instrument de garantare emis în condițiile legii, valabil cel puțin 120 de zile.";
+  const file = await writeBidPdf([quote]);
+  const { atReport } = await publishReport(
+    suite.server,
+    [
+      {
+        quote,
+        references: [
+          { kind: "requirement", documentName: "Caiet.pdf", page: 1, quote },
+        ],
+      },
+    ],
+    { files: { "Oferta.pdf": file, "Caiet.pdf": file } },
+  );
+  const page = await suite.open({
+    ...atReport,
+    viewport: { width: 1024, height: 768 },
+  });
+  await highlighted(page, 1).nth(1).waitFor();
+  const whole = () =>
+    page.getByTestId("page-frame").evaluateAll((frames) =>
+      frames.map((frame) => {
+        const edge = frame.getBoundingClientRect();
+        return [...frame.querySelectorAll("[data-testid=highlight]")]
+          .map((mark) => mark.getBoundingClientRect())
+          .every(({ left, right }) => left >= edge.left && right <= edge.right);
+      }),
+    );
+  await expect.poll(whole).toEqual([true, true]);
+  await button(page, "Zoom in").last().click();
+  await expect.poll(whole).toEqual([true, false]);
+  await see(page, CONTINUES);
+  await screenshot(page, "laptop-pane-zoomed");
 });
 
 test("a page is reached by its number, and rotated with its highlight", async () => {

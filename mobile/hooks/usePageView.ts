@@ -4,17 +4,19 @@ import { type PageImage, pageQuery } from "@/services/pages";
 import { openingPage, placesOn, ratioOf } from "@/utils/highlight";
 import {
   clamp,
+  type Direction,
   focusOf,
   type Layout,
   maxZoom,
   readableZoom,
+  restOf,
   type Size,
   type Viewport,
   viewOn,
 } from "@/utils/viewport";
 import { useDocumentPart } from "./queries/useDocumentPart";
 
-/** What the user last asked to see. Without `focus` it is the quote, without `zoom` at a readable size. */
+/** What the user last asked to see. Without `focus` it is the quote, and never smaller than can be read. */
 interface Aim {
   page: number;
   zoom?: number;
@@ -37,6 +39,8 @@ export interface PageView {
   shown?: { image: PageImage; layout: Layout; target: Viewport };
   /** The one zoom value, whether a button or a pinch set it. */
   zoom: number;
+  /** Where the quote goes on beyond the frame. */
+  rest?: Direction;
   retry(): void;
   onFrame(frame: Size): void;
   /** The user has scrolled or pinched. */
@@ -47,10 +51,12 @@ export interface PageView {
   toQuote(place?: number): void;
 }
 
+/** `smallestLine` is as for `readableZoom`. */
 export function usePageView(
   checkId: string,
   citation: Citation,
   evidence: Evidence,
+  smallestLine?: number,
 ): PageView {
   const cited = openingPage(citation);
   const [aim, setAim] = useState<Aim>({ page: cited });
@@ -73,15 +79,19 @@ export function usePageView(
     if (!image || !frame) return undefined;
     const layout = { frame, ratio: ratioOf(image, turns) };
     const quote = places[place] ?? [];
-    const wanted = aim.zoom ?? readableZoom(quote, layout);
-    const zoom = clamp(wanted, 1, maxZoom(layout));
-    return { image, layout, target: viewOn(aim.focus ?? quote, zoom, layout) };
-  }, [image, frame, turns, places, place, aim]);
+    const least = aim.focus ? 1 : readableZoom(quote, layout, smallestLine);
+    const zoom = clamp(aim.zoom ?? 1, least, maxZoom(layout));
+    const target = viewOn(aim.focus ?? quote, zoom, layout);
+    return { image, layout, target, zoom, rest: restOf(quote, target, layout) };
+  }, [image, frame, turns, places, place, aim, smallestLine]);
 
   const seen = useRef<Viewport>(undefined);
-  const [pinch, setPinch] = useState<{ of: unknown; zoom: number }>();
-  const zoom =
-    pinch && pinch.of === shown ? pinch.zoom : (shown?.target.zoom ?? 1);
+  const [moved, setMoved] = useState<{
+    of: unknown;
+    zoom: number;
+    rest?: Direction;
+  }>();
+  const { zoom = 1, rest } = (moved?.of === shown ? moved : shown) ?? {};
   const zoomAtQuote = useRef<number>(undefined);
   useLayoutEffect(() => {
     seen.current = shown?.target;
@@ -109,6 +119,7 @@ export function usePageView(
     ...load,
     shown,
     zoom,
+    rest,
     zoomBy,
     onFrame({ width, height }) {
       // A screen that is covered in a browser measures nothing.
@@ -119,9 +130,11 @@ export function usePageView(
     },
     onMove(view) {
       seen.current = view;
-      if (view.zoom !== zoom) setPinch({ of: shown, zoom: view.zoom });
+      const beyond = shown && restOf(places[place] ?? [], view, shown.layout);
+      if (view.zoom !== zoom || beyond !== rest)
+        setMoved({ of: shown, zoom: view.zoom, rest: beyond });
     },
-    goTo: (to) => setAim({ page: to, zoom: 1, focus: [] }),
+    goTo: (to) => setAim({ page: to }),
     turn() {
       setTurnsOf({ ...turnsOf, [page]: (turns + 1) % 4 });
       setAim({ page });

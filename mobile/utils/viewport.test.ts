@@ -7,6 +7,7 @@ import {
   maxZoom,
   pageSize,
   readableZoom,
+  restOf,
   turned,
   viewOn,
   windowOf,
@@ -51,6 +52,31 @@ test("a page opens where the quote begins, large enough to read, and within its 
       expect(Math.min(window.x, window.y)).toBeGreaterThanOrEqual(0);
       expect(window.x + window.width).toBeLessThan(1 + SLACK);
       expect(window.y + window.height).toBeLessThan(1 + SLACK);
+    }),
+    { seed: 15, numRuns: 500 },
+  );
+});
+
+test("a quote opens whole, or it is told that there is more", () => {
+  const smallest = fc.constantFrom(LINE.faint, LINE.least);
+  fc.assert(
+    fc.property(quotes, layouts, smallest, (quote, layout, least) => {
+      const view = viewOn(quote, readableZoom(quote, layout, least), layout);
+      const page = pageSize(layout, view.zoom);
+      const cut = quote.some((box) =>
+        [
+          ["x", "width"],
+          ["y", "height"],
+        ].some(([axis, side]) => {
+          const start = (box[axis] - view[axis]) * page[side];
+          return (
+            start < -1 ||
+            start + box[side] * page[side] > layout.frame[side] + 1
+          );
+        }),
+      );
+      expect(restOf(quote, view, layout) !== undefined).toBe(cut);
+      expect(quote[0].height * page.height).toBeGreaterThan(least - SLACK);
     }),
     { seed: 15, numRuns: 500 },
   );

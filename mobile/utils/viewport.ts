@@ -1,7 +1,7 @@
 import type { Box } from "@bidcheck/contract";
 
-/** The height of a line's highlight, in points: at least, and where the whole quote fits. */
-export const LINE = { least: 13, easy: 19 };
+/** The height of a line's highlight, in points: where it can just be made out, can be read, and is large enough. */
+export const LINE = { faint: 7, least: 13, easy: 19 };
 /** At the greatest zoom, 6 pt print on an A0 sheet can be read. */
 const LONGEST_SIDE = 6_200;
 /** Kept beside a quote, in points. */
@@ -47,8 +47,15 @@ function surround(boxes: readonly Box[]): Box {
   return { x, y, width: right - x, height: bottom - y };
 }
 
-/** The page's width if the quote can be read there. Otherwise the whole quote, or as much as can be read. */
-export function readableZoom(quote: readonly Box[], layout: Layout): number {
+/**
+ * The page's width if the quote can be read there. Otherwise the whole quote, if that leaves its
+ * lines `smallest` points high, or else as much as can be read.
+ */
+export function readableZoom(
+  quote: readonly Box[],
+  layout: Layout,
+  smallest = LINE.least,
+): number {
   const page = pageSize(layout, 1);
   const lines = quote
     .map(({ width, height }) => {
@@ -64,7 +71,10 @@ export function readableZoom(quote: readonly Box[], layout: Layout): number {
     (layout.frame.width - 2 * MARGIN) / (whole.width * page.width),
     (layout.frame.height - 2 * MARGIN) / (whole.height * page.height),
   );
-  const zoom = clamp(fits, LINE.least / line, LINE.easy / line);
+  const zoom =
+    fits * line >= smallest
+      ? Math.min(fits, LINE.easy / line)
+      : LINE.least / line;
   return clamp(zoom, 1, maxZoom(layout));
 }
 
@@ -100,6 +110,27 @@ function overlap(a: Box, b: Box): Box[] {
   const width = Math.min(a.x + a.width, b.x + b.width) - x;
   const height = Math.min(a.y + a.height, b.y + b.height) - y;
   return width > 0 && height > 0 ? [{ x, y, width, height }] : [];
+}
+
+export type Direction = "right" | "down" | "left" | "up";
+
+/** Where the rest of a quote lies, while the frame shows only a part of it. */
+export function restOf(
+  quote: readonly Box[],
+  view: Viewport,
+  layout: Layout,
+): Direction | undefined {
+  const window = windowOf(view, layout);
+  if (!quote.some((box) => overlap(box, window).length > 0)) return;
+  const page = pageSize(layout, view.zoom);
+  const { x, y, width, height } = surround(quote);
+  const beyond: [Direction, number][] = [
+    ["right", (x + width - window.x - window.width) * page.width],
+    ["down", (y + height - window.y - window.height) * page.height],
+    ["left", (window.x - x) * page.width],
+    ["up", (window.y - y) * page.height],
+  ];
+  return beyond.find(([, points]) => points > 1)?.[0];
 }
 
 /** What a change of zoom keeps in view: the first of the places that shows, or else the middle. */

@@ -11,6 +11,7 @@ import { pictureLabel, whyNotDrawn } from "@/services/reports/place";
 import { pageSize } from "@/utils/viewport";
 import { PageSheet } from "./PageSheet";
 import { PageSkeleton } from "./PageSkeleton";
+import { RestOfQuote } from "./RestOfQuote";
 import { ZoomSurface } from "./ZoomSurface";
 
 function NoPage({ view }: { view: PageView }): ReactElement {
@@ -75,6 +76,7 @@ export function PageCanvas({ view }: { view: PageView }): ReactElement {
       ) : (
         <NoPage view={view} />
       )}
+      {view.rest && <RestOfQuote lies={view.rest} />}
     </View>
   );
 }

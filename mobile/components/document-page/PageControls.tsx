@@ -69,9 +69,32 @@ export function QuotePlaces({ view }: Props): ReactElement | null {
   );
 }
 
+export function ZoomButtons({ view }: Props): ReactElement {
+  const text = useWords().finding;
+  const { shown, zoom } = view;
+  return (
+    <>
+      <IconButton
+        icon="zoom-out"
+        variant="bare"
+        label={text.zoomOut}
+        disabled={!shown || zoom < NEARLY}
+        onPress={() => view.zoomBy(1 / ZOOM_STEP)}
+      />
+      <IconButton
+        icon="zoom-in"
+        variant="bare"
+        label={text.zoomIn}
+        disabled={!shown || zoom * NEARLY > maxZoom(shown.layout)}
+        onPress={() => view.zoomBy(ZOOM_STEP)}
+      />
+    </>
+  );
+}
+
 export function PageControls({ view }: Props): ReactElement {
   const text = useWords().finding;
-  const { page, shown, zoom } = view;
+  const { page } = view;
   const { pageCount } = view.evidence;
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
@@ -92,20 +115,7 @@ export function PageControls({ view }: Props): ReactElement {
             : undefined
         }
       />
-      <IconButton
-        icon="zoom-out"
-        variant="bare"
-        label={text.zoomOut}
-        disabled={!shown || zoom < NEARLY}
-        onPress={() => view.zoomBy(1 / ZOOM_STEP)}
-      />
-      <IconButton
-        icon="zoom-in"
-        variant="bare"
-        label={text.zoomIn}
-        disabled={!shown || zoom * NEARLY > maxZoom(shown.layout)}
-        onPress={() => view.zoomBy(ZOOM_STEP)}
-      />
+      <ZoomButtons view={view} />
       <Sheet visible={asking} title={text.goToPage} onClose={close}>
         <PageForm
           pageCount={pageCount}

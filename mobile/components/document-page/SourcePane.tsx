@@ -2,7 +2,7 @@ import type { Evidence } from "@bidcheck/contract";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { hasCode } from "@/api/errors";
-import { Divider } from "@/components/common/Card";
+import { Divider, LIFT } from "@/components/common/Card";
 import { IconButton } from "@/components/common/IconButton";
 import { Scroll } from "@/components/common/Screen";
 import { Text } from "@/components/common/Text";
@@ -12,8 +12,14 @@ import { useOpenSource } from "@/hooks/useSources";
 import { useWords } from "@/hooks/useWords";
 import { sourceOf } from "@/services/reports/place";
 import type { Cited } from "@/utils/citations";
+import { LINE } from "@/utils/viewport";
 import { PageCanvas } from "./PageCanvas";
-import { PageActions, PageControls, QuotePlaces } from "./PageControls";
+import {
+  PageActions,
+  PageControls,
+  QuotePlaces,
+  ZoomButtons,
+} from "./PageControls";
 
 interface Props {
   checkId: string;
@@ -55,7 +61,8 @@ function PagePane({
   const { checkId, cited, halved } = pane;
   const words = useWords();
   const open = useOpenSource(checkId);
-  const view = usePageView(checkId, cited.citation, evidence);
+  // The quote can be read beside the pane, so here it matters more to see all of it.
+  const view = usePageView(checkId, cited.citation, evidence, LINE.faint);
   if (hasCode(view.error, "removed")) {
     return (
       <>
@@ -77,6 +84,14 @@ function PagePane({
       </PaneHeader>
       <View className="flex-1 bg-hairline">
         <PageCanvas view={view} />
+        {halved && view.shown && (
+          <View
+            className="absolute right-2 bottom-2 flex-row rounded-full border border-hairline bg-paper"
+            style={LIFT}
+          >
+            <ZoomButtons view={view} />
+          </View>
+        )}
       </View>
       {!halved && <Divider />}
       <QuotePlaces view={view} />

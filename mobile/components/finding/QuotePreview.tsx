@@ -5,6 +5,7 @@ import { hasCode } from "@/api/errors";
 import { Spinner } from "@/components/common/Spinner";
 import { Hint } from "@/components/common/Text";
 import { PageSheet } from "@/components/document-page/PageSheet";
+import { RestOfQuote } from "@/components/document-page/RestOfQuote";
 import {
   useDocumentPart,
   useSharperImage,
@@ -13,7 +14,7 @@ import { useWords } from "@/hooks/useWords";
 import { pageQuery } from "@/services/pages";
 import { pictureLabel, whyNotDrawn } from "@/services/reports/place";
 import { openingPage, placesOn, ratioOf } from "@/utils/highlight";
-import { pageSize, readableZoom, viewOn } from "@/utils/viewport";
+import { pageSize, readableZoom, restOf, viewOn } from "@/utils/viewport";
 
 // Fixed, so that nothing jumps when the page arrives.
 const HEIGHT = 128;
@@ -45,6 +46,7 @@ export function QuotePreview({
   };
   const view = viewOn(boxes, readableZoom(boxes, layout), layout);
   const size = pageSize(layout, view.zoom);
+  const rest = image && restOf(boxes, view, layout);
   const sharper = useSharperImage({ checkId, documentId, page }, image, size);
   if (error) {
     return (
@@ -85,6 +87,7 @@ export function QuotePreview({
         ) : (
           <Spinner label={words.common.loading} />
         )}
+        {rest && <RestOfQuote lies={rest} />}
       </Pressable>
       {places.length > 1 && (
         <Hint>{text.placeCount({ count: places.length })}</Hint>
