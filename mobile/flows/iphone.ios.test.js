@@ -115,7 +115,10 @@ test("in Serbian, VoiceOver gets no English word for a fold, a tick, a choice or
   const signedOut = await startApp();
   const words = require("@/lib/wordsStore").wordsStore.getState();
   holdBack("/auth/code");
-  signedOut.fireEvent.changeText(signedOut.screen.getByDisplayValue(""), email);
+  signedOut.fireEvent.changeText(
+    signedOut.screen.getByLabelText("Имејл"),
+    newEmail(),
+  );
   await press(signedOut, "Пошаљи код");
   await expectSpoken(signedOut, "button", { value: { text: "Учитавање" } });
   await press(signedOut, /^Језик/);
