@@ -87,14 +87,14 @@ test("a bidder who is offline during a correction comes back to the right ticks 
     expect(await markOf(page, title)).toBe(mark);
   }
   expect(await tickBox(page, WITHDRAWN).count()).toBe(0);
-  for (const text of [
-    "Withdrawn by the reviewer",
-    `4. ${WITHDRAWN}`,
-    NOTE,
-    "fixed 2/4",
-  ])
-    await see(page, text);
+  await see(page, "fixed 2/4");
   await inspect(page, "report-corrected");
+  await button(page, /^Corrected by the reviewer.*1 finding withdrawn/).click();
+  const whole = await page.getByRole("dialog").innerText();
+  for (const text of [NOTE, "Withdrawn by the reviewer", `4. ${WITHDRAWN}`])
+    expect(whole).toContain(text);
+  await inspect(page, "report-correction-note");
+  await button(page, "Close").click();
   await page.setViewportSize({ width: 1440, height: 900 });
   await row(page, CHANGED).click();
   await see(page, NEW_ADVICE);

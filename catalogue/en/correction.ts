@@ -10,7 +10,6 @@ export const correction = {
     one: "{count} finding withdrawn",
     other: "{count} findings withdrawn",
   },
-  allWithdrawn: "Show all {count}",
   changedHint: "The reviewer changed this finding after publishing the report.",
   wasUnder: "It was under “{tab}” before.",
   movedTo: "Moved to “{tab}”",

@@ -13,7 +13,6 @@ export const correction: Topic<"correction"> = {
     few: "{count} constatări retrase",
     other: "{count} de constatări retrase",
   },
-  allWithdrawn: "Afișați toate ({count})",
   changedHint:
     "Verificatorul a modificat această constatare după publicarea raportului.",
   wasUnder: "Înainte se afla la „{tab}”.",

@@ -13,7 +13,6 @@ export const correction: Topic<"correction"> = {
     few: "Повучена су {count} налаза",
     other: "Повучено је {count} налаза",
   },
-  allWithdrawn: "Прикажи све ({count})",
   changedHint: "Стручњак је изменио овај налаз након објављивања извештаја.",
   wasUnder: "Раније је био на картици „{tab}“.",
   movedTo: "Премештен на картицу „{tab}“",

@@ -1,63 +1,61 @@
 import type { Report } from "@bidcheck/contract";
-import { memo, type ReactElement, useState } from "react";
-import { View } from "react-native";
-import { Button } from "@/components/common/Button";
-import { Card } from "@/components/common/Card";
+import { type ReactElement, useState } from "react";
+import { Pressable, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
+import { Sheet } from "@/components/common/Sheet";
 import { Hint, Text } from "@/components/common/Text";
-import { colors } from "@/constants/theme";
+import { colors, TONES } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
-import { CorrectionNote } from "./CorrectionNote";
+import { formatDateTime } from "@/utils/dates";
 
-const SHOWN_AT_FIRST = 3;
-
-const WithdrawnList = memo(function WithdrawnList({
-  withdrawn,
-}: Pick<Report, "withdrawn">): ReactElement {
-  const { correction: text, report } = useWords();
-  const [all, setAll] = useState(false);
-  return (
-    <Card flush className="gap-1.5 px-4 py-3">
-      <View className="flex-row gap-3">
-        <View className="pt-0.5">
-          <Icon name="slash" size={16} color={colors.muted} />
-        </View>
-        <View className="flex-1 gap-1">
-          <Text variant="smallStrong" level={2}>
-            {text.withdrawn}
-          </Text>
-          {(all ? withdrawn : withdrawn.slice(0, SHOWN_AT_FIRST)).map(
-            ({ number, title }) => (
-              <Hint key={number} numberOfLines={2}>
-                {report.numbered({ number, title })}
-              </Hint>
-            ),
-          )}
-        </View>
-      </View>
-      {withdrawn.length > SHOWN_AT_FIRST && (
-        <Button
-          variant="quiet"
-          label={
-            all ? text.readLess : text.allWithdrawn({ count: withdrawn.length })
-          }
-          onPress={() => setAll(!all)}
-        />
-      )}
-    </Card>
-  );
-});
-
-/** Above a corrected report's findings: the note, and what was withdrawn. */
+/** A correction in brief, above the findings. It opens the whole note and what was withdrawn. */
 export function CorrectionSummary({
   report: { revisedAt, note, withdrawn },
 }: {
   report: Report;
-}): ReactElement {
+}): ReactElement | null {
+  const words = useWords();
+  const text = words.correction;
+  const [open, setOpen] = useState(false);
+  if (!revisedAt) return null;
+  const title = text.corrected({ when: formatDateTime(words, revisedAt) });
   return (
-    <View className="gap-2.5">
-      <CorrectionNote revisedAt={revisedAt} note={note} />
-      {withdrawn.length > 0 && <WithdrawnList withdrawn={withdrawn} />}
-    </View>
+    <>
+      <Pressable
+        role="button"
+        onPress={() => setOpen(true)}
+        className={`min-h-11 flex-row items-center gap-1 rounded-2xl py-2 pr-2 pl-3 active:opacity-60 ${TONES.progress.tint}`}
+      >
+        <View className="flex-1">
+          <Text variant="captionStrong" tone="progress">
+            {title}
+          </Text>
+          {note ? (
+            <Text variant="caption" numberOfLines={2}>
+              {note}
+            </Text>
+          ) : null}
+          {withdrawn.length > 0 && (
+            <Text variant="captionStrong">
+              {text.withdrawnCount({ count: withdrawn.length })}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevron-right" size={16} color={colors.progress} />
+      </Pressable>
+      <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
+        {note ? <Text selectable>{note}</Text> : null}
+        {withdrawn.length > 0 && (
+          <View className="gap-1 rounded-2xl bg-canvas px-4 py-3">
+            <Text variant="smallStrong" level={3}>
+              {text.withdrawn}
+            </Text>
+            {withdrawn.map((one) => (
+              <Hint key={one.number}>{words.report.numbered(one)}</Hint>
+            ))}
+          </View>
+        )}
+      </Sheet>
+    </>
   );
 }

@@ -2,7 +2,6 @@ import type { Report } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { GoneRow } from "@/components/common/GoneRow";
-import { CorrectionLine } from "@/components/correction/CorrectionLine";
 import { CorrectionSummary } from "@/components/correction/CorrectionSummary";
 import { useWords } from "@/hooks/useWords";
 
@@ -30,11 +29,7 @@ export function SummaryPlace({
       className={frame}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      {wide ? (
-        <CorrectionLine report={report} />
-      ) : (
-        <CorrectionSummary report={report} />
-      )}
+      <CorrectionSummary report={report} />
     </View>
   );
 }
