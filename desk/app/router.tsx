@@ -4,6 +4,7 @@ import {
   createRouter,
   Navigate,
 } from "@tanstack/react-router";
+import { Crashed } from "@/components/common/Crashed";
 import { EditOrderScreen, NewOrderScreen } from "./OrderFormScreen";
 import { OrderScreen } from "./OrderScreen";
 import { QueueScreen } from "./QueueScreen";
@@ -17,6 +18,7 @@ const getParentRoute = (): typeof root => root;
 
 export const router = createRouter({
   basepath: import.meta.env.BASE_URL,
+  defaultErrorComponent: Crashed,
   routeTree: root.addChildren([
     createRoute({ getParentRoute, path: "/", component: QueueScreen }),
     createRoute({
