@@ -7,6 +7,7 @@ import { writeBidPdf } from "../server/samples/bidPdf";
 import { fileForm, ok } from "../server/testing/client";
 import { aDraftFinding, saveDraft } from "../server/testing/drafts";
 import { signedEnvelope } from "../server/testing/envelopes";
+import { startDemo } from "./support/demo";
 import {
   button,
   cutOffApi,
@@ -30,7 +31,7 @@ import {
 import { browserSuite } from "./support/suite";
 import { trouble } from "./support/trouble";
 
-const suite = browserSuite();
+const suite = browserSuite({}, startDemo);
 
 async function look(page, name) {
   await screenshot(page, `desk-${name}`);
@@ -223,7 +224,7 @@ test("a reviewer cites a PDF, a scan, a DOCX, an XLSX and a signed tender, publi
   expect(await storedFileKeys(page)).toEqual([]);
 }, 240_000);
 
-test("a finding is made, mended, moved, deleted and brought back by keyboard", async () => {
+test("a finding is made, mended, moved, deleted and brought back by keyboard, and dragged to another category", async () => {
   const { server } = suite;
   const { id } = await server.createCheck();
   const { bytes } = await drawPdf((pdf) =>
@@ -253,6 +254,13 @@ test("a finding is made, mended, moved, deleted and brought back by keyboard", a
   expect(
     await page.getByRole("list", { name: "To check" }).innerText(),
   ).toMatch(/^1\s+Garanție.*Needs a recommendation\s+2\s+Termenul/s);
+
+  await shown(page, "Termenul este prea lung").dragTo(
+    page.getByRole("heading", { name: /^Rejection risks/ }),
+  );
+  await expect
+    .poll(() => page.getByRole("list", { name: "Rejection risks" }).innerText())
+    .toMatch(/^1\s+Termenul/);
 });
 
 test("typed text outlasts a lost reply, a lost connection, an ended session and a colleague's change", async () => {
