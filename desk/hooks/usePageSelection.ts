@@ -1,13 +1,8 @@
 import { type KeyboardEvent, useEffect, useMemo, useState } from "react";
 import { centreOf, clamp, type Point, turnPoint } from "@/utils/geometry";
 import type { Passage } from "@/utils/passage";
-import {
-  type Drag,
-  nearestWord,
-  neighbourOf,
-  type Selection,
-  selectionOf,
-} from "@/utils/selection";
+import { nearestWord, neighbourOf } from "@/utils/placedWords";
+import { type Drag, type Selection, selectionOf } from "@/utils/selection";
 import { usePageWords } from "./queries/useReading";
 
 const ARROWS: Record<string, Point> = {

@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { turnBox, turnPoint } from "./geometry";
-import { selectionOf, toSelectable } from "./selection";
+import { toSelectable } from "./placedWords";
+import { selectionOf } from "./selection";
 
 const LINES = [
   "Garanția este vala-",

@@ -6,7 +6,7 @@ import {
   searchCheck,
 } from "@/api/endpoints/reading";
 import { queryKeys } from "@/constants/queryKeys";
-import { type SelectablePage, toSelectable } from "@/utils/selection";
+import { type SelectablePage, toSelectable } from "@/utils/placedWords";
 
 /** A page is dropped soon after it has left the screen, so that memory does not grow with scrolling. */
 const WHILE_SHOWN = {
