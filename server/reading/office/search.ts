@@ -1,5 +1,6 @@
 import {
   MAX_SUGGESTIONS,
+  mayComeNearer,
   type NearMiss,
   nearerMiss,
   withNearMiss,
@@ -29,6 +30,8 @@ export interface Search extends Pick<PlacedQuote, "at"> {
 
 /** Looking for near misses is slow, so it ends there. */
 const SUGGESTED_FROM_CHARACTERS = 500_000;
+/** Starting to look takes longer than looking through one row, so many are ruled out together. */
+const PASSAGES_AT_ONCE = 64;
 
 /** Only a quote that stands there, cut out of what it belongs to, comes closer than this. */
 const NO_ERROR: NearMiss = { errors: 0, closest: { page: null, text: "" } };
@@ -62,6 +65,21 @@ function noteMiss(
     },
   });
   if (miss !== toBeat) search.miss = miss;
+}
+
+async function noteMisses(
+  searches: Search[],
+  passages: Passage[],
+): Promise<void> {
+  for (let start = 0; start < passages.length; start += PASSAGES_AT_ONCE) {
+    const some = passages.slice(start, start + PASSAGES_AT_ONCE);
+    const folded: FoldedPassage[] = [];
+    for await (const passage of foldAll([some])) folded.push(passage);
+    const keys = folded.map(({ text }) => text.key).join("");
+    for (const search of searches)
+      if (mayComeNearer(search.miss, search.parts, keys))
+        for (const passage of folded) noteMiss(search, passage);
+  }
 }
 
 function lookIn(passage: FoldedPassage, search: Search): void {
@@ -122,9 +140,7 @@ export async function locateInPassages(
   const missing = searches
     .filter(({ place }) => !place)
     .slice(0, MAX_SUGGESTIONS);
-  if (missing.length > 0)
-    for await (const passage of foldAll([toSuggestFrom]))
-      for (const search of missing) noteMiss(search, passage);
+  if (missing.length > 0) await noteMisses(missing, toSuggestFrom);
   // A file of pictures alone is a scan.
   const hidesText = hasUnread || characters === 0;
   return searches.map(({ place, isDoubtful, miss }) => {

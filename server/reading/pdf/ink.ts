@@ -76,7 +76,8 @@ function linesDiffer(
   for (let line = 0; line < lines && wanted > 0; line++) {
     const start = corner + line * lineStep;
     for (let at = start; at < start + length * step; at += step) {
-      if (contrast(a[at] ?? 0, b[at] ?? 0) < MIN_CONTRAST) continue;
+      if (a[at] === b[at] || contrast(a[at] ?? 0, b[at] ?? 0) < MIN_CONTRAST)
+        continue;
       wanted--;
       break;
     }

@@ -87,6 +87,24 @@ function findNearly(
   return { ranges, errors };
 }
 
+function errorsAllowed(best: NearMiss | undefined, parts: string[]): number {
+  const toBeat = best?.errors ?? MAX_ERRORS + 1;
+  const share = Math.floor(parts.join("").length * MAX_ERROR_SHARE);
+  return Math.min(share, toBeat - 1);
+}
+
+/** False if `nearerMiss` would find nothing in any of the texts whose keys are joined here. */
+export function mayComeNearer(
+  best: NearMiss | undefined,
+  parts: string[],
+  keys: string,
+): boolean {
+  const errors = Math.max(0, errorsAllowed(best, parts));
+  return parts.every(
+    (part) => search(keys, part, Math.min(errors, part.length - 1)).length > 0,
+  );
+}
+
 /** For a text that does not hold the quote: what in it comes closest, unless `best` is as close. */
 export function nearerMiss(
   best: NearMiss | undefined,
@@ -94,9 +112,7 @@ export function nearerMiss(
   { text, page, written, limit = Infinity }: WrittenText,
 ): NearMiss | undefined {
   if (best?.isIncomplete) return best;
-  const toBeat = best?.errors ?? MAX_ERRORS + 1;
-  const share = Math.floor(parts.join("").length * MAX_ERROR_SHARE);
-  const found = findNearly(text, parts, Math.min(share, toBeat - 1));
+  const found = findNearly(text, parts, errorsAllowed(best, parts));
   if (!found?.ranges[0] || found.ranges[0][0] >= limit) return best;
   const words = found.ranges.map((range) => written(...range)).join(" … ");
   return {
