@@ -11,6 +11,7 @@ import { prepareInstallation } from "./infra/installation";
 import { createJobs } from "./infra/jobs";
 import { createWorkerPool } from "./infra/workers/pool";
 import { createWorkingCopies } from "./infra/workers/workingCopies";
+import { WARM_UP } from "./reading/reading";
 
 export interface RunningServer {
   /** Where this machine reaches it. */
@@ -32,7 +33,9 @@ export function createContext({ masterKey, ...parts }: Parts): Context {
       hasOwner(parts.database.db, checkId),
     ),
     jobs: createJobs(parts.database, parts.log),
-    workers: parts.workers ?? createWorkerPool(),
+    workers:
+      parts.workers ??
+      createWorkerPool({}, parts.settings.readAhead ? WARM_UP : undefined),
     workingCopies: createWorkingCopies(),
   };
 }

@@ -84,23 +84,25 @@ test("a page and an upload are served while more reports are checked than there 
     expect(findings[0].evidence.verified).toBe(true);
 });
 
-test("a bidder who fills the queue is the one refused, and nothing is drawn that they abandon", async () => {
+test("a bidder who fills the queue is told when to ask again, and nothing is drawn that they abandon", async () => {
   const [greedy, reader] = [await aBid(), await aBid()];
   const { release, asked, jobs } = await holdBack([greedy]);
-  const statuses = [];
+  const answers = [];
   const calls = Array.from({ length: PAGES }, (_, at) =>
     greedy
       .open(at + 1)
-      .on("response", ({ statusCode }) => statuses.push(statusCode)),
+      .on("response", ({ statusCode, headers }) =>
+        answers.push([statusCode, headers["retry-after"]]),
+      ),
   );
   await asked(PAGES);
-  await expect.poll(() => statuses).toContain(503);
+  await expect.poll(() => answers).toContainEqual([503, "3"]);
   await ok(reader.page(1));
 
   for (const call of calls) call.destroy();
   const abandoned = [...server.context.workers.underWay.values()];
   await vi.waitUntil(
-    () => abandoned.every(({ callers }) => callers === 0),
+    () => abandoned.every(({ callers }) => callers.length === 0),
     20_000,
   );
   release();
@@ -119,9 +121,9 @@ test("a page that two calls wait for is drawn once, also when the first of them 
   await asked(1);
   const second = shared.page(1);
   const [work] = server.context.workers.underWay.values();
-  await vi.waitUntil(() => work.callers === 2, 20_000);
+  await vi.waitUntil(() => work.callers.length === 2, 20_000);
   first.destroy();
-  await vi.waitUntil(() => work.callers === 1, 20_000);
+  await vi.waitUntil(() => work.callers.length === 1, 20_000);
   release();
   await ok(second);
   expect(jobs.calls).toHaveLength(1);

@@ -45,6 +45,16 @@ async function readerFor(mimeType: string): Promise<Reader> {
   return async () => unreadable();
 }
 
+/** Loads what drawing a page needs, which takes several times as long as the drawing. */
+export async function warmUp(): Promise<void> {
+  const [{ compilePdfium }] = await Promise.all([
+    import("./pdf/pdfium"),
+    import("./pdf/draw"),
+    readerFor(PDF_TYPE),
+  ]);
+  await compilePdfium();
+}
+
 export async function identify(
   file: ScratchFile,
   format: ContainerFormat,

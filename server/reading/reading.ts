@@ -1,6 +1,7 @@
 import type { Country, Excerpt } from "@bidcheck/contract";
 import type { PageWords } from "@bidcheck/contract/desk/reading";
 import { jobsOf, type WorkerPool } from "../infra/workers/pool";
+import type { Job } from "../infra/workers/process";
 import type { LentFile } from "../infra/workers/scratchFile";
 import type { Container, ContainerFormat } from "./office/identify";
 import type {
@@ -62,6 +63,8 @@ export interface Reading {
 const JOBS = new URL("jobs.ts", import.meta.url);
 
 type Jobs = typeof import("./jobs");
+
+export const WARM_UP: Job = [JOBS.href, "warmUp" satisfies keyof Jobs, []];
 
 export function readingIn(workers: WorkerPool): Reading {
   const run = jobsOf<Jobs>(workers, JOBS);

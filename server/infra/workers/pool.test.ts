@@ -12,6 +12,10 @@ const JOBS = new URL(
   `data:text/javascript,${encodeURIComponent(`
     import { existsSync, writeFileSync } from "node:fs";
     export const pid = () => process.pid;
+    let warm = false;
+    export const warmUp = () => { warm = true; };
+    export const isWarm = () => warm;
+    export const crash = () => process.exit(1);
     export const never = () => new Promise(() => {});
     export function spin(begun, released) {
       writeFileSync(begun, "");
@@ -69,4 +73,24 @@ test("running and waiting work ends when its time is up, also after a garbage co
   runInNewContext("gc")();
   for (const { body } of await Promise.all(outcomes))
     expect(body.message).toContain("cannot be processed");
+});
+
+test("a worker that has ended is replaced by a warm one, before a job needs it", async () => {
+  const pool = createWorkerPool({ workers: 1 }, [JOBS.href, "warmUp", []]);
+  onTestFinished(pool.close);
+  const { body } = await pool
+    .run(JOBS, "crash", [], pool)
+    .catch((error) => error);
+  expect(body.retryAfterSeconds).toBeUndefined();
+  expect(await pool.run(JOBS, "isWarm", [], pool)).toBe(true);
+});
+
+test("30 bidders who each ask for three pages are all served", async () => {
+  const pool = createWorkerPool({ workers: 1 });
+  onTestFinished(pool.close);
+  const jobs = Array.from({ length: 90 }, (_, at) => {
+    const caller = { ...pool.caller, owner: `${at % 30}`, isWaiting: true };
+    return pool.run(JOBS, "pid", [], { caller });
+  });
+  expect(await Promise.all(jobs)).toEqual(Array(90).fill(expect.any(Number)));
 });

@@ -3,6 +3,7 @@ import { availableParallelism } from "node:os";
 import { ApiError } from "../errors";
 import {
   createWorkerProcess,
+  type Job,
   type ProcessLimits,
   type WorkerProcess,
 } from "./process";
@@ -12,6 +13,7 @@ import type { LentFile, ScratchFile } from "./scratchFile";
 export interface PoolLimits extends ProcessLimits {
   workers: number;
   waitingJobs: number;
+  waitingJobsEach: number;
   /** For a whole job, its wait in the queue included. */
   jobMs: number;
   /** For opening a file, or reading or drawing one page. */
@@ -24,7 +26,9 @@ export interface PoolLimits extends ProcessLimits {
 
 const DEFAULT_LIMITS: PoolLimits = {
   workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
-  waitingJobs: 64,
+  // About ten seconds of pages. The app waits for twenty.
+  waitingJobs: 256,
+  waitingJobsEach: 64,
   jobMs: 120_000,
   graceMs: 1_000,
   stepMs: 10_000,
@@ -36,6 +40,15 @@ const DEFAULT_LIMITS: PoolLimits = {
 
 const CANNOT_PROCESS =
   "Documents cannot be processed right now. Try again shortly.";
+
+const BUSY = { retryAfterSeconds: 3 };
+
+/** A job answers for a bad file itself, so whatever else is thrown is our own trouble. */
+function refusalFor(error: unknown, details = {}): ApiError {
+  return error instanceof ApiError
+    ? error
+    : new ApiError("unavailable", CANNOT_PROCESS, details, error);
+}
 
 export interface SharedWork {
   /** Those that have not gone. */
@@ -68,7 +81,7 @@ export interface WorkerPool {
   close(): Promise<void>;
 }
 
-type Job = (...args: never[]) => Promise<unknown>;
+type JobFunction = (...args: never[]) => Promise<unknown>;
 
 /** A job that reads a file takes it first. The caller lends it, so it is fetched only when the job's turn has come. */
 type Lending<Args extends unknown[]> = Args extends [ScratchFile, ...infer Rest]
@@ -76,7 +89,7 @@ type Lending<Args extends unknown[]> = Args extends [ScratchFile, ...infer Rest]
   : Args;
 
 /** `run`, typed by the module's exports. */
-export function jobsOf<Jobs extends Record<keyof Jobs, Job>>(
+export function jobsOf<Jobs extends Record<keyof Jobs, JobFunction>>(
   { run, caller }: WorkerPool,
   module: URL,
   options: JobOptions = {},
@@ -88,9 +101,17 @@ export function jobsOf<Jobs extends Record<keyof Jobs, Job>>(
     run(module, name, args, { ...options, caller }) as never;
 }
 
-export function createWorkerPool(given: Partial<PoolLimits> = {}): WorkerPool {
+/** With `warmUp`, all workers are kept ready for as long as any has work, so that no job waits for a process to start. */
+export function createWorkerPool(
+  given: Partial<PoolLimits> = {},
+  warmUp?: Job,
+): WorkerPool {
   const limits = { ...DEFAULT_LIMITS, ...given };
-  const queue = createQueue(limits.workers, limits.waitingJobs);
+  const queue = createQueue(
+    limits.workers,
+    limits.waitingJobs,
+    limits.waitingJobsEach,
+  );
   const processes = Array.from({ length: limits.workers }, () =>
     createWorkerProcess(limits),
   );
@@ -117,11 +138,11 @@ export function createWorkerPool(given: Partial<PoolLimits> = {}): WorkerPool {
 
     signal.addEventListener("abort", queue.review);
     try {
-      return await new Promise((resolve, drop) =>
+      return await new Promise((resolve, reject) =>
         queue.add({
           caller: { ...caller, signal },
           isLong: isLong || !caller.isWaiting,
-          drop,
+          drop: (reason) => reject(refusalFor(reason, BUSY)),
           start(number, leave) {
             deadline ??= startClock();
             const result = lend
@@ -132,12 +153,12 @@ export function createWorkerPool(given: Partial<PoolLimits> = {}): WorkerPool {
         }),
       );
     } catch (error) {
-      // A job answers for a bad file itself, so whatever else is thrown is our own trouble.
-      if (error instanceof ApiError) throw error;
-      throw new ApiError("unavailable", CANNOT_PROCESS, {}, error);
+      throw refusalFor(error);
     } finally {
       clearTimeout(deadline);
       signal.removeEventListener("abort", queue.review);
+      if (warmUp && !closed.signal.aborted)
+        for (const worker of processes) worker.getReady(warmUp);
     }
   };
 

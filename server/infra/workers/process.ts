@@ -1,4 +1,4 @@
-// One worker process. It starts with its first job, and ends when it is idle or old.
+// One worker process. It starts with its first job or ahead of it, and ends when it is idle or old.
 import { addAbortListener } from "node:events";
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
@@ -14,11 +14,13 @@ export interface ProcessLimits {
   memoryMegabytes: number;
 }
 
-type Job = [moduleUrl: string, name: string, args: unknown[]];
+export type Job = [moduleUrl: string, name: string, args: unknown[]];
 
 export interface WorkerProcess {
   /** One job at a time. */
   run(job: Job, signal: AbortSignal): Promise<unknown>;
+  /** Starts the process with this job if there is none. One that has had no other job is kept for longer. */
+  getReady(warmUp: Job): void;
   /** The running job fails, and the next one gets a new process. */
   end(): Promise<unknown>;
 }
@@ -55,7 +57,9 @@ function start({ memoryMegabytes }: ProcessLimits): Pool {
 }
 
 export function createWorkerProcess(limits: ProcessLimits): WorkerProcess {
-  let current: { pool: Pool; startedAt: number } | undefined;
+  let current:
+    | { pool: Pool; startedAt: number; isUnused?: boolean }
+    | undefined;
   let endTimer: NodeJS.Timeout | undefined;
   let ending: Promise<unknown> = Promise.resolve();
 
@@ -70,7 +74,8 @@ export function createWorkerProcess(limits: ProcessLimits): WorkerProcess {
   function rest(): void {
     clearTimeout(endTimer);
     if (!current) return;
-    if (Date.now() - current.startedAt > LIFETIME_MS) void end();
+    const hasCrashed = current.pool.stats().totalWorkers === 0;
+    if (hasCrashed || Date.now() - current.startedAt > LIFETIME_MS) void end();
     else endTimer = setTimeout(end, limits.idleMs);
   }
 
@@ -78,6 +83,7 @@ export function createWorkerProcess(limits: ProcessLimits): WorkerProcess {
     async run(job, signal) {
       clearTimeout(endTimer);
       current ??= { pool: start(limits), startedAt: Date.now() };
+      current.isUnused = false;
       const listening = addAbortListener(signal, () => {
         endTimer = setTimeout(end, limits.graceMs);
       });
@@ -89,6 +95,14 @@ export function createWorkerProcess(limits: ProcessLimits): WorkerProcess {
         listening[Symbol.dispose]();
         rest();
       }
+    },
+    getReady(warmUp) {
+      if (current && !current.isUnused) return;
+      const pool = current?.pool ?? start(limits);
+      // The first real job meets the same fault, and reports it.
+      if (!current) pool.exec("run", warmUp).catch(() => {});
+      current = { pool, startedAt: Date.now(), isUnused: true };
+      rest();
     },
     end,
   };

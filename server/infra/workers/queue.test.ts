@@ -150,3 +150,18 @@ test("the queue is bounded, and only an owner with the most waiting is refused",
     afterStep: (those) =>
       expect(those("waiting").length).toBeLessThanOrEqual(room),
   })));
+
+test("the last free worker is not for work ahead of need, nor for a second page", () => {
+  const queue = createQueue(3, 10);
+  const { signal } = new AbortController();
+  const started = [];
+  for (const owner of ["ahead", "greedy", "greedy", "more ahead", "other"]) {
+    const isAhead = owner.endsWith("ahead");
+    queue.add({
+      caller: { owner, isWaiting: !isAhead, isAhead: () => isAhead, signal },
+      isLong: isAhead,
+      start: () => started.push(owner),
+    });
+  }
+  expect(started).toEqual(["ahead", "greedy", "other"]);
+});

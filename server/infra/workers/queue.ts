@@ -29,40 +29,47 @@ function urgencyOf({ caller }: Entry): number {
   return caller.isAhead?.() ? -1 : Number(caller.isWaiting);
 }
 
-export function createQueue(workers: number, maxWaiting: number): Queue {
+export function createQueue(
+  workers: number,
+  maxWaiting: number,
+  maxWaitingEach = maxWaiting,
+): Queue {
   const running: (Entry | undefined)[] = Array(workers).fill(undefined);
-  const waiting = new Set<Entry>();
-  /** The owners that have work here, in the order in which they are served. */
-  const line = new Set<string>();
+  /** What waits, for each owner who has work here, in the order in which they are served. */
+  const lines = new Map<string, Set<Entry>>();
 
-  function entriesOf(
-    owner: string,
-    among: Iterable<Entry | undefined>,
-  ): Entry[] {
-    return [...among].flatMap((one) =>
-      one?.caller.owner === owner ? one : [],
-    );
+  function lineOf({ caller: { owner } }: Entry): Set<Entry> {
+    const line = lines.get(owner) ?? new Set();
+    lines.set(owner, line);
+    return line;
   }
 
-  function sendToBack(owner: string): void {
-    line.delete(owner);
-    line.add(owner);
+  function sendToBack(entry: Entry): void {
+    const line = lineOf(entry);
+    lines.delete(entry.caller.owner);
+    lines.set(entry.caller.owner, line);
+  }
+
+  /** The last free worker is for someone who waits and has none, though a page need not wait for its owner's own PDF. */
+  function mayTakeTheLast({ caller, isLong }: Entry): boolean {
+    const isServed = running.some(
+      (one) => one?.caller.owner === caller.owner && one.isLong === isLong,
+    );
+    return !isServed && !caller.isAhead?.();
   }
 
   /** Worker 0 takes no long work. Each kind starts from its own end, so that it finds a warm worker. */
-  function workerFor({ caller, isLong }: Entry): number | undefined {
-    const own = entriesOf(caller.owner, running);
-    // An owner leaves a worker to the others, but a page need not wait for its owner's own PDF.
-    if (own.length >= workers - 1 && own.some((one) => one.isLong === isLong))
-      return undefined;
-    const worker = isLong
-      ? running.lastIndexOf(undefined)
-      : running.indexOf(undefined);
-    return worker >= (isLong && workers > 1 ? 1 : 0) ? worker : undefined;
+  function workerFor(entry: Entry): number | undefined {
+    const first = running.indexOf(undefined);
+    const last = running.lastIndexOf(undefined);
+    if (workers === 1) return first;
+    if (first === last && !mayTakeTheLast(entry)) return undefined;
+    if (!entry.isLong) return first;
+    return last > 0 ? last : undefined;
   }
 
   function inOrder(): Entry[] {
-    const all = [...line].flatMap((owner) => entriesOf(owner, waiting));
+    const all = [...lines.values()].flatMap((line) => [...line]);
     return all.sort((a, b) => urgencyOf(b) - urgencyOf(a));
   }
 
@@ -71,12 +78,12 @@ export function createQueue(workers: number, maxWaiting: number): Queue {
     for (const entry of inOrder()) {
       const worker = workerFor(entry);
       if (worker === undefined) continue;
-      waiting.delete(entry);
+      lineOf(entry).delete(entry);
       running[worker] = entry;
-      sendToBack(entry.caller.owner);
+      sendToBack(entry);
       entry.start(worker, () => {
         running[worker] = undefined;
-        sendToBack(entry.caller.owner);
+        sendToBack(entry);
         review();
       });
       return true;
@@ -84,35 +91,33 @@ export function createQueue(workers: number, maxWaiting: number): Queue {
     return false;
   }
 
-  /** The newest entry of the owner who has the most. Among equals, the one who would be served last. */
-  function leastDeserving(): Entry {
-    const share = ({ caller }: Entry): number =>
-      entriesOf(caller.owner, waiting).length;
-    return inOrder().reduce((worst, entry) =>
-      share(entry) >= share(worst) ? entry : worst,
-    );
-  }
-
   function drop(entry: Entry, reason: Error): void {
-    waiting.delete(entry);
+    lineOf(entry).delete(entry);
     entry.drop(reason);
   }
 
+  /** The owner who has the most loses the newest. Among equals, the one who would be served last. */
+  function dropExcess(): void {
+    const waiting = inOrder();
+    const most = Math.max(...waiting.map((entry) => lineOf(entry).size));
+    const newest = waiting.findLast((entry) => lineOf(entry).size === most);
+    if (newest && (waiting.length > maxWaiting || most > maxWaitingEach))
+      drop(newest, new Error("The queue is full"));
+  }
+
   function review(): void {
-    for (const entry of waiting)
+    for (const entry of inOrder())
       if (entry.caller.signal.aborted) drop(entry, entry.caller.signal.reason);
     while (startNext());
-    if (waiting.size > maxWaiting)
-      drop(leastDeserving(), new Error("The queue is full"));
-    const present = [...waiting, ...running];
-    for (const owner of line)
-      if (entriesOf(owner, present).length === 0) line.delete(owner);
+    dropExcess();
+    for (const [owner, { size }] of lines)
+      if (size === 0 && !running.some((one) => one?.caller.owner === owner))
+        lines.delete(owner);
   }
 
   return {
     add(entry) {
-      waiting.add(entry);
-      line.add(entry.caller.owner);
+      lineOf(entry).add(entry);
       review();
     },
     review,

@@ -55,7 +55,15 @@ const FAIR_PROCESSOR_SHARE = 0.5;
 
 const stepContext = createContext({ step: undefined });
 const callStep = new Script("step()");
-let wasmBinary: Promise<ArrayBuffer> | undefined;
+let compiled: Promise<WebAssembly.Module> | undefined;
+
+/** Once for a process. The code holds nothing of a document. */
+export function compilePdfium(): Promise<WebAssembly.Module> {
+  compiled ??= readFile(
+    createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"),
+  ).then((file) => WebAssembly.compile(file));
+  return compiled;
+}
 
 /** Null when the file made the step crash, run out of memory or run out of time. */
 function runStep<T>(step: () => T, timeout: number): T | null {
@@ -112,10 +120,14 @@ async function load(
   file: Uint8Array | FileInPieces,
   stepMs: number,
 ): Promise<LoadedPdf | null> {
-  wasmBinary ??= readFile(
-    createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"),
-  ).then((file) => new Uint8Array(file).buffer);
-  const lib = (await init({ wasmBinary: await wasmBinary })) as Pdfium;
+  const code = await compilePdfium();
+  const lib = (await init({
+    instantiateWasm(imports, receive) {
+      const instance = new WebAssembly.Instance(code, imports);
+      receive(instance);
+      return instance.exports;
+    },
+  })) as Pdfium;
   lib.PDFiumExt_Init();
   installFonts(lib);
   const scratch = lib.pdfium.wasmExports.malloc(SCRATCH_BYTES);
