@@ -11,6 +11,7 @@ import { deliverPush } from "./notifications/devices";
 import { forgetOldEvents } from "./notifications/events";
 import { deliverMail } from "./notifications/mail";
 import { deliverStaffMail } from "./notifications/staffMail";
+import { prepareSources } from "./reports/sources";
 
 /** Each job does whatever is due, so it is safe to repeat and catches up after downtime. */
 export function jobHandlers(context: Context): JobHandlers {
@@ -30,6 +31,7 @@ export function jobHandlers(context: Context): JobHandlers {
         : deliverMail(context, job.checkId, job.eventId),
     "read-ahead": ({ documentId, firstPage }) =>
       readAhead(context, documentId, firstPage),
+    "prepare-sources": (job) => prepareSources(context, job),
     sweep,
     async daily() {
       await removeExpiredDocuments(context);

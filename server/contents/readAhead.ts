@@ -14,14 +14,15 @@ import { readingsOfPage } from "./pageWords";
 import type { indexWords, Piece, WordIndex } from "./wordIndex";
 
 /** After this a job starts no further page. */
-const TURN_MS = 2_000;
+export const TURN_MS = 2_000;
 /** A page that has run out of time so often counts as unreadable, and no longer holds up the rest. */
 const MAX_FAILURES = 3;
 
 const OFFICE_TYPES = [ACCEPTED_TYPES.docx, ACCEPTED_TYPES.xlsx];
 const INDEXING = new URL("wordIndex.ts", import.meta.url);
 
-async function findWanted(
+/** Undefined once it is removed, or its check refunded. */
+export async function findWanted(
   { db, now }: Context,
   id: string,
 ): Promise<DocumentRow | undefined> {

@@ -25,6 +25,48 @@ export function unreadablePage(detail: WhyUnreadable): ApiError {
   return new ApiError("not_found", "This page cannot be drawn.", { detail });
 }
 
+function sharedPlace(page: number, size: PictureSize): string {
+  return `pictures/${size}/${page % PLACES[size]}, format 1`;
+}
+
+/** Where no other page replaces it. In a short file that is its usual place. */
+function citedPlace(file: DocumentRow, page: number): string {
+  return file.pageCount > PLACES.normal
+    ? `pictures/cited/${page}, format 1`
+    : sharedPlace(page, "normal");
+}
+
+async function keptAt(
+  context: Context,
+  file: DocumentRow,
+  page: number,
+  place: string,
+): Promise<Uint8Array | null> {
+  const kept = await readExtract(context, file, place);
+  return kept?.readUInt32BE() === page ? kept.subarray(NUMBER_BYTES) : null;
+}
+
+async function drawInto(
+  context: Context,
+  file: DocumentRow,
+  page: number,
+  size: PictureSize,
+  place: string,
+): Promise<Uint8Array> {
+  const picture = await readingIn(context.workers).drawPage(
+    workingCopyOf(context, file),
+    page,
+    size,
+  );
+  if (typeof picture === "string") throw unreadablePage(picture);
+  const numbered = Buffer.concat([Buffer.alloc(NUMBER_BYTES), picture.bytes]);
+  numbered.writeUInt32BE(page);
+  await keepExtract(context, file, place, numbered).catch((error: unknown) =>
+    logError(context.log, "A page's picture could not be kept", error),
+  );
+  return picture.bytes;
+}
+
 /** A JPEG. Check access first. */
 export async function pictureOfPage(
   context: Context,
@@ -33,22 +75,24 @@ export async function pictureOfPage(
   size: PictureSize,
 ): Promise<Uint8Array> {
   requirePage(file, page);
-  const name = `pictures/${size}/${page % PLACES[size]}, format 1`;
-  const kept = await readExtract(context, file, name);
-  if (kept?.readUInt32BE() === page) return kept.subarray(NUMBER_BYTES);
+  const usual = sharedPlace(page, size);
+  const cited = size === "normal" ? citedPlace(file, page) : usual;
+  for (const place of new Set([cited, usual])) {
+    const kept = await keptAt(context, file, page, place);
+    if (kept) return kept;
+  }
+  return shareWork(context, `${file.id}/${size}/${page}`, (shared) =>
+    drawInto(shared, file, page, size, usual),
+  );
+}
 
-  return shareWork(context, `${file.id}/${size}/${page}`, async (shared) => {
-    const picture = await readingIn(shared.workers).drawPage(
-      workingCopyOf(context, file),
-      page,
-      size,
-    );
-    if (typeof picture === "string") throw unreadablePage(picture);
-    const numbered = Buffer.concat([Buffer.alloc(NUMBER_BYTES), picture.bytes]);
-    numbered.writeUInt32BE(page);
-    await keepExtract(context, file, name, numbered).catch((error: unknown) =>
-      logError(context.log, "A page's picture could not be kept", error),
-    );
-    return picture.bytes;
-  });
+/** The work is not shared, since a bidder who joined it would wait behind long jobs. */
+export async function prepareCitedPage(
+  context: Context,
+  file: DocumentRow,
+  page: number,
+): Promise<void> {
+  const place = citedPlace(file, page);
+  if (!(await keptAt(context, file, page, place)))
+    await drawInto(context, file, page, "normal", place);
 }

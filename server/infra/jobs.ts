@@ -11,12 +11,20 @@ export interface StaffMailJob {
   news: "documents_arrived" | "file_deleted";
 }
 
+export interface PreparingJob {
+  checkId: string;
+  revision: number;
+  /** How many of the report's sources are done. */
+  done: number;
+}
+
 /** Payloads hold ids only. */
 interface JobPayloads {
   "remove-objects": Record<string, never>;
   push: { eventId: string; deviceId: string };
   mail: { checkId: string; eventId: string } | StaffMailJob;
   "read-ahead": { documentId: string; firstPage: number };
+  "prepare-sources": PreparingJob;
   sweep: Record<string, never>;
   daily: Record<string, never>;
 }
@@ -45,6 +53,7 @@ const PERIOD_SECONDS = { sweep: 5 * 60, daily: 24 * 60 * 60 } as const;
 
 const BATCH_SIZES: Partial<Record<JobName, number>> = {
   "read-ahead": 1,
+  "prepare-sources": 1,
   push: 10,
   mail: 10,
 };

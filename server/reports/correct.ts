@@ -170,5 +170,6 @@ export async function correctReport(
     });
     return outcome;
   });
+  context.jobs.wake("prepare-sources");
   return { ...(await readReportOf(context, checked.check)), ...outcome };
 }

@@ -1,8 +1,17 @@
-import type { Category, ReportSummary } from "@bidcheck/contract";
+import {
+  type Category,
+  citationsOf,
+  hasExcerpt,
+  type ReportSummary,
+} from "@bidcheck/contract";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { Queries } from "../infra/database/database";
 import type { StoredFinding } from "./storedFindings";
-import { findings as findingsTable, reports } from "./tables";
+import {
+  type ExcerptSources,
+  findings as findingsTable,
+  reports,
+} from "./tables";
 
 export function countsOf(
   findings: StoredFinding[],
@@ -16,6 +25,16 @@ export function countsOf(
   };
 }
 
+export function excerptSourcesOf(
+  finding: StoredFinding,
+): ExcerptSources | null {
+  const { number, revision } = finding;
+  const documentIds = citationsOf(finding).map(({ evidence }) =>
+    evidence && hasExcerpt(evidence) ? evidence.documentId : null,
+  );
+  return documentIds.some(Boolean) ? { number, revision, documentIds } : null;
+}
+
 /** Makes the report's rows those of `findings`. A row that goes takes its tick along. */
 export async function writeFindingRows(
   tx: Queries,
@@ -23,7 +42,11 @@ export async function writeFindingRows(
   findings: StoredFinding[],
 ): Promise<void> {
   const ids = findings.map(({ id }) => id);
-  const categories = findings.map(({ category }) => category);
+  const rows = findings.map((finding) => ({
+    id: finding.id,
+    category: finding.category,
+    sources: excerptSourcesOf(finding),
+  }));
   await tx
     .delete(findingsTable)
     .where(
@@ -33,11 +56,12 @@ export async function writeFindingRows(
       ),
     );
   await tx.execute(sql`
-    insert into ${findingsTable} (id, report_id, category)
-    select id, ${reportId}::uuid, category
-    from unnest(${sql.param(ids)}::uuid[], ${sql.param(categories)}::text[]) finding (id, category)
-    on conflict (id) do update set category = excluded.category
-    where ${findingsTable.category} <> excluded.category`);
+    insert into ${findingsTable} (id, report_id, category, excerpt_sources)
+    select id, ${reportId}::uuid, category, sources
+    from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb) finding (id uuid, category text, sources jsonb)
+    on conflict (id) do update set category = excluded.category, excerpt_sources = excluded.excerpt_sources
+    where (${findingsTable.category}, ${findingsTable.excerptSources})
+      is distinct from (excluded.category, excluded.excerpt_sources)`);
 }
 
 export function nextTickVersion(now: Date): SQL {

@@ -13,6 +13,7 @@ import { checkAdvice } from "./advice";
 import { refuseRemovedFiles } from "./files";
 import { countsOf, writeFindingRows } from "./findingRows";
 import { revise } from "./revise";
+import { queueSources } from "./sources";
 import { sealFindings } from "./storedFindings";
 import { EMPTY_PREFACE, type Revision, storedPreface } from "./storedPreface";
 import { reports } from "./tables";
@@ -89,12 +90,14 @@ export async function publishReport(
         : null,
     });
     await writeFindingRows(tx, id, findings);
+    await queueSources(context, tx, checkId, preface.revision);
     await recordChange(context, tx, {
       actor,
       checkId,
       action: "report_published",
     });
   });
+  context.jobs.wake("prepare-sources");
   return {
     ...head,
     ...preface,

@@ -126,12 +126,10 @@ export const reportRoutes: Routes = {
         },
       ),
       (request) =>
-        readExcerpt(
-          onBehalfOf(context, request),
-          request.bidder,
-          request.params,
-          request.query,
-        ),
+        readExcerpt(onBehalfOf(context, request), request.bidder, {
+          ...request.params,
+          ...request.query,
+        }),
     );
 
     router.put(

@@ -5,6 +5,7 @@ import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { queueRemoval } from "../infra/objects/removals";
 import { countsOf, nextTickVersion, writeFindingRows } from "./findingRows";
+import { queueSources } from "./sources";
 import { sealFindings } from "./storedFindings";
 import { type Revision, storedPreface } from "./storedPreface";
 import {
@@ -29,6 +30,7 @@ export async function writeRevision(
 ): Promise<void> {
   const now = context.now();
   await writeFindingRows(tx, id, findings);
+  await queueSources(context, tx, checkId, preface.revision);
   const fixed = await tx
     .select({ category: findingsTable.category, count: count() })
     .from(ticks)
