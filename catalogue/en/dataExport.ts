@@ -22,5 +22,6 @@ export const dataExport = {
     one: "It lacks {count} tick that this device could not send.",
     other: "It lacks {count} ticks that this device could not send.",
   },
+  problem: "{outcome}. {cause} Tap to try again.",
   again: "Download again",
 } as const;

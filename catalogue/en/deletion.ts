@@ -13,7 +13,7 @@ export const deletion = {
   ticks: { one: "{count} tick", other: "{count} ticks" },
   ticksHint: "What you marked as fixed",
   access: "Your account",
-  accessHint: "You are signed out here and on every other device",
+  accessHint: "You will be signed out here and on every other device",
 
   open: "You may still need",
   standing: "Order {orderRef} · {status}",

@@ -26,5 +26,6 @@ export const dataExport: Topic<"dataExport"> = {
     other:
       "Lipsesc {count} de bife pe care acest dispozitiv nu le-a putut trimite.",
   },
+  problem: "{outcome}. {cause} Apăsați pentru a reîncerca.",
   again: "Descărcați din nou",
 };

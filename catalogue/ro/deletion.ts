@@ -27,7 +27,7 @@ export const deletion: Topic<"deletion"> = {
   },
   ticksHint: "Ce ați marcat ca remediat",
   access: "Contul dumneavoastră",
-  accessHint: "Vă deconectăm aici și pe toate celelalte dispozitive",
+  accessHint: "Vă vom deconecta aici și pe toate celelalte dispozitive",
 
   open: "V-ar mai putea fi necesare",
   standing: "Comanda {orderRef} · {status}",

@@ -23,7 +23,10 @@ export function ExportRow(): ReactElement {
         label={text.title}
         hint={
           problem
-            ? `${text.outcomes[problem.outcome]}. ${problem.cause(words)}`
+            ? text.problem({
+                outcome: text.outcomes[problem.outcome],
+                cause: problem.cause(words),
+              })
             : text.hint
         }
         onPress={() => void startExport()}
