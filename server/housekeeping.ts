@@ -1,7 +1,7 @@
 import { removeLapsedRecords } from "./account/erasure";
 import { forgetExpiredCodes, forgetExpiredSessions } from "./auth/expiry";
 import { noteMissingAddresses } from "./check-record/storeNotes";
-import { remindOfDeadlines } from "./check-routes/reminders";
+import { isReminderDue, remindOfDeadlines } from "./check-routes/reminders";
 import { readAhead } from "./contents/readAhead";
 import { removeExpiredDocuments } from "./documents/removal";
 import type { Context } from "./infra/context";
@@ -9,8 +9,7 @@ import type { JobHandlers } from "./infra/jobs";
 import { removeDueObjects } from "./infra/objects/removals";
 import { deliverPush } from "./notifications/devices";
 import { forgetOldEvents } from "./notifications/events";
-import { deliverMail } from "./notifications/mail";
-import { deliverStaffMail } from "./notifications/staffMail";
+import { runMailJob } from "./notifications/mailJob";
 import { prepareSources } from "./reports/sources";
 
 /** Each job does whatever is due, so it is safe to repeat and catches up after downtime. */
@@ -25,10 +24,7 @@ export function jobHandlers(context: Context): JobHandlers {
   return {
     "remove-objects": () => removeDueObjects(context),
     push: ({ eventId, deviceId }) => deliverPush(context, eventId, deviceId),
-    mail: (job) =>
-      "staffId" in job
-        ? deliverStaffMail(context, job)
-        : deliverMail(context, job.checkId, job.eventId),
+    mail: (job) => runMailJob(context, job, isReminderDue),
     "read-ahead": ({ documentId, firstPage }) =>
       readAhead(context, documentId, firstPage),
     "prepare-sources": (job) => prepareSources(context, job),

@@ -1,8 +1,8 @@
-import { afterEach, describe, expect, onTestFinished, test } from "vitest";
-import { createSmtpMailer } from "../infra/mail";
+import { afterEach, describe, expect, test, vi } from "vitest";
 import { HOUR_MS } from "../infra/time";
 import { newEmail, ok } from "../testing/harness";
-import { smtpReply, startSmtp } from "../testing/smtp";
+import { never, ownMailServer, refuse } from "../testing/mailTrouble";
+import { smtpReply } from "../testing/smtp";
 import { refusal, serverSuite } from "../testing/suite";
 import { codeMail } from "./codes";
 
@@ -15,8 +15,6 @@ afterEach(() => server.clock.advance(HOUR_MS));
 const ask = (email = newEmail()) =>
   server.call("POST", "/auth/code", { email });
 const times = (count, call) => Promise.all(Array.from({ length: count }, call));
-const never = () => new Promise(() => {});
-const refuse = (line) => () => Promise.reject(smtpReply(line));
 const notice = (to) => ({
   to,
   language: "en",
@@ -24,21 +22,7 @@ const notice = (to) => ({
   paragraphs: ["Open the app."],
 });
 
-/** Gives the server a mail server of this test's own, which behaves as `state` says. */
-async function mailServer(state, limits = {}) {
-  const smtp = await startSmtp(server.mails);
-  Object.assign(smtp.state, state);
-  const { context } = server;
-  const usual = context.mailer;
-  const settings = { ...context.settings, smtpUrl: smtp.url };
-  context.mailer = createSmtpMailer(settings, context.log, limits);
-  onTestFinished(() => {
-    context.mailer.close();
-    context.mailer = usual;
-    return smtp.close();
-  });
-  return smtp;
-}
+const mailServer = (state, limits?) => ownMailServer(server, state, limits);
 
 describe("a mail that was taken and not confirmed", () => {
   test.each([
@@ -86,6 +70,11 @@ describe("a refusal", () => {
   test.each([
     ["onRecipient", "550 No such user here", "address_refused"],
     ["onRecipient", "553 5.1.2 Unknown domain", "address_refused"],
+    ["onRecipient", "550 5.2.1 The account is inactive", "address_refused"],
+    ["onRecipient", "550 5.4.1 Recipient address rejected", "address_refused"],
+    ["onRecipient", "554 5.4.14 Hop count exceeded", "mail_unavailable"],
+    ["onRecipient", "552 5.2.2 Over quota", "mail_unavailable"],
+    ["onSender", "550 5.2.1 The account is inactive", "mail_unavailable"],
     ["onRecipient", "550 5.7.1 Relay denied", "mail_unavailable"],
     ["onRecipient", "550 relay not permitted", "mail_unavailable"],
     ["onRecipient", "553 5.1.8 Domain not found", "mail_unavailable"],
@@ -99,6 +88,17 @@ describe("a refusal", () => {
   ])("at %s with %s is %s", async (step, line, code) => {
     await mailServer({ [step]: refuse(line) });
     expect((await ask()).body.code).toBe(code);
+  });
+
+  test("of the login is met twice by a code, and the next code tries afresh", async () => {
+    const onLogin = vi.fn(refuse("454 4.7.0 Too many login attempts"));
+    const smtp = await mailServer({ onLogin });
+    expect(await ask()).toMatchObject(refusal(503, "mail_unavailable"));
+    expect(onLogin).toHaveBeenCalledTimes(2);
+    smtp.state.onLogin = undefined;
+    expect((await ask()).status).toBe(200);
+    const mail = { ...notice(newEmail()), id: "1" };
+    expect(await server.context.mailer.send(mail)).toBe("sent");
   });
 });
 

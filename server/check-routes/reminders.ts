@@ -3,6 +3,7 @@ import { lockCheckIfThere } from "../check-record/access";
 import { checks, documentRequests } from "../check-record/tables";
 import { isOpen } from "../check-status/requests";
 import type { Context } from "../infra/context";
+import type { Queries } from "../infra/database/database";
 import { HOUR_MS, later } from "../infra/time";
 import { recordEvent } from "../notifications/events";
 import { reports } from "../reports/tables";
@@ -14,13 +15,27 @@ const hasOpenItems = sql`(
   or (${eq(checks.status, "report_ready")} and exists (
     select from ${reports} where ${and(eq(reports.checkId, checks.id), gt(reports.openRejection, 0))})))`;
 
-function needsReminder(now: Date): SQL | undefined {
+function isUrgent(now: Date): SQL | undefined {
   return and(
     gt(checks.submissionDeadline, now),
     lte(checks.submissionDeadline, later(now, LEAD_MS)),
-    not(checks.reminded),
     isNotNull(checks.emailHash),
     hasOpenItems,
+  );
+}
+
+function needsReminder(now: Date): SQL | undefined {
+  return and(not(checks.reminded), isUrgent(now));
+}
+
+/** Whether a reminder's sentence is still true when its mail comes to be sent. */
+export async function isReminderDue(
+  tx: Queries,
+  checkId: string,
+  now: Date,
+): Promise<boolean> {
+  return (
+    (await tx.$count(checks, and(eq(checks.id, checkId), isUrgent(now)))) > 0
   );
 }
 

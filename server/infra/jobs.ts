@@ -6,6 +6,7 @@ import { type Logger, logError } from "./log";
 import { MINUTE_MS } from "./time";
 
 export interface StaffMailJob {
+  mailId: string;
   checkId: string;
   staffId: string;
   news: "documents_arrived" | "file_deleted";
@@ -18,11 +19,16 @@ export interface PreparingJob {
   done: number;
 }
 
+export type MailJob = ({ checkId: string; eventId: string } | StaffMailJob) & {
+  /** How often the mail server has taken it without confirming. */
+  copies?: number;
+};
+
 /** Payloads hold ids only. */
 interface JobPayloads {
   "remove-objects": Record<string, never>;
   push: { eventId: string; deviceId: string };
-  mail: { checkId: string; eventId: string } | StaffMailJob;
+  mail: MailJob;
   "read-ahead": { documentId: string; firstPage: number };
   "prepare-sources": PreparingJob;
   sweep: Record<string, never>;

@@ -12,12 +12,19 @@ import { recordChange, recordUnlessRepeat } from "../check-record/history";
 import type { CheckRow } from "../check-record/tables";
 import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
+import type { Queries } from "../infra/database/database";
 import { logError } from "../infra/log";
 import type { Delivery, Mail } from "../infra/mail/types";
 import { notificationEvents as events } from "./tables";
 
 /** How long a mail waits for further news of its check. */
 export const MAIL_GATHERING_SECONDS = 10;
+
+export type ReminderTest = (
+  tx: Queries,
+  checkId: string,
+  now: Date,
+) => Promise<boolean>;
 
 /** News that a later status has overtaken is not mailed. The weightiest comes first. */
 const TRUE_WHILE: Record<NotificationType, (status: CheckStatus) => boolean> = {
@@ -62,6 +69,7 @@ function takeNews(
   context: Context,
   checkId: string,
   eventId: string,
+  isReminderDue: ReminderTest,
 ): Promise<Mail | null> {
   return context.database.transaction(async (tx) => {
     const check = await lockCheckIfThere(tx, checkId);
@@ -84,22 +92,27 @@ function takeNews(
       .from(users)
       .where(eq(users.emailHash, check.emailHash));
     if (user?.pushEnabled === false) return null;
-    const wanted = taken.filter(
-      ({ sentAt }) => !user?.pushResumedAt || sentAt >= user.pushResumedAt,
+    const mayRemind =
+      check.reminded && (await isReminderDue(tx, checkId, context.now()));
+    const due = taken.filter(
+      ({ type, sentAt }) =>
+        TRUE_WHILE[type](check.status) &&
+        (type !== "deadline_near" || mayRemind) &&
+        (!user?.pushResumedAt || sentAt >= user.pushResumedAt),
     );
-    const news = (Object.keys(TRUE_WHILE) as NotificationType[])
-      .filter((type) => wanted.some((event) => event.type === type))
-      .filter((type) => TRUE_WHILE[type](check.status));
+    const news = (Object.keys(TRUE_WHILE) as NotificationType[]).filter(
+      (type) => due.some((event) => event.type === type),
+    );
     const to = context.keyring.unseal("address", check.sealedEmail).toString();
     const language = bidderLanguage(user?.language, check.country);
-    return mailOf(to, language, checkId, news);
+    const mail = mailOf(to, language, checkId, news);
+    // By the newest event: under the same id, a mailbox would drop a repeat that has more to tell.
+    const id = due
+      .map((event) => event.id)
+      .sort()
+      .at(-1);
+    return mail && { ...mail, id };
   });
-}
-
-/** Throws, for the queue to try again, only when nothing went out. */
-export function retryIfUnsent(delivery: Delivery): void {
-  if (delivery === "unavailable")
-    throw new Error("The mail server is unavailable");
 }
 
 function recordDelivery(
@@ -121,13 +134,15 @@ export async function deliverMail(
   context: Context,
   checkId: string,
   eventId: string,
-): Promise<void> {
-  const mail = await takeNews(context, checkId, eventId);
-  if (!mail) return;
+  isReminderDue: ReminderTest,
+): Promise<Delivery | null> {
+  const mail = await takeNews(context, checkId, eventId, isReminderDue);
+  if (!mail) return null;
   const delivery = await context.mailer.send(mail);
+  if (delivery === "postponed") return delivery;
   // Not thrown, or the queue would send the mail a second time.
   await recordDelivery(context, checkId, delivery).catch((error: unknown) =>
     logError(context.log, "A mail is missing from a check's history", error),
   );
-  retryIfUnsent(delivery);
+  return delivery;
 }

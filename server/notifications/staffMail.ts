@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { WORDS } from "@bidcheck/catalogue/server";
 import { and, eq, isNotNull, not } from "drizzle-orm";
 import { staff } from "../auth/tables";
@@ -7,7 +8,7 @@ import { checks } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import type { StaffMailJob } from "../infra/jobs";
-import { retryIfUnsent } from "./mail";
+import type { Delivery } from "../infra/mail";
 
 /** In the transaction of the change. A job per member, so that a retry for one does not repeat on the others. */
 export async function tellStaff(
@@ -21,13 +22,18 @@ export async function tellStaff(
     ? [taker]
     : await tx.select({ id: staff.id }).from(staff);
   for (const { id } of members)
-    await jobs.enqueue(tx, "mail", { checkId, staffId: id, news });
+    await jobs.enqueue(tx, "mail", {
+      mailId: randomUUID(),
+      checkId,
+      staffId: id,
+      news,
+    });
 }
 
 export async function deliverStaffMail(
   { db, keyring, mailer }: Context,
-  { checkId, staffId, news }: StaffMailJob,
-): Promise<void> {
+  { mailId, checkId, staffId, news }: StaffMailJob,
+): Promise<Delivery | null> {
   const [member] = await db.select().from(staff).where(eq(staff.id, staffId));
   const [check] = await db
     .select()
@@ -39,22 +45,23 @@ export async function deliverStaffMail(
         not(checks.sample),
       ),
     );
-  if (!(member && check)) return;
+  if (!(member && check)) return null;
+  if (news === "documents_arrived" && check.status !== "being_checked")
+    return null;
 
   const language = bidderLanguage(member.language, check.country);
   const texts = WORDS[language].staffMail;
   const subject =
     news === "file_deleted" ? texts.fileDeleted : texts.documentsArrived;
-  retryIfUnsent(
-    await mailer.send({
-      to: keyring.unseal("address", member.sealedEmail).toString(),
-      language,
-      subject: subject({ orderRef: check.orderRef }),
-      paragraphs: [texts.seeDesk],
-      link: {
-        label: WORDS[language].mail.news.open,
-        path: `/desk/checks/${checkId}`,
-      },
-    }),
-  );
+  return mailer.send({
+    id: mailId,
+    to: keyring.unseal("address", member.sealedEmail).toString(),
+    language,
+    subject: subject({ orderRef: check.orderRef }),
+    paragraphs: [texts.seeDesk],
+    link: {
+      label: WORDS[language].mail.news.open,
+      path: `/desk/checks/${checkId}`,
+    },
+  });
 }

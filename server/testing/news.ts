@@ -1,17 +1,18 @@
 import { WORDS } from "@bidcheck/catalogue/server";
 import { expect } from "vitest";
 
-/** Has the queue send its waiting mail now, and waits until `left` jobs remain. */
-export function flushMail({ context }, left = 0) {
-  const unfinished = async () => {
-    const { rows } = await context.db.execute(
-      "update pgboss.job set start_after = now() where name = 'mail' and state < 'completed' returning id",
-    );
-    context.jobs.wake("mail");
-    return rows.length;
-  };
-  return expect.poll(unfinished, { timeout: 30_000 }).toBe(left);
+/** Has the queue send its waiting mail now. Gives the number of unfinished jobs. */
+export async function hurryMail({ context }) {
+  const { rows } = await context.db.execute(
+    "update pgboss.job set start_after = now() where name = 'mail' and state < 'completed' returning id",
+  );
+  context.jobs.wake("mail");
+  return rows.length;
 }
+
+/** Hurries the queue until `left` jobs remain. */
+export const flushMail = (server, left = 0) =>
+  expect.poll(() => hurryMail(server), { timeout: 30_000 }).toBe(left);
 
 const NEWS = Object.values(WORDS).flatMap(({ terms }) =>
   Object.values(terms.news),

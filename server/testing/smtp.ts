@@ -9,8 +9,9 @@ export const smtpReply = (line) =>
 
 /**
  * A real SMTP server on loopback. `state.refusing` makes it turn mail away. A test may set
- * `state.onConnect`, `onSender`, `onRecipient` and `onMail` (after the mail is in `mails`):
- * the server's answer waits for them, and is the `smtpReply` that they throw.
+ * `state.onConnect`, `onLogin`, `onSender`, `onRecipient` and `onMail` (after the mail is in `mails`):
+ * the server's answer waits for them, and is the `smtpReply` that they throw. `onMail` also
+ * gets a function that hangs up without an answer.
  */
 export async function startSmtp(mails = [], port = 0) {
   const state = { refusing: false };
@@ -18,14 +19,22 @@ export async function startSmtp(mails = [], port = 0) {
     Promise.resolve()
       .then(step)
       .then(() => done(), done);
+  const hangUp = (id) =>
+    [...server.connections].find((one) => one.id === id).close();
   const server = new SMTPServer({
     authOptional: true,
+    allowInsecureAuth: true,
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 50,
     onConnect: (session, done) =>
       answer(done, () => state.onConnect?.(session)),
     onClose: (session) => state.onClose?.(session),
+    onAuth: ({ username }, _session, done) =>
+      answer(
+        (error) => done(error, { user: username }),
+        () => state.onLogin?.(),
+      ),
     onMailFrom: (_address, _session, done) =>
       answer(done, () => state.onSender?.()),
     onRcptTo: ({ address }, _session, done) =>
@@ -33,13 +42,22 @@ export async function startSmtp(mails = [], port = 0) {
         if (state.refusing) throw smtpReply("554 5.3.2 Not now");
         return state.onRecipient?.(address);
       }),
-    onData: (stream, { envelope }, done) =>
+    onData: (stream, { id, envelope, hostNameAppearsAs: greeting }, done) =>
       answer(done, async () => {
-        const { subject, text, html, replyTo } = await simpleParser(stream);
+        const { subject, text, html, replyTo, messageId } =
+          await simpleParser(stream);
         const to = envelope.rcptTo[0].address;
-        const mail = { to, subject, text, html, replyTo: replyTo?.text };
+        const mail = {
+          to,
+          subject,
+          text,
+          html,
+          replyTo: replyTo?.text,
+          messageId,
+          greeting,
+        };
         mails.push(mail);
-        await state.onMail?.(mail);
+        await state.onMail?.(mail, () => hangUp(id));
       }),
   });
   server.on("error", () => {});

@@ -3,6 +3,7 @@ import { ok } from "../../testing/harness";
 import { serverSuite } from "../../testing/suite";
 import { readSettings } from "../settings";
 import { textOf } from "./look";
+import { ownHostName } from "./ownName";
 
 const NAME = "Licitații <Sigure> & Понуде SRL";
 const APP_ID = "A1B2C3D4E5.ro.provider.bid-checker";
@@ -43,6 +44,21 @@ test("a link starts with PUBLIC_URL or is left out, and text stays text", async 
     expect(part).toContain("https://checks.example.com/app/checks/1");
   expect(html).not.toContain("<img");
   expect(textOf(news, {})).toBe(`${news.paragraphs[0]}\n`);
+});
+
+test("the mail server is greeted with PUBLIC_URL's host, or else MAIL_FROM's", async () => {
+  await server.context.mailer.send(news);
+  expect(server.mails.at(-1).greeting).toBe("checks.example.com");
+  const mailFrom = '"Bids @ Firma" <ponude@Фирма.example>';
+  for (const publicUrl of [
+    undefined,
+    "http://localhost:8787",
+    "http://192.0.2.1",
+    "http://[::1]",
+  ])
+    expect(ownHostName({ publicUrl, mailFrom })).toBe(
+      new URL("http://фирма.example").host,
+    );
 });
 
 test("iOS is told to open a bidder's links in the app, and no others", async () => {

@@ -2,6 +2,8 @@ import type { Language } from "@bidcheck/contract";
 import type { Settings } from "../settings";
 
 export interface Mail {
+  /** Given by a caller that tries again itself. The mail then gets one try, under the Message-ID made from this. */
+  id?: string;
   to: string;
   language: Language;
   subject: string;
@@ -18,9 +20,10 @@ export interface Mail {
  * - `unconfirmed`: the mail server took the whole mail and has not answered. It has probably gone.
  * - `mailbox_refused`: the address does not exist, so trying again is useless.
  * - `unavailable`: nothing went out, and nothing will.
+ * - `postponed`: a mail with an `id` was not tried, because no connection came free.
  */
 export type Delivery =
-  "sent" | "unconfirmed" | "mailbox_refused" | "unavailable";
+  "sent" | "unconfirmed" | "mailbox_refused" | "unavailable" | "postponed";
 
 export interface Mailer {
   /** Answers within a bounded time, never rejects, and logs a failure itself. */
