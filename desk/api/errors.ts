@@ -29,6 +29,11 @@ export function isTransient(error: unknown): boolean {
   return !(error instanceof Refusal) || ERROR_STATUS[error.body.code] >= 500;
 }
 
+/** No verdict came. Our own 5xx can follow a commit. */
+export function leavesUnknown(error: unknown): boolean {
+  return isTransient(error) && !isRefusal(error, "mail_unavailable");
+}
+
 /** Our own sentence for any failure. Raw error text is never shown. */
 export function describeError(
   { errors, desk }: DeskWords,

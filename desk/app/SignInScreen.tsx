@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
+import type { AskedCode } from "@/api/endpoints/auth";
 import mark from "@/assets/mark.svg";
 import { LanguageSwitch } from "@/components/common/LanguageSwitch";
 import { Notice } from "@/components/common/Notice";
@@ -7,11 +8,15 @@ import { CodeForm } from "@/components/sign-in/CodeForm";
 import { EmailForm } from "@/components/sign-in/EmailForm";
 import { useWords } from "@/hooks/useWords";
 import { session } from "@/lib/session";
+import { newKey } from "@/utils/newKey";
 
 export function SignInScreen(): ReactElement {
   const { desk, signIn } = useWords();
   const { ended } = useStore(session);
-  const [email, setEmail] = useState<string>();
+  const [typed, setTyped] = useState("");
+  const [asked, setAsked] = useState<AskedCode>();
+  // Here, so that a code whose answer was lost still works after Change e-mail.
+  const [attempt] = useState(newKey);
   return (
     <main className="isolate flex flex-1 p-6">
       <div className="fixed -right-32 -top-40 -z-10 size-[32rem] rounded-full bg-accent/5" />
@@ -26,10 +31,14 @@ export function SignInScreen(): ReactElement {
               {desk.textIsKept}
             </Notice>
           )}
-          {email ? (
-            <CodeForm email={email} onBack={() => setEmail(undefined)} />
+          {asked ? (
+            <CodeForm
+              asked={asked}
+              attempt={attempt}
+              onBack={() => setAsked(undefined)}
+            />
           ) : (
-            <EmailForm onDone={setEmail} />
+            <EmailForm typed={typed} onType={setTyped} onDone={setAsked} />
           )}
         </div>
         <LanguageSwitch />

@@ -4,9 +4,23 @@ import {
   signedInStaffSchema,
 } from "@bidcheck/contract/desk/staff";
 import { call, send } from "@/api/client";
+import { leavesUnknown } from "@/api/errors";
 
-export async function requestCode(email: string): Promise<void> {
-  await send("auth/code", { method: "post", json: { email, as: "staff" } });
+export interface AskedCode {
+  email: string;
+  /** The request got no answer, so its mail may or may not come. */
+  unconfirmed?: boolean;
+}
+
+/** Rejects only when no mail has gone out. */
+export async function requestCode(email: string): Promise<AskedCode> {
+  try {
+    await send("auth/code", { method: "post", json: { email, as: "staff" } });
+    return { email };
+  } catch (error) {
+    if (leavesUnknown(error)) return { email, unconfirmed: true };
+    throw error;
+  }
 }
 
 /** With the same `attempt`, a code whose answer was lost works again. */

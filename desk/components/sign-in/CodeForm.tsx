@@ -1,32 +1,38 @@
 import { readableEmail } from "@bidcheck/contract";
 import { STAFF_CODE_LENGTH } from "@bidcheck/contract/desk/staff";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactElement, useState } from "react";
-import { requestCode, verifyCode } from "@/api/endpoints/auth";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type AskedCode, requestCode, verifyCode } from "@/api/endpoints/auth";
+import { describeError, leavesUnknown } from "@/api/errors";
 import { Button } from "@/components/common/Button";
 import { ErrorNotice, Notice } from "@/components/common/Notice";
 import { TextField } from "@/components/common/TextField";
 import { useWords } from "@/hooks/useWords";
 import { session } from "@/lib/session";
-import { newKey } from "@/utils/newKey";
 
 export function CodeForm({
-  email,
+  asked,
+  attempt,
   onBack,
 }: {
-  email: string;
+  asked: AskedCode;
+  attempt: string;
   onBack(): void;
 }): ReactElement {
-  const { signIn, desk } = useWords();
+  const words = useWords();
+  const { signIn, desk } = words;
+  const { email } = asked;
   const [code, setCode] = useState("");
-  const [attempt] = useState(newKey);
   const verifying = useMutation({
     mutationFn: (digits: string) => verifyCode(email, digits, attempt),
     onSuccess: (tokens) => session.setState({ tokens, ended: false }),
   });
   const resending = useMutation({
     mutationFn: () => requestCode(email),
-    onMutate: verifying.reset,
+    onMutate() {
+      setCode("");
+      verifying.reset();
+    },
   });
 
   function enter(typed: string): void {
@@ -36,8 +42,33 @@ export function CodeForm({
       verifying.mutate(digits);
   }
 
+  function news(): ReactNode {
+    const { error } = verifying;
+    if (error && leavesUnknown(error))
+      return (
+        <Notice tone="waiting" title={signIn.verifyUnknown}>
+          {describeError(words, error)}
+        </Notice>
+      );
+    const refusal = error ?? resending.error;
+    if (refusal) return <ErrorNotice error={refusal} />;
+    return (
+      (resending.isIdle ? asked : resending.data)?.unconfirmed && (
+        <Notice tone="waiting" title={signIn.sendUnknown}>
+          {signIn.sendUnknownHint}
+        </Notice>
+      )
+    );
+  }
+
   return (
-    <form action={() => verifying.mutate(code)} className="flex flex-col gap-3">
+    <form
+      onSubmit={(event) => {
+        event.preventDefault();
+        if (!verifying.isPending) verifying.mutate(code);
+      }}
+      className="flex flex-col gap-3"
+    >
       <p className="[overflow-wrap:anywhere]">
         {desk.codeSentTo({ email: readableEmail(email) })}
       </p>
@@ -51,7 +82,7 @@ export function CodeForm({
         value={code}
         onChange={enter}
       />
-      <ErrorNotice error={verifying.error ?? resending.error} />
+      {news()}
       {resending.isSuccess && <Notice title={signIn.useNewest} />}
       <Button
         type="submit"

@@ -1,24 +1,24 @@
-import { emailSchemaSaying } from "@bidcheck/contract";
+import { cleanEmail, emailSchemaSaying } from "@bidcheck/contract";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
-import { requestCode } from "@/api/endpoints/auth";
+import { type AskedCode, requestCode } from "@/api/endpoints/auth";
 import { Button } from "@/components/common/Button";
 import { ErrorNotice } from "@/components/common/Notice";
 import { TextField } from "@/components/common/TextField";
 import { useWords } from "@/hooks/useWords";
 
 export function EmailForm({
+  typed,
+  onType,
   onDone,
 }: {
-  onDone(email: string): void;
+  typed: string;
+  onType(text: string): void;
+  onDone(asked: AskedCode): void;
 }): ReactElement {
   const { signIn } = useWords();
-  const [typed, setTyped] = useState("");
   const [tried, setTried] = useState(false);
-  const sending = useMutation({
-    mutationFn: requestCode,
-    onSuccess: (_, sentTo) => onDone(sentTo),
-  });
+  const sending = useMutation({ mutationFn: requestCode });
   const { data: email, error } = emailSchemaSaying(
     signIn.emailProblems,
   ).safeParse(typed);
@@ -28,10 +28,22 @@ export function EmailForm({
     if (email) use(email);
   }
 
+  function change(text: string): void {
+    // The answer for an address that has been corrected then leads nowhere.
+    if (cleanEmail(text) !== sending.variables) sending.reset();
+    onType(text);
+  }
+
   return (
     <form
       noValidate
-      action={() => withEmail(sending.mutate)}
+      onSubmit={(event) => {
+        event.preventDefault();
+        if (!sending.isPending)
+          withEmail((to) =>
+            sending.mutate(to, { onSuccess: (asked) => onDone(asked) }),
+          );
+      }}
       className="flex flex-col gap-3"
     >
       <TextField
@@ -42,7 +54,7 @@ export function EmailForm({
         autoComplete="email"
         inputClassName="h-11"
         value={typed}
-        onChange={setTyped}
+        onChange={change}
         error={tried ? error?.issues[0]?.message : undefined}
       />
       <ErrorNotice error={sending.error} />
@@ -54,7 +66,7 @@ export function EmailForm({
       <Button
         variant="quiet"
         label={signIn.haveCode}
-        onPress={() => withEmail(onDone)}
+        onPress={() => withEmail((to) => onDone({ email: to }))}
       />
     </form>
   );
