@@ -73,21 +73,31 @@ test.each([
 test("a session left in an office browser is ended from Settings", async () => {
   const email = newEmail();
   await suite.server.signIn(email);
-  const office = await suite.open();
+  const office = await suite.open({
+    userAgent:
+      "Mozilla/5.0 (Windows NT 10.0; rv:140.0) Gecko/20100101 Firefox/140.0",
+  });
   await requestCode(office, email);
   await codeField(office).fill(suite.server.lastCode(email));
   await heading(office, "Your checks").waitFor();
 
   const page = await suite.open({ as: email, path: "settings" });
   await button(page, /^Signed-in devices/).click();
-  await see(page, "Web browser");
+  await see(page, "Firefox on Windows");
   await page.reload();
-  await see(page, "Web browser");
+  await see(page, "Firefox on Windows");
   await inspect(page, "devices");
   const network = await trouble(page, "reply lost", /^DELETE /, {
     staysDown: true,
   });
-  await button(page, /^Sign out: Web browser/).click();
+  const sheet = page.getByRole("dialog");
+  await button(page, /^Sign out: Firefox on Windows/).click();
+  await sheet.getByText("Firefox on Windows").waitFor();
+  await inspect(page, "devices-confirm");
+  await button(sheet, "Cancel").click();
+  await button(page, /^Sign out: Firefox on Windows/).click();
+  expect(network.sent).toBe(0);
+  await button(sheet, "Sign out").click();
   await see(page, "Not confirmed yet");
   await inspect(page, "devices-unconfirmed");
   network.release();

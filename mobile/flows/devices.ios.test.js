@@ -22,6 +22,8 @@ test.each([...LOST_ANSWERS, "request lost", "slow answer"])(
       screen.findAllByRole("button", { name: /^Sign out: / });
     const network = trouble(kind, /^DELETE \/me\/sessions/).staysDown();
     fireEvent.press((await buttons())[1]);
+    expect(network.sent).toBe(0);
+    fireEvent.press(await screen.findByLabelText("Sign out"));
     await network.struck;
     if (kind !== "slow answer") await screen.findByText("Not confirmed yet");
     expect(await buttons()).toHaveLength(2);

@@ -1,10 +1,11 @@
 import type { Words } from "@bidcheck/catalogue";
 import type { SignedInDevice } from "@bidcheck/contract";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { type IconName, IconTile } from "@/components/common/Icon";
+import { Sheet } from "@/components/common/Sheet";
 import { Hint, Text } from "@/components/common/Text";
 import { useDeviceSignOut } from "@/hooks/queries/useSignedInDevices";
 import { useLargeText } from "@/hooks/useLargeText";
@@ -12,16 +13,46 @@ import { useOnline } from "@/hooks/useOnline";
 import { useWords } from "@/hooks/useWords";
 import { formatDateTime, formatMoment } from "@/utils/dates";
 
-const ICONS: Record<keyof Words["devices"]["clients"], IconName> = {
-  app: "smartphone",
-  web: "monitor",
-  unknown: "help-circle",
-};
+function iconOf({ client, system }: SignedInDevice): IconName {
+  if (client === "app" || system === "iOS" || system === "Android")
+    return "smartphone";
+  return client ? "monitor" : "help-circle";
+}
 
 interface Props {
   device: SignedInDevice;
   /** This device signs out like anywhere else, with a warning of unsent work. */
   onSignOutHere: () => void;
+}
+
+function nameOf(
+  { devices: text }: Words,
+  { client, browser, system }: SignedInDevice,
+): string {
+  const name = browser ?? text.clients[client ?? "unknown"];
+  return system ? text.browserOn({ browser: name, system }) : name;
+}
+
+function DeviceFacts({ device }: Pick<Props, "device">): ReactElement {
+  const words = useWords();
+  const text = words.devices;
+  const large = useLargeText();
+  return (
+    <View className={large ? "gap-1" : "flex-row items-center gap-3"}>
+      <IconTile name={iconOf(device)} />
+      <View className={`gap-0.5 ${large ? "" : "flex-1"}`}>
+        <Text variant="label">{nameOf(words, device)}</Text>
+        <Hint>
+          {text.since({ when: formatDateTime(words, device.createdAt) })}
+        </Hint>
+        {!device.current && (
+          <Hint>
+            {text.lastUsed({ when: formatMoment(words, device.lastUsedAt) })}
+          </Hint>
+        )}
+      </View>
+    </View>
+  );
 }
 
 export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
@@ -30,22 +61,11 @@ export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
   const online = useOnline();
   const large = useLargeText();
   const signOut = useDeviceSignOut(device.id);
-  const client = device.client ?? "unknown";
-  const since = formatDateTime(words, device.createdAt);
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
   return (
     <View className="gap-1 px-4 pt-3 pb-1">
-      <View className={large ? "gap-1" : "flex-row items-center gap-3"}>
-        <IconTile name={ICONS[client]} />
-        <View className={`gap-0.5 ${large ? "" : "flex-1"}`}>
-          <Text variant="label">{text.clients[client]}</Text>
-          <Hint>{text.since({ when: since })}</Hint>
-          {!device.current && (
-            <Hint>
-              {text.lastUsed({ when: formatMoment(words, device.lastUsedAt) })}
-            </Hint>
-          )}
-        </View>
-      </View>
+      <DeviceFacts device={device} />
       {signOut.unconfirmed && (
         <View className="pt-1">
           <Banner
@@ -63,14 +83,32 @@ export function DeviceRow({ device, onSignOutHere }: Props): ReactElement {
           icon="log-out"
           label={text.signOut}
           spokenLabel={text.signOutSpoken({
-            client: text.clients[client],
-            since,
+            client: nameOf(words, device),
+            since: formatDateTime(words, device.createdAt),
           })}
           disabled={!online && !device.current && !signOut.busy}
           busy={signOut.busy}
-          onPress={device.current ? onSignOutHere : signOut.start}
+          onPress={device.current ? onSignOutHere : () => setAsking(true)}
         />
       </View>
+      <Sheet visible={asking} title={text.confirmTitle} onClose={close}>
+        <DeviceFacts device={device} />
+        <Text tone="muted" className="mb-1">
+          {text.confirmHint}
+        </Text>
+        <Button
+          label={text.signOut}
+          onPress={() => {
+            close();
+            signOut.start();
+          }}
+        />
+        <Button
+          variant="secondary"
+          label={words.common.cancel}
+          onPress={close}
+        />
+      </Sheet>
     </View>
   );
 }
