@@ -9,6 +9,7 @@ import {
   isApi,
   newEmail,
   requestCode,
+  screenshot,
   see,
   shown,
   storage,
@@ -81,6 +82,61 @@ test("after a lost reply to Resend, the earlier code gets the hint to use the ne
   await see(page, "We couldn't confirm that the e-mail was sent");
   await codeField(page).fill(code);
   await see(page, "Use the code in the newest e-mail.");
+});
+
+test("digits typed during a slow Resend stay, and those from before it go", async () => {
+  const { page, email } = await atCodeEntry();
+  await page.clock.setFixedTime(Date.now() + 61_000);
+  const network = await trouble(page, "slow answer", "POST /auth/code");
+  await page.keyboard.type("99");
+  await button(page, "Resend code").click();
+  await network.struck;
+  const code = suite.server.lastCode(email);
+  await page.keyboard.type(code.slice(0, 4));
+  network.release();
+  await see(page, "New code sent");
+  expect(await codeField(page).inputValue()).toBe(code.slice(0, 4));
+  await page.keyboard.type(code.slice(4));
+  await heading(page, "Your checks").waitFor();
+});
+
+test("the desk's sign-in outlasts a corrected address, a slow Resend and lost replies", async () => {
+  const email = newEmail();
+  const page = await suite.open({
+    path: "../desk/",
+    viewport: { width: 1280, height: 800 },
+  });
+  const digits = page.getByRole("textbox", { name: "12-digit code" });
+  const mistyped = await trouble(page, "slow answer", "POST /auth/code");
+  await emailField(page).fill(newEmail());
+  await button(page, "Send code").click();
+  await mistyped.struck;
+  await emailField(page).fill(email);
+  mistyped.release();
+  await trouble(page, "reply lost", "POST /auth/code");
+  await button(page, "Send code").click();
+  await see(page, email);
+  await see(page, "We couldn't confirm that the e-mail was sent");
+  await screenshot(page, "desk-code-unconfirmed");
+
+  const resend = await trouble(page, "slow answer", "POST /auth/code");
+  await digits.fill("99");
+  await button(page, "Send a new code").click();
+  await resend.struck;
+  const code = suite.server.lastCode(email);
+  await digits.pressSequentially(code.slice(0, 4));
+  resend.release();
+  await see(page, "Use the code in the newest e-mail.");
+  expect(await digits.inputValue()).toBe(code.slice(0, 4));
+
+  await trouble(page, "reply lost", "POST /auth/verify");
+  await digits.fill(code);
+  await see(page, "We couldn't confirm the code");
+  await screenshot(page, "desk-code-unknown");
+  await button(page, "Change e-mail").click();
+  await button(page, "I already have a code").click();
+  await digits.fill(code);
+  await see(page, "This address has no access to the desk");
 });
 
 test("the right code whose reply was lost signs in when checked again", async () => {

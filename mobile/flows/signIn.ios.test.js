@@ -1,6 +1,7 @@
 const { signInAs, startApp, until } = require("@/testing/app");
 const { phone, setAppState, setOnline } = require("@/testing/phone");
 const { newEmail, standInSuite } = require("@/testing/standIn");
+const { trouble } = require("@/testing/trouble");
 
 const server = standInSuite();
 const verifications = () =>
@@ -83,6 +84,30 @@ test("killed on Code entry, the app comes back there, and Back still leads to th
   screen.getByRole("button", { name: /Resend code in \d+ s/, disabled: true });
   fireEvent.press(screen.getByRole("button", { name: "Change e-mail" }));
   expect((await screen.findByLabelText("E-mail")).props.value).toBe(email);
+});
+
+test("an address corrected during a slow Send code is the one that signs in", async () => {
+  const [mistyped, email] = [newEmail(), newEmail()];
+  const { screen, fireEvent } = await startApp();
+  const stored = () => JSON.parse(phone.keychain.get("session"));
+  const send = async () =>
+    fireEvent.press(
+      await screen.findByRole("button", { name: "Send code", busy: false }),
+    );
+  const network = trouble("slow answer", "POST /auth/code");
+  fireEvent.changeText(screen.getByLabelText("E-mail"), mistyped);
+  await send();
+  await network.struck;
+  await screen.findByRole("button", { name: "Send code", busy: true });
+  fireEvent.changeText(screen.getByLabelText("E-mail"), email);
+  network.release();
+  await until(() => !JSON.stringify(stored()).includes("unconfirmed"));
+  expect(stored().code).toBeUndefined();
+
+  await send();
+  fireEvent.changeText(await screen.findByLabelText("6-digit code"), "123456");
+  await screen.findByText("Your checks");
+  expect(stored().email).toBe(email);
 });
 
 test("an offline launch shows the saved list as its first screen", async () => {

@@ -65,12 +65,9 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
   });
   const resending = useMutation({
     mutationFn: () => sendCode(email),
-    onMutate: () => setPasteFailed(false),
     onSuccess() {
-      // The mail can arrive before the answer does, and its code may be on its way already.
-      if (inFlight.current) return;
-      put("");
-      verifying.reset();
+      // The mail can arrive before the answer does, so a whole code may be waiting for its verdict.
+      if (latest.current.length < CODE_LENGTH) verifying.reset();
     },
     onError: haptics.failure,
   });
@@ -101,10 +98,9 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
     if (pasteFailed) return { title: text.nothingToPaste };
     if (resending.error)
       return { title: describeError(words, resending.error) };
-    if (resending.isPending) return undefined;
     if (spent) return { title: words.errors.codes[spent] };
     if (!error) {
-      return code.unconfirmed
+      return code.unconfirmed && !resending.isPending
         ? { title: text.sendUnknown, hint: text.sendUnknownHint, unknown: true }
         : undefined;
     }
@@ -132,6 +128,11 @@ export function useCodeEntry(email: string, code: PendingCode): CodeEntry {
       if (found) enter(found);
       else setPasteFailed(true);
     },
-    resend: () => resending.mutate(),
+    resend() {
+      put("");
+      setPasteFailed(false);
+      verifying.reset();
+      resending.mutate();
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { emailSchemaSaying } from "@bidcheck/contract";
+import { cleanEmail, emailSchemaSaying } from "@bidcheck/contract";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
@@ -10,7 +10,7 @@ import { Button } from "@/components/common/Button";
 import { TextField } from "@/components/common/TextField";
 import { useOnline } from "@/hooks/useOnline";
 import { useWords } from "@/hooks/useWords";
-import { bringOwnCode, sendCode } from "@/services/session";
+import { abandonCode, bringOwnCode, sendCode } from "@/services/session";
 import { haptics } from "@/utils/haptics";
 import { suggestEmail } from "@/utils/suggestEmail";
 import { FormCard } from "./Backdrop";
@@ -47,15 +47,19 @@ export function EmailForm({
   const { field, fieldState } = useController({ control, name: "email" });
   const sending = useMutation({
     mutationFn: sendCode,
-    onSuccess: onCodeExpected,
     onError: haptics.failure,
   });
 
   const submit = handleSubmit(({ email }) => {
-    if (online && !sending.isPending) sending.mutate(email);
+    if (online && !sending.isPending)
+      sending.mutate(email, { onSuccess: onCodeExpected });
   }, haptics.failure);
   const change = (email: string): void => {
-    if (sending.isError) sending.reset();
+    const corrected =
+      sending.isPending && cleanEmail(email) !== sending.variables;
+    if (corrected) void abandonCode();
+    // The answer for the old address then leads nowhere.
+    if (corrected || sending.isError) sending.reset();
     field.onChange(email);
   };
   const { error } = sending;

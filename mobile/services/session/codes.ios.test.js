@@ -118,6 +118,18 @@ describe("the right code", () => {
     },
   );
 
+  test("whose reply was lost still works after a Resend that never arrived", async () => {
+    const { state, email, sendCode, verifyCode } = await atCodeEntry();
+    const network = trouble("reply lost", VERIFY).staysDown();
+    expect(await failure(verifyCode(email, "123456"))).toBe("unreachable");
+    aMinuteLater();
+    await sendCode(email);
+    expect(count(SEND)).toBe(2);
+    network.reconnect();
+    await verifyCode(email, "123456");
+    expect(state().phase).toBe("signedIn");
+  });
+
   test("answered after Change e-mail signs nobody in, and its session is ended", async () => {
     const { state, email, verifyCode, abandonCode } = await atCodeEntry();
     const network = trouble("slow answer", VERIFY);

@@ -72,6 +72,8 @@ export async function sendCode(typed: string): Promise<void> {
     sentAt: Date.now(),
     resent: earlier !== undefined,
     unconfirmed: true,
+    // If this request never arrives, the earlier code is still the one to use.
+    repeatKey: earlier?.repeatKey ?? uniqueName(),
   };
   // Before the call, so that an app closed during it comes back to Code entry.
   await openCode(email, code);
@@ -94,7 +96,7 @@ export async function sendCode(typed: string): Promise<void> {
 /** Goes on without a new mail, for a user who may not ask for another but holds a valid code. */
 export function bringOwnCode(typed: string): Promise<void> {
   const email = cleanEmail(typed);
-  const repeatKey = codeOf(currentSession(), email)?.repeatKey;
+  const repeatKey = codeOf(currentSession(), email)?.repeatKey ?? uniqueName();
   return openCode(email, { sentAt: null, resent: true, repeatKey });
 }
 
@@ -109,12 +111,9 @@ export async function verifyCode(typed: string, digits: string): Promise<void> {
   if (!code) throw new ApiError("code_expired");
   const note = (fields: Partial<PendingCode>): Promise<void> =>
     noteOutcome(email, code, (current) => ({ ...current, ...fields }));
-  const repeatKey = code.repeatKey ?? uniqueName();
-  // Stored first, so that a try whose answer is lost can be repeated after a restart too.
-  if (!code.repeatKey) await note({ repeatKey });
 
   try {
-    const tokens = await authApi.verify(email, digits, repeatKey);
+    const tokens = await authApi.verify(email, digits, code.repeatKey);
     if (await beginSession(email, tokens)) return;
     await endOnServer(tokens);
     throw new ApiError("code_expired");

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { withRoom } from "@/lib/storage/localStore";
 import { vault } from "@/lib/storage/vault";
 import { parseStored } from "@/utils/parseStored";
+import { uniqueName } from "@/utils/uniqueName";
 
 const pendingCodeSchema = z.object({
   /** By the phone's clock. Null when the user brings a code that was sent elsewhere or earlier. */
@@ -13,8 +14,8 @@ const pendingCodeSchema = z.object({
   unconfirmed: z.boolean().optional(),
   /** Why it cannot work any more. */
   spent: z.enum(["too_many_failures", "code_expired"]).optional(),
-  /** The Idempotency-Key of its tries. */
-  repeatKey: z.string().optional(),
+  /** The Idempotency-Key of its tries, with which one whose answer was lost works again. */
+  repeatKey: z.string().default(uniqueName),
 });
 export type PendingCode = z.infer<typeof pendingCodeSchema>;
 
@@ -30,6 +31,8 @@ const storedSessionSchema = z.object({
   setAside: z
     .array(z.object({ email: z.string(), code: pendingCodeSchema }))
     .optional(),
+  /** The path to open after sign-in. */
+  link: z.string().optional(),
   /** What the expired session had not sent, if anything. */
   unsent: unsentWorkSchema.optional(),
   /** The stored name of `expiredEmail`. */
