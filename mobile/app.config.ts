@@ -22,7 +22,8 @@ if (!variant) {
   );
 }
 const { name, suffix, release } = variant;
-if (release && !/^https:\/\/\S+$/.test(EXPO_PUBLIC_API_URL ?? "")) {
+const httpsServer = EXPO_PUBLIC_API_URL?.match(/^https:\/\/\S+$/)?.[0];
+if (release && !httpsServer) {
   throw new Error(
     `A ${APP_VARIANT} build needs EXPO_PUBLIC_API_URL set to the server's https:// address.`,
   );
@@ -75,6 +76,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: (IOS_BUNDLE_ID || "com.example.bidchecker") + suffix,
     buildNumber: IOS_BUILD_NUMBER || "1",
+    associatedDomains: httpsServer
+      ? [`applinks:${new URL(httpsServer).host}`]
+      : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleLocalizations: Object.keys(locales),

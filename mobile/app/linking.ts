@@ -1,9 +1,11 @@
 import {
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
 } from "@react-navigation/native";
 import { Platform } from "react-native";
 import type { Routes } from "@/constants/routes";
+import { navigationRef } from "@/lib/navigation";
 import { sessionStore } from "@/services/session/state";
 
 type RouteName = keyof Routes;
@@ -66,12 +68,35 @@ function withParents(route: Stop): Stop[] {
 
 /** The screen that an address names, on top of the screens that lead to it. */
 export function stackAt(path: string): { routes: Stop[] } | undefined {
+  // No id needs an escape, and the parser throws at a broken one.
+  if (/^[^?]*%/.test(path)) return undefined;
   const route = getStateFromPath(path, config)?.routes.at(-1);
   // The legal texts are public.
   if (route?.name === "Legal" && sessionStore.getState().phase !== "signedIn") {
     return { routes: [{ name: "SignIn" }, route] };
   }
   return route && { routes: withParents(route) };
+}
+
+/** Whether an address names a screen beyond the list. */
+export function needsSignIn(path: string): boolean {
+  const [first, second] = stackAt(path)?.routes ?? [];
+  return first?.name === "Checks" && second !== undefined;
+}
+
+const checkOf = (route?: Stop): string | undefined =>
+  (route?.params as Routes["CheckDetail"] | undefined)?.checkId;
+
+/** Whether the visible screen and its check are those that an address names. */
+export function isShown(path: string): boolean {
+  const named = stackAt(path)?.routes.at(-1);
+  const shown = navigationRef.getRootState()?.routes.at(-1);
+  return named?.name === shown?.name && checkOf(named) === checkOf(shown);
+}
+
+export function shownPath(): string | undefined {
+  const state = navigationRef.getRootState();
+  return state && getPathFromState(state, config);
 }
 
 export const linking: LinkingOptions<Routes> = {

@@ -119,9 +119,12 @@ describe.each([
     expect(info.NSPhotoLibraryUsageDescription).toContain("that you choose");
   });
 
-  test("is entitled to push and nothing else", () => {
+  test("is entitled to push, to an HTTPS server's links and to nothing else", () => {
     expect({ ...project.readPlist(".entitlements") }).toEqual({
       "aps-environment": release ? "production" : "development",
+      ...(release && {
+        "com.apple.developer.associated-domains": ["applinks:bids.example.com"],
+      }),
     });
   });
 

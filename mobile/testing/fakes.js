@@ -61,6 +61,19 @@ exports.appState = () => ({
   },
 });
 
+exports.linking = () => {
+  const { launchLink } = phone;
+  phone.launchLink = null;
+  return {
+    ...whileAlive({
+      getInitialURL: () => launchLink,
+      openSettings: () => void phone.settingsOpened++,
+    }),
+    addEventListener: (_type, listener) =>
+      listen(phone.process.onLink, listener),
+  };
+};
+
 exports.haptics = () => ({
   ImpactFeedbackStyle: { Light: "light" },
   NotificationFeedbackType: { Success: "success", Error: "error" },

@@ -33,6 +33,8 @@ function newPhone() {
     /** What went to the share sheet, as `{name, bytes}`. */
     shared: [],
     settingsOpened: 0,
+    /** The link that launches the app next. */
+    launchLink: null,
     notifications: {
       permission: "undetermined",
       /** What the user will say to the prompt. */
@@ -56,6 +58,7 @@ function newProcess() {
     appState: "active",
     onNetwork: new Set(),
     onAppState: new Set(),
+    onLink: new Set(),
     webViews: new Set(),
   };
 }
@@ -109,6 +112,11 @@ function setAppState(state) {
   for (const listener of phone.process.onAppState) listener(state);
 }
 
+/** The user taps a link in another app while ours is running. */
+function tapLink(url) {
+  for (const listener of phone.process.onLink) listener({ url });
+}
+
 /** The user leaves the app and returns to it. */
 function comeBack() {
   setAppState("background");
@@ -124,5 +132,6 @@ module.exports = {
   resetPhone,
   setAppState,
   setOnline,
+  tapLink,
   whileAlive,
 };

@@ -159,7 +159,8 @@ export function changeSignedOut(
   return oneAtATime(async () => {
     if (session.tokens) return;
     await save(change(session));
-    show();
+    // Why the last session ended is told until a code is asked for.
+    show(session.code ? undefined : sessionStore.getState().ended);
   });
 }
 
