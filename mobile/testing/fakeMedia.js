@@ -114,7 +114,3 @@ exports.tapDestination = (uri = phone.shared.at(-1).uri) => {
 exports.sharing = () => ({
   shareAsync: async (uri) => exports.tapDestination(uri),
 });
-
-exports.linking = () => ({
-  openSettings: async () => void phone.settingsOpened++,
-});

@@ -331,11 +331,14 @@ describe("a notice that meets trouble", () => {
 
   test("and has more to tell when it is repeated gets a new Message-ID", async () => {
     const { id, email } = await server.createCheck();
-    const onMail = vi
-      .fn()
-      .mockImplementationOnce((_mail, hangUp) =>
-        update(id, { submissionDeadline: inHours(500) }).then(hangUp),
+    const onMail = vi.fn().mockImplementationOnce(async (_mail, hangUp) => {
+      await update(id, { submissionDeadline: inHours(500) });
+      // So that the repeat, and not the news' own job, takes it on.
+      await server.context.db.execute(
+        "delete from pgboss.job where name = 'mail' and state = 'created'",
       );
+      hangUp();
+    });
     await ownMailServer(server, { onMail });
     await server.requestDocument(id);
     await flushMail(server);
