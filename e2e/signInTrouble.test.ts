@@ -177,7 +177,7 @@ test("a mailbox that does not exist is blamed on the address", async () => {
   const page = await suite.open();
   await emailField(page).fill(email);
   await button(page, "Send code").click();
-  await see(page, "Check the address");
+  await see(page, "This e-mail address does not exist");
   await inspect(page, "sign-in-refused");
   await emailField(page).fill("ana pop@example.com");
   await see(page, "An e-mail address has no spaces");

@@ -92,13 +92,13 @@ test("an address corrected during a slow Send code is the one that signs in", as
   const stored = () => JSON.parse(phone.keychain.get("session"));
   const send = async () =>
     fireEvent.press(
-      await screen.findByRole("button", { name: "Send code", busy: false }),
+      await screen.findByRole("button", { name: "Send code", disabled: false }),
     );
   const network = trouble("slow answer", "POST /auth/code");
   fireEvent.changeText(screen.getByLabelText("E-mail"), mistyped);
   await send();
   await network.struck;
-  await screen.findByRole("button", { name: "Send code", busy: true });
+  await screen.findByRole("button", { name: "Send code", disabled: true });
   fireEvent.changeText(screen.getByLabelText("E-mail"), email);
   network.release();
   await until(() => !JSON.stringify(stored()).includes("unconfirmed"));

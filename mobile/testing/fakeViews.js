@@ -112,3 +112,10 @@ exports.reanimated = () => ({
   withTiming: (target) => target,
   withRepeat: (target) => target,
 });
+
+// FlashList draws nothing until the native side has measured it, and until then no row has a layout.
+exports.flashList = () => ({
+  FlashList: class extends require("react-native").FlatList {
+    getLayout() {}
+  },
+});

@@ -42,10 +42,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("@shopify/flash-list", () => ({
-  // FlashList draws nothing until the native side has measured it.
-  FlashList: require("react-native").FlatList,
-}));
+jest.mock("@shopify/flash-list", () => require("./fakeViews").flashList());
 
 Object.defineProperty(globalThis, "fetch", {
   value: require("./fakes").fetch,
