@@ -32,7 +32,7 @@ import { folderNamer, NAME_LENGTHS } from "./archiveNames";
 
 /**
  * A reader that goes front to back finds the end of a streamed entry only if it is deflated.
- * Level 0 does that at no cost, and documents are compressed already.
+ * Level 0 does that cheaply, and documents are compressed already.
  */
 const DEFLATING = { level: 0, chunkSize: 128 * 1024 };
 
