@@ -2,16 +2,15 @@
 import { ACCEPTED_TYPES } from "@bidcheck/contract";
 import { and, eq, ne } from "drizzle-orm";
 import { checks } from "../check-record/tables";
-import { readOfficeText } from "../documents/officeText";
+import { readOfficeJson } from "../documents/officeText";
 import { isStillHeld } from "../documents/records";
 import { type DocumentRow, documents } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { aheadOfNeed } from "../infra/workers/callers";
 import { jobsOf } from "../infra/workers/pool";
-import { piecesOf } from "../reading/office/pieces";
 import { type Batch, batchesOf, keepBatch, readBatch } from "./batches";
 import { readingsOfPage } from "./pageWords";
-import type { indexWords, Piece, WordIndex } from "./wordIndex";
+import type { WordIndex } from "./wordIndex";
 
 /** After this a job starts no further page. */
 export const TURN_MS = 2_000;
@@ -20,6 +19,10 @@ const MAX_FAILURES = 3;
 
 const OFFICE_TYPES = [ACCEPTED_TYPES.docx, ACCEPTED_TYPES.xlsx];
 const INDEXING = new URL("wordIndex.ts", import.meta.url);
+type Indexing = Pick<
+  typeof import("./wordIndex"),
+  "indexWords" | "indexOfficeText"
+>;
 
 /** Undefined once it is removed, or its check refunded. */
 export async function findWanted(
@@ -40,29 +43,20 @@ export async function findWanted(
   return row?.file;
 }
 
-async function readPieces(
-  context: Context,
-  file: DocumentRow,
-  page: number,
-): Promise<Piece[][]> {
-  if (OFFICE_TYPES.includes(file.mimeType)) {
-    const text = await readOfficeText(context, file);
-    return text ? [piecesOf(text).flat()] : [];
-  }
-  const readings = await readingsOfPage(context, file, page);
-  return typeof readings === "string" ? [] : readings.map(({ words }) => words);
-}
-
 async function indexPage(
   context: Context,
   file: DocumentRow,
   page: number,
 ): Promise<WordIndex[]> {
-  const run = jobsOf<{ indexWords: typeof indexWords }>(
-    context.workers,
-    INDEXING,
+  const run = jobsOf<Indexing>(context.workers, INDEXING);
+  if (OFFICE_TYPES.includes(file.mimeType))
+    return run("indexOfficeText", await readOfficeJson(context, file));
+  const readings = await readingsOfPage(context, file, page);
+  if (typeof readings === "string") return [];
+  return run(
+    "indexWords",
+    readings.map(({ words }) => words),
   );
-  return run("indexWords", await readPieces(context, file, page));
 }
 
 /** Tells whether the whole batch is read. */

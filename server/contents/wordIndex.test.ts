@@ -26,6 +26,10 @@ test.each([
   expect(await found(text, query)).toEqual(words);
 });
 
+test("a query that fits in countless ways until its last word comes to an end", async () => {
+  expect(await found("đ ".repeat(99), `${"d ".repeat(99)}x`)).toEqual([]);
+});
+
 test("any run of words finds itself, whatever signs it holds", async () => {
   const word = fc.stringMatching(/^[(„[]?[adjșĐжЉ17]{1,6}[-.*\\|+?)]?$/);
   await fc.assert(

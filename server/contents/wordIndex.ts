@@ -1,6 +1,8 @@
 // Words in the form that is kept for searching: three long strings, which load far faster than a list would.
 import type { Box } from "@bidcheck/contract";
+import type { OfficeText } from "@bidcheck/contract/desk/office";
 import type { SearchHit } from "@bidcheck/contract/desk/reading";
+import { piecesOf } from "../reading/office/pieces";
 import { foldCharacters } from "../reading/quotes/comparable";
 
 /** A word on a page, or a paragraph or cell. */
@@ -67,6 +69,11 @@ export async function indexWords(readings: Piece[][]): Promise<WordIndex[]> {
   });
 }
 
+export async function indexOfficeText(json: Uint8Array): Promise<WordIndex[]> {
+  const text: OfficeText | null = JSON.parse(new TextDecoder().decode(json));
+  return indexWords(text ? [piecesOf(text).flat()] : []);
+}
+
 /** A word may be hyphenated after any letter. A đ, which folds to dj, is also typed as d. */
 function spelt(run: string): string {
   return [...run].join("(?:-\\n)?").replaceAll("d", "dj?");
@@ -84,7 +91,10 @@ export function patternOf(query: string): RegExp | null {
           .join(`${BETWEEN_WORDS}*`) ?? [],
     );
   if (terms.length === 0) return null;
-  const [first, ...rest] = terms.join(`${IN_WORD}*${BETWEEN_WORDS}+`);
+  // A term that has matched is not tried another way: each "d" before a "j" would double the time.
+  const [first, ...rest] = terms
+    .map((term, at) => (at ? `(?=(${term}))\\${at}` : term))
+    .join(`${IN_WORD}*${BETWEEN_WORDS}+`);
   // Looking behind only after the first letter has matched is several times faster.
   return new RegExp(`${first}(?<!${IN_WORD}.)${rest.join("")}`, "gu");
 }

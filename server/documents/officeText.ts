@@ -1,8 +1,5 @@
 import { ACCEPTED_TYPES } from "@bidcheck/contract";
-import {
-  type OfficeText,
-  officeTextSchema,
-} from "@bidcheck/contract/desk/office";
+import { officeTextSchema } from "@bidcheck/contract/desk/office";
 import { findCheck } from "../check-record/access";
 import { SYSTEM } from "../infra/actor";
 import type { Context } from "../infra/context";
@@ -16,8 +13,8 @@ import { findDocumentToRead } from "./records";
 import { workingCopyOf } from "./storedFile";
 import type { DocumentRow } from "./tables";
 
-/** It stays JSON from the worker to the answer, since parsing a large sheet would hold up other calls. */
-async function readAsJson(
+/** An `OfficeText` or null, as JSON, since parsing a large sheet would hold up other calls. Check access first. */
+export async function readOfficeJson(
   context: Context,
   file: DocumentRow,
 ): Promise<Buffer> {
@@ -33,14 +30,6 @@ async function readAsJson(
     await keepExtract(shared, file, name, json);
     return Buffer.from(json);
   });
-}
-
-/** Null for a file that is damaged. Check access first. */
-export async function readOfficeText(
-  context: Context,
-  file: DocumentRow,
-): Promise<OfficeText | null> {
-  return JSON.parse(String(await readAsJson(context, file)));
 }
 
 export const officeTextRoutes: Routes = {
@@ -63,7 +52,7 @@ export const officeTextRoutes: Routes = {
           throw notFound();
         return reply
           .type("application/json")
-          .send((await readAsJson(asReviewer, file)) as never);
+          .send((await readOfficeJson(asReviewer, file)) as never);
       },
     );
   },
