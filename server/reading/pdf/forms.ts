@@ -59,8 +59,15 @@ export function withFormAsText<T>(
       TICK_FIELDS.includes(lib.FPDFAnnot_GetFormFieldType(form, annotation));
     if (isShown && isTick) {
       lib.FPDFAnnot_GetRect(annotation, scratch);
+      // A file may name any two opposite corners.
+      const { left, top, right, bottom } = rectAt(open);
       ticks.push({
-        rect: rectAt(open),
+        rect: {
+          left: Math.min(left, right),
+          top: Math.max(top, bottom),
+          right: Math.max(left, right),
+          bottom: Math.min(top, bottom),
+        },
         isTicked: lib.FPDFAnnot_IsChecked(form, annotation),
       });
     }

@@ -166,3 +166,21 @@ describe("tick boxes drawn with lines", () => {
     expectOutcomes(page(ROW + shapes), { "In insolventa da": "found" }),
   );
 });
+
+test("a tick field counts only on the page, and a page only with a size", async () => {
+  const ENDLESS = `${"9".repeat(60)}.0`;
+  const tickAt = (rect) => `/FT /Btn /V /Yes /AS /Yes /Rect [${rect}]`;
+  const { bytes } = rawPdf({
+    content: textAt(40, 700, "Da"),
+    fields: ["30 710 20 700", "700 0 710 10", `${ENDLESS} 0 ${ENDLESS} 10`].map(
+      tickAt,
+    ),
+  });
+  const pageOf = async (file) => (await readPdf(file, 60_000)).readPage(1);
+  expect((await pageOf(bytes)).words).toMatchObject([
+    { left: 20, right: 30 },
+    { text: "Da" },
+  ]);
+  const endless = String(bytes).replace("600 800", `600 ${ENDLESS}`);
+  expect(await pageOf(Buffer.from(endless))).toBeNull();
+});

@@ -46,14 +46,16 @@ function readContent(
   const height = lib.FPDF_GetPageHeightF(page);
   const place = placing(open, rotation);
   const glyphs = checksInk ? new Map<Word, Glyph[]>() : undefined;
-  const isTooLong = lib.FPDFText_CountChars(text) > MAX_CHARACTERS;
-  const all = isTooLong ? [] : readWords(open, text, place, glyphs);
+  const hasSize = [width, height].every((side) => side > 0 && side < Infinity);
+  const isUnreal = !hasSize || lib.FPDFText_CountChars(text) > MAX_CHARACTERS;
+  const all = isUnreal ? [] : readWords(open, text, place, glyphs);
   lib.FPDFText_ClosePage(text);
 
   const sheet = { left: 0, top: 0, right: width, bottom: height };
-  const stored = all.filter((word) => overlap(word, sheet));
+  const isOnSheet = (word: Word): boolean => overlap(word, sheet);
+  const stored = all.filter(isOnSheet);
   const objects = objectsOf(open);
-  const fields = tickWords(ticks, place);
+  const fields = tickWords(ticks, place).filter(isOnSheet);
   const { words, boxes } =
     glyphs && stored.length > 0
       ? seenWords(open, {
@@ -64,7 +66,7 @@ function readContent(
         })
       : { words: stored, boxes: [] };
   lib.FPDFPage_SetRotation(page, shownRotation);
-  if (isTooLong) return null;
+  if (isUnreal) return null;
 
   const isMostlyHidden =
     words.filter((word) => word.text === UNREAD).length > words.length / 2;
@@ -79,7 +81,7 @@ function readContent(
   };
 }
 
-/** The words that a person sees, as written. Null for a page with more text than any real one. */
+/** The words that a person sees, as written. Null for a page without a size, or with more text than any real one. */
 export function readPageText(open: OpenPage): PageText | null {
   return withFormAsText(open, (flat, ticks) => readContent(flat, ticks, true));
 }
