@@ -37,6 +37,8 @@ export interface Story {
 }
 
 const MAX_BLOCKS = 1_000_000;
+/** Word stops at 63. */
+const MAX_CELLS_IN_ROW = 1_000;
 
 function hasText({ cells }: Block): boolean {
   return cells.some((cell) => cell.trim());
@@ -115,6 +117,7 @@ export async function readWordText(office: OfficePackage): Promise<Story[]> {
   function collectInto(blocks: Block[], ground?: Colour): XmlHandlers {
     const add = (block: Block): void => {
       if (!hasText(block)) return;
+      allowance(MAX_CELLS_IN_ROW)(block.cells.length);
       spendBlocks(block.cells.length / 10 + 1);
       blocks.push(block);
     };

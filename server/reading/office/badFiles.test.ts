@@ -180,11 +180,35 @@ test.each([
         sheet: '<row><c t="s"><v>0</v></c></row>'.repeat(1_100),
       }),
   ],
+  [
+    "a row of thousands of cells",
+    readDocx,
+    () => writeDocx(tableRow(Array(2_000).fill(QUOTE))),
+  ],
+  [
+    "thousands of sheets",
+    readXlsx,
+    () =>
+      writeRawXlsx({
+        settings: `<sheets>${'<sheet r:id="sheetxml"/>'.repeat(5_000)}</sheets>`,
+      }),
+  ],
 ])("a file with %s counts as damaged", async (_, read, make) => {
   expect(await locate(read, make())).toEqual({
     outcome: "unreadable",
     reason: "damaged",
   });
+});
+
+test("a row or a tick box with an endless number still has its excerpt", async () => {
+  const endless = "9".repeat(400);
+  const file = writeRawXlsx({
+    sheet: `<row r="${endless}">${textCell("A", QUOTE)}</row>`,
+    drawing: `<shape><ClientData ObjectType="Checkbox"><Anchor>1,0,${endless}</Anchor></ClientData></shape>`,
+  });
+  const { makeExcerpts } = await readXlsx(file, 10_000);
+  const [excerpt] = await makeExcerpts([{ quote: QUOTE }], "RO");
+  expect(excerptSchema.parse(excerpt).rows).toHaveLength(2);
 });
 
 test("bytes after the ZIP's end, a byte-order mark and UTF-16 change nothing", async () => {

@@ -107,16 +107,24 @@ export function findRanges(
   return { ranges, starts, end };
 }
 
+/** By halving, since a common word may stand in a passage thousands of times. */
+function countBelow(ascending: number[], limit: number): number {
+  let [low, high] = [0, ascending.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((ascending[middle] ?? limit) < limit) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Which of the words lie between two positions of the folded text. */
 export function wordRange(
   { offsets }: Pick<Reading, "offsets">,
   from: number,
   to: number,
 ): [number, number] {
-  return [
-    offsets.findLastIndex((start) => start <= from),
-    offsets.findLastIndex((start) => start < to) + 1,
-  ];
+  return [countBelow(offsets, from + 1) - 1, countBelow(offsets, to)];
 }
 
 /** The quote's first occurrence after `after` that starts on the reading's first page. */

@@ -3,7 +3,7 @@ export const MAX_COLUMN = 16_384;
 /** "B7" is column 2 of row 7. What is left out is 0. */
 export function parseAddress(address = ""): { column: number; row: number } {
   const [, letters = "", digits = ""] =
-    /^\$?([A-Z]{0,3})\$?(\d*)/i.exec(address) ?? [];
+    /^\$?([A-Z]{0,3})\$?(\d{0,9})/i.exec(address) ?? [];
   let column = 0;
   for (const letter of letters) column = column * 26 + parseInt(letter, 36) - 9;
   return { column, row: Number(digits) };

@@ -66,7 +66,7 @@ async function readCheckBoxes(
       child(control, "Anchor"),
     )
       .split(",")
-      .map((part) => Number.parseInt(part, 10) || 0);
+      .map((part) => parseAddress(part.trim()).row);
     const box = tickBox(child(control, "Checked")?.text.trim() === "1");
     const label = allText(child(node, "textbox")).replace(/\s+/g, " ").trim();
     rows.push({

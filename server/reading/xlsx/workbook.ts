@@ -12,6 +12,7 @@ import { type Book, type Grid, readGrid } from "./sheet";
 import { readStyles } from "./styles";
 
 const MAX_CELLS = 2_000_000;
+const MAX_SHEETS = 5_000;
 
 export interface Sheet extends Grid {
   name: string;
@@ -39,6 +40,7 @@ export async function* sheetsOf(
     },
     sheets: (node) => void listed.push(...node.children),
   });
+  allowance(MAX_SHEETS)(listed.length);
   await office.read(partOfType(links, "sharedStrings"), {
     si: (node) => void book.strings.push(richTextOf(node, book.colourOf)),
   });
