@@ -155,3 +155,27 @@ test("the deadline and the start of its day agree with the zone database, around
     { seed: 2027, numRuns: 1000 },
   );
 });
+
+test("a mistyped time is read as a moment that can be written, or refused", () => {
+  const spelling = fc.constantFrom(
+    "2099-12-31T23:59:59-14:59",
+    "15.03.2027. године до 8,30 часова",
+    "28 martie 2027, ora 2 (UTC+02:00)",
+  );
+  const slip = fc.string({
+    unit: fc.constantFrom(..."0139 .,:+-(tz１\ud800"),
+    maxLength: 2,
+  });
+  fc.assert(
+    fc.property(spelling, fc.nat(34), slip, (written, at, typed) => {
+      let time: string;
+      try {
+        time = shown(written.slice(0, at) + typed + written.slice(at + 1));
+      } catch (error) {
+        return error.body?.field === "deadline";
+      }
+      return !Number.isNaN(Date.parse(time));
+    }),
+    { seed: 30, numRuns: 500 },
+  );
+});

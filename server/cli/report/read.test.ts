@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import writeExcelFile from "write-excel-file/node";
+import { OperatorError } from "../../infra/errors";
 import { newReportSchema } from "../../provider-api/schemas";
 import { textCell, writeRawXlsx } from "../../reading/testing/excelFiles";
 import { scratchFiles } from "../../testing/command";
@@ -308,3 +309,23 @@ test("any text comes back from a sheet as it was, and is never a formula", async
     { seed: 2027, numRuns: 25 },
   );
 });
+
+test("a CSV with anything typed into its rows is read, or refused in words", () =>
+  fc.assert(
+    fc.asyncProperty(
+      texts,
+      fc.integer({ min: HEADER.length + 1, max: CSV.length }),
+      fc.nat(9),
+      async ([typed], at, cut) => {
+        const lines = await problemsOf(
+          "a.csv",
+          CSV.slice(0, at) + typed + CSV.slice(at + cut),
+        ).catch((error) => {
+          expect(error).toBeInstanceOf(OperatorError);
+          return [error.message];
+        });
+        for (const line of lines) expect(line).toMatch(/^Row \d|a\.csv /);
+      },
+    ),
+    { seed: 30, numRuns: 60 },
+  ));
