@@ -45,11 +45,7 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
   const wide = useWide();
   useEffect(() => () => forgetView(checkId), [checkId]);
 
-  const frame = {
-    longTitle: true,
-    title: check?.tenderTitle ?? text.title,
-    subtitle: check && text.title,
-  };
+  const frame = { longTitle: true, title: check?.tenderTitle ?? text.title };
   if (query.data) {
     const deadline = check && (
       <View className={wide ? "max-w-form px-1" : "px-5 pb-2"}>

@@ -29,7 +29,7 @@ export function Header({
   const navigation = useNavigation();
   return (
     <View
-      className={`flex-row items-center gap-3 px-4 ${longTitle ? "min-h-[68px] py-1.5" : "py-3"}`}
+      className={`flex-row items-center gap-3 px-4 ${longTitle ? "pt-3 pb-2" : "py-3"}`}
     >
       {back && (
         <IconButton

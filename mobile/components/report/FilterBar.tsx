@@ -40,7 +40,7 @@ const Pill = memo(function Pill({
       className="min-h-11 max-w-full justify-center active:opacity-60"
     >
       <View
-        className={`flex-row items-center gap-1.5 rounded-3xl border px-2.5 py-1.5 ${on ? "border-ink bg-ink" : "border-hairline bg-paper"}`}
+        className={`my-1 flex-row items-center gap-1.5 rounded-3xl border px-2.5 py-1.5 ${on ? "border-ink bg-ink" : "border-hairline bg-paper"}`}
       >
         <Icon name={icon} size={14} color={on ? colors.paper : colors.ink} />
         <Text

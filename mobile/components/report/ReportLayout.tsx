@@ -2,7 +2,7 @@ import type { Report } from "@bidcheck/contract";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Divider, LIFT } from "@/components/common/Card";
+import { LIFT } from "@/components/common/Card";
 import { PinnedText } from "@/components/common/PinnedText";
 import { StaleNotice } from "@/components/common/QueryState";
 import { useCachedReport } from "@/hooks/queries/useReport";
@@ -22,7 +22,7 @@ function KeyHints(): ReactElement {
     ["/", search],
   ];
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-1 px-1">
+    <View className="flex-row flex-wrap gap-x-4 gap-y-1 px-5 py-2">
       {hints.map(([keys, action]) => (
         <View key={keys} className="flex-row items-center gap-1.5">
           <PinnedText
@@ -69,7 +69,9 @@ export function ReportLayout({ report, tabs, children }: Props): ReactElement {
       wide={wide}
     />
   );
-  const progress = <TabProgress report={report} category={category} />;
+  const progress = (frame: string): ReactElement => (
+    <TabProgress report={report} category={category} className={frame} />
+  );
   return (
     <View className="flex-1">
       {wide && (
@@ -78,7 +80,7 @@ export function ReportLayout({ report, tabs, children }: Props): ReactElement {
           <FilterBar report={report} category={category} wide />
         </View>
       )}
-      <View className={`flex-1 flex-row ${wide ? "gap-3 px-4 pb-4" : ""}`}>
+      <View className={`flex-1 flex-row ${wide ? "gap-3 px-4" : ""}`}>
         <View
           role={wide ? "region" : undefined}
           aria-label={wide ? words.report.listPane : undefined}
@@ -94,25 +96,19 @@ export function ReportLayout({ report, tabs, children }: Props): ReactElement {
           )}
           {children}
           {paused && <View className="absolute inset-0" />}
-          {wide && (
-            <>
-              <Divider />
-              <View className="gap-2 p-3">
-                {progress}
-                <KeyHints />
-              </View>
-            </>
-          )}
+          {wide && progress("border-t border-t-hairline px-4 py-2.5")}
         </View>
         {wide && <OpenFinding checkId={report.checkId} named={named} />}
       </View>
       <ReportNotice checkId={report.checkId} />
-      {!wide && (
+      {wide ? (
+        <KeyHints />
+      ) : (
         <View
           className="gap-1.5 rounded-t-3xl border border-hairline border-b-0 bg-paper px-3 pt-2"
           style={{ paddingBottom: Math.max(bottom, 8) }}
         >
-          {progress}
+          {progress("px-1")}
           {tabBar}
         </View>
       )}

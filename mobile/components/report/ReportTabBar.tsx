@@ -25,14 +25,15 @@ interface TabProps {
 export function TabProgress({
   report,
   category,
-}: TabProps): ReactElement | null {
+  className,
+}: TabProps & { className: string }): ReactElement | null {
   const { report: text, terms } = useWords();
   const { fixed, total } = useProgress(report.findings, category);
   const done = category === "rejection_risk" && total > 0 && fixed === total;
   useAnnouncement(done ? text.allRisksFixed : undefined);
   if (total === 0) return null;
   return (
-    <View className="px-1">
+    <View className={className}>
       <View role="status">
         {done && (
           <PinnedText variant="smallStrong" tone="done" className="pb-1">

@@ -9,16 +9,17 @@ import type { LastRead } from "@/services/reports/view";
 
 type List = FlashListRef<ListItem>;
 
-/** Brings a row that is not wholly in view to the nearer edge, or to the middle. */
-function reveal(list: List, index: number, centred: boolean): void {
+/** The list only estimates the rows that it has not drawn, so a long jump may miss at first. */
+const JUMPS = 4;
+
+/** The edge that a row lies beyond, as a `viewPosition`. None if it is wholly in view. */
+function edgeHiding(list: List, index: number): 0 | 1 | undefined {
   const row = list.getLayout(index);
-  if (!row) return;
+  if (!row) return undefined;
   const top =
     row.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  const below = top + row.height > list.getWindowSize().height;
-  if (top >= 0 && !below) return;
-  const edge = below ? 1 : 0;
-  void list.scrollToIndex({ index, viewPosition: centred ? 0.5 : edge });
+  if (top < -1) return 0;
+  return top + row.height > list.getWindowSize().height + 1 ? 1 : undefined;
 }
 
 interface Shown {
@@ -37,11 +38,27 @@ export function useListPosition(
 ): () => void {
   const words = useWords();
   const view = useReportView(report.checkId);
+  const moves = useRef(0);
+  const reveal = async (index: number): Promise<void> => {
+    const move = ++moves.current;
+    for (let jump = 0; jump < JUMPS && move === moves.current; jump++) {
+      const edge = list.current ? edgeHiding(list.current, index) : undefined;
+      if (edge === undefined) return;
+      await list.current?.scrollToIndex({
+        index,
+        viewPosition: read ? 0.5 : edge,
+      });
+    }
+  };
   const toOpened = (): boolean => {
     const number = read ? shownAt(words, report, read)?.number : current;
     const index = items.findIndex((item) => keyOf(item) === number);
-    if (list.current && index >= 0) reveal(list.current, index, Boolean(read));
+    if (index >= 0) void reveal(index);
     return index >= 0;
+  };
+  const toTop = (): void => {
+    moves.current++;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
   // A hidden tab is frozen, so it may learn of a new filter and a new finding at once.
@@ -54,7 +71,7 @@ export function useListPosition(
     const follows =
       last.opened !== opened || (filtered && current && !view.search);
     if (follows && toOpened()) return;
-    if (filtered) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (filtered) toTop();
   });
   return toOpened;
 }
