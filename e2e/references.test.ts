@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { WORDS } from "@bidcheck/catalogue/server";
 import { expect, test } from "vitest";
 import { writeBidPdf } from "../server/samples/bidPdf";
@@ -262,7 +263,7 @@ test.each(LOCALES)(
   "in %s, a check shows what is open, the summary, and who signed the tender's files",
   async (locale) => {
     const text = WORDS[locale].checks;
-    const { atCheck, correct, tickElsewhere } = await publish();
+    const { atCheck, correct, tickElsewhere, tenderPath } = await publish();
     await correct({}, { summary: SUMMARY });
     for (const risk of [0, 1]) await tickElsewhere(risk, true);
     const page = await suite.open({ ...atCheck, locale });
@@ -297,10 +298,16 @@ test.each(LOCALES)(
     await inspect(page, `check-files-${locale}`);
 
     await shown(page, TENDER).click();
-    const opened = await page
-      .locator("iframe")
-      .evaluate(async ({ src }) => (await fetch(src)).text());
-    expect(opened.slice(0, 5)).toBe("%PDF-");
+    const { finding, upload } = WORDS[locale];
+    await button(page, finding.nextPage).click();
+    await picture(page, finding.pagePicture({ page: 2 })).waitFor();
+    const download = page.waitForEvent("download");
+    await button(page, upload.save.web).click();
+    expect((await download).suggestedFilename()).toBe(TENDER);
+    const original = await ok(suite.server.provider("GET", tenderPath));
+    expect(readFileSync(await (await download).path()).equals(original)).toBe(
+      true,
+    );
   },
 );
 

@@ -301,7 +301,7 @@ test("a transparent signature has a thumbnail, arrives on white, and opens once 
   const corner = (await sharp(photo).raw().toBuffer()).subarray(0, 3);
   expect([format, ...corner]).toEqual(["jpeg", 255, 255, 255]);
   await button(page, /^Потпис/).click();
-  await page.getByRole("img", { name: /^Потпис/ }).waitFor();
+  await page.getByRole("img", { name: "Page 1" }).waitFor();
   await inspect(page, "sent-file");
 });
 

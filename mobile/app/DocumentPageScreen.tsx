@@ -40,6 +40,7 @@ export function DocumentPageScreen({
     return (
       <DocumentPages
         key={viewerKey(cited)}
+        title={text.pageTitle}
         checkId={checkId}
         citation={cited.citation}
         evidence={evidence}

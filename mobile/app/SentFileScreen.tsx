@@ -1,28 +1,12 @@
-import type { UploadedDocument } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/common/EmptyState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { PageSkeleton } from "@/components/document-page/PageSkeleton";
-import { FileView } from "@/components/sent-file/FileView";
+import { SentFile } from "@/components/sent-file/SentFile";
 import type { ScreenProps } from "@/constants/routes";
 import { useCheckDetail } from "@/hooks/queries/useChecks";
-import { useSentFile } from "@/hooks/queries/useSentFile";
 import { useWords } from "@/hooks/useWords";
-
-interface FileProps {
-  checkId: string;
-  file: UploadedDocument;
-}
-
-function SentFile({ checkId, file }: FileProps): ReactElement {
-  const query = useSentFile(checkId, file);
-  return query.data ? (
-    <FileView file={file} uri={query.data} />
-  ) : (
-    <QueryState query={query} skeleton={<PageSkeleton />} />
-  );
-}
 
 export function SentFileScreen({
   route: {
@@ -31,23 +15,18 @@ export function SentFileScreen({
 }: ScreenProps<"SentFile">): ReactElement {
   const words = useWords();
   const query = useCheckDetail(checkId);
-  const file = query.data?.documents.find(({ id }) => id === documentId);
+  const check = query.data;
+  const file = check?.documents.find(({ id }) => id === documentId);
+  if (check && file && !file.deletedAt)
+    return <SentFile key={file.id} check={check} file={file} />;
   return (
-    <Screen
-      title={words.upload.sentFile}
-      subtitle={file?.fileName}
-      scroll={false}
-    >
+    <Screen title={words.upload.sentFile} subtitle={file?.fileName}>
       <QueryState query={query} skeleton={<PageSkeleton />} />
-      {file && !file.deletedAt ? (
-        <SentFile checkId={checkId} file={file} />
-      ) : (
-        query.data && (
-          <EmptyState
-            icon="slash"
-            title={words.errors.removed[file?.removalReason ?? "other"]}
-          />
-        )
+      {check && (
+        <EmptyState
+          icon="slash"
+          title={words.errors.removed[file?.removalReason ?? "other"]}
+        />
       )}
     </Screen>
   );

@@ -214,28 +214,60 @@ test("a file that was left out holds the request open until the bidder finishes 
   await screen.findByText("Your bid is being checked");
 });
 
-test("a cut-off PDF holds the request open until it is sent anyway", async () => {
+test("a cut-off PDF holds the request open until it is sent anyway, and then opens from a copy that goes with the viewer", async () => {
   const { screen, press, pick, onServer } = await atUpload(server);
-  await pick([{ name: "a.pdf", bytes: pdf("a").bytes.subarray(0, 60) }]);
+  const bytes = pdf("a").bytes.subarray(0, 60);
+  await pick([{ name: "Anexa 1.2", bytes }]);
   await press("Send 1 file");
   await screen.findByText("This file is damaged or cut off.");
   await screen.findByText("Send anyway");
   expect((await onServer()).status).toBe("waiting_for_documents");
   await press("Send anyway");
   await screen.findByText("Your bid is being checked");
-});
 
-test("a sent file opens, and its copy goes when the viewer closes", async () => {
-  const { screen, press, pick } = await atUpload(server);
-  const file = pdf("Anexa 1.2");
-  await pick([file]);
-  await press("Send 1 file");
-  await screen.findByText("Your bid is being checked");
   await press(/^Anexa 1.2/);
   const { uri } = (await screen.findByLabelText("Anexa 1.2")).props.source;
   expect(uri).toMatch(/Caches\/Opened\/.*\.pdf$/);
-  expect(phone.files.get(uri).bytes).toEqual(file.bytes);
+  expect(phone.files.get(uri).bytes).toEqual(bytes);
   await press("Back");
+  await until(() => storedFiles().length === 0);
+});
+
+test("a sent PDF opens page by page, and only a whole original is shared", async () => {
+  const { screen, press, pick, fireEvent } = await atUpload(server);
+  require("react-native").Image.getSize = (_uri, done) => done(900, 900);
+  const file = pdf("Anexa 1/2.pdf");
+  await pick([file]);
+  await press("Send 1 file");
+  await screen.findByText("Your bid is being checked");
+  await press(/^Anexa 1/);
+  fireEvent(await screen.findByTestId("page-frame"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+  await screen.findByRole("img", { name: "Page 1" });
+  const isOriginal = (line) => /documents\/[\w-]+(\?|$)/.test(line);
+  expect(phone.requests.filter(isOriginal)).toEqual([]);
+
+  phone.intercept = ({ url }, forward) =>
+    isOriginal(url) ? new Response(file.bytes.subarray(0, 60)) : forward();
+  await press("Share or save the file");
+  await screen.findByText("The file was not downloaded");
+  phone.intercept = ({ url }, forward) =>
+    isOriginal(url) ? new Promise(() => {}) : forward();
+  await press("Share or save the file");
+  await until(() => phone.awake.size === 1);
+  await press("Cancel");
+  await until(() => phone.awake.size === 0);
+  expect(screen.queryByText(/download/i)).toBeNull();
+
+  phone.intercept = undefined;
+  await press("Share or save the file");
+  await until(() => phone.shared.length > 0);
+  expect(phone.shared).toMatchObject([{ ...file, name: "Anexa 1-2.pdf" }]);
+  await press("Back");
+  await until(() => storedFiles().every((path) => path.endsWith(".jpg")));
+  await press(/^Delete Anexa/);
+  await press("Delete file");
   await until(() => storedFiles().length === 0);
 });
 

@@ -3,7 +3,8 @@ import { call } from "@/api/client";
 import { ApiError } from "@/api/errors";
 import { pdfKeys } from "@/constants/queryKeys/pdfKeys";
 import { wordsStore } from "@/lib/wordsStore";
-import { isWholePdf, pdfFileName } from "@/utils/pdfFile";
+import { safeFileName } from "@/utils/fileName";
+import { isWholePdf } from "@/utils/pdfFile";
 import { cachedCheck, detailQuery } from "./checks/queries";
 import { queryClient } from "./queryClient";
 import { editionOf, lagOf } from "./reports/pdfEdition";
@@ -54,8 +55,8 @@ export async function downloadPdf(
     await call(`reports/${reportId}/pdf`, (response) => response.arrayBuffer()),
   );
   if (!isWholePdf(bytes)) throw new ApiError("unreachable");
-  const name = pdfFileName(
-    words.reportPdf.fileName({ tenderRef: check.tenderRef }),
+  const name = safeFileName(
+    `${words.reportPdf.fileName({ tenderRef: check.tenderRef })}.pdf`,
   );
   const saved = await saveFile(
     { checkId, kind: "report", id: reportId, edition },

@@ -1,8 +1,5 @@
 const EDGE_BYTES = 2048;
 
-// Two Cyrillic bytes or four of an emoji each, within the 255 that a file name may have.
-const MAX_NAME_CHARACTERS = 60;
-
 const END_MARKER = [..."%%EOF"].map((letter) => letter.charCodeAt(0));
 
 const textAt = (bytes: Uint8Array, start: number): string =>
@@ -22,16 +19,4 @@ export function isWholePdf(bytes: Uint8Array): boolean {
     textAt(bytes, 0).includes("%PDF-") &&
     !/\d\s+\d+\s+obj\b/.test(textAt(bytes, end))
   );
-}
-
-/** A name that every file system and mail program takes. Letters of any script stay. */
-export function pdfFileName(title: string): string {
-  const safe = title
-    .normalize()
-    .replace(/\s+/g, " ")
-    .replace(/[\p{Cc}\p{Cf}/\\:*?"<>|#%]+/gu, "-");
-  return `${[...safe]
-    .slice(0, MAX_NAME_CHARACTERS)
-    .join("")
-    .replace(/[ .-]+$/, "")}.pdf`;
 }

@@ -6,7 +6,7 @@ import {
   type UploadedDocument,
 } from "@bidcheck/contract";
 import { authorized } from "@/api/authorized";
-import { bytes, call, json, nothing, serverUrl } from "@/api/client";
+import { call, json, nothing, serverUrl } from "@/api/client";
 import { ApiError, errorFromAnswer } from "@/api/errors";
 import type { FilePost } from "@/lib/postFileTypes";
 import { postWhileMoving } from "@/lib/postWhileMoving";
@@ -47,10 +47,6 @@ export const documentsApi = {
     call(`${pathOf(to)}/complete`, json(documentRequestSchema), {
       method: "post",
     }),
-
-  /** Of a signed envelope, the document inside. */
-  download: (documentId: string): Promise<Uint8Array<ArrayBuffer>> =>
-    call(`documents/${encodeURIComponent(documentId)}?content=document`, bytes),
 
   remove: (
     documentId: string,

@@ -1,5 +1,5 @@
 import { isMarkedByReviewer } from "@bidcheck/contract";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/common/IconButton";
 import { Notice } from "@/components/common/Notice";
@@ -22,7 +22,8 @@ interface Props {
 export function PageActions({
   view,
   variant,
-}: Props & { variant: "tile" | "bare" }): ReactElement {
+  children,
+}: Props & { variant: "tile" | "bare"; children?: ReactNode }): ReactElement {
   const text = useWords().finding;
   return (
     <View className={`flex-row ${variant === "tile" ? "gap-2" : ""}`}>
@@ -45,6 +46,7 @@ export function PageActions({
           onPress={() => view.toQuote()}
         />
       )}
+      {children}
     </View>
   );
 }

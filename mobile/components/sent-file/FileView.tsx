@@ -1,12 +1,24 @@
 import type { UploadedDocument } from "@bidcheck/contract";
 import type { ReactElement } from "react";
 import { LocalFileView } from "@/components/common/LocalFileView";
+import { QueryState } from "@/components/common/QueryState";
+import { PageSkeleton } from "@/components/document-page/PageSkeleton";
+import { useSentFile } from "@/hooks/queries/useSentFile";
+import type { FileSaving } from "@/hooks/useFileSaving";
 
 interface Props {
+  checkId: string;
   file: UploadedDocument;
-  uri: string;
+  /** What a browser offers instead. */
+  saving: FileSaving;
 }
 
-export function FileView({ file, uri }: Props): ReactElement {
-  return <LocalFileView label={file.fileName} uri={uri} />;
+/** A file of which there are no page pictures, such as a DOCX or XLSX. */
+export function FileView({ checkId, file }: Props): ReactElement {
+  const query = useSentFile(checkId, file);
+  return query.data ? (
+    <LocalFileView label={file.fileName} uri={query.data.uri} />
+  ) : (
+    <QueryState query={query} skeleton={<PageSkeleton />} />
+  );
 }

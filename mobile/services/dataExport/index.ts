@@ -1,22 +1,20 @@
 import type { Sentence } from "@bidcheck/catalogue";
-import { EXPORT_ENDING, EXPORT_WITH_GAPS } from "@bidcheck/contract";
+import { EXPORT_ENDING, EXPORT_WITH_GAPS, ZIP_TYPE } from "@bidcheck/contract";
 import { createStore } from "zustand/vanilla";
-import { authorized } from "@/api/authorized";
-import { acceptLanguage, serverUrl } from "@/api/client";
 import { accountApi } from "@/api/endpoints/account";
 import { ApiError, describeError } from "@/api/errors";
 import { serverNow } from "@/lib/serverClock";
 import { whileAwake } from "@/lib/whileAwake";
 import { wordsStore } from "@/lib/wordsStore";
+import { downloadWhileMoving } from "@/services/downloads";
+import { downloadFolder } from "@/services/downloads/folder";
+import type { Downloaded } from "@/services/downloads/types";
 import type { LocalData } from "@/services/localData/types";
 import { tickQueue } from "@/services/ticks";
 import { pendingIn } from "@/services/ticks/change";
 import { hideToast, showToast } from "@/services/toast";
 import { formatDate } from "@/utils/dates";
-import { archiveStore } from "./archiveStore";
-import type { Archive } from "./types";
 
-const STALL_MS = 60_000;
 const ENDING_BYTES = 64;
 
 /** Why the last download left the bidder without a whole copy. */
@@ -33,39 +31,26 @@ interface ExportState {
 
 export const exportStore = createStore<ExportState>(() => ({}));
 
+const folder = downloadFolder("export");
 let running: AbortController | undefined;
 
 function download(
-  transfer: AbortController,
+  signal: AbortSignal,
   expectedBytes: number,
-): Promise<Archive> {
-  const { signal } = transfer;
-  let stall: ReturnType<typeof setTimeout> | undefined;
-  const onProgress = (bytes: number): void => {
-    clearTimeout(stall);
-    if (signal.aborted) return;
-    stall = setTimeout(() => transfer.abort(), STALL_MS);
-    exportStore.setState({ progress: { bytes, expectedBytes } });
-  };
-  onProgress(0);
+): Promise<Downloaded> {
   const words = wordsStore.getState();
   // A Serbian date ends in a full stop, which would double before ".zip".
   const name = words.dataExport.fileName({
     date: formatDate(words, serverNow()).replace(/\.$/, ""),
   });
-  return authorized((bearer) =>
-    archiveStore.download({
-      url: serverUrl("me/export"),
-      name,
-      headers: {
-        ...acceptLanguage(),
-        ...bearer,
-        Prefer: EXPORT_WITH_GAPS.preference,
-      },
-      onProgress,
-      signal,
-    }),
-  ).finally(() => clearTimeout(stall));
+  return downloadWhileMoving(folder, {
+    path: "me/export",
+    name,
+    headers: { Prefer: EXPORT_WITH_GAPS.preference },
+    onProgress: (bytes) =>
+      exportStore.setState({ progress: { bytes, expectedBytes } }),
+    signal,
+  });
 }
 
 /** Resolves to what went wrong, if anything did. */
@@ -79,8 +64,8 @@ async function exportOnce(
     // Also renews the token, as a download cannot say why it was refused.
     const { exportBytes } = await accountApi.holdings();
     // Tried all the same, since iOS may make room.
-    if (!archiveStore.hasRoomFor(exportBytes)) fault = "noRoom";
-    const archive = await download(transfer, exportBytes);
+    if (!folder.hasRoomFor(exportBytes)) fault = "noRoom";
+    const archive = await download(transfer.signal, exportBytes);
 
     // A proxy can end a broken answer cleanly, and a Wi-Fi login page answers 200.
     const end = String.fromCharCode(...(await archive.lastBytes(ENDING_BYTES)));
@@ -90,7 +75,7 @@ async function exportOnce(
 
     fault = "notOffered";
     exportStore.setState({ progress: undefined });
-    await archive.handOver();
+    await archive.handOver({ mimeType: ZIP_TYPE, UTI: "public.zip-archive" });
     if (!hasGaps && unsent === 0) return undefined;
     const cause: Sentence = ({ dataExport: { lacksFiles, lacksTicks } }) =>
       [hasGaps && lacksFiles, unsent > 0 && lacksTicks({ count: unsent })]
@@ -110,7 +95,7 @@ export function cancelExport(): void {
   running?.abort();
   running = undefined;
   exportStore.setState({ progress: undefined });
-  archiveStore.discard();
+  folder.discard();
 }
 
 /** Downloads everything as one ZIP and hands it over. It goes on when its screen is left. */
@@ -123,7 +108,7 @@ export async function startExport(): Promise<void> {
   exportStore.setState({ progress: { bytes: 0 } });
   const problem = await whileAwake(() => exportOnce(transfer));
   // After a cancellation the folder may belong to the next export.
-  if (running === transfer || !running) archiveStore.discard();
+  if (running === transfer || !running) folder.discard();
   if (running !== transfer) return;
   running = undefined;
   exportStore.setState({ problem }, true);
@@ -132,7 +117,7 @@ export async function startExport(): Promise<void> {
 
 export const exportedData: LocalData = {
   // What a launch that was killed left behind.
-  load: () => archiveStore.discard(),
+  load: () => folder.discard(),
   wipe() {
     exportStore.setState({ problem: undefined });
     cancelExport();

@@ -6,6 +6,7 @@ import { keptReports } from "@/services/offline";
 import { deliveredNotifications } from "@/services/push";
 import { offlineReports } from "@/services/reports/offlineReports";
 import { savedFiles } from "@/services/savedFiles";
+import { sentFileCopies } from "@/services/sentFiles";
 import { sharedCopy } from "@/services/shareSheet";
 import { queuedTicks } from "@/services/ticks";
 import { hideToast } from "@/services/toast";
@@ -23,6 +24,7 @@ const LOCAL_STORES: readonly LocalData[] = [
   pendingDeletions,
   queuedTicks,
   savedFiles,
+  sentFileCopies,
   sharedCopy,
   unsentFiles,
 ];

@@ -1,8 +1,4 @@
-import { ACCEPTED_TYPES } from "@bidcheck/contract";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
-import { uniqueName } from "@/utils/uniqueName";
-
-const OPENED = "Opened";
 
 // Where the pickers, the camera, the re-encoder and the upload task leave copies.
 const CACHE_FOLDERS = [
@@ -11,7 +7,6 @@ const CACHE_FOLDERS = [
   "Camera",
   "ImageManipulator",
   "uploads",
-  OPENED,
 ];
 
 function remove(entry: File | Directory): void {
@@ -56,18 +51,6 @@ export const pickedFiles = {
     const { md5 } = new File(uri);
     if (!md5) throw new Error("The picked file is gone");
     return md5;
-  },
-
-  /** A copy of a sent file for as long as it is shown. The viewer goes by the extension. */
-  copyToShow(bytes: Uint8Array<ArrayBuffer>, mimeType: string): string {
-    const [extension] =
-      Object.entries(ACCEPTED_TYPES).find(([, type]) => type === mimeType) ??
-      [];
-    const folder = new Directory(Paths.cache, OPENED);
-    folder.create({ idempotent: true });
-    const file = new File(folder, `${uniqueName()}.${extension}`);
-    file.write(bytes);
-    return file.uri;
   },
 
   discard: (uri: string): void => remove(new File(uri)),

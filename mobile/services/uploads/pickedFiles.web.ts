@@ -15,9 +15,6 @@ export const pickedFiles = {
   checksumOf: async (uri: string): Promise<string> =>
     checksum(await bytesOf(await blobAt(uri))),
 
-  copyToShow: (bytes: Uint8Array<ArrayBuffer>, type: string): string =>
-    URL.createObjectURL(new Blob([bytes], { type })),
-
   discard: (uri: string): void => URL.revokeObjectURL(uri),
   discardSystemCopies(): void {},
   discardAll(): void {},

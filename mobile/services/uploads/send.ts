@@ -1,8 +1,8 @@
 import type { Sentence } from "@bidcheck/catalogue";
 import type { UploadedDocument } from "@bidcheck/contract";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { documentsApi, type RequestAddress } from "@/api/endpoints/documents";
 import { describeError, hasCode } from "@/api/errors";
+import { whileAwake } from "@/lib/whileAwake";
 import { askUntilKnown, attempt, type Outcome } from "@/services/changes";
 import { cachedDetail, detailQuery } from "@/services/checks/queries";
 import { amendCheck, reloadCheck } from "@/services/checks/updates";
@@ -178,11 +178,9 @@ export async function sendOutbox(
     begun: true,
     failure: undefined,
   }));
-  // A locked phone drops the upload. A browser may refuse, and then there is nothing to undo.
-  const awake = activateKeepAwakeAsync(requestId);
-  awake.catch(() => {});
-  const result = await send(to, outbox.files, anyway, transfer.signal);
-  awake.then(() => deactivateKeepAwake(requestId)).catch(() => {});
+  const result = await whileAwake(() =>
+    send(to, outbox.files, anyway, transfer.signal),
+  );
 
   const failure = result.kind === "failed" ? result.failure : undefined;
   updateOutbox(requestId, () => ({ transfer: undefined, failure }));

@@ -1,4 +1,4 @@
-import type { ArchiveStore, Download } from "./types";
+import type { Download, DownloadFolder } from "./types";
 
 /** Safari reads a link's address only after the click has returned. */
 const LINK_LIFE_MS = 10_000;
@@ -28,10 +28,11 @@ function fetchBlob({
   });
 }
 
-export const archiveStore: ArchiveStore = {
+export const downloadFolder = (): DownloadFolder => ({
   async download(request) {
     const blob = await fetchBlob(request);
     return {
+      size: blob.size,
       lastBytes: async (count) =>
         new Uint8Array(await blob.slice(-count).arrayBuffer()),
       async handOver() {
@@ -48,4 +49,4 @@ export const archiveStore: ArchiveStore = {
 
   // The blob is in no storage, and goes with its last reference.
   discard() {},
-};
+});
