@@ -32,7 +32,6 @@ async function openFinding(index, rest = "/page") {
       { quote: ONCE },
       { quote: THRICE },
       { quote: "Prevoz učenika Otvoreni postupak" },
-      { quote: "Poziția 49/9 Poziția 0/0" },
     ],
     { files: { "Oferta.pdf": plan } },
   );
@@ -116,7 +115,13 @@ test("a row that is wider than the preview or the screen says that it continues,
 });
 
 test("the page on which a quote continues opens at its rest, large enough to read", async () => {
-  const page = await openFinding(3);
+  const parts = ["Garanția de participare este", "valabilă 60 de zile"];
+  const { atFinding } = await publishReport(
+    suite.server,
+    [{ quote: parts.join(" ") }],
+    { files: { "Oferta.pdf": await writeBidPdf(parts) } },
+  );
+  const page = await suite.open(atFinding(0, "/page"));
   await button(page, "Next page").click();
   await highlighted(page, 2).waitFor();
   await inView(page);

@@ -103,6 +103,17 @@ test("a page that can be read at its width opens uncut", () => {
   expect(readableZoom(quote, layout)).toBe(1);
 });
 
+test("a row of cells that is too wide starts at the frame's edge, not in its middle", () => {
+  const layout = { frame: { width: 350, height: 128 }, ratio: 1 };
+  const cells = [0.3, 0.5, 0.8].map((x) => ({
+    x,
+    y: 0.5,
+    width: 0.02,
+    height: 0.01,
+  }));
+  expect(viewOn(cells, 4, layout).x).toBeCloseTo(0.29);
+});
+
 test("with the quote out of view, a zoom keeps the middle", () => {
   const layout = { frame: { width: 400, height: 400 }, ratio: 1 };
   const quote = [{ x: 0, y: 0, width: 0.1, height: 0.02 }];

@@ -90,10 +90,14 @@ export function viewOn(
   const whole = surround(boxes);
   const corner = (axis: "x" | "y", side: keyof Size): number => {
     const window = layout.frame[side] / page[side];
-    const span = whole[side] <= window ? whole : first;
-    const slack =
-      span[side] <= window ? (window - span[side]) / 2 : MARGIN / page[side];
-    return clamp(span[axis] - slack, 0, 1 - window);
+    const margin = MARGIN / page[side];
+    const centred = (box: Box): number => box[axis] - (window - box[side]) / 2;
+    const start = first[side] <= window ? centred(first) : first[axis] - margin;
+    const wanted =
+      whole[side] <= window
+        ? centred(whole)
+        : Math.max(start, whole[axis] - margin);
+    return clamp(wanted, 0, 1 - window);
   };
   return { zoom, x: corner("x", "width"), y: corner("y", "height") };
 }

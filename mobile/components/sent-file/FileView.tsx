@@ -16,7 +16,7 @@ interface Props {
 /** A file of which there are no page pictures, such as a DOCX or XLSX. */
 export function FileView({ checkId, file }: Props): ReactElement {
   const query = useSentFile(checkId, file);
-  return query.data ? (
+  return query.data?.uri ? (
     <LocalFileView label={file.fileName} uri={query.data.uri} />
   ) : (
     <QueryState query={query} skeleton={<PageSkeleton />} />
