@@ -1,9 +1,11 @@
 import sharp from "sharp";
 import { afterEach, beforeAll, expect, test, vi } from "vitest";
 import { isExtract } from "../documents/extracts";
+import { SYSTEM } from "../infra/actor";
 import { drawPdf, write } from "../reading/testing/fixtures";
 import { scanOf } from "../reading/testing/scans";
 import { paragraph, writeDocx } from "../reading/testing/wordFiles";
+import { checkCitations } from "../reports/evidence";
 import { writeXlsx } from "../samples/workbook";
 import { ok, startTestServer } from "../testing/harness";
 import {
@@ -198,6 +200,32 @@ test("a scan is read from the moment it arrives and never again, and its words g
 
   await ok(bidder.call("DELETE", `/documents/${id}`));
   expect(await extractKeys()).toEqual(before);
+});
+
+test("quotes are checked against what was read ahead, with the same outcome", async () => {
+  const { bytes } = await drawPdf((document) => {
+    write(document, QUOTE, 40, 40);
+    write(document, "Prețul este ferm", 40, 100);
+    document.rect(30, 90, 300, 40).fill("white");
+  });
+  const [checkId, id] = await checkWith([bytes]);
+  const citations = [QUOTE, "Prețul este ferm", "valabilă 90 de zile"].map(
+    (quote) => ({ documentId: id, documentName: "File 0", page: 1, quote }),
+  );
+  const check = () =>
+    checkCitations(server.context, SYSTEM, checkId, citations);
+  const fromFile = await check();
+  expect(fromFile.map(({ evidence }) => evidence.verified)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+
+  await server.search(checkId, "zile");
+  const { mock } = vi.spyOn(server.context.workers, "run");
+  expect(await check()).toEqual(fromFile);
+  const [, , args] = mock.calls.find(([, name]) => name === "locateQuotes");
+  expect([...args.at(-1).keys()]).toEqual([1]);
 });
 
 test("reading ahead stops at a refund or a removal, and a search does not wait for it", async () => {

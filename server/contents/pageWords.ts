@@ -1,6 +1,7 @@
 import type { PageWords } from "@bidcheck/contract/desk/reading";
 import { findCheck } from "../check-record/access";
 import { recognisedPasses } from "../documents/recognisedWords";
+import { keepSeenText } from "../documents/seenText";
 import { workingCopyOf } from "../documents/storedFile";
 import type { DocumentRow } from "../documents/tables";
 import { SYSTEM } from "../infra/actor";
@@ -17,7 +18,11 @@ export async function readingsOfPage(
   const reading = readingIn(context.workers);
   const written = await reading.readWords(workingCopyOf(context, file), page);
   if (typeof written === "string") return written;
-  if (!written.hidesText) return [written.offered];
+  if (!written.hidesText) {
+    if (context.workers.caller.isAhead?.())
+      await keepSeenText(context, file, page, written.seen);
+    return [written.offered];
+  }
 
   const { country } = await findCheck(context.db, SYSTEM, file.checkId);
   const passes = await recognisedPasses(context, file, page, country);

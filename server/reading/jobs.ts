@@ -1,4 +1,5 @@
 // What the worker processes run. The server calls it through reading.ts.
+import { serialize } from "node:v8";
 import {
   ACCEPTED_TYPES,
   type Country,
@@ -17,6 +18,7 @@ import {
   type CitedQuote,
   type DocumentFile,
   type FileFacts,
+  type KnownPages,
   type LocatedQuotes,
   type OpenDocument,
   type PictureSize,
@@ -91,10 +93,11 @@ export function locateQuotes(
   how: Opening,
   quotes: CitedQuote[],
   country: Country,
+  known?: KnownPages,
 ): Promise<LocatedQuotes> {
   return withDocument(file, how, async (document) => ({
     pageCount: document.pageCount,
-    locations: await document.locateQuotes(quotes, country),
+    locations: await document.locateQuotes(quotes, country, known),
   }));
 }
 
@@ -143,7 +146,11 @@ export function readWords(
   return withDocument(file, how, async ({ readPage, problem }) => {
     const text = await readPage?.(page);
     return text
-      ? { offered: offeredWords(text), hidesText: text.hidesText }
+      ? {
+          seen: serialize(text),
+          offered: offeredWords(text),
+          hidesText: text.hidesText,
+        }
       : (problem ?? "damaged");
   });
 }

@@ -70,7 +70,12 @@ export interface LocatedQuotes {
 /** The words in a page's own text. */
 export interface WrittenWords extends Pick<PageText, "hidesText"> {
   offered: PageWords;
+  /** The `PageText`, serialised. */
+  seen: Uint8Array;
 }
+
+/** The `seen` of pages that have been read before. */
+export type KnownPages = Map<number, Uint8Array>;
 
 /** A file that cannot be read opens too: it has no pages, and every quote in it is unreadable. */
 export interface OpenDocument extends FileFacts {
@@ -81,6 +86,7 @@ export interface OpenDocument extends FileFacts {
   locateQuotes(
     quotes: CitedQuote[],
     country: Country,
+    known?: KnownPages,
   ): Promise<QuoteLocation[]>;
   /** In a format without pages. Null for a quote that is not found. */
   makeExcerpts?(

@@ -8,6 +8,7 @@ import type {
   CitedQuote,
   DocumentFile,
   FileFacts,
+  KnownPages,
   LocatedQuotes,
   PictureSize,
   PlacedQuote,
@@ -42,6 +43,7 @@ export interface Reading {
     file: FileToRead,
     quotes: CitedQuote[],
     country: Country,
+    known?: KnownPages,
   ): Promise<LocatedQuotes>;
   readWords(
     file: FileToRead,
@@ -82,8 +84,8 @@ export function readingIn(workers: WorkerPool): Reading {
       run("readOfficeText", lend, { mimeType, stepMs }, country),
     drawPage: ({ lend, mimeType }, page, size = "normal") =>
       run("drawPage", lend, { mimeType, stepMs }, page, size),
-    locateQuotes: ({ lend, mimeType }, quotes, country) =>
-      run("locateQuotes", lend, { mimeType, stepMs }, quotes, country),
+    locateQuotes: ({ lend, mimeType }, quotes, country, known) =>
+      run("locateQuotes", lend, { mimeType, stepMs }, quotes, country, known),
     readWords: ({ lend, mimeType }, page) =>
       run("readWords", lend, { mimeType, stepMs }, page),
     recognise: (picture, country, quick) =>

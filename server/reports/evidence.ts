@@ -3,6 +3,7 @@ import type { Country, Evidence, QuoteProblem } from "@bidcheck/contract";
 import { findCheck } from "../check-record/access";
 import { recordReading } from "../check-record/history";
 import { keptTurns } from "../documents/recognisedWords";
+import { keptSeenText } from "../documents/seenText";
 import { workingCopyOf } from "../documents/storedFile";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
@@ -134,6 +135,11 @@ async function locateInText(
     workingCopyOf(context, file),
     quotes.map(({ page, quote, at }) => ({ page, quote, at })),
     country,
+    await keptSeenText(
+      context,
+      file,
+      quotes.map(({ page }) => page),
+    ),
   );
   return quotes.map((quote, place) => ({
     ...quote,

@@ -1,3 +1,4 @@
+import { deserialize } from "node:v8";
 import { locateQuotes } from "../quotes/locate";
 import { type Reader, unreadable } from "../reader";
 import { isCutOff } from "./cutOff";
@@ -17,11 +18,14 @@ export const readPdf: Reader = async (file, stepMs) => {
     // The picture library loads only in a worker that draws.
     drawPage: async (page, size) =>
       (await import("./draw")).drawPdfPage(pdf, page, size),
-    locateQuotes: (quotes) =>
+    locateQuotes: (quotes, _country, known) =>
       locateQuotes(
         {
           pageCount,
-          readPage,
+          async readPage(page) {
+            const seen = known?.get(page);
+            return seen ? deserialize(seen) : readPage(page);
+          },
           skimPage: (page) => withPage(page, skimPageText),
         },
         quotes,

@@ -198,3 +198,18 @@ test("an excerpt has the cells around the quote under their header, in the count
     [{ text: "1.212,00 lei", marked: true }],
   ]);
 });
+
+test("the closest of many rows is offered, however late it comes", async () => {
+  const rows = Array.from({ length: 300 }, () => ["Beton simplu în fundații"]);
+  rows[200] = ["Beton armat în fundații"];
+  const sheet = await readXlsx(writeXlsx([{ name: "Deviz", rows }]), 10_000);
+  const quotes = ["Beton armat la fundații", "Beton armt … fundații"];
+  const found = await sheet.locateQuotes(
+    quotes.map((quote) => ({ quote })),
+    "RO",
+  );
+  expect(found.map(({ closest }) => closest.text)).toEqual([
+    "Beton armat în fundații",
+    "Beton armat … fundații",
+  ]);
+});
