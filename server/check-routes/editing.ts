@@ -4,6 +4,7 @@ import type { HistoryAction } from "@bidcheck/contract/desk/history";
 import { eq } from "drizzle-orm";
 import { v7 as timeOrderedId } from "uuid";
 import { found, lockCheck, requireLinked } from "../check-record/access";
+import { nextUpdatedAt } from "../check-record/changeTime";
 import { wasOrderDeleted } from "../check-record/deletionRecord";
 import { recordChange } from "../check-record/history";
 import { notingAddress } from "../check-record/storeNotes";
@@ -199,7 +200,7 @@ export async function correctCheck(
         submissionDeadline: deadline,
         ...(deadlineMoved && { previousDeadline: check.submissionDeadline }),
         ...((deadlineMoved || ownerChanged) && { reminded: false }),
-        updatedAt: now(),
+        updatedAt: nextUpdatedAt(now()),
       })
       .where(eq(checks.id, id))
       .returning();

@@ -5,6 +5,7 @@ import {
 } from "@bidcheck/contract";
 import { and, eq } from "drizzle-orm";
 import { lockCheck, requireLinked } from "../check-record/access";
+import { nextUpdatedAt } from "../check-record/changeTime";
 import { recordChange } from "../check-record/history";
 import {
   type CheckRow,
@@ -48,7 +49,7 @@ export async function moveCheck(
   const at = context.now();
   await tx
     .update(checks)
-    .set({ status: to, updatedAt: at })
+    .set({ status: to, updatedAt: nextUpdatedAt(at) })
     .where(eq(checks.id, check.id));
   if (check.status !== to)
     await tx

@@ -7,6 +7,7 @@ import {
   lockCheck,
   requireLinked,
 } from "../check-record/access";
+import { markChanged } from "../check-record/changeTime";
 import { recordChange } from "../check-record/history";
 import {
   type CheckRow,
@@ -124,6 +125,7 @@ export async function endRequest(
     .update(documentRequests)
     .set({ [how]: true })
     .where(eq(documentRequests.id, id));
+  await markChanged(tx, [check.id], context.now());
   if (check.status !== "waiting_for_documents") return;
   if (await hasOpenRequest(tx, check.id)) return;
   await moveCheck(context, tx, check, "being_checked");
@@ -141,11 +143,6 @@ export function closeRequest(
   return context.database.transaction(async (tx) => {
     const check = requireLinked(await lockCheck(tx, actor, checkId));
     if ((await findRequest(tx, check, id)).closed) return;
-    // No notification tells of this, so an open app goes by the list's time.
-    await tx
-      .update(checks)
-      .set({ updatedAt: context.now() })
-      .where(eq(checks.id, checkId));
     await endRequest(context, tx, check, id, "closed");
     await recordChange(context, tx, {
       actor,

@@ -1,6 +1,7 @@
 import { type RemovalReason, removalReasonOf } from "@bidcheck/contract";
 import { and, eq, isNull, lte, notExists, type SQL, sql } from "drizzle-orm";
 import { lockCheck, lockCheckIfThere } from "../check-record/access";
+import { markChanged } from "../check-record/changeTime";
 import { recordDeletions } from "../check-record/deletionRecord";
 import { recordChange } from "../check-record/history";
 import { documentRequests } from "../check-record/tables";
@@ -60,6 +61,11 @@ export async function removeDocuments(
   );
   if (removalReason !== "retention")
     await unfulfilRequests(tx, emptiedBy(tx, removed, context.now()));
+  await markChanged(
+    tx,
+    removed.map(({ checkId }) => checkId),
+    context.now(),
+  );
   return removed;
 }
 

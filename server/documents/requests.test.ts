@@ -4,6 +4,7 @@ import { drawPdf, write } from "../reading/testing/fixtures";
 import { picture } from "../testing/files";
 import { fileForm, newEmail, ok } from "../testing/harness";
 import { refusal, serverSuite } from "../testing/suite";
+import { removeExpiredDocuments } from "./removal";
 
 const server = serverSuite();
 const png = await picture("png");
@@ -122,7 +123,41 @@ test("an upload says whether its PDF is locked or cut off", async () => {
   );
 });
 
-test("after any steps, a fulfilled request has a file and a check waits exactly while one is open", async () => {
+test("a change that nothing announces moves the check's time on, also when the clock has gone back", async () => {
+  const check = await newCheck();
+  const [a, b] = [await check.ask(), await check.ask()];
+  async function noticed(change) {
+    const { updatedAt } = await check.read();
+    server.clock.advance(-1_000);
+    const answer = await change();
+    expect((await check.read()).updatedAt > updatedAt, `${change}`).toBe(true);
+    return answer;
+  }
+  await ok(check.send(a, { more: true }));
+  await noticed(() => ok(check.complete(a)));
+  await noticed(() => ok(check.close(b)));
+  const file = await noticed(() => server.attach(check.id, png, "Anexa.png"));
+  await noticed(() => check.remove(file));
+  await noticed(() =>
+    ok(
+      server.provider("PATCH", `/provider/checks/${check.id}`, {
+        tenderRef: "2",
+      }),
+    ),
+  );
+  const report = await noticed(() => server.publish(check.id));
+  await noticed(() => server.correct(check.id, []));
+  const own = fileForm((await drawPdf(() => {})).bytes, "own.pdf");
+  await noticed(() =>
+    ok(server.provider("PUT", `/provider/reports/${report.id}/pdf`, own)),
+  );
+  const afterRetention = new Date(+server.clock.now() + 91 * 86_400_000);
+  await noticed(() =>
+    removeExpiredDocuments({ ...server.context, now: () => afterRetention }),
+  );
+});
+
+test("after any steps, a fulfilled request has a file, a check waits exactly while one is open, and its time moves with every change", async () => {
   const bidder = await server.signIn(newEmail());
   const step = fc.tuple(
     fc.constantFrom(
@@ -156,7 +191,9 @@ test("after any steps, a fulfilled request has a file and a check waits exactly 
             start: () =>
               server.provider("POST", `/provider/checks/${check.id}/start`),
           }[action]();
+          const before = now;
           now = await check.read();
+          if (now.updatedAt <= before.updatedAt) expect(now).toEqual(before);
           const held = now.documents
             .filter(({ deletedAt }) => !deletedAt)
             .map(({ requestId }) => requestId);

@@ -12,6 +12,7 @@ import {
   requireLinked,
   visibleTo,
 } from "../check-record/access";
+import { markChanged } from "../check-record/changeTime";
 import { recordChange } from "../check-record/history";
 import { type CheckRow, checks } from "../check-record/tables";
 import { presentTender } from "../check-record/tender";
@@ -133,6 +134,7 @@ export async function replaceReportPdf(
         })
         .where(eq(reports.id, reportId));
       await keep();
+      await markChanged(tx, [check.id], context.now());
       await recordChange(context, tx, {
         actor: request.actor,
         checkId: check.id,
