@@ -96,10 +96,8 @@ export function Documents({
   const text = useWords().checks;
   const now = useNow();
   // The file stays chosen while its sheet fades out.
-  const [sheet, setSheet] = useState<{
-    file: UploadedDocument;
-    visible: boolean;
-  }>();
+  const [sheet, setSheet] = useState<{ id: string; visible: boolean }>();
+  const chosen = documents.find(({ id }) => id === sheet?.id);
 
   if (documents.length === 0) return null;
   const signed = documents.some(
@@ -117,13 +115,14 @@ export function Documents({
             checkId={checkId}
             document={file}
             now={now}
-            onDelete={() => setSheet({ file, visible: true })}
+            onDelete={() => setSheet({ id: file.id, visible: true })}
           />
         ))}
       </Group>
-      {sheet && (
+      {sheet && chosen && (
         <DeleteFileSheet
-          {...sheet}
+          visible={sheet.visible && !removalReasonOf(chosen, now)}
+          file={chosen}
           checkId={checkId}
           onClose={() => setSheet({ ...sheet, visible: false })}
         />

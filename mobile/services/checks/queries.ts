@@ -12,6 +12,15 @@ export const listQuery: FetchQueryOptions<Check[]> = {
   meta: { onLoaded: listChanged },
 };
 
+/** Takes a check that the server no longer has off this device. The list keeps the time of its load. */
+export function forgetCheck(checkId: string): void {
+  const list = queryClient
+    .getQueryCache()
+    .find<Check[]>({ queryKey: checkKeys.list });
+  list?.setState({ data: list.state.data?.filter(({ id }) => id !== checkId) });
+  checkIsGone(checkId, "not_found");
+}
+
 export function detailQuery(checkId: string): FetchQueryOptions<CheckDetail> {
   return {
     queryKey: checkKeys.detail(checkId),
@@ -23,7 +32,7 @@ export function detailQuery(checkId: string): FetchQueryOptions<CheckDetail> {
     meta: {
       onLoaded: checkChanged,
       onFailed(error) {
-        if (hasCode(error, "not_found")) checkIsGone(checkId, "not_found");
+        if (hasCode(error, "not_found")) forgetCheck(checkId);
       },
     },
   };

@@ -46,12 +46,15 @@ async function loadReports(checks: Check[]): Promise<void> {
   }
 }
 
-/** A saved detail that is behind may name a file that has been removed. */
+const versionOf = ({ updatedAt, report }: Check): string =>
+  `${updatedAt} ${report?.tickVersion}`;
+
+/** A saved detail that differs may name a file that has been removed, or that a restore has lost. */
 function refreshDetails(checks: Check[]): void {
-  for (const { id, updatedAt } of checks) {
-    const saved = cachedDetail(id);
-    if (saved && saved.updatedAt < updatedAt)
-      void queryClient.prefetchQuery(detailQuery(id));
+  for (const check of checks) {
+    const saved = cachedDetail(check.id);
+    if (saved && versionOf(saved) !== versionOf(check))
+      void queryClient.prefetchQuery(detailQuery(check.id));
   }
 }
 

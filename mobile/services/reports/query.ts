@@ -1,9 +1,8 @@
 import type { FetchQueryOptions } from "@tanstack/react-query";
-import { checksApi } from "@/api/endpoints/checks";
 import { type LoadedReport, reportsApi } from "@/api/endpoints/reports";
 import { ApiError, hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
-import { cachedCheck } from "@/services/checks/queries";
+import { cachedCheck, detailQuery } from "@/services/checks/queries";
 import { reloadCheck } from "@/services/checks/updates";
 import { queryClient } from "@/services/queryClient";
 import {
@@ -36,7 +35,7 @@ async function loadReport(checkId: string): Promise<LoadedReport> {
       if (!hasCode(error, "not_found")) throw error;
     }
   }
-  const { report, status } = await checksApi.detail(checkId);
+  const { report, status } = await queryClient.fetchQuery(detailQuery(checkId));
   if (cached && cached.id !== report?.id) discardReport(checkId);
   if (report) return reportsApi.get(report.id);
   throw new ApiError(status === "refunded" ? "refunded" : "not_found");
@@ -57,6 +56,13 @@ export function reportQuery(checkId: string): FetchQueryOptions<LoadedReport> {
       beforeReportLoad(checkId);
       return loadReport(checkId);
     },
-    meta: { onLoaded },
+    meta: {
+      onLoaded,
+      onFailed(error) {
+        // It may also be the first to hear of a refund, while the check still says that its report is ready.
+        if (hasCode(error, "refunded") && cachedReport(checkId))
+          void reloadCheck(checkId);
+      },
+    },
   };
 }
