@@ -14,7 +14,6 @@ import type { ScreenProps } from "@/constants/routes";
 import { useCheck } from "@/hooks/queries/useChecks";
 import { useReportPdf } from "@/hooks/queries/useReportPdf";
 import { useWords } from "@/hooks/useWords";
-import { sharePdf } from "@/services/reportPdf";
 
 export function ReportPdfScreen({
   route,
@@ -23,7 +22,7 @@ export function ReportPdfScreen({
   const { checkId } = route.params;
   const { check, detail } = useCheck(checkId);
   const state = useReportPdf(checkId, check);
-  const { pdf, outdated, error, retry } = state;
+  const { pdf, outdated, error, retry, share } = state;
 
   if (pdf) {
     return (
@@ -31,13 +30,13 @@ export function ReportPdfScreen({
         title={text.title}
         subtitle={pdf.name}
         scroll={false}
-        notice={<PdfNotice {...state} />}
+        notice={<PdfNotice {...state} detail={detail} />}
         footer={
           <Button
             icon="share"
             variant={outdated ? "secondary" : "primary"}
             label={outdated ? text.shareOutdated : text.share}
-            onPress={() => sharePdf(pdf)}
+            onPress={() => share(pdf)}
           />
         }
       >

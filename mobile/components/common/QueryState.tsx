@@ -17,7 +17,7 @@ export type Query = Pick<
 >;
 
 /** A load that takes longer than this is worth a word. */
-const SLOW_MS = 1_500;
+export const SLOW_MS = 1_500;
 
 /** Stands in for a query's content until there is any: the skeleton, or the error. */
 export function QueryState({

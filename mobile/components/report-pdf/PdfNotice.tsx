@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { describeError, isTransient } from "@/api/errors";
 import { Notice } from "@/components/common/Notice";
+import { type Query, SLOW_MS } from "@/components/common/QueryState";
 import type { ReportPdf } from "@/hooks/queries/useReportPdf";
+import { useLasting } from "@/hooks/useLasting";
+import { useOnline } from "@/hooks/useOnline";
 import { useWords } from "@/hooks/useWords";
 import { formatMoment } from "@/utils/dates";
 
@@ -12,9 +15,12 @@ export function PdfNotice({
   updating,
   error,
   retry,
-}: ReportPdf): ReactElement | null {
+  detail,
+}: ReportPdf & { detail: Query }): ReactElement | null {
   const words = useWords();
   const text = words.reportPdf;
+  const cutOff = !useOnline() || detail.error !== null;
+  const slow = useLasting(detail.isFetching, SLOW_MS);
   if (!pdf) return null;
   if (outdated) {
     return (
@@ -30,13 +36,12 @@ export function PdfNotice({
   const savedAt = words.common.lastUpdated({
     when: formatMoment(words, pdf.savedAt),
   });
-  if (error) {
-    const title = isTransient(error)
-      ? text.savedCopy
-      : describeError(words, error);
+  if (error || cutOff) {
+    const refused = error && !isTransient(error);
+    const title = refused ? describeError(words, error) : text.savedCopy;
     return <Notice icon="download" title={title} message={savedAt} />;
   }
-  return updating ? (
+  return updating || slow ? (
     <Notice icon="refresh-cw" title={text.checking} message={savedAt} />
   ) : null;
 }

@@ -1,9 +1,17 @@
 import type { Check } from "@bidcheck/contract";
-import { skipToken, useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "@react-navigation/native";
+import { skipToken, useMutation, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { pdfKeys } from "@/constants/queryKeys/pdfKeys";
+import { REPORT_POLL_MS } from "@/constants/syncTimes";
 import { useWords } from "@/hooks/useWords";
-import { downloadPdf, findSavedPdf, type SavedPdf } from "@/services/reportPdf";
+import { detailQuery } from "@/services/checks/queries";
+import {
+  downloadPdf,
+  findSavedPdf,
+  type SavedPdf,
+  sharePdf,
+} from "@/services/reportPdf";
 import { editionOf, lagOf, type PdfLag } from "@/services/reports/pdfEdition";
 import { tickQueue } from "@/services/ticks";
 import { useCachedReport } from "./useReport";
@@ -16,6 +24,7 @@ export interface ReportPdf {
   /** Why no fresh copy came. */
   error: Error | null;
   retry: () => void;
+  share: (pdf: SavedPdf) => void;
 }
 
 // The share sheet takes the focus away and gives it back, which must not reload the page being read.
@@ -36,6 +45,13 @@ export function useReportPdf(checkId: string, check?: Check): ReportPdf {
     enabled: !saved.isPending,
     ...ONCE_A_VISIT,
   });
+  const sharing = useMutation({ mutationFn: sharePdf });
+  // Each load of the check replaces a copy that is behind, which must wait while the share sheet reads it.
+  const watching = useIsFocused() && !sharing.isPending;
+  useQuery({
+    ...detailQuery(checkId),
+    refetchInterval: watching && REPORT_POLL_MS,
+  });
   const { data: report } = useCachedReport(checkId);
   const hasQueuedTicks = useStore(tickQueue.changes, (changes) =>
     [...changes.values()].some((change) => change.checkId === checkId),
@@ -51,5 +67,6 @@ export function useReportPdf(checkId: string, check?: Check): ReportPdf {
     updating: fresh.isFetching,
     error: fresh.error,
     retry: () => void fresh.refetch(),
+    share: sharing.mutate,
   };
 }

@@ -41,6 +41,12 @@ test("a tick in the queue is missing from a generated PDF, and the provider's ne
   expect(lagOf(own({}), own({ revision: 2 }), true)).toBe("revision");
 });
 
+test("the provider's PDF is fetched again after any change, without being called outdated", () => {
+  const summary = { providerPdf: true };
+  const later = edition({ summary, updatedAt: "2027-01-06T10:00:00Z" });
+  expect(lagOf(edition({ summary }), later, false)).toBe("unknown");
+});
+
 test("a copy from 1.0 is of the first revision, and nothing more is known", () => {
   expect(lagOf(undefined, edition(), true)).toBe("unknown");
   expect(lagOf(undefined, edition({ summary: { revision: 2 } }), false)).toBe(

@@ -33,14 +33,14 @@ export function lagOf(
   current: string,
   hasQueuedTicks = false,
 ): PdfLag | null {
-  const [revision, providerPdf, deadline, tickVersion, , language] =
+  const [revision, providerPdf, deadline, tickVersion, updatedAt, language] =
     current.split(".");
   const was = saved?.split(".") ?? ["1"];
   if (was[0] !== revision) return "revision";
   if (!saved) return "unknown";
   if (was[1] !== providerPdf) return "details";
-  // The provider's own file follows nothing but corrections.
-  if (providerPdf === "1") return null;
+  // The provider's own file follows neither ticks nor the deadline, but any change may be a new file.
+  if (providerPdf === "1") return was[4] === updatedAt ? null : "unknown";
   if (was[2] !== deadline) return "deadline";
   if (was[3] !== tickVersion || hasQueuedTicks) return "ticks";
   if (was[5] !== language) return "language";
