@@ -15,6 +15,9 @@ export const correction: Topic<"correction"> = {
   },
   changedHint:
     "Verificatorul a modificat această constatare după publicarea raportului.",
+  justChanged: "Modificată de când ați deschis-o",
+  readChange: "Citiți",
+  readFirst: "Citiți mai întâi modificarea",
   wasUnder: "Înainte se afla la „{tab}”.",
   movedTo: "Mutată la „{tab}”",
   before: "Înainte de modificare",

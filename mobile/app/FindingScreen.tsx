@@ -14,6 +14,7 @@ import { useCheck } from "@/hooks/queries/useChecks";
 import { useFinding } from "@/hooks/queries/useReport";
 import { useOpenBesideList } from "@/hooks/useOpenBesideList";
 import { useOpenSource, useSavedSources } from "@/hooks/useSources";
+import { useUnreadChange } from "@/hooks/useUnreadChange";
 import { useWords } from "@/hooks/useWords";
 import { setLastRead } from "@/services/reports/view";
 
@@ -55,6 +56,7 @@ export function FindingScreen({
   const { query, finding } = useFinding(route.params);
   const tender = useCheck(checkId).check?.tenderTitle;
   const open = useOpenSource(checkId);
+  const change = useUnreadChange(finding);
   useOpenBesideList(checkId, finding);
   useSavedSources(query.data, finding);
   const { number, category } = finding ?? {};
@@ -83,10 +85,16 @@ export function FindingScreen({
       action={<SendButtons checkId={checkId} findings={[finding]} />}
       notice={<StaleNotice query={query} />}
       footer={
-        <FindingFooter report={query.data} finding={finding} onMove={moveTo} />
+        <FindingFooter
+          report={query.data}
+          finding={finding}
+          change={change}
+          onMove={moveTo}
+        />
       }
     >
       <FindingView
+        key={change.seen}
         checkId={checkId}
         finding={finding}
         className="px-4 pt-1 pb-6"

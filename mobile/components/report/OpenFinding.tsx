@@ -11,6 +11,7 @@ import { SendButtons } from "@/components/finding/SendButtons";
 import { useCachedReport } from "@/hooks/queries/useReport";
 import { useShortcuts } from "@/hooks/useShortcuts";
 import { useTick } from "@/hooks/useTick";
+import { type UnreadChange, useUnreadChange } from "@/hooks/useUnreadChange";
 import { useWords } from "@/hooks/useWords";
 import { matching } from "@/services/reports/matching";
 import { viewOf } from "@/services/reports/view";
@@ -24,7 +25,11 @@ interface Props {
 }
 
 /** Draws nothing, so that a tick does not redraw the pane. */
-function TickOnSpace({ checkId, finding }: Props): null {
+function TickOnSpace({
+  checkId,
+  finding,
+  change,
+}: Props & { change: UnreadChange }): null {
   const tick = useTick(checkId, finding);
   const words = useWords();
   const toggle = (): void => {
@@ -32,7 +37,7 @@ function TickOnSpace({ checkId, finding }: Props): null {
     const matches = matching(words, [finding], viewOf(checkId).search);
     if (matches.length > 0) tick.set(!tick.fixed);
   };
-  useShortcuts({ " ": toggle });
+  useShortcuts({ " ": change.unread ? change.read : toggle });
   return null;
 }
 
@@ -40,6 +45,7 @@ function TickOnSpace({ checkId, finding }: Props): null {
 function FindingPanes({ checkId, finding }: Props): ReactElement {
   const words = useWords();
   const text = words.report;
+  const change = useUnreadChange(finding);
   const [chosen, choose] = useState<string>();
   const sources = inReadingOrder(finding).filter(hasSource);
   const steady = sources.find(({ kind }) => kind === "own") ?? sources[0];
@@ -55,6 +61,7 @@ function FindingPanes({ checkId, finding }: Props): ReactElement {
         className="min-w-[280px] max-w-[560px] flex-[3.2] gap-2"
       >
         <FindingView
+          key={change.seen}
           checkId={checkId}
           finding={finding}
           className="p-1"
@@ -66,9 +73,9 @@ function FindingPanes({ checkId, finding }: Props): ReactElement {
           }
         />
         <View className="px-1">
-          <FixedSwitch checkId={checkId} finding={finding} />
+          <FixedSwitch checkId={checkId} finding={finding} change={change} />
         </View>
-        <TickOnSpace checkId={checkId} finding={finding} />
+        <TickOnSpace checkId={checkId} finding={finding} change={change} />
       </View>
       <View
         role="region"
