@@ -62,7 +62,7 @@ test("tomorrow's deadline says so with its hours, and an open list shows it move
   await inspect(page, "check-deadline-changed");
 });
 
-test("a refresh moves no card of a list that is being touched", async () => {
+test("a list that is being touched shows a new deadline at once, and moves its card only when asked", async () => {
   const { server } = suite;
   const email = newEmail();
   await server.createCheck({
@@ -89,6 +89,7 @@ test("a refresh moves no card of a list that is being touched", async () => {
   );
   await page.clock.fastForward(61_000);
   await button(page, "Show").waitFor();
+  await button(page, /A doua.*4 hours left/).waitFor();
   expect(await card.boundingBox()).toEqual(before);
   await button(page, "Show").click();
   await expect

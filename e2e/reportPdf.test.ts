@@ -147,6 +147,27 @@ test("a PDF that names a removed file is replaced while it is on the screen", as
   expect(await savedPdfs(page)).toEqual([check.id]);
 });
 
+test("an open PDF follows a correction as soon as the report would, and is shared with its date once cut off", async () => {
+  const { id, page } = await withReport();
+  await page.clock.install();
+  await openPdf(page);
+  const first = await onScreen(page);
+  await suite.server.correct(id, [{ title: "Cazier" }, { title: "DUAE" }]);
+  await page.clock.fastForward(8_000);
+  await expect
+    .poll(async () => (await onScreen(page)).length)
+    .toBeGreaterThan(first.length);
+
+  await cutOffApi(page);
+  await page.clock.fastForward(8_000);
+  await see(page, "Showing the saved copy");
+  await see(page, /^Last updated/);
+  const saving = page.waitForEvent("download");
+  await button(page, "Share").click();
+  const shared = readFileSync(await (await saving).path());
+  expect(shared.equals(await onScreen(page))).toBe(true);
+});
+
 test("a refund takes the PDF off the screen and the device", async () => {
   const { id, page } = await withReport();
   await openPdf(page);

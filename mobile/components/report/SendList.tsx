@@ -1,4 +1,3 @@
-import type { Words } from "@bidcheck/catalogue";
 import type { Category, Finding } from "@bidcheck/contract";
 import { memo, type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -6,10 +5,10 @@ import { IconButton } from "@/components/common/IconButton";
 import { Sheet } from "@/components/common/Sheet";
 import { Hint, Text } from "@/components/common/Text";
 import { SendButtons } from "@/components/finding/SendButtons";
+import { useCachedReport } from "@/hooks/queries/useReport";
 import { useWords } from "@/hooks/useWords";
 import { inSameDocument } from "@/services/reports/arrange";
 import { fileNameOf } from "@/services/reports/place";
-import { cachedReport } from "@/services/reports/query";
 import { shownOn } from "@/services/reports/shown";
 
 interface Props {
@@ -19,30 +18,49 @@ interface Props {
   documentOf?: Finding;
 }
 
-/** Of one tab, or of all. */
-type Scope = { tab?: Category; findings: Finding[] };
-
-function scopesOf(
-  words: Words,
-  { checkId, category, documentOf }: Props,
-): Scope[] {
-  const report = cachedReport(checkId);
+/** This tab's findings and those of all tabs, as they are now. Drawn only while the sheet is open. */
+function Scopes({
+  checkId,
+  category,
+  documentOf,
+  onSent,
+}: Props & { onSent: () => void }): ReactElement[] {
+  const words = useWords();
+  const { terms, report: text } = words;
+  const { data: report } = useCachedReport(checkId);
   const all = (report ? shownOn(words, report) : []).filter(
     (one) => !documentOf || inSameDocument(one, documentOf),
   );
   const onTab = all.filter((one) => one.category === category);
-  return [{ tab: category, findings: onTab }, { findings: all }];
+  return [
+    { name: terms.categories[category].name, findings: onTab },
+    { name: text.allTabs, findings: all },
+  ].map(({ name, findings }) => (
+    <View
+      key={name}
+      className="flex-row items-center gap-3 rounded-2xl bg-canvas py-3 pr-3 pl-4"
+    >
+      <View className="flex-1">
+        <Text variant="label">{name}</Text>
+        <Hint>{text.findingCount({ count: findings.length })}</Hint>
+      </View>
+      <SendButtons
+        checkId={checkId}
+        findings={findings}
+        scope={name}
+        onSent={onSent}
+      />
+    </View>
+  ));
 }
 
 /** The button and the sheet for sending what the filter shows, of this tab or of all. */
 export const SendList = memo(function SendList(props: Props): ReactElement {
   const words = useWords();
-  const { terms, report: text } = words;
-  const nameOf = (tab?: Category): string =>
-    tab ? terms.categories[tab].name : text.allTabs;
+  const text = words.report;
   const document = props.documentOf && fileNameOf(words, props.documentOf);
-  const [scopes, setScopes] = useState<Scope[]>();
-  const [open, setOpen] = useState(false);
+  // Undefined until first opened, so that a list's headings carry no sheets.
+  const [open, setOpen] = useState<boolean>();
   const close = (): void => setOpen(false);
   return (
     <>
@@ -50,32 +68,13 @@ export const SendList = memo(function SendList(props: Props): ReactElement {
         icon="send"
         variant={document ? "bare" : "tile"}
         label={document ? text.sendDocument({ name: document }) : text.send}
-        onPress={() => {
-          setScopes(scopesOf(words, props));
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
       />
-      {scopes && (
+      {open !== undefined && (
         <Sheet visible={open} title={text.sendTitle} onClose={close}>
           {document && <Text variant="label">{document}</Text>}
           <Hint>{text.sendHint}</Hint>
-          {scopes.map(({ tab, findings }) => (
-            <View
-              key={tab ?? "all"}
-              className="flex-row items-center gap-3 rounded-2xl bg-canvas py-3 pr-3 pl-4"
-            >
-              <View className="flex-1">
-                <Text variant="label">{nameOf(tab)}</Text>
-                <Hint>{text.findingCount({ count: findings.length })}</Hint>
-              </View>
-              <SendButtons
-                checkId={props.checkId}
-                findings={findings}
-                scope={nameOf(tab)}
-                onSent={close}
-              />
-            </View>
-          ))}
+          <Scopes {...props} onSent={close} />
         </Sheet>
       )}
     </>

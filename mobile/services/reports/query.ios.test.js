@@ -16,6 +16,7 @@ async function start(checkId) {
     queryClient.fetchQuery(query).finally(saveCachedQueries);
   return {
     cached: () => cachedReport(checkId),
+    listed: () => queryClient.getQueryData(listQuery.queryKey),
     loadList: load(listQuery),
     loadDetail: load(detailQuery(checkId)),
     loadReport: load(reportQuery(checkId)),
@@ -84,6 +85,39 @@ test("a report that a restore took away leaves the phone", async () => {
   await until(() => !JSON.stringify([...phone.storage]).includes(finding.id));
   expect(app.cached()).toBeUndefined();
   expect(storedFiles()).toEqual([]);
+});
+
+test("a report's 404 takes a check that was deleted elsewhere off the phone and the list", async () => {
+  const app = await startWithReport();
+  const elsewhere = await server.otherDevice(app.email);
+  await elsewhere("DELETE", `/checks/${app.id}`);
+  await expect(app.loadReport()).rejects.toThrow();
+  expect(app.cached()).toBeUndefined();
+  expect(app.listed()).toEqual([]);
+  await until(() => storedFiles().length === 0);
+});
+
+test("a report's 410 shows the refund in the list", async () => {
+  const app = await startWithReport();
+  await server.provider("POST", `/provider/checks/${app.id}/refund`);
+  await expect(app.loadReport()).rejects.toMatchObject({ code: "refunded" });
+  await until(() => app.listed()[0].status === "refunded");
+});
+
+test("a saved detail follows a list that a restore has taken back in time", async () => {
+  const app = await startWithReport();
+  const { cachedDetail } = require("@/services/checks/queries");
+  const { tenderRef } = cachedDetail(app.id);
+  require("@/services/queryClient").queryClient.setQueryData(
+    ["check", app.id, "detail"],
+    (check) => ({
+      ...check,
+      tenderRef: "Lost",
+      updatedAt: "2099-01-01T00:00:00.000Z",
+    }),
+  );
+  await app.loadList();
+  await until(() => cachedDetail(app.id).tenderRef === tenderRef);
 });
 
 test("a 503 keeps the offline report, its PDF and an unsent tick, which is sent later", async () => {

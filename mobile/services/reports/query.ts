@@ -2,7 +2,7 @@ import type { FetchQueryOptions } from "@tanstack/react-query";
 import { type LoadedReport, reportsApi } from "@/api/endpoints/reports";
 import { ApiError, hasCode } from "@/api/errors";
 import { reportKeys } from "@/constants/queryKeys/reportKeys";
-import { cachedCheck, detailQuery } from "@/services/checks/queries";
+import { cachedCheck, detailQuery, listQuery } from "@/services/checks/queries";
 import { reloadCheck } from "@/services/checks/updates";
 import { queryClient } from "@/services/queryClient";
 import {
@@ -61,7 +61,7 @@ export function reportQuery(checkId: string): FetchQueryOptions<LoadedReport> {
       onFailed(error) {
         // It may also be the first to hear of a refund, while the check still says that its report is ready.
         if (hasCode(error, "refunded") && cachedReport(checkId))
-          void reloadCheck(checkId);
+          void queryClient.prefetchQuery(listQuery);
       },
     },
   };
