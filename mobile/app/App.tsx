@@ -9,6 +9,7 @@ import {
 } from "react-native-safe-area-context";
 import { CrashGuard } from "@/components/common/CrashGuard";
 import { PrivacyCover } from "@/components/common/PrivacyCover";
+import { TapCover } from "@/components/common/TapCover";
 import { Toast } from "@/components/common/Toast";
 import { DeletionNews } from "@/components/deletion/DeletionNews";
 import { NotificationBanners } from "@/components/notifications/NotificationBanners";
@@ -47,6 +48,7 @@ export function App(): ReactElement | null {
             </CrashGuard>
             <NotificationBanners />
             <Toast />
+            <TapCover />
             <PrivacyCover />
           </View>
         </QueryClientProvider>

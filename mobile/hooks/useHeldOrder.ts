@@ -9,9 +9,7 @@ import {
 import type { ViewProps } from "react-native";
 import { shallow } from "zustand/shallow";
 import { onBackground } from "@/services/signals";
-
-/** How long a tap takes that was aimed before the rows moved. */
-const AIM_MS = 500;
+import { useTapPause } from "./useTapPause";
 
 /** Which rows stand where. It names them and holds nothing that they say. */
 interface Order<Key, Above> {
@@ -71,21 +69,15 @@ export function useHeldOrder<Key extends string | number, Above>(
   useFocusEffect(useCallback(() => catchUp, [catchUp]));
   useEffect(() => onBackground(() => setTouched(false)), []);
 
-  const [moves, setMoves] = useState(0);
+  const { paused, pause } = useTapPause();
   const before = useRef({ order, kept, view, sizes });
   useLayoutEffect(() => {
     const last = before.current;
     before.current = { order, kept, view, sizes };
     const asked = last.view !== view || (last.kept && last.kept !== kept);
     if (asked || last.order.keys.length === 0) return;
-    if (last.sizes !== sizes || !same(last.order, order))
-      setMoves((count) => count + 1);
-  }, [order, kept, view, sizes]);
-  useEffect(() => {
-    if (moves === 0) return;
-    const timer = setTimeout(() => setMoves(0), AIM_MS);
-    return () => clearTimeout(timer);
-  }, [moves]);
+    if (last.sizes !== sizes || !same(last.order, order)) pause();
+  }, [order, kept, view, sizes, pause]);
 
   const touch = (): void => setTouched(true);
   return {
@@ -95,7 +87,7 @@ export function useHeldOrder<Key extends string | number, Above>(
     surface: {
       onTouchStart: touch,
       onPointerMove: touch,
-      style: { flex: 1, pointerEvents: moves > 0 ? "none" : "auto" },
+      style: { flex: 1, pointerEvents: paused ? "none" : "auto" },
     },
   };
 }

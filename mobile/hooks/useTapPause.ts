@@ -1,7 +1,5 @@
 import { useCallback, useEffect, useState } from "react";
-
-/** How long a tap takes that was aimed before the rows moved. */
-const AIM_MS = 500;
+import { AIM_MS } from "@/services/lastTap";
 
 /** Call `pause` when rows have moved by themselves, and take no tap while `paused`. */
 export function useTapPause(): { paused: boolean; pause: () => void } {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { Image, Pressable, View } from "react-native";
+import { Image, View } from "react-native";
 import { type IconName, IconTile } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
 import { Caption, Text } from "@/components/common/Text";
 import { colors, type Tone } from "@/constants/theme";
 import { useLargeText } from "@/hooks/useLargeText";
@@ -66,14 +67,14 @@ export function FileRow({
       className={`flex-row items-center gap-3 ${action ? "pr-1.5" : "pr-4"}`}
     >
       {onOpen ? (
-        <Pressable
+        <Tappable
           role="button"
           accessibilityHint={words.upload.openHint}
           onPress={onOpen}
           className={`${layout} active:opacity-60`}
         >
           {content}
-        </Pressable>
+        </Tappable>
       ) : (
         <View className={layout}>{content}</View>
       )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 import { Icon } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { colors } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
@@ -19,9 +19,10 @@ export function PastChecksHeading({
 }: Props): ReactElement {
   const words = useWords();
   return (
-    <Pressable
+    <Tappable
       role="button"
       {...spoken.expanded(unfolded, words)}
+      repeats
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-2 px-1 active:opacity-60"
     >
@@ -32,6 +33,6 @@ export function PastChecksHeading({
         name={unfolded ? "chevron-up" : "chevron-down"}
         color={colors.muted}
       />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { TONES } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Icon, type IconName } from "./Icon";
 import type { NoticeProps } from "./Notice";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 interface Props extends Omit<NoticeProps, "icon"> {
@@ -36,7 +37,7 @@ export function Banner({
         </Text>
         {message ? <Text variant="small">{message}</Text> : null}
         {action && (
-          <Pressable
+          <Tappable
             role="button"
             onPress={action.onPress}
             className="-mb-3 -mt-1 min-h-11 max-w-full justify-center self-start py-2 pr-4 active:opacity-60"
@@ -44,7 +45,7 @@ export function Banner({
             <Text variant="smallStrong" className="underline">
               {action.label}
             </Text>
-          </Pressable>
+          </Tappable>
         )}
       </View>
     </View>

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 import { colors } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
 import { haptics } from "@/utils/haptics";
 import { spoken } from "@/utils/spokenStates";
 import { Icon, type IconName } from "./Icon";
 import { Spinner } from "./Spinner";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 const LOOKS = {
@@ -48,7 +48,7 @@ export function Button({
       }
     : LOOKS[variant];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spokenLabel}
       {...spoken.busy(busy, words)}
@@ -71,6 +71,6 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

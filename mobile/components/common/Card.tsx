@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { Pressable, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
+import { Tappable } from "./Tappable";
 
 /** The faint shadow of everything white that lies on the canvas. */
 export const LIFT = { boxShadow: "0 1px 4px rgba(32, 34, 44, 0.06)" };
@@ -18,7 +19,7 @@ export function Card({
 }: Props): ReactElement {
   const look = `rounded-2xl bg-paper ${flush ? "" : "p-4"} ${className}`;
   return onPress ? (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className={`${look} active:opacity-70`}

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 import { colors } from "@/constants/theme";
 import { LIFT } from "./Card";
 import { Icon, type IconName } from "./Icon";
+import { Tappable } from "./Tappable";
 
 const LOOKS = {
   tile: "rounded-xl bg-paper",
@@ -16,6 +16,8 @@ interface Props {
   onPress: () => void;
   variant?: keyof typeof LOOKS;
   disabled?: boolean;
+  /** See `Tappable`. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -24,12 +26,14 @@ export function IconButton({
   onPress,
   variant = "tile",
   disabled = false,
+  repeats,
 }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       className={`h-11 w-11 items-center justify-center active:opacity-60 ${LOOKS[variant]}`}
       style={variant === "tile" ? LIFT : undefined}
@@ -39,6 +43,6 @@ export function IconButton({
         size={20}
         color={disabled ? colors.outline : colors.ink}
       />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,15 +1,16 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { TONES, type Tone } from "@/constants/theme";
 import { Icon, type IconName } from "./Icon";
 import { PinnedText } from "./PinnedText";
+import { Tappable } from "./Tappable";
 
 export interface NoticeProps {
   icon: IconName;
   title: string;
   message?: string;
   tone?: Tone;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; repeats?: boolean };
 }
 
 /** News that arrives by itself. It goes under the content (`Screen`'s `notice`), where it moves no row. */
@@ -41,15 +42,16 @@ export function Notice({
           ) : null}
         </View>
         {action && (
-          <Pressable
+          <Tappable
             role="button"
             onPress={action.onPress}
+            repeats={action.repeats}
             className="min-h-11 justify-center pr-4 active:opacity-60"
           >
             <PinnedText variant="smallStrong" className="underline">
               {action.label}
             </PinnedText>
-          </Pressable>
+          </Tappable>
         )}
       </View>
     </View>

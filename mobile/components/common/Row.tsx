@@ -1,9 +1,10 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { colors, type Tone } from "@/constants/theme";
 import { useLargeText } from "@/hooks/useLargeText";
 import { Card, Divider } from "./Card";
 import { Icon, type IconName, IconTile } from "./Icon";
+import { Tappable } from "./Tappable";
 import { Hint, Text } from "./Text";
 
 interface RowProps {
@@ -54,13 +55,13 @@ export function Row({
     </>
   );
   return onPress ? (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className={`${layout} active:opacity-60`}
     >
       {content}
-    </Pressable>
+    </Tappable>
   ) : (
     <View className={layout}>{content}</View>
   );

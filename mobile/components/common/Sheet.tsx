@@ -5,13 +5,15 @@ import {
   useMemo,
   useRef,
 } from "react";
-import { Modal, PanResponder, Pressable, ScrollView, View } from "react-native";
+import { Modal, PanResponder, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/hooks/useWords";
 import { KeyboardAvoidingView } from "@/lib/keyboard";
 import { MovingView, useSlide } from "@/lib/motion";
 import { IconButton } from "./IconButton";
 import { COLUMN } from "./Screen";
+import { TapCover } from "./TapCover";
+import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 const RISE = 160;
@@ -68,7 +70,7 @@ export function Sheet({
       onRequestClose={onClose}
       aria-label={title}
     >
-      <Pressable
+      <Tappable
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
@@ -121,6 +123,7 @@ export function Sheet({
           </View>
         </MovingView>
       </KeyboardAvoidingView>
+      <TapCover />
     </Modal>
   );
 }

@@ -1,8 +1,9 @@
 import { type Citation, isMarkedByReviewer } from "@bidcheck/contract";
 import type { ReactElement } from "react";
-import { Platform, Pressable, type Role, View } from "react-native";
+import { Platform, type Role, View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Icon, IconTile } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
 import { Hint, Text } from "@/components/common/Text";
 import { EarlierWording, Wording } from "@/components/correction/Wording";
 import { CATEGORY_LOOKS } from "@/components/report/categoryLooks";
@@ -52,14 +53,14 @@ function FileLine({
   );
   if (!onOpen) return line;
   return (
-    <Pressable
+    <Tappable
       role="button"
       accessibilityHint={words.finding.seeDocument}
       onPress={onOpen}
       className="-m-2 rounded-xl p-2 active:opacity-60"
     >
       {line}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { PinnedText } from "@/components/common/PinnedText";
+import { Tappable } from "@/components/common/Tappable";
 import { colors } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
@@ -21,10 +22,11 @@ function StepButton({
   onPress,
 }: Step & { side: "left" | "right" }): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spokenLabel}
       disabled={!onPress}
+      repeats
       onPress={onPress}
       className={`min-h-11 min-w-11 max-w-[42%] items-center justify-center rounded-full bg-ink/5 px-2 active:opacity-60 ${side === "left" ? "flex-row" : "flex-row-reverse"}`}
     >
@@ -38,7 +40,7 @@ function StepButton({
           {label}
         </PinnedText>
       ) : null}
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -85,14 +87,14 @@ export function Stepper({
         {...(place > 1 ? to(place - 1, labels.previous) : before)}
       />
       {jump ? (
-        <Pressable
+        <Tappable
           role="button"
           aria-label={`${labels.current}. ${jump.hint}`}
           onPress={jump.onPress}
           className="min-h-11 flex-1 justify-center rounded-2xl border border-hairline px-1 py-0.5 active:opacity-60"
         >
           {current}
-        </Pressable>
+        </Tappable>
       ) : (
         <View className="flex-1">{current}</View>
       )}

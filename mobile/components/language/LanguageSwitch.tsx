@@ -1,12 +1,13 @@
 import { LANGUAGE_NAMES } from "@bidcheck/catalogue";
 import { type Language, languageSchema } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "@/components/common/Button";
 import { Icon } from "@/components/common/Icon";
 import { Row } from "@/components/common/Row";
 import { Sheet } from "@/components/common/Sheet";
+import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { colors } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
@@ -30,7 +31,7 @@ function Option({ language, onChosen }: OptionProps): ReactElement {
     void chooseLanguage(language);
   };
   return (
-    <Pressable
+    <Tappable
       {...spoken.radio(checked)}
       // So that a screen reader says each name in its own language.
       accessibilityLanguage={language}
@@ -43,7 +44,7 @@ function Option({ language, onChosen }: OptionProps): ReactElement {
         {language ? LANGUAGE_NAMES[language] : words.languageSwitch.ofDevice}
       </Text>
       {checked && <Icon name="check" color={colors.accent} />}
-    </Pressable>
+    </Tappable>
   );
 }
 

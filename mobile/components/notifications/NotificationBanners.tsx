@@ -1,10 +1,11 @@
 import type { NotificationEvent } from "@bidcheck/contract";
 import { type ReactElement, useEffect } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { IconTile } from "@/components/common/Icon";
 import { IconButton } from "@/components/common/IconButton";
 import { PinnedText } from "@/components/common/PinnedText";
+import { Tappable } from "@/components/common/Tappable";
 import { useListedCheck } from "@/hooks/queries/useChecks";
 import { useWords } from "@/hooks/useWords";
 import { banners, hideBanners, tapBanner } from "@/services/push/banners";
@@ -28,7 +29,7 @@ function Notice({ event }: { event: NotificationEvent }): ReactElement {
       className="w-full max-w-form flex-row items-center rounded-2xl bg-paper pr-1"
       style={FLOAT}
     >
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => tapBanner(event)}
         className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
@@ -44,7 +45,7 @@ function Notice({ event }: { event: NotificationEvent }): ReactElement {
             </PinnedText>
           )}
         </View>
-      </Pressable>
+      </Tappable>
       <IconButton
         icon="x"
         variant="bare"
@@ -65,7 +66,7 @@ function Waiting({ count }: { count: number }): ReactElement {
       <PinnedText variant="caption" tone="muted" className="shrink">
         {text.waiting({ count })}
       </PinnedText>
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => hideBanners(() => true)}
         className="min-h-11 justify-center px-4 active:opacity-60"
@@ -73,7 +74,7 @@ function Waiting({ count }: { count: number }): ReactElement {
         <PinnedText variant="smallStrong" tone="accent">
           {text.dismissAll}
         </PinnedText>
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { Category, Report } from "@bidcheck/contract";
 import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon, type IconName } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { colors } from "@/constants/theme";
 import { useReportView } from "@/hooks/useReportView";
@@ -31,10 +32,11 @@ const Pill = memo(function Pill({
     setFilter(checkId, { [filter]: !on });
   };
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-checked={on}
       aria-label={label}
+      repeats
       onPress={toggle}
       {...pressOnSpace(toggle)}
       className="min-h-11 max-w-full justify-center active:opacity-60"
@@ -51,7 +53,7 @@ const Pill = memo(function Pill({
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 });
 

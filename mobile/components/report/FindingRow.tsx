@@ -8,9 +8,10 @@ import {
   useMemo,
   useRef,
 } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Card, LIFT } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
+import { Tappable } from "@/components/common/Tappable";
 import { Text } from "@/components/common/Text";
 import { ChangeMark } from "@/components/correction/ChangeMark";
 import { colors } from "@/constants/theme";
@@ -55,10 +56,11 @@ function RowTick({ dense, tabStop }: Look): ReactElement | null {
     tick.set(!fixed);
   };
   return (
-    <Pressable
+    <Tappable
       {...spoken.checkbox(fixed)}
       aria-label={words.report.tick(finding)}
       accessibilityHint={waiting ? words.report.waiting : undefined}
+      repeats
       onPress={toggle}
       tabIndex={tabStop ? 0 : -1}
       className={`items-center active:opacity-60 web:-outline-offset-2 ${dense ? "w-11 pt-2 pl-1" : "w-14 gap-1.5 rounded-2xl pt-3.5"}`}
@@ -66,7 +68,7 @@ function RowTick({ dense, tabStop }: Look): ReactElement | null {
     >
       {fixed ? TICKED : UNTICKED}
       {waiting && <Icon name="upload-cloud" size={14} color={colors.muted} />}
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -134,11 +136,12 @@ export const FindingRow = memo(function FindingRow({
     const parts = (
       <>
         <RowTick dense={dense} tabStop={tabStop} />
-        <Pressable
+        <Tappable
           ref={current ? openRowRef : undefined}
           role="button"
           aria-current={current || undefined}
           tabIndex={tabStop ? 0 : -1}
+          repeats={dense}
           onPress={() => onOpen(shownNumber.current)}
           className={`flex-1 justify-center active:opacity-60 ${dense ? "gap-0.5 py-2.5 pr-3 pl-1.5 web:-outline-offset-2" : "gap-1 py-3.5 pr-8"}`}
         >
@@ -148,7 +151,7 @@ export const FindingRow = memo(function FindingRow({
               <Icon name="chevron-right" color={colors.outline} />
             </View>
           )}
-        </Pressable>
+        </Tappable>
       </>
     );
     return dense ? (

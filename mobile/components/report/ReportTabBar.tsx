@@ -1,9 +1,10 @@
 import { type Category, categorySchema, type Report } from "@bidcheck/contract";
 import type { ReactElement } from "react";
-import { Platform, Pressable, View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { PinnedText } from "@/components/common/PinnedText";
 import { ProgressBar } from "@/components/common/ProgressBar";
+import { Tappable } from "@/components/common/Tappable";
 import { colors, TONES } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useProgress } from "@/hooks/useReportProgress";
@@ -81,13 +82,14 @@ function Tab({
   const shrink = category === "rejection_risk" ? "shrink" : "";
   const tab = terms.categories[category].name;
   return (
-    <Pressable
+    <Tappable
       role={TAB_ROLE}
       aria-selected={active}
       aria-label={(searching ? text.tabMatches : text.tabCount)({
         tab,
         count: length,
       })}
+      repeats
       onPress={onPress}
       {...pressOnSpace(onPress)}
       className={`items-center justify-center rounded-2xl active:opacity-70 ${wide ? "min-h-11 flex-row gap-2.5 px-3.5" : "min-h-12 grow flex-col-reverse px-1.5 py-1"} ${shrink}`}
@@ -112,7 +114,7 @@ function Tab({
           {length}
         </PinnedText>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 
