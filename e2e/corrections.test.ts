@@ -4,6 +4,7 @@ import {
   button,
   cutOffApi,
   foreground,
+  heading,
   inspect,
   screenshot,
   see,

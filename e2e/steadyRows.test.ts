@@ -73,7 +73,7 @@ test.each([390, 1440])(
     await tickBox(page, "Grafic").click();
     await see(page, "Every rejection risk is marked fixed");
     await expect.poll(ticks).not.toContain(null);
-    const place = () => row(page, "Grafic").boundingBox();
+    const place = async () => (await row(page, "Grafic").boundingBox()).y;
     const before = await place();
     const findings = [
       { title: "Cazier" },
@@ -130,7 +130,7 @@ test("a removed file's name leaves a list in use, and what its open sheet copies
     suite.server,
     [
       { title: "DUAE", documentName: "Alt client.pdf", page: 1, quote: null },
-      { title: "Preț" },
+      { title: "Preț", page: null, quote: null },
     ],
     { files: { "Alt client.pdf": wholePdf(900) } },
   );

@@ -18,7 +18,7 @@ export const correction: Topic<"correction"> = {
   readChange: "Прочитај",
   readFirst: "Прво прочитајте измену",
   wasUnder: "Раније је био на картици „{tab}“.",
-  movedTo: "Премештен на картицу „{tab}“",
+  movedTo: "Премештен у „{tab}“",
   before: "Пре измене",
   noLongerCited: "Више се не наводи",
   newHint: "Стручњак је додао овај налаз након објављивања извештаја.",

@@ -7,6 +7,7 @@ import {
 } from "@bidcheck/contract";
 import { and, eq, gt, isNull, type SQL } from "drizzle-orm";
 import { found, visibleTo } from "../check-record/access";
+import { markChanged } from "../check-record/changeTime";
 import {
   type Deed,
   recordChange,
@@ -142,7 +143,7 @@ export async function findDocumentToRead(
   return row;
 }
 
-/** The check is locked in `tx`. No notification tells of a file, so devices go by the check's time. */
+/** The check is locked in `tx`. */
 export async function recordFileChange(
   context: Context,
   tx: Queries,
@@ -150,10 +151,7 @@ export async function recordFileChange(
   action: Deed["action"],
   { id: documentId, checkId }: DocumentRow,
 ): Promise<void> {
-  await tx
-    .update(checks)
-    .set({ updatedAt: context.now() })
-    .where(eq(checks.id, checkId));
+  await markChanged(tx, [checkId], context.now());
   await recordChange(context, tx, { actor, checkId, action, documentId });
 }
 

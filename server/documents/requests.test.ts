@@ -126,6 +126,8 @@ test("an upload says whether its PDF is locked or cut off", async () => {
 test("a change that nothing announces moves the check's time on, also when the clock has gone back", async () => {
   const check = await newCheck();
   const [a, b] = [await check.ask(), await check.ask()];
+  // It stays open, so that no move of the status does the work.
+  await check.ask();
   async function noticed(change) {
     const { updatedAt } = await check.read();
     server.clock.advance(-1_000);

@@ -85,7 +85,7 @@ function RowText({ dense }: Pick<Look, "dense">): ReactElement | null {
   );
   return (
     <>
-      {!dense && mark(large ? "self-start" : "absolute -top-2 right-3")}
+      {!dense && mark(large ? "self-start" : "absolute -top-2.5 right-3")}
       <Text
         variant={small ? "smallStrong" : "label"}
         tone={row.tick.fixed ? "muted" : "ink"}

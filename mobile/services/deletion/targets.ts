@@ -1,11 +1,11 @@
-import { type Check, idSchema } from "@bidcheck/contract";
+import { idSchema } from "@bidcheck/contract";
 import * as z from "zod";
 import { accountApi } from "@/api/endpoints/account";
 import { checksApi } from "@/api/endpoints/checks";
 import { hasCode } from "@/api/errors";
 import { checkKeys } from "@/constants/queryKeys/checkKeys";
 import { serverNow } from "@/lib/serverClock";
-import { checkIsGone } from "@/services/checks/events";
+import { forgetCheck } from "@/services/checks/queries";
 import { amendCheck, reloadCheck } from "@/services/checks/updates";
 import { saveCachedQueries } from "@/services/localData/cachedQueries";
 import { queryClient } from "@/services/queryClient";
@@ -66,10 +66,7 @@ export async function showGone(
   await queryClient.cancelQueries({ queryKey: checkKeys.list });
   await queryClient.cancelQueries({ queryKey: checkKeys.detail(checkId) });
   if (target.kind === "check") {
-    queryClient.setQueryData<Check[]>(checkKeys.list, (list) =>
-      list?.filter(({ id }) => id !== checkId),
-    );
-    checkIsGone(checkId, "not_found");
+    forgetCheck(checkId);
   } else {
     const deletedAt = new Date(serverNow()).toISOString();
     amendCheck(checkId, ({ documents }) => ({
