@@ -1,6 +1,6 @@
 import type { Category } from "@bidcheck/contract";
 import { and, count, eq } from "drizzle-orm";
-import { checks } from "../check-record/tables";
+import { markChanged } from "../check-record/changeTime";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import { queueRemoval } from "../infra/objects/removals";
@@ -60,5 +60,5 @@ export async function writeRevision(
     })
     .where(eq(reports.id, id));
   await queueRemoval(context, tx, pdfStorageKey ? [pdfStorageKey] : []);
-  await tx.update(checks).set({ updatedAt: now }).where(eq(checks.id, checkId));
+  await markChanged(tx, [checkId], now);
 }
