@@ -26,6 +26,16 @@ async function aimAt(control) {
     control.page().touchscreen.tap(x + width / 2 + stray, y + height / 2);
 }
 
+async function doubleTap(control) {
+  const page = control.page();
+  const tap = await aimAt(control);
+  await stopTime(page);
+  await tap();
+  await page.clock.runFor(300);
+  await tap(6);
+  await page.clock.resume();
+}
+
 test("a tap meant for Send does not reach Send anyway, however late that appears", async () => {
   const { server } = suite;
   const email = newEmail();
@@ -68,17 +78,8 @@ test("a double tap neither closes the sheet that it opens nor goes through the o
     await server.attach(id, wholePdf(900), `Anexa ${n}.pdf`);
   const page = await open({ as: email, path: `checks/${id}` });
   const sheet = page.getByRole("dialog");
-  async function doubleTap(name) {
-    const tap = await aimAt(button(page, name));
-    await stopTime(page);
-    await tap();
-    await page.clock.runFor(300);
-    await tap(6);
-    await page.clock.resume();
-  }
-
-  await doubleTap("Delete Anexa 1.pdf");
-  await doubleTap("Delete file");
+  await doubleTap(button(page, "Delete Anexa 1.pdf"));
+  await doubleTap(button(page, "Delete file"));
   await sheet.waitFor({ state: "detached" });
   await expect.poll(() => button(page, /^Delete Anexa/).count()).toBe(7);
   expect(page.url()).toBe(`${server.url}/app/checks/${id}`);
@@ -92,6 +93,25 @@ test("a double tap neither closes the sheet that it opens nor goes through the o
   await ok(server.provider("DELETE", `/provider/documents/${documents[1].id}`));
   await foreground(page);
   await expect.poll(() => page.content()).not.toContain("Anexa 2");
+});
+
+test("double taps on Sign out end one device, and not the next", async () => {
+  const email = newEmail();
+  const others = [
+    await suite.server.signIn(email),
+    await suite.server.signIn(email),
+  ];
+  const page = await open({ as: email, path: "settings" });
+  await button(page, /^Signed-in devices/).click();
+  const sheet = page.getByRole("dialog");
+  await doubleTap(button(page, /^Sign out: /).nth(1));
+  await doubleTap(button(sheet, "Sign out"));
+  await see(page, "That device was signed out.");
+  await sheet.waitFor({ state: "detached" });
+  const answers = await Promise.all(
+    others.map(({ call }) => call("GET", "/me")),
+  );
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 401]);
 });
 
 test("quick taps on ticks and on Next all count, and so does a key right after a tap", async () => {

@@ -98,3 +98,13 @@ test.each([
 ])("%s may not import %s", (file, specifier) => {
   expect(isAllowed(file, specifier)).toBe(false);
 });
+
+test("every control of the app is a Tappable, which guards against a double tap", () => {
+  const bare = sourceFiles("mobile").filter((file) =>
+    /<(Pressable|Touchable)/.test(readFileSync(join(ROOT, file), "utf8")),
+  );
+  expect(bare.sort()).toEqual([
+    "mobile/components/common/TapCover.tsx",
+    "mobile/components/common/Tappable.tsx",
+  ]);
+});

@@ -1,8 +1,9 @@
 import type { Report } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/common/Icon";
 import { Sheet } from "@/components/common/Sheet";
+import { Tappable } from "@/components/common/Tappable";
 import { Hint, Text } from "@/components/common/Text";
 import { colors, TONES } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
@@ -21,7 +22,7 @@ export function CorrectionSummary({
   const title = text.corrected({ when: formatDateTime(words, revisedAt) });
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => setOpen(true)}
         className={`min-h-11 flex-row items-center gap-1 rounded-2xl py-2 pr-2 pl-3 active:opacity-60 ${TONES.progress.tint}`}
@@ -42,7 +43,7 @@ export function CorrectionSummary({
           )}
         </View>
         <Icon name="chevron-right" size={16} color={colors.progress} />
-      </Pressable>
+      </Tappable>
       <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
         {note ? <Text selectable>{note}</Text> : null}
         {withdrawn.length > 0 && (

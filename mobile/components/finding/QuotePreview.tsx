@@ -1,8 +1,9 @@
 import type { Citation, Evidence } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
-import { Pressable, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { hasCode } from "@/api/errors";
 import { Spinner } from "@/components/common/Spinner";
+import { Tappable } from "@/components/common/Tappable";
 import { Hint } from "@/components/common/Text";
 import { PageSheet } from "@/components/document-page/PageSheet";
 import { RestOfQuote } from "@/components/document-page/RestOfQuote";
@@ -60,7 +61,7 @@ export function QuotePreview({
   return (
     <>
       {/* For a finger only: the button below does the same for keyboards and screen readers. */}
-      <Pressable
+      <Tappable
         accessible={false}
         tabIndex={-1}
         onPress={onOpen}
@@ -88,7 +89,7 @@ export function QuotePreview({
           <Spinner label={words.common.loading} />
         )}
         {rest && <RestOfQuote lies={rest} />}
-      </Pressable>
+      </Tappable>
       {places.length > 1 && (
         <Hint>{text.placeCount({ count: places.length })}</Hint>
       )}
