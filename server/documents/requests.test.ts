@@ -147,8 +147,8 @@ test("a change that nothing announces moves the check's time on, also when the c
       }),
     ),
   );
-  const report = await noticed(() => server.publish(check.id));
-  await noticed(() => server.correct(check.id, []));
+  const report = await noticed(() => server.publish(check.id, []));
+  await noticed(() => server.correct(check.id, [{ page: null, quote: null }]));
   const own = fileForm((await drawPdf(() => {})).bytes, "own.pdf");
   await noticed(() =>
     ok(server.provider("PUT", `/provider/reports/${report.id}/pdf`, own)),
