@@ -29,6 +29,7 @@ export function PageActions({
     <View className={`flex-row ${variant === "tile" ? "gap-2" : ""}`}>
       <IconButton
         icon="rotate-cw"
+        repeats
         variant={variant}
         label={text.turnPage}
         disabled={!view.shown}
@@ -65,6 +66,7 @@ export function QuotePlaces({ view }: Props): ReactElement | null {
       title={text.placeOf({ place: place + 1, total: places.length })}
       action={{
         label: text.nextPlace,
+        repeats: true,
         onPress: () => view.toQuote((place + 1) % places.length),
       }}
     />
@@ -78,6 +80,7 @@ export function ZoomButtons({ view }: Props): ReactElement {
     <>
       <IconButton
         icon="zoom-out"
+        repeats
         variant="bare"
         label={text.zoomOut}
         disabled={!shown || zoom < NEARLY}
@@ -85,6 +88,7 @@ export function ZoomButtons({ view }: Props): ReactElement {
       />
       <IconButton
         icon="zoom-in"
+        repeats
         variant="bare"
         label={text.zoomIn}
         disabled={!shown || zoom * NEARLY > maxZoom(shown.layout)}
