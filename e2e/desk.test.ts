@@ -235,6 +235,18 @@ test("a finding is made, mended, moved, deleted and brought back by keyboard, an
     findings: [aDraftFinding({ documentName: "Cazier" })],
   });
   const { page } = await openDesk(suite, id);
+  // A busy server, for more calls than a failed load is repeated.
+  await page.route(
+    /\/pages\/1\?/,
+    (route) =>
+      route.fulfill({
+        status: 503,
+        headers: { "x-server-time": String(Date.now()), "retry-after": "0.01" },
+        json: { code: "unavailable", message: "" },
+      }),
+    { times: 5 },
+  );
+  await page.reload();
   await page.locator("[role=img][aria-busy=false]").waitFor();
   const pages = page.getByRole("application");
   for (const key of ["ArrowRight", "ArrowRight", "Shift+ArrowRight", "Enter"])

@@ -11,6 +11,7 @@ export { finding } from "./finding";
 export { languageSwitch } from "./languageSwitch";
 export { legal } from "./legal";
 export { notifications } from "./notifications";
+export { offline } from "./offline";
 export { permissions } from "./permissions";
 export { report } from "./report";
 export { reportPdf } from "./reportPdf";

@@ -21,12 +21,15 @@ export const highlightInView = (page: Page, nth = 0) =>
     return document.elementFromPoint(x + width / 2, y + height / 2) === mark;
   });
 
-/** Three A3 sheets of 6 pt figures. `cells` replaces some on each, by "row,column". */
-export function smallPrintPdf(cells: Record<string, string>) {
+/** Three sheets of 6 pt figures, A3 unless told. `cells` replaces some on each, by "row,column". */
+export function smallPrintPdf(
+  cells: Record<string, string>,
+  size = [1191, 842],
+) {
   const document = createDocument("Plan");
   const style = { font: "DejaVuSans", size: 6, colour: "#111111" };
   for (let sheet = 1; sheet <= 3; sheet++) {
-    document.addPage({ size: [1191, 842], margin: 0 });
+    document.addPage({ size, margin: 0 });
     for (let row = 0; row < 50; row++) {
       for (let column = 0; column < 10; column++) {
         const text = cells[`${row},${column}`] ?? `Poziția ${row}/${column}`;

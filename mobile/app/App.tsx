@@ -17,7 +17,6 @@ import { LockedNotice } from "@/components/sign-in/LockedNotice";
 import { useFontsSettled } from "@/hooks/useFontsSettled";
 import { useSession } from "@/hooks/useSession";
 import { KeyboardProvider } from "@/lib/keyboard";
-import { ownFiles } from "@/services/offline/ownFiles";
 import { queryClient } from "@/services/queryClient";
 import { Navigation } from "./Navigation";
 
@@ -27,10 +26,7 @@ export function App(): ReactElement | null {
   const { phase } = useSession();
   const ready = phase !== "starting" && fontsSettled;
   useEffect(() => {
-    if (!ready) return;
-    hideSplash();
-    // Only now, so that it takes nothing from the first screen's share of the line.
-    void ownFiles.store();
+    if (ready) hideSplash();
   }, [ready]);
 
   if (!ready) return null;

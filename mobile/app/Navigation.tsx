@@ -10,6 +10,7 @@ import { colors } from "@/constants/theme";
 import { useSession } from "@/hooks/useSession";
 import { useWords } from "@/hooks/useWords";
 import { navigationRef } from "@/lib/navigation";
+import { ownFiles } from "@/services/offline/ownFiles";
 import { CheckDetailScreen } from "./CheckDetailScreen";
 import { ChecksScreen } from "./ChecksScreen";
 import { ChooseCheckScreen } from "./ChooseCheckScreen";
@@ -58,6 +59,8 @@ export function Navigation(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
+      // Not before the first screen shows, which needs the line for itself.
+      onReady={ownFiles.store}
       linking={linking}
       initialState={initialState}
       // Titles end up in the browser's history, so they say nothing of the tender.

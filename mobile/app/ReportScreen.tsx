@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { QueryState } from "@/components/common/QueryState";
 import { Screen } from "@/components/common/Screen";
 import { Bone, Skeleton } from "@/components/common/Skeleton";
+import { SaveOffline } from "@/components/offline/SaveOffline";
 import { ReportTabs } from "@/components/report/ReportTabs";
 import type { ScreenProps } from "@/constants/routes";
 import { useCheck } from "@/hooks/queries/useChecks";
@@ -53,7 +54,17 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
       </View>
     );
     return (
-      <Screen {...frame} scroll={false} wide={wide} action={wide && deadline}>
+      <Screen
+        {...frame}
+        scroll={false}
+        wide={wide}
+        action={
+          <>
+            {wide && deadline}
+            <SaveOffline checkId={checkId} />
+          </>
+        }
+      >
         {!wide && deadline}
         <ReportTabs report={query.data} />
       </Screen>

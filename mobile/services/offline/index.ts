@@ -15,6 +15,7 @@ import { fileStore } from "@/services/savedFiles/fileStore";
 import { isOnline, onForeground, onReconnect } from "@/services/signals";
 import { parseStored } from "@/utils/parseStored";
 import { createKeeper, type Keeper, type OfflineCopy } from "./keeper";
+import { ownFiles } from "./ownFiles";
 import { isNotToBeHad, partsOf } from "./parts";
 
 /** A check's entry says that its report is to be kept. It holds the keys of the parts that are not to be had. */
@@ -32,7 +33,7 @@ const planned = new Map<string, number | undefined>();
 let subscriptions: (() => void)[] = [];
 
 function release(checkId: string): void {
-  keepers.get(checkId)?.end();
+  void keepers.get(checkId)?.end();
   keepers.delete(checkId);
   planned.delete(checkId);
   offlineCopies.setState(({ [checkId]: _, ...others }) => others, true);
@@ -124,6 +125,7 @@ export async function saveOffline(checkId: string): Promise<void> {
       [checkId]: { state: "storage", progress: 0, bytes: 0, leftOut: 0 },
     });
   }
+  ownFiles.askToKeepStorage();
   await keeperOf(checkId).retry();
 }
 
@@ -132,11 +134,18 @@ export function reviewOfflineCopy(checkId: string): void {
   void keepers.get(checkId)?.review();
 }
 
-export async function removeOfflineCopy(checkId: string): Promise<void> {
-  await forget(checkId);
+async function removeFiles(checkId: string): Promise<void> {
   await fileStore.remove((source) => source.checkId === checkId);
   // A page on the screen has just lost its address.
   void queryClient.invalidateQueries({ queryKey: reportKeys.pages(checkId) });
+}
+
+export async function removeOfflineCopy(checkId: string): Promise<void> {
+  const underWay = keepers.get(checkId)?.end();
+  await forget(checkId);
+  await removeFiles(checkId);
+  await underWay;
+  if (underWay && !keepers.has(checkId)) await removeFiles(checkId);
 }
 
 /** Their files are in `savedFiles`, and go when that says so. */

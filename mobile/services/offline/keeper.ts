@@ -29,7 +29,8 @@ export interface Keeper {
   review(): Promise<void>;
   /** The same, with another try for what has failed. */
   retry(): Promise<void>;
-  end(): void;
+  /** Gives the work that is still under way, if there is any. */
+  end(): Promise<void> | undefined;
 }
 
 /** For all reports together, so that the page being read never waits behind many. */
@@ -125,6 +126,7 @@ export function createKeeper(errand: Errand): Keeper {
     retry: () => ask("retry"),
     end() {
       ended = true;
+      return running;
     },
   };
 }

@@ -40,8 +40,8 @@ export interface Part {
   download(): Promise<unknown>;
 }
 
-/** A line this thin, as a fraction of its page, has about ten pixels in the normal picture. */
-const TINY_PRINT = 0.006;
+/** A highlight this thin, as a fraction of its page, marks letters that blur in the normal picture. */
+const TINY_PRINT = 0.008;
 
 const isTiny = ({ boxes }: Evidence): boolean =>
   boxes.length > 0 &&
