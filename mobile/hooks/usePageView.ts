@@ -1,7 +1,12 @@
-import type { Box, Citation, Evidence } from "@bidcheck/contract";
+import {
+  type Box,
+  type Citation,
+  type Evidence,
+  openingPage,
+} from "@bidcheck/contract";
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { type PageImage, pageQuery } from "@/services/pages";
-import { openingPage, placesOn, ratioOf } from "@/utils/highlight";
+import { placesOn, ratioOf } from "@/utils/highlight";
 import {
   clamp,
   type Direction,

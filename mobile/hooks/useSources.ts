@@ -1,4 +1,4 @@
-import type { Finding, Report } from "@bidcheck/contract";
+import { type Finding, openingPage, type Report } from "@bidcheck/contract";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { serverNow } from "@/lib/serverClock";
@@ -8,7 +8,6 @@ import { pageQuery } from "@/services/pages";
 import { queryClient } from "@/services/queryClient";
 import { removalOf } from "@/services/savedFiles/removal";
 import { type Cited, hasSource, inReadingOrder } from "@/utils/citations";
-import { openingPage } from "@/utils/highlight";
 
 /** Opens a citation's page or excerpt on a screen of its own. */
 export function useOpenSource(checkId: string): (cited: Cited) => void {

@@ -1,10 +1,5 @@
-import type { Box, Citation } from "@bidcheck/contract";
-import { clamp, type Size, turned } from "./viewport";
-
-/** The page to open: the cited one, or the nearest that the file has. */
-export function openingPage({ page, evidence }: Citation): number {
-  return clamp(page ?? 1, 1, evidence?.pageCount ?? 1);
-}
+import { type Box, type Citation, openingPage } from "@bidcheck/contract";
+import { type Size, turned } from "./viewport";
 
 /** Each place that is marked on a page, as the boxes of its lines once the page is turned. */
 export function placesOn(citation: Citation, page: number, turns = 0): Box[][] {

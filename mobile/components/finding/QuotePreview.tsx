@@ -1,4 +1,4 @@
-import type { Citation, Evidence } from "@bidcheck/contract";
+import { type Citation, type Evidence, openingPage } from "@bidcheck/contract";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { hasCode } from "@/api/errors";
@@ -14,7 +14,7 @@ import {
 import { useWords } from "@/hooks/useWords";
 import { pageQuery } from "@/services/pages";
 import { pictureLabel, whyNotDrawn } from "@/services/reports/place";
-import { openingPage, placesOn, ratioOf } from "@/utils/highlight";
+import { placesOn, ratioOf } from "@/utils/highlight";
 import { pageSize, readableZoom, restOf, viewOn } from "@/utils/viewport";
 
 // Fixed, so that nothing jumps when the page arrives.

@@ -4,6 +4,7 @@ import {
   hasExcerpt,
   isMarkedByReviewer,
   isQuoteUnchecked,
+  openingPage,
   type RemovalReason,
 } from "@bidcheck/contract";
 import type { ReactElement } from "react";
@@ -13,7 +14,6 @@ import { Icon, type IconName } from "@/components/common/Icon";
 import { Caption } from "@/components/common/Text";
 import { colors } from "@/constants/theme";
 import { useWords } from "@/hooks/useWords";
-import { openingPage } from "@/utils/highlight";
 
 interface Fact {
   title: string;
