@@ -24,7 +24,8 @@ async function openFinding(index, rest = "/page") {
     "47,8": THRICE,
     "20,1": "Prevoz učenika",
     "20,2": "",
-    "20,3": "Otvoreni postupak",
+    "20,3": "",
+    "20,4": "Otvoreni postupak",
   });
   const { atFinding } = await publishReport(
     suite.server,
