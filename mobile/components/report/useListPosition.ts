@@ -9,8 +9,8 @@ import type { LastRead } from "@/services/reports/view";
 
 type List = FlashListRef<ListItem>;
 
-/** The list only estimates the rows that it has not drawn, so a long jump may miss at first. */
-const JUMPS = 4;
+/** The list only estimates the rows that it has not drawn, so after a long jump they shift for a moment. */
+const SETTLING = { looks: 8, everyMs: 150 };
 
 /** The edge that a row lies beyond, as a `viewPosition`. None if it is wholly in view. */
 function edgeHiding(list: List, index: number): 0 | 1 | undefined {
@@ -41,13 +41,22 @@ export function useListPosition(
   const moves = useRef(0);
   const reveal = async (index: number): Promise<void> => {
     const move = ++moves.current;
-    for (let jump = 0; jump < JUMPS && move === moves.current; jump++) {
-      const edge = list.current ? edgeHiding(list.current, index) : undefined;
-      if (edge === undefined) return;
-      await list.current?.scrollToIndex({
-        index,
-        viewPosition: read ? 0.5 : edge,
-      });
+    const placeNow = (): number | undefined =>
+      list.current?.getLayout(index)?.y;
+    let aimedAt: number | undefined;
+    for (let look = 0; look < SETTLING.looks; look++) {
+      if (!list.current || move !== moves.current) return;
+      const edge = edgeHiding(list.current, index);
+      if (edge === undefined && look === 0) return;
+      // Out of view though it has not shifted: the user has scrolled on.
+      if (edge !== undefined && placeNow() === aimedAt) return;
+      aimedAt = placeNow();
+      await (edge === undefined
+        ? new Promise((resolve) => setTimeout(resolve, SETTLING.everyMs))
+        : list.current.scrollToIndex({
+            index,
+            viewPosition: read ? 0.5 : edge,
+          }));
     }
   };
   const toOpened = (): boolean => {
