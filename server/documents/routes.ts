@@ -13,6 +13,7 @@ import {
   noContent,
   type Routes,
 } from "../infra/http/routes";
+import { inTurn, onBehalfOf } from "../infra/workers/callers";
 import { deleteOwnDocument } from "./removal";
 import { downloadDocument } from "./storedFile";
 import { UPLOAD_DESCRIPTION } from "./uploadForm";
@@ -67,11 +68,15 @@ export const documentRoutes: Routes = {
     router.get(
       "/documents/:id",
       { schema: downloadSchema },
-      async ({ bidder, params, query }, reply) =>
-        sendDownload(
-          reply,
-          await downloadDocument(context, bidder, params.id, query.content),
-        ),
+      async (request, reply) => {
+        const { bidder, params, query } = request;
+        const download = await inTurn(
+          onBehalfOf(context, request),
+          "download",
+          () => downloadDocument(context, bidder, params.id, query.content),
+        );
+        return sendDownload(reply, download);
+      },
     );
 
     router.delete(

@@ -7,8 +7,6 @@ import {
   type Report,
 } from "@bidcheck/contract";
 import { and, eq } from "drizzle-orm";
-import { LRUCache } from "lru-cache";
-import pLimit, { type LimitFunction } from "p-limit";
 import { findCheck, found, visibleTo } from "../check-record/access";
 import { type CheckRow, checks } from "../check-record/tables";
 import { keepExtract, readExtract } from "../documents/extracts";
@@ -18,7 +16,7 @@ import type { DocumentRow } from "../documents/tables";
 import type { Context } from "../infra/context";
 import { notFound } from "../infra/errors";
 import type { Bidder } from "../infra/http/routes";
-import { shareWork } from "../infra/workers/callers";
+import { inTurn, shareWork } from "../infra/workers/callers";
 import { readingIn } from "../reading/reading";
 import { READING_VERSION } from "../reading/version";
 import { excerptSourcesOf } from "./findingRows";
@@ -27,12 +25,6 @@ import { findingIn } from "./storedFindings";
 import { type ExcerptSources, findings, reports } from "./tables";
 
 const FINDINGS_IN_A_PART = 50;
-
-/** Each bidder's calls, one after another, so that many at once do not hold up other people's. */
-const turns = new LRUCache<string, LimitFunction>({
-  max: 1_000,
-  memoMethod: () => pLimit(1),
-});
 
 interface AskedExcerpt {
   id: string;
@@ -144,7 +136,6 @@ async function findKept(
   place: Place;
   kept: Buffer | null;
 }> {
-  context.workers.caller.signal.throwIfAborted();
   const { reportRevision, number, revision, documentIds } = await findSources(
     context,
     bidder,
@@ -165,9 +156,10 @@ export async function readExcerpt(
   bidder: Bidder,
   asked: AskedExcerpt,
 ): Promise<Excerpt> {
-  const inTurn = turns.memo(bidder.userId);
-  const { file, reportRevision, place, kept } = await inTurn(() =>
-    findKept(context, bidder, asked),
+  const { file, reportRevision, place, kept } = await inTurn(
+    context,
+    "excerpt",
+    () => findKept(context, bidder, asked),
   );
   let excerpt = excerptIn(kept, place);
   if (excerpt === undefined) {

@@ -21,7 +21,7 @@ import {
   type Routes,
 } from "../infra/http/routes";
 import { askedLanguage } from "../infra/language";
-import { onBehalfOf } from "../infra/workers/callers";
+import { inTurn, onBehalfOf } from "../infra/workers/callers";
 import {
   correctionAnswerSchema,
   correctionDryRunSchema,
@@ -91,11 +91,9 @@ export const reportRoutes: Routes = {
       }),
       async (request, reply) => {
         const { bidder, params, headers } = request;
-        const pdf = await readReportPdf(
-          onBehalfOf(context, request),
-          bidder,
-          params.id,
-          askedLanguage(headers),
+        const asBidder = onBehalfOf(context, request);
+        const pdf = await inTurn(asBidder, `pdf ${params.id}`, () =>
+          readReportPdf(asBidder, bidder, params.id, askedLanguage(headers)),
         );
         return sendDownload(reply, pdf);
       },

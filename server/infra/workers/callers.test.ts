@@ -1,5 +1,5 @@
 import { expect, test, vi } from "vitest";
-import { aheadOfNeed, shareWork } from "./callers";
+import { aheadOfNeed, inTurn, shareWork } from "./callers";
 import { createQueue } from "./queue";
 
 /** The first caller goes, and then a second asks for the same work. */
@@ -67,3 +67,19 @@ test.each([
     expect(started).toEqual(order);
   },
 );
+
+test("an owner's burst runs a piece at a time, holds up nobody else, and skips what was given up", async () => {
+  const started = [];
+  const ask = (owner, name, signal = new AbortController().signal) =>
+    inTurn({ workers: { caller: { owner, signal } } }, "download", () => {
+      started.push(name);
+      return new Promise((resolve) => setImmediate(resolve));
+    });
+  await Promise.allSettled([
+    ask("greedy", "first"),
+    ask("greedy", "given up", AbortSignal.abort()),
+    ask("greedy", "second"),
+    ask("other", "another's"),
+  ]);
+  expect(started).toEqual(["first", "another's", "second"]);
+});

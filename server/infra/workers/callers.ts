@@ -1,5 +1,7 @@
 import { addAbortListener } from "node:events";
 import type { FastifyRequest } from "fastify";
+import { LRUCache } from "lru-cache";
+import pLimit, { type LimitFunction } from "p-limit";
 import type { Context } from "../context";
 import { hangUpOf } from "../http/hangUp";
 import type { Caller } from "./queue";
@@ -32,6 +34,23 @@ export function aheadOfNeed(context: Context): Context {
     ...context.workers.caller,
     owner: "ahead",
     isAhead: () => true,
+  });
+}
+
+const turns = new LRUCache<string, LimitFunction>({
+  max: 1_000,
+  memoMethod: () => pLimit(1),
+});
+
+/** One owner's work of one kind runs a piece at a time, so that a burst of it does not hold up other people's calls. */
+export function inTurn<T>(
+  { workers: { caller } }: Context,
+  kind: string,
+  work: () => Promise<T>,
+): Promise<T> {
+  return turns.memo(`${caller.owner} ${kind}`)(() => {
+    caller.signal.throwIfAborted();
+    return work();
   });
 }
 
