@@ -74,7 +74,7 @@ export const documentRoleSchema = z.enum(["bid", "tender"]);
 export type DocumentRole = z.infer<typeof documentRoleSchema>;
 
 /** Each is null where it cannot be told. The certificate itself is not checked. */
-export const signatureSchema = z.object({
+const signatureSchema = z.object({
   /** Whom the certificate names. */
   name: z.string().nullable(),
   /** The document has not changed since it was signed. */

@@ -11,13 +11,13 @@ export const notificationTypeSchema = z.enum([
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
-export const pushPayloadSchema = z.object({
+const pushPayloadSchema = z.object({
   checkId: idSchema,
   type: notificationTypeSchema,
 });
 export type PushPayload = z.infer<typeof pushPayloadSchema>;
 
-export const notificationEventSchema = pushPayloadSchema.extend({
+const notificationEventSchema = pushPayloadSchema.extend({
   id: idSchema,
 });
 export type NotificationEvent = z.infer<typeof notificationEventSchema>;

@@ -94,7 +94,7 @@ const receivedRequestSchema = documentRequestSchema
     open: open ?? !request.fulfilled,
   }));
 
-export const receivedCheckSchema = checkSchema.extend({
+const receivedCheckSchema = checkSchema.extend({
   report: reportSummarySchema
     .extend({
       ...revisionFields,

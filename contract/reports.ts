@@ -51,7 +51,7 @@ export const findingSchema = z.object({
 });
 export type Finding = z.infer<typeof findingSchema>;
 
-export const withdrawnFindingSchema = findingSchema.pick({
+const withdrawnFindingSchema = findingSchema.pick({
   number: true,
   title: true,
 });

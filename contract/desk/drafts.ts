@@ -64,7 +64,7 @@ const draftFindingSchema = z.object({
 });
 export type DraftFinding = z.infer<typeof draftFindingSchema>;
 
-export const draftContentSchema = z.object({
+const draftContentSchema = z.object({
   summary: z.string(),
   /** What the bidder is told with a correction. */
   note: z.string(),

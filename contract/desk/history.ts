@@ -5,7 +5,6 @@ export const namedActorSchema = z.object({
   kind: z.enum(["staff", "integration", "bidder", "system"]),
   name: z.string().nullable().describe("Of a staff member"),
 });
-export type NamedActor = z.infer<typeof namedActorSchema>;
 
 const historyActionSchema = z.enum([
   "check_created",

@@ -10,7 +10,6 @@ const blockSchema = z.object({
   isRow: z.boolean(),
   cells: z.array(z.string()),
 });
-export type TextBlock = z.infer<typeof blockSchema>;
 
 /** As `at.offset` counts: in characters of the block, with one between its cells. */
 export function startOfCell(cells: string[], cell: number): number {
@@ -22,7 +21,6 @@ const rowSchema = z.object({
   /** Those that show something, in order, each with its position in the sheet's `columns`. */
   cells: z.array(z.tuple([z.int(), z.string()])),
 });
-export type GridRow = z.infer<typeof rowSchema>;
 
 /** Without its empty and hidden rows and columns. */
 const sheetSchema = z.object({

@@ -4,7 +4,7 @@ import { idSchema } from "../common";
 
 export const MAX_QUERY_LENGTH = 200;
 
-export const pageWordSchema = z.object({
+const pageWordSchema = z.object({
   /** As written, or as recognition read it. "�" stands for ink that nothing could read. */
   text: z.string(),
   box: boxSchema,
@@ -26,7 +26,7 @@ export const pageWordsSchema = z.object({
 });
 export type PageWords = z.infer<typeof pageWordsSchema>;
 
-export const searchHitSchema = z.object({
+const searchHitSchema = z.object({
   documentId: idSchema,
   /** Null in a DOCX or XLSX, which has `at` instead, and no boxes. */
   page: z.int().nullable(),

@@ -48,7 +48,7 @@ async function removeMember(
 }
 
 /** The history holds no file names, so they come from the check, which no longer knows that of a removed file. */
-export function historyTable(
+function historyTable(
   entries: HistoryEntry[],
   { country, documents }: CheckDetail,
 ): string {

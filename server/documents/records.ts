@@ -94,7 +94,7 @@ function removed(reason: RemovalReason): ApiError {
   return new ApiError("removed", REMOVALS[reason], { reason });
 }
 
-export function requirePresent(row: DocumentRow, now: Date): DocumentRow {
+function requirePresent(row: DocumentRow, now: Date): DocumentRow {
   const reason = removalReasonOf(row, now);
   if (reason) throw removed(reason);
   return row;

@@ -29,7 +29,6 @@ export const history = {
     report_corrected: "Report corrected",
     report_pdf_replaced: "Report's PDF replaced",
     report_read: "Report opened",
-    evidence_rechecked: "Quotes checked again",
     mail_sent: "E-mail sent to the bidder",
     mail_failed: "E-mail to the bidder failed",
   },

@@ -31,7 +31,6 @@ export const history: Topic<"history"> = {
     report_corrected: "Raport corectat",
     report_pdf_replaced: "PDF-ul raportului a fost înlocuit",
     report_read: "Raport deschis",
-    evidence_rechecked: "Citate verificate din nou",
     mail_sent: "E-mail trimis ofertantului",
     mail_failed: "E-mailul către ofertant nu a plecat",
   },

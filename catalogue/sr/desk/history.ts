@@ -31,7 +31,6 @@ export const history: Topic<"history"> = {
     report_corrected: "Извештај је исправљен",
     report_pdf_replaced: "PDF извештаја је замењен",
     report_read: "Извештај је отворен",
-    evidence_rechecked: "Цитати су поново проверени",
     mail_sent: "Имејл је послат понуђачу",
     mail_failed: "Имејл понуђачу није послат",
   },
