@@ -18,7 +18,7 @@ import { readCheckDetail } from "../check-routes/views";
 import { downloadDocument } from "../documents/storedFile";
 import type { Context } from "../infra/context";
 import { isAnyOf } from "../infra/database/sql";
-import { ApiError, notFound } from "../infra/errors";
+import { isRefusal, notFound } from "../infra/errors";
 import type { Download } from "../infra/http/download";
 import { hangUpOf } from "../infra/http/hangUp";
 import type { Bidder } from "../infra/http/routes";
@@ -163,9 +163,8 @@ export async function exportAccount(
     zip.finalize();
   }
   write().catch((error: Error) => {
-    const isRefusal =
-      error instanceof ApiError && error.body.code !== "unavailable";
-    if (!signal.aborted && !isRefusal) logError(log, "An export failed", error);
+    if (!signal.aborted && !isRefusal(error))
+      logError(log, "An export failed", error);
     zip.destroy(error);
   });
   return {

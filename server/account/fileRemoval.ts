@@ -27,9 +27,9 @@ export async function takeFileAway(
   row: DocumentRow,
 ): Promise<number[]> {
   const file = { id: row.id, fileName: nameOf(key, row) };
-  const check = { id: row.checkId };
-  const citedBy = await takeFileOutOfReport(context, tx, key, check, file);
-  await takeFileOutOfDraft(context, tx, key, check.id, file);
+  const { checkId } = row;
+  const citedBy = await takeFileOutOfReport(context, tx, key, checkId, file);
+  await takeFileOutOfDraft(context, tx, key, checkId, file);
   const thisFile = eq(documents.id, row.id);
   await removeDocuments(context, tx, thisFile, "provider");
   // A bidder's own upload stays listed. It may have been gone already, for another reason.

@@ -51,10 +51,17 @@ export async function lockCheckIfThere(
   return (await tx.select().from(checks).where(reachable).for("update"))[0];
 }
 
-/** False once its owner has deleted it, also where a record is kept by law. */
-export async function hasOwner(db: Queries, id: string): Promise<boolean> {
+/** Undefined once its owner has deleted it, also where a record is kept by law. */
+export async function findOwnedCheck(
+  db: Queries,
+  id: string,
+): Promise<CheckRow | undefined> {
   const owned = and(eq(checks.id, id), isNotNull(checks.emailHash));
-  return (await db.$count(checks, owned)) > 0;
+  return (await db.select().from(checks).where(owned))[0];
+}
+
+export async function hasOwner(db: Queries, id: string): Promise<boolean> {
+  return (await findOwnedCheck(db, id)) !== undefined;
 }
 
 export function requireLinked(check: CheckRow): CheckRow {

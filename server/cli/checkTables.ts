@@ -5,6 +5,7 @@ import {
   type Country,
   type DocumentRequest,
   isOver,
+  RETENTION_DAYS,
   removalReasonOf,
   sortByDeadline,
   type UploadedDocument,
@@ -28,11 +29,11 @@ export const STATUSES: Record<CheckStatus, string> = {
 
 const REMOVALS = {
   request: "Removed by the bidder",
-  retention: "Removed after 90 days",
+  retention: `Removed after ${RETENTION_DAYS} days`,
   provider: "Removed by the provider",
   other: "Removed",
 };
-const ADDRESS_NEEDED = "Hidden: give the address again";
+const ASK_FOR_ADDRESS = "Hidden: give the address again";
 const SINCE_SIGNING = {
   true: "Unchanged",
   false: "CHANGED",
@@ -68,7 +69,7 @@ function attention({
   const open = documentRequests.filter((request) => request.open).length;
   const removed = documents.filter(isRemoved).length;
   return [
-    addressNeeded && ADDRESS_NEEDED,
+    addressNeeded && ASK_FOR_ADDRESS,
     open > 0 && counted(open, "open request"),
     removed > 0 && counted(removed, "removed file"),
   ]
@@ -140,7 +141,7 @@ export function checkTable(check: CheckDetail & ProviderCheck): string {
     [
       "Bidder",
       check.email ??
-        (check.addressNeeded ? ADDRESS_NEEDED : "Deleted their data"),
+        (check.addressNeeded ? ASK_FOR_ADDRESS : "Deleted their data"),
     ],
     ["Tender", `${check.tenderTitle} (${check.tenderRef})`],
     ["Authority", check.authority],

@@ -5,6 +5,7 @@ import {
   type DocumentRequest,
   documentRoleSchema,
   foldText,
+  MAX_ATTACHMENT_MB,
   type UploadedDocument,
 } from "@bidcheck/contract";
 import { Argument, type Command, Option } from "commander";
@@ -118,7 +119,7 @@ function addDocumentCommands(program: Command): void {
   checkCommand(program, "attach", "attach the files that came with the order")
     .argument(
       "<files...>",
-      "PDF, DOCX, XLSX, JPG or PNG, also signed as .p7s or .p7m, up to 100 MB each",
+      `PDF, DOCX, XLSX, JPG or PNG, also signed as .p7s or .p7m, up to ${MAX_ATTACHMENT_MB} MB each`,
     )
     .addOption(
       new Option("--role <role>", "whose papers they are")

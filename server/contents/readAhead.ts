@@ -1,8 +1,7 @@
 // Each job reads a file for a moment and then queues the next, so files take turns and a restart loses little.
-import { ACCEPTED_TYPES } from "@bidcheck/contract";
 import { and, eq, ne } from "drizzle-orm";
 import { checks } from "../check-record/tables";
-import { readOfficeJson } from "../documents/officeText";
+import { isOfficeFile, readOfficeJson } from "../documents/officeText";
 import { isStillHeld } from "../documents/records";
 import { type DocumentRow, documents } from "../documents/tables";
 import type { Context } from "../infra/context";
@@ -17,7 +16,6 @@ export const TURN_MS = 2_000;
 /** A page that has run out of time so often counts as unreadable, and no longer holds up the rest. */
 const MAX_FAILURES = 3;
 
-const OFFICE_TYPES = [ACCEPTED_TYPES.docx, ACCEPTED_TYPES.xlsx];
 const INDEXING = new URL("wordIndex.ts", import.meta.url);
 type Indexing = Pick<
   typeof import("./wordIndex"),
@@ -49,7 +47,7 @@ async function indexPage(
   page: number,
 ): Promise<WordIndex[]> {
   const run = jobsOf<Indexing>(context.workers, INDEXING);
-  if (OFFICE_TYPES.includes(file.mimeType))
+  if (isOfficeFile(file))
     return run("indexOfficeText", await readOfficeJson(context, file));
   const readings = await readingsOfPage(context, file, page);
   if (typeof readings === "string") return [];

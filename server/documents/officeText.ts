@@ -13,6 +13,10 @@ import { findDocumentToRead } from "./records";
 import { workingCopyOf } from "./storedFile";
 import type { DocumentRow } from "./tables";
 
+export function isOfficeFile({ mimeType }: DocumentRow): boolean {
+  return mimeType === ACCEPTED_TYPES.docx || mimeType === ACCEPTED_TYPES.xlsx;
+}
+
 /** An `OfficeText` or null, as JSON, since parsing a large sheet would hold up other calls. Check access first. */
 export async function readOfficeJson(
   context: Context,
@@ -45,11 +49,7 @@ export const officeTextRoutes: Routes = {
         const { actor, params } = request;
         const asReviewer = onBehalfOf(context, request);
         const file = await findDocumentToRead(context, actor, params.id);
-        if (
-          file.mimeType !== ACCEPTED_TYPES.docx &&
-          file.mimeType !== ACCEPTED_TYPES.xlsx
-        )
-          throw notFound();
+        if (!isOfficeFile(file)) throw notFound();
         return reply
           .type("application/json")
           .send((await readOfficeJson(asReviewer, file)) as never);

@@ -35,6 +35,11 @@ export function unavailable(cause: unknown): ApiError {
   );
 }
 
+/** Anything else is our own trouble, and belongs in the log. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.body.code !== "unavailable";
+}
+
 /** Work was dropped because nobody waits for it. That is no fault, and nobody reads the answer. */
 export class CallerGone extends ApiError {
   constructor() {

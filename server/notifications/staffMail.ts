@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { WORDS } from "@bidcheck/catalogue/server";
-import { and, eq, isNotNull, not } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { staff } from "../auth/tables";
+import { findOwnedCheck } from "../check-record/access";
 import { takersOf } from "../check-record/assignments";
 import { bidderLanguage } from "../check-record/bidderLanguage";
-import { checks } from "../check-record/tables";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
 import type { StaffMailJob } from "../infra/jobs";
@@ -35,17 +35,8 @@ export async function deliverStaffMail(
   { mailId, checkId, staffId, news }: StaffMailJob,
 ): Promise<Delivery | null> {
   const [member] = await db.select().from(staff).where(eq(staff.id, staffId));
-  const [check] = await db
-    .select()
-    .from(checks)
-    .where(
-      and(
-        eq(checks.id, checkId),
-        isNotNull(checks.emailHash),
-        not(checks.sample),
-      ),
-    );
-  if (!(member && check)) return null;
+  const check = await findOwnedCheck(db, checkId);
+  if (!(member && check) || check.sample) return null;
   if (news === "documents_arrived" && check.status !== "being_checked")
     return null;
 

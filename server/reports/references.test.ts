@@ -294,7 +294,7 @@ test("a file that is taken out leaves no name or quote in the report, and costs 
   ];
   const takeOut = () =>
     context.database.transaction((tx) =>
-      takeFileOutOfReport(context, tx, key, { id }, file),
+      takeFileOutOfReport(context, tx, key, id, file),
     );
   expect(await findingsCiting(context.db, key, id, file)).toEqual([1, 2, 3]);
   expect([await takeOut(), await takeOut()]).toEqual([[1, 2, 3], []]);

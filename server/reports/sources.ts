@@ -7,13 +7,12 @@ import {
   hasExcerpt,
   type Report,
 } from "@bidcheck/contract";
-import { and, eq, isNotNull } from "drizzle-orm";
-import { checks } from "../check-record/tables";
+import { findOwnedCheck } from "../check-record/access";
 import { findWanted, TURN_MS } from "../contents/readAhead";
 import { prepareCitedPage } from "../documents/pages";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
-import { ApiError } from "../infra/errors";
+import { isRefusal } from "../infra/errors";
 import type { PreparingJob } from "../infra/jobs";
 import { logError } from "../infra/log";
 import { aheadOfNeed } from "../infra/workers/callers";
@@ -63,10 +62,7 @@ export async function prepareSources(
   const { db, jobs, log, workers } = context;
   // Other reports may be waiting.
   jobs.wake("prepare-sources");
-  const [check] = await db
-    .select()
-    .from(checks)
-    .where(and(eq(checks.id, checkId), isNotNull(checks.emailHash)));
+  const check = await findOwnedCheck(db, checkId);
   if (check?.status !== "report_ready") return;
   const report = await readReportOf(context, check);
   // A later revision has jobs of its own.
@@ -85,7 +81,7 @@ export async function prepareSources(
       const isShuttingDown = workers.caller.signal.aborted;
       if (isShuttingDown) break;
       // It is tried again when it is opened, and must not hold up the rest.
-      if (!(error instanceof ApiError) || error.body.code === "unavailable")
+      if (!isRefusal(error))
         logError(log, "A cited page or excerpt could not be prepared", error);
     }
     next++;

@@ -171,7 +171,7 @@ export async function takeFileOutOfReport(
   context: Context,
   tx: Queries,
   key: Uint8Array,
-  { id: checkId }: { id: string },
+  checkId: string,
   file: RemovedFile,
 ): Promise<number[]> {
   const opened = await openReport(tx, key, checkId);

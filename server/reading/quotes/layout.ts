@@ -126,7 +126,7 @@ function blocksOf(phrases: Block[]): Block[] {
   return [...blocks.values()];
 }
 
-/** Each block after those that `precede` it. Where blocks precede each other, the higher wins. */
+/** Each block after those that precede it. Where blocks precede each other, the higher wins. */
 function inOrder(
   blocks: Block[],
   precedes: (a: Block, b: Block) => boolean,
