@@ -139,7 +139,12 @@ test("an order reference may look like an id, and a request is closed by its lab
   for (const label of ["Garanție", "DUAE", "DUAE"])
     await server.requestDocument(id, { label });
   expect((await run("close", orderRef, "duae")).stderr).toContain("Several");
-  const { documentRequests } = await answerOf("close", orderRef, " garantie");
+  const { documentRequests } = await answerOf(
+    "close",
+    orderRef,
+    " garantie",
+    "--json",
+  );
   expect(documentRequests.map(({ open }) => open)).toEqual([false, true, true]);
 });
 

@@ -190,6 +190,7 @@ function addDocumentCommands(program: Command): void {
 
   checkCommand(program, "close", "close a request that is no longer needed")
     .argument("<request>", "its label or id")
+    .option(...JSON_OPTION)
     .action(closeRequest);
 }
 
