@@ -1,3 +1,4 @@
+import { contestedKey } from "@bidcheck/contract/desk/mergeDrafts";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { drafts } from "../check-record/tables";
@@ -191,4 +192,19 @@ test("a removed file leaves the draft, and a tab that still holds its words cann
     expect(JSON.stringify(draft)).not.toMatch(/75 de zile|Oferta\.pdf/);
     expect(draft.content.findings).toMatchObject([{ title: finding.title }]);
   }
+});
+
+test("a removed file's published quote also leaves the contested version of its finding", async () => {
+  const { file, draft, post, save, read } = await drafted();
+  await ok(post("publish", draft));
+  const mine = {
+    key: contestedKey("1", "2"),
+    contested: true,
+    recommendation: `Ștergeți „${QUOTE}”.`,
+  };
+  await save({ findings: [aDraftFinding({}, mine)] });
+  await ok(server.provider("DELETE", `/provider/documents/${file.id}`));
+  expect((await read()).content.findings).toMatchObject([
+    { recommendation: "Ștergeți „—”." },
+  ]);
 });

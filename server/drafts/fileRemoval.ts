@@ -5,6 +5,7 @@ import {
   type DraftFinding,
   NOTHING_CITED,
 } from "@bidcheck/contract/desk/drafts";
+import { uncontestedKey } from "@bidcheck/contract/desk/mergeDrafts";
 import { and, eq } from "drizzle-orm";
 import { documents } from "../documents/tables";
 import type { Context } from "../infra/context";
@@ -42,7 +43,8 @@ function without(
     summary: blankAll(content.summary),
     note: blankAll(content.note),
     findings: content.findings.map((finding) => {
-      const blank = blankFor([finding, earlier.get(finding.key) ?? finding]);
+      const asPublished = earlier.get(uncontestedKey(finding.key));
+      const blank = blankFor([finding, asPublished ?? finding]);
       return {
         ...finding,
         title: blank(finding.title),
