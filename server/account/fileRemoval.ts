@@ -14,7 +14,7 @@ import { takeFileOutOfDraft } from "../drafts/fileRemoval";
 import type { Actor } from "../infra/actor";
 import type { Context } from "../infra/context";
 import type { Queries } from "../infra/database/database";
-import { ApiError, notFound } from "../infra/errors";
+import { isNotFound, notFound } from "../infra/errors";
 import { recordEvent } from "../notifications/events";
 import { findingsCiting, takeFileOutOfReport } from "../reports/takeOut";
 
@@ -109,8 +109,7 @@ export async function removeFile(
   try {
     return await removeOnce(context, actor, id, dryRun);
   } catch (error) {
-    if (!(error instanceof ApiError) || error.body.code !== "not_found")
-      throw error;
+    if (!isNotFound(error)) throw error;
     const { checkId, citedBy } = found(
       await db.select().from(storeNotes).where(eq(storeNotes.value, id)),
     );

@@ -53,6 +53,10 @@ test.each([
     ({ bidder, file }) => ok(bidder.call("DELETE", `/documents/${file.id}`)),
   ],
   [
+    "its check's deletion",
+    ({ bidder, file }) => ok(bidder.call("DELETE", `/checks/${file.checkId}`)),
+  ],
+  [
     "90 days",
     () => {
       server.clock.advance(91 * DAY_MS);

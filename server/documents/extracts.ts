@@ -6,7 +6,7 @@ import { lockCheckIfThere } from "../check-record/access";
 import type { Context } from "../infra/context";
 import { seal, unseal } from "../infra/crypto/cipher";
 import type { Queries } from "../infra/database/database";
-import { unavailable } from "../infra/errors";
+import { isNotFound, unavailable } from "../infra/errors";
 import { queueRemoval, withNewObject } from "../infra/objects/removals";
 import { isStillHeld } from "./records";
 import { type DocumentRow, documents, extracts } from "./tables";
@@ -65,7 +65,12 @@ export async function keepExtract(
   name: string,
   value: string | Uint8Array,
 ): Promise<void> {
-  const key = await context.checkKeys.get(file.checkId);
+  const key = await context.checkKeys
+    .get(file.checkId)
+    .catch((error: unknown) => {
+      if (!isNotFound(error)) throw error;
+    });
+  if (!key) return;
   const nameHash = hashOf(context, file, name);
   const storageKey = FOLDER + randomUUID();
   await withNewObject(context, storageKey, async (keep) => {

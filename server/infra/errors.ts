@@ -22,6 +22,10 @@ export function notFound(): ApiError {
   return new ApiError("not_found", "There is no such record.");
 }
 
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.body.code === "not_found";
+}
+
 export function invalidField(field: string, problem: string): ApiError {
   return new ApiError("invalid_request", `${field}: ${problem}`, { field });
 }

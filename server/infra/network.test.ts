@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { CallerGone } from "./errors";
 import { networkOf, proxyTest } from "./network";
 
 test("an address is the same caller with any port", () => {
@@ -18,4 +19,8 @@ test("proxies named by address are recognised with a port too", () => {
   const proxies = ["10.1.2.3:443", "::ffff:192.0.2.5", "[2001:db8::9]:443"];
   const others = ["192.0.2.6:443", "2001:db9::1", "unknown"];
   expect([...proxies, ...others].filter(isProxy)).toEqual(proxies);
+});
+
+test("a caller without an address has hung up", () => {
+  expect(() => networkOf(undefined)).toThrow(CallerGone);
 });

@@ -1,10 +1,13 @@
 import { isIPv4 } from "node:net";
 import ipaddr from "ipaddr.js";
+import { CallerGone } from "./errors";
 
 type Address = ipaddr.IPv4 | ipaddr.IPv6;
 
 /** Some proxies add the port in X-Forwarded-For: 192.0.2.1:5000, [2001:db8::1]:5000. */
-function parseAddress(written: string): Address | undefined {
+function parseAddress(written?: string): Address | undefined {
+  // Node no longer knows the address of a connection that was reset.
+  if (written === undefined) throw new CallerGone();
   const bare = ipaddr.isValid(written)
     ? written
     : written.replace(/:\d+$/, "").replace(/^\[|\]$/g, "");

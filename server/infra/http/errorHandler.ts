@@ -40,6 +40,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   )
     return notFound();
   if (error.validation) return fromValidation(error);
+  // A hang-up while the answer was being compressed.
+  if (error.code === "ERR_STREAM_PREMATURE_CLOSE" && request.socket.destroyed)
+    return unavailable(new CallerGone());
   if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
     return new ApiError(
       "body_too_large",
@@ -69,7 +72,10 @@ export function createErrorHandler(
   return (error, request, reply) => {
     const { body, cause } = toApiError(error, request);
     const status = ERROR_STATUS[body.code];
-    if (status >= 500 && !((error.cause ?? error) instanceof CallerGone)) {
+    if (
+      status >= 500 &&
+      !((error.cause ?? cause ?? error) instanceof CallerGone)
+    ) {
       logError(log, "A call failed", cause ?? error, {
         route: `${request.method} ${request.routeOptions.url}`,
       });
