@@ -166,7 +166,7 @@ test("Next and Previous cross to the nearest tab that has findings, and Back the
 
 test("after many times Next, the app's Back and the browser's lead to the last finding", async () => {
   const { atReport, atFinding } = await publish(
-    Array.from({ length: 200 }, (_, at) => ({
+    Array.from({ length: 600 }, (_, at) => ({
       title: `Tema ${at + 1}.`,
       documentName: `${"Formularul de ofertă ".repeat(1 + 2 * (at % 2))}.pdf`,
       category: at < 17 ? "rejection_risk" : "to_check",
@@ -192,10 +192,10 @@ test("after many times Next, the app's Back and the browser's lead to the last f
   await tab(page, "Rejection risks").click();
   await see(page, "fixed 0/17");
 
-  await page.goto(`${suite.server.url}/app/${atFinding(169).path}`);
-  await heading(page, "170. Tema 170.").waitFor();
+  await page.goto(`${suite.server.url}/app/${atFinding(569).path}`);
+  await heading(page, "570. Tema 570.").waitFor();
   await button(page, "Back").click();
-  await expect.poll(() => inView(row(page, "Tema 170."))).toBe(true);
+  await expect.poll(() => inView(row(page, "Tema 570."))).toBe(true);
 });
 
 test("on a small phone in Serbian the tender's name leads, the deadline has one line, and the filters scroll away", async () => {

@@ -9,9 +9,6 @@ import type { LastRead } from "@/services/reports/view";
 
 type List = FlashListRef<ListItem>;
 
-/** The list only estimates the rows that it has not drawn, so after a long jump they shift for a moment. */
-const SETTLING = { looks: 8, everyMs: 150 };
-
 /** The edge that a row lies beyond, as a `viewPosition`. None if it is wholly in view. */
 function edgeHiding(list: List, index: number): 0 | 1 | undefined {
   const row = list.getLayout(index);
@@ -38,36 +35,21 @@ export function useListPosition(
 ): () => void {
   const words = useWords();
   const view = useReportView(report.checkId);
-  const moves = useRef(0);
-  const reveal = async (index: number): Promise<void> => {
-    const move = ++moves.current;
-    const placeNow = (): number | undefined =>
-      list.current?.getLayout(index)?.y;
-    let aimedAt: number | undefined;
-    for (let look = 0; look < SETTLING.looks; look++) {
-      if (!list.current || move !== moves.current) return;
-      const edge = edgeHiding(list.current, index);
-      if (edge === undefined && look === 0) return;
-      // Out of view though it has not shifted: the user has scrolled on.
-      if (edge !== undefined && placeNow() === aimedAt) return;
-      aimedAt = placeNow();
-      await (edge === undefined
-        ? new Promise((resolve) => setTimeout(resolve, SETTLING.everyMs))
-        : list.current.scrollToIndex({
-            index,
-            viewPosition: read ? 0.5 : edge,
-          }));
-    }
+  const reveal = (index: number): void => {
+    const edge = list.current ? edgeHiding(list.current, index) : undefined;
+    if (edge === undefined) return;
+    void list.current?.scrollToIndex({
+      index,
+      viewPosition: read ? 0.5 : edge,
+      // Left unsaid it glides, and each row measured on the way moves the target.
+      animated: false,
+    });
   };
   const toOpened = (): boolean => {
     const number = read ? shownAt(words, report, read)?.number : current;
     const index = items.findIndex((item) => keyOf(item) === number);
-    if (index >= 0) void reveal(index);
+    if (index >= 0) reveal(index);
     return index >= 0;
-  };
-  const toTop = (): void => {
-    moves.current++;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
   };
 
   // A hidden tab is frozen, so it may learn of a new filter and a new finding at once.
@@ -80,7 +62,7 @@ export function useListPosition(
     const follows =
       last.opened !== opened || (filtered && current && !view.search);
     if (follows && toOpened()) return;
-    if (filtered) toTop();
+    if (filtered) list.current?.scrollToOffset({ offset: 0, animated: false });
   });
   return toOpened;
 }
