@@ -3,8 +3,13 @@ import { expect } from "vitest";
 
 /** Has the queue send its waiting mail now. Gives the number of unfinished jobs. */
 export async function hurryMail({ context }) {
+  const unfinished = "name = 'mail' and state < 'completed'";
+  await context.db.execute(
+    `update pgboss.job set start_after = now() where ${unfinished}`,
+  );
+  // Counted apart: an update misses a job that the queue is just replacing for its next try.
   const { rows } = await context.db.execute(
-    "update pgboss.job set start_after = now() where name = 'mail' and state < 'completed' returning id",
+    `select from pgboss.job where ${unfinished}`,
   );
   context.jobs.wake("mail");
   return rows.length;

@@ -30,9 +30,12 @@ function findProgram(name, moreFolders = []) {
   return path;
 }
 
-/** Below the range of outgoing connections, so that it is still free after a restart. */
+// Below the range of outgoing connections, so that a port is still free after a restart.
+let nextPort = randomInt(10_000, 31_000);
+
+/** Never the same one twice, since a service takes several before it listens on any. */
 export async function freePort(): Promise<number> {
-  const port = randomInt(10_000, 32_000);
+  const port = nextPort++;
   const probe = createServer().listen(port, "127.0.0.1");
   try {
     await once(probe, "listening");
