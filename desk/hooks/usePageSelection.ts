@@ -1,4 +1,10 @@
-import { type KeyboardEvent, useEffect, useMemo, useState } from "react";
+import {
+  type KeyboardEvent,
+  startTransition,
+  useEffect,
+  useMemo,
+  useState,
+} from "react";
 import { centreOf, clamp, type Point, turnPoint } from "@/utils/geometry";
 import type { Passage } from "@/utils/passage";
 import { nearestWord, neighbourOf } from "@/utils/placedWords";
@@ -32,7 +38,7 @@ interface Options {
 interface PageSelection {
   drag: PageDrag | null;
   selection: Selection | null;
-  setDrag(drag: PageDrag | null): void;
+  onDrag(drag: PageDrag | null): void;
   onKeyDown(event: KeyboardEvent): void;
 }
 
@@ -64,6 +70,16 @@ export function usePageSelection({
     if (selection) onSelect({ ...selection, page });
   });
 
+  function onDrag(next: PageDrag | null): void {
+    const isReady = next?.released && next.page === page && text;
+    const chosen = isReady && selectionOf(text, next);
+    if (chosen) {
+      onSelect({ ...chosen, page });
+      // The form is painted first, and the pages after it.
+      startTransition(() => setDrag(null));
+    } else setDrag(next);
+  }
+
   function moved(point: Point, step: Point): Point {
     const word = !marksArea && text && nearestWord(text, point);
     if (word)
@@ -93,5 +109,5 @@ export function usePageSelection({
     event.preventDefault();
   }
 
-  return { drag, selection, setDrag, onKeyDown };
+  return { drag, selection, onDrag, onKeyDown };
 }

@@ -3,6 +3,7 @@ import { ACCEPTED_TYPES } from "@bidcheck/contract";
 import { citationsOf } from "@bidcheck/contract/desk/drafts";
 import { FileWarning, X } from "lucide-react";
 import {
+  memo,
   type ReactElement,
   type ReactNode,
   useDeferredValue,
@@ -26,10 +27,12 @@ import type { Passage } from "@/utils/passage";
 import { PageView } from "./PageView";
 import type { DocumentViewProps, Mark } from "./viewProps";
 
-function useMarks(documentId: string): (Mark & { findingKey: string })[] {
+type FindingMark = Mark & { findingKey: string };
+
+function useMarks(documentId: string): FindingMark[] {
   // Deferred, so that typing never waits for a document.
   const findings = useDeferredValue(useFindings());
-  const openKey = useDraft((state) => state.openKey);
+  const openKey = useDeferredValue(useDraft((state) => state.openKey));
   const { passageOf } = useCitationPlaces();
   const verdictOf = useVerdicts();
   return useMemo(
@@ -65,10 +68,18 @@ interface Props {
   onClose?(): void;
 }
 
-export function DocumentPane({ file, target, onClose }: Props): ReactElement {
+export function DocumentPane(props: Props): ReactElement {
+  return <MarkedDocument {...props} marks={useMarks(props.file.id)} />;
+}
+
+const MarkedDocument = memo(function MarkedDocument({
+  file,
+  target,
+  marks,
+  onClose,
+}: Props & { marks: FindingMark[] }): ReactElement {
   const { reading, finding } = useWords();
   const { select, edit } = useReview();
-  const marks = useMarks(file.id);
   const view: DocumentViewProps = {
     documentId: file.id,
     marks,
@@ -135,4 +146,4 @@ export function DocumentPane({ file, target, onClose }: Props): ReactElement {
       )}
     </section>
   );
-}
+});

@@ -63,14 +63,14 @@ export function PageView({
   );
   const { scroller, onScroll, width, tops, position, current, pages, moveTo } =
     usePageScroll(aspects, zoom, lastPages.get(documentId) ?? 1);
-  const { drag, selection, setDrag, onKeyDown } = usePageSelection({
+  const { drag, selection, onDrag, onKeyDown } = usePageSelection({
     documentId,
     current,
     marksArea,
     turnsOf,
     start: { x: 0, y: clamp(position - current + 1) },
     onSelect(passage) {
-      change({ marksArea: false });
+      if (marksArea) change({ marksArea: false });
       onSelect(passage);
     },
   });
@@ -153,7 +153,7 @@ export function PageView({
                       all.with(page - 1, { ...shape, ...all[page - 1] }),
                     )
                   }
-                  onDrag={setDrag}
+                  onDrag={onDrag}
                   onOpenMark={onOpenMark}
                 />
               );

@@ -2,6 +2,7 @@ import { type Category, categorySchema } from "@bidcheck/contract";
 import { TextSelect, Undo2 } from "lucide-react";
 import {
   type DOMAttributes,
+  memo,
   type ReactElement,
   type ReactNode,
   useDeferredValue,
@@ -15,6 +16,7 @@ import { useCitationPlaces } from "@/hooks/useCitationPlaces";
 import { useDraft, useFindings, useReview } from "@/hooks/useReview";
 import { useWords } from "@/hooks/useWords";
 import { changeFinding, moveFinding } from "@/services/draft/edits";
+import type { LabelledFinding } from "@/utils/findingLabels";
 import { FindingRow } from "./FindingRow";
 
 export function DeletedFindings(): ReactNode {
@@ -46,13 +48,20 @@ export function DeletedFindings(): ReactNode {
   );
 }
 
+export function FindingList(): ReactElement {
+  // Deferred, so that the open finding never waits for a long list behind it.
+  return <Groups findings={useDeferredValue(useFindings())} />;
+}
+
 /** By category. A row can be dragged to another's place, or onto a category's heading. */
-export function FindingList(): ReactElement | ReactElement[] {
+const Groups = memo(function Groups({
+  findings,
+}: {
+  findings: LabelledFinding[];
+}): ReactNode {
   const { writing, terms } = useWords();
   const { check, edit } = useReview();
   const { open } = useCitationPlaces();
-  // Deferred, so that the open finding never waits for a long list behind it.
-  const findings = useDeferredValue(useFindings());
   const ticked = tickedIn(useReport(check));
   const dragged = useRef<string>(null);
   const [over, setOver] = useState<string>();
@@ -120,4 +129,4 @@ export function FindingList(): ReactElement | ReactElement[] {
       </div>
     );
   });
-}
+});
