@@ -82,6 +82,11 @@ test("an admin takes an order from its creation to its erasure", async () => {
     "Submission deadline": "15.03.2090 10:00-10:30",
   }))
     await field(page, name).fill(text);
+  await see(page, "Choose the country");
+  await button(page, "Save order").click();
+  await page.locator("select[aria-invalid=true]").waitFor();
+  await look(page, "order-country");
+  await page.getByLabel("Country", { exact: true }).selectOption("RO");
   await see(page, "This is not one clear date and time");
   await field(page, "Submission deadline").fill("15 martie 2090, ora 10");
   await see(page, "Wednesday, March 15th, 2090, 10:00 Bucharest time");

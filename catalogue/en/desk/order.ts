@@ -19,6 +19,7 @@ export const order = {
   unreadableTime:
     "This is not one clear date and time. Write it as in 15.03.2030 15:00.",
   timeIsPast: "already past",
+  chooseCountry: "Choose the country. The time is local to it.",
   required: "Fill this in.",
   invalid: "This cannot be saved. Check its spelling and length.",
   leaveForm: "Leave without saving the order?",

@@ -21,6 +21,7 @@ export const order: Topic<"order"> = {
   unreadableTime:
     "Data și ora nu sunt clare. Scrieți-le ca în exemplul 15.03.2030 15:00.",
   timeIsPast: "a trecut deja",
+  chooseCountry: "Alegeți țara: ora este cea locală.",
   required: "Completați acest câmp.",
   invalid: "Nu se poate salva. Verificați scrierea și lungimea.",
   leaveForm: "Plecați fără să salvați comanda?",

@@ -1,4 +1,4 @@
-import type { Country, DocumentRole } from "@bidcheck/contract";
+import type { DocumentRole } from "@bidcheck/contract";
 import {
   type ProviderCheck,
   providerCheckSchema,
@@ -25,15 +25,19 @@ export const TIME_FIELDS = [
 export type TimeFieldName = (typeof TIME_FIELDS)[number];
 
 /** As typed. */
-export type OrderFields = { country: Country } & Record<
-  "orderRef" | "email" | (typeof TENDER_FIELDS)[number] | TimeFieldName,
+export type OrderFields = Record<
+  | "orderRef"
+  | "email"
+  | "country"
+  | (typeof TENDER_FIELDS)[number]
+  | TimeFieldName,
   string
 >;
 
 export async function readTime(
   field: TimeFieldName,
   text: string,
-  country: Country,
+  country: string,
 ): Promise<string> {
   const searchParams = { field, text, country };
   return (await call(timeReadingSchema, "provider/time", { searchParams }))

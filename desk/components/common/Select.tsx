@@ -4,6 +4,7 @@ interface Props<Value> {
   label: string;
   value: Value;
   options: [value: Value, name: string][];
+  error?: string;
   onChange(value: Value): void;
   /** For a place that already says what is chosen. */
   bare?: boolean;
@@ -14,6 +15,7 @@ export function Select<Value extends string>({
   label,
   value,
   options,
+  error,
   onChange,
   bare,
   className = "",
@@ -25,16 +27,19 @@ export function Select<Value extends string>({
       {!bare && label}
       <select
         aria-label={label}
+        aria-invalid={Boolean(error)}
         value={value}
         onChange={({ target }) => onChange(target.value as Value)}
-        className={`w-full truncate ${bare ? "h-8 rounded-lg bg-transparent px-1 [field-sizing:content] hover:bg-ink/5" : "field h-[2.125rem]"}`}
+        className={`w-full truncate ${bare ? "h-8 rounded-lg bg-transparent px-1 [field-sizing:content] hover:bg-ink/5" : "field h-[2.125rem] aria-[invalid=true]:border-accent"}`}
       >
+        {value === "" && <option value="" />}
         {options.map(([option, name]) => (
           <option key={option} value={option}>
             {name}
           </option>
         ))}
       </select>
+      {error && <span className="text-accent-deep">{error}</span>}
     </label>
   );
 }

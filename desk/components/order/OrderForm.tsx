@@ -20,18 +20,18 @@ import { useWords } from "@/hooks/useWords";
 import { TimeField } from "./TimeField";
 
 function fieldsOf(check?: ProviderCheck): OrderFields {
-  const country = check?.country ?? "RO";
   // German spells a time as both countries type it.
   const typed = (time?: string | null): string =>
-    time
+    check && time
       ? new Date(time).toLocaleString("de", {
-          timeZone: TENDER_ZONES[country],
+          timeZone: TENDER_ZONES[check.country],
           dateStyle: "medium",
           timeStyle: "short",
         })
       : "";
   return {
-    country,
+    // No default: an overlooked one would put the deadline an hour off.
+    country: check?.country ?? "",
     orderRef: check?.orderRef ?? "",
     email: check?.email ?? "",
     tenderTitle: check?.tenderTitle ?? "",
@@ -120,7 +120,7 @@ export function OrderForm({ check }: { check?: ProviderCheck }): ReactElement {
           <TimeField
             key={name}
             name={name}
-            country={typed.country}
+            country={countrySchema.safeParse(typed.country).data}
             {...field(name)}
           />
         ))}

@@ -1,5 +1,5 @@
 import type { Country } from "@bidcheck/contract";
-import { useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery } from "@tanstack/react-query";
 import { format, parseISO } from "date-fns";
 import type { ReactElement } from "react";
 import { readTime, type TimeFieldName } from "@/api/endpoints/orders";
@@ -11,7 +11,7 @@ import { useWords } from "@/hooks/useWords";
 
 interface Props {
   name: TimeFieldName;
-  country: Country;
+  country?: Country;
   label: string;
   value: string;
   error?: string;
@@ -25,8 +25,8 @@ export function TimeField({ country, error, ...field }: Props): ReactElement {
   const text = field.value.trim();
   const isSettled = useSettled(text, 400) === text;
   const reading = useQuery({
-    queryKey: queryKeys.time(field.name, text, country),
-    queryFn: () => readTime(field.name, text, country),
+    queryKey: queryKeys.time(field.name, text, country ?? ""),
+    queryFn: country ? () => readTime(field.name, text, country) : skipToken,
     enabled: isSettled && text !== "",
     staleTime: "static",
   });
@@ -46,7 +46,9 @@ export function TimeField({ country, error, ...field }: Props): ReactElement {
         role="status"
         className={`min-h-4 text-xs font-semibold ${isPast ? "text-accent-deep" : "text-progress"}`}
       >
+        {text && !country && order.chooseCountry}
         {time &&
+          country &&
           terms.tenderTime[country]({
             when: `${format(parseISO(time.slice(0, 10)), "PPPP", { locale })}, ${time.slice(11, 16)}`,
           })}
