@@ -263,9 +263,9 @@ test("a finding is made, mended, moved, deleted and brought back by keyboard, an
   await see(page, "Quote found in the file");
   for (const name of ["Move up", "Delete the finding", "Bring back: Garanție"])
     await button(page, name).press("Enter");
-  expect(
-    await page.getByRole("list", { name: "To check" }).innerText(),
-  ).toMatch(/^1\s+Garanție.*Needs a recommendation\s+2\s+Termenul/s);
+  await expect
+    .poll(() => page.getByRole("list", { name: "To check" }).innerText())
+    .toMatch(/^1\s+Garanție.*Needs a recommendation\s+2\s+Termenul/s);
 
   await shown(page, "Termenul este prea lung").dragTo(
     page.getByRole("heading", { name: /^Rejection risks/ }),
